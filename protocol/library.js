@@ -1,0 +1,4 @@
+/** Covers are served at these widths in pixels, and no others. */
+export const ARTWORK_SIZES = [128, 384, 1024];
+
+export const SEARCH_MIN_CHARS = 2;

@@ -1,0 +1,117 @@
+// An MP4 file is a tree of boxes (ISO/IEC 14496-12). All of this reads DataViews.
+export const BOX_HEADER_BYTES = 8;
+// Apple's gapless note: a zero, the priming, the padding and the true length.
+const ITUNES_LENGTH = /iTunSMPB[^]{16} ?(?:[\dA-F]{8} ){3}([\dA-F]{16})/i;
+const ITUNES_NOTE_BYTES = 80;
+const FIRST_EDIT_AT = 8;
+
+const bytesOf = view =>
+  new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+const textOf = view => String.fromCharCode(...bytesOf(view));
+const part = ({ buffer, byteOffset, byteLength }, from, to) =>
+  new DataView(buffer, byteOffset + from, Math.min(to, byteLength) - from);
+
+export const boxSize = header =>
+  header.getUint32(0) === 1
+    ? Number(header.getBigUint64(BOX_HEADER_BYTES))
+    : header.getUint32(0);
+export const boxType = header => textOf(part(header, 4, BOX_HEADER_BYTES));
+
+/** The contents of every box that a path of types leads to. */
+function boxesAt(contents, [type, ...deeper]) {
+  const found = [];
+  for (let at = 0; at + BOX_HEADER_BYTES <= contents?.byteLength;) {
+    const rest = part(contents, at, Infinity);
+    const size = Math.max(BOX_HEADER_BYTES, boxSize(rest));
+    if (boxType(rest) === type) {
+      found.push(part(rest, BOX_HEADER_BYTES, size));
+    }
+    at += size;
+  }
+  return deeper.length ? found.flatMap(box => boxesAt(box, deeper)) : found;
+}
+
+// Version 1 of a box has 64-bit times.
+const isWide = box => box.getUint8(0) === 1;
+const timescale = header => header.getUint32(isWide(header) ? 20 : 12);
+const firstEdit = list =>
+  isWide(list)
+    ? [list.getBigUint64(FIRST_EDIT_AT), list.getBigInt64(16)].map(Number)
+    : [list.getUint32(FIRST_EDIT_AT), list.getInt32(12)];
+
+function packetsDuration(table) {
+  let duration = 0;
+  for (let at = 8; at < table.byteLength; at += 8) {
+    duration += table.getUint32(at) * table.getUint32(at + 4);
+  }
+  return duration;
+}
+
+const isSound = track =>
+  boxesAt(track, ['mdia', 'hdlr']).some(
+    handler => textOf(part(handler, 8, 12)) === 'soun',
+  );
+const soundTrack = index => boxesAt(index, ['trak']).find(isSound);
+const editList = track => boxesAt(track, ['edts', 'elst'])[0];
+
+function editedLength(index) {
+  const track = soundTrack(index);
+  const edits = editList(track);
+  const [movie] = boxesAt(index, ['mvhd']);
+  const [media] = boxesAt(track, ['mdia', 'mdhd']);
+  const [packets] = boxesAt(track, ['mdia', 'minf', 'stbl', 'stts']);
+  if (!(movie && media && edits && packets)) {
+    return null;
+  }
+  const [ticks, priming] = firstEdit(edits);
+  const framesPerTick = timescale(media) / timescale(movie);
+  // The edit is often in whole milliseconds. Where the packets agree with it, they are exact.
+  const edited = Math.round(ticks * framesPerTick);
+  const exact = packetsDuration(packets) - priming;
+  return Math.abs(exact - edited) <= framesPerTick ? exact : edited;
+}
+
+function notedLength(index) {
+  const bytes = bytesOf(index);
+  const nextAt = from => bytes.indexOf('i'.charCodeAt(0), from);
+  for (let at = nextAt(0); at !== -1; at = nextAt(at + 1)) {
+    const text = textOf(part(index, at, at + ITUNES_NOTE_BYTES));
+    const noted = ITUNES_LENGTH.exec(text);
+    if (noted) {
+      return parseInt(noted[1], 16);
+    }
+  }
+  return null;
+}
+
+/** A box that is cut short says nothing. */
+const nullIfCutShort = read => view => {
+  try {
+    return read(view);
+  } catch (error) {
+    if (error instanceof RangeError) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+/** The frames without the encoder's padding, going by the contents of the `moov` box; or null. */
+export const statedFrameCount = nullIfCutShort(
+  index => notedLength(index) ?? editedLength(index),
+);
+
+/**
+ * A browser stops where a file's edit does, which may have been rounded down. This
+ * lengthens the edit by one tick, in place, and gives the frames to keep, or null.
+ */
+export const uncoverEnding = nullIfCutShort(file => {
+  const [index] = boxesAt(file, ['moov']);
+  const frameCount = index ? statedFrameCount(index) : null;
+  const edits = editList(soundTrack(index));
+  if (frameCount && edits) {
+    const lowBitsAt = FIRST_EDIT_AT + (isWide(edits) ? 4 : 0);
+    edits.setUint32(lowBitsAt, edits.getUint32(lowBitsAt) + 1);
+  }
+  return frameCount;
+});

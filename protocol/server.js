@@ -1,0 +1,6 @@
+export const DEFAULT_PORT = 4440;
+
+/** The oldest server that this app can talk to. */
+export const MIN_SERVER_VERSION = '0.1.0';
+
+export const PAGE_SIZE = { default: 100, max: 1000 };

@@ -1,0 +1,15 @@
+export const SOCKET_PATH = '/api/socket';
+
+export const MESSAGE_MAX_BYTES = 1024 * 1024;
+export const MESSAGE_RATE = { messages: 200, seconds: 10 };
+export const SOCKETS_PER_SESSION = 20;
+
+/** The server sends a `heartbeat` at least this often. */
+export const HEARTBEAT_MS = 20_000;
+
+export const CLOSE_CODES = {
+  badMessage: 4400,
+  signInNeeded: 4401,
+  tooMany: 4429,
+  tryLater: 1013,
+};
