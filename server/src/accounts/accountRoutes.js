@@ -1,0 +1,113 @@
+import { notFound } from '../errors.js';
+import {
+  array,
+  boolean,
+  integer,
+  nothing,
+  nullable,
+  object,
+  page,
+  string,
+  time,
+  uuid,
+} from '../http/schemas.js';
+import { pageOf, shortListQuery } from '../http/shortList.js';
+import { typedField } from './accountSchemas.js';
+import {
+  exportHistory,
+  exportLikes,
+  exportPlaylists,
+} from './exportQueries.js';
+import { changePassword, checkOwnPassword } from './passwordChanges.js';
+import { deleteSession, listSessions } from './sessionQueries.js';
+import { createThrottle } from './throttle.js';
+
+const config = { access: 'account' };
+const signedInDevice = object({
+  id: string,
+  name: string,
+  kind: string,
+  createdAt: time,
+  lastUsedAt: time,
+});
+const track = {
+  trackId: string,
+  title: string,
+  artist: string,
+  album: nullable(string),
+  path: string,
+};
+const exportSchema = object({
+  username: string,
+  likes: array(object({ at: time, ...track })),
+  history: array(
+    object({ at: time, kind: string, positionMs: integer, ...track }),
+  ),
+  playlists: array(
+    object({ name: string, shared: boolean, tracks: array(object(track)) }),
+  ),
+});
+
+export function registerAccountRoutes(api, { db }) {
+  const guesses = createThrottle(db, {
+    name: 'password',
+    attempts: 10,
+    minutes: 15,
+  });
+
+  api.post('/account/password', {
+    config,
+    schema: {
+      summary: 'Change your password, which signs your other devices out',
+      body: object({ currentPassword: typedField, password: typedField }),
+      response: { 204: nothing },
+    },
+    async handler({ caller, body }, reply) {
+      await guesses.countFailure(caller.userId, () =>
+        checkOwnPassword(db, caller, body.currentPassword),
+      );
+      await changePassword(db, caller, body.password);
+      return reply.code(204).send();
+    },
+  });
+
+  api.get('/account/sessions', {
+    config,
+    schema: {
+      summary: 'List your signed-in devices',
+      querystring: shortListQuery,
+      response: { 200: page(signedInDevice) },
+    },
+    handler: async ({ caller, query }) =>
+      pageOf(await listSessions(db, caller.userId), query),
+  });
+
+  api.delete('/account/sessions/:id', {
+    config,
+    schema: {
+      summary: 'Sign one of your devices out',
+      params: object({ id: uuid }),
+      response: { 204: nothing },
+    },
+    async handler({ caller, params }, reply) {
+      if (!(await deleteSession(db, caller.userId, params.id))) {
+        throw notFound('Device');
+      }
+      return reply.code(204).send();
+    },
+  });
+
+  api.get('/account/export', {
+    config,
+    schema: {
+      summary: 'Export your likes, history and playlists',
+      response: { 200: exportSchema },
+    },
+    handler: async ({ caller }) => ({
+      username: caller.username,
+      likes: await exportLikes(db, caller),
+      history: await exportHistory(db, caller),
+      playlists: await exportPlaylists(db, caller),
+    }),
+  });
+}

@@ -1,0 +1,71 @@
+import { INVITE_DAYS, tidyCode } from '../../../protocol/accounts.js';
+import { notFound } from '../errors.js';
+import {
+  array,
+  between,
+  boolean,
+  nothing,
+  nullable,
+  object,
+  page,
+  string,
+  time,
+} from '../http/schemas.js';
+import { pageOf, shortListQuery } from '../http/shortList.js';
+import { folderIdsSchema, typedField } from './accountSchemas.js';
+import { listInvites, revokeInvite } from './inviteQueries.js';
+import { createInvite } from './invites.js';
+
+const config = { access: 'owner' };
+const inviteSchema = object({
+  code: string,
+  createdBy: string,
+  expiresAt: time,
+  usedAt: nullable(time),
+  usedBy: nullable(string),
+  revoked: boolean,
+  folderIds: array(string),
+});
+
+export function registerInviteRoutes(api, { db }) {
+  api.get('/invites', {
+    config,
+    schema: {
+      summary: 'List invites, newest first',
+      querystring: shortListQuery,
+      response: { 200: page(inviteSchema) },
+    },
+    handler: async ({ query }) => pageOf(await listInvites(db), query),
+  });
+
+  api.post('/invites', {
+    config,
+    schema: {
+      summary:
+        'Make a single-use invite, to the main music folder unless others are named',
+      body: nullable(
+        object(
+          {},
+          { expiresInDays: between(INVITE_DAYS), folderIds: folderIdsSchema },
+        ),
+      ),
+      response: { 200: inviteSchema },
+    },
+    handler: ({ caller, body }) => createInvite(db, caller, body ?? {}),
+  });
+
+  api.delete('/invites/:code', {
+    config,
+    schema: {
+      summary: 'Revoke an invite',
+      params: object({ code: typedField }),
+      response: { 204: nothing },
+    },
+    async handler({ params }, reply) {
+      if (!(await revokeInvite(db, tidyCode(params.code)))) {
+        throw notFound('Invite');
+      }
+      return reply.code(204).send();
+    },
+  });
+}

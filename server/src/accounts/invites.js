@@ -1,0 +1,87 @@
+import {
+  INVITE_DAYS,
+  USERNAME_MAX,
+  tidyCode,
+  usernameProblem,
+} from '../../../protocol/accounts.js';
+import { Refusal, badRequest, conflict } from '../errors.js';
+import { findFolderId } from '../library/folderQueries.js';
+import { adoptImportedPlaylists } from '../playlists/adoptionQueries.js';
+import { LINK_CODE_LENGTH, createCode } from './codes.js';
+import {
+  dropOpenOwnerInvites,
+  insertInvite,
+  lockOpenInvite,
+  markInviteUsed,
+} from './inviteQueries.js';
+import { checkFolders } from './members.js';
+import { hashNewPassword } from './passwords.js';
+import { openSession } from './sessions.js';
+import { insertUser, ownerExists } from './userQueries.js';
+
+// One answer for used, expired, revoked and unknown, so that a guess learns nothing.
+const inviteInvalid = () =>
+  new Refusal(410, 'invite_invalid', 'Invite no longer valid');
+
+/** While there is no owner, replaces the owner's invite and returns its code. */
+export function renewOwnerInvite(db) {
+  return db.transaction(async tx => {
+    await dropOpenOwnerInvites(tx);
+    if (await ownerExists(tx)) {
+      return null;
+    }
+    const code = createCode(LINK_CODE_LENGTH);
+    const folderIds = [await findFolderId(tx, 'main')];
+    await insertInvite(tx, {
+      code,
+      role: 'owner',
+      folderIds,
+      days: INVITE_DAYS.max,
+    });
+    return code;
+  });
+}
+
+export async function createInvite(
+  db,
+  caller,
+  { expiresInDays = INVITE_DAYS.default, ...chosen },
+) {
+  const folderIds = chosen.folderIds ?? [await findFolderId(db, 'main')];
+  await checkFolders(db, folderIds);
+  const code = createCode(LINK_CODE_LENGTH);
+  return insertInvite(db, {
+    code,
+    role: 'member',
+    folderIds,
+    createdBy: caller.userId,
+    days: expiresInDays,
+  });
+}
+
+export async function acceptInvite(db, { code, username, password, device }) {
+  const problem = usernameProblem(username);
+  if (problem) {
+    throw badRequest(
+      `A username has 1 to ${USERNAME_MAX} visible characters`,
+      problem,
+    );
+  }
+  const passwordHash = await hashNewPassword(password);
+
+  return db.transaction(async tx => {
+    const invite = await lockOpenInvite(tx, tidyCode(code));
+    if (!invite) {
+      throw inviteInvalid();
+    }
+    const userId = await insertUser(tx, { username, passwordHash, ...invite });
+    if (!userId) {
+      throw conflict('That username is taken', 'username_taken');
+    }
+    await markInviteUsed(tx, tidyCode(code), userId);
+    if (invite.role === 'owner') {
+      await adoptImportedPlaylists(tx, userId);
+    }
+    return openSession(tx, { userId, device });
+  });
+}

@@ -1,0 +1,45 @@
+import sql from 'sql-template-tag';
+
+const membersWhere = condition => sql`
+  select u.id, u.username, u.role, u.created_at as "createdAt",
+    array(select folder_id from folder_access where user_id = u.id order by folder_id) as "folderIds",
+    (select count(*)::integer from playlists where owner_id = u.id and shared) as "sharedPlaylists"
+  from users u where u.role <> 'guest' and ${condition}
+  order by u.created_at, u.id`;
+
+/** Owners and members, oldest first; never guests. */
+export const listMembers = db => db.rows(membersWhere(sql`true`));
+
+export const findMember = (db, id) => db.row(membersWhere(sql`u.id = ${id}`));
+
+/** Holds the owners until the transaction ends, so that two cannot remove each other at once. */
+export const lockOwners = tx =>
+  tx.rows(
+    sql`select id from users where role = 'owner' order by created_at for no key update`,
+  );
+
+export const findGivableFolders = (db, ids) =>
+  db.rows(
+    sql`select id from music_folders where id = any(${ids}::bigint[]) and kind <> 'demo'`,
+  );
+
+export async function setFolders(tx, userId, folderIds) {
+  await tx.run(sql`delete from folder_access where user_id = ${userId}`);
+  await tx.run(
+    sql`insert into folder_access (user_id, folder_id) select ${userId}::uuid, unnest(${folderIds}::bigint[])`,
+  );
+}
+
+export const setRole = (tx, userId, role) =>
+  tx.run(sql`update users set role = ${role} where id = ${userId}`);
+
+/** Links made with an owner's powers end with those powers. */
+export async function cancelLinksIssuedBy(tx, userId) {
+  await tx.run(
+    sql`update invites set revoked = true where created_by = ${userId} and used_at is null`,
+  );
+  await tx.run(sql`delete from password_resets where issued_by = ${userId}`);
+}
+
+export const deleteUser = (tx, id) =>
+  tx.run(sql`delete from users where id = ${id}`);

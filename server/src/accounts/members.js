@@ -1,0 +1,68 @@
+import { FOLDERS_CHANGED, publish } from '../database/bus.js';
+import { badRequest, conflict, notFound } from '../errors.js';
+import { handOverSharedPlaylists } from '../playlists/adoptionQueries.js';
+import {
+  cancelLinksIssuedBy,
+  deleteUser,
+  findGivableFolders,
+  findMember,
+  lockOwners,
+  setFolders,
+  setRole,
+} from './memberQueries.js';
+
+export async function checkFolders(db, folderIds) {
+  if ((await findGivableFolders(db, folderIds)).length !== folderIds.length) {
+    throw badRequest('There is no such music folder', 'unknown_folder');
+  }
+}
+
+/** Runs `change` in a transaction. `requireOtherOwner` gives an owner who is not this member, or refuses. */
+function withMember(db, id, change) {
+  return db.transaction(async tx => {
+    const otherOwner = (await lockOwners(tx)).find(owner => owner.id !== id);
+    if (!(await findMember(tx, id))) {
+      throw notFound('Member');
+    }
+    return change(tx, function requireOtherOwner() {
+      if (!otherOwner) {
+        throw conflict(
+          'A server needs an owner. Make someone else an owner first',
+          'last_owner',
+        );
+      }
+      return otherOwner;
+    });
+  });
+}
+
+export const changeMember = (db, id, { folderIds, role }) =>
+  withMember(db, id, async (tx, requireOtherOwner) => {
+    if (folderIds) {
+      await checkFolders(tx, folderIds);
+      await setFolders(tx, id, folderIds);
+      await publish(tx, FOLDERS_CHANGED, { userId: id });
+    }
+    if (role === 'member') {
+      requireOtherOwner();
+      await cancelLinksIssuedBy(tx, id);
+    }
+    if (role) {
+      await setRole(tx, id, role);
+    }
+    return findMember(tx, id);
+  });
+
+/** Deletes the member and all that is theirs. Shared playlists that are kept go to the caller. */
+export const removeMember = (db, caller, id, { sharedPlaylists }) =>
+  withMember(db, id, async (tx, requireOtherOwner) => {
+    const otherOwner = requireOtherOwner();
+    if (sharedPlaylists === 'keep') {
+      await handOverSharedPlaylists(
+        tx,
+        id,
+        caller.userId === id ? otherOwner.id : caller.userId,
+      );
+    }
+    await deleteUser(tx, id);
+  });

@@ -1,0 +1,57 @@
+import { tidyCode } from '../../../protocol/accounts.js';
+import { Refusal, forbidden } from '../errors.js';
+import { LINK_CODE_LENGTH, createCode, hashSecret } from './codes.js';
+import { hashNewPassword, passwordMatches } from './passwords.js';
+import { cancelReset, saveReset, spendReset } from './resetQueries.js';
+import { deleteOtherSessions } from './sessionQueries.js';
+import { openSession } from './sessions.js';
+import { findUserByName, setPasswordHash } from './userQueries.js';
+
+// Whoever knew the old password is signed out with it.
+async function replacePassword(tx, { userId, sessionId }, passwordHash) {
+  await setPasswordHash(tx, userId, passwordHash);
+  await cancelReset(tx, userId);
+  await deleteOtherSessions(tx, userId, sessionId);
+}
+
+export async function checkOwnPassword(db, caller, password) {
+  const user = await findUserByName(db, caller.username);
+  if (!(await passwordMatches(user?.passwordHash, password))) {
+    // Not a 401, which would sign the device out.
+    throw forbidden('That is not your current password', 'wrong_password');
+  }
+}
+
+export async function changePassword(db, caller, password) {
+  const passwordHash = await hashNewPassword(password);
+  await db.transaction(tx => replacePassword(tx, caller, passwordHash));
+}
+
+export async function issueReset(db, userId, issuedBy = null) {
+  const code = createCode(LINK_CODE_LENGTH);
+  return {
+    code,
+    ...(await saveReset(db, { userId, codeHash: hashSecret(code), issuedBy })),
+  };
+}
+
+export async function resetPassword(db, { code, password, device }) {
+  const passwordHash = await hashNewPassword(password);
+  return db.transaction(async tx => {
+    const { userId } = (await spendReset(tx, hashSecret(tidyCode(code)))) ?? {};
+    if (!userId) {
+      throw new Refusal(
+        410,
+        'reset_invalid',
+        'This reset link is no longer valid',
+      );
+    }
+    const session = await openSession(tx, { userId, device });
+    await replacePassword(
+      tx,
+      { userId, sessionId: session.deviceId },
+      passwordHash,
+    );
+    return session;
+  });
+}

@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+import { hashSecret } from './codes.js';
+import { createMediaKey, readMediaKey } from './mediaKey.js';
+import {
+  findCallerBySessionId,
+  findCallerByTokenHash,
+  insertSession,
+  renewSession,
+} from './sessionQueries.js';
+
+const UNNAMED_DEVICE = { name: 'Unnamed device', kind: 'computer' };
+
+/**
+ * Who holds this token: `{ userId, username, role, sessionId, sharedScreen,
+ * folderIds }`, or undefined. Using a token renews it.
+ */
+export async function callerForToken(db, token) {
+  const caller = await findCallerByTokenHash(db, hashSecret(token));
+  return caller?.renewalDue
+    ? { ...caller, ...(await renewSession(db, caller.sessionId)) }
+    : caller;
+}
+
+export async function callerForMediaKey(db, text) {
+  const key = readMediaKey(text, Date.now());
+  const caller = key && (await findCallerBySessionId(db, key.sessionId));
+  return caller && key.isSignedWith(caller.tokenHash) ? caller : undefined;
+}
+
+export const describeSession = caller => ({
+  expiresAt: caller.expiresAt,
+  mediaKey: createMediaKey(caller, Date.now()),
+  deviceId: caller.sessionId,
+  sharedScreen: caller.sharedScreen,
+  user: { id: caller.userId, username: caller.username, role: caller.role },
+});
+
+/** Signs a device in. Only the token's hash is stored. */
+export async function openSession(
+  db,
+  { userId, device = UNNAMED_DEVICE, sharedScreen = false },
+) {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(db, {
+    userId,
+    tokenHash: hashSecret(token),
+    device,
+    sharedScreen,
+  });
+  return { token, ...describeSession(await callerForToken(db, token)) };
+}

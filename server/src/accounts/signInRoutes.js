@@ -1,0 +1,100 @@
+import { usernameKey } from '../../../protocol/accounts.js';
+import { notFound } from '../errors.js';
+import { nothing, nullable, object } from '../http/schemas.js';
+import {
+  deviceSchema,
+  newSessionSchema,
+  sessionSchema,
+  typedField,
+} from './accountSchemas.js';
+import { signInAsGuest } from './guests.js';
+import { acceptInvite } from './invites.js';
+import { resetPassword } from './passwordChanges.js';
+import { deleteSession } from './sessionQueries.js';
+import { describeSession } from './sessions.js';
+import { signInWithPassword } from './signIn.js';
+import { createThrottle } from './throttle.js';
+
+const login = { username: typedField, password: typedField };
+const device = { device: deviceSchema };
+
+export function registerSignInRoutes(api, { db, settings }) {
+  const throttle = (name, attempts, minutes) =>
+    createThrottle(db, { name, attempts, minutes });
+  // Counted by address, so that a stranger cannot lock a member out.
+  const loginsByAddress = throttle('login', 50, 15);
+  const loginsByAccount = throttle('login-account', 10, 15);
+  const codes = throttle('code', 20, 15);
+  const guests = throttle('guest', 30, 60);
+
+  api.post('/auth/login', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Sign in with a password',
+      body: object(login, device),
+      response: { 200: newSessionSchema },
+    },
+    handler: ({ network, body }) =>
+      loginsByAccount.countFailure(
+        `${network} ${usernameKey(body.username)}`,
+        () =>
+          loginsByAddress.countFailure(network, () =>
+            signInWithPassword(db, body),
+          ),
+      ),
+  });
+
+  api.post('/auth/invite/accept', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Make an account with an invite, and sign in',
+      body: object({ code: typedField, ...login }, device),
+      response: { 200: newSessionSchema },
+    },
+    handler: ({ network, body }) =>
+      codes.countFailure(network, () => acceptInvite(db, body)),
+  });
+
+  api.post('/auth/reset', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Choose a new password with a reset code, and sign in',
+      body: object({ code: typedField, password: typedField }, device),
+      response: { 200: newSessionSchema },
+    },
+    handler: ({ network, body }) =>
+      codes.countFailure(network, () => resetPassword(db, body)),
+  });
+
+  api.post('/auth/demo', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Sign in as a temporary guest',
+      body: nullable(object({}, device)),
+      response: { 200: newSessionSchema },
+    },
+    async handler({ network, body }) {
+      if (!settings.demoMusicDir) {
+        throw notFound('Demo');
+      }
+      await guests.count(network);
+      return signInAsGuest(db, body ?? {});
+    },
+  });
+
+  api.get('/auth/session', {
+    schema: {
+      summary: 'Describe this session, with a current media key',
+      response: { 200: sessionSchema },
+    },
+    handler: ({ caller }) => describeSession(caller),
+  });
+
+  api.post('/auth/logout', {
+    schema: { summary: 'End this session', response: { 204: nothing } },
+    async handler({ caller }, reply) {
+      await deleteSession(db, caller.userId, caller.sessionId);
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,101 @@
+import pg from 'pg';
+
+/** Connection options, since a database whose machine loses power closes nothing. */
+export const NOTICE_SILENCE = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+const WARN_EVERY_MS = 60_000;
+// SQLSTATEs for a lost connection, a deadlock, a full server and a shutdown.
+const OUTAGE_STATES = /^(08|40P01|53|57P)/;
+
+/** PostgreSQL did not answer; the same call may work in a moment. */
+export class DatabaseOutage extends Error {
+  constructor(cause) {
+    super(`The database is not answering: ${cause.message || cause.code}`, {
+      cause,
+    });
+  }
+}
+
+/** Returns a function for `.catch` that makes an outage a DatabaseOutage, and tells the log. */
+function createOutageMarker(log) {
+  let warnedAtMs = 0;
+  return function markOutage(error) {
+    const answered =
+      error instanceof pg.DatabaseError && !OUTAGE_STATES.test(error.code);
+    if (answered || error instanceof TypeError) {
+      throw error;
+    }
+    const outage = new DatabaseOutage(error);
+    if (Date.now() - warnedAtMs > WARN_EVERY_MS) {
+      warnedAtMs = Date.now();
+      log.warn(outage.message);
+    }
+    throw outage;
+  };
+}
+
+/** Passing a `name` prepares the statement, for hot queries whose text never varies. */
+function queriesOn(client, markOutage) {
+  const query = ({ text, values }, name) =>
+    client.query({ text, values, name }).catch(markOutage);
+  return {
+    rows: async (statement, name) => (await query(statement, name)).rows,
+    row: async (statement, name) => (await query(statement, name)).rows[0],
+    run: async (statement, name) => (await query(statement, name)).rowCount,
+  };
+}
+
+/** Statements are made with sql-template-tag. Ids (bigint) come back as strings. */
+export function openDatabase(connectionString, log) {
+  const markOutage = createOutageMarker(log);
+  const pool = new pg.Pool({
+    connectionString,
+    ...NOTICE_SILENCE,
+    // Compiling a query takes far longer than running any of ours.
+    options: '-c jit=off',
+  });
+  // The pool replaces a broken connection; an unheard error event would end the process.
+  const noteLoss = error =>
+    log.debug(`Database connection lost: ${error.message}`);
+  pool.on('error', noteLoss);
+  pool.on('connect', client => client.on('error', noteLoss));
+
+  /** Keeps one connection for the whole of `work`, as locks and COPY need. */
+  async function withConnection(work) {
+    const client = await pool.connect().catch(markOutage);
+    const connection = {
+      ...queriesOn(client, markOutage),
+      client,
+      transaction: steps => inTransaction(connection, steps),
+    };
+    try {
+      return await work(connection);
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    ...queriesOn(pool, markOutage),
+    pool,
+    withConnection,
+    transaction: steps =>
+      withConnection(connection => connection.transaction(steps)),
+    close: () => pool.end(),
+  };
+}
+
+async function inTransaction(connection, steps) {
+  await connection.run({ text: 'begin' });
+  try {
+    const result = await steps(connection);
+    await connection.run({ text: 'commit' });
+    return result;
+  } catch (error) {
+    await connection.run({ text: 'rollback' });
+    throw error;
+  }
+}

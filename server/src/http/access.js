@@ -1,0 +1,61 @@
+import { callerForMediaKey, callerForToken } from '../accounts/sessions.js';
+import { forbidden, signInNeeded } from '../errors.js';
+
+const ownerOnly = () => forbidden('Owner only', 'owner_only');
+const membersOnly = () => forbidden('Guests cannot do this', 'members_only');
+const ownDeviceOnly = () =>
+  forbidden('Do this on your own phone or computer', 'own_device_only');
+
+/**
+ * What a route may name as `config.access`, each giving the refusal for a
+ * caller who falls short. A route that names none needs a signed-in listener.
+ */
+const LEVELS = {
+  listener: () => null,
+  // Also takes the media key in the URL, for players that cannot send a header.
+  media: () => null,
+  member: ({ role }) => (role === 'guest' ? membersOnly() : null),
+  ownDevice: ({ sharedScreen }) => (sharedScreen ? ownDeviceOnly() : null),
+  account: caller => LEVELS.member(caller) ?? LEVELS.ownDevice(caller),
+  owner: ({ role }) => (role === 'owner' ? null : ownerOnly()),
+};
+
+function identify(db, request, access) {
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (token) {
+    return callerForToken(db, token);
+  }
+  const { key } = request.query;
+  return access === 'media' && typeof key === 'string'
+    ? callerForMediaKey(db, key)
+    : null;
+}
+
+/** Closes every route that is not marked `access: 'public'`, and sets `request.caller`. */
+export function guardRoutes(api, { db, settings }) {
+  api.decorateRequest('caller', null);
+
+  api.addHook('onRoute', ({ method, url, schema, config }) => {
+    const access = config?.access ?? 'listener';
+    if (!schema?.summary || !(access === 'public' || access in LEVELS)) {
+      throw new Error(
+        `${method} ${url} needs a schema and a known access level`,
+      );
+    }
+  });
+
+  api.addHook('onRequest', async request => {
+    const { access = 'listener' } = request.routeOptions.config;
+    if (access === 'public') {
+      return;
+    }
+    const caller = await identify(db, request, access);
+    const refusal = caller ? LEVELS[access](caller) : signInNeeded();
+    if (refusal) {
+      throw refusal;
+    }
+    request.caller = { ...caller, basePath: settings.basePath };
+  });
+}

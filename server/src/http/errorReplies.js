@@ -1,0 +1,55 @@
+import { DatabaseOutage } from '../database/database.js';
+import {
+  Refusal,
+  badRequest,
+  conflict,
+  notFound,
+  unavailable,
+} from '../errors.js';
+
+// SQLSTATEs for text that PostgreSQL cannot hold, such as a zero byte.
+const UNSTORABLE_TEXT = ['22021', '22P05'];
+const FOREIGN_KEY_VIOLATION = '23503';
+
+function toRefusal(error) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error instanceof DatabaseOutage) {
+    return unavailable('The server cannot reach its database');
+  }
+  if (error.validationContext === 'params') {
+    return notFound();
+  }
+  if (UNSTORABLE_TEXT.includes(error.code)) {
+    return badRequest('Text may not contain a zero byte');
+  }
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return conflict(
+      'Something that this needs has just been removed',
+      'just_removed',
+    );
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(error.statusCode, 'bad_request', error.message);
+  }
+  return null;
+}
+
+const FAULT = new Refusal(500, 'server_fault', 'The server hit a fault');
+
+export function replyWithError(error, request, reply) {
+  const refusal = toRefusal(error);
+  if (!refusal) {
+    // The route's pattern, not its URL, which can hold a key or a code.
+    request.log.error(
+      `${request.method} ${request.routeOptions.url}: ${error.stack}`,
+    );
+  }
+  const { status, code, message, headers } = refusal ?? FAULT;
+  reply
+    .code(status)
+    .type('application/json')
+    .headers({ ...headers, 'cache-control': 'no-store' })
+    .send({ error: { code, message } });
+}

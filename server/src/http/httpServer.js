@@ -1,0 +1,67 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import { badRequest, notFound } from '../errors.js';
+import { clientNetwork } from './clientNetwork.js';
+import { replyWithError } from './errorReplies.js';
+import { TOO_DEEP, isTooDeep } from './nesting.js';
+import { dropUnsetFields } from './unsetFields.js';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+const ARRIVES_WITHIN_MS = 120_000;
+const PREFLIGHT_CACHE_SECONDS = 86_400;
+
+// Routes know nothing of BASE_PATH, so a proxy may pass it on or strip it.
+function withoutBasePath(url, basePath) {
+  const rest = url.slice(basePath.length);
+  if (!url.startsWith(basePath) || !/^([/?]|$)/.test(rest)) {
+    return url;
+  }
+  return rest.startsWith('/') ? rest : `/${rest}`;
+}
+
+export async function createHttpServer({ settings, log }) {
+  const app = Fastify({
+    // Fastify's own lines, which would name each request's URL, stay out of the log.
+    loggerInstance: log.child({}, { level: 'error' }),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: ARRIVES_WITHIN_MS,
+    // A listener's open stream must not hold up a stop.
+    forceCloseConnections: true,
+    rewriteUrl: ({ url }) => withoutBasePath(url, settings.basePath),
+    frameworkErrors: replyWithError,
+  });
+  app.decorateRequest('network', {
+    getter() {
+      return clientNetwork(this.ip);
+    },
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+
+  // Many clients name JSON on every request, with or without a body.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.addHook('preValidation', async ({ body }) => {
+    if (isTooDeep(body)) {
+      throw badRequest(TOO_DEEP);
+    }
+  });
+  app.addHook('preValidation', dropUnsetFields);
+
+  // There are no cookies, so another origin can do nothing without a token.
+  await app.register(cors, {
+    origin: '*',
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
+  return app;
+}

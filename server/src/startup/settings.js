@@ -1,0 +1,125 @@
+import { existsSync, realpathSync } from 'node:fs';
+import { isIP } from 'node:net';
+import path from 'node:path';
+import untildify from 'untildify';
+import { DEFAULT_PORT } from '../../../protocol/server.js';
+import { StartupError } from './StartupError.js';
+
+const EXAMPLE_DATABASE = 'postgres://user:password@localhost:5432/woodnote';
+const ADDRESS_BITS = { 4: 32, 6: 128 };
+
+function databaseUrl(value) {
+  if (!/^postgres(ql)?:\/\//i.test(value ?? '')) {
+    const fault = value ? 'is not a PostgreSQL address' : 'is not set';
+    throw new StartupError(
+      `DATABASE_URL ${fault}. Set it in the environment or in .env, like ${EXAMPLE_DATABASE}`,
+    );
+  }
+  return value;
+}
+
+function wholeNumber(name, value, { min = 0, max }) {
+  if (!/^\d+$/.test(value) || Number(value) < min || Number(value) > max) {
+    throw new StartupError(
+      `${name} must be a whole number from ${min} to ${max}, not "${value}".`,
+    );
+  }
+  return Number(value);
+}
+
+function onOrOff(name, value) {
+  if (/^(on|true|yes|1)$/i.test(value)) {
+    return true;
+  }
+  if (/^(off|false|no|0)$/i.test(value)) {
+    return false;
+  }
+  throw new StartupError(`${name} must be on or off, not "${value}".`);
+}
+
+/** "/music" for any spelling of it, and "" at the root. */
+function basePath(value) {
+  const parts = value.split('/').filter(Boolean);
+  if (!parts.every(part => /^[\w~-][\w.~-]*$/.test(part))) {
+    throw new StartupError(
+      `BASE_PATH must be a plain path such as /music, not "${value}".`,
+    );
+  }
+  return parts.map(part => `/${part}`).join('');
+}
+
+function isAddressOrRange(entry) {
+  const [, address, bits = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(entry) ?? [];
+  return bits >= 1 && bits <= ADDRESS_BITS[isIP(address)];
+}
+
+function trustedProxies(value) {
+  const entries = value.split(/[\s,;]+/).filter(Boolean);
+  const wrong = entries.find(entry => !isAddressOrRange(entry));
+  if (wrong) {
+    throw new StartupError(
+      `TRUSTED_PROXIES must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8, not "${wrong}".`,
+    );
+  }
+  return entries;
+}
+
+const folder = value => value && path.resolve(untildify(value));
+
+const folderList = value =>
+  value
+    .split(path.delimiter)
+    .map(entry => folder(entry.trim()))
+    .filter(Boolean);
+
+// A folder inside another would show its tracks to the members of both.
+function refuseOverlap(folders) {
+  const real = folders.map(each =>
+    path.join(existsSync(each) ? realpathSync(each) : each, path.sep),
+  );
+  real.forEach((outer, outerIndex) => {
+    const innerIndex = real.findIndex(
+      (inner, index) => index !== outerIndex && inner.startsWith(outer),
+    );
+    if (innerIndex >= 0) {
+      throw new StartupError(
+        `Music folders may not overlap, but ${folders[innerIndex]} is, or lies inside, ${folders[outerIndex]}. Check MUSIC_DIR, EXTRA_MUSIC_DIRS and DEMO_MUSIC_DIR.`,
+      );
+    }
+  });
+}
+
+/** Checks the server's variables. A blank one counts as not set. */
+export function readSettings(environment) {
+  const read = (name, fallback = null) => environment[name]?.trim() || fallback;
+  const readNumber = (name, fallback, limits) =>
+    wholeNumber(name, read(name, fallback), limits);
+  const settings = {
+    databaseUrl: databaseUrl(read('DATABASE_URL')),
+    serverName: read('SERVER_NAME', 'Woodnote'),
+    musicDir: folder(read('MUSIC_DIR')),
+    extraMusicDirs: folderList(read('EXTRA_MUSIC_DIRS', '')),
+    demoMusicDir: folder(read('DEMO_MUSIC_DIR')),
+    dataDir: folder(read('DATA_DIR', './data')),
+    basePath: basePath(read('BASE_PATH', '/')),
+    host: read('HOST', '0.0.0.0'),
+    port: readNumber('PORT', DEFAULT_PORT, { max: 65535 }),
+    trustedProxies: trustedProxies(read('TRUSTED_PROXIES', '')),
+    discovery: onOrOff('DISCOVERY', read('DISCOVERY', 'on')),
+    analysis: onOrOff('ANALYSIS', read('ANALYSIS', 'on')),
+    scanEveryMs: readNumber('SCAN_EVERY_MINUTES', 15, { max: 9999 }) * 60_000,
+    conversionCacheMb: readNumber('CONVERSION_CACHE_MB', 2048, {
+      min: 1,
+      max: 9_999_999,
+    }),
+    ffmpegPath: read('FFMPEG_PATH', 'ffmpeg'),
+  };
+  refuseOverlap(
+    [
+      settings.musicDir,
+      ...settings.extraMusicDirs,
+      settings.demoMusicDir,
+    ].filter(Boolean),
+  );
+  return settings;
+}

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import { boolean, object, string } from '../http/schemas.js';
+import { findServerId } from './statusQueries.js';
+
+const { version } = JSON.parse(
+  readFileSync(new URL('../../package.json', import.meta.url)),
+);
+
+export async function registerStatusRoutes(api, { db, settings, ffmpegPath }) {
+  const identity = {
+    id: await findServerId(db),
+    name: settings.serverName,
+    version,
+    demo: settings.demoMusicDir !== null,
+    converts: ffmpegPath !== null,
+  };
+
+  api.get('/ping', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Identify this server',
+      response: {
+        200: object({
+          id: string,
+          name: string,
+          version: string,
+          demo: boolean,
+          converts: boolean,
+        }),
+      },
+    },
+    handler: () => identity,
+  });
+
+  api.get('/health', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Answer 200 while the database answers, and 503 otherwise',
+      response: { 200: object({ status: string }) },
+    },
+    async handler() {
+      await findServerId(db);
+      return { status: 'ok' };
+    },
+  });
+}
