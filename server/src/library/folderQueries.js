@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+
+/**
+ * Records the folders that the settings name, and returns them as
+ * `{ id, kind, path }`. The main and demo folders keep their ids at any path.
+ */
+export function saveMusicFolders(
+  db,
+  { musicDir, demoMusicDir, extraMusicDirs },
+) {
+  return db.transaction(async tx => {
+    await tx.run(sql`
+      update music_folders
+      set path = case kind when 'main' then ${musicDir} when 'demo' then ${demoMusicDir} else path end`);
+    await tx.run(sql`
+      insert into music_folders (kind, path)
+      select 'extra', unnest(${extraMusicDirs}::text[])
+      on conflict do nothing`);
+    await tx.run(sql`
+      update music_folders
+      set in_use = path is not null and (kind <> 'extra' or path = any(${extraMusicDirs}))`);
+    return tx.rows(
+      sql`select id, kind, path from music_folders where in_use order by id`,
+    );
+  });
+}
+
+/** The id of the `main` or the `demo` folder. Both exist even while unset. */
+export async function findFolderId(db, kind) {
+  const { id } = await db.row(
+    sql`select id from music_folders where kind = ${kind}`,
+  );
+  return id;
+}
+
+export const listExtraFolders = db =>
+  db.rows(
+    sql`select id, path from music_folders where kind = 'extra' order by id desc`,
+  );
+
+export const sampleFiles = (db, folderId) =>
+  db.rows(sql`
+    select path, size_bytes::float8 as "sizeBytes" from tracks
+    where folder_id = ${folderId} order by available desc, hashint8(id) limit 40`);
+
+export const moveFolder = (db, id, path) =>
+  db.run(sql`update music_folders set path = ${path} where id = ${id}`);

@@ -1,0 +1,15 @@
+import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
+import { registerItemRoutes } from './itemRoutes.js';
+import { registerListRoutes } from './listRoutes.js';
+import { registerSearchRoutes } from './search/searchRoutes.js';
+import { createVocabularies } from './search/vocabularies.js';
+import { registerSummaryRoutes } from './summaryRoutes.js';
+
+export function registerLibrary(api, context) {
+  const vocabularies = createVocabularies(context);
+  registerSummaryRoutes(api, { ...context, vocabularies });
+  registerListRoutes(api, context);
+  registerItemRoutes(api, context);
+  registerSearchRoutes(api, { ...context, vocabularies });
+  registerArtworkRoutes(api, context);
+}

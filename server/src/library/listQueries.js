@@ -1,0 +1,61 @@
+import sql, { join, raw } from 'sql-template-tag';
+
+// A list is `{ id, from, conditions, keys }`. Its keys ascend, and together they are unique.
+// A row's `place` is the values of its keys, as text.
+export const textKey = value => ({ value, type: 'text' });
+export const numberKey = value => ({ value, type: 'bigint' });
+
+const valuesOf = keys => join(keys.map(key => key.value));
+const keyName = (key, at) => raw(`key${at}`);
+const namedKeys = keys =>
+  join(keys.map((key, at) => sql`${key.value} as ${keyName(key, at)}`));
+const placeOf = keys => sql`array[${join(keys.map(keyName))}]::text[]`;
+const rowsOf = (list, more = []) =>
+  sql`from ${list.from} where ${join([...list.conditions, ...more].filter(Boolean), ' and ')}`;
+
+function beyond({ keys, indexedKeys }, place) {
+  const bounds = keys.map((key, at) => sql`${place[at]}::${raw(key.type)}`);
+  return [
+    sql`(${valuesOf(keys)}) > (${join(bounds)})`,
+    // Keys of two tables reach an index only when the first table's are compared alone.
+    indexedKeys &&
+      sql`(${valuesOf(keys.slice(0, indexedKeys))}) >= (${join(bounds.slice(0, indexedKeys))})`,
+  ];
+}
+
+/** The `{ id, place }` of the rows that follow the place `after`, or of the first ones. */
+export const findPlaces = (db, list, { after, skip, limit }) =>
+  db.rows(sql`
+    select id, ${placeOf(list.keys)} as place from (
+      select ${list.id} as id, ${namedKeys(list.keys)}
+      ${rowsOf(list, after && beyond(list, after))}
+      order by ${valuesOf(list.keys)} offset ${skip} limit ${limit}
+    ) page
+    order by ${join(list.keys.map(keyName))}`);
+
+export async function countRows(db, list) {
+  const { total } = await db.row(
+    sql`select count(*)::integer as total ${rowsOf(list)}`,
+  );
+  return total;
+}
+
+/** The place of every `stride`th row. */
+export async function findMilestones(db, list, stride) {
+  const rows = await db.rows(sql`
+    select ${placeOf(list.keys)} as place from (
+      select ${namedKeys(list.keys)}, row_number() over (order by ${valuesOf(list.keys)}) as number
+      ${rowsOf(list)}
+    ) numbered
+    where number % ${stride} = 0 order by number`);
+  return rows.map(row => row.place);
+}
+
+/** How many rows fall under each label of the A to Z index. */
+export function countByInitial(db, list) {
+  const [{ value: name }] = list.keys;
+  return db.rows(sql`
+    select case when ${name} < 'a' then '#' when ${name} >= '{' then '…' else upper(left(${name}, 1)) end as label,
+      count(*)::integer as count
+    ${rowsOf(list)} group by 1 order by 1`);
+}

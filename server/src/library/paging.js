@@ -1,0 +1,91 @@
+import { LRUCache } from 'lru-cache';
+import { PAGE_SIZE } from '../../../protocol/server.js';
+import { readCursor, writeCursor } from './cursors.js';
+import {
+  countByInitial,
+  countRows,
+  findMilestones,
+  findPlaces,
+} from './listQueries.js';
+import { findTotals } from './totalsQueries.js';
+
+// One for each page of the usual size, so that such a page skips no rows.
+const MILESTONE_ROWS = PAGE_SIZE.default;
+const REMEMBERED_FACTS = 200;
+const REMEMBERED_ROWS = 30_000;
+
+/** Pages through the lists of browsedKinds.js, as cheaply at their end as at their start. */
+export function createPaging(db) {
+  const facts = new LRUCache({
+    max: REMEMBERED_FACTS,
+    maxSize: REMEMBERED_ROWS,
+    sizeCalculation: fact => fact.length || 1,
+    ignoreFetchAbort: true,
+    fetchMethod: (key, stale, { context: find }) => find(),
+  });
+
+  async function open(kind, caller, choice) {
+    const name = JSON.stringify([kind.name, Object.entries(choice).sort()]);
+    const totals = await findTotals(db, caller);
+    const list = kind.list(caller, choice, totals);
+    // Likes and plays change a personal list without a new revision of the library.
+    const remember = (fact, find) =>
+      list.personal
+        ? find()
+        : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
+    return { list, name, totals, remember };
+  }
+
+  async function startAt({ list, remember }, offset) {
+    if (offset < MILESTONE_ROWS || list.personal) {
+      return { skip: offset };
+    }
+    const milestones = await remember('milestones', () =>
+      findMilestones(db, list, MILESTONE_ROWS),
+    );
+    const passed = Math.min(
+      Math.floor(offset / MILESTONE_ROWS),
+      milestones.length,
+    );
+    return {
+      after: milestones[passed - 1],
+      skip: offset - passed * MILESTONE_ROWS,
+    };
+  }
+
+  return {
+    async page(kind, caller, { limit, cursor, offset, ...choice }) {
+      const opened = await open(kind, caller, choice);
+      const { list, name, totals, remember } = opened;
+      const start = cursor
+        ? { after: readCursor(name, list.keys, cursor), skip: offset }
+        : await startAt(opened, offset);
+      const [places, total] = await Promise.all([
+        findPlaces(db, list, { ...start, limit: limit + 1 }),
+        list.whole
+          ? totals[kind.name]
+          : remember('total', () => countRows(db, list)),
+      ]);
+      const ids = places.slice(0, limit).map(({ id }) => id);
+      return {
+        items: await kind.find(db, caller, ids),
+        nextCursor:
+          places.length > limit
+            ? writeCursor(name, places[limit - 1].place)
+            : null,
+        total,
+      };
+    },
+
+    /** Where each initial begins in an alphabetical list. */
+    async index(kind, caller, choice) {
+      const { list, remember } = await open(kind, caller, choice);
+      const initials = await remember('index', () => countByInitial(db, list));
+      let passed = 0;
+      return initials.map(({ label, count }) => {
+        passed += count;
+        return { label, count, offset: passed - count };
+      });
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { sortKey } from '../../../../protocol/textKeys.js';
+import { findAlbums } from '../albumQueries.js';
+import { findArtists } from '../artistQueries.js';
+import { findTracks } from '../trackQueries.js';
+import { findMatches } from './searchQueries.js';
+import { forgivingQuery, mayHoldTypo } from './typos.js';
+import { queryTerms, wordQuery } from './wordQuery.js';
+
+const NOTHING = { tracks: [], albums: [], artists: [] };
+
+const isEmpty = found => Object.values(found).every(ids => ids.length === 0);
+
+export function createSearch({ db, vocabularies }) {
+  async function findDespiteTypo(caller, terms, limit) {
+    const words = forgivingQuery(terms, await vocabularies.wordsFor(caller));
+    return words
+      ? findMatches(db, caller, { words, start: null, limit })
+      : NOTHING;
+  }
+
+  return async function search(caller, { q: query, limit }) {
+    const terms = queryTerms(query);
+    const exact =
+      terms.length > 0
+        ? await findMatches(db, caller, {
+            words: wordQuery(terms),
+            start: sortKey(query),
+            limit,
+          })
+        : NOTHING;
+    const forgiving = isEmpty(exact) && mayHoldTypo(terms);
+    const found = forgiving
+      ? await findDespiteTypo(caller, terms, limit)
+      : exact;
+    const load = (find, ids) => (ids.length > 0 ? find(db, caller, ids) : []);
+    const [tracks, albums, artists] = await Promise.all([
+      load(findTracks, found.tracks),
+      load(findAlbums, found.albums),
+      load(findArtists, found.artists),
+    ]);
+    return { tracks, albums, artists, corrected: forgiving && !isEmpty(found) };
+  };
+}

@@ -1,0 +1,34 @@
+import {
+  SEARCH_MAX_CHARS,
+  SEARCH_RESULTS,
+} from '../../../../protocol/browsing.js';
+import { array, between, boolean, object, text } from '../../http/schemas.js';
+import { albumSchema, artistSchema } from '../browseSchemas.js';
+import { trackSchema } from '../librarySchemas.js';
+import { createSearch } from './search.js';
+
+export function registerSearchRoutes(api, context) {
+  const search = createSearch(context);
+
+  api.get(
+    '/search',
+    {
+      schema: {
+        summary: 'Find tracks, albums and artists, best first',
+        querystring: object(
+          { q: text(SEARCH_MAX_CHARS) },
+          { limit: between({ min: 1, ...SEARCH_RESULTS }) },
+        ),
+        response: {
+          200: object({
+            tracks: array(trackSchema),
+            albums: array(albumSchema),
+            artists: array(artistSchema),
+            corrected: boolean,
+          }),
+        },
+      },
+    },
+    ({ caller, query }) => search(caller, query),
+  );
+}

@@ -1,0 +1,37 @@
+import { summarySchema } from './browseSchemas.js';
+import { countArtists, findTotals } from './totalsQueries.js';
+
+export function registerSummaryRoutes(
+  api,
+  { db, scanner, analysis, ffmpegPath, vocabularies },
+) {
+  api.get(
+    '/library',
+    {
+      schema: {
+        summary: "Count the caller's music, and follow its scan and analysis",
+        response: { 200: summarySchema },
+      },
+    },
+    async ({ caller }) => {
+      // Asked first, so that an idle scan never stands beside counts from before its end.
+      const scan = await scanner.status(caller.folderIds);
+      const [totals, artists, analysisStatus] = await Promise.all([
+        findTotals(db, caller),
+        countArtists(db, caller),
+        analysis.status(caller.folderIds),
+      ]);
+      // Apps ask this as they open and after each change, well before anyone searches.
+      if (scan.state === 'idle') {
+        vocabularies.prepare(caller, totals.revision);
+      }
+      return {
+        ...totals,
+        artists,
+        scan,
+        analysis: analysisStatus,
+        ffmpeg: ffmpegPath !== null,
+      };
+    },
+  );
+}

@@ -1,0 +1,25 @@
+import sql from 'sql-template-tag';
+
+/** True for a row of a totals table that counts one of the caller's folders. */
+export const inOwnFolders = caller =>
+  sql`folder_id = any(${caller.folderIds}::bigint[])`;
+
+/** The caller's `tracks` and `albums`, and a `revision` that differs after any change to them. */
+export const findTotals = (db, caller) =>
+  db.row(
+    sql`
+      select coalesce(sum(tracks), 0)::integer as tracks, coalesce(sum(albums), 0)::integer as albums,
+        coalesce(string_agg(folder_id || '.' || revision, '-' order by folder_id), '') as revision
+      from folder_totals where ${inOwnFolders(caller)}`,
+    'library-totals',
+  );
+
+export async function countArtists(db, caller) {
+  const { artists } = await db.row(
+    sql`
+      select count(distinct artist_id)::integer as artists
+      from artist_totals where tracks > 0 and ${inOwnFolders(caller)}`,
+    'artist-total',
+  );
+  return artists;
+}

@@ -1,0 +1,59 @@
+import sql from 'sql-template-tag';
+
+/** True for a track `t` that exists and lies in one of the caller's folders. */
+export const trackIsVisible = caller =>
+  sql`(t.available and t.folder_id = any(${caller.folderIds}::bigint[]))`;
+
+export const trackCredits = artistId =>
+  sql`t.artist_ids @> array[${artistId}::bigint]`;
+
+/** The URL of the cover joined as `art`, or null. */
+export const artworkUrl = caller =>
+  sql`(${caller.basePath}::text || '/api/artwork/' || art.id || '?v=' || art.revision)`;
+
+/** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
+export const trackColumns = caller => sql`
+  t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
+  t.album_id as "albumId", al.title as "albumTitle",
+  al.artist_id as "albumArtistId", al.artist_name as "albumArtistName",
+  ${artworkUrl(caller)} as "artworkUrl",
+  t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
+  t.year, t.genres, t.duration_ms as "durationMs",
+  t.container, t.codec, t.lossless, t.sample_rate as "sampleRate", t.size_bytes::float8 as "sizeBytes",
+  coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
+  coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain",
+  coalesce(an.bpm, t.tag_bpm) as bpm, an.bpm_confidence as "bpmConfidence",
+  an.intro_end_ms as "introEndMs", an.outro_start_ms as "outroStartMs",
+  an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
+  an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",
+  t.has_lyrics as "hasLyrics", coalesce(lk.liked, false) as liked`;
+
+export const trackJoins = caller => sql`
+  join albums al on al.id = t.album_id
+  left join artworks art on art.id = al.artwork_id
+  left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
+  left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId}`;
+
+/** Tracks in the order of `ids`, repeats kept, without those the caller may not see. */
+export function findTracks(db, caller, ids) {
+  return db.rows(
+    sql`
+      select ${trackColumns(caller)}
+      from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+      join tracks t on t.id = wanted.id
+      ${trackJoins(caller)}
+      where ${trackIsVisible(caller)}
+      order by wanted.place`,
+    'tracks-by-id',
+  );
+}
+
+/** In play order. */
+export const findTracksOfAlbum = (db, caller, albumId) =>
+  db.rows(
+    sql`
+      select ${trackColumns(caller)} from tracks t ${trackJoins(caller)}
+      where t.album_id = ${albumId} and ${trackIsVisible(caller)}
+      order by t.position, t.id`,
+    'tracks-of-album',
+  );

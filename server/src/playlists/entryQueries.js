@@ -1,0 +1,57 @@
+import sql from 'sql-template-tag';
+import {
+  artworkUrl,
+  trackColumns,
+  trackIsVisible,
+  trackJoins,
+} from '../library/trackQueries.js';
+
+const COVERS_FROM_FIRST = 100;
+
+const visibleEntries = (caller, playlistId) => sql`
+  playlist_entries e join tracks t on t.id = e.track_id
+  where e.playlist_id = ${playlistId} and ${trackIsVisible(caller)}`;
+
+export const tallyEntries = (db, caller, playlistId) =>
+  db.row(sql`
+    select count(t.id)::integer as "trackCount", (count(*) - count(t.id))::integer as "unavailableCount",
+      coalesce(sum(t.duration_ms), 0)::float8 as "durationMs"
+    from playlist_entries e left join tracks t on t.id = e.track_id and ${trackIsVisible(caller)}
+    where e.playlist_id = ${playlistId}`);
+
+/** The first four different covers. */
+export const findArtworkUrls = (db, caller, playlistId) =>
+  db.row(sql`
+    select array(
+      select ${artworkUrl(caller)}
+      from (
+        select e.position, t.album_id from ${visibleEntries(caller, playlistId)}
+        order by e.position limit ${COVERS_FROM_FIRST}
+      ) opening
+      join albums al on al.id = opening.album_id join artworks art on art.id = al.artwork_id
+      group by art.id order by min(opening.position) limit 4
+    ) as "artworkUrls"`);
+
+export const findTrackIds = (db, caller, playlistId) =>
+  db.row(sql`
+    select coalesce(json_agg(t.id::text order by e.position), '[]') as "trackIds"
+    from ${visibleEntries(caller, playlistId)}`);
+
+/** Tracks with their `entryId`, in order, or shuffled by `seed`. */
+export function listEntries(db, caller, playlistId, { offset, limit, seed }) {
+  const order =
+    seed === undefined ? sql`e.position` : sql`hashint8extended(e.id, ${seed})`;
+  return db.rows(sql`
+    select chosen.id as "entryId", ${trackColumns(caller)}
+    from (
+      select e.id, e.track_id, ${order} as place from ${visibleEntries(caller, playlistId)}
+      order by place offset ${offset} limit ${limit}
+    ) chosen
+    join tracks t on t.id = chosen.track_id ${trackJoins(caller)}
+    order by chosen.place`);
+}
+
+export const listEntryFiles = (db, caller, playlistId) =>
+  db.rows(sql`
+    select t.path, t.title, t.artist_name as "artistName", t.duration_ms as "durationMs"
+    from ${visibleEntries(caller, playlistId)} order by e.position`);

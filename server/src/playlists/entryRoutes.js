@@ -1,0 +1,113 @@
+import { SHUFFLE_SEED } from '../../../protocol/browsing.js';
+import {
+  array,
+  between,
+  integer,
+  libraryId,
+  nullable,
+  object,
+  page,
+  string,
+  uuid,
+} from '../http/schemas.js';
+import { cursorAfter, shortListFields } from '../http/shortList.js';
+import { addEntries, moveEntry, removeEntry } from './entries.js';
+import { listEntries } from './entryQueries.js';
+import { saveEdit } from './playlistQueries.js';
+import { getPlaylist, withOwnPlaylist } from './playlists.js';
+import { entrySchema, trackIdsSchema } from './playlistSchemas.js';
+
+const entryParams = object({ id: uuid, entryId: libraryId });
+const afterEntryId = {
+  ...nullable(libraryId),
+  description: 'Null means at the start',
+};
+const edited = {
+  200: object({ revision: integer }, { entryIds: array(string) }),
+};
+
+/** Edits name entries, not places, so those from two devices merge. */
+export function registerEntryRoutes(api, { db, viewFor }) {
+  const editing = (edit, kind) => request =>
+    withOwnPlaylist(
+      db,
+      request.caller,
+      request.params.id,
+      async (tx, { id }) => ({
+        entryIds: await edit(tx, request),
+        ...(await saveEdit(tx, id, { edited: true, ...kind })),
+      }),
+    );
+
+  api.get('/playlists/:id/entries', {
+    schema: {
+      summary: "List a playlist's tracks, in order or shuffled by `seed`",
+      params: object({ id: uuid }),
+      querystring: object(
+        {},
+        {
+          ...shortListFields,
+          offset: between({ min: 0, max: 1e9, default: 0 }),
+          seed: between({ min: 0, max: SHUFFLE_SEED.max }),
+        },
+      ),
+      response: { 200: page(entrySchema) },
+    },
+    async handler({ caller, params, query }) {
+      const offset = Number(query.cursor ?? query.offset);
+      const [{ tally }, playlist] = await Promise.all([
+        viewFor(caller),
+        getPlaylist(db, caller, params.id),
+      ]);
+      const [{ trackCount: total }, items] = await Promise.all([
+        tally(playlist),
+        listEntries(db, caller, playlist.id, { ...query, offset }),
+      ]);
+      return {
+        items,
+        total,
+        nextCursor: cursorAfter(offset + query.limit, total),
+      };
+    },
+  });
+
+  api.post('/playlists/:id/entries', {
+    config: { access: 'ownDevice' },
+    schema: {
+      summary: 'Add tracks to a playlist, at its end or after an entry',
+      params: object({ id: uuid }),
+      body: object({ trackIds: trackIdsSchema }, { afterEntryId }),
+      response: edited,
+    },
+    handler: editing((tx, { caller, params, body }) =>
+      addEntries(tx, caller, params.id, body),
+    ),
+  });
+
+  api.patch('/playlists/:id/entries/:entryId', {
+    config: { access: 'ownDevice' },
+    schema: {
+      summary: 'Move an entry',
+      params: entryParams,
+      body: object({ afterEntryId }),
+      response: edited,
+    },
+    handler: editing(
+      (tx, { params, body }) =>
+        moveEntry(tx, params.id, params.entryId, body.afterEntryId),
+      { isMove: true },
+    ),
+  });
+
+  api.delete('/playlists/:id/entries/:entryId', {
+    config: { access: 'ownDevice' },
+    schema: {
+      summary: 'Remove an entry',
+      params: entryParams,
+      response: edited,
+    },
+    handler: editing((tx, { params }) =>
+      removeEntry(tx, params.id, params.entryId),
+    ),
+  });
+}

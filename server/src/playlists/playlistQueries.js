@@ -1,0 +1,61 @@
+import sql from 'sql-template-tag';
+import { lockUser } from '../accounts/userQueries.js';
+
+// Lines of an imported file name paths, so they show only to an owner who has that folder.
+const visiblePlaylists = (caller, condition) => sql`
+  select p.id, p.owner_id as "ownerId", u.username as "ownerName", p.name, p.shared,
+    p.updated_at as "updatedAt", p.revision, p.revision - p.moves as "tallyRevision",
+    case when p.owner_id = ${caller.userId} and p.source_folder_id = any(${caller.folderIds}::bigint[])
+      then p.unmatched_lines else '{}' end as "unmatchedLines"
+  from playlists p join users u on u.id = p.owner_id
+  where not p.deleted and ${condition}
+    and (p.owner_id = ${caller.userId} or (p.shared and ${caller.role !== 'guest'}))`;
+
+/** The caller's own first, then those that others share; each lot by last change. */
+export const listPlaylists = (db, caller) =>
+  db.rows(
+    sql`${visiblePlaylists(caller, sql`true`)} order by p.owner_id <> ${caller.userId}, p.updated_at desc, p.id`,
+  );
+
+export const findPlaylist = (db, caller, id) =>
+  db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');
+
+/** Edits take turns, so each sees what the one before it did. */
+export const lockPlaylist = (tx, caller, id) =>
+  tx.row(sql`${visiblePlaylists(caller, sql`p.id = ${id}`)} for update of p`);
+
+/** Holds the user until the transaction ends, so that playlists made at once are all counted. */
+export async function countOwnPlaylists(tx, caller) {
+  await lockUser(tx, caller.userId);
+  const { count } = await tx.row(sql`
+    select count(*)::integer from playlists where owner_id = ${caller.userId} and source_path is null`);
+  return count;
+}
+
+export const insertPlaylist = (tx, caller, { name, shared }) =>
+  tx.row(
+    sql`insert into playlists (owner_id, name, shared) values (${caller.userId}, ${name}, ${shared}) returning id`,
+  );
+
+/** `edited` stops scans from refilling an imported playlist. */
+export const saveEdit = (
+  tx,
+  id,
+  { name = null, shared = null, edited = false, isMove = false },
+) =>
+  tx.row(sql`
+    update playlists
+    set name = coalesce(${name}, name), shared = coalesce(${shared}, shared), edited = edited or ${edited},
+      revision = revision + 1, moves = moves + ${Number(isMove)}, updated_at = now()
+    where id = ${id} returning revision`);
+
+/** An imported playlist leaves a mark, or the next scan would bring it back. */
+export async function deletePlaylist(tx, id) {
+  await tx.run(sql`delete from playlist_entries where playlist_id = ${id}`);
+  await tx.run(
+    sql`delete from playlists where id = ${id} and source_path is null`,
+  );
+  await tx.run(
+    sql`update playlists set deleted = true, shared = false where id = ${id}`,
+  );
+}

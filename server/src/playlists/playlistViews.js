@@ -1,0 +1,45 @@
+import { LRUCache } from 'lru-cache';
+import { findTotals } from '../library/totalsQueries.js';
+import { findArtworkUrls, findTrackIds, tallyEntries } from './entryQueries.js';
+
+const CACHE_BYTES = 8 * 1024 * 1024;
+const roughBytes = ({ trackIds = [] }) => 600 + trackIds.length * 32;
+
+/**
+ * What a playlist holds for one caller. Working that out reads every entry, so it is
+ * remembered under the revisions of the playlist and of the caller's library.
+ */
+export function createPlaylistViews(db) {
+  const cache = new LRUCache({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: roughBytes,
+  });
+
+  return async function viewFor(caller) {
+    const library = await findTotals(db, caller);
+
+    async function remembered(find, { id }, revision) {
+      const key = [find.name, id, revision, library.revision].join(' ');
+      const found = cache.get(key) ?? (await find(db, caller, id));
+      cache.set(key, found);
+      return found;
+    }
+
+    const tally = playlist =>
+      remembered(tallyEntries, playlist, playlist.tallyRevision);
+    const summary = async playlist => ({
+      ...playlist,
+      ...(await tally(playlist)),
+      ...(await remembered(findArtworkUrls, playlist, playlist.revision)),
+    });
+    const whole = async playlist => ({
+      ...(await summary(playlist)),
+      ...(await remembered(findTrackIds, playlist, playlist.revision)),
+    });
+    return {
+      tally,
+      describe: (playlist, { trackIds = true } = {}) =>
+        (trackIds ? whole : summary)(playlist),
+    };
+  };
+}

@@ -1,0 +1,98 @@
+import {
+  PLAYLISTS_MAX,
+  PLAYLIST_NAME_MAX,
+  playlistNameProblem,
+  tidyPlaylistName,
+} from '../../../protocol/playlists.js';
+import { badRequest, forbidden, notFound } from '../errors.js';
+import { addEntries, changedElsewhere, replaceEntries } from './entries.js';
+import { findTrackIds } from './entryQueries.js';
+import {
+  countOwnPlaylists,
+  findPlaylist,
+  insertPlaylist,
+  lockPlaylist,
+  saveEdit,
+} from './playlistQueries.js';
+
+function checkFields(caller, { name, shared }) {
+  const problem = name !== undefined && playlistNameProblem(name);
+  if (problem) {
+    throw badRequest(
+      `A playlist's name has 1 to ${PLAYLIST_NAME_MAX} characters`,
+      problem,
+    );
+  }
+  if (shared && caller.role === 'guest') {
+    throw forbidden('Guests cannot share playlists', 'members_only');
+  }
+  return { name: name && tidyPlaylistName(name), shared };
+}
+
+export async function getPlaylist(db, caller, id, find = findPlaylist) {
+  const playlist = await find(db, caller, id);
+  if (!playlist) {
+    throw notFound('Playlist');
+  }
+  return playlist;
+}
+
+/** Runs `edit(tx, playlist)` on a playlist of the caller's own. */
+export const withOwnPlaylist = (db, caller, id, edit) =>
+  db.transaction(async tx => {
+    const playlist = await getPlaylist(tx, caller, id, lockPlaylist);
+    if (playlist.ownerId !== caller.userId) {
+      throw forbidden(
+        'Only its owner can change a playlist. Copy it to make your own',
+      );
+    }
+    return edit(tx, playlist);
+  });
+
+export async function createPlaylist(
+  db,
+  caller,
+  { name, shared = false, trackIds = [] },
+) {
+  const fields = checkFields(caller, { name, shared });
+  const most = PLAYLISTS_MAX[caller.role] ?? PLAYLISTS_MAX.member;
+  return db.transaction(async tx => {
+    if ((await countOwnPlaylists(tx, caller)) >= most) {
+      throw badRequest(
+        `You can have at most ${most} playlists`,
+        'too_many_playlists',
+      );
+    }
+    const { id } = await insertPlaylist(tx, caller, fields);
+    await addEntries(tx, caller, id, { trackIds });
+    return findPlaylist(tx, caller, id);
+  });
+}
+
+/** Given the `revision` that the caller last saw, it refuses to overwrite a later one. */
+export const changePlaylist = (
+  db,
+  caller,
+  id,
+  { revision, trackIds, ...fields },
+) =>
+  withOwnPlaylist(db, caller, id, async (tx, playlist) => {
+    if (revision !== undefined && revision !== playlist.revision) {
+      throw changedElsewhere();
+    }
+    const { name, shared } = checkFields(caller, fields);
+    if (trackIds) {
+      await replaceEntries(tx, caller, id, trackIds);
+    }
+    await saveEdit(tx, id, { name, shared, edited: Boolean(name || trackIds) });
+    return findPlaylist(tx, caller, id);
+  });
+
+/** The copy is private, and holds the tracks that the caller can see. */
+export async function copyPlaylist(db, caller, id) {
+  const { name } = await getPlaylist(db, caller, id);
+  return createPlaylist(db, caller, {
+    name,
+    ...(await findTrackIds(db, caller, id)),
+  });
+}

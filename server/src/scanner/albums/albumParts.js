@@ -1,0 +1,163 @@
+import { hash } from 'node:crypto';
+import { groupBy } from '../grouping.js';
+import { countEach, nameKey, usual } from '../names.js';
+import { parentOf } from '../storedPaths.js';
+import { chooseCover } from './chooseCover.js';
+import { UNKNOWN_ARTIST, VARIOUS_ARTISTS, wholeCredit } from './credits.js';
+import { describeTracks } from './describeTracks.js';
+import { formOneRun, haveOwnSlots } from './playOrder.js';
+
+const UNKNOWN_ALBUM = 'Unknown Album';
+const PARTNER = /, | (?:[&+x]|and|with|vs\.?) /;
+
+const groups = (tracks, keyOf) => [...groupBy(tracks, keyOf).values()];
+const ownerOf = track => track.albumArtist ?? track.artist;
+const albumArtistCount = tracks =>
+  countEach(tracks.map(({ albumArtist }) => albumArtist?.key)).size;
+
+// A track that only lacks its album tag joins the one album around it.
+function byTitle(tracks) {
+  const titles = groupBy(tracks, ({ albumTitle }) => nameKey(albumTitle ?? ''));
+  const untitled = titles.get('');
+  if (titles.size !== 2 || !untitled || untitled.length > tracks.length / 2) {
+    return [...titles.values()];
+  }
+  const artists = new Set(
+    tracks.filter(track => track.albumTitle).map(track => ownerOf(track)?.key),
+  );
+  return groups(
+    tracks,
+    track => !ownerOf(track) || artists.has(ownerOf(track).key),
+  );
+}
+
+/** Whether namesake tracks by several artists are one album, or each artist's own. */
+function areOneAlbum(tracks, artistCount, fillsFolder) {
+  if (formOneRun(tracks)) {
+    return true;
+  }
+  const isFlagged = tracks.every(({ compilation }) => compilation);
+  const albumArtists = albumArtistCount(tracks);
+  if (haveOwnSlots(tracks)) {
+    return (
+      isFlagged || albumArtists === 1 || (albumArtists === 0 && fillsFolder)
+    );
+  }
+  // The numbers of a sampler repeat when its discs were ripped into one folder.
+  const isSampler = artistCount > Math.max(2, tracks.length / 2);
+  return albumArtists <= 1 && isSampler && (isFlagged || fillsFolder);
+}
+
+// Years never split an album, unless each of them has a whole run of track numbers.
+function byRelease(tracks) {
+  const years = groups(tracks, ({ year }) => year);
+  const areReleases =
+    years.length > 1 && !haveOwnSlots(tracks) && years.every(formOneRun);
+  return areReleases && years.every(({ length }) => length > 1)
+    ? years
+    : [tracks];
+}
+
+function usualCredit(credits) {
+  const text = usual(credits.map(credit => credit?.text));
+  return credits.find(credit => credit?.text === text);
+}
+
+function albumArtistOf(tracks) {
+  if (albumArtistCount(tracks) === 1) {
+    return usualCredit(tracks.map(({ albumArtist }) => albumArtist));
+  }
+  const credits = tracks.map(ownerOf).filter(Boolean);
+  if (credits.length === 0) {
+    return wholeCredit(tracks[0].folderNames.artist ?? UNKNOWN_ARTIST);
+  }
+  // "Ash & Elm" counts for Ash where Ash also plays alone.
+  const keys = new Set(credits.map(({ key }) => key));
+  function leaderOf({ key }) {
+    const [first] = key.split(PARTNER);
+    return keys.has(first) ? first : key;
+  }
+  const leadKey = usual(credits.map(leaderOf));
+  const lead = credits.filter(credit => leaderOf(credit) === leadKey);
+  const alone = lead.filter(({ key }) => key === leadKey);
+  const isTheirs = tracks.some(({ compilation }) => compilation)
+    ? lead.length === credits.length && lead.length > 1
+    : lead.length > credits.length / 2;
+  return wholeCredit(
+    isTheirs ? usual(alone.map(({ names }) => names[0])) : VARIOUS_ARTISTS,
+  );
+}
+
+function withSettledPlaces(tracks) {
+  const discCount = discOf =>
+    new Set(tracks.map(track => discOf(track) ?? 1)).size;
+  // Discs ripped one at a time are often all tagged as the first.
+  const namesWin =
+    discCount(({ namedDisc, disc }) => namedDisc ?? disc) >
+    discCount(({ disc }) => disc);
+  for (const track of tracks) {
+    track.disc = namesWin
+      ? (track.namedDisc ?? track.disc ?? 1)
+      : (track.disc ?? track.namedDisc);
+  }
+  // The letter of a file "B2 Title" or a number "2B" is a side where all have one and numbers repeat.
+  if (tracks.every(({ namedSide }) => namedSide) && !haveOwnSlots(tracks)) {
+    tracks.forEach(track => (track.side = track.namedSide));
+  }
+  return tracks;
+}
+
+function createPart(directory, tracks, fillsFolder) {
+  const [{ home, folderNames }] = tracks;
+  const taggedTitle = usual(tracks.map(({ albumTitle }) => albumTitle));
+  const title = taggedTitle ?? folderNames.album ?? UNKNOWN_ALBUM;
+  const artist = albumArtistOf(tracks);
+  const stranger =
+    artist.text === VARIOUS_ARTISTS ? wholeCredit(UNKNOWN_ARTIST) : artist;
+  for (const track of tracks) {
+    track.artist ??= stranger;
+    if (nameKey(track.artist.text) === nameKey(artist.text)) {
+      track.artist = { ...track.artist, text: artist.text };
+    }
+    track.albumTitle = title;
+  }
+  // An album that only its folder names is never continued elsewhere.
+  const identity = [artist.key, nameKey(title), taggedTitle ? '' : home];
+  return {
+    key: hash('md5', [directory.folder.id, ...identity].join('\n'), 'base64'),
+    title,
+    artist,
+    year: usual(tracks.map(({ year }) => year)),
+    cover: chooseCover(directory, { title, tracks, fillsFolder }),
+    tracks,
+  };
+}
+
+/** Sorts a directory's tracks into albums, each of which may go on in other directories. */
+export function albumParts(directory) {
+  const all = describeTracks(directory);
+  const folderSizes = countEach(all.map(({ path }) => `/${parentOf(path)}`));
+  function fillsFolder(tracks) {
+    const folders = new Set(tracks.map(({ path }) => `/${parentOf(path)}`));
+    const room = [...folders].reduce((sum, at) => sum + folderSizes.get(at), 0);
+    return tracks.length > room / 2;
+  }
+  function byArtist(tracks) {
+    const owners = groups(tracks, track => ownerOf(track)?.key);
+    const isWhole =
+      owners.length === 1 ||
+      areOneAlbum(tracks, owners.length, fillsFolder(tracks));
+    return isWhole ? [tracks] : owners;
+  }
+  const place = {
+    folder: directory.folder,
+    path: directory.path,
+    pictures: directory.files.filter(({ reading }) => reading?.isPicture),
+  };
+  return groups(all, ({ home }) => home)
+    .flatMap(byTitle)
+    .map(withSettledPlaces)
+    .flatMap(byArtist)
+    .flatMap(byRelease)
+    .map(tracks => createPart(place, tracks, fillsFolder(tracks)));
+}

@@ -1,0 +1,31 @@
+const GENRES_PER_TRACK = 10;
+const GENRE_MAX_CHARS = 60;
+const MEANINGLESS =
+  /^(other|unknown( genre)?|none|misc|genre|default|\P{L}*)$/iu;
+
+/** Equal for "Hip-Hop" and "hip hop", or "Drum & Bass" and "Drum'n'Bass". */
+export const genreKey = genre =>
+  genre
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[&+]|\band\b/g, 'n')
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{N}\p{M}]/gu, '');
+
+const capitalised = genre =>
+  genre === genre.toLowerCase()
+    ? genre.replace(/(?<=^|[ &-])\p{L}/gu, letter => letter.toUpperCase())
+    : genre;
+
+/** The separate, meaningful genres in a track's genre tags. */
+export function tidyGenres(values) {
+  const genres = values
+    .flatMap(value => value.split(/[;,|\\]|(?<!singer)\//i))
+    .map(genre => capitalised(genre.trim()))
+    .filter(
+      genre => genre.length <= GENRE_MAX_CHARS && !MEANINGLESS.test(genre),
+    );
+  const keys = genres.length > 1 ? genres.map(genreKey) : genres;
+  return genres
+    .filter((_, index) => keys.indexOf(keys[index]) === index)
+    .slice(0, GENRES_PER_TRACK);
+}

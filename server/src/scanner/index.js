@@ -1,0 +1,20 @@
+import { registerLyricsRoutes } from './lyrics/lyricsRoutes.js';
+import { createScanner } from './scanner.js';
+import { registerScanRoutes } from './scanRoutes.js';
+
+export async function registerScanner(api, context) {
+  const { settings, db, log, folders, watchMusic } = context;
+  const scanner = createScanner(context);
+  const watch = watchMusic({
+    folders,
+    log,
+    dataDir: settings.dataDir,
+    intervalMs: settings.scanEveryMs,
+    onChange: scanner.start,
+  });
+  api.addHook('onClose', () => Promise.all([watch.close(), scanner.close()]));
+  registerScanRoutes(api, { db, scanner });
+  registerLyricsRoutes(api, context);
+  await scanner.start();
+  return { scanner };
+}

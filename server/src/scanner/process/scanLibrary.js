@@ -1,0 +1,112 @@
+import { PassThrough } from 'node:stream';
+import {
+  findDirectories,
+  replaceListingProblems,
+} from '../save/directoryQueries.js';
+import {
+  completeScan,
+  findScanRequests,
+  findUnsettledFolders,
+  markSettled,
+  withScanLock,
+} from '../scanQueries.js';
+import { findChanges } from '../walk/findChanges.js';
+import { createProgress } from './progress.js';
+
+// Most scans find nothing changed, and loading this would be a tenth of their time.
+const applyChanges = async (scan, changes) =>
+  (await import('../save/applyChanges.js')).applyChanges(scan, changes);
+
+async function saveProblems({ connection }, surveys) {
+  for (const { folder, problems } of surveys) {
+    await replaceListingProblems(connection, folder.id, problems);
+  }
+}
+
+// With nothing known, nothing can have moved, so reading need not wait for the walk.
+async function fillEmptyLibrary(scan) {
+  const changed = new PassThrough({ objectMode: true });
+  const [surveys] = await Promise.all([
+    findChanges({
+      ...scan,
+      knownDirectories: [],
+      onChanged: directory => changed.write(directory),
+    }).finally(() => changed.end()),
+    applyChanges(scan, { changed, gone: [], revisited: [] }),
+  ]);
+  await saveProblems(scan, surveys);
+}
+
+async function updateLibrary(scan, knownDirectories) {
+  const found = [];
+  const surveys = await findChanges({
+    ...scan,
+    knownDirectories,
+    onChanged: directory => found.push(directory),
+  });
+  await saveProblems(scan, surveys);
+  const isInReach = ({ folder }) => !folder.unavailableReason;
+  const changed = found.filter(isInReach);
+  const gone = surveys.filter(isInReach).flatMap(survey => survey.gone);
+  if (changed.length + gone.length > 0) {
+    const revisited = [...changed.filter(({ id }) => id), ...gone];
+    await applyChanges(scan, { changed, gone, revisited });
+  }
+}
+
+async function settle({ connection, progress }) {
+  const unsettled = await findUnsettledFolders(connection);
+  if (unsettled.length > 0) {
+    const { settleLibrary } = await import('../settle/settleLibrary.js');
+    await settleLibrary(
+      connection,
+      unsettled.filter(({ isInUse }) => isInUse),
+    );
+  }
+  unsettled.forEach(({ id }) => progress.changed(id));
+  await progress.report(connection);
+  for (const { id } of unsettled) {
+    await markSettled(connection, id);
+  }
+}
+
+/**
+ * One scan of all the music folders, since a file can move from one to another.
+ * Resolves with the number of audio files in the directories that it saved.
+ */
+export const scanLibrary = ({
+  db,
+  workers,
+  announceChange,
+  musicFolders,
+  ffmpegPath,
+}) =>
+  withScanLock(db, async connection => {
+    const requests = await findScanRequests(
+      connection,
+      musicFolders.map(({ id }) => id),
+    );
+    if (!requests.some(({ isWanted }) => isWanted)) {
+      return 0;
+    }
+    const folders = musicFolders.map(folder => ({
+      ...folder,
+      ...requests.find(({ id }) => id === folder.id),
+      ffmpegPath,
+    }));
+    const progress = createProgress({ db, folders, announceChange });
+    const scan = { db, connection, workers, folders, progress };
+    try {
+      const known = await findDirectories(connection);
+      await (known.length > 0
+        ? updateLibrary(scan, known)
+        : fillEmptyLibrary(scan));
+      await settle(scan);
+    } finally {
+      progress.stop();
+    }
+    for (const folder of folders) {
+      await completeScan(connection, folder);
+    }
+    return progress.savedCount();
+  });

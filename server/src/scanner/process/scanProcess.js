@@ -1,0 +1,60 @@
+import { fork } from 'node:child_process';
+
+const MAIN = new URL('./main.js', import.meta.url);
+// Changes come in bursts, each of which would otherwise start a process.
+const LINGER_MS = 2500;
+// V8 compiles the tag reader anew for each thread, a third of a small scan's work, in helper
+// threads that do not give way to requests. Inlining makes that dearer and reading no faster.
+const COMPILER_FLAGS = ['--no-turbo-inlining', '--v8-pool-size=1'];
+// On Node 20, pg loads all of fetch only to learn where it runs.
+const START_FLAGS = process.version.startsWith('v20.')
+  ? ['--no-experimental-fetch']
+  : [];
+
+/**
+ * Scans run in a process of their own: requests never wait behind them, all of
+ * their memory returns afterwards, and one that hangs on a disk can be ended.
+ */
+export function createScanProcess(request) {
+  let child;
+  let linger;
+  let answer;
+
+  function stop() {
+    clearTimeout(linger);
+    child?.kill('SIGKILL');
+    child = undefined;
+  }
+
+  function start() {
+    const started = fork(MAIN, {
+      execArgv: [...COMPILER_FLAGS, ...START_FLAGS],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const fail = cause =>
+      child === started && answer({ failure: `Its process ended (${cause})` });
+    return started
+      .on('message', result => answer(result))
+      .on('error', ({ message }) => fail(message))
+      .on('exit', (code, signal) => fail(signal ?? code));
+  }
+
+  return {
+    /** Resolves with `{ savedCount }`, or with a `failure` and whether it `isOutage` of the database. */
+    run: () =>
+      new Promise(resolve => {
+        clearTimeout(linger);
+        answer = result => {
+          if (result.failure) {
+            stop();
+          } else {
+            linger = setTimeout(stop, LINGER_MS);
+          }
+          resolve(result);
+        };
+        child ??= start();
+        child.send(request);
+      }),
+    close: () => answer?.({ failure: 'The server is stopping' }),
+  };
+}

@@ -1,0 +1,26 @@
+import { LIBRARY_CHANGED, publish } from '../../database/bus.js';
+import { DatabaseOutage, openDatabase } from '../../database/database.js';
+import { scanLibrary } from './scanLibrary.js';
+
+// Whatever matters reaches the server's log as a failed scan.
+const log = { debug() {}, warn() {} };
+
+/** Returns the function that runs one scan for the server, and gives the answer to send back. */
+export function createScanAnswerer(workers) {
+  let db;
+
+  return async ({ databaseUrl, ...request }) => {
+    db ??= openDatabase(databaseUrl, log);
+    const announceChange = folderId =>
+      publish(db, LIBRARY_CHANGED, { folderId });
+    try {
+      const scan = { db, workers, announceChange, ...request };
+      return { savedCount: await scanLibrary(scan) };
+    } catch (error) {
+      return {
+        failure: error.stack,
+        isOutage: error instanceof DatabaseOutage,
+      };
+    }
+  };
+}

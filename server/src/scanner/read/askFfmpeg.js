@@ -1,0 +1,44 @@
+import { FfmpegFailure, runFfmpeg } from '../../media/ffmpeg.js';
+
+const outputFor = decode => [
+  ...['-map', '0:a:0', ...(decode ? [] : ['-c', 'copy']), '-f', 'null', '-'],
+  ...['-map_metadata', '0', '-map_metadata', '0:s:a:0', '-map_chapters', '-1'],
+  ...['-f', 'ffmetadata', 'pipe:1'],
+];
+
+const tagsIn = ffmetadata =>
+  [...ffmetadata.matchAll(/^([^=;\n]+)=((?:\\[^]|[^\\\n])*)/gm)].map(
+    ([, id, value]) => ({ id, value: value.replace(/\\([^])/g, '$1') }),
+  );
+
+function formatIn(log) {
+  const stream = /^ +Stream #0:.*: Audio: (\w+).*?, (\d+) Hz/m.exec(log);
+  const [, hours, minutes, seconds] =
+    [...log.matchAll(/ time=(\d+):(\d+):([\d.]+)/g)].at(-1) ?? [];
+  return {
+    container: /^Input #0, (\S+), from/m.exec(log)?.[1],
+    codec: stream?.[1],
+    sampleRate: Number(stream?.[2]),
+    duration: hours * 3600 + minutes * 60 + Number(seconds),
+  };
+}
+
+/**
+ * Has ffmpeg go through a whole file, and answers in music-metadata's shape:
+ * `{ format, native }`, both empty where it finds no audio.
+ */
+export async function askFfmpeg(ffmpegPath, file, { decode }) {
+  try {
+    const { bytes, log } = await runFfmpeg(ffmpegPath, {
+      file,
+      output: outputFor(decode),
+      logLevel: 'info',
+    });
+    return { format: formatIn(log), native: { ffmpeg: tagsIn(`${bytes}`) } };
+  } catch (error) {
+    if (!(error instanceof FfmpegFailure) || error.hung || error.crashed) {
+      throw error;
+    }
+    return { format: {}, native: {} };
+  }
+}

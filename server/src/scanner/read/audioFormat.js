@@ -1,0 +1,63 @@
+// Each pattern knows both music-metadata's and ffmpeg's name.
+const CONTAINERS = Object.entries({
+  adts: /^(adts|aac)/i,
+  mp3: /^(mpeg|mp3)$/i,
+  flac: /^flac/i,
+  ogg: /^ogg/i,
+  wavpack: /^(wavpack|wv)/i,
+  wav: /^wav/i,
+  aiff: /^aif/i,
+  asf: /^asf/i,
+  matroska: /^(ebml|matroska)/i,
+  ape: /^(monkey|ape)/i,
+  musepack: /^(musepack|mpc)/i,
+  dsf: /^dsf/i,
+  dff: /^(dsdiff|iff)/i,
+  mp4: /m4[ab]|mp4|iso[m\d]|dash|3gp|^qt/i,
+});
+const CODECS = Object.entries({
+  mp3: /layer ?3|mp3|mpeg\/l3/i,
+  mp2: /layer ?2|mp2|mpeg\/l2/i,
+  aac: /aac/i,
+  alac: /alac/i,
+  flac: /flac/i,
+  tta: /^tta$/,
+  tak: /^tak$/,
+  shorten: /^shorten$/,
+  opus: /opus/i,
+  vorbis: /vorbis/i,
+  dsd: /^ds[dt]/i,
+  pcm: /^pcm(?!_(a|mu)law)|float|not compressed/i,
+});
+const ONLY_CODEC = {
+  asf: 'wma',
+  wavpack: 'wavpack',
+  ape: 'ape',
+  musepack: 'musepack',
+  dsf: 'dsd',
+  dff: 'dsd',
+};
+const LOSSLESS = new Set(
+  'alac flac pcm wavpack ape dsd tta tak shorten'.split(' '),
+);
+
+const ourName = (table, name = '') =>
+  table.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other';
+
+// Their columns hold 32 bits, and a damaged header can claim anything.
+const wholeNumber = value =>
+  value >= 1 && value < 2 ** 31 - 1 ? Math.round(value) : undefined;
+
+/** A reader's description of a file, in the names that the API uses. */
+export function describeFormat(found) {
+  const container = ourName(CONTAINERS, found.container);
+  const codec = ONLY_CODEC[container] ?? ourName(CODECS, found.codec);
+  return {
+    container,
+    codec,
+    lossless: LOSSLESS.has(codec) || /lossless/i.test(found.codec),
+    bitrate: wholeNumber(found.bitrate),
+    sampleRate: wholeNumber(found.sampleRate),
+    seconds: found.duration,
+  };
+}

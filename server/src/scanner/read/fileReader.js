@@ -1,0 +1,75 @@
+import { closeSync, openSync } from 'node:fs';
+import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
+import { reasonForError, REASONS } from '../reasons.js';
+import { parentOf } from '../storedPaths.js';
+import { BlockTokenizer } from './BlockTokenizer.js';
+import { pictureStart } from './picturesIn.js';
+import { readAudioFile } from './readAudioFile.js';
+
+async function readPlaylist(file) {
+  const { playlistLines } = await import('../playlists/playlistLines.js');
+  const lines = playlistLines(file.bytesAt(0, file.fileInfo.size));
+  return lines.length > PLAYLIST_TRACKS_MAX
+    ? { problem: REASONS.hugePlaylist }
+    : { lines };
+}
+
+// The file may be fine where the disk or ffmpeg failed, so the next scan tries again.
+function readingOfFailure(error) {
+  if (error.hung || error.crashed) {
+    return { problem: REASONS.ffmpegFailed, tryAgain: true };
+  }
+  return error.syscall
+    ? { problem: reasonForError(error), tryAgain: true }
+    : { problem: REASONS.noAudio };
+}
+
+/**
+ * Reads a run of neighbouring files. One picture is enough for an album, so
+ * once a track has given one, the tracks after it are read without theirs.
+ */
+export function createFileReader() {
+  let pictured = {};
+
+  async function readAudio(file, path, ffmpegPath) {
+    if (file.fileInfo.size === 0) {
+      return { problem: REASONS.empty };
+    }
+    const read = skipCovers =>
+      readAudioFile(file, { path, ffmpegPath, skipCovers });
+    const albumOf = ({ tags }) =>
+      `${tags?.album}/${tags?.albumArtist ?? tags?.artist}`;
+    const directory = parentOf(path);
+    if (pictured.directory === directory) {
+      const reading = await read(true);
+      if (reading.problem || albumOf(reading) === pictured.album) {
+        return reading;
+      }
+    }
+    const reading = await read(false);
+    pictured = reading.picture ? { directory, album: albumOf(reading) } : {};
+    return reading;
+  }
+
+  const readers = {
+    audio: readAudio,
+    playlist: readPlaylist,
+    image: file => ({ isPicture: pictureStart(file.bytesAt(0, 12)) === 0 }),
+  };
+
+  return async ({ path, kind, size }, { realRoot, ffmpegPath }) => {
+    const onDisk = `${realRoot}/${path}`;
+    let descriptor;
+    try {
+      descriptor = openSync(onDisk, 'r');
+      const file = new BlockTokenizer(descriptor, size);
+      return await readers[kind](file, onDisk, ffmpegPath);
+    } catch (error) {
+      return readingOfFailure(error);
+    } finally {
+      if (descriptor !== undefined) {
+        closeSync(descriptor);
+      }
+    }
+  };
+}

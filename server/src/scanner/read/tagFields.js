@@ -1,0 +1,52 @@
+// music-metadata's `common` has already lost what is needed here: "A1", "122.5", "March 2005".
+const TAG_NAMES = {
+  title: 'TITLE TIT2 TT2 ©NAM INAM NAME',
+  artist: 'ARTIST TPE1 TP1 ©ART AUTHOR IART AUTH',
+  artists: 'ARTISTS',
+  album: 'ALBUM TALB TAL ©ALB ALBUMTITLE IPRD',
+  albumArtist: 'ALBUMARTIST TPE2 TP2 AART',
+  number: 'TRACKNUMBER TRCK TRK TRKN TRACK ITRK IPRT PARTNUMBER',
+  numberFromZero: 'WM/Track',
+  disc: 'DISCNUMBER TPOS TPA DISK DISC PARTOFSET',
+  date: 'DATE TDRC TYER TYE ©DAY YEAR ICRD TDRL RELEASEDATE DATERELEASED ORIGINALDATE ORIGINALYEAR TDOR TORY',
+  genre: 'GENRE TCON TCO ©GEN GNRE IGNR',
+  compilation: 'COMPILATION TCMP TCP CPIL ISCOMPILATION',
+  bpm: 'BPM TBPM TBP TMPO BEATSPERMINUTE TEMPO',
+  trackGain: 'REPLAYGAINTRACKGAIN',
+  albumGain: 'REPLAYGAINALBUMGAIN',
+  trackR128: 'R128TRACKGAIN',
+  albumR128: 'R128ALBUMGAIN',
+  lyrics: 'SYLT SYNCEDLYRICS LYRICS USLT ULT ©LYR UNSYNCEDLYRICS',
+};
+const FIELDS = new Map(
+  Object.entries(TAG_NAMES).flatMap(([field, names]) =>
+    names.split(' ').map((name, rank) => [name, { field, rank }]),
+  ),
+);
+
+// After a format's own kind of tag, in this order. ID3v1 cuts names at 30 characters.
+const LESSER_TAG_TYPES =
+  'ID3v2.4 ID3v2.3 ID3v2.2 APEv2 exif ID3v1 ffmpeg AIFF'.split(' ');
+
+const plainName = id =>
+  id
+    .toUpperCase()
+    .replace(/^(TXXX?:|----:[^:]*:|WM\/|TRACK:|SEGMENT:)/, '')
+    .replace(/^LYRICS[-:].*/, 'LYRICS')
+    .replace(/[ _:]/g, '');
+
+/** Every known tag as `{ field, rank, type, value }`; a lower rank is more to be trusted. */
+export function knownTags(native) {
+  const known = [];
+  for (const [type, tags] of Object.entries(native)) {
+    const typeRank = 100 * LESSER_TAG_TYPES.indexOf(type);
+    for (const { id, value } of tags) {
+      const name = FIELDS.get(id) ?? FIELDS.get(plainName(id));
+      if (name) {
+        const rank = typeRank + name.rank;
+        known.push({ field: name.field, rank, type, value });
+      }
+    }
+  }
+  return known.sort((one, other) => one.rank - other.rank);
+}

@@ -1,0 +1,79 @@
+import { tidyGenres } from '../genres.js';
+import { groupBy } from '../grouping.js';
+import { lyricsInTags } from '../lyrics/lyricsInTags.js';
+import { isPlaceholder } from './placeholders.js';
+import { knownTags } from './tagFields.js';
+import {
+  cleanText,
+  lufsFromR128,
+  lufsFromReplayGain,
+  parseBpm,
+  parseCount,
+  parsePlace,
+  parseYear,
+} from './tagValues.js';
+
+function createLookup(tags) {
+  const byField = groupBy(
+    tags
+      .filter(({ value }) => typeof value !== 'object' && value !== undefined)
+      // A zero byte ends a value. Another may follow, or what an earlier one left.
+      .flatMap(tag =>
+        `${tag.value}`
+          .split('\0')
+          .map(text => ({ tag, text: cleanText(text) })),
+      )
+      .filter(({ text }) => text !== '' && !isPlaceholder(text)),
+    ({ tag }) => tag.field,
+  );
+  return {
+    /** The values of the most trusted tag. */
+    all: field =>
+      (byField.get(field) ?? [])
+        .filter(({ tag }, _, [best]) => tag.rank === best.tag.rank)
+        .map(({ text }) => text),
+    /** The most trusted value that `parse` makes sense of. */
+    first(field, parse = text => text) {
+      for (const { text } of byField.get(field) ?? []) {
+        const parsed = parse(text);
+        if (parsed !== undefined) {
+          return parsed;
+        }
+      }
+    },
+  };
+}
+
+const unlessEmpty = list => (list.length > 0 ? [...new Set(list)] : undefined);
+
+/** What the library keeps of a file's tags. Whatever is missing or senseless is undefined. */
+export function tidyTags(native) {
+  const tags = knownTags(native);
+  const { all, first } = createLookup(tags);
+  const place = first('number', parsePlace);
+  return {
+    title: first('title'),
+    artist: unlessEmpty(all('artist')),
+    artists: unlessEmpty(all('artists')),
+    album: first('album'),
+    albumArtist: unlessEmpty(all('albumArtist')),
+    compilation: /^(1|true|yes)$/i.test(first('compilation')) || undefined,
+    disc: first('disc', parseCount) ?? place?.disc,
+    side: place?.side,
+    letter: place?.letter,
+    number:
+      place?.number ??
+      first('numberFromZero', text => parseCount(`${Number(text) + 1}`)),
+    year: first('date', parseYear),
+    genres: tidyGenres(all('genre')),
+    bpm: first('bpm', parseBpm),
+    trackLufs:
+      first('trackR128', lufsFromR128) ??
+      first('trackGain', lufsFromReplayGain),
+    albumLufs:
+      first('albumR128', lufsFromR128) ??
+      first('albumGain', lufsFromReplayGain),
+    mayBeCut: tags[0]?.type === 'ID3v1' || undefined,
+    hasLyrics: lyricsInTags(tags).length > 0 || undefined,
+  };
+}

@@ -1,0 +1,31 @@
+import { PLAYLIST_TRACKS_MAX } from '../../../protocol/playlists.js';
+
+/** What the owner is told about a file or folder that was left out. */
+export const REASONS = {
+  empty: 'The file is empty',
+  noAudio: 'The file is damaged, incomplete, copy-protected or not audio',
+  needsFfmpeg: 'The file is damaged, or of a kind that needs ffmpeg installed',
+  ffmpegFailed: 'ffmpeg stopped while reading the file',
+  notAFile: 'This is a pipe or a device, not a file',
+  badName: 'The name is not valid UTF-8. Rename it',
+  stalled: 'The disk stopped answering',
+  loop: 'This link leads round in a circle',
+  brokenLink: 'This link leads to nothing',
+  foreignLink: 'This link leads to something other than this folder’s music',
+  noMusic: 'The folder has no music in it now. Is its disk connected?',
+  hugePlaylist: `The playlist has more than ${PLAYLIST_TRACKS_MAX} tracks or 4 MB`,
+  hugeLyrics: 'The lyrics file is larger than 128 KB',
+  scanFailed: 'The scan stopped on an error. The server’s log has the details',
+};
+
+const NO_PERMISSION = 'Woodnote has no permission to read it';
+const BY_ERROR_CODE = {
+  EACCES: NO_PERMISSION,
+  EPERM: NO_PERMISSION,
+  ELOOP: REASONS.loop,
+  ENOENT: 'It was not found. Is its disk connected?',
+  ENOTDIR: 'This is not a folder',
+};
+
+export const reasonForError = ({ code }) =>
+  BY_ERROR_CODE[code] ?? `The disk reported an error (${code})`;

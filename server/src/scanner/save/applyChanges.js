@@ -1,0 +1,123 @@
+import { Readable } from 'node:stream';
+import { albumParts } from '../albums/albumParts.js';
+import { FolderStalled } from '../process/workers.js';
+import { readDirectories } from '../read/readDirectories.js';
+import { REASONS } from '../reasons.js';
+import {
+  MANY_TRACKS,
+  markUnsettled,
+  sampleVisibility,
+} from '../scanQueries.js';
+import { childPath } from '../storedPaths.js';
+import { clearSignatures, findDirectoryFiles } from './directoryQueries.js';
+import { findLooseTracks } from './libraryQueries.js';
+import { saveDirectories, tracksIn } from './saveDirectories.js';
+import { createRecogniser } from './trackIdentity.js';
+
+// Small at first, so that there is something to play at once.
+const FIRST_BATCH_FILES = 25;
+const BATCH_FILES = 800;
+const BATCHES_READ_AHEAD = 3;
+
+async function* inBatches(directories) {
+  let limit = FIRST_BATCH_FILES;
+  let batch = [];
+  let fileCount = 0;
+  for await (const directory of directories) {
+    const isFull = fileCount >= limit;
+    if (isFull || (batch[0] && batch[0].folder.id !== directory.folder.id)) {
+      yield batch;
+      [batch, fileCount, limit] = [[], 0, Math.min(2 * limit, BATCH_FILES)];
+    }
+    batch.push(directory);
+    fileCount += Math.max(1, directory.files.length);
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
+
+async function loadRecogniser(connection, revisited) {
+  const ids = revisited.map(({ id }) => id);
+  // Tracks may now leave these directories, so an interrupted scan must return to all of them.
+  await clearSignatures(connection, ids);
+  const listed = new Set(
+    revisited.flatMap(({ id, path, files }) =>
+      files.map(({ name }) => `${id}/${childPath(path, name)}`),
+    ),
+  );
+  const tracks = await findLooseTracks(connection, ids);
+  for (const track of tracks) {
+    track.isGone = !listed.has(`${track.directoryId}/${track.path}`);
+  }
+  return createRecogniser(tracks);
+}
+
+async function readBatch({ db, workers }, batch) {
+  const [{ folder }] = batch;
+  const earlier = await findDirectoryFiles(
+    db,
+    batch.flatMap(({ id }) => id ?? []),
+  );
+  try {
+    const read = await readDirectories({ workers, folder, batch, earlier });
+    read.forEach(directory => (directory.parts = albumParts(directory)));
+    return read;
+  } catch (error) {
+    if (!(error instanceof FolderStalled)) {
+      throw error;
+    }
+    folder.unavailableReason = REASONS.stalled;
+    return [];
+  }
+}
+
+/**
+ * Reads and saves the `changed` directories, which may still be arriving, then
+ * retires the `gone` ones. `revisited` are those of both that were known before.
+ */
+export async function applyChanges(scan, { changed, gone, revisited }) {
+  const { connection, progress } = scan;
+  const recogniser = await loadRecogniser(connection, revisited);
+  const unsettledIds = new Set();
+  const nowMs = Date.now();
+
+  async function save(directories) {
+    const folderId = directories[0].folder.id;
+    if (!unsettledIds.has(folderId)) {
+      await markUnsettled(connection, folderId);
+      unsettledIds.add(folderId);
+    }
+    await connection.transaction(tx => saveDirectories(tx, directories, nowMs));
+    const wereFew = progress.savedCount() < MANY_TRACKS;
+    directories.forEach(progress.saved);
+    if (wereFew && progress.savedCount() >= MANY_TRACKS) {
+      await sampleVisibility(connection);
+    }
+  }
+
+  // A likely match waits, in case a file that is read later is a certain one.
+  const doubtful = [];
+  const batches = Readable.from(inBatches(changed)).map(
+    batch => readBatch(scan, batch),
+    { concurrency: BATCHES_READ_AHEAD },
+  );
+  for await (const batch of batches) {
+    recogniser.recogniseCertain(batch.flatMap(tracksIn));
+    const ready = [];
+    for (const directory of batch) {
+      const isDoubtful = recogniser.hasLikely(tracksIn(directory));
+      (isDoubtful ? doubtful : ready).push(directory);
+    }
+    if (ready.length > 0) {
+      await save(ready);
+    }
+  }
+  recogniser.recogniseLikely(doubtful.flatMap(tracksIn));
+  const emptied = gone
+    .filter(({ folder }) => !folder.unavailableReason)
+    .map(directory => ({ ...directory, parts: [] }));
+  for await (const batch of inBatches([...doubtful, ...emptied])) {
+    await save(batch);
+  }
+}

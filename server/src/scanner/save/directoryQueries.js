@@ -1,0 +1,49 @@
+import sql from 'sql-template-tag';
+import { insertRows } from './bulkQueries.js';
+
+export const findDirectories = db =>
+  db.rows(
+    sql`select id, folder_id as "folderId", path, signature from scanned_directories`,
+  );
+
+/** Directories with their `files` as they were last read. */
+export async function findDirectoryFiles(db, ids) {
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await db.rows(sql`
+    select id, folder_id as "folderId", path, files from scanned_directories
+    where id = any(${ids}::bigint[])`);
+  return rows.map(({ id, folderId, path, files }) => ({
+    id,
+    folder: { id: folderId },
+    path,
+    files: JSON.parse(files),
+  }));
+}
+
+export const clearSignatures = (db, ids) =>
+  db.run(
+    sql`update scanned_directories set signature = null where id = any(${ids}::bigint[])`,
+  );
+
+export const forgetDirectories = (tx, ids) =>
+  tx.run(sql`
+    with problems as (delete from scan_problems where directory_id = any(${ids}::bigint[]))
+    delete from scanned_directories where id = any(${ids}::bigint[])`);
+
+export const replaceListingProblems = (db, folderId, problems) =>
+  db.transaction(async tx => {
+    await tx.run(
+      sql`delete from scan_problems where folder_id = ${folderId} and directory_id is null`,
+    );
+    await insertRows(
+      tx,
+      'scan_problems',
+      problems.map(({ path, reason }) => ({
+        folder_id: folderId,
+        path,
+        reason,
+      })),
+    );
+  });

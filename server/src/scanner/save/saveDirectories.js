@@ -1,0 +1,111 @@
+import { nameKey } from '../names.js';
+import { assignIds, insertRows, updateRows } from './bulkQueries.js';
+import { forgetDirectories } from './directoryQueries.js';
+import {
+  findArtists,
+  removeArtworks,
+  retireAlbums,
+  retireTracksExcept,
+  updateTracks,
+} from './libraryQueries.js';
+import {
+  albumRow,
+  artistRow,
+  artworkRow,
+  directoryRow,
+  problemRows,
+  trackRow,
+} from './libraryRows.js';
+import { regroupAlbums } from './regroupAlbums.js';
+
+export const tracksIn = ({ parts }) => parts.flatMap(({ tracks }) => tracks);
+
+// Unicode folding can swell a name beyond what PostgreSQL will index.
+const artistKey = name => nameKey(name).slice(0, 600).toWellFormed();
+
+/** Adds the artists that are new, and returns a function from any credited name to its id. */
+async function saveArtists(tx, albums) {
+  const names = new Set();
+  for (const album of albums) {
+    for (const { artist } of [album, ...album.tracks]) {
+      artist.names.forEach(name => names.add(name));
+    }
+  }
+  const spellings = [...names].map(name => ({ name, key: artistKey(name) }));
+  const artists = new Map(spellings.map(artist => [artist.key, artist]));
+  for (const { id, key } of await findArtists(tx, [...artists.keys()])) {
+    artists.get(key).id = id;
+  }
+  const added = [...artists.values()].filter(({ id }) => !id);
+  await assignIds(tx, 'artists', added);
+  await insertRows(tx, 'artists', added.map(artistRow));
+  const ids = new Map(
+    spellings.map(({ name, key }) => [name, artists.get(key).id]),
+  );
+  return name => ids.get(name);
+}
+
+async function saveAlbums(tx, { albums, earlierIds, emptiedIds }, lookups) {
+  await assignIds(tx, 'albums', albums);
+  const rows = wasKnown =>
+    albums
+      .filter(({ known }) => Boolean(known) === wasKnown)
+      .map(album => albumRow(album, lookups));
+  if (earlierIds.length > 0) {
+    await retireAlbums(tx, emptiedIds);
+    await removeArtworks(tx, earlierIds);
+    await updateRows(tx, 'albums', rows(true));
+  }
+  await insertRows(tx, 'albums', rows(false));
+  const covered = albums.filter(({ cover }) => cover);
+  await insertRows(tx, 'artworks', covered.map(artworkRow));
+}
+
+async function saveTracks(tx, albums, lookups) {
+  const entries = albums.flatMap(album =>
+    album.tracks.map((track, index) => ({ track, album, index })),
+  );
+  const tracks = entries.map(({ track }) => track);
+  tracks.forEach(track => (track.id = track.known?.id));
+  await assignIds(tx, 'tracks', tracks);
+  const rows = wasKnown =>
+    entries
+      .filter(({ track }) => Boolean(track.known) === wasKnown)
+      .map(entry => trackRow(entry, lookups));
+  await updateTracks(tx, rows(true));
+  await insertRows(tx, 'tracks', rows(false));
+}
+
+/** Clears what the last scan left of these directories, and gives the albums that lost tracks. */
+async function retireLeftovers(tx, directories) {
+  const ids = directories.flatMap(({ id }) => id ?? []);
+  if (ids.length === 0) {
+    return [];
+  }
+  await forgetDirectories(tx, ids);
+  const keptIds = directories
+    .flatMap(tracksIn)
+    .flatMap(({ known }) => known?.id ?? []);
+  return retireTracksExcept(tx, ids, keptIds);
+}
+
+/**
+ * Makes the library agree with these directories, within one transaction, so
+ * that a scan can stop anywhere. A directory that is gone comes with no files.
+ */
+export async function saveDirectories(tx, directories, nowMs) {
+  const thinnedAlbumIds = await retireLeftovers(tx, directories);
+  const present = directories.filter(({ files }) => files.length > 0);
+  await assignIds(tx, 'scanned_directories', present);
+  await insertRows(tx, 'scanned_directories', present.map(directoryRow));
+  await insertRows(tx, 'scan_problems', present.flatMap(problemRows));
+
+  const parts = present.flatMap(directory => directory.parts);
+  const grouping = await regroupAlbums(tx, parts, thinnedAlbumIds);
+  const lookups = {
+    artistId: await saveArtists(tx, grouping.albums),
+    nowMs,
+  };
+  await saveAlbums(tx, grouping, lookups);
+  await saveTracks(tx, grouping.albums, lookups);
+}

@@ -1,0 +1,108 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { BUS_RECONNECTED } from '../database/bus.js';
+import { createScanProcess } from './process/scanProcess.js';
+import { REASONS } from './reasons.js';
+import {
+  completeScan,
+  findScanRequests,
+  findScanStatus,
+  isAnyoneScanning,
+  MANY_TRACKS,
+  requestScan,
+  tidyTables,
+} from './scanQueries.js';
+
+const LOOK_AGAIN_MS = 500;
+
+/**
+ * A wish for a scan is a row in the database. Any server process may fulfil
+ * it, and one takes over when the process that was scanning dies.
+ */
+export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
+  const folderIds = folders.map(({ id }) => id);
+  const scanProcess = createScanProcess({
+    databaseUrl: settings.databaseUrl,
+    // The demo is small, and guests should not wait for the main folder.
+    musicFolders: folders.toSorted(
+      (one, other) => (other.kind === 'demo') - (one.kind === 'demo'),
+    ),
+    ffmpegPath,
+  });
+  let working;
+  let shouldLook = false;
+  let closed = false;
+
+  async function scan(requests) {
+    const { savedCount, failure, isOutage } = await scanProcess.run();
+    if (savedCount >= MANY_TRACKS) {
+      tidyTables(db).catch(error => log.debug(error.message));
+    } else if (isOutage) {
+      await sleep(LOOK_AGAIN_MS);
+    } else if (failure && !closed) {
+      log.error(`The scan failed. ${failure}`);
+      for (const request of requests) {
+        const unavailableReason = REASONS.scanFailed;
+        await completeScan(db, { ...request, unavailableReason });
+      }
+    }
+  }
+
+  async function look() {
+    const requests = await findScanRequests(db, folderIds);
+    if (requests.some(({ isWanted }) => isWanted)) {
+      shouldLook = true;
+      if (await isAnyoneScanning(db)) {
+        await sleep(LOOK_AGAIN_MS);
+      } else if (!closed) {
+        await scan(requests);
+      }
+    }
+  }
+
+  async function work() {
+    do {
+      shouldLook = false;
+      await look().catch(error => {
+        log.debug(`The scan waits for the database: ${error.message}`);
+        shouldLook = true;
+        return sleep(LOOK_AGAIN_MS);
+      });
+    } while (shouldLook && !closed);
+    working = undefined;
+  }
+
+  function wake() {
+    shouldLook = true;
+    if (!closed) {
+      working ??= work();
+    }
+  }
+
+  // A crash of the database can take back the end of a scan.
+  bus.subscribe(BUS_RECONNECTED, wake);
+
+  return {
+    /** Resolves with a status that is `running`. A scan under way is followed by one more. */
+    async start(visibleFolderIds = folderIds) {
+      // In one transaction, or a quick scan could be over before its status is read.
+      const status = await db.transaction(async tx => {
+        await requestScan(tx, folderIds);
+        return findScanStatus(tx, visibleFolderIds);
+      });
+      wake();
+      return status;
+    },
+    async status(visibleFolderIds) {
+      const status = await findScanStatus(db, visibleFolderIds);
+      if (status.state === 'running') {
+        wake();
+      }
+      return status;
+    },
+    async close() {
+      closed = true;
+      scanProcess.close();
+      await working;
+    },
+  };
+}

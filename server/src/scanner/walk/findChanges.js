@@ -1,0 +1,82 @@
+import { groupBy } from '../grouping.js';
+import { FolderStalled } from '../process/workers.js';
+import { REASONS } from '../reasons.js';
+import { walkFolder } from './walkFolder.js';
+
+async function findRoots(workers, folders) {
+  const roots = await workers.map('findRoot', {
+    folder: {},
+    items: folders.map(({ path }) => path),
+    whenStalled: () => ({ reason: REASONS.stalled }),
+  });
+  const paths = folders.map(({ path }, at) => roots[at].realRoot ?? path);
+  folders.forEach((folder, at) =>
+    Object.assign(folder, {
+      realRoot: paths[at],
+      otherRoots: paths.toSpliced(at, 1),
+      unavailableReason: roots[at].reason,
+    }),
+  );
+}
+
+const asGone = (folder, { id, path }) => ({ id, folder, path, files: [] });
+
+async function surveyFolder({ workers, progress, onChanged }, folder, rows) {
+  const unseen = new Map(rows.map(row => [row.path, row]));
+  let audioCount = 0;
+  const problems = await walkFolder({
+    workers,
+    folder,
+    known: unseen,
+    onDirectory(directory) {
+      const id = unseen.get(directory.path)?.id;
+      unseen.delete(directory.path);
+      audioCount += directory.audioCount;
+      progress.found(folder, directory);
+      if (directory.files) {
+        onChanged({ ...directory, id, folder });
+      }
+    },
+  }).catch(error => {
+    if (error instanceof FolderStalled) {
+      return [{ path: '', reason: REASONS.stalled }];
+    }
+    throw error;
+  });
+  // An unmounted share looks like an empty folder.
+  const looksUnmounted = audioCount === 0 && unseen.size > 0;
+  folder.unavailableReason =
+    problems.find(({ path }) => path === '')?.reason ??
+    (looksUnmounted ? REASONS.noMusic : undefined);
+  return {
+    folder,
+    problems: problems.filter(({ path }) => path !== ''),
+    gone: [...unseen.values()].map(row => asGone(folder, row)),
+  };
+}
+
+/**
+ * Walks the music folders, handing each new or changed directory to
+ * `onChanged`, and setting `unavailableReason` on a folder that is out of
+ * reach. Gives each folder's `problems` and the directories that are `gone`.
+ */
+export async function findChanges({ folders, knownDirectories, ...scan }) {
+  await findRoots(scan.workers, folders);
+  const known = groupBy(knownDirectories, ({ folderId }) => folderId);
+  const surveys = [];
+  for (const folder of folders) {
+    surveys.push(
+      folder.unavailableReason
+        ? { folder, problems: [], gone: [] }
+        : await surveyFolder(scan, folder, known.get(folder.id) ?? []),
+    );
+    known.delete(folder.id);
+  }
+  // A folder that left the settings may have come back under another path.
+  const dropped = [...known].map(([id, rows]) => ({
+    folder: { id },
+    problems: [],
+    gone: rows.map(row => asGone({ id }, row)),
+  }));
+  return [...surveys, ...dropped];
+}

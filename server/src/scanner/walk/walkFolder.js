@@ -1,0 +1,71 @@
+import chunk from 'lodash/chunk.js';
+import { liesWithin } from '../musicFiles.js';
+import { REASONS } from '../reasons.js';
+
+const DIRECTORIES_PER_TASK = 64;
+
+const stalledListing = ({ path }) => ({
+  subdirectories: [],
+  links: [],
+  problems: [{ path, reason: REASONS.stalled }],
+  audioCount: 0,
+});
+
+/**
+ * Visits every directory of a music folder, and hands those with music or
+ * playlists to `onDirectory`. Resolves with what could not be listed.
+ */
+export async function walkFolder({ workers, folder, known, onDirectory }) {
+  const problems = [];
+  const links = [];
+
+  async function listSome(places) {
+    const listings = await workers.map('listDirectory', {
+      folder,
+      items: places.map(place => ({
+        ...place,
+        knownSignature: known.get(place.path)?.signature,
+      })),
+      whenStalled: stalledListing,
+    });
+    listings.forEach((listing, index) => {
+      const { signature, files, audioCount } = listing;
+      problems.push(...listing.problems);
+      links.push(...listing.links);
+      if (signature) {
+        onDirectory({ path: places[index].path, signature, files, audioCount });
+      }
+    });
+    return listings.flatMap(listing => listing.subdirectories);
+  }
+
+  const visit = places =>
+    Promise.all(
+      chunk(places, DIRECTORIES_PER_TASK).map(run => listSome(run).then(visit)),
+    );
+
+  // Links come last and in a fixed order, so the same one of two wins every time.
+  const followed = [];
+  function takeNewLinks() {
+    const waiting = links
+      .splice(0)
+      .sort(
+        (one, other) =>
+          one.target.length - other.target.length ||
+          (one.path < other.path ? -1 : 1),
+      );
+    const paths = [];
+    for (const { path, target } of waiting) {
+      if (!followed.some(earlier => liesWithin(earlier, target))) {
+        followed.push(target);
+        paths.push(path);
+      }
+    }
+    return paths;
+  }
+
+  for (let paths = ['']; paths.length > 0; paths = takeNewLinks()) {
+    await visit(paths.map(path => ({ path })));
+  }
+  return problems;
+}
