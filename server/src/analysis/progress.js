@@ -1,0 +1,44 @@
+import { LRUCache } from 'lru-cache';
+import { countProgress, findFolderRevisions } from './progressQueries.js';
+
+const MAX_FOLDERS = 1000;
+/** While tracks wait, a count is kept for this many times as long as it took. */
+const REST_FACTOR = 20;
+
+/**
+ * How far the analysis has come, whichever process does it. A count reads every
+ * track, so a finished folder is counted again only after its tracks change.
+ */
+export function createProgress(db) {
+  const counts = new LRUCache({
+    max: MAX_FOLDERS,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context: folderId, options }) {
+      const startedMs = performance.now();
+      const count = await countProgress(db, folderId);
+      const restMs = REST_FACTOR * (performance.now() - startedMs);
+      // To the cache, 0 means for ever.
+      options.ttl = Math.ceil(count.waiting ? restMs : (count.retryInMs ?? 0));
+      return count;
+    },
+  });
+
+  /** `{ total, waiting }` for one of findFolderRevisions' folders. */
+  const ofFolder = ({ id, revision }) =>
+    counts.fetch(`${id}/${revision}`, { context: id });
+
+  async function status(folderIds) {
+    const folders = await findFolderRevisions(db);
+    const visible = await Promise.all(
+      folders.filter(({ id }) => folderIds.includes(id)).map(ofFolder),
+    );
+    const sumOf = name => visible.reduce((sum, count) => sum + count[name], 0);
+    return {
+      state: sumOf('waiting') > 0 ? 'running' : 'idle',
+      done: sumOf('total') - sumOf('waiting'),
+      total: sumOf('total'),
+    };
+  }
+
+  return { ofFolder, status, forget: () => counts.clear() };
+}

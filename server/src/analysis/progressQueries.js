@@ -1,0 +1,24 @@
+import sql from 'sql-template-tag';
+
+/** Joins to each track `t` the analysis `an` of the sound that it has now. */
+export const analysisJoin = sql`
+  left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
+
+export const isWaiting = sql`(an.track_id is null or (an.retry_at <= now()) is true)`;
+
+/** Each folder that has held music, with a `revision` that grows as its tracks change. */
+export const findFolderRevisions = db =>
+  db.rows(
+    sql`
+      select f.id, f.kind, f.path, revision
+      from music_folders f join folder_totals on folder_id = f.id
+      where f.in_use order by f.id`,
+    'analysis-folders',
+  );
+
+export const countProgress = (db, folderId) =>
+  db.row(sql`
+    select count(*)::integer as total, count(*) filter (where ${isWaiting})::integer as waiting,
+      1000 * date_part('epoch', min(an.retry_at) - now()) as "retryInMs"
+    from tracks t ${analysisJoin}
+    where t.available and t.folder_id = ${folderId}`);

@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { Logger, runMigrations, runOnce } from 'graphile-worker';
+import { DatabaseOutage, openDatabase } from '../../database/database.js';
+import { giveWay } from '../../giveWay.js';
+import { analyseTrack } from './analyseTrack.js';
+import {
+  findWaitingTrack,
+  holdLifeSign,
+  queueWaitingTracks,
+  releaseAbandonedJobs,
+  taskName,
+} from './jobQueries.js';
+
+/** The queue is kept short, so that music added meanwhile soon has its turn. */
+const BATCH_TRACKS = 300;
+/** Each ffmpeg has a core of its own, and this process can keep up with three. */
+const CONCURRENCY = Math.min(3, Math.ceil(availableParallelism() / 2));
+
+const report = message => new Promise(sent => process.send(message, sent));
+
+const logger = new Logger(() => (level, message) => {
+  if (level === 'error') {
+    report({ problem: message });
+  }
+});
+
+// That is no failure of the job, and a new batch begins when the database is back.
+function endOnOutage(error) {
+  if (error instanceof DatabaseOutage) {
+    process.exit();
+  }
+  throw error;
+}
+
+async function runBatch({ databaseUrl, ffmpegPath, folders }) {
+  const db = openDatabase(databaseUrl, logger);
+  const queue = { pgPool: db.pool, logger, noHandleSignals: true };
+  await runMigrations(queue);
+  await releaseAbandonedJobs(db);
+  for (const folder of folders) {
+    await queueWaitingTracks(db, folder.id, BATCH_TRACKS);
+  }
+
+  await db.withConnection(connection => {
+    // Without its life sign, this worker's jobs are anyone's.
+    connection.client.once('error', () => process.exit());
+    let lifeSign;
+    async function takeTurn(folder, trackId, job) {
+      lifeSign ??= holdLifeSign(connection, job.locked_by);
+      await lifeSign;
+      const track = await findWaitingTrack(db, folder.id, trackId);
+      if (track) {
+        const failure = await analyseTrack({ db, ffmpegPath }, folder, track);
+        await report({
+          trackId,
+          problem: failure && `${track.path}: ${failure}`,
+        });
+      }
+    }
+    const taskList = Object.fromEntries(
+      folders.map(folder => [
+        taskName(folder.id),
+        ({ trackId }, { job }) =>
+          takeTurn(folder, trackId, job).catch(endOnOutage),
+      ]),
+    );
+    return runOnce({ ...queue, taskList, concurrency: CONCURRENCY });
+  });
+}
+
+// A plain exit would wait for any thread that a dead network share holds.
+process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+
+// Every ffmpeg inherits this.
+giveWay();
+
+const [request] = await once(process, 'message');
+if (process.connected) {
+  await runBatch(request).catch(error => report({ problem: error.message }));
+}
+process.exit();

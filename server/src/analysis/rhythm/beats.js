@@ -1,0 +1,88 @@
+import { best, mean, meanSquare, steps } from '../sound/signal.js';
+import { FRAME_MS } from './curves.js';
+import { framesPerBeat, meanOnGrid } from './periods.js';
+
+/** About as long as a mix lasts. */
+export const MIX_BEATS = 16;
+const BEATS_PER_BAR = 4;
+const PHASE_STEP_FRAMES = 0.25;
+/** An edge of the sound often lies on a beat, which must not be missed by a hair. */
+const LEEWAY_FRAMES = 50 / FRAME_MS;
+/** Mean accent on the beats, in deviations. Eight beats of noise give 0 ± 0.35. */
+const MIN_STEADINESS = 0.9;
+
+// The loudest notes often fall between beats (open hi-hats, a reggae guitar),
+// but the bass drum keeps to them, and chords change on them. Below its
+// `floor` a curve tells nothing, as chord changes do in a drum solo.
+const SIGNS_OF_A_BEAT = [
+  { curve: 'onsets', weight: 1, floor: Number.EPSILON },
+  { curve: 'bassOnsets', weight: 0.5, floor: Number.EPSILON },
+  { curve: 'chordChanges', weight: 6, floor: 1e-4 },
+];
+
+function beatEvidence(curves, first, period, count) {
+  return SIGNS_OF_A_BEAT.reduce((sum, { curve, weight, floor }) => {
+    const around = [-1, 0, 1].map(shift =>
+      meanOnGrid(curves[curve], first + shift, period, count),
+    );
+    return sum + weight * Math.log(mean(around) + floor);
+  }, 0);
+}
+
+/**
+ * The one of `candidates` that best starts a grid over `span` frames. The whole
+ * excerpt has a say that grows with its length; where the tempo drifts, its
+ * evidence evens out.
+ */
+function bestGridStart(curves, candidates, period, span) {
+  const wholeWeight = Math.sqrt(curves.onsets.length / span);
+  return best(
+    candidates,
+    first =>
+      beatEvidence(curves, first, period, Math.floor(span / period)) +
+      wholeWeight * beatEvidence(curves, first % period, period),
+  );
+}
+
+/** Moves a bar line by up to an eighth of a beat, onto the notes that follow it. */
+const settle = (accents, barLine, period) =>
+  best(
+    steps(barLine - period / 8, barLine + period / 8, PHASE_STEP_FRAMES),
+    first => meanOnGrid(accents, first, period, MIX_BEATS),
+  );
+
+function isSteady(accents, barLine, period) {
+  const passage = accents.subarray(
+    Math.max(0, barLine),
+    barLine + MIX_BEATS * period,
+  );
+  const least = MIN_STEADINESS * Math.sqrt(meanSquare(passage));
+  const half = MIX_BEATS / 2;
+  return [barLine, barLine + half * period].every(
+    first => meanOnGrid(accents, first, period, half) > least,
+  );
+}
+
+/** The times from `fromMs` to `toMs` at which a bar starts and a steady beat follows. */
+export function findSteadyBarsMs(curves, { bpm, fromMs, toMs, soundStartMs }) {
+  const frameAt = ms => (ms - curves.startMs) / FRAME_MS;
+  const period = framesPerBeat(bpm);
+  const bar = BEATS_PER_BAR * period;
+  const from = frameAt(fromMs) - LEEWAY_FRAMES;
+  const to = frameAt(toMs) + LEEWAY_FRAMES;
+  const span = to - from + MIX_BEATS * period;
+
+  const phases = steps(from, from + period, PHASE_STEP_FRAMES);
+  const firstBeat = bestGridStart(curves, phases, period, span);
+  const beats = steps(firstBeat, firstBeat + bar - period, period);
+  // Music that opens on a beat nearly always opens on the first of a bar.
+  const opensOnBeat = firstBeat < frameAt(soundStartMs) + LEEWAY_FRAMES;
+  const firstBar = opensOnBeat
+    ? firstBeat
+    : bestGridStart(curves, beats, bar, span);
+
+  return steps(firstBar, Math.max(firstBar, to), bar)
+    .map(barLine => settle(curves.accents, barLine, period))
+    .filter(barLine => isSteady(curves.accents, barLine, period))
+    .map(barLine => Math.max(0, curves.startMs + barLine * FRAME_MS));
+}

@@ -1,0 +1,100 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Refusal } from '../../errors.js';
+import { cacheName, openCacheFolder } from './cacheFolder.js';
+import { createRunner } from './runner.js';
+import { createSharedJobs } from './sharedJobs.js';
+
+const BYTES_PER_MB = 1024 * 1024;
+// Players drop a slow request and ask again; the retry should find the job alive.
+const WHOLE_FILE_GRACE_MS = 4000;
+
+const isDiskFull = error =>
+  /No space left|quota exceeded/i.test(`${error.message} ${error.log}`);
+
+const noRoom = () =>
+  new Refusal(507, 'no_room', 'The server has no room to convert this track');
+
+/** The runner and the cache behind every conversion. `make` is handed the job's own demand. */
+export function createConverter({ ffmpegPath, settings, log }) {
+  const jobs = createSharedJobs();
+  const cache = openCacheFolder(
+    path.join(settings.dataDir, 'conversions'),
+    settings.conversionCacheMb * BYTES_PER_MB,
+  );
+  let warned = false;
+
+  function warnOnce(error) {
+    if (!warned) {
+      warned = true;
+      log.warn(
+        `Conversions cannot be stored (${error.message}). Check that DATA_DIR has room and can be written.`,
+      );
+    }
+  }
+
+  /** A small conversion, as a Buffer. It plays even where it cannot be stored. */
+  async function bytesOf(track, recipe, demand, make) {
+    const name = cacheName(track, recipe);
+    const handle = await cache.open(name);
+    const stored = await handle?.readFile().finally(() => handle.close());
+    // A power cut can leave a file that has its name but not its content.
+    if (stored?.length > 0) {
+      return stored;
+    }
+    return jobs.share(name, demand, async job => {
+      const bytes = await make(job);
+      cache.add(name, file => writeFile(file, bytes)).catch(warnOnce);
+      return bytes;
+    });
+  }
+
+  async function addFile(name, write) {
+    try {
+      await cache.add(name, write);
+    } catch (error) {
+      if (isDiskFull(error)) {
+        await cache.clear();
+      } else if (error.code !== 'ENOENT') {
+        throw error;
+      }
+      // Once more, now that there is room or the deleted folder can be made again.
+      await cache.add(name, write);
+    }
+  }
+
+  function explainStorageFault(error) {
+    if (isDiskFull(error) || error.syscall) {
+      warnOnce(error);
+      throw noRoom();
+    }
+    throw error;
+  }
+
+  /** A large conversion, which `make(path, job)` writes, as `{ file, handle }`. Close the handle. */
+  async function openFile(track, recipe, demand, make) {
+    const name = cacheName(track, recipe);
+    const convert = job =>
+      addFile(name, file => make(file, job)).catch(explainStorageFault);
+    let handle = await cache.open(name);
+    if (!handle) {
+      await jobs.share(name, demand, convert, WHOLE_FILE_GRACE_MS);
+      handle = await cache.open(name);
+    }
+    if (!handle) {
+      throw noRoom();
+    }
+    return { file: cache.pathOf(name), handle };
+  }
+
+  const run = createRunner(ffmpegPath);
+  return {
+    run,
+    bytesOf,
+    openFile,
+    close() {
+      jobs.stopAll();
+      return cache.whenWritten();
+    },
+  };
+}

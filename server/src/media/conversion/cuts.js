@@ -1,0 +1,103 @@
+import { fileKbps } from '../../../../protocol/media.js';
+import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
+import { FfmpegFailure } from '../ffmpeg.js';
+import {
+  BARE_MP3_MUXER,
+  SOUND_ONLY,
+  asMp3,
+  decodeFrames,
+  seekTo,
+} from './ffmpegOptions.js';
+import { readPacketList, writeAndListPackets } from './packetList.js';
+import { exactSource } from './wholeFile.js';
+
+// A cut is `{ bytes, sampleRate, startFrame, endFrame }`: encoded audio that
+// decodes to those frames of the track, which reach past the wanted span.
+export const TAIL_SECONDS = 0.2;
+// A decoder needs this long to settle after starting in mid-stream. At low bit
+// rates, MP3's reservoir and HE-AAC's headers reach further back.
+const PACKET_LEAD_SECONDS = { usual: 0.4, lowBitRate: 1.2 };
+const LOW_KBPS = 80;
+const ENCODED_LEAD_SECONDS = 0.1;
+
+const PACKET_MUXERS = {
+  'mp3 in mp3': BARE_MP3_MUXER,
+  'aac in mp4': 'adts',
+  'aac in adts': 'adts',
+  'opus in ogg': 'ogg',
+  'vorbis in ogg': 'ogg',
+};
+// These cannot mark a last packet as short, so it decodes in full.
+const FIXED_LENGTH_MUXERS = [BARE_MP3_MUXER, 'adts'];
+// RFC 9639, 8.2: the low 32 bits of the stream's total samples.
+const FLAC_LENGTH_OFFSET = 22;
+
+async function runCut(converter, { muxer, second, ...options }, demand) {
+  const { bytes, log } = await converter.run(
+    { ...options, output: [...options.output, ...writeAndListPackets(muxer)] },
+    demand,
+  );
+  const { sampleRate, layout, packets } = readPacketList(log);
+  const [first = { start: 0, length: 0 }] = packets;
+  const last = packets.at(-1) ?? first;
+  const { length } = FIXED_LENGTH_MUXERS.includes(muxer) ? first : last;
+  const origin = Math.round(second * sampleRate);
+  return {
+    bytes,
+    sampleRate,
+    layout,
+    startFrame: origin + first.start,
+    endFrame: origin + last.start + length,
+  };
+}
+
+/** The file's own packets, so nothing is lost or added. Null where they cannot be used. */
+export async function cutPackets(converter, track, span, demand) {
+  const muxer = PACKET_MUXERS[`${track.codec} in ${track.container}`];
+  if (!muxer) {
+    return null;
+  }
+  const rate = fileKbps(track) < LOW_KBPS ? 'lowBitRate' : 'usual';
+  const second = Math.max(0, span.fromSecond - PACKET_LEAD_SECONDS[rate]);
+  const seconds = span.toSecond + TAIL_SECONDS - second;
+  const output = [
+    ...SOUND_ONLY,
+    ...['-c', 'copy', '-t', seconds.toFixed(1)],
+    ...(second > 0 ? ['-copypriorss', '0'] : []),
+  ];
+  const input = [
+    // Applied in full, an edit list that was rounded down can hide the last packet.
+    ...(track.container === 'mp4' ? ['-advanced_editlist', '0'] : []),
+    ...seekTo(second.toFixed(1)),
+  ];
+  try {
+    const options = { file: track.file, input, output, muxer, second };
+    const cut = await runCut(converter, options, demand);
+    return ['mono', 'stereo'].includes(cut.layout) ? cut : null;
+  } catch (error) {
+    if (error instanceof FfmpegFailure && !error.hung) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** The decoded sound, encoded afresh: as MP3 at `kbps`, or as FLAC without. */
+export async function cutEncoded(converter, track, span, kbps, demand) {
+  const second = Math.max(0, span.fromSecond - ENCODED_LEAD_SECONDS);
+  const { file, canSeek } = await exactSource(converter, track, second, demand);
+  const { input, output } = decodeFrames({
+    from: Math.round(second * MIX_SAMPLE_RATE),
+    to: Math.round((span.toSecond + TAIL_SECONDS) * MIX_SAMPLE_RATE),
+    canSeek,
+  });
+  output.push(...(kbps ? asMp3(kbps) : ['-c:a', 'flac']));
+  const muxer = kbps ? BARE_MP3_MUXER : 'flac';
+  const options = { file, input, output, muxer, second };
+  const cut = await runCut(converter, options, demand);
+  if (!kbps) {
+    // Through a pipe, ffmpeg cannot go back to fill this in.
+    cut.bytes.writeUInt32BE(cut.endFrame - cut.startFrame, FLAC_LENGTH_OFFSET);
+  }
+  return { ...cut, isUnpadded: !kbps };
+}

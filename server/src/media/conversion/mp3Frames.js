@@ -1,0 +1,46 @@
+import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
+
+// ISO/IEC 11172-3, layer III, at 44.1 kHz in stereo.
+export const SAMPLES_PER_FRAME = 1152;
+const BITRATE_INDEXES = { 128: 9, 160: 10, 192: 11, 256: 13, 320: 14 };
+const ENCODER_DELAY = 576;
+const DECODER_DELAY = 529;
+
+// Where the "Info" tag and its LAME extension keep each field.
+const TAG = { name: 36, flags: 40, frames: 44, bytes: 48, table: 52 };
+const LAME = { version: 156, delayAndPadding: 177, bytes: 184 };
+const ALL_TAG_FIELDS = 0x0f;
+const TABLE_ENTRIES = 100;
+
+const frameBytesTimesRate = kbps => (SAMPLES_PER_FRAME / 8) * kbps * 1000;
+
+/** How many bytes LAME's first `frameCount` frames take. It pads all but the first as soon as it falls behind. */
+export function bytesOfFrames(frameCount, kbps) {
+  const unpadded = Math.floor(frameBytesTimesRate(kbps) / MIX_SAMPLE_RATE);
+  const rest = ((frameCount - 1) * frameBytesTimesRate(kbps)) / MIX_SAMPLE_RATE;
+  return frameCount === 0 ? 0 : unpadded + Math.ceil(rest);
+}
+
+export const framesForSamples = samples =>
+  Math.ceil((ENCODER_DELAY + DECODER_DELAY + samples) / SAMPLES_PER_FRAME);
+
+/** The silent first frame that tells players the length, and what to trim for a gapless join. */
+export function infoFrame({ samples, audioBytes, kbps }) {
+  const frame = Buffer.alloc(bytesOfFrames(1, kbps));
+  const frameCount = framesForSamples(samples);
+  const padding = frameCount * SAMPLES_PER_FRAME - ENCODER_DELAY - samples;
+  const size = frame.length + audioBytes;
+
+  frame.set([0xff, 0xfb, BITRATE_INDEXES[kbps] << 4, 0x44]);
+  frame.write('Info', TAG.name);
+  frame.writeUInt32BE(ALL_TAG_FIELDS, TAG.flags);
+  frame.writeUInt32BE(frameCount, TAG.frames);
+  frame.writeUInt32BE(size, TAG.bytes);
+  for (let entry = 0; entry < TABLE_ENTRIES; entry++) {
+    frame[TAG.table + entry] = (256 * entry) / TABLE_ENTRIES;
+  }
+  frame.write('LAME3.100', LAME.version);
+  frame.writeUIntBE((ENCODER_DELAY << 12) | padding, LAME.delayAndPadding, 3);
+  frame.writeUInt32BE(size, LAME.bytes);
+  return frame;
+}

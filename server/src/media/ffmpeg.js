@@ -1,0 +1,120 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
+
+// Demuxers that read one file. Playlists (hls, concat, dash) would open others.
+const AUDIO_DEMUXERS =
+  'aac,ac3,aiff,ape,asf,au,caf,dsf,dts,eac3,flac,iff,loas,matroska,mov,mp3,mpc,mpc8,ogg,shn,tak,tta,w64,wav,wv';
+const STALL_MS = 60_000;
+const LOG_MAX_CHARS = 1_000_000;
+const PROGRESS_FD = 3;
+
+/** ffmpeg could not do the job. `hung` and `crashed` mark causes outside the file. */
+export class FfmpegFailure extends Error {
+  constructor(message, { log = '', hung = false, crashed = false } = {}) {
+    super(message);
+    Object.assign(this, { log, hung, crashed });
+  }
+}
+
+/** Calls `onStall` once ffmpeg's progress reports have stood still for `stallMs`. */
+function watchProgress(child, stallMs, onStall) {
+  const timer = setTimeout(onStall, stallMs);
+  let lastPosition;
+  child.stdout.on('data', () => timer.refresh());
+  child.stdio[PROGRESS_FD].setEncoding('utf8').on('data', report => {
+    const position = /out_time_us=(\S+)/.exec(report)?.[1];
+    if (position && position !== lastPosition) {
+      lastPosition = position;
+      timer.refresh();
+    }
+  });
+  return timer;
+}
+
+function lowerPriority(child) {
+  try {
+    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  } catch {
+    // It has already ended.
+  }
+}
+
+async function superviseChild(child, { onOutput, signal, stallMs, inputUrl }) {
+  const chunks = [];
+  let log = '';
+  const failed = new AbortController();
+  const stopped = AbortSignal.any([failed.signal, signal].filter(Boolean));
+
+  child.stderr.setEncoding('utf8').on('data', text => {
+    log = (log + text).slice(-LOG_MAX_CHARS);
+  });
+  child.stdout.on('data', chunk => {
+    try {
+      return onOutput ? onOutput(chunk) : chunks.push(chunk);
+    } catch (error) {
+      failed.abort(error);
+    }
+  });
+  const watchdog = watchProgress(child, stallMs, () =>
+    failed.abort(new FfmpegFailure('ffmpeg hung', { log, hung: true })),
+  );
+
+  try {
+    const [code, killedBy] = await once(child, 'close', { signal: stopped });
+    if (code !== 0) {
+      const reason = log.replaceAll(`${inputUrl}: `, '').trim().split('\n');
+      throw new FfmpegFailure(
+        reason.at(-1) || `ffmpeg ended with ${killedBy ?? code}`,
+        { log, crashed: killedBy !== null },
+      );
+    }
+    return { bytes: Buffer.concat(chunks), log };
+  } catch (error) {
+    throw stopped.aborted ? stopped.reason : error;
+  } finally {
+    clearTimeout(watchdog);
+    child.kill('SIGKILL');
+    child.stdio.forEach(stream => stream?.destroy());
+  }
+}
+
+/**
+ * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
+ * standard output (unless `onOutput` takes the chunks) and standard error.
+ * `input` holds the options before `-i`, `output` everything after the file.
+ */
+export async function runFfmpeg(
+  ffmpegPath,
+  {
+    file,
+    input = [],
+    output,
+    onOutput,
+    signal,
+    lowPriority = false,
+    logLevel = 'error',
+    stallMs = STALL_MS,
+  },
+) {
+  const inputUrl = `file:${file}`;
+  const args = [
+    ['-nostdin', '-hide_banner', '-nostats', '-loglevel', logLevel],
+    ['-progress', `pipe:${PROGRESS_FD}`],
+    ['-protocol_whitelist', 'file', '-format_whitelist', AUDIO_DEMUXERS],
+    [...input, '-i', inputUrl, ...output],
+  ].flat();
+  signal?.throwIfAborted();
+  const child = spawn(ffmpegPath, args.map(String), {
+    stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
+  });
+  await once(child, 'spawn').catch(({ code }) => {
+    throw new FfmpegFailure(`ffmpeg did not start (${code})`, {
+      crashed: true,
+    });
+  });
+  if (lowPriority) {
+    lowerPriority(child);
+  }
+  return superviseChild(child, { onOutput, signal, stallMs, inputUrl });
+}

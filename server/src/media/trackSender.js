@@ -1,0 +1,77 @@
+import { Refusal } from '../errors.js';
+import { segmentOf } from './conversion/segments.js';
+import { FfmpegFailure } from './ffmpeg.js';
+import { watchOpenStreams } from './openStreams.js';
+import { sendAudio } from './sendAudio.js';
+import { withStream } from './streams.js';
+import { createTrackFiles } from './trackFiles.js';
+
+const conversionFailed = () =>
+  new Refusal(422, 'conversion_failed', 'This track could not be converted');
+const noFfmpeg = () =>
+  new Refusal(409, 'no_ffmpeg', 'This server has no ffmpeg to cut segments');
+
+/** Answers requests for sound. What is `wanted` is `{ caller, trackId, query }`. */
+export function createTrackSender(context, converter) {
+  const withTrackFile = createTrackFiles(context);
+  const watchStream = watchOpenStreams(context);
+
+  /** Runs `work` on the wanted track, with a demand that ends when the listener leaves. */
+  function forTrack({ caller, trackId, query }, reply, work) {
+    watchStream(reply.raw, { caller, trackId });
+    return withTrackFile(caller, trackId, async track => {
+      const listener = new AbortController();
+      const demand = { purpose: query.purpose, signal: listener.signal };
+      const leave = () => reply.raw.writableEnded || listener.abort();
+      if (reply.raw.once('close', leave).destroyed) {
+        leave();
+      }
+      try {
+        await work(track, demand);
+      } catch (error) {
+        const isConversion = error instanceof FfmpegFailure;
+        if (isConversion) {
+          context.log.warn(`Could not convert ${track.path}: ${error.message}`);
+        }
+        if (error.name !== 'AbortError' && !reply.raw.headersSent) {
+          throw isConversion ? conversionFailed() : error;
+        }
+        reply.hijack().raw.destroy();
+      }
+    });
+  }
+
+  return {
+    /** A `contentType` replaces the usual spelling, for a speaker that knows only another. */
+    sendStream: (request, reply, { contentType, ...wanted }) =>
+      forTrack(wanted, reply, (track, demand) =>
+        withStream(converter, track, wanted.query, demand, audio =>
+          sendAudio(request, reply, {
+            ...audio,
+            contentType: contentType ?? audio.contentType,
+          }),
+        ),
+      ),
+
+    sendSegment: (request, reply, { span, ...wanted }) =>
+      forTrack(wanted, reply, async (track, demand) => {
+        if (!converter) {
+          throw noFfmpeg();
+        }
+        const { bytes, recipe } = await segmentOf(
+          converter,
+          track,
+          span,
+          wanted.query,
+          demand,
+        );
+        await sendAudio(request, reply, {
+          size: bytes.length,
+          contentType: 'application/octet-stream',
+          etag: `${track.version}-${recipe}`,
+          mtime: track.mtime,
+          chunks: (start, end) => [bytes.subarray(start, end)],
+        });
+      }),
+  };
+}
