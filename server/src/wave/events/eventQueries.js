@@ -1,0 +1,64 @@
+import sql, { empty } from 'sql-template-tag';
+import { lockUser } from '../../accounts/userQueries.js';
+
+/**
+ * Stores events in the order given, and counts those that were `known` (their
+ * track lies in the caller's folders, even if its file is gone) and `accepted` (new).
+ */
+export function insertEvents(db, { userId, folderIds }, events) {
+  const rows = events.map((event, place) => ({ ...event, place }));
+  return db.transaction(async tx => {
+    // One batch of a user at a time, so that `arrival` rises in the order of commits.
+    await lockUser(tx, userId);
+    return tx.row(sql`
+      with known as (
+        select e.*
+        from json_to_recordset(${JSON.stringify(rows)}) as e (
+          place integer, id text, "trackId" bigint, "waveSessionId" text,
+          kind text, "positionMs" integer, at timestamptz, teaches boolean
+        )
+        join tracks t on t.id = e."trackId" and t.folder_id = any(${folderIds}::bigint[])
+      ), stored as (
+        insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, teaches)
+        select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at,
+          -- A sleeper finishes everything.
+          teaches and not (kind = 'finish' and exists(
+            select from waves w
+            where w.user_id = ${userId} and w.id::text = "waveSessionId" and w.settings ->> 'activity' = 'sleep'))
+        from known order by place
+        on conflict do nothing
+        returning track_id, kind, at, arrival
+      ), liked as (
+        insert into likes (user_id, track_id, liked, at)
+        select distinct on (track_id) ${userId}::uuid, track_id, kind = 'like', at
+        from stored where kind in ('like', 'unlike')
+        order by track_id, at desc, arrival desc
+        on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at
+        where excluded.at >= likes.at
+      )
+      select (select count(*) from known)::integer as known,
+        (select count(*) from stored)::integer as accepted`);
+  });
+}
+
+/** Newest first. `cursor` is the `arrival` of the last event of the page before. */
+export function findEventsPage(db, userId, { cursor, limit }) {
+  const older = cursor
+    ? sql`and (at, arrival) < (
+        select at, arrival from play_events where user_id = ${userId} and arrival = ${cursor})`
+    : empty;
+  return db.rows(sql`
+    select id, arrival, track_id as "trackId", wave_session_id as "waveSessionId",
+      kind, position_ms as "positionMs", at, teaches
+    from play_events
+    where user_id = ${userId} ${older}
+    order by at desc, arrival desc
+    limit ${limit}`);
+}
+
+export async function countEvents(db, userId) {
+  const { total } = await db.row(
+    sql`select count(*)::integer as total from play_events where user_id = ${userId}`,
+  );
+  return total;
+}

@@ -1,0 +1,31 @@
+import sql from 'sql-template-tag';
+
+export const findKeepOuts = (db, userId) =>
+  db.rows(sql`
+    select id, kind, name, detail from wave_keep_outs where user_id = ${userId} order by id desc`);
+
+/** Keeping something out twice gives the first entry again. */
+export const insertKeepOut = (db, userId, { kind, target, name, detail }) =>
+  db.row(sql`
+    insert into wave_keep_outs (user_id, kind, target, name, detail)
+    values (${userId}, ${kind}, ${target}, ${name}, ${detail})
+    on conflict (user_id, kind, target) do update set name = excluded.name
+    returning id, kind, name, detail`);
+
+export const deleteKeepOut = (db, userId, id) =>
+  db.run(
+    sql`delete from wave_keep_outs where user_id = ${userId} and id = ${id}`,
+  );
+
+/** Entries as `{ kind, target }`. An artist comes as every track that credits them, guest turns too. */
+export const findKeptOutTargets = (db, userId) =>
+  db.rows(
+    sql`
+      with own as (select kind, target from wave_keep_outs where user_id = ${userId})
+      select kind, target from own where kind <> 'artist'
+      union all
+      select 'track', t.id::text from tracks t
+      where exists(select from own where kind = 'artist') and t.available
+        and t.artist_ids && array(select target::bigint from own where kind = 'artist')`,
+    'kept-out-targets',
+  );

@@ -1,0 +1,49 @@
+import { notFound } from '../../errors.js';
+import { libraryId } from '../../http/schemas.js';
+import { findAlbums } from '../../library/albumQueries.js';
+import { findArtists } from '../../library/artistQueries.js';
+import { findTracks } from '../../library/trackQueries.js';
+import { genreKey } from '../../scanner/genres.js';
+import {
+  deleteKeepOut,
+  findKeepOuts,
+  insertKeepOut,
+} from './keepOutQueries.js';
+
+const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
+
+async function describe({ db, surveyFor }, caller, { kind, target }) {
+  if (kind === 'genre') {
+    const { genres } = (await surveyFor(caller)).catalogue;
+    const name = genres.names[genres.codeOf(genreKey(target))];
+    return name && { target: genreKey(target), name, detail: null };
+  }
+  const isId = new RegExp(libraryId.pattern).test(target);
+  const [found] = isId ? await FINDERS[kind](db, caller, [target]) : [];
+  return (
+    found && {
+      target,
+      name: found.title ?? found.name,
+      detail: found.artistName ?? null,
+    }
+  );
+}
+
+export async function keepOut(context, caller, { kind, target }) {
+  const described = await describe(context, caller, { kind, target });
+  if (!described) {
+    throw notFound(`That ${kind} was`);
+  }
+  return insertKeepOut(context.db, caller.userId, { kind, ...described });
+}
+
+export async function listKeepOuts(db, caller) {
+  const items = await findKeepOuts(db, caller.userId);
+  return { items, nextCursor: null, total: items.length };
+}
+
+export async function letBackIn(db, caller, id) {
+  if (!(await deleteKeepOut(db, caller.userId, id))) {
+    throw notFound('Entry');
+  }
+}

@@ -1,0 +1,27 @@
+import sql from 'sql-template-tag';
+import { trackCredits, trackIsVisible } from '../../library/trackQueries.js';
+
+const TRACKS_OF = {
+  track: id => sql`t.id = ${id}`,
+  album: id => sql`t.album_id = ${id}`,
+  artist: trackCredits,
+};
+
+/** The ids of a track, or of an album's or artist's tracks, as far as the caller may see them. */
+export async function findTrackIdsOf(db, caller, { kind, id }) {
+  const rows = await db.rows(sql`
+    select t.id from tracks t where ${TRACKS_OF[kind](id)} and ${trackIsVisible(caller)}`);
+  return rows.map(row => row.id);
+}
+
+/** `[trackId, finishes]` pairs, counting everyone who listens to these folders, most finished first. */
+export async function findFinishCounts(db, caller) {
+  const { counts } = await db.row(sql`
+    select coalesce(json_agg(json_build_array(id, finishes) order by finishes desc), '[]') as counts
+    from (
+      select track_id as id, count(*) as finishes from play_events
+      where kind = 'finish' and teaches group by track_id
+    ) finished join tracks t using (id)
+    where ${trackIsVisible(caller)}`);
+  return counts;
+}

@@ -1,0 +1,104 @@
+import {
+  DROPPED_TRACKS_MAX,
+  OFFLINE_WAVE_SIZE,
+  SEED_KINDS,
+} from '../../../protocol/wave.js';
+import {
+  array,
+  between,
+  boolean,
+  integer,
+  libraryId,
+  nothing,
+  nullable,
+  number,
+  object,
+  oneOf,
+  string,
+  uuid,
+} from '../http/schemas.js';
+import { trackSchema } from '../library/librarySchemas.js';
+import { batchFields, feelSchema, settingsFields } from './waveSchemas.js';
+
+const waveParams = object({ id: uuid });
+const idList = {
+  type: 'string',
+  pattern: `^\\d{1,18}(,\\d{1,18}){0,${DROPPED_TRACKS_MAX - 1}}$`,
+};
+const seedSchema = object({ kind: oneOf(SEED_KINDS), id: libraryId });
+
+export function registerWaveRoutes(api, { waves, picker }) {
+  api.post('/wave', {
+    schema: {
+      summary: 'Start a wave, or prepare one ahead',
+      body: object(
+        {},
+        { ...settingsFields, seed: nullable(seedSchema), prepared: boolean },
+      ),
+      response: { 200: object({ id: string, ...batchFields }) },
+    },
+    handler({ caller, body: { seed = null, prepared = false, ...settings } }) {
+      return waves.create(caller, { settings, seed, prepared });
+    },
+  });
+
+  api.post('/wave/:id/start', {
+    schema: {
+      summary: 'Say that a prepared wave has begun to play',
+      params: waveParams,
+      response: { 204: nothing },
+    },
+    async handler({ caller, params }, reply) {
+      await waves.markPlaying(caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+
+  api.get('/wave/:id/next', {
+    schema: {
+      summary: 'Get the next tracks of a wave, giving back any `dropped` ones',
+      params: waveParams,
+      querystring: object({}, { cursor: libraryId, dropped: idList }),
+      response: { 200: object(batchFields) },
+    },
+    handler: ({ caller, params, query: { cursor, dropped } }) =>
+      waves.next(caller, params.id, {
+        cursor,
+        droppedIds: dropped?.split(',') ?? [],
+      }),
+  });
+
+  api.get('/wave/fit', {
+    schema: {
+      summary: 'Count the tracks that fit a mood, activity and character',
+      querystring: object({}, settingsFields),
+      response: {
+        200: object({ fitting: integer, total: integer, analysed: integer }),
+      },
+    },
+    handler: ({ caller, query }) => picker.countFitting(caller, query),
+  });
+
+  api.get('/wave/offline', {
+    schema: {
+      summary: 'Choose tracks to download for the offline wave',
+      querystring: object(
+        {},
+        {
+          size: between({
+            ...OFFLINE_WAVE_SIZE,
+            default: OFFLINE_WAVE_SIZE.min,
+          }),
+        },
+      ),
+      response: {
+        200: object({
+          items: array(
+            object({ track: trackSchema, score: number, feel: feelSchema }),
+          ),
+        }),
+      },
+    },
+    handler: ({ caller, query }) => waves.chooseOffline(caller, query.size),
+  });
+}

@@ -1,0 +1,35 @@
+import mapValues from 'lodash/mapValues.js';
+import {
+  DEFAULT_WAVE_SETTINGS,
+  WAVE_SETTING_VALUES,
+} from '../../../protocol/wave.js';
+import {
+  array,
+  nullable,
+  number,
+  object,
+  oneOf,
+  string,
+} from '../http/schemas.js';
+import { trackSchema } from '../library/librarySchemas.js';
+
+export const settingsFields = mapValues(
+  WAVE_SETTING_VALUES,
+  (values, name) => ({
+    ...oneOf(values),
+    default: DEFAULT_WAVE_SETTINGS[name],
+  }),
+);
+
+export const batchFields = {
+  tracks: array(trackSchema),
+  nextCursor: string,
+  widened: array(array(oneOf(Object.keys(settingsFields)))),
+};
+
+export const feelSchema = object({
+  intensity: nullable(number),
+  cheer: nullable(number),
+  pulse: nullable(number),
+  bpm: nullable(number),
+});
