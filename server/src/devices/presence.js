@@ -1,0 +1,102 @@
+import { CLOSE_CODES, HEARTBEAT_MS } from '../../../protocol/socket.js';
+import { repeatChore } from '../chores.js';
+import { BUS_RECONNECTED, publish } from '../database/bus.js';
+import { boolean } from '../http/schemas.js';
+import { playingSchema } from './deviceSchemas.js';
+import {
+  deleteSocket,
+  deleteStaleSockets,
+  findOnlineDevices,
+  saveSocket,
+  touchSockets,
+} from './presenceQueries.js';
+import { createRefresher } from './socket/refresher.js';
+
+/** `{ userId, leftAddress? }` */
+const DEVICES_CHANGED = 'devices-changed';
+/** A row this old belongs to a process that has died. */
+const STALE_AFTER_MS = 2.5 * HEARTBEAT_MS;
+
+/** Whoever holds a TV's remote is not shown what its owner plays elsewhere. */
+const seenBy = ({ sharedScreen, sessionId }, devices) =>
+  devices.filter(({ id }) => !sharedScreen || id === sessionId);
+
+/** Which devices are online and what they play. Each socket is told whenever its user's list changes. */
+export function trackPresence(api, { db, bus, sockets }) {
+  const { connections, noteFault } = sockets;
+  const announce = (userId, leftAddress) =>
+    publish(db, DEVICES_CHANGED, { userId, leftAddress });
+  const announceLeft = rows =>
+    Promise.all(rows.map(({ userId, address }) => announce(userId, address)));
+
+  const sendList = createRefresher(async userId => {
+    const devices = await findOnlineDevices(db, userId);
+    for (const { send, caller } of connections.of({ userId })) {
+      send({ type: 'devices', devices: seenBy(caller, devices) });
+    }
+  }, noteFault);
+
+  async function show(connection) {
+    if (!(await saveSocket(db, connection))) {
+      connection.close(CLOSE_CODES.signInNeeded);
+    }
+    await announce(connection.caller.userId);
+  }
+
+  /** Also catches a session that ran out, and a row that another process took for stale. */
+  async function keepFresh() {
+    const held = connections.all();
+    const touched = await touchSockets(
+      db,
+      held.map(({ address }) => address),
+    );
+    for (const connection of held) {
+      if (!touched.has(connection.address) && connection.isOpen()) {
+        await show(connection);
+      }
+    }
+    await announceLeft(await deleteStaleSockets(db, STALE_AFTER_MS));
+  }
+
+  const remove = async ({ caller, address }) =>
+    announceLeft(await deleteSocket(db, { ...caller, address }));
+
+  // A device that connects again names its last socket, which may not be known to be dead yet.
+  sockets.onOpen(async (connection, address) => {
+    const { caller } = connection;
+    await show(connection);
+    if (address) {
+      connections.of({ ...caller, address }).forEach(({ close }) => close());
+      await remove({ caller, address });
+    }
+  });
+  sockets.onEnd(remove);
+  sockets.onMessage(
+    'status',
+    { fields: { inFront: boolean, playing: playingSchema } },
+    (connection, status) => show(Object.assign(connection, { status })),
+  );
+
+  bus.subscribe(DEVICES_CHANGED, ({ userId, leftAddress }) => {
+    const listeners = connections.of({ userId });
+    if (leftAddress) {
+      listeners.forEach(({ send }) =>
+        send({ type: 'left', address: leftAddress }),
+      );
+    }
+    if (listeners.length > 0) {
+      sendList(userId);
+    }
+  });
+  // Messages were lost. Connecting again tells each device how things stand.
+  bus.subscribe(BUS_RECONNECTED, () =>
+    connections.all().forEach(({ close }) => close(CLOSE_CODES.tryLater)),
+  );
+  repeatChore(api, HEARTBEAT_MS, keepFresh);
+
+  return {
+    announce,
+    devicesOf: async caller =>
+      seenBy(caller, await findOnlineDevices(db, caller.userId)),
+  };
+}

@@ -1,0 +1,31 @@
+/** A refusal that reaches the caller as `{ error: { code, message } }`. */
+export class Refusal extends Error {
+  constructor(status, code, message, headers = {}) {
+    super(message);
+    Object.assign(this, { status, code, headers });
+  }
+}
+
+export const badRequest = (message, code = 'bad_request') =>
+  new Refusal(400, code, message);
+
+export const signInNeeded = () =>
+  new Refusal(401, 'sign_in_needed', 'Sign in to continue');
+
+/** For what the caller may see but not do. What they may not see is `notFound`. */
+export const forbidden = (message, code = 'forbidden') =>
+  new Refusal(403, code, message);
+
+export const notFound = (what = 'Page') =>
+  new Refusal(404, 'not_found', `${what} not found`);
+
+export const conflict = (message, code) => new Refusal(409, code, message);
+
+export const tooManyAttempts = (
+  waitSeconds,
+  advice = `Too many attempts. Try again in ${Math.ceil(waitSeconds / 60)} min`,
+) =>
+  new Refusal(429, 'too_many_attempts', advice, { 'retry-after': waitSeconds });
+
+export const unavailable = (message, code = 'unavailable') =>
+  new Refusal(503, code, message, { 'retry-after': 2 });

@@ -1,0 +1,7 @@
+import { constants, getPriority, setPriority } from 'node:os';
+
+/** Lets requests go ahead of this work. A priority that is lower already stays, since only root may raise one. */
+export const giveWay = () =>
+  setPriority(
+    Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+  );

@@ -1,0 +1,25 @@
+import sql from 'sql-template-tag';
+import { trackIsVisible } from '../library/trackQueries.js';
+
+/** True for the caller's row `me` at a party `p`. A TV has no part in one that its owner only visits. */
+export const isAtParty = ({ userId, sharedScreen }) => sql`
+  me.user_id = ${userId} and (p.host_id = me.user_id or not ${sharedScreen})`;
+
+/** True for a track `t` that the caller can see, or that was added to the party that this device hosts. */
+export const trackIsPlayable = caller => sql`
+  (${trackIsVisible(caller)} or exists (
+    select from parties p join playable_party_entries e on e.party_id = p.id
+    where p.host_session_id = ${caller.sessionId} and e.track_id = t.id))`;
+
+/** True for a cover `art` that the screen of the caller's party shows to the room. */
+export const coverIsAtParty = caller => sql`
+  exists (
+    select from party_people me
+    join parties p on p.id = me.party_id
+    join lateral (
+      select album_id from playable_party_entries where party_id = p.id
+      union all
+      select album_id from tracks where id = p.playing_track_id
+    ) shown on true
+    join albums on albums.id = shown.album_id
+    where ${isAtParty(caller)} and albums.artwork_id = art.id)`;

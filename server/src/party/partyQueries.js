@@ -1,0 +1,68 @@
+import sql from 'sql-template-tag';
+import { PARTY_IDLE_HOURS } from '../../../protocol/party.js';
+import { isAtParty, trackIsPlayable } from './loanQueries.js';
+
+const hostColumns = sql`p.id, p.host_id as "hostId", p.host_session_id as "hostDeviceId"`;
+
+export const findPartyOf = (db, caller) =>
+  db.row(
+    sql`
+      select ${hostColumns} from parties p join party_people me on me.party_id = p.id
+      where ${isAtParty(caller)}`,
+    'party-of',
+  );
+
+/** Also locks it, so that changes to one party come one after another. */
+export const touchPartyOf = (tx, caller) =>
+  tx.row(sql`
+    update parties p set changed_at = now() from party_people me
+    where me.party_id = p.id and ${isAtParty(caller)}
+    returning ${hostColumns}`);
+
+/** A guest meets nobody else, so their party is theirs alone and they can join no other. */
+export const findPartyToJoin = (db, caller, joinCode) =>
+  db.row(sql`
+    select p.id from parties p join users host on host.id = p.host_id
+    where p.join_code = ${joinCode}
+      and (host.id = ${caller.userId} or 'guest' not in (host.role, ${caller.role}))
+    for key share of p`);
+
+/** Undefined where the code is taken. */
+export const insertParty = (tx, { userId, sessionId }, joinCode) =>
+  tx.row(sql`
+    insert into parties (join_code, host_id, host_session_id) values (${joinCode}, ${userId}, ${sessionId})
+    on conflict (join_code) do nothing returning id`);
+
+export const moveParty = (tx, { userId, sessionId }) =>
+  tx.row(sql`
+    update parties set host_session_id = ${sessionId}, changed_at = now()
+    where host_id = ${userId} returning id`);
+
+export const deleteParty = (tx, partyId) =>
+  tx.run(sql`delete from parties where id = ${partyId}`);
+
+export const deleteIdleParties = db =>
+  db.run(sql`
+    delete from parties where changed_at < now() - ${PARTY_IDLE_HOURS} * interval '1 hour'`);
+
+/** Takes a person out of any other party, with the tracks of theirs that wait there. */
+export const placePerson = (tx, userId, partyId) =>
+  tx.run(sql`
+    with withdrawn as (
+      delete from party_entries where user_id = ${userId} and turn is null and party_id <> ${partyId}
+    )
+    insert into party_people (user_id, party_id) values (${userId}, ${partyId})
+    on conflict (user_id) do update set party_id = excluded.party_id`);
+
+export const removePerson = (tx, userId) =>
+  tx.run(sql`
+    with withdrawn as (delete from party_entries where user_id = ${userId} and turn is null)
+    delete from party_people where user_id = ${userId}`);
+
+/** Changes nothing for a track that the host's device cannot play. */
+export const setPlaying = (tx, caller, partyId, { trackId, entryId }) =>
+  tx.run(sql`
+    update parties party set playing_track_id = t.id, playing_entry_id = (
+      select id from party_entries where id = ${entryId} and party_id = party.id and track_id = t.id)
+    from tracks t
+    where party.id = ${partyId} and t.id = ${trackId} and ${trackIsPlayable(caller)}`);

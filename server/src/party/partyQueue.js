@@ -1,0 +1,78 @@
+import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
+import { conflict, notFound } from '../errors.js';
+import { findTracks } from '../library/trackQueries.js';
+import {
+  countWaiting,
+  deleteWaitingEntry,
+  insertEntry,
+  markPlayed,
+} from './entryQueries.js';
+import { hostOnly } from './parties.js';
+import { setPlaying } from './partyQueries.js';
+
+function checkRoom({ hasTrack, own, all }) {
+  if (hasTrack) {
+    throw conflict('That track is already in the queue', 'already_waiting');
+  }
+  if (own >= PARTY_WAITING_MAX.person) {
+    throw conflict(
+      `You have ${own} tracks waiting. Add more once one has played`,
+      'too_many_waiting',
+    );
+  }
+  if (own > 0 && all >= PARTY_WAITING_MAX.party) {
+    throw conflict(
+      'The queue is full. Add more once a track has played',
+      'party_full',
+    );
+  }
+}
+
+/** What people can do to their party's queue. */
+export const createPartyQueue = ({ parties: { change }, sockets }) => ({
+  add: (caller, trackId) =>
+    change(caller, async (tx, party) => {
+      const [track] = await findTracks(tx, caller, [trackId]);
+      if (!track) {
+        throw notFound('Track');
+      }
+      const entry = { userId: caller.userId, trackId };
+      checkRoom(await countWaiting(tx, party.id, entry));
+      await insertEntry(tx, party.id, entry);
+    }),
+
+  /** The host removes any entry, and others their own. */
+  remove: (caller, entryId) =>
+    change(caller, async (tx, party) => {
+      const entry = await deleteWaitingEntry(tx, party.id, entryId);
+      if (!entry) {
+        throw notFound('Waiting track');
+      }
+      if (![party.hostId, entry.userId].includes(caller.userId)) {
+        throw hostOnly();
+      }
+    }),
+
+  notePlaying: (caller, { playedEntryIds, ...playing }) =>
+    change(caller, async (tx, party) => {
+      if (party.hostDeviceId !== caller.sessionId) {
+        throw hostOnly();
+      }
+      await markPlayed(tx, party.id, playedEntryIds);
+      await setPlaying(tx, caller, party.id, playing);
+    }),
+
+  /** Names the track, so that a press that comes too late does not skip the next one. */
+  skip: (caller, trackId) =>
+    change(caller, (tx, { hostId, hostDeviceId }) => {
+      if (hostId !== caller.userId) {
+        throw hostOnly();
+      }
+      sockets
+        .deliver(
+          { userId: hostId, sessionId: hostDeviceId },
+          { type: 'partySkip', trackId },
+        )
+        .catch(sockets.noteFault);
+    }),
+});

@@ -1,0 +1,99 @@
+import { registerAccounts } from './accounts/index.js';
+import { renewOwnerInvite } from './accounts/invites.js';
+import { registerAnalysis } from './analysis/index.js';
+import { openBus } from './database/bus.js';
+import { openDatabase } from './database/database.js';
+import { migrate } from './database/migrate.js';
+import { registerDevices } from './devices/index.js';
+import { registerDiscovery } from './discovery/index.js';
+import { guardRoutes } from './http/access.js';
+import { serveBuiltApp } from './http/builtApp.js';
+import { compressAnswers } from './http/compression.js';
+import { createHttpServer } from './http/httpServer.js';
+import { registerLibrary } from './library/index.js';
+import { openMusicFolders } from './library/musicFolders.js';
+import { registerMedia } from './media/index.js';
+import { registerParty } from './party/index.js';
+import { registerPlaylists } from './playlists/index.js';
+import { registerScanner } from './scanner/index.js';
+import { watchFolders } from './scanner/watchFolders.js';
+import { registerSpeakers } from './speakers/index.js';
+import { findFfmpeg } from './startup/findFfmpeg.js';
+import { ownAddress } from './startup/ownAddress.js';
+import { StartupError } from './startup/StartupError.js';
+import { registerStatusRoutes } from './status/statusRoutes.js';
+import { registerWave } from './wave/index.js';
+
+/**
+ * Each area adds its routes, and stops its background work in an `onClose` hook.
+ * What it returns joins the context of the areas after it.
+ */
+const AREAS = [
+  registerStatusRoutes,
+  registerAccounts,
+  registerScanner,
+  registerAnalysis,
+  registerLibrary,
+  registerMedia,
+  registerWave,
+  registerPlaylists,
+  registerDevices,
+  registerParty,
+  registerSpeakers,
+  registerDiscovery,
+];
+
+async function listen(app, { host, port }) {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    throw ['listen', 'getaddrinfo'].includes(error.syscall)
+      ? new StartupError(
+          `Cannot listen on ${host}:${port} (${error.code}). Stop what is using that port, or set HOST and PORT.`,
+        )
+      : error;
+  }
+}
+
+/** Wires the whole server and starts it. */
+export async function startServer({
+  settings,
+  log,
+  serveApp = serveBuiltApp,
+  watchMusic = watchFolders,
+}) {
+  const [ffmpegPath] = await Promise.all([
+    findFfmpeg(settings, log),
+    migrate(settings.databaseUrl, log),
+  ]);
+  const db = openDatabase(settings.databaseUrl, log);
+  const bus = await openBus(settings.databaseUrl, log);
+  const folders = await openMusicFolders(db, settings);
+  const context = { settings, log, db, bus, folders, ffmpegPath, watchMusic };
+
+  const app = await createHttpServer(context);
+  const routes = [];
+  app.addHook('onClose', () => Promise.all([bus.close(), db.close()]));
+  await app.register(
+    async api => {
+      api.addHook('onRoute', route => routes.push(route));
+      guardRoutes(api, context);
+      await compressAnswers(api);
+      for (const registerArea of AREAS) {
+        Object.assign(context, await registerArea(api, context));
+      }
+    },
+    { prefix: '/api' },
+  );
+  await app.register(pages => serveApp(pages, context));
+  const ownerCode = await renewOwnerInvite(db);
+  await listen(app, settings);
+
+  const url = ownAddress(settings, app.server.address().port);
+  log.info(`Woodnote is running at ${url}/`);
+  if (ownerCode) {
+    log.info(`Open this link to become the owner: ${url}/invite/${ownerCode}`);
+  }
+  return { url, context, routes, close: () => app.close() };
+}

@@ -1,0 +1,126 @@
+import { SEEK_RETRY_MS } from './observe.js';
+import {
+  currentPlay,
+  failPlay,
+  nextTrackId,
+  noteLoaded,
+  planSeek,
+  unload,
+} from './progress.js';
+
+/** Late, since the queue may still change and not every speaker lets a next track be withdrawn. */
+const CUE_BEFORE_END_MS = 20_000;
+const READ_VOLUME_EVERY_MS = 3000;
+
+export async function silence({ progress, renderer, isStopped = false }) {
+  // A next track outlives a Stop, and would follow whatever is played there later.
+  if (progress.cued?.linkId) {
+    await renderer.cue(null);
+  }
+  if (!isStopped) {
+    await renderer.stop();
+  }
+  Object.assign(progress, { cued: null, mustStop: false });
+}
+
+async function load({ progress, renderer, links, clock }) {
+  const play = currentPlay(progress);
+  const link = await links.make(play.trackId, { hasFailed: play.failures > 0 });
+  // Many speakers take a new track only while stopped.
+  await silence({ progress, renderer });
+  if (!(link && (await renderer.load(link)))) {
+    failPlay(progress, clock.now());
+    return;
+  }
+  noteLoaded(
+    progress,
+    { linkId: link.id, durationMs: link.track.durationMs },
+    clock.now(),
+  );
+  if (play.positionMs >= 1000) {
+    planSeek(progress, play.positionMs);
+  }
+  progress.loaded.needsPlay = true;
+}
+
+async function playOrPause({ progress, renderer, clock }) {
+  const { loaded, wantsSound } = progress;
+  const isObeyed = wantsSound
+    ? await renderer.play()
+    : loaded.hasStarted && (await renderer.pause());
+  if (isObeyed) {
+    Object.assign(loaded, { isToldToPlay: wantsSound, toldAt: clock.now() });
+  } else {
+    // Pause is optional in UPnP. Stopping, and loading again later, does the same.
+    unload(progress);
+  }
+}
+
+async function seekIfDue({ progress: { loaded }, renderer, clock }) {
+  const { seek } = loaded;
+  // Most speakers refuse or lose a seek until sound has started, so those tries are free.
+  const isDue = seek?.tries === 0 || clock.now() - seek?.sentAt > SEEK_RETRY_MS;
+  if (isDue && !seek.isNear) {
+    seek.tries += loaded.hasStarted ? 1 : 0;
+    if (await renderer.seek(seek.targetMs)) {
+      seek.sentAt = clock.now();
+    }
+  }
+}
+
+async function cueIfDue({ progress, wish, renderer, links }) {
+  const { loaded, cued } = progress;
+  const trackId = nextTrackId(progress, wish);
+  const leftMs = loaded.durationMs - currentPlay(progress).positionMs;
+  // A speaker that does not name what it plays would go on to the next track unnoticed.
+  const isDue =
+    cued || (loaded.hasStarted && loaded.isNamed && leftMs < CUE_BEFORE_END_MS);
+  if (isDue && trackId !== cued?.trackId) {
+    const link = trackId ? await links.make(trackId) : null;
+    const isTaken = await renderer.cue(link);
+    progress.cued = {
+      trackId,
+      linkId: isTaken ? link?.id : undefined,
+      durationMs: link?.track.durationMs,
+    };
+  }
+}
+
+export async function commandPlayback(parts) {
+  const { progress, renderer } = parts;
+  if (progress.loaded && progress.loaded.isToldToPlay !== progress.wantsSound) {
+    await playOrPause(parts);
+  }
+  if (
+    progress.wantsSound &&
+    !progress.loaded &&
+    currentPlay(progress)?.outcome === null
+  ) {
+    await load(parts);
+  } else if (progress.mustStop) {
+    await silence(parts);
+  }
+  const { loaded, wantsSound } = progress;
+  if (loaded && wantsSound) {
+    // A speaker that is still opening the track refuses Play, and is asked again.
+    loaded.needsPlay &&= !loaded.hasStarted && !(await renderer.play());
+    await seekIfDue(parts);
+    await cueIfDue(parts);
+  }
+}
+
+/** The volume is the speaker's own. It changes only when the listener moves it. */
+export async function commandVolume({ progress, renderer, clock }) {
+  const { wantedVolume: wanted, volume } = progress;
+  if (wanted && wanted.percent !== volume?.percent) {
+    await renderer.setVolume(wanted.percent);
+  }
+  if (wanted && wanted.muted !== volume?.muted) {
+    await renderer.setMuted(wanted.muted);
+  }
+  if (wanted || clock.now() - progress.volumeReadAt >= READ_VOLUME_EVERY_MS) {
+    // Just after a change, a speaker that glides to it would report a level on the way.
+    progress.volume = wanted ?? (await renderer.volume());
+    Object.assign(progress, { wantedVolume: null, volumeReadAt: clock.now() });
+  }
+}

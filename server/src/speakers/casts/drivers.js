@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { BUS_RECONNECTED } from '../../database/bus.js';
+import { createRefresher } from '../../devices/socket/refresher.js';
+import { releaseSpeakers } from '../speakerQueries.js';
+import { listSpeakersInUse } from './castQueries.js';
+
+/** `{ speakerId }`: a cast to it has begun, ended, or has a new wish. */
+export const CAST_CHANGED = 'cast-changed';
+const RETRY_AFTER_FAULT_MS = 2000;
+
+/** Keeps giving turns to each speaker in use. A cast lives in the database, so it outlasts a restart. */
+export function keepDriving(api, context) {
+  const {
+    db,
+    bus,
+    signal,
+    sockets: { noteFault },
+  } = context;
+  const driverId = randomUUID();
+  const ownPort = () => api.server.address().port;
+  const timers = new Map();
+  const turns = new Map();
+  let driver;
+
+  async function turnAndWait(speakerId) {
+    let waitMs = RETRY_AFTER_FAULT_MS;
+    clearTimeout(timers.get(speakerId));
+    try {
+      driver ??= import('./driveSpeaker.js').then(({ createDriver }) =>
+        createDriver({ ...context, driverId, ownPort }),
+      );
+      const giveTurn = await driver;
+      waitMs = await giveTurn(speakerId);
+    } finally {
+      if (waitMs !== null) {
+        timers.set(speakerId, setTimeout(wake, waitMs, speakerId));
+      }
+    }
+  }
+
+  const wake = createRefresher(async speakerId => {
+    if (api.server.listening && !signal.aborted) {
+      turns.set(speakerId, turnAndWait(speakerId));
+      await turns.get(speakerId);
+    }
+  }, noteFault);
+
+  const wakeAll = () =>
+    listSpeakersInUse(db).then(ids => ids.forEach(id => wake(id)), noteFault);
+
+  bus.subscribe(CAST_CHANGED, ({ speakerId }) => wake(speakerId));
+  bus.subscribe(BUS_RECONNECTED, wakeAll);
+  api.addHook('onListen', async () => wakeAll());
+  api.addHook('preClose', async () => {
+    await Promise.allSettled(turns.values());
+    timers.forEach(timer => clearTimeout(timer));
+    if (turns.size > 0) {
+      await releaseSpeakers(db, [...turns.keys()], driverId).catch(noteFault);
+    }
+  });
+}

@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+import { hashSecret } from '../../accounts/codes.js';
+import { findCallerBySessionId } from '../../accounts/sessionQueries.js';
+import { notFound } from '../../errors.js';
+import { chooseFormat } from './formats.js';
+import { findLink, findLinkedTrack, insertLink } from './linkQueries.js';
+
+export const TOKEN_PATTERN = '[0-9a-f]{32}';
+// A speaker may report a URL wrapped in one of its own.
+const TOKEN_IN_URL = new RegExp(
+  `speaker-links(?:/|%2F)(${TOKEN_PATTERN})`,
+  'i',
+);
+
+const idOfToken = token => hashSecret(token).toString('hex');
+
+/** The id of the link in a URL that a speaker reports. For any other URL it is no link's id. */
+export const linkIdIn = url => idOfToken(TOKEN_IN_URL.exec(url)?.[1] ?? '');
+
+/** The links of one cast. Each is good for one track, as the listener who casts may hear it. */
+export function createLinks(
+  { db, ffmpegPath },
+  { cast, mediaTypes, serverUrl },
+) {
+  return {
+    /** Null for a track that the listener cannot play. */
+    async make(trackId, { hasFailed = false } = {}) {
+      const caller = await findCallerBySessionId(db, cast.sessionId);
+      const track = caller && (await findLinkedTrack(db, caller, trackId));
+      if (!track) {
+        return null;
+      }
+      const converts = Boolean(ffmpegPath);
+      const { format, extension, contentType } = chooseFormat(track, {
+        mediaTypes,
+        converts,
+        hasFailed,
+      });
+      const token = randomBytes(16).toString('hex');
+      const id = idOfToken(token);
+      await insertLink(db, {
+        id,
+        castId: cast.id,
+        trackId,
+        format,
+        contentType,
+      });
+
+      const folder = `${serverUrl}/api/speaker-links/${token}`;
+      return {
+        id,
+        track,
+        contentType,
+        // Some speakers go by the extension alone.
+        url: `${folder}/track.${extension}`,
+        coverUrl: track.artworkId && `${folder}/cover.jpg`,
+      };
+    },
+
+    isOwn: async id => (await findLink(db, id))?.castId === cast.id,
+  };
+}
+
+/** What a token leads to, with the `caller` in whose name it is fetched. */
+export async function followLink(db, token) {
+  const link = await findLink(db, idOfToken(token));
+  const caller = link && (await findCallerBySessionId(db, link.sessionId));
+  if (!caller) {
+    throw notFound('Link');
+  }
+  return { ...link, caller };
+}
