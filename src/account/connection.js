@@ -1,0 +1,71 @@
+import once from 'lodash/once.js';
+import { isUnreachable } from '../api/ApiError.js';
+import { fetchSession } from '../api/auth.js';
+import { createApiClient } from '../api/client.js';
+import { createMediaUrls } from '../api/mediaUrls.js';
+import { createQueryClient } from '../api/queryClient.js';
+import { createStore } from '../storage/store.js';
+import { identifyServer } from './findServer.js';
+import { openMessages } from './messages.js';
+import { createReachability } from './reachability.js';
+
+/** One sign-in's link to its server: the client, the cache of answers, and whether it can be reached. */
+export function openConnection({
+  platform,
+  servers,
+  serverId,
+  token,
+  session,
+  onExpired,
+  signal,
+}) {
+  const server = createStore(servers.find(serverId));
+  const serverUrl = server.get().url;
+  const queryClient = createQueryClient();
+  const reachability = createReachability({ platform, probe: refresh, signal });
+  const expire = once(onExpired);
+
+  function onOutcome(error) {
+    if (signal.aborted) {
+      return;
+    }
+    // A proxy's or a Wi-Fi login page's 401 says nothing about the token.
+    if (error?.status === 401 && !isUnreachable(error)) {
+      expire();
+    } else {
+      reachability.noteOutcome(error);
+    }
+  }
+  const api = {
+    ...createApiClient({ platform, serverUrl, token, onOutcome }),
+    ...createMediaUrls(serverUrl, session),
+  };
+
+  async function refresh() {
+    const [current, identity] = await Promise.all([
+      fetchSession(api),
+      // Only the session's request counts towards `online`, so a failure waits for it.
+      identifyServer(platform, serverUrl).catch(() => null),
+    ]);
+    if (!signal.aborted && identity?.id === serverId) {
+      session.set(current);
+      servers.update(identity);
+      server.merge(identity);
+    }
+  }
+
+  reachability.online.subscribe(
+    online => online && queryClient.invalidateQueries(),
+  );
+  signal.addEventListener('abort', () => queryClient.clear());
+  reachability.check();
+
+  const messages = openMessages({
+    platform,
+    serverUrl,
+    token,
+    reachability,
+    signal,
+  });
+  return { server, session, api, queryClient, reachability, messages };
+}

@@ -1,0 +1,9 @@
+/** A failed request. `code` is the server's, or one of the app's own such as `unreachable`. */
+export class ApiError extends Error {
+  constructor(code, { status = 0, message = code, values, cause } = {}) {
+    super(message, { cause });
+    Object.assign(this, { code, status, values });
+  }
+}
+
+export const isUnreachable = error => error?.code === 'unreachable';

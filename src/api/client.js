@@ -1,0 +1,91 @@
+import isNil from 'lodash/isNil.js';
+import omitBy from 'lodash/omitBy.js';
+import { ApiError } from './ApiError.js';
+
+const DEADLINE_MS = 15_000;
+// What a proxy says when the server behind it is down, and the server when its database is.
+const OUTAGE_STATUSES = [502, 503, 504];
+
+export function apiUrl(serverUrl, path, query) {
+  const search = String(new URLSearchParams(omitBy(query, isNil)));
+  return `${serverUrl}/api${path}${search && `?${search}`}`;
+}
+
+function readAnswer(status, text) {
+  let body;
+  try {
+    body = text === '' ? null : JSON.parse(text);
+  } catch (cause) {
+    // Something else answered in the server's place, such as a Wi-Fi login page.
+    throw new ApiError('unreachable', { status, cause });
+  }
+  if (OUTAGE_STATUSES.includes(status)) {
+    throw new ApiError('unreachable', { status });
+  }
+  if (status >= 400) {
+    const { code = 'refused', message } = body?.error ?? {};
+    throw new ApiError(code, { status, message });
+  }
+  return body;
+}
+
+/**
+ * The one way to a server. Paths are relative to `/api`. `onOutcome` hears of
+ * every request that the caller did not cancel, with its error or with null.
+ */
+export function createApiClient({ platform, serverUrl, token, onOutcome }) {
+  async function exchange(method, path, { query, body, signal }) {
+    const request = new AbortController();
+    const abort = () => request.abort();
+    const cancelDeadline = platform.clock.after(DEADLINE_MS, abort);
+    signal?.addEventListener('abort', abort);
+    if (signal?.aborted) {
+      abort();
+    }
+    try {
+      const response = await platform.fetch(apiUrl(serverUrl, path, query), {
+        method,
+        signal: request.signal,
+        headers: {
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(body && { 'Content-Type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+      });
+      return { status: response.status, text: await response.text() };
+    } catch (cause) {
+      throw new ApiError(signal?.aborted ? 'cancelled' : 'unreachable', {
+        cause,
+      });
+    } finally {
+      cancelDeadline();
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  async function send(method, path, options = {}) {
+    let answer;
+    try {
+      const { status, text } = await exchange(method, path, options);
+      answer =
+        options.asText && status === 200 ? text : readAnswer(status, text);
+    } catch (error) {
+      if (error.code !== 'cancelled') {
+        onOutcome?.(error);
+      }
+      throw error;
+    }
+    onOutcome?.(null);
+    return answer;
+  }
+
+  const withBody = method => (path, body, options) =>
+    send(method, path, { ...options, body });
+  return {
+    get: (path, options) => send('GET', path, options),
+    delete: (path, options) => send('DELETE', path, options),
+    post: withBody('POST'),
+    put: withBody('PUT'),
+    patch: withBody('PATCH'),
+  };
+}

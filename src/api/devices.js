@@ -1,0 +1,11 @@
+export const renameDevice = (api, id, name) =>
+  api.patch(`/devices/${id}`, { name });
+
+export const lookUpTracks = (api, ids, signal) =>
+  api.post('/tracks/lookup', { ids }, { signal });
+
+export const requestTvCode = (api, name, signal) =>
+  api.post('/auth/tv', { name }, { signal });
+export const collectTvSession = (api, secret, signal) =>
+  api.post('/auth/tv/collect', { secret }, { signal });
+export const approveTv = (api, code) => api.post('/auth/tv/approve', { code });

@@ -1,0 +1,14 @@
+// Each answers with `{ party }`.
+export const fetchParty = api => api.get('/party');
+export const hostParty = api => api.post('/party');
+export const endParty = api => api.delete('/party');
+export const joinParty = (api, code) => api.post('/party/join', { code });
+export const leaveParty = api => api.post('/party/leave');
+export const addToParty = (api, trackId) =>
+  api.post('/party/queue', { trackId });
+export const removeFromParty = (api, entryId) =>
+  api.delete(`/party/queue/${entryId}`);
+export const skipAtParty = (api, trackId) =>
+  api.post('/party/skip', { trackId });
+export const reportPlaying = (api, playing) =>
+  api.put('/party/playing', playing);

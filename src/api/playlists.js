@@ -1,0 +1,27 @@
+import { PAGE_SIZE } from '../../protocol/server.js';
+
+const pathOf = id => `/playlists/${encodeURIComponent(id)}`;
+const BRIEF = { trackIds: false };
+
+/** The server's playlists. An entry is a Track with an `entryId`. */
+export const serverPlaylists = api => ({
+  list: async signal =>
+    (
+      await api.get('/playlists', {
+        query: { ...BRIEF, limit: PAGE_SIZE.max },
+        signal,
+      })
+    ).items,
+  one: (id, signal) => api.get(pathOf(id), { query: BRIEF, signal }),
+  entries: (id, query, signal) =>
+    api.get(`${pathOf(id)}/entries`, { query, signal }),
+  asM3u8: id => api.get(`${pathOf(id)}/m3u8`, { asText: true }),
+  create: fields => api.post('/playlists', fields),
+  copy: id => api.post(`${pathOf(id)}/copy`),
+  change: (id, fields) => api.patch(pathOf(id), fields),
+  remove: id => api.delete(pathOf(id)),
+  addEntries: (id, fields) => api.post(`${pathOf(id)}/entries`, fields),
+  moveEntry: (id, entryId, afterEntryId) =>
+    api.patch(`${pathOf(id)}/entries/${entryId}`, { afterEntryId }),
+  removeEntry: (id, entryId) => api.delete(`${pathOf(id)}/entries/${entryId}`),
+});

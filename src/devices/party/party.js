@@ -1,0 +1,50 @@
+import * as requests from '../../api/party.js';
+import { createHosting } from './hosting.js';
+import { createPartyState } from './partyState.js';
+
+/** The party that the listener hosts or has joined. Whatever shows no toast of its own rejects on failure. */
+export function createParty(listener) {
+  const { api, player, toasts } = listener;
+  const { state, call, take } = createPartyState(listener);
+  const hosting = createHosting(listener, { state, call });
+  let isLeaving = false;
+
+  state.subscribe((now, before) => {
+    if (before && !now && !isLeaving) {
+      toasts.show({ text: 'party:over' });
+    }
+  });
+
+  return {
+    ...hosting,
+    state,
+    refresh: () => call(requests.fetchParty),
+    join: code => call(requests.joinParty, code),
+    end: () => call(requests.endParty),
+
+    async host() {
+      const isWanted = player.expectMusic();
+      take(await requests.hostParty(api));
+      if (isWanted()) {
+        await hosting.play();
+      }
+    },
+
+    leave() {
+      isLeaving = true;
+      return call(requests.leaveParty).finally(() => {
+        isLeaving = false;
+      });
+    },
+
+    add: ({ id, title }) =>
+      call(requests.addToParty, id).then(
+        () => toasts.show({ text: 'party:added', values: { title } }),
+        toasts.showFailure,
+      ),
+    remove: entry =>
+      call(requests.removeFromParty, entry.id).catch(toasts.showFailure),
+    skip: track =>
+      call(requests.skipAtParty, track.id).catch(toasts.showFailure),
+  };
+}

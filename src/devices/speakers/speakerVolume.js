@@ -1,0 +1,31 @@
+import isEqual from 'lodash/isEqual.js';
+import { createStore } from '../../storage/store.js';
+
+const NONE = { volume: 0, muted: false, isFixed: true };
+
+/** A speaker's own volume, in the form that `player.volume` follows. */
+export function createSpeakerVolume(line) {
+  const { get, set, merge, subscribe } = createStore(NONE);
+  return {
+    get,
+    subscribe,
+    merge(fields) {
+      if (!get().isFixed) {
+        merge(fields);
+        const { volume, muted } = get();
+        line.command('volume', { percent: Math.round(volume * 100), muted });
+      }
+    },
+    hear({ revision, volume }) {
+      const reported = volume
+        ? { volume: volume.percent / 100, muted: volume.muted }
+        : NONE;
+      if (
+        revision >= line.revisionOf(['volume']) &&
+        !isEqual(reported, get())
+      ) {
+        set(reported);
+      }
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
+import { createStore } from '../../storage/store.js';
+import { answer, createAttempt, hearOutcomes, showOutcome } from './attempt.js';
+import { createHints } from './hints.js';
+import { receive } from './receiving.js';
+import { createSender } from './sending.js';
+
+/** Why a player has nothing to hand over, or undefined. A party stays with the device that hosts it. */
+export function reasonToStay({ current, context }) {
+  if (!current) {
+    return 'nothingPlaying';
+  }
+  return context.kind === 'party' ? 'hostingParty' : undefined;
+}
+
+/** Moves playback between this device and the listener's others, one move at a time. */
+export function createTransfers(listener) {
+  const { platform, player, messages, toasts, signal } = listener;
+  const send = createSender(listener);
+  // The address of the device that a move is waiting on.
+  const awaited = createStore(null);
+  // A device that was asleep answers late, when nobody expects music here any more.
+  const abandonedIds = new Set();
+  let askedId;
+  let arrival;
+
+  /** Resolves with whether the music has moved. `begin` calls its argument once it has. */
+  function move(device, begin) {
+    awaited.set(device.address);
+    return new Promise(resolve => {
+      begin(() => resolve(true)).until(() => resolve(false));
+    }).finally(() => awaited.set(null));
+  }
+
+  async function handOver(transfer) {
+    const passedOn = arrival;
+    // A long queue that has only just arrived must not be passed on in part.
+    if (passedOn?.restOfQueue()) {
+      awaited.set(transfer.device.address);
+      await passedOn.restOfQueue();
+      awaited.set(null);
+    }
+    if (reasonToStay(player.state.get())) {
+      return false;
+    }
+    return move(transfer.device, onMoved =>
+      send(transfer, () => {
+        passedOn?.moveOn();
+        onMoved();
+      }),
+    );
+  }
+
+  function ask(device, onMoved) {
+    const id = platform.createId();
+    const attempt = createAttempt(signal);
+    function fail(reason) {
+      attempt.end();
+      abandonedIds.add(id);
+      showOutcome(toasts, reason, device);
+    }
+    askedId = id;
+    player.unlock();
+    messages.send({ type: 'transferRequest', id, to: device.address });
+    attempt.until(
+      ...hearOutcomes(messages, { id, device }, fail),
+      platform.clock.after(TRANSFER_WINDOW_MS, () => fail('silent')),
+      messages.on('transfer', news => {
+        if (news.id === id) {
+          onMoved();
+          attempt.end();
+        }
+      }),
+    );
+    return attempt;
+  }
+
+  messages.on('transfer', transfer => {
+    if (abandonedIds.delete(transfer.id)) {
+      answer(messages, transfer, 'tooLate');
+    } else if (awaited.get() && transfer.id !== askedId) {
+      answer(messages, transfer, 'busy');
+    } else {
+      arrival = receive(listener, transfer);
+    }
+  });
+  messages.on('transferRequest', ({ id, from }) => {
+    const outcome = awaited.get() ? 'busy' : reasonToStay(player.state.get());
+    if (outcome) {
+      answer(messages, { id, from }, outcome);
+    } else {
+      handOver({ id, device: from });
+    }
+  });
+
+  return {
+    awaited,
+    ...createHints(listener),
+    sendTo: async device =>
+      !awaited.get() && handOver({ id: platform.createId(), device }),
+    bringFrom: async device =>
+      !awaited.get() && move(device, onMoved => ask(device, onMoved)),
+  };
+}

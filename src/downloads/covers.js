@@ -1,0 +1,70 @@
+import { ARTWORK_SIZES } from '../../protocol/library.js';
+import { createStore } from '../storage/store.js';
+import { openTable } from '../storage/table.js';
+
+// One for rows and tiles, one for the player.
+const [SMALL_PX, LARGE_PX] = ARTWORK_SIZES.slice(-2);
+
+/** The artwork's id and revision, which stay the same when the server's address changes. */
+const keyOf = artworkUrl => artworkUrl?.split('/').pop();
+
+/** The covers of downloaded tracks, each stored once. */
+export function createCovers(parts) {
+  const { platform, api, folders } = parts;
+  const stored = openTable(parts, 'covers-1', ({ folder }) => folder);
+  const fetching = new Map();
+  const urls = new Map();
+  const lastOpened = createStore(null);
+
+  function fetchCover(key, artworkUrl, signal) {
+    const sizes = [SMALL_PX, LARGE_PX].map(sizePx => ({
+      url: api.artworkUrl(artworkUrl, sizePx),
+      name: `${sizePx}.jpg`,
+    }));
+    return folders
+      .fill(sizes, { signal, onStored: cover => stored.change([[key, cover]]) })
+      .finally(() => fetching.delete(key));
+  }
+
+  async function open(path) {
+    urls.set(path, null);
+    urls.set(path, await platform.files.imageUrl(path).catch(() => undefined));
+    lastOpened.set(path);
+  }
+
+  return {
+    stored,
+    keyOf,
+
+    async save(artworkUrl, signal) {
+      const key = keyOf(artworkUrl);
+      // An album's tracks share a cover. If the one fetching it gives up, the next takes over.
+      while (fetching.has(key)) {
+        await fetching.get(key).catch(() => null);
+      }
+      if (key && !stored.get(key)) {
+        fetching.set(key, fetchCover(key, artworkUrl, signal));
+        await fetching.get(key);
+      }
+    },
+
+    /** Undefined for a cover that is not stored, and null for the moment that it takes to open. */
+    urlOf(artworkUrl, sizePx) {
+      const cover = stored.get(keyOf(artworkUrl));
+      if (!cover) {
+        return undefined;
+      }
+      const name = `${sizePx > SMALL_PX ? LARGE_PX : SMALL_PX}.jpg`;
+      const path = folders.pathOf(cover.folder, name);
+      if (!urls.has(path)) {
+        open(path);
+      }
+      return urls.get(path);
+    },
+
+    subscribe(watcher) {
+      const stops = [stored.subscribe(watcher), lastOpened.subscribe(watcher)];
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { isUnreachable } from '../api/ApiError.js';
+
+const REFUSING_STATUSES = [404, 422, 500];
+
+/** A cover or lyrics that the server cannot give must not keep the music away. */
+const withoutIfRefused = error =>
+  REFUSING_STATUSES.includes(error.status) && !isUnreachable(error)
+    ? null
+    : Promise.reject(error);
+
+/** Returns the function that stores all that a track needs offline, and only then marks it done. */
+export const createTrackFetcher =
+  ({ platform, api, server, settings, holdings, folders, covers, lyrics }) =>
+  async (track, { signal, onProgress }) => {
+    await Promise.all([
+      covers.save(track.artworkUrl, signal).catch(withoutIfRefused),
+      lyrics.saveIfMissing(track, signal).catch(withoutIfRefused),
+    ]);
+
+    const serverConverts = Boolean(server.get().converts);
+    const quality = serverConverts ? settings.get().quality : 'original';
+    const sound = platform.audio
+      .downloadParts(track, { quality, serverConverts })
+      .map(({ subPath, query, extension }, index) => ({
+        url: api.mediaUrl(`/tracks/${track.id}${subPath}`, query),
+        // The extension comes from the server's word for the container.
+        name: `${index}.${extension.replace(/\W/g, '')}`,
+      }));
+    await folders.fill(sound, {
+      signal,
+      onProgress,
+      onStored(stored) {
+        const outdatedFolder = holdings.entries.get(track.id).folder;
+        holdings.setState([track.id], {
+          ...stored,
+          state: 'done',
+          fileNames: sound.map(({ name }) => name),
+          quality,
+        });
+        return outdatedFolder && folders.remove(outdatedFolder);
+      },
+    });
+  };

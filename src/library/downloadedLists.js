@@ -1,0 +1,76 @@
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { sortKey } from '../../protocol/textKeys.js';
+
+const nameKey = memoize(sortKey);
+const ownName = item => nameKey(item.title ?? item.name);
+const albumTitle = item => nameKey(item.albumTitle ?? item.title);
+const albumArtist = item => nameKey(item.albumArtistName ?? item.artistName);
+const IN_ALBUM = ['albumId', 'albumPosition'];
+
+// Sorts that need the server's dates or counts fall back on the name.
+const ORDERS = {
+  artist: [albumArtist, item => item.year ?? 0, ...IN_ALBUM],
+  album: [albumTitle, ...IN_ALBUM],
+  year: [item => -item.year, albumTitle, ...IN_ALBUM],
+  size: [item => -item.trackCount, ownName],
+};
+export const orderOf = sort => ORDERS[sort] ?? [ownName];
+
+// The far decimals of a sine are as good as random, and the same each time.
+const shuffledBy = seed => track =>
+  (Math.abs(Math.sin(Number(track.id) + seed)) * 1e5) % 1;
+
+const creditsOf = track =>
+  uniqBy(
+    [
+      { id: track.albumArtistId, name: track.albumArtistName },
+      { id: track.artistId, name: track.artistName },
+    ],
+    'id',
+  );
+
+const GATHER = {
+  tracks: tracks => tracks,
+  albums: tracks =>
+    uniqBy(tracks, 'albumId').map(track => ({
+      id: track.albumId,
+      title: track.albumTitle,
+      artistId: track.albumArtistId,
+      artistName: track.albumArtistName,
+      year: track.year,
+      artworkUrl: track.artworkUrl,
+    })),
+  artists(tracks) {
+    const credits = tracks.flatMap(track =>
+      creditsOf(track).map(artist => ({
+        ...artist,
+        artworkUrl: track.artworkUrl,
+      })),
+    );
+    return Object.values(groupBy(credits, 'id')).map(own => ({
+      ...own[0],
+      trackCount: own.length,
+    }));
+  },
+  genres: tracks =>
+    Object.entries(countBy(tracks.flatMap(track => track.genres))).map(
+      ([name, trackCount]) => ({ name, trackCount }),
+    ),
+};
+
+/** The list of `kind` that these tracks make, filtered and sorted as the server would. */
+export function listOf(kind, tracks, { sort, seed, genre, artistId } = {}) {
+  const passing = tracks.filter(
+    track =>
+      (!genre || track.genres.includes(genre)) &&
+      (!artistId || creditsOf(track).some(({ id }) => id === artistId)),
+  );
+  return sortBy(
+    GATHER[kind](passing),
+    sort === 'shuffle' ? shuffledBy(seed) : orderOf(sort),
+  );
+}

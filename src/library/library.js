@@ -1,0 +1,93 @@
+import { everyItem } from '../api/everyItem.js';
+import { createListFeed } from './listFeed.js';
+import { createSource } from './source.js';
+
+const artistTracksQuery = artist => ({
+  artistId: artist.id,
+  sort: 'year',
+});
+
+/** What the player says that a subject is playing from. */
+export function playContext({ album, artist }) {
+  if (album) {
+    return { kind: 'album', id: album.id, name: album.title };
+  }
+  return artist && { kind: 'artist', id: artist.id, name: artist.name };
+}
+
+/** What a listener can do with a subject: a `{ track }`, an `{ album }` or an `{ artist }`. */
+export function createLibrary(listener) {
+  const { platform, storage, player, likes, toasts } = listener;
+  const source = createSource(listener);
+  const lists = createListFeed({ platform, player, toasts, source });
+  const showingFailure =
+    action =>
+    (...given) =>
+      action(...given).catch(toasts.showFailure);
+
+  async function tracksOf({ track, album, artist }) {
+    if (artist) {
+      const { page } = source.get();
+      return everyItem(place =>
+        page('tracks', { ...artistTracksQuery(artist), ...place }),
+      );
+    }
+    if (album) {
+      return (
+        album.tracks ?? (await source.get().one('albums', album.id)).tracks
+      );
+    }
+    return [track];
+  }
+
+  const queueing = add =>
+    showingFailure(async subject => {
+      player.unlock();
+      add(await tracksOf(subject));
+    });
+  const playWhole = showingFailure(async (subject, options) => {
+    const isWanted = player.expectMusic();
+    const tracks = await tracksOf(subject);
+    if (isWanted()) {
+      player.playTracks(tracks, options);
+    }
+  });
+  const playAll = showingFailure(lists.playAll);
+
+  function play(subject, { shuffle } = {}) {
+    const options = { context: playContext(subject), shuffle };
+    return subject.artist
+      ? playAll(artistTracksQuery(subject.artist), options)
+      : playWhole(subject, options);
+  }
+
+  async function likeAll(subject, liked) {
+    const others = (tracks, wanted) =>
+      tracks.filter(track => likes.isLiked(track) !== wanted);
+    const tracks = await tracksOf(subject);
+    const changed = others(tracks, liked);
+    likes.toggleAll(changed);
+    toasts.show({
+      text: liked ? 'library:likedAll' : 'library:unlikedAll',
+      values: { count: tracks.length },
+      undo: () => likes.toggleAll(others(changed, !liked)),
+    });
+  }
+
+  return {
+    source,
+    sorts: storage.store('library-sorts', { version: 1, initial: {} }),
+    recentSearches: storage.store('recent-searches', {
+      version: 1,
+      initial: [],
+      isValid: Array.isArray,
+    }),
+    tracksOf,
+    play,
+    playAll,
+    playFrom: lists.playFrom,
+    playNext: queueing(player.playNext),
+    addToQueue: queueing(player.add),
+    likeAll: showingFailure(likeAll),
+  };
+}

@@ -1,0 +1,187 @@
+import { failureKind, streamStatus } from './failureKind.js';
+import { createMainPlayer } from './mainPlayer.js';
+import { createOutput } from './output.js';
+import { createOverlap } from './overlap.js';
+
+/**
+ * Brings the native players into line with the programme, one call at a time.
+ * track-player's events name no track and can arrive late or out of order, so
+ * they only prompt `sync`, which reads the truth for itself.
+ */
+export function createConductor(
+  platform,
+  { programme, lockScreen, onSystemPause },
+) {
+  const { trackPlayer } = platform;
+  const { Event, State } = trackPlayer;
+  const main = createMainPlayer(platform);
+  const output = createOutput(platform, () => main.isSetUp() && sync());
+  const overlap = createOverlap(platform, {
+    programme,
+    main,
+    inTurn,
+    onChange: sync,
+  });
+  let lastTurn = Promise.resolve();
+  let isSyncWaiting = false;
+
+  const isLive = play => Boolean(play) && !play.isOver;
+  /** True where what track-player reports is about the current play as it now stands. */
+  const isSettled = ({ current } = programme) =>
+    isLive(current) && main.holds(current) && current.seekToMs === null;
+
+  function inTurn(task) {
+    const turn = lastTurn.then(task);
+    lastTurn = turn.catch(
+      () => isLive(programme.current) && programme.fail('decode'),
+    );
+    return turn;
+  }
+
+  async function observe() {
+    const ended = await main.followAdvance();
+    if (ended && ended === programme.current && ended.seekToMs === null) {
+      overlap.abandon();
+      programme.finish();
+    }
+    if (await main.hasPausedItself()) {
+      // iOS also pauses when a stream breaks off, and then sound is still wanted.
+      const { state } = await trackPlayer.getPlaybackState();
+      if (programme.wantsSound && !(state === State.Error && isSettled())) {
+        onSystemPause();
+      }
+    }
+  }
+
+  async function place(play) {
+    const { seekToMs, needsReload } = play;
+    const positionMs = seekToMs ?? play.positionMs;
+    if (main.holds(play) && !needsReload) {
+      if (seekToMs === null) {
+        return;
+      }
+      await main.seek(positionMs);
+      // The track may have ended while the seek was on its way.
+      await main.followAdvance();
+    }
+    if (needsReload || !main.holds(play)) {
+      play.needsReload = false;
+      await main.load(play, positionMs);
+    }
+    play.isAdrift =
+      positionMs > 0 && play.audio.scanToSeek && !play.audio.isLocal;
+    if (play.seekToMs === seekToMs) {
+      play.seekToMs = null;
+    }
+  }
+
+  async function queueNext({ next } = programme) {
+    if (next && !next.isWarm) {
+      next.isWarm = true;
+      warm(next.audio);
+    }
+    await main.setNext(next);
+  }
+
+  async function apply() {
+    const play =
+      overlap.stage() === 'cued' ? programme.next : programme.current;
+    if (!programme.wantsSound || (!isLive(play) && !main.holds(play))) {
+      await main.setPlaying(false);
+    }
+    if (isLive(play)) {
+      await lockScreen.show(play.liked);
+      await place(play);
+      await output.apply(play);
+    } else if (!play) {
+      await main.clear();
+    }
+    // Only now, so that track-player is never heard on the wrong track.
+    await overlap.closeTail();
+    if (isSettled()) {
+      await main.setPlaying(programme.wantsSound);
+      await queueNext();
+    }
+  }
+
+  async function report() {
+    const { state, error } = await trackPlayer.getPlaybackState();
+    const { current, wantsSound } = programme;
+    if (current?.isOver && state === State.Playing) {
+      // It came back after being given up on, and nobody follows it any more.
+      await main.setPlaying(false);
+    }
+    if (!isSettled()) {
+      return;
+    }
+    if (state === State.Error || state === State.Ended) {
+      overlap.abandon();
+      sync();
+    }
+    if (state === State.Error) {
+      programme.fail(failureKind(platform, current.audio, error));
+    } else if (state === State.Ended) {
+      programme.finish();
+    } else if (wantsSound && state === State.Playing) {
+      programme.reportState('playing');
+    } else if (wantsSound && [State.Loading, State.Buffering].includes(state)) {
+      programme.reportState(current.hasSounded ? 'buffering' : 'loading');
+    }
+  }
+
+  function sync() {
+    if (isSyncWaiting) {
+      return;
+    }
+    isSyncWaiting = true;
+    inTurn(async () => {
+      isSyncWaiting = false;
+      if (!main.isSetUp()) {
+        await main.setUp();
+      }
+      await observe();
+      await apply();
+      // Android refuses to play during a call, and sends no event to say so.
+      await observe();
+      await report();
+    });
+  }
+
+  function warm({ aheadUrl }) {
+    if (aheadUrl) {
+      streamStatus(platform, aheadUrl);
+    }
+  }
+
+  function followProgress({ track: index, position, buffered }) {
+    const { current, wantsSound } = programme;
+    output.keepRamping();
+    if (
+      wantsSound &&
+      isSettled() &&
+      index === 0 &&
+      current.state === 'playing'
+    ) {
+      programme.reportPosition(position * 1000, buffered * 1000);
+      if (isSettled() && main.hasNext(programme.next) && output.canOverlap()) {
+        overlap.beginIfDue(current, programme.next);
+      }
+    }
+  }
+
+  trackPlayer.addEventListener(Event.PlaybackProgressUpdated, followProgress);
+  for (const event of [
+    Event.PlaybackState,
+    Event.PlaybackActiveTrackChanged,
+    Event.PlaybackPlayWhenReadyChanged,
+  ]) {
+    trackPlayer.addEventListener(event, sync);
+  }
+
+  /** A start that iOS refused at the top of a track goes unreported, and is never retried. */
+  function askAgain() {
+    inTurn(() => main.setPlaying(false).then(sync));
+  }
+
+  return { sync, askAgain, warm, output, overlap };
+}

@@ -1,0 +1,124 @@
+import { locateAudio } from './streams.js';
+
+/** AVPlayer can wait for ever on a dead connection without reporting it. */
+const LONGEST_WAIT_MS = 60_000;
+
+/**
+ * What should be sounding, and the events that tell of it. A play is one pass
+ * through an item. It is `isOver` once it has ended or failed, and `isAdrift`
+ * after a seek that may have landed beside the position that it reports.
+ */
+export function createProgramme(platform, emit) {
+  let withOverlaps = false;
+  let cancelWait = null;
+  const locate = item => locateAudio(platform, item, withOverlaps);
+
+  function newPlay(item, fields) {
+    let audio;
+    return {
+      item,
+      gainDb: item.gainDb,
+      liked: Boolean(item.liked),
+      positionMs: 0,
+      seekToMs: null,
+      // Chosen on first use, by when the `setNext` that follows a `load` has told of overlaps.
+      get audio() {
+        return (audio ??= locate(item));
+      },
+      ...fields,
+    };
+  }
+
+  function limitWait(play) {
+    cancelWait?.();
+    if (['loading', 'buffering'].includes(play.state)) {
+      cancelWait = platform.clock.after(LONGEST_WAIT_MS, () => {
+        if (play === programme.current && !play.isOver) {
+          programme.fail('network');
+        }
+      });
+    }
+  }
+
+  const programme = {
+    current: null,
+    next: null,
+    wantsSound: false,
+    locate,
+
+    begin(item, positionMs) {
+      programme.current =
+        item && newPlay(item, { positionMs, seekToMs: positionMs });
+      programme.next = null;
+    },
+
+    setNext(item, plan) {
+      // Album neighbours may be joined gaplessly while overlaps are on.
+      if (
+        plan &&
+        (plan.overlapMs > 0 || item.album !== programme.current?.item.album)
+      ) {
+        withOverlaps = plan.overlapMs > 0;
+      }
+      if (item && item.key === programme.next?.item.key) {
+        Object.assign(programme.next, { plan, gainDb: item.gainDb });
+      } else {
+        programme.next = item && newPlay(item, { plan });
+      }
+    },
+
+    reportState(state) {
+      const play = programme.current;
+      if (play && play.state !== state) {
+        play.state = state;
+        play.hasSounded ||= state === 'playing';
+        limitWait(play);
+        emit('state', { key: play.item.key, state });
+      }
+    },
+
+    reportPosition(positionMs, bufferedMs) {
+      programme.current.positionMs = positionMs;
+      emit('progress', {
+        key: programme.current.item.key,
+        positionMs,
+        bufferedMs,
+      });
+    },
+
+    advance(kindUsed, fromPositionMs) {
+      const { current: from, next: to } = programme;
+      programme.current = to;
+      programme.next = null;
+      emit('advanced', {
+        fromKey: from.item.key,
+        toKey: to.item.key,
+        fromPositionMs,
+        kindUsed,
+      });
+    },
+
+    /** The current play has reached its true end. */
+    finish() {
+      const { current, next } = programme;
+      if (next) {
+        next.positionMs = 0;
+        programme.advance('gapless', current.item.durationMs);
+      } else {
+        Object.assign(current, { isOver: true, positionMs: 0, state: null });
+        emit('ended', { key: current.item.key });
+      }
+    },
+
+    /** Takes a kind or a promise of one. */
+    async fail(finding) {
+      const play = programme.current;
+      play.isOver = true;
+      const kind = await finding;
+      if (play === programme.current && play.isOver) {
+        emit('error', { key: play.item.key, kind });
+      }
+    },
+  };
+  return programme;
+}

@@ -1,0 +1,80 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { createEvents } from '../../../storage/events.js';
+import { createDeck } from './deck.js';
+import { createMediaControls } from './mediaControls.js';
+import { createAudioOutput } from './output/audioOutput.js';
+import { downloadParts } from './tracks/deliveries.js';
+import { fetchAudio } from './tracks/fetchAudio.js';
+import { createTrackPool } from './tracks/trackPool.js';
+import { wishesFor } from './tracks/wishes.js';
+
+const CAPABILITIES = { overlap: true, tempo: true, eq: true, spatial: true };
+const PREPARED_MAX = 3;
+
+/** The browser's audio engine; docs/audio.md describes the interface. */
+export function createWebEngine({ createContext, fetch, files }) {
+  const events = createEvents();
+  // Handlers call back into the engine, so they run only once it is at rest.
+  const emit = (name, event) => queueMicrotask(() => events.emit(name, event));
+  const platform = {
+    files,
+    fetchAudio: (url, options) => fetchAudio(fetch, url, options),
+  };
+  const pool = createTrackPool(platform);
+  const output = createAudioOutput({
+    createContext,
+    onInterrupted: () => emit('command', { name: 'pause' }),
+  });
+  const deck = createDeck({ output, pool, platform, emit, onTick });
+  const controls = createMediaControls(command => emit('command', command));
+  let later = [];
+  let prepared = [];
+
+  function renewWishes() {
+    pool.wishFor(wishesFor({ ...deck.status(), later, prepared }));
+  }
+
+  function onTick() {
+    // Deferred past the setNext that follows a load, so that its sound is kept.
+    queueMicrotask(renewWishes);
+    const { item, positionMs } = deck.status();
+    if (item) {
+      const fetchedMs = pool.fetchedUntilMs(item, positionMs);
+      const bufferedMs = Math.min(item.durationMs, fetchedMs);
+      emit('progress', { key: item.key, positionMs, bufferedMs });
+    }
+  }
+
+  events.on('state', () => {
+    const { item, wantsSound, positionMs } = deck.status();
+    controls.show({ item, isPlaying: wantsSound, positionMs });
+  });
+
+  return {
+    ...deck.controls,
+    setVolume: output.setVolume,
+    setSound({ gainDb, ...effects }) {
+      deck.setGainDb(gainDb);
+      output.setSound(effects);
+    },
+    setLater(items) {
+      later = items;
+      renewWishes();
+    },
+    prepare(item, fromMs = 0) {
+      output.openAsleep();
+      const wanted = [{ item, fromMs }, ...prepared];
+      prepared = uniqBy(wanted, 'item.trackId').slice(0, PREPARED_MAX);
+      renewWishes();
+    },
+    unlock() {
+      output.wake();
+      if (!deck.status().wantsSound) {
+        output.rest();
+      }
+    },
+    capabilities: () => CAPABILITIES,
+    downloadParts,
+    on: events.on,
+  };
+}

@@ -1,0 +1,17 @@
+export const keyValue = {
+  get: key => localStorage.getItem(key),
+  set: (key, text) => localStorage.setItem(key, text),
+  remove: key => localStorage.removeItem(key),
+  keys: () => Object.keys(localStorage),
+  onOutsideChange: handler =>
+    window.addEventListener('storage', ({ key }) => key && handler(key)),
+};
+
+const secretKey = name => `woodnote-secret/${name}`;
+
+/** A browser has no keystore; the content security policy keeps other scripts out. */
+export const secrets = {
+  get: async name => keyValue.get(secretKey(name)),
+  set: async (name, text) => keyValue.set(secretKey(name), text),
+  remove: async name => keyValue.remove(secretKey(name)),
+};

@@ -1,0 +1,49 @@
+import once from 'lodash/once.js';
+import { createSocketChannel } from '../../api/socketChannel.js';
+import { platformBasics } from '../basics.js';
+import { createWebEngine } from './audio/webEngine.js';
+import { describeBrowser } from './browserDevice.js';
+import { createKeyboard } from './browserKeyboard.js';
+import { createBrowserFiles } from './browserFiles.js';
+import { watchNetwork } from './browserNetwork.js';
+import { createBrowserOutputs } from './browserOutputs.js';
+import { createBrowserPage } from './browserPage.js';
+import { createBrowserRecords } from './browserRecords.js';
+import { sharing } from './browserSharing.js';
+import { keyValue, secrets } from './browserStorage.js';
+import { watchTabInCharge } from './tabInCharge.js';
+
+export function createWebPlatform() {
+  // The server writes BASE_PATH into the page's <base>.
+  const { origin, pathname } = new URL(document.baseURI);
+  const basePath = pathname.replace(/\/$/, '');
+  const files = createBrowserFiles();
+  const audioOutputs = createBrowserOutputs();
+  return {
+    ...platformBasics,
+    device: describeBrowser(),
+    keyboard: createKeyboard(),
+    page: createBrowserPage(),
+    loadRemoteControl: once(() => import('./remoteControl.js')),
+    basePath,
+    ownServerUrl: origin + basePath,
+    demoServerUrl: origin + basePath,
+    keyValue,
+    secrets,
+    files,
+    sharing,
+    discovery: null,
+    outputPicker: null,
+    audioOutputs,
+    audio: createWebEngine({
+      createContext:
+        audioOutputs?.createContext ?? (options => new AudioContext(options)),
+      fetch: platformBasics.fetch,
+      files,
+    }),
+    records: createBrowserRecords(),
+    inCharge: watchTabInCharge(),
+    network: watchNetwork(window),
+    push: createSocketChannel(platformBasics),
+  };
+}

@@ -1,0 +1,34 @@
+import { gainDb } from './loudness.js';
+import { streamingQuality } from './soundSettings.js';
+
+const LOCK_SCREEN_ARTWORK_PX = 512;
+
+/** Returns the function that turns a track into what an engine plays. */
+export const createTrackDescriber =
+  ({ platform, api, server, soundSettings, likes, downloads, localCopies }) =>
+  track => ({
+    trackId: track.id,
+    source: {
+      url: (subPath, query) =>
+        api.mediaUrl(`/tracks/${track.id}${subPath}`, query),
+      format: {
+        container: track.container,
+        codec: track.codec,
+        lossless: track.lossless,
+        sampleRate: track.sampleRate,
+        sizeBytes: track.sizeBytes,
+      },
+      quality: streamingQuality(soundSettings.get(), platform.network.get()),
+      serverConverts: Boolean(server.get().converts),
+      localFiles: localCopies.filesOf(track.id),
+    },
+    durationMs: track.durationMs,
+    gainDb: gainDb(track, soundSettings.get().normalization),
+    title: track.title,
+    artist: track.artistName,
+    album: track.albumTitle,
+    artwork:
+      downloads.covers.urlOf(track.artworkUrl, LOCK_SCREEN_ARTWORK_PX) ??
+      api.artworkUrl(track.artworkUrl, LOCK_SCREEN_ARTWORK_PX),
+    liked: likes.isLiked(track),
+  });

@@ -1,0 +1,31 @@
+export const NORMALIZATIONS = ['off', 'track', 'album'];
+
+const TARGET_LUFS = -14;
+const MAX_BOOST_DB = 6;
+
+/** A track's `trackGain` and `albumGain` hold its loudness in LUFS. */
+export function gainDb({ trackGain, albumGain }, normalization) {
+  const loudnessLufs = {
+    track: trackGain ?? albumGain,
+    album: albumGain ?? trackGain,
+  }[normalization];
+  return Math.min(MAX_BOOST_DB, TARGET_LUFS - (loudnessLufs ?? TARGET_LUFS));
+}
+
+/**
+ * Until all of an album is analysed, its tracks do not agree on its loudness. So that
+ * the volume cannot jump between them, it keeps the one that it began to play with.
+ */
+export function withSteadyAlbumGain(track, trackBefore) {
+  const { albumId, albumGain, trackGain } = track;
+  const isGuess = !Number.isFinite(albumGain);
+  const continuesAlbum = trackBefore && trackBefore.albumId === albumId;
+  const held =
+    continuesAlbum && (isGuess || trackBefore.isGuess)
+      ? trackBefore
+      : { albumGain: albumGain ?? trackGain ?? TARGET_LUFS, isGuess };
+  return { ...track, albumGain: held.albumGain, isGuess: held.isGuess };
+}
+
+/** Squared, so that equal moves of the slider sound about equal. */
+export const volumeGain = ({ volume, muted }) => (muted ? 0 : volume ** 2);

@@ -1,0 +1,53 @@
+import { createStore } from '../storage/store.js';
+import { EMPTY_QUEUE, neighbour } from './queue.js';
+
+export const REPEAT_MODES = ['off', 'all', 'one'];
+
+/** These choose their own order and never run out. */
+export const isEndless = context => ['wave', 'party'].includes(context?.kind);
+
+export const itemSource = ({ kind }) =>
+  ['wave', 'album', 'playlist', 'party'].includes(kind) ? kind : 'manual';
+
+export const NOTHING_QUEUED = {
+  queue: EMPTY_QUEUE,
+  context: null,
+  feed: null,
+  status: 'idle',
+  wantsSound: false,
+};
+
+/** The player's state, with the fields that follow from the queue kept in step. */
+export function createPlayerState({ canPlay }) {
+  const beside = ({ queue, repeat, feed }, step) =>
+    neighbour(queue, { step, wraps: repeat === 'all' && !feed, canPlay });
+
+  const complete = fields => ({
+    ...fields,
+    items: fields.queue.items,
+    index: fields.queue.index,
+    current: fields.queue.items[fields.queue.index] ?? null,
+    next: beside(fields, 1),
+    shuffle: fields.queue.naturalOrder !== null,
+    canShuffle: !isEndless(fields.context),
+  });
+
+  // `queueId` rises with each new queue, so late answers and undos can tell that theirs is gone.
+  const store = createStore(
+    complete({ ...NOTHING_QUEUED, queueId: 0, repeat: 'off' }),
+  );
+
+  return {
+    get: store.get,
+    subscribe: store.subscribe,
+    change: fields => store.set(complete({ ...store.get(), ...fields })),
+    watch: (names, watcher) =>
+      store.subscribe((now, before) => {
+        if (names.some(name => now[name] !== before[name])) {
+          watcher();
+        }
+      }),
+    previousItem: () => beside(store.get(), -1),
+    canPlay,
+  };
+}

@@ -1,0 +1,48 @@
+import { createStore } from '../storage/store.js';
+import { hear, startListening } from './listening.js';
+
+/** Reports arrive unevenly, so a position may run this far ahead of the clock. */
+const REPORT_SLACK_MS = 2000;
+
+/** How far through a track a position is, from 0 to 1. */
+export const shareOf = ({ durationMs }, positionMs) =>
+  durationMs > 0 ? Math.min(1, positionMs / durationMs) : 0;
+
+/** Where the current track is, and which parts of it were really heard. */
+export function createPlayhead(clock) {
+  const position = createStore({ positionMs: 0, bufferedMs: 0 });
+  let listening = startListening();
+  let movedAt = clock.now();
+
+  function jumpTo(positionMs, bufferedMs = position.get().bufferedMs) {
+    movedAt = clock.now();
+    position.set({ positionMs, bufferedMs });
+  }
+
+  return {
+    position,
+    positionMs: () => position.get().positionMs,
+    listening: () => listening,
+    jumpTo,
+
+    /** Starts on a track, with what was heard of it before a reload or on another device. */
+    begin(positionMs, heardBefore = startListening()) {
+      listening = heardBefore;
+      jumpTo(positionMs, 0);
+    },
+
+    /** Follows the engine. A leap that no time was spent on counts as a jump. */
+    playTo(positionMs, bufferedMs) {
+      const fromMs = position.get().positionMs;
+      if (positionMs - fromMs <= clock.now() - movedAt + REPORT_SLACK_MS) {
+        listening = hear(listening, fromMs, positionMs);
+      }
+      jumpTo(positionMs, bufferedMs);
+    },
+
+    /** Counts the stretch that is about to sound under the next track. */
+    countTail(untilMs) {
+      listening = hear(listening, position.get().positionMs, untilMs);
+    },
+  };
+}

@@ -1,0 +1,148 @@
+/**
+ * The queue's rules. `index` is the current item, or -1 in an empty queue.
+ * While shuffle is on, `naturalOrder` holds the item ids as they were before.
+ */
+export const EMPTY_QUEUE = {
+  items: [],
+  index: -1,
+  naturalOrder: null,
+  nextId: 1,
+};
+
+export const indexOfItem = ({ items }, itemId) =>
+  items.findIndex(item => item.id === itemId);
+
+export const upcoming = ({ items, index }) => items.slice(index + 1);
+
+/** Rearranges the queue round its current item, which must be among `items`. */
+function arrange(queue, items) {
+  const currentId = (queue.items[queue.index] ?? items[0])?.id;
+  return { ...queue, items, index: indexOfItem({ items }, currentId) };
+}
+
+const spliced = (list, at, added) =>
+  list.slice(0, at).concat(added, list.slice(at));
+
+/** Adds tracks as new items, the first of them at position `at`. */
+export function insertTracks(queue, at, tracks, itemFields) {
+  const added = tracks.map((track, offset) => ({
+    ...itemFields,
+    id: queue.nextId + offset,
+    track,
+  }));
+  let { naturalOrder } = queue;
+  if (naturalOrder) {
+    const naturalAt =
+      at === queue.items.length
+        ? naturalOrder.length
+        : naturalOrder.indexOf(queue.items[at - 1]?.id) + 1;
+    const addedIds = added.map(item => item.id);
+    naturalOrder = spliced(naturalOrder, naturalAt, addedIds);
+  }
+  return {
+    ...arrange(queue, spliced(queue.items, at, added)),
+    naturalOrder,
+    nextId: queue.nextId + added.length,
+  };
+}
+
+/** The position behind the items that the listener has lined up next. */
+export function afterPinned({ items, index }) {
+  let at = index + 1;
+  while (items[at]?.pinned) {
+    at += 1;
+  }
+  return at;
+}
+
+/** A moved item is pinned: a feed that replaces its tail leaves it alone. */
+export function moveItem(queue, itemId, toIndex) {
+  const fromIndex = indexOfItem(queue, itemId);
+  const at = Math.max(0, Math.min(toIndex, queue.items.length - 1));
+  if (fromIndex === -1 || fromIndex === at) {
+    return queue;
+  }
+  const others = queue.items.filter(item => item.id !== itemId);
+  const moved = { ...queue.items[fromIndex], pinned: true };
+  return arrange(queue, spliced(others, at, [moved]));
+}
+
+/** Drops the given items, but never the current one. */
+export function removeItems(queue, unwanted) {
+  const ids = new Set(unwanted.map(item => item.id));
+  return arrange(
+    queue,
+    queue.items.filter((item, at) => at === queue.index || !ids.has(item.id)),
+  );
+}
+
+/** Puts removed items back behind the nearest of those that once preceded them. */
+export function restoreItems(queue, removed, preceding) {
+  const present = new Set(queue.items.map(item => item.id));
+  const anchor = preceding.filter(item => present.has(item.id)).pop();
+  const at = indexOfItem(queue, anchor?.id) + 1;
+  const missing = removed.filter(item => !present.has(item.id));
+  return arrange(queue, spliced(queue.items, at, missing));
+}
+
+export function shuffled(list, random) {
+  const result = [...list];
+  for (let last = result.length - 1; last > 0; last -= 1) {
+    const drawn = Math.floor(random() * (last + 1));
+    [result[last], result[drawn]] = [result[drawn], result[last]];
+  }
+  return result;
+}
+
+/** The current item and those lined up next come first; all others are mixed. */
+export function shuffleQueue(queue, random) {
+  if (queue.naturalOrder || queue.items.length === 0) {
+    return queue;
+  }
+  const others = [...queue.items];
+  const leading = others.splice(queue.index, afterPinned(queue) - queue.index);
+  return {
+    ...arrange(queue, leading.concat(shuffled(others, random))),
+    naturalOrder: queue.items.map(item => item.id),
+  };
+}
+
+export function unshuffleQueue(queue) {
+  if (!queue.naturalOrder) {
+    return queue;
+  }
+  const ranks = new Map(queue.naturalOrder.map((id, rank) => [id, rank]));
+  const rankOf = item => ranks.get(item.id) ?? ranks.size;
+  const items = [...queue.items].sort((a, b) => rankOf(a) - rankOf(b));
+  return { ...arrange(queue, items), naturalOrder: null };
+}
+
+export function trimHistory(queue, kept) {
+  const dropped = queue.items.slice(0, Math.max(0, queue.index - kept));
+  const ids = new Set(dropped.map(item => item.id));
+  return {
+    ...removeItems(queue, dropped),
+    naturalOrder: queue.naturalOrder?.filter(id => !ids.has(id)) ?? null,
+  };
+}
+
+/**
+ * The item one `step` (1 or -1) away, or null. Items that cannot play now are
+ * passed over, provided that one further on can.
+ */
+export function neighbour({ items, index }, { step, wraps, canPlay }) {
+  const itemAt = distance => {
+    const at = index + distance * step;
+    return items[wraps ? (at + items.length) % items.length : at];
+  };
+  for (let distance = 1; distance <= items.length; distance += 1) {
+    const item = itemAt(distance);
+    if (!item) {
+      break;
+    }
+    if (canPlay(item)) {
+      return item;
+    }
+  }
+  return itemAt(1) ?? null;
+}

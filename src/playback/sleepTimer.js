@@ -1,0 +1,83 @@
+import clamp from 'lodash/clamp.js';
+
+export const SLEEP_MINUTES = { min: 5, max: 120 };
+
+const FADE_MS = 10_000;
+/** An engine takes a moment to fall silent; the volume must not return before. */
+const RESTORE_AFTER_MS = 500;
+
+/**
+ * `timer` holds null, `{ endsAt }` or `{ endOfTrack: true }`. Timers stall while
+ * a phone's screen is off, so every progress report checks the deadline too.
+ */
+export function createSleepTimer({
+  platform: { clock },
+  storage,
+  state,
+  deck,
+  playhead,
+  transport,
+  signal,
+}) {
+  const timer = storage.store('sleep', {
+    version: 1,
+    initial: null,
+    isValid: saved => saved.endOfTrack === true || saved.endsAt > clock.now(),
+  });
+  const endsWithTrack = () => timer.get()?.endOfTrack === true;
+  let alarms = [];
+
+  function remainingMs() {
+    if (endsWithTrack()) {
+      const durationMs = state.get().current?.track.durationMs ?? Infinity;
+      return Math.max(0, durationMs - playhead.positionMs());
+    }
+    return timer.get() ? timer.get().endsAt - clock.now() : Infinity;
+  }
+
+  function check() {
+    const leftMs = remainingMs();
+    if (leftMs <= 0 && !endsWithTrack()) {
+      transport.pause();
+      timer.set(null);
+    } else if (state.get().wantsSound && leftMs <= FADE_MS) {
+      deck.fadeOut(leftMs);
+    } else if (state.get().wantsSound) {
+      deck.endFade();
+    }
+  }
+
+  const clearAlarms = () => alarms.splice(0).forEach(cancel => cancel());
+
+  function rearm() {
+    check();
+    clearAlarms();
+    if (timer.get()?.endsAt) {
+      const leftMs = remainingMs();
+      alarms = [
+        clock.after(leftMs > FADE_MS ? leftMs - FADE_MS : leftMs, rearm),
+      ];
+    }
+    if (!state.get().wantsSound) {
+      alarms.push(clock.after(RESTORE_AFTER_MS, deck.endFade));
+    }
+  }
+
+  timer.subscribe(rearm);
+  state.watch(['wantsSound', 'current'], rearm);
+  playhead.position.subscribe(check);
+  signal.addEventListener('abort', clearAlarms);
+  rearm();
+
+  return {
+    state: timer,
+    endsWithTrack,
+    start(minutes) {
+      const lengthMs =
+        clamp(minutes, SLEEP_MINUTES.min, SLEEP_MINUTES.max) * 60_000;
+      timer.set({ endsAt: clock.now() + lengthMs });
+    },
+    startForTrack: () => timer.set({ endOfTrack: true }),
+    cancel: () => timer.set(null),
+  };
+}

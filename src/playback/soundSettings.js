@@ -1,0 +1,56 @@
+import clamp from 'lodash/clamp.js';
+import isEqual from 'lodash/isEqual.js';
+import { QUALITIES } from '../../protocol/media.js';
+import { EQ_BANDS_HZ, EQ_LIMIT_DB, EQ_PRESETS, presetOf } from './equalizer.js';
+import { NORMALIZATIONS } from './loudness.js';
+import { MAX_CROSSFADE_SEC, TRANSITIONS } from './transitionPlan.js';
+
+const DEFAULTS = {
+  transition: 'gapless',
+  crossfadeSec: 6,
+  eqBands: EQ_PRESETS.flat,
+  eqPreset: 'flat',
+  normalization: 'album',
+  spatial: false,
+  quality: 'original',
+  meteredQuality: 'normal',
+  volume: 1,
+  muted: false,
+  shortcuts: true,
+};
+
+const within = (value, min, max) =>
+  Number.isFinite(value) && value >= min && value <= max;
+
+const isValid = settings =>
+  TRANSITIONS.includes(settings.transition) &&
+  within(settings.crossfadeSec, 0, MAX_CROSSFADE_SEC) &&
+  settings.eqBands.length === EQ_BANDS_HZ.length &&
+  settings.eqBands.every(gainDb => within(gainDb, -EQ_LIMIT_DB, EQ_LIMIT_DB)) &&
+  NORMALIZATIONS.includes(settings.normalization) &&
+  QUALITIES.includes(settings.quality) &&
+  QUALITIES.includes(settings.meteredQuality) &&
+  within(settings.volume, 0, 1);
+
+/** They belong to the device and its speakers, not to whoever is signed in. */
+export const createSoundSettings = storage =>
+  storage.store('sound', { version: 1, initial: DEFAULTS, isValid });
+
+export const VOLUME_STEP = 0.05;
+
+/** `volume` runs from 0 to 1. Choosing one also unmutes. */
+export const setVolume = (output, volume) =>
+  output.merge({ volume: clamp(volume, 0, 1), muted: false });
+
+export function setEqualizer(soundSettings, eqBands) {
+  if (!isEqual(eqBands, soundSettings.get().eqBands)) {
+    soundSettings.merge({ eqBands, eqPreset: presetOf(eqBands) });
+  }
+}
+
+/** Mobile data never streams at a higher quality than Wi-Fi does. */
+export function streamingQuality({ quality, meteredQuality }, { metered }) {
+  const isLower =
+    QUALITIES.indexOf(meteredQuality) > QUALITIES.indexOf(quality);
+  return metered && isLower ? meteredQuality : quality;
+}

@@ -1,0 +1,198 @@
+import clamp from 'lodash/clamp.js';
+import { classifyPlay } from './listening.js';
+import { NOTHING_QUEUED } from './playerState.js';
+import { indexOfItem } from './queue.js';
+import { plannedEndMs } from './transitionPlan.js';
+
+export const SEEK_STEP_MS = 10_000;
+
+/** Winding forward stops this short of the end, so that it never runs into the next track. */
+const WIND_MARGIN_MS = 1000;
+/** Later in a track than this, Previous goes back to its start. */
+const RESTART_AFTER_MS = 3000;
+
+/** Starts, stops and moves playback. `report` is told of each finish and skip. */
+export function createTransport({ state, deck, playhead, cueNext, report }) {
+  // How far past the queue's end the listener has gone, while the feed is on its way.
+  let stepsOwed = 0;
+  const isAwaitingFeed = () => stepsOwed > 0;
+  let failedItem = null;
+
+  deck.on('error', () => {
+    failedItem = state.get().current;
+  });
+  deck.on('state', event => {
+    failedItem = event.state === 'playing' ? null : failedItem;
+  });
+
+  /** Judges the current track, lets `moveOn` replace it, and then reports. */
+  function leave(moveOn, { pressedNext = false, untilMs } = {}) {
+    const { current: item, context } = state.get();
+    const positionMs = Math.round(playhead.positionMs());
+    const plan = deck.cuedPlan();
+    const kind =
+      item &&
+      classifyPlay({
+        listening: playhead.listening(),
+        durationMs: item.track.durationMs,
+        untilMs: untilMs ?? (plan ? plannedEndMs(plan) : item.track.durationMs),
+        positionMs,
+        // Giving up on a track that will not play says nothing about taste.
+        pressedNext: pressedNext && item !== failedItem && !isAwaitingFeed(),
+      });
+    moveOn();
+    if (kind && item.source !== 'party' && context.kind !== 'party') {
+      report({ kind, item, positionMs });
+    }
+  }
+
+  const at = item => {
+    const { queue } = state.get();
+    return { queue: { ...queue, index: indexOfItem(queue, item.id) } };
+  };
+
+  function load() {
+    const { current, next } = state.get();
+    if (!state.canPlay(current) && next && state.canPlay(next)) {
+      leave(() => open(at(next)));
+      return;
+    }
+    state.change({ status: 'loading', wantsSound: true });
+    deck.load(current, { positionMs: playhead.positionMs(), play: true });
+    cueNext();
+  }
+
+  /** Takes on `fields`, which change the current item. Paused, it loads nothing yet. */
+  function open(fields, { play = true, positionMs = 0, listening } = {}) {
+    stepsOwed = 0;
+    if (play) {
+      deck.release();
+    } else {
+      deck.stop();
+    }
+    playhead.begin(positionMs, listening);
+    state.change({
+      status: play ? 'loading' : 'paused',
+      wantsSound: play,
+      ...fields,
+    });
+    if (play) {
+      load();
+    }
+  }
+
+  function awaitFeed(play, steps = 1) {
+    stepsOwed += steps;
+    deck.release();
+    deck.pause();
+    playhead.begin(playhead.positionMs());
+    state.change({ status: 'waiting', wantsSound: play });
+  }
+
+  /** Goes to the next item, waits for the feed to bring one, or rests at the top. */
+  function advance({ play = true } = {}) {
+    const { next, feed, items } = state.get();
+    if (next) {
+      open(at(next), { play });
+    } else if (feed) {
+      awaitFeed(play);
+    } else {
+      open(at(items[0]), { play: false });
+    }
+  }
+
+  /** Takes the owed steps. The tracks on the way never sounded, so they are not judged. */
+  function catchUp(play) {
+    let steps = stepsOwed;
+    stepsOwed = 0;
+    playhead.begin(0);
+    for (; steps > 0 && state.get().next; steps -= 1) {
+      state.change(at(state.get().next));
+    }
+    if (steps > 0 && state.get().feed) {
+      awaitFeed(play, steps);
+    } else {
+      open({}, { play });
+    }
+  }
+
+  state.watch(['next', 'feed'], () => {
+    const { next, feed, wantsSound } = state.get();
+    if (isAwaitingFeed() && next) {
+      catchUp(wantsSound);
+    } else if (isAwaitingFeed() && !feed) {
+      advance();
+    }
+  });
+
+  function resume() {
+    if (isAwaitingFeed()) {
+      state.change({ wantsSound: true });
+    } else if (deck.isLoaded()) {
+      state.change({ wantsSound: true });
+      deck.play();
+    } else if (state.get().current) {
+      load();
+    }
+  }
+
+  function pause() {
+    if (state.get().current) {
+      const status = isAwaitingFeed() ? 'waiting' : 'paused';
+      state.change({ status, wantsSound: false });
+      deck.pause();
+    }
+  }
+
+  function seek(wantedMs) {
+    const { current, wantsSound } = state.get();
+    if (!current || !Number.isFinite(wantedMs)) {
+      return;
+    }
+    const positionMs = clamp(wantedMs, 0, current.track.durationMs);
+    if (isAwaitingFeed()) {
+      open({}, { play: wantsSound, positionMs });
+      return;
+    }
+    playhead.jumpTo(positionMs);
+    if (deck.isLoaded()) {
+      deck.seek(positionMs);
+    }
+  }
+
+  return {
+    at,
+    open,
+    leave,
+    advance,
+    resume,
+    pause,
+    seek,
+    stop: () => leave(() => open(NOTHING_QUEUED, { play: false })),
+
+    seekBy(offsetMs) {
+      const fromMs = playhead.positionMs();
+      const lastMs = state.get().current?.track.durationMs - WIND_MARGIN_MS;
+      seek(Math.min(fromMs + offsetMs, lastMs));
+    },
+
+    next() {
+      const { next, feed } = state.get();
+      if (next || feed) {
+        leave(advance, { pressedNext: true });
+      }
+    },
+
+    previous() {
+      const item = state.previousItem();
+      const playedMs = playhead.positionMs() - playhead.listening().fromMs;
+      if (stepsOwed > 1) {
+        stepsOwed -= 1;
+      } else if (item && playedMs <= RESTART_AFTER_MS && !isAwaitingFeed()) {
+        leave(() => open(at(item)));
+      } else {
+        seek(0);
+      }
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import mitt from 'mitt';
+
+/** Named events. Like a store's `subscribe`, `on` returns the function that stops listening. */
+export function createEvents() {
+  const { on, off, emit } = mitt();
+  return {
+    emit,
+    on(name, handler) {
+      on(name, handler);
+      return () => off(name, handler);
+    },
+  };
+}

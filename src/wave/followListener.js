@@ -1,0 +1,33 @@
+export const playingWave = ({ feed }) =>
+  feed?.kind === 'wave' ? feed.state : null;
+
+/** Replaces a playing wave's tail when there is news for it, and says when the wave has widened. */
+export function followListener({ player, outbox, reachability, toasts }) {
+  let widenedWaveId = null;
+
+  function replaceTail(options) {
+    if (playingWave(player.state.get())) {
+      player.replaceFeedTail(options);
+    }
+  }
+
+  function noteWidening(state) {
+    const wave = playingWave(state);
+    const [name] = wave?.widened[state.current?.track.id] ?? [];
+    if (name && wave.waveId !== widenedWaveId) {
+      widenedWaveId = wave.waveId;
+      const setting = `${name}.${wave.settings[name]}`;
+      toasts.show({ text: 'wave:widened', values: { setting } });
+    }
+  }
+
+  // Once the server has heard of a skip or a like, it can pick better.
+  outbox.onDelivered(
+    events => events.some(({ kind }) => kind !== 'finish') && replaceTail(),
+  );
+  // Offline, the next track goes too: it is most likely not downloaded.
+  reachability.online.subscribe(online => replaceTail({ keepNext: online }));
+  player.state.subscribe(
+    (now, before) => now.current !== before.current && noteWidening(now),
+  );
+}

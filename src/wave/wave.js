@@ -1,0 +1,108 @@
+import {
+  DEFAULT_WAVE_SETTINGS,
+  WAVE_SETTING_VALUES,
+} from '../../protocol/wave.js';
+import { isUnreachable } from '../api/ApiError.js';
+import { markWaveStarted, requestWave } from '../api/wave.js';
+import { createStore } from '../storage/store.js';
+import { followListener } from './followListener.js';
+import { createKeepOuts } from './keepOuts.js';
+import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
+
+const PREPARED_KEY = ['listening', 'prepared-wave'];
+const PREPARED_FRESH_MS = 60 * 60 * 1000;
+
+const isValid = settings =>
+  Object.entries(WAVE_SETTING_VALUES).every(([name, values]) =>
+    values.includes(settings[name]),
+  );
+
+/** The listener's wave: its settings, and the ways to start and steer it. */
+export function createWave(listener) {
+  const { api, queryClient, storage, player, outbox, reachability, toasts } =
+    listener;
+  const settings = storage.store('wave-settings', {
+    version: 1,
+    initial: DEFAULT_WAVE_SETTINGS,
+    isValid,
+  });
+  const starting = createStore(false);
+  const feed = createWaveFeed(listener);
+  player.registerFeed('wave', feed);
+  followListener(listener);
+  player.on('played', () =>
+    queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),
+  );
+
+  /** A first batch and its first sound, fetched before the button is pressed. */
+  const preparedQuery = chosen => ({
+    queryKey: [...PREPARED_KEY, chosen],
+    async queryFn() {
+      await outbox.flush();
+      const answer = await requestWave(api, {
+        settings: chosen,
+        prepared: true,
+      });
+      answer.tracks.slice(0, 1).forEach(track => player.prepare(track));
+      return answer;
+    },
+    staleTime: ({ state }) =>
+      state.data?.tracks.length > 0 ? PREPARED_FRESH_MS : 0,
+    gcTime: 0,
+  });
+
+  async function takePrepared(state) {
+    const answer = await queryClient.fetchQuery(preparedQuery(state.settings));
+    queryClient.invalidateQueries({
+      queryKey: PREPARED_KEY,
+      refetchType: 'none',
+    });
+    // If this is lost, the wave's next request tells the server the same.
+    markWaveStarted(api, answer.id).catch(() => {});
+    return serverBatch(state, answer);
+  }
+
+  async function firstBatch(state) {
+    if (state.seed) {
+      await outbox.flush();
+      return serverBatch(state, await requestWave(api, state));
+    }
+    if (!reachability.online.get()) {
+      return feed.more(state);
+    }
+    return takePrepared(state).catch(error =>
+      isUnreachable(error) ? feed.more(state) : Promise.reject(error),
+    );
+  }
+
+  /** Resolves with whether the wave began. If not, other music came first or a toast says why. */
+  async function begin(newState) {
+    const isWanted = player.expectMusic();
+    starting.set(true);
+    const batch = await firstBatch(newState).catch(toasts.showFailure);
+    starting.set(false);
+    if (!batch || !isWanted()) {
+      return false;
+    }
+    const { tracks, state, context, itemFields } = batch;
+    if (tracks.length === 0) {
+      const online = reachability.online.get();
+      toasts.show({ text: `wave:${online ? 'nothing' : 'nothingOffline'}` });
+      return false;
+    }
+    const waveFeed = { kind: 'wave', state };
+    player.playTracks(tracks, { context, itemFields, feed: waveFeed });
+    return true;
+  }
+
+  return {
+    ...createKeepOuts(listener),
+    settings,
+    starting,
+    preparedQuery,
+    /** `once` holds settings for this wave alone, such as a spoken mood. */
+    start: once => begin(newFeedState({ ...settings.get(), ...once })),
+    /** `seed` is `{ kind, id, name }`. It sets the tone, so the saved settings stand aside. */
+    startFrom: seed => begin(newFeedState(DEFAULT_WAVE_SETTINGS, seed)),
+  };
+}
