@@ -1,0 +1,77 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { createQueryClient } from './api/queryClient.js';
+import { RenderFailure } from './components/ui/RenderFailure.jsx';
+import {
+  ListenerContext,
+  ServicesContext,
+  useServices,
+} from './hooks/useServices.js';
+import { useStore } from './hooks/useStore.js';
+import { i18n } from './i18n/index.js';
+import { Screens } from './navigation/Screens.jsx';
+import { ToastHost } from './overlays/ToastHost.jsx';
+import { themedStyles } from './theme/theme.js';
+import { Themed } from './theme/Themed.jsx';
+
+// Queries stop polling while the app is out of sight, and catch up when it returns.
+focusManager.setEventListener(setFocused => {
+  const watch = AppState.addEventListener('change', state =>
+    setFocused(state !== 'background'),
+  );
+  return () => watch.remove();
+});
+
+function Shell() {
+  const styles = useStyles();
+  const { account } = useServices();
+  const listener = useStore(account.listener);
+  const [signedOutQueries] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView style={styles.ground}>
+      {listener !== undefined && (
+        <ErrorBoundary FallbackComponent={RenderFailure}>
+          <ListenerContext value={listener}>
+            <QueryClientProvider
+              client={listener?.queryClient ?? signedOutQueries}
+            >
+              <Screens />
+              <ToastHost />
+            </QueryClientProvider>
+          </ListenerContext>
+        </ErrorBoundary>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+/** `services` comes from `createServices(platform)`, which an entry point calls outside React. */
+export function App({ services }) {
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Themed>
+            <Shell />
+          </Themed>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ground: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+}));

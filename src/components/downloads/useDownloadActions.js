@@ -1,0 +1,43 @@
+import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { identify } from '../../downloads/subjects.js';
+import { useDownloads } from '../../hooks/useDownloads.js';
+import { useOnline } from '../../hooks/useOnline.js';
+import { useRemoveDownload } from './useRemoveDownload.js';
+
+/** Menu entries `{ key, icon, title, onPress }` for a subject. */
+export function useDownloadActions(subject) {
+  const { t } = useTranslation('downloads');
+  const downloads = useDownloads();
+  const online = useOnline();
+  const removeDownload = useRemoveDownload();
+  const { track } = subject;
+  const trackState = track && downloads.stateOf(track.id);
+
+  const add = {
+    key: 'download',
+    icon: Download,
+    title: t(`add.${identify(subject).kind}`),
+    onPress: () => downloads.add(subject),
+  };
+  const remove = {
+    key: 'removeDownload',
+    icon: Trash,
+    title: t('removal.action'),
+    onPress: () => removeDownload(subject),
+  };
+  const retry = {
+    key: 'retryDownload',
+    icon: RotateCw,
+    title: t('retryDownload'),
+    onPress: () => downloads.retry(track.id),
+  };
+
+  if (trackState || downloads.collectionOf(subject)) {
+    return trackState === 'failed' ? [retry, remove] : [remove];
+  }
+  // Only the server knows which tracks a collection has.
+  return track || online ? [add] : [];
+}

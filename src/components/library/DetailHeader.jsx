@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { withAlpha } from '../../theme/palettes.js';
+import { themedStyles } from '../../theme/theme.js';
+import { Cover } from '../ui/Cover.jsx';
+import { NameHeading } from '../ui/NameHeading.jsx';
+import { Text } from '../ui/Text.jsx';
+
+/** The top of a page about some music: its `cover`, a `label`, its `title`, and then its children. */
+export function DetailHeader({
+  Picture = Cover,
+  cover,
+  label,
+  title,
+  children,
+}) {
+  const styles = useStyles();
+  const { wide, cramped, upright } = useLayout();
+  const sideBySide = wide || !upright;
+  const isSmall = !wide && (cramped || !upright || cover?.round);
+  const size = isSmall ? 140 : 200;
+  return (
+    <View style={[styles.header, sideBySide && styles.sideBySide]}>
+      {cover && <Picture {...cover} size={size} style={styles.cover} />}
+      <View style={[styles.words, sideBySide && styles.beside]}>
+        {label ? (
+          <Text variant="label" tone="secondary" lines={1}>
+            {label}
+          </Text>
+        ) : null}
+        {title ? <NameHeading>{title}</NameHeading> : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors, { dark }) => ({
+  header: { paddingTop: 4, paddingBottom: 14, gap: 22 },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 28,
+    paddingBottom: 22,
+  },
+  cover: {
+    boxShadow: `0 12px 28px ${withAlpha('#1a1008', dark ? 0.5 : 0.22)}`,
+  },
+  words: { gap: 4 },
+  beside: { flex: 1, alignSelf: 'flex-end' },
+}));

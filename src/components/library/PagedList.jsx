@@ -1,0 +1,146 @@
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePagePadding } from '../../hooks/useLayout.js';
+import { useOnlyDownloads } from '../../hooks/useLibrary.js';
+import { usePagedList } from '../../hooks/usePagedList.js';
+import { useServices } from '../../hooks/useServices.js';
+import { TOUCH_SIZE } from '../../theme/metrics.js';
+import { Awaited } from '../ui/Awaited.jsx';
+import { PageList } from '../ui/PageList.jsx';
+import { NotDownloaded } from './EmptyLibrary.jsx';
+import { ListCompass } from './ListCompass.jsx';
+import { ListSlot } from './ListSlot.jsx';
+import { ListToolbar } from './ListToolbar.jsx';
+import { RefreshUnseen } from './RefreshUnseen.jsx';
+import { BlankRow } from './SubjectRow.jsx';
+import { usePositions } from './usePositions.js';
+import { useScrollPlace } from './useScrollPlace.js';
+
+const SPARE_ROWS = 8;
+// Always the same element, so that React does not draw it again.
+const BLANK_ROW = <BlankRow />;
+
+function SortedList({
+  ref,
+  kind,
+  query,
+  sorting,
+  header,
+  empty,
+  loading,
+  blank = BLANK_ROW,
+  columns = 1,
+  columnGap = 0,
+  renderItem,
+}) {
+  const { sheets } = useServices();
+  const padding = usePagePadding();
+  const scroller = useRef(null);
+  const { topPosition, nearPage, hasRows, scrolled, listProps } =
+    useScrollPlace(columns);
+  const { first, failed, locate, initials, hasNewMusic, refresh } =
+    usePagedList(kind, query, nearPage);
+  const total = first.data?.total;
+  const positions = usePositions(total, hasRows);
+  const canJump = initials && positions.length === total;
+  const drawnHeader = useMemo(() => header?.(total), [header, total]);
+  useImperativeHandle(ref, () => ({ query, locate }));
+
+  function renderPosition({ item: position }) {
+    const { page, index } = locate(position);
+    const item = page?.items[index];
+    return (
+      <ListSlot position={position} blank={blank}>
+        {item && renderItem(item, position)}
+      </ListSlot>
+    );
+  }
+
+  const scrollTo = offset =>
+    scroller.current.scrollToOffset({ offset, animated: false });
+
+  // scrollToIndex draws five times to find its place. Only a grid needs that, whose tiles change height with the window.
+  function jumpTo(position) {
+    const list = scroller.current;
+    const index = Math.min(position, list.props.data.length - 1);
+    if (columns > 1) {
+      list.scrollToIndex({ index });
+    } else {
+      scrollTo(list.getFirstItemOffset() + list.getLayout(index).y);
+    }
+  }
+
+  const chooseInitial = async () =>
+    sheets.open('initials', {
+      initials: hasNewMusic ? await refresh() : initials,
+      onChoose: jumpTo,
+    });
+
+  return (
+    <View style={styles.fill}>
+      {hasNewMusic && !scrolled && <RefreshUnseen onRefresh={refresh} />}
+      {(scrolled || hasNewMusic) && (
+        <ListCompass
+          topPosition={topPosition}
+          initials={scrolled ? initials : undefined}
+          onTop={scrolled && (() => scrollTo(0))}
+          onJump={chooseInitial}
+          onRetry={failed?.refetch}
+          onRefresh={hasNewMusic && refresh}
+        />
+      )}
+      <PageList
+        ref={scroller}
+        data={positions}
+        numColumns={columns}
+        renderItem={renderPosition}
+        {...listProps}
+        maxItemsInRecyclePool={SPARE_ROWS * columns}
+        contentContainerStyle={{
+          paddingRight: padding.paddingHorizontal - columnGap,
+          // The last row clears the compass.
+          paddingBottom: padding.paddingBottom + TOUCH_SIZE,
+        }}
+        ListHeaderComponentStyle={{ paddingRight: columnGap }}
+        ListHeaderComponent={
+          <>
+            {drawnHeader}
+            {total !== 0 && (
+              <ListToolbar
+                kind={kind}
+                total={total}
+                sorting={sorting}
+                // Gone once out of sight, or a browser would scroll back to return its focus.
+                onJump={canJump && !scrolled && chooseInitial}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <Awaited query={first} loading={loading}>
+            {() => empty}
+          </Awaited>
+        }
+      />
+    </View>
+  );
+}
+
+/**
+ * A library list of any length that can be scrolled to any place, and loads only what is near.
+ * `header(total)` scrolls with it. A new filter or sort starts it again at the top.
+ */
+export function PagedList({ filter, empty, ...list }) {
+  const onlyDownloads = useOnlyDownloads();
+  const query = { ...filter, sort: list.sorting.sort };
+  return (
+    <SortedList
+      key={JSON.stringify([query, onlyDownloads])}
+      empty={onlyDownloads ? <NotDownloaded /> : empty}
+      query={query}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useOnlyDownloads } from '../../hooks/useLibrary.js';
+import { useFirstPage } from '../../hooks/usePagedList.js';
+import { Awaited } from '../ui/Awaited.jsx';
+import { AlbumShelf, SHELF_ALBUMS } from './AlbumShelf.jsx';
+import { EmptyLibrary } from './EmptyLibrary.jsx';
+import { RunningJob } from './RunningJob.jsx';
+
+/** Home's newest albums, or else why there are none. */
+export function RecentAlbums() {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const { fullRail } = useLayout();
+  const onlyDownloads = useOnlyDownloads();
+  const recent = useFirstPage(
+    'albums',
+    { sort: 'added', limit: SHELF_ALBUMS },
+    { saved: true },
+  );
+  const shelf = page => (
+    <AlbumShelf
+      title={t(onlyDownloads ? 'downloadedAlbums' : 'recentAlbums')}
+      albums={page?.items}
+      total={page?.total}
+      onSeeAll={() => navigation.navigate('RecentlyAdded')}
+    />
+  );
+  return (
+    <>
+      {!fullRail && <RunningJob jobs={['scan']} />}
+      <Awaited query={recent} loading={shelf()}>
+        {page =>
+          page.total > 0 ? shelf(page) : !onlyDownloads && <EmptyLibrary />
+        }
+      </Awaited>
+    </>
+  );
+}

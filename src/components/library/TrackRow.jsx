@@ -1,0 +1,94 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useLiked } from '../../hooks/useLiked.js';
+import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { clockTime } from '../../i18n/durations.js';
+import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Text } from '../ui/Text.jsx';
+import { SubjectRow } from './SubjectRow.jsx';
+
+function TrackNumber({ track, isCurrent }) {
+  return (
+    <View aria-hidden style={styles.number}>
+      {isCurrent ? (
+        <Icon glyph={AudioLines} size={18} tone="accent" />
+      ) : (
+        <Text variant="time" tone="secondary">
+          {track.trackNumber ?? track.albumPosition}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LikedMark({ track }) {
+  const { t } = useTranslation('library');
+  return (
+    useLiked(track) && (
+      <View role="img" aria-label={t('liked.title')}>
+        <Icon glyph={Heart} size={15} tone="accent" filled />
+      </View>
+    )
+  );
+}
+
+/** A track in a list. `onAlbum` shows its number in place of the cover, and only a guest artist's name. */
+export const TrackRow = memo(function TrackRow({
+  track,
+  index,
+  onPlay,
+  onAlbum,
+  ...row
+}) {
+  const { wide } = useLayout();
+  const isCurrent = usePlayerState(
+    state => state.current?.track.id === track.id,
+  );
+  const player = usePlayer();
+
+  // A click takes about as long as the first sound does to arrive. A finger may only be scrolling.
+  function prepareOnMouseDown({ nativeEvent: { pointerType, button } }) {
+    if (pointerType === 'mouse' && button === 0) {
+      player.prepare(track);
+    }
+  }
+
+  const albumLook = onAlbum && {
+    // Movements of one work differ only at the end of their titles.
+    lines: 3,
+    leading: <TrackNumber track={track} isCurrent={isCurrent} />,
+    caption: track.artistName !== track.albumArtistName && track.artistName,
+  };
+  return (
+    <SubjectRow
+      subject={{ track }}
+      tone={isCurrent ? 'accent' : 'text'}
+      aria-current={isCurrent}
+      onPointerDown={prepareOnMouseDown}
+      onPress={() => onPlay(index)}
+      trailing={
+        <>
+          <LikedMark track={track} />
+          <DownloadedMark trackId={track.id} />
+          {isCurrent && !onAlbum && (
+            <Icon glyph={AudioLines} size={18} tone="accent" />
+          )}
+          {(wide || onAlbum) && (
+            <Text variant="time" tone="secondary">
+              {clockTime(track.durationMs)}
+            </Text>
+          )}
+        </>
+      }
+      {...albumLook}
+      {...row}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ number: { minWidth: 20 } });

@@ -1,0 +1,44 @@
+import debounce from 'lodash/debounce.js';
+import { startTransition, useCallback, useEffect, useState } from 'react';
+import { pageOf } from '../../hooks/usePagedList.js';
+import { useStore } from '../../hooks/useStore.js';
+import { createStore } from '../../storage/store.js';
+
+const SEEN_AT_ONCE = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
+const SCROLLED_FROM_ROW = 2;
+// Pages that a dragged scroll bar flies past are not fetched.
+const SETTLE_MS = 100;
+
+/** Follows a FlashList that is given `listProps`. `topPosition` is a store, so that a scroll redraws little. */
+export function useScrollPlace(columns) {
+  const [topPosition] = useState(() => createStore(null));
+  const [nearPage, setNearPage] = useState(0);
+
+  useEffect(() => {
+    // As a transition, so that turning the rows left behind into blanks holds up no frame.
+    const moveTo = page => startTransition(() => setNearPage(page));
+    const settleOn = debounce(moveTo, SETTLE_MS, { leading: true });
+    return topPosition.subscribe((now, before) => {
+      if (pageOf(now) !== pageOf(before)) {
+        settleOn(pageOf(now));
+      }
+    });
+  }, [topPosition]);
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems: [top] }) =>
+      top && topPosition.set(top.index + columns - 1),
+    [topPosition, columns],
+  );
+
+  return {
+    topPosition,
+    nearPage,
+    hasRows: useStore(topPosition, position => position !== null),
+    scrolled: useStore(
+      topPosition,
+      position => position >= SCROLLED_FROM_ROW * columns,
+    ),
+    listProps: { viewabilityConfig: SEEN_AT_ONCE, onViewableItemsChanged },
+  };
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BAR, RADIUS } from '../../theme/metrics.js';
+import { themedStyles } from '../../theme/theme.js';
+import { BAR_TEXT_SCALE } from '../../theme/typography.js';
+import { Frost } from '../ui/Frost.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Tappable } from '../ui/Tappable.jsx';
+import { Text } from '../ui/Text.jsx';
+
+/** The phone's bottom bar. `leading` is the playing track's disc. */
+export function TabDock({ places, currentName, onOpen, leading }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const bottom = useSafeAreaInsets().bottom + BAR.bottomGap;
+  return (
+    <View style={[styles.dock, { bottom }]}>
+      {leading}
+      <Frost
+        role="navigation"
+        aria-label={t('mainMenu')}
+        style={styles.capsule}
+      >
+        {places.map(place => {
+          const current = place.name === currentName;
+          const tone = current ? 'accent' : 'secondary';
+          return (
+            <Tappable
+              key={place.name}
+              aria-current={current && 'page'}
+              onPress={() => onOpen(place)}
+              style={styles.tab}
+            >
+              <Icon glyph={place.icon} size={21} tone={tone} />
+              <Text
+                variant="small"
+                tone={tone}
+                lines={1}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {t(`places.${place.name}`)}
+              </Text>
+              {current && <View style={styles.dot} />}
+            </Tappable>
+          );
+        })}
+      </Frost>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  dock: {
+    position: 'absolute',
+    left: BAR.inset,
+    right: BAR.inset,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  capsule: {
+    flex: 1,
+    height: BAR.height + 4,
+    flexDirection: 'row',
+    borderRadius: RADIUS.pill,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingBottom: 2,
+    borderRadius: RADIUS.pill,
+  },
+  dot: {
+    position: 'absolute',
+    bottom: 4,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+
+/** The listener's party, or a part of it: undefined until known, null without one. */
+export const useParty = select => useStore(useListener().party.state, select);
+
+/** The party as a query, asked for afresh in case the socket cannot tell. */
+export function usePartyQuery() {
+  const { party } = useListener();
+  const { isError, error, refetch } = useQuery({
+    queryKey: ['party'],
+    queryFn: () => party.refresh().then(() => true),
+    staleTime: 0,
+  });
+  return { data: useParty(), isError, error, refetch };
+}
+
+export function usePartyName() {
+  const { t } = useTranslation('party');
+  const { user } = useListener();
+  const host = useParty()?.host;
+  return host?.id === user.id
+    ? t('yours')
+    : t('hostedBy', { name: host?.username });
+}
+
+/** Returns the function that says who chose an entry. */
+export function useCredit() {
+  const { t } = useTranslation('party');
+  return ({ addedBy }) =>
+    addedBy ? t('addedBy', { name: addedBy.username }) : t('fromWave');
+}
+
+/** Returns the function that asks before it does `action`, which is `end` or `leave`. */
+export function useAskToQuit(action) {
+  const { t } = useTranslation('party');
+  const { party, sheets } = useListener();
+  return () =>
+    sheets.open('question', {
+      ...t(action, { returnObjects: true }),
+      onConfirm: party[action],
+    });
+}

@@ -1,0 +1,21 @@
+import { useKeys } from '../../hooks/useKeys.js';
+import { useOpenScreen } from '../../hooks/useOpenScreen.js';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+import { SHORTCUTS } from '../../playback/shortcuts.js';
+
+/** Draws nothing. The shortcuts work for as long as it is mounted. */
+export function KeyboardShortcuts() {
+  const listener = useListener();
+  const open = useOpenScreen();
+  const areOn = useStore(
+    listener.soundSettings,
+    settings => settings.shortcuts,
+  );
+  const actions = SHORTCUTS.map(({ key, run }) => [
+    key,
+    () => run({ ...listener, open }),
+  ]);
+  useKeys(Object.fromEntries(areOn ? actions : []));
+  return null;
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useOpenScreen } from '../../hooks/useOpenScreen.js';
+import { useCurrentTrack } from '../../hooks/usePlayer.js';
+import { BAR, RADIUS } from '../../theme/metrics.js';
+import { DevicesButton } from '../devices/DevicesButton.jsx';
+import { OutputButton } from '../speakers/OutputButton.jsx';
+import { Cover } from '../ui/Cover.jsx';
+import { Frost } from '../ui/Frost.jsx';
+import { TappableOver } from '../ui/TappableOver.jsx';
+import { Text } from '../ui/Text.jsx';
+import { HowPickedButton } from '../wave/HowPickedButton.jsx';
+import { ArtistOrStatus } from './ArtistOrStatus.jsx';
+import { LikeButton } from './LikeButton.jsx';
+import { Scrubber } from './Scrubber.jsx';
+import { LyricsButton, QueueButton, SleepButton } from './ToolButtons.jsx';
+import { TransportButtons } from './TransportButtons.jsx';
+import { MuteButton, VolumeControl } from './VolumeControl.jsx';
+
+/** The player along the foot of a wide screen. */
+export function PlayerBar() {
+  const { t } = useTranslation('player');
+  const open = useOpenScreen();
+  const { roomy } = useLayout();
+  const track = useCurrentTrack();
+  if (!track) {
+    return null;
+  }
+  return (
+    <Frost role="region" aria-label={t('player')} style={styles.bar}>
+      <TappableOver
+        label={t('open', { title: track.title })}
+        onPress={() => open('NowPlaying')}
+        style={[styles.track, styles.rounded]}
+      >
+        <Cover
+          artworkUrl={track.artworkUrl}
+          name={track.albumTitle}
+          size={56}
+          style={styles.rounded}
+        />
+        <View style={styles.words}>
+          <Text variant="row" lines={1}>
+            {track.title}
+          </Text>
+          <ArtistOrStatus track={track} variant="caption" />
+        </View>
+      </TappableOver>
+      <LikeButton track={track} />
+      <TransportButtons withModes={roomy} />
+      <Scrubber
+        track={track}
+        times={roomy ? 'beside' : undefined}
+        style={styles.scrubber}
+      />
+      <View style={styles.tools}>
+        <HowPickedButton />
+        {roomy && <LyricsButton />}
+        <QueueButton />
+        <OutputButton />
+        <DevicesButton />
+        {roomy && <SleepButton />}
+        {roomy ? <VolumeControl style={styles.volume} /> : <MuteButton />}
+      </View>
+    </Frost>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    margin: BAR.inset,
+    marginTop: 0,
+    padding: 11,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  track: {
+    width: '22%',
+    maxWidth: 260,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  rounded: { borderRadius: RADIUS.card },
+  words: { flex: 1, gap: 1 },
+  scrubber: { flex: 1, marginHorizontal: 8 },
+  tools: { flexDirection: 'row', alignItems: 'center' },
+  volume: { width: 148 },
+});

@@ -1,0 +1,44 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useKeys } from '../../hooks/useKeys.js';
+import { BAR, TOUCH_SIZE } from '../../theme/metrics.js';
+import { IconButton } from '../ui/IconButton.jsx';
+import { Text } from '../ui/Text.jsx';
+
+/** The top of a screen that slides up: Close, a small `label` over a `title`, and one `action`. */
+export function PlayerHeader({ label, title, action }) {
+  const { t } = useTranslation();
+  const close = useGoBack();
+  useKeys({ Escape: close });
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronDown} label={t('close')} onPress={close} />
+      <View style={styles.words}>
+        <Text variant="label" tone="secondary" lines={1} style={styles.centred}>
+          {label}
+        </Text>
+        {title ? (
+          <Text variant="row" lines={1} style={styles.centred}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: BAR.topGap,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  words: { flex: 1 },
+  centred: { textAlign: 'center' },
+  action: { minWidth: TOUCH_SIZE, flexDirection: 'row', gap: 2 },
+});

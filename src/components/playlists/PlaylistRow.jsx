@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useListener } from '../../hooks/useServices.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
+import { Row } from '../ui/Row.jsx';
+import { PlaylistCover } from './PlaylistCover.jsx';
+
+/** "Shared" on one's own shared playlist, and its owner on another's. */
+export function useSharingWords({ shared, ownerId, ownerName }) {
+  const { t } = useTranslation('playlists');
+  const { user } = useListener();
+  return (
+    shared &&
+    (ownerId === user.id ? t('sharedMark') : t('by', { name: ownerName }))
+  );
+}
+
+/** Opens the playlist, unless given another `onPress`. */
+export function PlaylistRow({ playlist, coverSize = 50, ...row }) {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  return (
+    <Row
+      lines={1}
+      title={playlist.name}
+      caption={joinFacts(
+        useSharingWords(playlist),
+        t('count.tracks', { count: playlist.trackCount }),
+      )}
+      leading={<PlaylistCover playlist={playlist} size={coverSize} />}
+      onPress={() => navigation.navigate('Playlist', { id: playlist.id })}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useArtworkUrl } from '../../hooks/useArtworkUrl.js';
+import { RADIUS } from '../../theme/metrics.js';
+import { themedStyles } from '../../theme/theme.js';
+import { Text } from './Text.jsx';
+
+const initialOf = name => [...name.trim()][0]?.toUpperCase();
+
+export const coverRadius = size => (size > 72 ? RADIUS.cover : RADIUS.thumb);
+
+/** A square picture from an `artworkUrl`; where there is none, the initial of `name`. */
+export function Cover({ artworkUrl, name = '', size, round, style }) {
+  const styles = useStyles();
+  const uri = useArtworkUrl(artworkUrl, size);
+  const [failedUri, setFailedUri] = useState(null);
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: round ? size / 2 : coverRadius(size),
+  };
+  const letter = { fontSize: size * 0.4, lineHeight: size * 0.52 };
+  const hasPicture = uri && uri !== failedUri;
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, !hasPicture && styles.edged, shape, style]}
+    >
+      {hasPicture ? (
+        <Picture uri={uri} onFailure={setFailedUri} />
+      ) : (
+        <Text
+          variant="row"
+          tone="accent"
+          allowFontScaling={false}
+          style={letter}
+        >
+          {initialOf(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+// react-native-web loads the picture again whenever its onError changes.
+const Picture = memo(({ uri, onFailure }) => (
+  <Image
+    source={{ uri }}
+    onError={() => onFailure(uri)}
+    style={StyleSheet.absoluteFill}
+  />
+));
+
+const useStyles = themedStyles((colors, { dark }) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tinted,
+    // A dark cover would otherwise have no edge on the dark ground.
+    borderWidth: dark ? StyleSheet.hairlineWidth : 0,
+    borderColor: colors.tinted,
+  },
+  // The playing row has the same tint.
+  edged: { borderWidth: 1, borderColor: colors.hairline },
+}));

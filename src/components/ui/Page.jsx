@@ -1,0 +1,81 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useLayout, usePagePadding } from '../../hooks/useLayout.js';
+import { READABLE_WIDTH, SECTION_GAP } from '../../theme/metrics.js';
+import { IconButton } from './IconButton.jsx';
+import { Heading } from './Text.jsx';
+
+/** Back and any `actions`, fixed above content that scrolls by itself, such as a long list. */
+export function PageFrame({ narrow, actions, children }) {
+  const { t } = useTranslation();
+  const { wide, gutter } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: wide ? 20 : top + 10,
+    paddingHorizontal: gutter - 14,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // It takes its own top for the window's, and on a wide screen that lies under the status bar.
+      keyboardVerticalOffset={wide ? top : 0}
+      style={styles.fill}
+    >
+      <View style={[styles.bar, clearance, narrow && styles.narrow]}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('back')}
+          onPress={useGoBack()}
+        />
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A scrolling page whose children are its sections. A `tab` page lies under the
+ * floating header and has no Back; a `narrow` one keeps to a readable width.
+ */
+export function Page({ title, tab, narrow, actions, children }) {
+  const padding = usePagePadding({ tab });
+  const content = (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[padding, narrow && styles.narrow]}
+    >
+      {title && <Heading style={styles.title}>{title}</Heading>}
+      <View style={styles.sections}>{children}</View>
+    </ScrollView>
+  );
+  return tab ? (
+    content
+  ) : (
+    <PageFrame narrow={narrow} actions={actions}>
+      {content}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  narrow: { maxWidth: READABLE_WIDTH },
+  title: { marginBottom: 18 },
+  sections: { gap: SECTION_GAP },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button.jsx';
+import { Text } from './Text.jsx';
+
+/** One choice among a few wrapping pills. `options` are `{ value, title }`; `fill` spreads them over one row where they fit. */
+export function PillGroup({
+  label,
+  hideLabel,
+  fill,
+  options,
+  value,
+  onChange,
+}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {!hideLabel && (
+        <Text variant="label" tone="secondary">
+          {label}
+        </Text>
+      )}
+      <View style={styles.pills}>
+        {options.map(option => (
+          <Button
+            key={option.value}
+            compact
+            role="radio"
+            aria-checked={option.value === value}
+            kind={option.value === value ? 'chosen' : 'quiet'}
+            title={option.title}
+            onPress={() => onChange(option.value)}
+            style={fill && styles.filling}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 10 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  filling: { flexGrow: 1, paddingHorizontal: 4 },
+});

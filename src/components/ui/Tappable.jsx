@@ -1,0 +1,73 @@
+import { Platform, Pressable } from 'react-native';
+import { themedStyles } from '../../theme/theme.js';
+
+// react-native-web presses on Space only for buttons, though these need it as much.
+const SPACE_ROLES = ['radio', 'switch', 'checkbox', 'tab'];
+
+/**
+ * The base of every control. `feedback` is `shrink` for shapes with a fill of
+ * their own, and `tint` for rows and bare icons.
+ */
+export function Tappable({
+  label,
+  role = 'button',
+  feedback = 'tint',
+  disabled,
+  style,
+  ...rest
+}) {
+  const styles = useStyles();
+
+  function pressOnSpace(event) {
+    if (event.key === ' ' && !disabled) {
+      event.preventDefault();
+      rest.onPress(event);
+    }
+  }
+
+  // A right click or the menu key does what a long press does. A finger's own already has.
+  function openMenu(event) {
+    if (event.nativeEvent.pointerType !== 'touch') {
+      event.preventDefault();
+      rest.onLongPress();
+    }
+  }
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      // Phones have no aria-current, and would not say which tab or track it is.
+      aria-selected={
+        Platform.OS !== 'web' && rest['aria-current'] ? true : undefined
+      }
+      disabled={disabled}
+      onContextMenu={rest.onLongPress && openMenu}
+      onKeyDown={SPACE_ROLES.includes(role) ? pressOnSpace : undefined}
+      style={({ pressed, hovered }) => [
+        styles.base,
+        hovered && styles[`${feedback}Hovered`],
+        style,
+        pressed && styles[`${feedback}Pressed`],
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  base: Platform.select({
+    web: {
+      userSelect: 'none',
+      outlineColor: colors.accent,
+      transitionProperty: 'transform, background-color, opacity',
+      transitionDuration: '120ms',
+    },
+    default: {},
+  }),
+  tintHovered: { backgroundColor: colors.hover },
+  tintPressed: { backgroundColor: colors.hairline },
+  shrinkHovered: { opacity: 0.92 },
+  shrinkPressed: { transform: [{ scale: 0.96 }] },
+  disabled: { opacity: 0.45 },
+}));

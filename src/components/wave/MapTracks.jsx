@@ -1,0 +1,66 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLibraryItem } from '../../hooks/useLibrary.js';
+import { useListener } from '../../hooks/useServices.js';
+import { SubjectRow } from '../library/SubjectRow.jsx';
+import { Awaited } from '../ui/Awaited.jsx';
+import { RowCard } from '../ui/Card.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { LoadingRows } from '../ui/Loading.jsx';
+import { GroupHeading } from '../ui/Text.jsx';
+
+/** Plays the track at once. The wave carries on after it. */
+function DetourRow({ track }) {
+  const { t } = useTranslation('wave');
+  const { player, toasts } = useListener();
+
+  function play() {
+    player.playNext([track]);
+    toasts.dismiss();
+    player.jumpTo(player.state.get().next.id);
+  }
+
+  return (
+    <SubjectRow
+      subject={{ track }}
+      label={t('picked.listenTo', track)}
+      trailing={<Icon glyph={Play} size={18} tone="secondary" />}
+      onPress={play}
+    />
+  );
+}
+
+/** The track of the dot that was tapped. */
+export function ChosenTrack({ trackId }) {
+  return (
+    <RowCard aria-live="polite">
+      <Awaited
+        query={useLibraryItem('tracks', trackId)}
+        loading={<LoadingRows count={1} />}
+      >
+        {track => <DetourRow track={track} />}
+      </Awaited>
+    </RowCard>
+  );
+}
+
+export function LikedNearby({ neighbors }) {
+  const { t } = useTranslation('wave');
+  return (
+    neighbors.length > 0 && (
+      <View>
+        <GroupHeading style={styles.heading}>
+          {t('map.legend.liked')}
+        </GroupHeading>
+        {neighbors.map(({ track }) => (
+          <DetourRow key={track.id} track={track} />
+        ))}
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: 4 },
+});

@@ -1,0 +1,61 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline.js';
+import { useListener } from '../../hooks/useServices.js';
+import { useStartWave } from './useStartWave.js';
+
+/** The thing itself first; a track also leads to its album, artist and genres. */
+function subjectsOf({ track, album, artist }) {
+  if (track) {
+    return [
+      { kind: 'track', id: track.id, name: track.title },
+      { kind: 'album', id: track.albumId, name: track.albumTitle },
+      { kind: 'artist', id: track.artistId, name: track.artistName },
+      ...track.genres.map(name => ({ kind: 'genre', id: name, name })),
+    ];
+  }
+  return album
+    ? [{ kind: 'album', id: album.id, name: album.title }]
+    : [{ kind: 'artist', id: artist.id, name: artist.name }];
+}
+
+/** Menu entries `{ key, icon, title, onPress }` for `{ track }`, `{ album }` or `{ artist }`. */
+export function useWaveActions(about) {
+  const { t } = useTranslation('wave');
+  const { wave, sheets, session } = useListener();
+  const startWave = useStartWave();
+  const online = useOnline();
+  const subjects = subjectsOf(about);
+  const [subject] = subjects;
+
+  const askWhatToKeepOut = () =>
+    sheets.open('choice', {
+      title: t('keepOut'),
+      caption: t('keptOut.hint'),
+      options: subjects.map(({ kind, name }, value) => ({
+        value,
+        title: name,
+        caption: t(`kinds.${kind}`),
+      })),
+      onChoose: place => wave.keepOut(subjects[place]),
+    });
+
+  const start = {
+    key: 'startWave',
+    icon: AudioWaveform,
+    title: t('startFrom'),
+    onPress: () => startWave(subject),
+  };
+  const keepOut = {
+    key: 'keepOut',
+    icon: Ban,
+    title: t('keepOut'),
+    onPress:
+      subjects.length > 1 ? askWhatToKeepOut : () => wave.keepOut(subject),
+  };
+  if (!online) {
+    return [];
+  }
+  return session.get().sharedScreen ? [start] : [start, keepOut];
+}

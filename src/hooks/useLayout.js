@@ -1,0 +1,37 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  BAR,
+  BREAKPOINTS,
+  GUTTER,
+  SECTION_GAP,
+  WIDE_GUTTER,
+} from '../theme/metrics.js';
+
+export function useLayout() {
+  const { width, height } = useWindowDimensions();
+  const wide = width >= BREAKPOINTS.wide && height >= BREAKPOINTS.wideMinHeight;
+  return {
+    cramped: width < BREAKPOINTS.ordinary,
+    upright: height > width,
+    wide,
+    fullRail: wide && width >= BREAKPOINTS.fullRail,
+    roomy: wide && width >= BREAKPOINTS.roomy,
+    gutter: wide ? WIDE_GUTTER : GUTTER,
+  };
+}
+
+/** The padding that keeps a page's content clear of the floating bars. */
+export function usePagePadding({ tab = false } = {}) {
+  const { wide, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const underHeader = wide
+    ? SECTION_GAP
+    : insets.top + BAR.topGap + BAR.height + 18;
+  return {
+    paddingHorizontal: gutter,
+    paddingTop: tab ? underHeader : 0,
+    paddingBottom:
+      SECTION_GAP + (wide ? 0 : insets.bottom + BAR.bottomGap + BAR.height),
+  };
+}

@@ -1,0 +1,117 @@
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { RequestedScreen } from '../components/companions/RequestedScreen.jsx';
+import { OfflineBanner } from '../components/downloads/OfflineBanner.jsx';
+import { RunningJob } from '../components/library/RunningJob.jsx';
+import {
+  FloatingHeader,
+  HeaderButton,
+} from '../components/nav/FloatingHeader.jsx';
+import { SideRail } from '../components/nav/SideRail.jsx';
+import { TabDock } from '../components/nav/TabDock.jsx';
+import { DockDisc } from '../components/player/DockDisc.jsx';
+import { KeyboardShortcuts } from '../components/player/KeyboardShortcuts.jsx';
+import { PlayerBar } from '../components/player/PlayerBar.jsx';
+import { UpNextColumn } from '../components/player/UpNextColumn.jsx';
+import { useLayout } from '../hooks/useLayout.js';
+import { useListener, useServices } from '../hooks/useServices.js';
+import { themedStyles } from '../theme/theme.js';
+import { PageFollower } from './PageFollower.jsx';
+import { RAIL_PLACES, TABS } from './places.js';
+import { LISTENER_SCREENS } from './screenList.js';
+
+const EDGES = {
+  none: [],
+  phone: ['left', 'right'],
+  wide: ['top', 'left', 'right', 'bottom'],
+};
+
+const showsBars = name =>
+  name === 'Tabs' ||
+  (name in LISTENER_SCREENS && !LISTENER_SCREENS[name].immersive);
+
+/** The place to highlight: the topmost open screen that is one, else the tab beneath. */
+function currentPlace({ routes }, places) {
+  const tabs = routes[0].state;
+  const tab = tabs?.routes[tabs.index ?? 0].name ?? TABS[0].name;
+  const isPlace = route => places.some(({ name }) => name === route.name);
+  return routes.findLast(isPlace)?.name ?? tab;
+}
+
+/** The bars around the screens. `children` keeps its place in the tree as they come and go. */
+export function AppFrame({ state, navigation, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { companions, sheets } = useServices();
+  const listener = useListener();
+  const { wide, roomy } = useLayout();
+  const topName = state.routes.at(-1).name;
+  const size = wide ? 'wide' : 'phone';
+  const bars = listener && showsBars(topName) ? size : 'none';
+
+  const screenKey = `${state.routes.at(-1).key} ${currentPlace(state, TABS)}`;
+
+  const search = () => navigation.navigate('Search');
+  const menuOf = places => ({
+    places,
+    currentName: currentPlace(state, places),
+    onOpen: place =>
+      TABS.includes(place)
+        ? navigation.navigate(
+            'Tabs',
+            { screen: place.name, merge: true },
+            { pop: true },
+          )
+        : navigation.navigate(place.name, undefined, { pop: true }),
+  });
+
+  return (
+    <SafeAreaView edges={EDGES[bars]} style={styles.ground}>
+      {listener && <OfflineBanner underStatusBar={bars !== 'wide'} />}
+      <View style={styles.columns}>
+        {bars === 'wide' && (
+          <SideRail
+            {...menuOf(RAIL_PLACES)}
+
+            footer={<RunningJob />}
+          />
+        )}
+        {bars === 'phone' && topName === 'Tabs' && (
+          <FloatingHeader>
+            <HeaderButton icon={Search} label={t('search')} onPress={search} />
+            <HeaderButton
+              icon={MonitorSmartphone}
+              label={t('devices:yours')}
+              onPress={() => sheets.open('devices')}
+            />
+          </FloatingHeader>
+        )}
+        <View role="main" style={styles.screens}>
+          {children}
+        </View>
+        {bars === 'wide' && roomy && <UpNextColumn />}
+        {bars === 'phone' && (
+          <TabDock {...menuOf(TABS)} leading={<DockDisc />} />
+        )}
+      </View>
+      {bars === 'wide' && <PlayerBar />}
+      {listener && topName !== 'Tv' && <KeyboardShortcuts />}
+      <PageFollower screenKey={screenKey} />
+      {companions && (
+        <RequestedScreen
+          requested={companions.requestedScreen}
+          navigation={navigation}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ground: { flex: 1, backgroundColor: colors.background },
+  columns: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+}));

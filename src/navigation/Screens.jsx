@@ -1,0 +1,111 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useListener, useServices } from '../hooks/useServices.js';
+import { useStore } from '../hooks/useStore.js';
+import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
+import { useTheme } from '../theme/theme.js';
+import { AppFrame } from './AppFrame.jsx';
+import { TABS } from './places.js';
+import { ScreenGuard } from './ScreenGuard.jsx';
+import {
+  DOORWAY_SCREENS,
+  LASTING_SCREENS,
+  LISTENER_SCREENS,
+} from './screenList.js';
+import { Sheets } from './Sheets.jsx';
+import { useLinking } from './useLinking.js';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+// From iOS 26 a swipe anywhere would go back, and take drags from the sliders and the cover.
+const STACKED = { ...NO_HEADER, fullScreenGestureEnabled: false };
+const IMMERSIVE = { animation: 'slide_from_bottom' };
+const KEEP_PAGE_TITLE = { enabled: false };
+
+const withFrame = props => <AppFrame {...props} />;
+const withGuard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
+// AppFrame draws the dock, so that it stays over pushed screens too.
+const noTabBar = () => null;
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={noTabBar}
+      screenOptions={NO_HEADER}
+      screenLayout={withGuard}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const stackScreens = screens =>
+  Object.entries(screens).map(([name, { component, immersive }]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      options={immersive ? IMMERSIVE : undefined}
+    />
+  ));
+
+export function Screens() {
+  const { sheets } = useServices();
+  const sheetIsOpen = useStore(sheets.current, Boolean);
+  const listener = useListener();
+  const [latestKey, setLatestKey] = useState('nobody');
+  if (listener && listener.key !== latestKey) {
+    setLatestKey(listener.key);
+  }
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      {...useLinking()}
+      documentTitle={KEEP_PAGE_TITLE}
+    >
+      <View aria-hidden={sheetIsOpen} inert={sheetIsOpen} style={styles.fill}>
+        <Stack.Navigator
+          screenOptions={STACKED}
+          layout={withFrame}
+          screenLayout={withGuard}
+        >
+          {/* A new key drops every open screen, so nothing outlives its sign-in. */}
+          <Stack.Group navigationKey={listener?.key ?? 'nobody'}>
+            {listener ? (
+              <Stack.Screen name="Tabs" component={Tabs} />
+            ) : (
+              <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            )}
+            {listener && stackScreens(LISTENER_SCREENS)}
+          </Stack.Group>
+          {/* An invite or a reset link stays open when the old session turns out to be over. */}
+          <Stack.Group navigationKey={latestKey}>
+            {stackScreens(DOORWAY_SCREENS)}
+          </Stack.Group>
+          {stackScreens(LASTING_SCREENS)}
+        </Stack.Navigator>
+      </View>
+      <Sheets key={listener?.key} />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,67 @@
+import { getStateFromPath } from '@react-navigation/native';
+import findKey from 'lodash/findKey.js';
+import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
+import { TABS } from './places.js';
+import {
+  DOORWAY_SCREENS,
+  LASTING_SCREENS,
+  LISTENER_SCREENS,
+} from './screenList.js';
+
+const pathsOf = screens => mapValues(screens, 'path');
+
+const needsSignIn = ({ name }) => name === 'Tabs' || name in LISTENER_SCREENS;
+
+const TAB_PATHS = {
+  Library: /^(artists|genres|history|liked)/,
+  Settings: /^(settings|devices)/,
+};
+
+/** The tabs, open at the one that leads to the linked screen. */
+function tabsBeneath({ routes }) {
+  const path = LISTENER_SCREENS[routes[0].name]?.path ?? '';
+  const name = findKey(TAB_PATHS, pattern => pattern.test(path)) ?? 'Home';
+  return { name: 'Tabs', state: { routes: [{ name }] } };
+}
+
+/** A linked screen gets the first screen beneath it, for Back to lead to. */
+const over = (first, state) =>
+  state.routes[0].name === first.name
+    ? state
+    : { routes: [first, ...state.routes] };
+
+/**
+ * Keeps a browser's address and the screens in step. `onOpened` gets the screens
+ * of a link, and `onKeptOut` those of one that needs a sign-in first.
+ */
+export function createLinking(basePath, { isSignedIn, onOpened, onKeptOut }) {
+  return {
+    prefixes: [],
+    config: {
+      path: basePath.slice(1) || undefined,
+      screens: {
+        Tabs: { screens: pathsOf(keyBy(TABS, 'name')) },
+        Welcome: 'welcome',
+        ...pathsOf(DOORWAY_SCREENS),
+        ...pathsOf(LASTING_SCREENS),
+        ...pathsOf(LISTENER_SCREENS),
+      },
+    },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      if (!state) {
+        return undefined;
+      }
+      const overTabs = over(tabsBeneath(state), state);
+      if (isSignedIn()) {
+        onOpened(overTabs);
+        return overTabs;
+      }
+      if (needsSignIn(state.routes[0])) {
+        onKeptOut(overTabs);
+      }
+      return over({ name: 'Welcome' }, state);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { createElement } from 'react';
+import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
+import { DeviceNameSheet } from '../overlays/devices/DeviceNameSheet.jsx';
+import { DevicesSheet } from '../overlays/devices/DevicesSheet.jsx';
+import { ActionSheet } from '../overlays/library/ActionSheet.jsx';
+import { InitialsSheet } from '../overlays/library/InitialsSheet.jsx';
+import { ChangePasswordSheet } from '../overlays/members/ChangePasswordSheet.jsx';
+import { MemberSheet } from '../overlays/members/MemberSheet.jsx';
+import { NewInviteSheet } from '../overlays/members/NewInviteSheet.jsx';
+import { RemoveMemberSheet } from '../overlays/members/RemoveMemberSheet.jsx';
+import { SecretLinkSheet } from '../overlays/members/SecretLinkSheet.jsx';
+import { AddToPlaylistSheet } from '../overlays/playlists/AddToPlaylistSheet.jsx';
+import { PlaylistNameSheet } from '../overlays/playlists/PlaylistNameSheet.jsx';
+import { QuestionSheet } from '../overlays/QuestionSheet.jsx';
+import { ServerAddressSheet } from '../overlays/ServerAddressSheet.jsx';
+import { SheetHost } from '../overlays/SheetHost.jsx';
+import { ShortcutsSheet } from '../overlays/ShortcutsSheet.jsx';
+import { SleepTimerSheet } from '../overlays/SleepTimerSheet.jsx';
+import { OutputSheet } from '../overlays/speakers/OutputSheet.jsx';
+import { WaveSetupSheet } from '../overlays/WaveSetupSheet.jsx';
+
+/** What `sheets.open(name, props)` can show. Each also gets `close`. */
+const SHEETS = {
+  actions: ActionSheet,
+  addToPlaylist: AddToPlaylistSheet,
+  changePassword: ChangePasswordSheet,
+  choice: ChoiceSheet,
+  deviceName: DeviceNameSheet,
+  devices: DevicesSheet,
+  initials: InitialsSheet,
+  member: MemberSheet,
+  newInvite: NewInviteSheet,
+  output: OutputSheet,
+  playlistName: PlaylistNameSheet,
+  question: QuestionSheet,
+  removeMember: RemoveMemberSheet,
+  secretLink: SecretLinkSheet,
+  serverAddress: ServerAddressSheet,
+  shortcuts: ShortcutsSheet,
+  sleepTimer: SleepTimerSheet,
+  waveSetup: WaveSetupSheet,
+};
+
+export default function ListedSheets() {
+  return createElement(SheetHost, { sheetList: SHEETS });
+}

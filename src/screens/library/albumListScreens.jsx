@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '../../components/library/DetailHeader.jsx';
+import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
+import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
+import { PageFrame } from '../../components/ui/Page.jsx';
+import { useSorting } from '../../hooks/useSorting.js';
+import { GoneNotice, ItemPage } from './ItemPage.jsx';
+
+function AlbumsPage({ label, title, ...list }) {
+  const header = () => <DetailHeader label={label} title={title} />;
+  return (
+    <PageFrame>
+      <PagedAlbums header={header} empty={<GoneNotice />} {...list} />
+    </PageFrame>
+  );
+}
+
+export function RecentlyAddedScreen() {
+  const { t } = useTranslation('library');
+  return (
+    <AlbumsPage
+      title={t('sorts.added')}
+      sorting={{ sort: 'added' }}
+      empty={<EmptyLibrary />}
+    />
+  );
+}
+
+export function ArtistAlbumsScreen({ route }) {
+  const { t } = useTranslation('library');
+  const sorting = useSorting('artistAlbums', ['year', 'title', 'added']);
+  return (
+    <ItemPage kind="artists" id={route.params.id}>
+      {({ id, name }) => (
+        <AlbumsPage
+          label={t('tabs.albums')}
+          title={name}
+          filter={{ artistId: id }}
+          sorting={sorting}
+        />
+      )}
+    </ItemPage>
+  );
+}
+
+export function GenreAlbumsScreen({ route }) {
+  const { t } = useTranslation('library');
+  const { genre } = route.params;
+  const sorting = useSorting('genreAlbums', [
+    'added',
+    'title',
+    'artist',
+    'year',
+  ]);
+  return (
+    <AlbumsPage
+      label={t('tabs.albums')}
+      title={genre}
+      filter={{ genre }}
+      sorting={sorting}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useTranslation } from 'react-i18next';
+import { revokeInvite } from '../../api/household.js';
+import {
+  spacedCode,
+  useShowInvite,
+} from '../../components/members/useShowInvite.js';
+import { Awaited } from '../../components/ui/Awaited.jsx';
+import { Button } from '../../components/ui/Button.jsx';
+import { RowGroup } from '../../components/ui/Card.jsx';
+import { Cover } from '../../components/ui/Cover.jsx';
+import { LoadingRows } from '../../components/ui/Loading.jsx';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { Row, RowLink } from '../../components/ui/Row.jsx';
+import { useHousehold, useHouseholdChange } from '../../hooks/useHousehold.js';
+import { useListener } from '../../hooks/useServices.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
+
+// So that the owner sees someone arrive while they hold out the QR code.
+const WATCHING = { refetchInterval: query => !query.state.error && 5000 };
+
+function MemberRow({ member, folders }) {
+  const { t } = useTranslation('members');
+  const { sheets, user } = useListener();
+  const { id, username, role, folderIds } = member;
+  const music = folders
+    .filter(folder => folderIds.includes(folder.id))
+    .map(({ name }) => name);
+  return (
+    <Row
+      chevron
+      lines={1}
+      leading={<Cover round name={username} size={38} />}
+      title={id === user.id ? t('you', { name: username }) : username}
+      caption={joinFacts(t(`role.${role}`), music.join(', ') || t('noMusic'))}
+      onPress={() => sheets.open('member', { member, folders })}
+    />
+  );
+}
+
+function OpenInvites({ invites }) {
+  const { t } = useTranslation('members');
+  const { toasts, platform } = useListener();
+  const showInvite = useShowInvite();
+  const open = invites.filter(
+    ({ usedAt, revoked, expiresAt }) =>
+      !usedAt && !revoked && Date.parse(expiresAt) > platform.clock.now(),
+  );
+  const revoke = useHouseholdChange(revokeInvite, {
+    onSuccess: () => toasts.show({ text: 'members:invite.revoked' }),
+    onError: toasts.showFailure,
+  });
+  return (
+    open.length > 0 && (
+      <RowGroup label={t('invite.open')}>
+        {open.map(invite => (
+          <Row
+            key={invite.code}
+            icon={Ticket}
+            title={spacedCode(invite.code)}
+            caption={t('invite.until', { date: new Date(invite.expiresAt) })}
+            onPress={() => showInvite(invite)}
+            action={
+              <RowLink
+                title={t('invite.revoke')}
+                label={t('invite.revokeNamed', {
+                  code: spacedCode(invite.code),
+                })}
+                onPress={() => revoke.mutate(invite.code)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    )
+  );
+}
+
+function Household({ folders }) {
+  const { t } = useTranslation('members');
+  const { sheets } = useListener();
+  const members = useHousehold('members', WATCHING);
+  const invites = useHousehold('invites', WATCHING);
+  return (
+    <>
+      <RowGroup label={t('people')}>
+        <Awaited query={members} loading={<LoadingRows count={2} />}>
+          {all =>
+            all.map(member => (
+              <MemberRow key={member.id} member={member} folders={folders} />
+            ))
+          }
+        </Awaited>
+      </RowGroup>
+      {members.data && (
+        <Awaited query={invites} loading={null}>
+          {all => <OpenInvites invites={all} />}
+        </Awaited>
+      )}
+      <Button
+        icon={UserRoundPlus}
+        title={t('invite.new')}
+        onPress={() => sheets.open('newInvite', { folders })}
+      />
+    </>
+  );
+}
+
+export default function MembersScreen() {
+  const { t } = useTranslation('members');
+  const folders = useHousehold('folders');
+  return (
+    <Page narrow title={t('link.title')}>
+      {folders.error?.status === 403 ? (
+        <Notice
+          icon={Lock}
+          title={t('errors:owner_only')}
+          caption={t('ownerOnlyHint')}
+        />
+      ) : (
+        <Awaited query={folders}>{all => <Household folders={all} />}</Awaited>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeTracks } from '../../components/library/facts.js';
+import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
+import {
+  RepeatButton,
+  ShuffleButton,
+} from '../../components/player/TransportButtons.jsx';
+import { useContextWords } from '../../components/player/useContextWords.js';
+import { SaveQueueButton } from '../../components/playlists/SaveQueueButton.jsx';
+import { Button } from '../../components/ui/Button.jsx';
+import { Heading, Text } from '../../components/ui/Text.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
+import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
+import { GUTTER, READABLE_WIDTH } from '../../theme/metrics.js';
+import { PlayerFooter } from './PlayerFooter.jsx';
+import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
+import { QueueList } from './QueueList.jsx';
+
+function Summary() {
+  const { t } = useTranslation('player');
+  const { clearUpcoming } = usePlayer();
+  const { items, index } = usePlayerState(state => state.queue);
+  const hasFeed = usePlayerState(state => state.feed !== null);
+  const { kind, name } = useContextWords();
+  const tracks = items.map(item => item.track);
+  const facts = joinFacts(
+    kind,
+    name,
+    describeTracks(t, tracks),
+    hasFeed && t('queue.continues'),
+  );
+  return (
+    <View style={styles.summary}>
+      <View style={styles.titleRow}>
+        <Heading>{t('queue.title')}</Heading>
+        <Button
+          compact
+          kind="quiet"
+          title={t('queue.clear')}
+          disabled={index === items.length - 1}
+          onPress={clearUpcoming}
+        />
+      </View>
+      <Text variant="caption" tone="secondary" lines={2}>
+        {facts}
+      </Text>
+    </View>
+  );
+}
+
+export default function QueueScreen() {
+  // On a roomy screen the player bar has these two.
+  const modes = !useLayout().roomy && (
+    <>
+      <ShuffleButton />
+      <RepeatButton />
+    </>
+  );
+  return (
+    <PlayerScreenFrame plain>
+      {track => (
+        <>
+          <PlayerHeader
+            action={
+              <>
+                <SaveQueueButton />
+                {modes}
+              </>
+            }
+          />
+          <View style={styles.column}>
+            <Summary />
+            <QueueList />
+          </View>
+          <PlayerFooter track={track} />
+        </>
+      )}
+    </PlayerScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    marginBottom: 6,
+    alignSelf: 'center',
+  },
+  summary: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: 12,
+    gap: 2,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
+import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
+import { LikeButton } from '../../../components/player/LikeButton.jsx';
+import { Scrubber } from '../../../components/player/Scrubber.jsx';
+import {
+  LyricsButton,
+  QueueButton,
+  SleepButton,
+  SoundButton,
+} from '../../../components/player/ToolButtons.jsx';
+import { TransportButtons } from '../../../components/player/TransportButtons.jsx';
+import { VolumeControl } from '../../../components/player/VolumeControl.jsx';
+import { OutputButton } from '../../../components/speakers/OutputButton.jsx';
+import { SpeakerLine } from '../../../components/speakers/SpeakerLine.jsx';
+import { Heading } from '../../../components/ui/Text.jsx';
+import { HowPickedButton } from '../../../components/wave/HowPickedButton.jsx';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { AlbumPill } from './AlbumPill.jsx';
+import { NextPill } from './NextPill.jsx';
+
+/** A shorter screen has no room for the pill that shows the next track. */
+const TALL_FROM = 700;
+
+/** Everything on Now Playing but the header and the cover. */
+export function Controls({ track, style }) {
+  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const { wide, cramped } = useLayout();
+  const isAiry = wide && isTall;
+  return (
+    <View style={[isAiry ? styles.airy : styles.snug, style]}>
+      <View style={styles.words}>
+        <Heading variant="title" lines={2} style={styles.title}>
+          {track.title}
+        </Heading>
+        <ArtistOrStatus track={track} style={styles.artist} />
+        <SpeakerLine />
+      </View>
+      <View>
+        <Scrubber track={track} times="below" />
+        <TransportButtons large withModes />
+      </View>
+      <View style={styles.pills}>
+        <LikeButton
+          worded={!cramped}
+          track={track}
+          style={!cramped && styles.like}
+        />
+        <AlbumPill track={track} style={styles.pill} />
+        <HowPickedButton worded style={styles.pill} />
+      </View>
+      <View style={styles.tools}>
+        <LyricsButton />
+        {!isTall && <QueueButton />}
+        <OutputButton />
+        <DevicesButton />
+        <SleepButton />
+        <SoundButton />
+      </View>
+      {isAiry && <VolumeControl />}
+      {isTall && <NextPill />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snug: { gap: 10 },
+  airy: { gap: 16 },
+  words: { gap: 2 },
+  title: { textAlign: 'center' },
+  artist: { textAlign: 'center', fontSize: 16, lineHeight: 22 },
+  pills: {
+    marginTop: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 10,
+  },
+  like: { minWidth: 104 },
+  pill: { flexGrow: 1 },
+  tools: { flexDirection: 'row', justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useLiked } from '../../../hooks/useLiked.js';
+import { usePlayer } from '../../../hooks/usePlayer.js';
+import { TIMING } from '../../../theme/motion.js';
+import { reachOf } from './reach.js';
+
+const SKIP_REACH = 90;
+const WIND_STEP_MS = 5000;
+const WIND_EVERY_MS = 400;
+
+/**
+ * On the cover, a swipe skips, a double tap likes, and holding one half winds
+ * that way. `offset` and `heart` are shared values; `winding` is -1, 0 or 1.
+ */
+export function useCoverGestures(track, size) {
+  const player = usePlayer();
+  const isLiked = useLiked(track);
+  const offset = useSharedValue(0);
+  const heart = useSharedValue(0);
+  const [winding, setWinding] = useState(0);
+
+  useEffect(() => {
+    if (winding === 0) {
+      return undefined;
+    }
+    const wind = () => player.seekBy(winding * WIND_STEP_MS);
+    wind();
+    const timer = setInterval(wind, WIND_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [player, winding]);
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-14, 14])
+    .onUpdate(({ translationX }) => offset.set(translationX))
+    .onEnd(({ translationX, velocityX }, isComplete) => {
+      const reach = isComplete ? reachOf(translationX, velocityX) : 0;
+      offset.set(withTiming(0, TIMING.open));
+      if (reach < -SKIP_REACH) {
+        player.next();
+      } else if (reach > SKIP_REACH) {
+        player.previous();
+      }
+    });
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .onStart(() => {
+      heart.set(
+        withSequence(withTiming(1, TIMING.arrive), withTiming(0, TIMING.leave)),
+      );
+      if (!isLiked) {
+        player.toggleLike();
+      }
+    });
+
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .onStart(({ x }) => setWinding(x < size / 2 ? -1 : 1))
+    .onFinalize(() => setWinding(0));
+
+  return {
+    gesture: Gesture.Race(swipe, doubleTap, hold),
+    offset,
+    heart,
+    winding,
+  };
+}

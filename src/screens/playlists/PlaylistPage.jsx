@@ -1,0 +1,42 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '../../components/ui/Awaited.jsx';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { useOnlyDownloads } from '../../hooks/useLibrary.js';
+import { usePlaylist, usePlaylistEntries } from '../../hooks/usePlaylists.js';
+import { QueriedPage } from '../library/ItemPage.jsx';
+
+/** Loads a playlist and its first entries side by side, then draws `Content` with them. */
+export function PlaylistPage({ id, Content }) {
+  const { t } = useTranslation('playlists');
+  const entries = usePlaylistEntries(id);
+  const query = usePlaylist(id);
+  if (!useOnlyDownloads() && query.error?.status === 404) {
+    return (
+      <Page>
+        <Notice icon={ListMusic} title={t('gone')} caption={t('goneHint')} />
+      </Page>
+    );
+  }
+  return (
+    <QueriedPage query={query}>
+      {playlist => <Content key={id} playlist={playlist} entries={entries} />}
+    </QueriedPage>
+  );
+}
+
+export function NoEntries({ query }) {
+  const { t } = useTranslation('playlists');
+  return (
+    <Awaited query={query}>
+      {() => (
+        <Notice
+          icon={ListMusic}
+          title={t('noTracks')}
+          caption={t('noTracksHint')}
+        />
+      )}
+    </Awaited>
+  );
+}

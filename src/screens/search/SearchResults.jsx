@@ -1,0 +1,107 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
+import { PageRow } from '../../components/library/SubjectRow.jsx';
+import { TrackRow } from '../../components/library/TrackRow.jsx';
+import { Awaited } from '../../components/ui/Awaited.jsx';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { PageList } from '../../components/ui/PageList.jsx';
+import { Section } from '../../components/ui/Section.jsx';
+import { TabStrip } from '../../components/ui/TabStrip.jsx';
+import { Text } from '../../components/ui/Text.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useSearch } from '../../hooks/useLibrary.js';
+import { usePlayer } from '../../hooks/usePlayer.js';
+import { RESULT_KINDS, resultRows } from './resultRows.js';
+
+// A browser would drop the field's focus at any scroll, our own to the top included.
+const KEYBOARD_DISMISS = Platform.select({ web: 'none', default: 'on-drag' });
+
+export function SearchResults({ text, onChoose }) {
+  const { t } = useTranslation('library');
+  const player = usePlayer();
+  const { gutter } = useLayout();
+  const list = useRef(null);
+  const [kind, setKind] = useState('all');
+  const search = useSearch({
+    q: text,
+    limit: SEARCH_RESULTS[kind === 'all' ? 'default' : 'max'],
+  });
+  const found = search.data;
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [text, kind]);
+
+  function playFrom(index) {
+    onChoose();
+    player.playTracks(found.tracks, {
+      index,
+      context: { kind: 'search', name: text },
+    });
+  }
+
+  function renderRow({ item: row }) {
+    if (row.type === 'heading') {
+      return (
+        <View style={styles.heading}>
+          <Section
+            title={t(`tabs.${row.kind}`)}
+            onSeeAll={row.hasMore && (() => setKind(row.kind))}
+          />
+        </View>
+      );
+    }
+    return row.track ? (
+      <TrackRow track={row.track} index={row.index} onPlay={playFrom} />
+    ) : (
+      <PageRow album={row.album} artist={row.artist} onOpen={onChoose} />
+    );
+  }
+
+  return (
+    <>
+      <View style={[styles.top, { paddingHorizontal: gutter }]}>
+        <TabStrip
+          label={t('search.results')}
+          tabs={['all', ...RESULT_KINDS].map(value => ({
+            value,
+            title: t(`tabs.${value}`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+        {found?.corrected && (
+          <Text role="status" variant="caption" tone="secondary">
+            {t('search.corrected')}
+          </Text>
+        )}
+      </View>
+      <PageList
+        ref={list}
+        data={found ? resultRows(found, kind) : []}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+        keyboardDismissMode={KEYBOARD_DISMISS}
+        ListEmptyComponent={
+          <Awaited query={search.isPlaceholderData ? {} : search}>
+            {() => (
+              <Notice
+                role="status"
+                icon={SearchX}
+                title={t(`search.none.${kind}`, { text })}
+                caption={t('search.noneHint')}
+              />
+            )}
+          </Awaited>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingVertical: 8, gap: 12 },
+  heading: { paddingTop: 14, paddingBottom: 8 },
+});

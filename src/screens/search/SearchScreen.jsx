@@ -1,0 +1,69 @@
+import debounce from 'lodash/debounce.js';
+import union from 'lodash/union.js';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
+import { PageFrame } from '../../components/ui/Page.jsx';
+import { useListener } from '../../hooks/useServices.js';
+import { RecentSearches } from './RecentSearches.jsx';
+import { SearchField, TYPING_PAUSE_MS } from './SearchField.jsx';
+import { SearchResults } from './SearchResults.jsx';
+
+const RECENT_SEARCHES_KEPT = 8;
+
+/** What is searched for lives in the route, so a reload or a shared link shows the same results. */
+export default function SearchScreen({ navigation, route }) {
+  const { recentSearches } = useListener().library;
+  const searched = String(route.params?.q ?? '');
+  const [typed, setTyped] = useState(searched);
+  const lastSent = useRef(searched);
+  const searchSoon = useMemo(
+    () =>
+      debounce(text => {
+        lastSent.current = text.trim();
+        navigation.setParams({ q: lastSent.current || undefined });
+      }, TYPING_PAUSE_MS),
+    [navigation],
+  );
+  useEffect(() => searchSoon.cancel, [searchSoon]);
+  // Opening Search again while it shows changes the route from outside.
+  useEffect(() => {
+    if (searched !== lastSent.current) {
+      lastSent.current = searched;
+      setTyped(searched);
+    }
+  }, [searched]);
+
+  function type(text) {
+    setTyped(text);
+    searchSoon(text);
+  }
+  function searchAgain(text) {
+    type(text);
+    searchSoon.flush();
+  }
+  function remember() {
+    Keyboard.dismiss();
+    recentSearches.update(earlier =>
+      union([searched], earlier).slice(0, RECENT_SEARCHES_KEPT),
+    );
+  }
+
+  return (
+    <PageFrame
+      actions={
+        <SearchField
+          value={typed}
+          onChange={type}
+          onSubmit={searchSoon.flush}
+        />
+      }
+    >
+      {searched.length >= SEARCH_MIN_CHARS ? (
+        <SearchResults text={searched} onChoose={remember} />
+      ) : (
+        <RecentSearches onChoose={searchAgain} />
+      )}
+    </PageFrame>
+  );
+}

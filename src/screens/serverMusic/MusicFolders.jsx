@@ -1,0 +1,51 @@
+import Folder from 'lucide-react-native/icons/folder';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/ui/Card.jsx';
+import { Row } from '../../components/ui/Row.jsx';
+import { joinFacts } from '../../i18n/joinFacts.js';
+
+function FolderRow({ folder }) {
+  const { t } = useTranslation('library');
+  const {
+    name,
+    path,
+    trackCount,
+    scannedAt,
+    unavailableReason: reason,
+  } = folder;
+  if (folder.unavailable) {
+    return (
+      <Row
+        role="alert"
+        tone="danger"
+        icon={FolderX}
+        title={t('server.unavailable', { name })}
+        caption={`${path}\n${t('server.unavailableHint', { reason })}`}
+      />
+    );
+  }
+  const facts = joinFacts(
+    t('count.tracks', { count: trackCount }),
+    scannedAt && t('server.scannedAt', { time: new Date(scannedAt) }),
+  );
+  return <Row icon={Folder} title={name} caption={`${path}\n${facts}`} />;
+}
+
+export function MusicFolders({ folders }) {
+  const { t } = useTranslation('library');
+  return (
+    <RowGroup label={t('server.folders')}>
+      {folders.map(folder => (
+        <FolderRow key={folder.id} folder={folder} />
+      ))}
+      {folders.length === 0 && (
+        <Row
+          icon={FolderX}
+          title={t('server.noFolder')}
+          caption={t('server.noFolderHint')}
+        />
+      )}
+    </RowGroup>
+  );
+}

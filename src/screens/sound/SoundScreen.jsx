@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { QUALITIES } from '../../../protocol/media.js';
+import { VolumeControl } from '../../components/player/VolumeControl.jsx';
+import { useSpeaker } from '../../components/speakers/useSpeaker.js';
+import { Card, RowGroup } from '../../components/ui/Card.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { Row } from '../../components/ui/Row.jsx';
+import { SwitchRow } from '../../components/ui/SwitchRow.jsx';
+import { Text } from '../../components/ui/Text.jsx';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
+import { NORMALIZATIONS } from '../../playback/loudness.js';
+import { EqualizerSection } from './EqualizerSection.jsx';
+import { TransitionSection } from './TransitionSection.jsx';
+
+/** Shows one setting, and opens its `values` as a sheet. `words` holds a title and caption for each. */
+function ChoiceRow({ title, setting, values, words = setting }) {
+  const { t } = useTranslation('player', { keyPrefix: `sound.${words}` });
+  const { soundSettings, sheets } = useListener();
+  const value = useStore(soundSettings, settings => settings[setting]);
+  const options = values.map(each => ({
+    value: each,
+    title: t(`${each}.title`),
+    caption: t(`${each}.caption`),
+  }));
+  const onChoose = chosen => soundSettings.merge({ [setting]: chosen });
+  return (
+    <Row
+      chevron
+      title={title}
+      caption={joinFacts(t(`${value}.title`), t(`${value}.caption`))}
+      onPress={() => sheets.open('choice', { title, options, value, onChoose })}
+    />
+  );
+}
+
+export default function SoundScreen() {
+  const { t } = useTranslation('player');
+  const { platform, player, server, sheets, soundSettings } = useListener();
+  const spatial = useStore(soundSettings, settings => settings.spatial);
+  const converts = useStore(server, details => details.converts);
+  const speaker = useSpeaker();
+  const can = player.capabilities();
+  return (
+    <Page narrow title={t('sound.title')}>
+      {speaker && (
+        <Card tinted>
+          <Text>{t('speakers:noEffects', speaker)}</Text>
+        </Card>
+      )}
+      {can.overlap && <TransitionSection />}
+      {can.eq && <EqualizerSection />}
+      <RowGroup label={t('sound.output')}>
+        <VolumeControl />
+        <ChoiceRow
+          title={t('sound.normalization.label')}
+          setting="normalization"
+          values={NORMALIZATIONS}
+        />
+        {can.spatial && (
+          <SwitchRow
+            title={t('sound.spatial.title')}
+            caption={t('sound.spatial.caption')}
+            value={spatial}
+            onChange={isOn => soundSettings.merge({ spatial: isOn })}
+          />
+        )}
+      </RowGroup>
+      {converts && (
+        <RowGroup label={t('sound.streaming')}>
+          <ChoiceRow
+            title={t('sound.quality.label')}
+            setting="quality"
+            values={QUALITIES}
+          />
+          <ChoiceRow
+            title={t('sound.quality.meteredLabel')}
+            setting="meteredQuality"
+            words="quality"
+            values={QUALITIES}
+          />
+        </RowGroup>
+      )}
+      {platform.keyboard && platform.device.kind === 'computer' && (
+        <RowGroup label={t('sound.keyboard')}>
+          <Row
+            chevron
+            title={t('shortcuts.title')}
+            caption={t('shortcuts.caption')}
+            onPress={() => sheets.open('shortcuts')}
+          />
+        </RowGroup>
+      )}
+    </Page>
+  );
+}

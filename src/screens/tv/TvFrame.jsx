@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { CoverBackdrop } from '../../components/player/CoverBackdrop.jsx';
+import { useCurrentTrack } from '../../hooks/usePlayer.js';
+import { themedStyles } from '../../theme/theme.js';
+
+/** The remote starts on the last control that has this spread onto it, or onto a view around it. */
+export const FIRST_FOCUS = { dataSet: { firstFocus: true } };
+
+/** Keeps clear of the edges that some TVs cut off. The screen is at least 960 by 540. */
+export const SAFE_AREA = {
+  flex: 1,
+  paddingHorizontal: 52,
+  paddingVertical: 32,
+};
+
+export function TvFrame({ style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.ground}>
+      <CoverBackdrop artworkUrl={useCurrentTrack()?.artworkUrl} />
+      <View style={[SAFE_AREA, styles.landscape, style]}>{children}</View>
+    </View>
+  );
+}
+
+/** The playing track on the left, and `children` beside it. */
+export function TvColumns({ stage, children }) {
+  const styles = useStyles();
+  return (
+    <TvFrame style={styles.columns}>
+      <View style={styles.stage}>{stage}</View>
+      <View style={styles.beside}>{children}</View>
+    </TvFrame>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ground: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+  // An upright tablet would pull the two columns apart.
+  landscape: { maxHeight: 720 },
+  columns: { flexDirection: 'row', gap: 48 },
+  stage: { flex: 1, justifyContent: 'center' },
+  beside: { flex: 1 },
+}));

@@ -1,0 +1,103 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  useAskToQuit,
+  useCredit,
+  usePartyQuery,
+} from '../../components/party/useParty.js';
+import { Awaited } from '../../components/ui/Awaited.jsx';
+import { Button } from '../../components/ui/Button.jsx';
+import { Heading, Text } from '../../components/ui/Text.jsx';
+import { playsParty } from '../../devices/party/hosting.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useListener } from '../../hooks/useServices.js';
+import { CodeCard } from './CodeCard.jsx';
+import { TvColumns, TvFrame } from './TvFrame.jsx';
+import { TvPartyQueue } from './TvPartyQueue.jsx';
+import { TvStage } from './TvStage.jsx';
+
+function Stage({ party }) {
+  const { t } = useTranslation('tv');
+  const credit = useCredit();
+  const askToEnd = useAskToQuit('end');
+  const item = usePlayerState(
+    state => playsParty(state, party) && state.current,
+  );
+  const end = (
+    <Button
+      compact
+      kind="quiet"
+      title={t('party:end.verb')}
+      onPress={askToEnd}
+    />
+  );
+  if (!item) {
+    return (
+      <View style={styles.silent}>
+        <Heading variant="display">{t('party.silent')}</Heading>
+        <Text variant="row" tone="secondary">
+          {t('party.silentHint')}
+        </Text>
+        {end}
+      </View>
+    );
+  }
+  const entry = [party.playing, ...party.queue].find(
+    each => each?.id === item.partyEntryId,
+  );
+  return (
+    <TvStage track={item.track} source={credit(entry ?? {})}>
+      {end}
+    </TvStage>
+  );
+}
+
+function PartyMode({ party }) {
+  const { t } = useTranslation('tv');
+  const { server } = useListener();
+  return (
+    <TvColumns stage={<Stage party={party} />}>
+      <CodeCard
+        label={t('party.join')}
+        code={party.joinCode}
+        link={`${server.get().url}/join/${party.joinCode}`}
+        qrLabel={t('party.qr')}
+        qrSize={104}
+        caption={t('party.guests', { count: party.peopleCount - 1 })}
+      />
+      <TvPartyQueue entries={party.queue} />
+    </TvColumns>
+  );
+}
+
+export function TvParty({ goHome }) {
+  const { party, toasts } = useListener();
+  const query = usePartyQuery();
+  const isHosting = party.isHost(query.data);
+  const isOver = query.data !== undefined && !isHosting;
+  // After a reload, the music goes on without anyone having to find the remote.
+  useEffect(() => {
+    if (isHosting) {
+      party.play().catch(toasts.showFailure);
+    }
+  }, [isHosting, party, toasts]);
+  useEffect(() => {
+    if (isOver) {
+      goHome();
+    }
+  }, [isOver, goHome]);
+
+  return isHosting ? (
+    <PartyMode party={query.data} />
+  ) : (
+    <TvFrame style={styles.middle}>
+      <Awaited query={query}>{() => null}</Awaited>
+    </TvFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { justifyContent: 'center' },
+  silent: { alignItems: 'flex-start', gap: 16 },
+});

@@ -1,0 +1,79 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AddedBy, ShownTrack } from '../../components/party/ShownTrack.jsx';
+import { Icon } from '../../components/ui/Icon.jsx';
+import { GroupHeading, Text } from '../../components/ui/Text.jsx';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useListener } from '../../hooks/useServices.js';
+import { upcoming } from '../../playback/queue.js';
+
+/** A TV is slow to redraw; the host's phone lists them all. */
+const SHOWN_ENTRIES = 30;
+const ROWS_IN_VIEW = 5;
+/** Room inside the scrolling list for a row's focus ring. */
+const RING_ROOM = 18;
+
+function WaitingRow({ entry }) {
+  const { t } = useTranslation('party');
+  const { party } = useListener();
+  const [isAimedAt, setAimedAt] = useState(false);
+  const aim = () => setAimedAt(true);
+  const leave = () => setAimedAt(false);
+  return (
+    <ShownTrack
+      track={entry.track}
+      label={t('remove', { title: entry.track.title })}
+      onPress={() => party.remove(entry)}
+      onFocus={aim}
+      onHoverIn={aim}
+      onBlur={leave}
+      onHoverOut={leave}
+      trailing={
+        <>
+          <AddedBy person={entry.addedBy} />
+          {isAimedAt && <Icon glyph={X} size={20} />}
+        </>
+      }
+    />
+  );
+}
+
+const Label = ({ children }) => (
+  <GroupHeading style={styles.label}>{children}</GroupHeading>
+);
+
+/** What people have added and, where that leaves room, what the wave has for afterwards. */
+export function TvPartyQueue({ entries }) {
+  const { t } = useTranslation('party');
+  const hiddenCount = entries.length - SHOWN_ENTRIES;
+  const filler = upcoming(usePlayerState(state => state.queue))
+    .filter(item => item.source === 'party' && !item.partyEntryId)
+    .slice(0, Math.max(0, ROWS_IN_VIEW - entries.length));
+  return (
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.rows}
+    >
+      {entries.length > 0 && <Label>{t('upNext')}</Label>}
+      {entries.slice(0, SHOWN_ENTRIES).map(entry => (
+        <WaitingRow key={entry.id} entry={entry} />
+      ))}
+      {hiddenCount > 0 && (
+        <Text tone="secondary">{t('more', { count: hiddenCount })}</Text>
+      )}
+      {filler.length > 0 && <Label>{t('waveFills')}</Label>}
+      {filler.map(({ id, track }) => (
+        <ShownTrack key={id} track={track} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: 6, marginBottom: -24, marginHorizontal: -RING_ROOM },
+  rows: { paddingHorizontal: RING_ROOM, paddingBottom: 8, gap: 3 },
+  label: { marginTop: 12, marginBottom: 4 },
+});

@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffectEvent, useLayoutEffect } from 'react';
+import { useListener, useServices } from '../../hooks/useServices.js';
+import { TvHome } from './TvHome.jsx';
+import { TvNowPlaying } from './TvNowPlaying.jsx';
+import { TvParty } from './TvParty.jsx';
+import { TvSignIn } from './TvSignIn.jsx';
+
+const VIEWS = new Map([
+  ['playing', TvNowPlaying],
+  ['party', TvParty],
+]);
+
+/** While mounted, the whole app is dark, drawn large and steered by a remote. */
+function TenFoot({ onBack, children }) {
+  const { platform, sheets, tenFoot } = useServices();
+  const { takeRemoteControl } = use(platform.loadRemoteControl());
+  const goBack = useEffectEvent(() => {
+    const action = sheets.current.get() ? sheets.close : onBack;
+    action?.();
+    return Boolean(action);
+  });
+  useLayoutEffect(() => {
+    const release = takeRemoteControl(() => goBack());
+    tenFoot.set(true);
+    return () => {
+      release();
+      tenFoot.set(false);
+    };
+  }, [takeRemoteControl, tenFoot]);
+  return children;
+}
+
+/** Each view is a step in the browser's history, since on many TVs that is all that Back does. */
+export default function TvScreen({ navigation, route }) {
+  const listener = useListener();
+  const isFocused = useIsFocused();
+  const View = listener ? (VIEWS.get(route.params?.view) ?? TvHome) : TvSignIn;
+
+  function goHome() {
+    const [below, top] = navigation.getState().routes.slice(-2);
+    if (top?.key === route.key && below.name === route.name) {
+      navigation.goBack();
+    } else {
+      navigation.setParams({ view: undefined });
+    }
+  }
+
+  return (
+    isFocused && (
+      <TenFoot onBack={[TvHome, TvSignIn].includes(View) ? undefined : goHome}>
+        <View key={listener?.key} goHome={goHome} />
+      </TenFoot>
+    )
+  );
+}

@@ -1,0 +1,126 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { pickQuery } from '../../api/wave.js';
+import { ActionsButton } from '../../components/library/SubjectRow.jsx';
+import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
+import { Blank, Loading } from '../../components/ui/Loading.jsx';
+import { FailureNotice, Notice } from '../../components/ui/Notice.jsx';
+import { FinishRateCard } from '../../components/wave/FinishRateCard.jsx';
+import { LikedNearby } from '../../components/wave/MapTracks.jsx';
+import { Reasons } from '../../components/wave/Reasons.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useOnline } from '../../hooks/useOnline.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useListener } from '../../hooks/useServices.js';
+import { GUTTER, WIDE_GUTTER } from '../../theme/metrics.js';
+import { PlayerFooter } from '../player/PlayerFooter.jsx';
+import { PlayerScreenFrame } from '../player/PlayerScreenFrame.jsx';
+import { MapPanel } from './MapPanel.jsx';
+
+function Words({ item, pick }) {
+  if (pick?.trackId !== item.track.id) {
+    return (
+      <Loading style={styles.blanks}>
+        <Blank width="85%" height={26} />
+        <Blank width="45%" height={26} />
+      </Loading>
+    );
+  }
+  // Only a track that the server picked has reasons there.
+  const ownKind = item.source === 'wave' ? 'offline' : 'chosen';
+  return (
+    <>
+      <Reasons
+        {...(item.waveSessionId ? pick : { details: [{ kind: ownKind }] })}
+      />
+      <LikedNearby neighbors={pick.neighbors} />
+      <FinishRateCard />
+    </>
+  );
+}
+
+function Explanation({ item }) {
+  const { wide, upright } = useLayout();
+  const query = useQuery({
+    ...pickQuery(useListener().api, item.track.id, item.waveSessionId),
+    // The map keeps its zoom while the next track's reasons load.
+    placeholderData: keepPreviousData,
+  });
+  if (query.isError) {
+    return (
+      <View style={styles.middle}>
+        <FailureNotice error={query.error} onRetry={query.refetch} />
+      </View>
+    );
+  }
+  const map = <MapPanel pick={query.data} />;
+  const words = <Words item={item} pick={query.data} />;
+  return wide ? (
+    <View style={[styles.columns, upright && styles.stacked]}>
+      {map}
+      <ScrollView
+        tabIndex={0}
+        style={upright ? styles.beneath : styles.side}
+        contentContainerStyle={styles.sections}
+      >
+        {words}
+      </ScrollView>
+    </View>
+  ) : (
+    <ScrollView contentContainerStyle={[styles.page, styles.sections]}>
+      {map}
+      {words}
+    </ScrollView>
+  );
+}
+
+export default function HowPickedScreen() {
+  const { t } = useTranslation('wave');
+  const online = useOnline();
+  const item = usePlayerState(state => state.current);
+  return (
+    <PlayerScreenFrame plain>
+      {track => (
+        <>
+          <PlayerHeader
+            label={t('picked.title')}
+            title={track.title}
+            action={<ActionsButton subject={{ track }} />}
+          />
+          {online ? (
+            <Explanation item={item} />
+          ) : (
+            <View style={styles.middle}>
+              <Notice
+                icon={CloudOff}
+                title={t('picked.needsServer')}
+                caption={t('picked.needsServerHint')}
+              />
+            </View>
+          )}
+          <PlayerFooter track={track} />
+        </>
+      )}
+    </PlayerScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  middle: { flex: 1, justifyContent: 'center' },
+  page: { padding: GUTTER, paddingTop: 12 },
+  sections: { gap: 22 },
+  columns: {
+    flex: 1,
+    paddingHorizontal: WIDE_GUTTER,
+    paddingVertical: 16,
+    flexDirection: 'row',
+    gap: WIDE_GUTTER,
+  },
+  side: { flexGrow: 0, width: '38%', maxWidth: 420 },
+  stacked: { flexDirection: 'column' },
+  beneath: { flexGrow: 0, height: '34%' },
+  blanks: { gap: 8 },
+});

@@ -1,0 +1,35 @@
+import { createAccount } from './account/account.js';
+import { createListenerServices } from './listenerServices.js';
+import { createSoundSettings } from './playback/soundSettings.js';
+import { createAppearance } from './shell/appearance.js';
+import { createSheets } from './shell/sheets.js';
+import { createToasts } from './shell/toasts.js';
+import { openSavedData } from './storage/savedData.js';
+import { createStore } from './storage/store.js';
+
+/** Wires what belongs to the device. docs/architecture.md describes `platform`. */
+export function createServices(platform) {
+  const toasts = createToasts();
+  const sheets = createSheets();
+  const storage = openSavedData(platform.keyValue, () =>
+    toasts.show({ text: 'errors:storage_full' }),
+  );
+  const device = {
+    platform,
+    storage,
+    toasts,
+    sheets,
+    appearance: createAppearance(storage),
+    // True while the TV layout shows.
+    tenFoot: createStore(false),
+    soundSettings: createSoundSettings(storage),
+  };
+
+  const account = createAccount({
+    ...device,
+    createListener: signIn => createListenerServices(device, signIn),
+  });
+  account.listener.subscribe(sheets.close);
+  platform.page?.followSheets(sheets);
+  return { ...device, account };
+}
