@@ -1,0 +1,134 @@
+import {
+  readClockTime,
+  writeClockTime,
+} from '../../server/src/speakers/upnp/clockTime.js';
+
+const NOTHING = { url: '', description: '' };
+
+const lengthOf = ({ description }) =>
+  readClockTime(/ duration="(.+?)"/.exec(description)?.[1]) ?? Infinity;
+
+/**
+ * A silent DLNA renderer that keeps time by the given clock. `act` takes a UPnP action and
+ * returns its outputs, or null to refuse it, as it does all those that it `lacks`.
+ */
+export function createFakeSpeaker({
+  clock = Date,
+  mediaTypes = ['audio/mpeg', 'audio/x-wav'],
+  lacks = [],
+} = {}) {
+  const device = {
+    state: 'NO_MEDIA_PRESENT',
+    track: NOTHING,
+    next: NOTHING,
+    positionMs: 0,
+    volume: 20,
+    muted: false,
+  };
+  const played = [];
+  const actionsSeen = [];
+  let isUnplayable = () => false;
+  let countedAt = clock.now();
+
+  function begin(track) {
+    const isPlayed = track.url && !isUnplayable(track);
+    Object.assign(device, { track, state: isPlayed ? 'PLAYING' : 'STOPPED' });
+    if (isPlayed) {
+      played.push(track);
+    }
+  }
+
+  const isMoving = () => device.state === 'PLAYING' && !device.isHung;
+
+  function goOn() {
+    const { next, track, positionMs } = device;
+    device.next = NOTHING;
+    if (next.url && isUnplayable(next)) {
+      // As gmediarender does: it names the new track, and stays at the old one's end.
+      Object.assign(device, { track: next, isHung: true });
+    } else {
+      device.positionMs = next.url ? positionMs - lengthOf(track) : 0;
+      begin(next);
+    }
+  }
+
+  function catchUp() {
+    device.positionMs += isMoving() ? clock.now() - countedAt : 0;
+    countedAt = clock.now();
+    while (isMoving() && device.positionMs >= lengthOf(device.track)) {
+      goOn();
+    }
+  }
+
+  const change = (fields, isAllowed = true) =>
+    isAllowed ? Object.assign(device, fields) && {} : null;
+  const isPlaying = () => device.state === 'PLAYING';
+  const actions = {
+    GetProtocolInfo: () => ({
+      Sink: mediaTypes.map(type => `http-get:*:${type}:*`).join(),
+    }),
+    GetTransportInfo: () => ({
+      CurrentTransportState: device.state,
+      CurrentTransportStatus: 'OK',
+    }),
+    GetPositionInfo: () => ({
+      TrackURI: device.track.url,
+      RelTime: writeClockTime(device.positionMs),
+    }),
+    SetAVTransportURI: ({
+      CurrentURI: url,
+      CurrentURIMetaData: description = '',
+    }) =>
+      change(
+        { track: { url, description }, state: 'STOPPED', positionMs: 0 },
+        !isPlaying(),
+      ),
+    SetNextAVTransportURI: ({ NextURI: url, NextURIMetaData: description }) =>
+      change({ next: { url, description } }),
+    Play: () =>
+      device.state === 'STOPPED'
+        ? change(begin(device.track))
+        : change({ state: 'PLAYING' }, device.track.url),
+    Pause: () => change({ state: 'PAUSED_PLAYBACK' }, isPlaying()),
+    Stop: () =>
+      change(
+        { state: 'STOPPED', positionMs: 0, isHung: false },
+        device.state !== 'NO_MEDIA_PRESENT',
+      ),
+    Seek: ({ Target }) =>
+      change({ positionMs: readClockTime(Target) }, isPlaying()),
+    GetVolume: () => ({ CurrentVolume: device.volume }),
+    SetVolume: ({ DesiredVolume }) => change({ volume: Number(DesiredVolume) }),
+    GetMute: () => ({ CurrentMute: Number(device.muted) }),
+    SetMute: ({ DesiredMute }) => change({ muted: DesiredMute === '1' }),
+  };
+
+  function act(action, inputs = {}) {
+    catchUp();
+    actionsSeen.push(action);
+    return lacks.includes(action) ? null : actions[action](inputs);
+  }
+
+  return {
+    act,
+    inspect() {
+      catchUp();
+      return { ...device, played, actionsSeen };
+    },
+    /** It cannot play a track that passes `test`. */
+    failOn(test) {
+      isUnplayable = test;
+    },
+    /** It waits for sound that never comes. */
+    stall() {
+      catchUp();
+      device.state = 'TRANSITIONING';
+    },
+    /** What another app does to use it. */
+    playSomethingElse() {
+      act('Stop');
+      act('SetAVTransportURI', { CurrentURI: 'http://radio.test/live' });
+      act('Play');
+    },
+  };
+}

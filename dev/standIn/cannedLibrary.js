@@ -1,0 +1,82 @@
+import { DEMO_ALBUMS } from '../demoMusic/catalogue.js';
+
+const CHOSEN = DEMO_ALBUMS.slice(0, 2);
+
+const UNANALYSED = {
+  trackGain: null,
+  albumGain: null,
+  bpm: null,
+  bpmConfidence: null,
+  introEndMs: null,
+  outroStartMs: null,
+  introBeatMs: null,
+  outroBeatMs: null,
+  soundAtStart: null,
+  soundAtEnd: null,
+};
+
+export const ALBUMS = CHOSEN.map(({ title, artist, year }, index) => ({
+  id: String(index + 1),
+  title,
+  artistId: String(index + 1),
+  artistName: artist,
+  year,
+  artworkUrl: `/api/artwork/${index + 1}?v=1`,
+}));
+
+export const ARTISTS = ALBUMS.map(
+  ({ artistId, artistName, artworkUrl }, index) => ({
+    id: artistId,
+    name: artistName,
+    trackCount: CHOSEN[index].pieces.length,
+    artworkUrl,
+  }),
+);
+
+export const TRACKS = ALBUMS.flatMap(({ id, title, ...album }, index) =>
+  CHOSEN[index].pieces.map(piece => ({
+    ...album,
+    ...UNANALYSED,
+    id: `${id}${piece.trackNumber}`,
+    title: piece.title,
+    albumId: id,
+    albumTitle: title,
+    albumArtistId: album.artistId,
+    albumArtistName: album.artistName,
+    discNumber: null,
+    trackNumber: piece.trackNumber,
+    albumPosition: piece.trackNumber,
+    genres: [piece.genre],
+    durationMs: 62_000,
+    container: 'flac',
+    codec: 'flac',
+    lossless: true,
+    sampleRate: 32_000,
+    sizeBytes: 4_000_000,
+    hasLyrics: false,
+    liked: false,
+  })),
+);
+
+export const PICK = {
+  x: 0.4,
+  y: 0.5,
+  neighbors: [],
+  reasons: ['New to you'],
+  details: [{ kind: 'unheard' }],
+};
+
+export const TASTE_MAP = {
+  dots: TRACKS.map(({ id }, index) => ({
+    trackId: id,
+    x: 0.5 + 0.2 * Math.cos(index),
+    y: 0.5 + 0.2 * Math.sin(index),
+  })),
+  regions: [{ key: 'other', name: null, x: 0.5, y: 0.5, radius: 0.3 }],
+  total: TRACKS.length,
+};
+
+/** Paths inside the demo music folder. */
+export const coverPath = albumId => CHOSEN[albumId - 1]?.coverPath;
+export const audioPath = trackId =>
+  CHOSEN[trackId[0] - 1]?.pieces[trackId.slice(1) - 1]?.path;

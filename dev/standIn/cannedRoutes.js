@@ -1,0 +1,136 @@
+import { MIN_SERVER_VERSION } from '../../protocol/server.js';
+import { WAVE_BATCH_SIZE } from '../../protocol/wave.js';
+import { listOf } from '../../src/library/downloadedLists.js';
+import {
+  ENTRIES,
+  FOLDER,
+  INVITE,
+  MEMBERS,
+  OTHER_DEVICE,
+  PLAYLIST,
+} from './cannedHousehold.js';
+import {
+  ALBUMS,
+  ARTISTS,
+  PICK,
+  TASTE_MAP,
+  TRACKS,
+  audioPath,
+  coverPath,
+} from './cannedLibrary.js';
+
+const IDLE = { state: 'idle', done: 0, total: 0 };
+
+const page = items => ({ items, nextCursor: null, total: items.length });
+const byId = (items, wanted) => items.find(({ id }) => id === wanted);
+const withFields = (item, fields) => item && { ...item, ...fields };
+
+function waveBatch(batch) {
+  const tracks = Array.from(
+    { length: WAVE_BATCH_SIZE },
+    (_, index) => TRACKS[(batch * WAVE_BATCH_SIZE + index) % TRACKS.length],
+  );
+  return {
+    tracks,
+    nextCursor: String(batch + 1),
+    widened: tracks.map(() => []),
+  };
+}
+
+function search({ query }) {
+  const matching = items =>
+    items.filter(({ title, name }) =>
+      (title ?? name).toLowerCase().includes(query.q.toLowerCase()),
+    );
+  return {
+    tracks: matching(TRACKS),
+    albums: matching(ALBUMS),
+    artists: matching(ARTISTS),
+    corrected: false,
+  };
+}
+
+function recordEvents({ body, events }) {
+  const before = events.size;
+  body.events.forEach(event =>
+    events.set(event.id, { waveSessionId: null, teaches: true, ...event }),
+  );
+  const accepted = events.size - before;
+  return { accepted, duplicates: body.events.length - accepted, rejected: 0 };
+}
+
+export const PING = {
+  id: 'stand-in',
+  name: 'Stand-in',
+  version: MIN_SERVER_VERSION,
+  demo: true,
+  converts: false,
+};
+
+/** Each gives JSON, `{ file }` from the demo music, null for 204, or undefined for 404. */
+export const SIGNED_IN_ROUTES = {
+  'GET /library': () => ({
+    tracks: TRACKS.length,
+    albums: ALBUMS.length,
+    artists: ARTISTS.length,
+    revision: '1',
+    scan: IDLE,
+    analysis: IDLE,
+    ffmpeg: false,
+  }),
+  'GET /tracks': () => page(TRACKS),
+  'GET /albums': () => page(ALBUMS),
+  'GET /artists': () => page(ARTISTS),
+  'GET /genres': () => page(listOf('genres', TRACKS)),
+  'GET /tracks/:id': ({ id }) => byId(TRACKS, id),
+  'GET /albums/:id': ({ id }) =>
+    withFields(byId(ALBUMS, id), {
+      tracks: TRACKS.filter(({ albumId }) => albumId === id),
+    }),
+  'GET /artists/:id': ({ id }) =>
+    withFields(byId(ARTISTS, id), {
+      albums: ALBUMS.filter(({ artistId }) => artistId === id),
+    }),
+  'GET /search': search,
+  'GET /artwork/:id': ({ id }) =>
+    coverPath(id) && { file: coverPath(id), type: 'image/png' },
+  'GET /tracks/:id/stream': ({ id }) =>
+    audioPath(id) && { file: audioPath(id), type: 'audio/flac' },
+  'GET /tracks/:id/lyrics': ({ id }) => byId(TRACKS, id) && { lines: [] },
+  'GET /tracks/:id/pick': ({ id }) =>
+    byId(TRACKS, id) && { ...PICK, trackId: id },
+  'POST /wave': () => ({ id: '1', ...waveBatch(0) }),
+  'POST /wave/:id/start': () => null,
+  'GET /wave/:id/next': ({ query }) => waveBatch(Number(query.cursor)),
+  'GET /taste-map': () => TASTE_MAP,
+  'GET /wave/fit': () => ({
+    fitting: TRACKS.length,
+    total: TRACKS.length,
+    analysed: 0,
+  }),
+  'GET /wave/finish-rates': () => ({
+    days: 30,
+    wave: { finishes: 3, skips: 1 },
+    elsewhere: { finishes: 0, skips: 0 },
+  }),
+  'GET /wave/keep-outs': () => page([]),
+  'GET /wave/offline': () => ({
+    items: TRACKS.map(track => ({
+      track,
+      score: 1,
+      feel: { intensity: null, cheer: null, pulse: null, bpm: null },
+    })),
+  }),
+  'GET /speakers': () => ({ ...page([]), searches: false }),
+  'GET /party': () => ({ party: null }),
+  'GET /playlists': () => page([PLAYLIST]),
+  'GET /playlists/:id': ({ id }) => byId([PLAYLIST], id),
+  'GET /playlists/:id/entries': () => page(ENTRIES),
+  'GET /library/folders': () => page([FOLDER]),
+  'GET /members': () => page(MEMBERS),
+  'GET /invites': () => page([INVITE]),
+  'POST /invites': () => INVITE,
+  'GET /account/sessions': () => page([OTHER_DEVICE]),
+  'POST /events': recordEvents,
+  'GET /events': ({ events }) => page([...events.values()].reverse()),
+};
