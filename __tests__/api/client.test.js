@@ -1,0 +1,78 @@
+import { createFakePlatform } from '../../dev/fakes/fakePlatform.js';
+import { createApiClient } from '../../src/api/client.js';
+
+const neverAnswer = (_, { signal }) =>
+  new Promise((resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
+
+function clientWith(fetch) {
+  const platform = createFakePlatform({ fetch });
+  const outcomes = [];
+  const onOutcome = error => outcomes.push(error?.code ?? 'answered');
+  return {
+    api: createApiClient({
+      platform,
+      serverUrl: 'http://nas/music',
+      token: 'abc',
+      onOutcome,
+    }),
+    outcomes,
+    ...platform,
+  };
+}
+
+describe('the API client', () => {
+  it('gives up after 15 s, even when the caller has a signal of its own', async () => {
+    const { api, clock, outcomes } = clientWith(neverAnswer);
+    const request = api
+      .get('/tracks', { signal: new AbortController().signal })
+      .catch(error => error.code);
+    clock.advance(14_999);
+    expect(
+      await Promise.race([
+        request,
+        new Promise(resolve => setTimeout(resolve, 0, 'waiting')),
+      ]),
+    ).toBe('waiting');
+    clock.advance(1);
+    expect(await request).toBe('unreachable');
+    expect(outcomes).toEqual(['unreachable']);
+  });
+
+  it('does not count a cancelled request as an outage', async () => {
+    const { api, outcomes } = clientWith(neverAnswer);
+    const caller = new AbortController();
+    const request = api.get('/search', { signal: caller.signal });
+    caller.abort();
+    await expect(request).rejects.toMatchObject({ code: 'cancelled' });
+    expect(outcomes).toEqual([]);
+  });
+
+  it.each([
+    ['a Wi-Fi login page', 200, '<html>Log in</html>', 'unreachable'],
+    ['a proxy with no server behind it', 502, '', 'unreachable'],
+    [
+      'a server with no database',
+      503,
+      '{"error":{"code":"unavailable"}}',
+      'unreachable',
+    ],
+    ['a refusal', 409, '{"error":{"code":"username_taken"}}', 'username_taken'],
+  ])('reads %s', (_, status, body, code) =>
+    expect(
+      clientWith(async () => new Response(body, { status })).api.get('/tracks'),
+    ).rejects.toMatchObject({ status, code }),
+  );
+
+  it('keeps typed text as text in a query', async () => {
+    const { api } = clientWith(
+      async url => new Response(JSON.stringify([...new URL(url).searchParams])),
+    );
+    expect(
+      await api.get('/search', {
+        query: { q: 'R&B #1 + 100%?', cursor: null },
+      }),
+    ).toEqual([['q', 'R&B #1 + 100%?']]);
+  });
+});

@@ -1,0 +1,167 @@
+import { createParty } from '../../src/devices/party/party.js';
+import { aTrack, someTracks } from '../playback/support/testPlayer.js';
+import { startDevice } from './testDevice.js';
+
+const partyWith = (...numbers) => ({
+  id: 'party',
+  hostDeviceId: 'own-session',
+  playing: null,
+  tracks: numbers.map(number => aTrack(number)),
+  queue: numbers.map(number => ({
+    id: `entry-${number}`,
+    addedBy: { id: 'member' },
+    track: aTrack(number),
+  })),
+});
+
+/** A TV whose server knows one party, and whose wave is `waveTracks`. */
+function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
+  const server = { party: first, isDown: false, waves: [], reports: [] };
+  const answer = async () =>
+    server.isDown ? Promise.reject(new Error('Down')) : { party: server.party };
+  const batch = {
+    id: 'wave',
+    tracks: waveTracks,
+    widened: waveTracks.map(() => []),
+  };
+  const routes = {
+    get: async path => (path === '/party' ? answer() : batch),
+    async post(path, body) {
+      if (path !== '/wave') {
+        return answer();
+      }
+      server.waves.push(body);
+      return batch;
+    },
+    async put(path, report) {
+      const { party } = await answer();
+      server.reports.push(report);
+      const waits = ({ id }) => !report.playedEntryIds.includes(id);
+      server.party = { ...party, queue: party.queue.filter(waits) };
+      return answer();
+    },
+  };
+  const tv = startDevice(
+    {
+      api: ({ api }) => ({ ...api, ...routes }),
+      outbox: ({ outbox }) => ({ ...outbox, flush: async () => {} }),
+      party: createParty,
+    },
+    options,
+  );
+  function change(party) {
+    server.party = party;
+    tv.push.emitParty(party);
+    return tv.pass();
+  }
+  return { ...tv, server, change };
+}
+
+async function host(party, options) {
+  const tv = startTv(party, options);
+  await tv.party.host();
+  await tv.pass();
+  return tv;
+}
+
+describe('the device that hosts a party', () => {
+  it("plays what people add ahead of the host's party wave, and learns nothing", async () => {
+    const tv = await host(partyWith());
+    expect(tv.server.waves).toMatchObject([{ activity: 'party' }]);
+    await tv.change(partyWith(1, 2));
+    expect(tv.queuedIds().slice(0, 4)).toEqual(['100', '1', '2', '101']);
+
+    tv.player.next();
+    await tv.pass(401_000);
+    expect(tv.server.reports.map(({ entryId }) => entryId)).toEqual([
+      null,
+      'entry-1',
+      'entry-2',
+      null,
+    ]);
+    expect(tv.soundingId()).toBe('101');
+    expect(tv.events).toEqual([]);
+  });
+
+  it('does not let the wave repeat a track that someone added', async () => {
+    const tv = await host(partyWith());
+    await tv.change(partyWith(102));
+    expect(tv.queuedIds().filter(id => id === '102')).toHaveLength(1);
+  });
+
+  it('drops a removed track even though it was cued', async () => {
+    const tv = await host(partyWith(1, 2, 3));
+    expect(tv.engine.inspect().next.item.trackId).toBe('2');
+    await tv.change(partyWith(3));
+    expect(tv.engine.inspect().next.item.trackId).toBe('3');
+  });
+
+  it('plays on while the server is down, and repeats nothing afterwards', async () => {
+    const tv = await host(partyWith(1, 2, 3, 4));
+    tv.server.isDown = true;
+    await tv.pass(401_000);
+    tv.server.isDown = false;
+    await tv.change(partyWith(2, 3, 4));
+    expect(tv.server.reports.at(-1).playedEntryIds).toEqual([
+      'entry-2',
+      'entry-3',
+    ]);
+    expect(tv.queuedIds().slice(0, 5)).toEqual(['1', '2', '3', '4', '100']);
+  });
+
+  it('takes up its place after a reload, and says nothing until it plays', async () => {
+    const before = await host(partyWith(1, 2));
+    await before.pass(30_000);
+    before.signOut();
+    const tv = startTv(null, { keyValue: before.keyValue });
+    await tv.change(partyWith(7, 2));
+    expect(tv.server.reports).toEqual([]);
+    await tv.party.play();
+    expect(tv.queuedIds().slice(0, 3)).toEqual(['1', '7', '2']);
+    expect(tv.engine.inspect().positionMs).toBeGreaterThan(27_000);
+  });
+
+  it("starts with the first added track where the host's library is empty", async () => {
+    const tv = await host(partyWith(), { waveTracks: [] });
+    expect(tv.soundingId()).toBeNull();
+    await tv.change(partyWith(1));
+    await tv.pass(201_000);
+    await tv.change(partyWith(2));
+    expect(tv.engine.inspect().played.map(({ trackId }) => trackId)).toEqual([
+      '1',
+      '2',
+    ]);
+  });
+
+  it('skips once for two presses that name the same track', async () => {
+    const tv = await host(partyWith(1, 2, 3));
+    tv.push.emit({ type: 'partySkip', trackId: '1' });
+    tv.push.emit({ type: 'partySkip', trackId: '1' });
+    expect(tv.soundingId()).toBe('2');
+  });
+
+  it.each([
+    ['ends', null],
+    ['moves to another device', { ...partyWith(2), hostDeviceId: 'other' }],
+  ])('stops, and keeps no lent track, when the party %s', async (_, party) => {
+    const tv = await host(partyWith(1, 2));
+    await tv.change(party);
+    expect([tv.soundingId(), tv.queuedIds()]).toEqual([null, []]);
+  });
+
+  it('leaves alone other music that its listener puts on', async () => {
+    const tv = await host(partyWith(), { waveTracks: [] });
+    tv.player.playTracks(someTracks(2, 50));
+    await tv.change(partyWith(1));
+    await tv.change(null);
+    expect([tv.soundingId(), tv.queuedIds()]).toEqual(['50', ['50', '51']]);
+  });
+
+  it('keeps up by asking where the socket cannot connect', async () => {
+    const tv = await host(partyWith());
+    tv.push.disconnect();
+    tv.server.party = partyWith(1);
+    await tv.pass(3000);
+    expect(tv.player.state.get().next.track.id).toBe('1');
+  });
+});

@@ -1,0 +1,19 @@
+import { openMessages } from '../../src/account/messages.js';
+import { createStore } from '../../src/storage/store.js';
+import { startPlayer } from '../playback/support/testPlayer.js';
+
+/** The real player and `parts`, made in order, over the fake engine and the fake PushChannel. */
+export function startDevice(parts, options) {
+  const device = startPlayer(options);
+  Object.assign(device, {
+    messages: openMessages(device),
+    session: createStore({ deviceId: 'own-session' }),
+    push: device.platform.push,
+    sent: type => device.push.sent.filter(message => message.type === type),
+    toast: () => device.toasts.current.get()?.text,
+  });
+  for (const [name, create] of Object.entries(parts)) {
+    device[name] = create(device);
+  }
+  return device;
+}

@@ -1,0 +1,267 @@
+import { ALBUMS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
+import { enterDemo } from '../../src/api/auth.js';
+import { LIKED, WAVE } from '../../src/downloads/subjects.js';
+import { ownerPath } from '../../src/storage/table.js';
+import { STAND_IN_URL, settle, signIn } from '../support/standInDevice.js';
+import {
+  createTraveller,
+  json,
+  manyTracks,
+  refusal,
+  sound,
+} from './support/traveller.js';
+
+const [album] = ALBUMS;
+const playlist = { id: '7' };
+const QUARTER_HOUR_MS = 15 * 60_000;
+const DAY_MS = 96 * QUARTER_HOUR_MS;
+
+let phone;
+beforeEach(async () => {
+  phone = await createTraveller();
+  phone.answer(/\/stream/, () => sound());
+});
+
+const idsOf = tracks => tracks.map(({ id }) => id).sort();
+const chosenIds = () => idsOf(phone.downloads.tracks.get());
+const playableIds = () => idsOf(phone.downloads.playable.get());
+const setPlaylist = trackIds =>
+  phone.answer(/playlists\/7/, ({ path }) =>
+    path.includes('/entries')
+      ? json({
+          items: trackIds.map(wanted => TRACKS.find(({ id }) => id === wanted)),
+        })
+      : json({ ...playlist, name: 'Ferry' }),
+  );
+const setWave = tracks =>
+  phone.answer(/wave\/offline/, () =>
+    json({ items: tracks.map(track => ({ track, score: 1, feel: {} })) }),
+  );
+
+describe('collections', () => {
+  it('keeps a track that two of them hold until both are gone', async () => {
+    setPlaylist(['11', '21']);
+    await phone.download({ album });
+    await phone.download({ playlist });
+    expect(phone.timesAsked(/11\/stream/)).toBe(1);
+
+    await phone.downloads.remove({ album });
+    expect(chosenIds()).toEqual(['11', '21']);
+    expect(phone.soundFiles()).toHaveLength(2);
+    await phone.downloads.remove({ playlist });
+    expect(phone.platform.files.paths()).toEqual([]);
+  });
+
+  it('keeps a playlist current, without a track that the listener removed', async () => {
+    setPlaylist(['11', '12', '13']);
+    await phone.download({ playlist });
+    await phone.downloads.remove({ track: { id: '12' } });
+
+    setPlaylist(['21', '12', '11', '21']);
+    await phone.wait(QUARTER_HOUR_MS);
+    expect(phone.downloads.tracksOf({ playlist }).map(({ id }) => id)).toEqual([
+      '21',
+      '11',
+      '21',
+    ]);
+    expect(phone.soundFiles()).toHaveLength(2);
+
+    phone.answer(/playlists\/7/, () => refusal(404, 'not_found'));
+    await phone.wait(QUARTER_HOUR_MS);
+    expect(phone.downloads.collections('playlist')).toEqual([]);
+    expect(phone.soundFiles()).toEqual([]);
+  });
+
+  it('takes a removed track back into its album', async () => {
+    await phone.download({ album });
+    await phone.downloads.remove({ track: TRACKS[1] });
+    expect(phone.soundFiles()).toHaveLength(3);
+    await phone.download({ track: TRACKS[1] });
+    expect(phone.downloads.countsOf({ album }).done).toBe(4);
+    await phone.downloads.remove({ album });
+    expect(chosenIds()).toEqual([]);
+  });
+
+  it('follows likes in a downloaded Liked', async () => {
+    phone.answer(/liked=true/, () =>
+      json({
+        items: TRACKS.filter(({ id }) =>
+          phone.standIn.events().some(({ trackId }) => trackId === id),
+        ),
+      }),
+    );
+    await phone.download(LIKED);
+    await phone.wait(3000);
+    phone.listener.likes.toggle(TRACKS[2]);
+    await phone.wait(3000);
+    expect(chosenIds()).toEqual([TRACKS[2].id]);
+  });
+
+  it("reads every page of an artist's tracks", async () => {
+    phone.answer(/artistId=1/, ({ path }) =>
+      path.includes('cursor')
+        ? json({ items: [TRACKS[1]], nextCursor: null })
+        : json({ items: [TRACKS[0]], nextCursor: 'more' }),
+    );
+    await phone.download({ artist: { id: '1' } });
+    expect(chosenIds()).toEqual(['11', '12']);
+  });
+
+  it('picks up later analysis, and loses nothing that the server mislays', async () => {
+    await phone.download({ album });
+    phone.answer(/albums\/1/, () =>
+      json({ ...album, tracks: [{ ...TRACKS[0], bpm: 96 }] }),
+    );
+    await phone.wait(DAY_MS);
+    expect(phone.downloads.tracksOf({ album }).map(({ bpm }) => bpm)).toEqual([
+      96,
+      null,
+      null,
+      null,
+    ]);
+
+    phone.answer(/albums\/1/, () => refusal(404, 'not_found'));
+    await phone.wait(DAY_MS);
+    expect(chosenIds()).toHaveLength(4);
+    expect(phone.timesAsked(/stream/)).toBe(4);
+  });
+
+  it('fetches a replaced file again, and plays the old one until it has come', async () => {
+    await phone.download({ album });
+    const oldFiles = phone.downloads.localFiles('11');
+    phone.answer(/albums\/1/, () =>
+      json({ ...album, tracks: [{ ...TRACKS[0], sizeBytes: 5_000_000 }] }),
+    );
+    const repair = phone.answer(/stream/, () => refusal(500, 'internal'));
+    for (const waitMs of [DAY_MS, 5000, 30_000, 120_000, QUARTER_HOUR_MS]) {
+      await phone.wait(waitMs);
+    }
+    await phone.restart();
+    expect(phone.timesAsked(/11\/stream/)).toBe(5);
+    expect(phone.downloads.localFiles('11')).toEqual(oldFiles);
+
+    repair();
+    await phone.wait(DAY_MS);
+    await phone.wait(DAY_MS);
+    expect(phone.downloads.localFiles('11')).not.toEqual(oldFiles);
+    expect(phone.soundFiles()).toContain(phone.downloads.localFiles('11')[0]);
+    expect(phone.soundFiles()).toHaveLength(4);
+    expect(phone.timesAsked(/stream/)).toBe(9);
+  });
+
+  it('lets a removal overtake an answer that is still on its way', async () => {
+    let release;
+    phone.answer(/albums\/1/, ({ usual }) =>
+      new Promise(resolve => (release = resolve)).then(usual),
+    );
+    const adding = phone.download({ album });
+    await settle();
+    await phone.downloads.remove({ album });
+    release();
+    await adding;
+    expect(phone.downloads.totals().total).toBe(0);
+  });
+});
+
+describe('the offline wave', () => {
+  it('stays out of the library, and a refresh deletes no chosen track', async () => {
+    setWave(TRACKS.slice(0, 3));
+    await phone.download(WAVE);
+    expect(chosenIds()).toEqual([]);
+    await phone.download({ track: TRACKS[0] });
+
+    setWave(TRACKS.slice(2, 4));
+    await phone.download(WAVE);
+    expect(chosenIds()).toEqual(['11']);
+    expect(playableIds()).toEqual(['11', '13', '14']);
+    expect(phone.soundFiles()).toHaveLength(3);
+  });
+
+  it('keeps its size through a refresh that is cut short', async () => {
+    setWave(manyTracks(50));
+    await phone.download(WAVE);
+    setWave(manyTracks(50, 2000));
+    const repair = phone.answer(/20[1-4]\d\/stream/, () =>
+      refusal(500, 'internal'),
+    );
+    await phone.download(WAVE);
+    expect(playableIds()).toHaveLength(50);
+    expect(playableIds().filter(id => id >= 2000)).toHaveLength(10);
+
+    repair();
+    await phone.wait(5000);
+    expect(playableIds()).toEqual(idsOf(manyTracks(50, 2000)));
+    expect(phone.soundFiles()).toHaveLength(50);
+  });
+
+  it('refreshes itself after a week', async () => {
+    await phone.download(WAVE);
+    await phone.wait(6 * DAY_MS);
+    expect(phone.timesAsked(/wave\/offline\?size=100/)).toBe(1);
+    setWave([TRACKS[0]]);
+    await phone.wait(DAY_MS);
+    await phone.wait(QUARTER_HOUR_MS);
+    expect(playableIds()).toEqual(['11']);
+  });
+
+  it('draws on other downloads only while it has too few of its own', async () => {
+    const settings = { mood: 'any', activity: 'any' };
+    const draw = () =>
+      phone.listener.offlineWave.draw({ settings, count: 12, recent: [] });
+    expect(await draw()).toEqual([]);
+    await phone.download({ album });
+    expect(new Set(idsOf(await draw())).size).toBe(4);
+    setWave(manyTracks(12));
+    await phone.download(WAVE);
+    expect(idsOf(await draw()).filter(id => id >= 1000)).toHaveLength(12);
+  });
+});
+
+describe('whose downloads they are', () => {
+  const becomeGuest = () =>
+    phone.services.account.signIn(STAND_IN_URL, enterDemo);
+
+  it('keeps them through an expired session and a new address, for that user alone', async () => {
+    await phone.download({ album });
+    phone.standIn.setMode('401');
+    await phone.listener.reachability.check();
+    await settle();
+    phone.standIn.setMode('normal');
+
+    await signIn(phone.services, 'owner');
+    await phone.wait(3000);
+    expect(playableIds()).toEqual([]);
+    await signIn(phone.services, 'member', 'http://elsewhere.test');
+    expect(chosenIds()).toHaveLength(4);
+    expect(phone.soundFiles()).toHaveLength(4);
+  });
+
+  it('stops a guest at 20 tracks, the offline wave included', async () => {
+    await becomeGuest();
+    await phone.download({ album });
+    setWave(manyTracks(50));
+    await phone.download(WAVE);
+    expect(phone.toast()).toBe('downloads:guestLimit');
+    await phone.download({ album: ALBUMS[1] });
+    expect(phone.downloads.countsOf({ album: ALBUMS[1] })).toBeNull();
+    expect(phone.soundFiles()).toHaveLength(20);
+  });
+
+  it("deletes a guest's at their end, and everyone's with the server", async () => {
+    const { account } = phone.services;
+    await phone.download({ album });
+    await becomeGuest();
+    await phone.download({ album });
+    expect(phone.soundFiles()).toHaveLength(8);
+    await account.signOut();
+    expect(phone.soundFiles()).toHaveLength(4);
+
+    await account.removeServer('stand-in');
+    expect(phone.platform.files.paths()).toEqual([]);
+    expect(phone.platform.keyValue.keys().join()).not.toContain('stand-in');
+  });
+
+  it("lets no server's id steer a path", () => {
+    expect(ownerPath('../..', 'a/B')).toMatch(/^[a-z0-9_]+\/[a-z0-9_]+$/);
+  });
+});

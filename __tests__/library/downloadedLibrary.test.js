@@ -1,0 +1,96 @@
+import { aTrack } from '../playback/support/testPlayer.js';
+import { libraryOf } from './someLibrary.js';
+
+const credit = (role, id, name) => ({
+  [`${role}Id`]: id,
+  [`${role}Name`]: name,
+});
+const ROOMS = {
+  albumId: '1',
+  albumTitle: 'Rooms',
+  year: 1999,
+  genres: ['Rock'],
+  ...credit('albumArtist', '1', 'The Kiln'),
+  ...credit('artist', '1', 'The Kiln'),
+};
+const SAMPLER = {
+  albumId: '2',
+  albumTitle: 'Sampler',
+  year: 2011,
+  genres: [],
+  ...credit('albumArtist', '2', 'Various Artists'),
+};
+const library = libraryOf([
+  aTrack(2, { ...ROOMS, title: 'Attic Crème', liked: true }),
+  aTrack(1, { ...ROOMS, title: '雨の図書館' }),
+  aTrack(3, {
+    ...SAMPLER,
+    ...credit('artist', '1', 'The Kiln'),
+    title: '9 Coins',
+  }),
+  aTrack(4, {
+    ...SAMPLER,
+    ...credit('artist', '3', 'HI/LO'),
+    title: 'Crème Brûlée',
+  }),
+]);
+const names = items => items.map(item => item.title ?? item.name);
+
+test.each([
+  [
+    'tracks',
+    { sort: 'title' },
+    ['9 Coins', 'Attic Crème', 'Crème Brûlée', '雨の図書館'],
+  ],
+  [
+    'tracks',
+    { sort: 'year', artistId: '1' },
+    ['9 Coins', '雨の図書館', 'Attic Crème'],
+  ],
+  ['tracks', { sort: 'liked', liked: true }, ['Attic Crème']],
+  ['albums', { sort: 'artist' }, ['Rooms', 'Sampler']],
+  ['albums', { sort: 'added', genre: 'Rock' }, ['Rooms']],
+  ['artists', { sort: 'name' }, ['HI/LO', 'The Kiln', 'Various Artists']],
+  ['artists', { sort: 'size' }, ['The Kiln', 'Various Artists', 'HI/LO']],
+  ['genres', { sort: 'name' }, ['Rock']],
+])('lists %s for %j', async (kind, query, expected) => {
+  const { items, total } = await library.page(kind, { ...query, limit: 10 });
+  expect([names(items), total]).toEqual([expected, expected.length]);
+});
+
+test('says where each initial begins', async () => {
+  const { initials } = await library.index('tracks', { sort: 'title' });
+  expect(initials.map(({ label, offset }) => label + offset)).toEqual([
+    '#0',
+    'A1',
+    'C2',
+    '…3',
+  ]);
+});
+
+test('opens what is downloaded, and nothing else', async () => {
+  expect(names((await library.one('albums', '1')).tracks)).toEqual([
+    '雨の図書館',
+    'Attic Crème',
+  ]);
+  expect(names((await library.one('artists', '1')).albums)).toEqual([
+    'Sampler',
+    'Rooms',
+  ]);
+  await expect(library.one('albums', '9')).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test.each([
+  ['CREME', ['Crème Brûlée', 'Attic Crème']],
+  ['kiln samp', ['9 Coins']],
+  ['hilo', ['Crème Brûlée']],
+  ['図書', ['雨の図書館']],
+  ['ttic', []],
+  [' ', []],
+])('searches for "%s" by the rules of the server', async (query, expected) => {
+  expect(names((await library.search({ q: query, limit: 30 })).tracks)).toEqual(
+    expected,
+  );
+});

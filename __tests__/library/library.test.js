@@ -1,0 +1,20 @@
+import { PAGE_SIZE } from '../../protocol/server.js';
+import { createLibrary } from '../../src/library/library.js';
+import { createStore } from '../../src/storage/store.js';
+import { someTracks, startPlayer } from '../playback/support/testPlayer.js';
+
+test('an artist with more tracks than a page holds is queued whole', async () => {
+  const tracks = someTracks(2 * PAGE_SIZE.max + 1).map(track => ({
+    ...track,
+    artistId: '7',
+  }));
+  const rig = startPlayer();
+  const library = createLibrary({
+    ...rig,
+    downloads: { tracks: createStore(tracks) },
+    reachability: { online: createStore(false) },
+    outbox: { onDelivered() {} },
+  });
+  await library.addToQueue({ artist: { id: '7' } });
+  expect(rig.player.state.get().items).toHaveLength(tracks.length);
+});

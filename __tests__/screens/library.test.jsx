@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  fill,
+  findButton,
+  findText,
+  press,
+  renderApp,
+} from '../support/renderApp.jsx';
+
+describe('finding music, on a phone', () => {
+  it('plays an album from the Library, and queues a track from its menu', async () => {
+    const { services } = await renderApp({ username: 'member' });
+    const { state } = services.account.listener.get().player;
+    await press('Library');
+    await findText('2 albums');
+    await press(/^Overlap/);
+    await press('Play album');
+    await findButton('Now playing: Second Summer');
+    await press('More for Kite Weather');
+    await press('Play next');
+    await findText('Plays next');
+    expect(state.get().next.track.title).toBe('Kite Weather');
+  });
+
+  it('searches the server, and only the downloads once it is out of reach', async () => {
+    const { platform } = await renderApp({ username: 'member' });
+    await press('Search');
+    await fill('Search', 'samph');
+    await findButton('More for Samphire');
+    act(() => platform.network.merge({ connected: false }));
+    await findText('Nothing matches “samph”');
+    expect(screen.queryByText('Samphire')).toBeNull();
+  });
+});

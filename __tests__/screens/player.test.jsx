@@ -1,0 +1,148 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { ALBUM, someTracks } from '../playback/support/testPlayer.js';
+import {
+  PATIENCE,
+  findButton,
+  findText,
+  press,
+  renderApp,
+} from '../support/renderApp.jsx';
+
+async function playOnHome() {
+  const { platform, services, standIn } = await renderApp({
+    username: 'member',
+  });
+  const { player } = services.account.listener.get();
+  await act(async () => player.playTracks(someTracks(3), { context: ALBUM }));
+  const pass = lengthMs => act(async () => platform.clock.advance(lengthMs));
+  return { engine: platform.audio, pass, standIn };
+}
+
+async function openNowPlaying() {
+  const phone = await playOnHome();
+  await press('Now playing: Track 1');
+  return phone;
+}
+
+const speak = (element, actionName) =>
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+
+const scrubber = () => screen.getByRole('adjustable', { name: 'Position' });
+
+function changeAppState(state) {
+  AppState.currentState = state;
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener(state),
+  );
+}
+
+describe('the player, on a phone', () => {
+  it('skips, likes, seeks by screen reader and falls asleep', async () => {
+    const { engine, pass } = await openNowPlaying();
+    await press('Next');
+    await press('Like');
+    expect(await findButton('Like')).toBeSelected();
+    speak(scrubber(), 'increment');
+    expect(engine.inspect()).toMatchObject({
+      item: { trackId: '2' },
+      positionMs: 10_000,
+    });
+
+    await press('Sleep timer');
+    await press('5 min');
+    await pass(300_000);
+    expect(await findButton('Play')).toBeOnTheScreen();
+    expect(engine.inspect()).toMatchObject({
+      item: { trackId: '3' },
+      state: 'paused',
+    });
+
+    await press('Play');
+    await press('Sleep timer');
+    await press('End of track');
+    expect(await findText('Pauses at the end of this track')).toBeOnTheScreen();
+  });
+
+  it('leaves the scrubber alone while the screen is off', async () => {
+    const { pass } = await openNowPlaying();
+    act(() => changeAppState('background'));
+    await pass(65_000);
+    expect(scrubber()).toHaveAccessibilityValue({ text: '0:00 of 3:20' });
+    act(() => changeAppState('active'));
+    expect(scrubber()).toHaveAccessibilityValue({ text: '1:05 of 3:20' });
+  });
+
+  it('rests a loading pulse under another screen, and while the screen is off', async () => {
+    const { standIn } = await playOnHome();
+    const album = await findButton(/^Overlap/);
+    standIn.setMode('timeout');
+    await userEvent.press(album);
+    const blanks = screen.getByRole('progressbar', { name: /^Loading/ });
+    const opacity = () => getAnimatedStyle(blanks).opacity;
+    async function expectRestAfter(hide) {
+      await waitFor(() => expect(opacity()).toBeLessThan(1), PATIENCE);
+      await hide();
+      await waitFor(() => expect(opacity()).toBe(1), PATIENCE);
+      for (let frame = 0; frame < 10; frame += 1) {
+        await act(() => new Promise(requestAnimationFrame));
+        expect(opacity()).toBe(1);
+      }
+    }
+
+    await expectRestAfter(() => act(() => changeAppState('background')));
+    act(() => changeAppState('active'));
+    await expectRestAfter(() => press('Now playing: Track 1'));
+  });
+
+  it('shows untimed lyrics as plain text', async () => {
+    const { standIn } = await openNowPlaying();
+    const answerOf = standIn.fetch;
+    standIn.fetch = (url, options) =>
+      url.endsWith('/lyrics')
+        ? Response.json({ lines: [{ timeMs: null, text: 'Low tide' }] })
+        : answerOf(url, options);
+    await press('Lyrics');
+    await findText('Low tide');
+    expect(screen.queryByRole('button', { name: 'Low tide' })).toBeNull();
+  });
+
+  it('rearranges the queue by screen reader', async () => {
+    const { engine } = await openNowPlaying();
+    await press('Queue');
+    await findText(/3 tracks/);
+    const layout = { x: 0, y: 0, width: 390, height: 600 };
+    fireEvent(screen.getByLabelText('Tracks in the queue'), 'layout', {
+      nativeEvent: { layout },
+    });
+
+    speak(await findButton('Reorder Track 3'), 'up');
+    expect(engine.inspect().next.item.trackId).toBe('3');
+    speak(await findButton('Reorder Track 3'), 'remove');
+    expect(engine.inspect().next.item.trackId).toBe('2');
+  });
+
+  it('passes sound settings to the engine', async () => {
+    const { engine } = await openNowPlaying();
+    await press('Sound');
+    await userEvent.press(await findText('Crossfade'));
+    speak(
+      screen.getByRole('adjustable', { name: 'Crossfade length' }),
+      'increment',
+    );
+    speak(screen.getByRole('adjustable', { name: '31 Hz' }), 'decrement');
+    await userEvent.press(
+      screen.getByRole('switch', { name: /^Spatial audio/ }),
+    );
+    const { next, sound } = engine.inspect();
+    expect(sound.spatial).toBe(true);
+    expect([next.plan.overlapMs, sound.eqDb[0]]).toEqual([7000, -1]);
+  });
+});

@@ -1,0 +1,54 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+import {
+  findButton,
+  findText,
+  press,
+  renderApp,
+} from '../support/renderApp.jsx';
+
+describe('the wave on a phone', () => {
+  it('is shaped, started and explained', async () => {
+    const { requests, platform } = await renderApp({ username: 'member' });
+    await press('Shape your wave: Any mood');
+    await findText('8 of your tracks fit');
+    for (const name of ['Calm', 'Work', 'Familiar']) {
+      await userEvent.press(screen.getByRole('radio', { name }));
+    }
+    expect(
+      screen.getByText('Calm · Work · Familiar', {
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+    await press('Start');
+    await findButton('Pause');
+    const { body } = requests.findLast(({ url }) => url.endsWith('/wave'));
+    expect(JSON.parse(body)).toMatchObject({
+      mood: 'calm',
+      activity: 'work',
+      character: 'familiar',
+    });
+
+    await press('How it was picked');
+    await findText('New to you');
+    await findText('75%');
+    const map = await screen.findByRole('img', {
+      name: /highlighted in Other music/,
+    });
+    fireEvent(map, 'layout', {
+      nativeEvent: { layout: { width: 340, height: 320 } },
+    });
+    const dots = map
+      .findAllByType(Path)
+      .flatMap(path => path.props.d.match(/h\.01/g) ?? []);
+    expect(dots).toHaveLength(8);
+
+    await act(async () => platform.network.merge({ connected: false }));
+    await findText('Explanations need the server');
+  });
+});

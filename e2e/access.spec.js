@@ -1,0 +1,183 @@
+import axe from 'axe-core';
+import { expect, test } from './support/fixtures.js';
+import { item, tab } from './support/librarySteps.js';
+import { COMPUTER, button, field, heading, signIn } from './support/steps.js';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** Follows an address as Back and Forward do, so that the music plays on. */
+const follow = (page, address) =>
+  page.evaluate(path => {
+    history.pushState({}, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+
+async function findFaults() {
+  const { violations } = await window.axe.run(
+    document.querySelector('[role=dialog]') ?? document,
+    { resultTypes: ['violations'], selectors: false },
+  );
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test('axe finds nothing serious on any screen, or on the sheets that it opens', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  async function check(name) {
+    await expect(
+      page.getByLabel('Loading').filter({ visible: true }),
+    ).toHaveCount(0);
+    expect.soft(await page.evaluate(findFaults), name).toEqual([]);
+  }
+  async function visit(address, landmark, ...sheetButtons) {
+    await follow(page, address);
+    await expect(landmark).toBeVisible();
+    await check(address);
+    for (const name of sheetButtons) {
+      await button(page, name).first().click();
+      await checkSheet();
+      await closeSheet();
+    }
+  }
+  const sheet = page.getByRole('dialog');
+  async function checkSheet(title = /./) {
+    await check(await heading(sheet, title).first().innerText());
+  }
+  async function closeSheet() {
+    await page.keyboard.press('Escape');
+    await sheet.waitFor({ state: 'detached' });
+  }
+  /** A sheet, and then the one titled `title` that its button `inner` leads to. */
+  async function checkSheets(outer, inner, title) {
+    await button(page, outer).first().click();
+    await checkSheet();
+    await button(sheet, inner).click();
+    await checkSheet(title);
+    await closeSheet();
+  }
+  const titled = name => heading(page, name).first();
+
+  await page.addInitScript(axe.source);
+  await page.goto('/');
+  await button(page, 'Try the demo').waitFor();
+  await check('Welcome');
+  await visit('/connect', button(page, 'Connect'));
+  await visit('/sign-in', button(page, 'Sign in'));
+  await visit('/invite', field(page, 'Invite code'));
+  await visit('/reset/CODE', button(page, 'Save and sign in'));
+  await visit('/tv', page.getByLabel('QR code to sign this TV in'));
+
+  const owner = await server.addUser('owner');
+  const [track] = (await owner.get('/api/search?q=copper')).body.tracks;
+  const { body: playlist } = await owner.post('/api/playlists', {
+    name: 'Kitchen',
+    trackIds: [track.id],
+  });
+  await owner.post('/api/events', {
+    events: ['like', 'finish'].map(kind => ({
+      id: kind,
+      kind,
+      trackId: track.id,
+      at: new Date(),
+    })),
+  });
+  const friend = await server.addUser();
+  await signIn(page, server, owner);
+  await button(page, 'Start wave').click();
+  await button(page, 'Pause').click();
+  await visit('/', titled('Recent albums'), /Any mood/, 'Your devices');
+  await visit('/library', item(page, 'Arcades'), /^Sort by/);
+  await item(page, 'Arcades').click({ button: 'right' });
+  await checkSheet('Arcades');
+  await closeSheet();
+  await visit('/library?tab=tracks', button(page, /^A–Z/), /^A–Z/);
+  await visit('/liked', button(page, 'Sort by: Recently liked'));
+  await visit('/history', button(page, 'Sort by: Recently played'));
+  await visit('/search', field(page, 'Search'));
+  await visit(`/albums/${track.albumId}`, button(page, 'Play album'));
+  await checkSheets(
+    `More for ${track.title}`,
+    'Add to playlist',
+    'Add to playlist',
+  );
+  await visit(`/artists/${track.artistId}`, button(page, 'Play all'));
+  await visit('/genres', titled('Genres'));
+  await visit(`/playlists/${playlist.id}`, titled('Kitchen'));
+  await visit(
+    `/playlists/${playlist.id}/edit`,
+    titled('Edit playlist'),
+    'Rename',
+    'Delete playlist',
+  );
+  await visit('/settings/sound', titled('Sound'), /^Keyboard shortcuts/);
+  await visit('/now-playing', button(page, 'Like'), /^Sleep/, 'Output');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await visit('/queue', titled('Queue'));
+  await visit('/lyrics', page.getByText('Lyrics', { exact: true }));
+  await visit('/how-it-was-picked', page.getByLabel(/^Taste map/));
+  await visit('/downloads', titled('Downloads'));
+  await visit('/devices', titled('Devices'), /^Rename/);
+  await visit('/devices/tv', titled('Sign in a TV'));
+  await visit('/party', titled('Join a party'));
+  const { party } = (await friend.post('/api/party')).body;
+  await friend.post('/api/party/queue', { trackId: track.id });
+  await field(page, 'Party code').fill(party.joinCode);
+  await button(page, 'Join').click();
+  await page.getByLabel(/^Added by/).waitFor();
+  await check('A guest at a party');
+  await visit('/party/add', button(page, `${track.title} is in the queue`));
+  await visit('/settings/account', titled('Account'), /^Change password/);
+  await visit('/settings/members', titled('Members'));
+  await checkSheets('Invite someone', 'Create invite', 'Your invite');
+  await checkSheets(
+    new RegExp(`^${friend.user.username}`),
+    'Remove member',
+    /^Remove/,
+  );
+  await visit('/settings/music', titled('Music on this server'));
+  await visit('/settings/kept-out', titled('Kept out of my wave'));
+
+  await page.setViewportSize(COMPUTER.viewport);
+  await visit('/settings', titled('Settings'), /^Change the address/);
+  await visit('/tv', button(page, 'Start a party'));
+  await button(page, 'Start a party').click();
+  await page.getByLabel('QR code to join the party').waitFor();
+  await check('Party on the TV');
+});
+
+test('keys alone lead to music, with the focus following from screen to screen', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server, await server.addUser());
+  await page.setViewportSize(COMPUTER.viewport);
+  await page.goto('/settings/account');
+  await expect(button(page, 'Settings')).toHaveAttribute(
+    'aria-current',
+    'page',
+  );
+
+  await button(page, 'Library').press('Enter');
+  await expect(page.getByRole('main')).toBeFocused();
+  await tab(page, 'Artists').press('Space');
+  await expect(tab(page, 'Artists')).toBeFocused();
+  await item(page, 'Kiln').press('Enter');
+  await item(page, 'Arcades').press('Enter');
+  await button(page, 'Play album').waitFor();
+  await expect(page.getByRole('main')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Back')).toBeFocused();
+
+  await button(page, 'Play album').press('Enter');
+  await expect(page).toHaveTitle('Copper Stairs · Kiln · Woodnote');
+  await button(page, 'More for Arcades').press('Enter');
+  await button(page, 'Add to queue').press('Escape');
+  await expect(button(page, 'More for Arcades')).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(item(page, 'Arcades')).toBeFocused();
+});

@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+import { button } from './steps.js';
+
+const MENU_PREFIX = 'More for ';
+
+/** A row or tile, whose name runs on with its caption. */
+export const item = (page, title) => button(page, new RegExp(`^${title}( |$)`));
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+export async function chooseAction(page, title, action) {
+  await button(page, MENU_PREFIX + title).click();
+  await button(page.getByRole('dialog'), action).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export const expectPlaying = (page, title) =>
+  expect(button(page, `Now playing: ${title}`)).toBeVisible();
+
+/** Asserts on the mounted rows' titles, top first. Rows are recycled, so their order in the page says nothing. */
+export const expectTitles = page =>
+  expect.poll(() =>
+    button(page, new RegExp(`^${MENU_PREFIX}`)).evaluateAll(
+      (menus, prefix) =>
+        menus
+          .sort(
+            (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+          )
+          .map(menu => menu.ariaLabel.replace(prefix, '')),
+      MENU_PREFIX,
+    ),
+  );

@@ -1,0 +1,42 @@
+import { expect } from '@playwright/test';
+
+// Runs in the page: whatever connects to the speakers also feeds a meter.
+function installMeter() {
+  const meters = new Map();
+  const { connect } = AudioNode.prototype;
+  AudioNode.prototype.connect = function (target, ...rest) {
+    if (
+      target instanceof AudioDestinationNode &&
+      this.context instanceof AudioContext
+    ) {
+      if (!meters.has(target)) {
+        meters.set(target, this.context.createAnalyser());
+      }
+      connect.call(this, meters.get(target));
+    }
+    return connect.call(this, target, ...rest);
+  };
+  window.peakAtSpeakers = () => {
+    const peaks = [...meters.values()]
+      .filter(meter => meter.context.state === 'running')
+      .map(meter => {
+        const samples = new Float32Array(meter.fftSize);
+        meter.getFloatTimeDomainData(samples);
+        return Math.max(...samples.map(Math.abs));
+      });
+    return Math.max(0, ...peaks);
+  };
+}
+
+/** Call before the page loads. `peak` is the loudest sample now reaching the speakers, from 0 to 1. */
+export async function tapSound(page) {
+  await page.addInitScript(installMeter);
+  const peak = () => page.evaluate(() => window.peakAtSpeakers());
+  return {
+    peak,
+    expectSound: () =>
+      expect.poll(peak, { intervals: [100] }).toBeGreaterThan(0.005),
+    expectSilence: () =>
+      expect.poll(peak, { intervals: [100] }).toBeLessThan(0.0001),
+  };
+}

@@ -1,0 +1,26 @@
+import { forListeners, inEachFolder } from '../answers.js';
+
+const LISTS = ['tracks', 'albums', 'artists', 'genres'];
+
+const oneOf = (list, idField) =>
+  inEachFolder(`GET /api/${list}/:id`, track => ({
+    path: `/api/${list}/${track[idField]}`,
+  }));
+
+export const rows = [
+  ...['library', ...LISTS, ...LISTS.map(list => `${list}/index`)].map(path => ({
+    route: `GET /api/${path}`,
+    answers: forListeners(200),
+  })),
+  {
+    route: 'GET /api/search',
+    request: () => ({ path: '/api/search?q=track' }),
+    answers: forListeners(200),
+  },
+  ...oneOf('tracks', 'id'),
+  ...oneOf('albums', 'albumId'),
+  ...oneOf('artists', 'artistId'),
+  ...inEachFolder('GET /api/artwork/:id', track => ({
+    path: track.artworkUrl,
+  })),
+];

@@ -1,0 +1,68 @@
+import { forListeners, inEachFolder, seenOnlyBy } from '../answers.js';
+
+const ID_FIELDS = { track: 'id', album: 'albumId', artist: 'artistId' };
+
+const onMembersWave =
+  action =>
+  async ({ member }) => {
+    const { id } = (await member.post('/api/wave', {})).body;
+    return { path: `/api/wave/${id}/${action}` };
+  };
+
+const notOnTv = row => ({ ...row, answers: { ...row.answers, tv: 403 } });
+
+export const rows = [
+  notOnTv({ route: 'GET /api/events', answers: forListeners(200) }),
+  {
+    route: 'POST /api/events',
+    request: () => ({ body: { events: [] } }),
+    answers: forListeners(200),
+  },
+  {
+    route: 'POST /api/wave',
+    request: () => ({ body: {} }),
+    answers: forListeners(200),
+  },
+  ...[
+    'taste-map',
+    'wave/offline',
+    'wave/fit',
+    'wave/finish-rates',
+    'wave/keep-outs',
+  ].map(path => ({
+    route: `GET /api/${path}`,
+    answers: forListeners(200),
+  })),
+  {
+    route: 'POST /api/wave/:id/start',
+    request: onMembersWave('start'),
+    answers: seenOnlyBy('member', 204),
+  },
+  {
+    route: 'GET /api/wave/:id/next',
+    request: onMembersWave('next'),
+    answers: seenOnlyBy('member', 200),
+  },
+  ...inEachFolder('GET /api/tracks/:id/pick', track => ({
+    path: `/api/tracks/${track.id}/pick`,
+  })),
+  ...Object.entries(ID_FIELDS).flatMap(([kind, field]) => [
+    ...inEachFolder('POST /api/wave', track => ({
+      body: { seed: { kind, id: track[field] } },
+    })),
+    ...inEachFolder('POST /api/wave/keep-outs', track => ({
+      body: { kind, target: track[field] },
+    })).map(notOnTv),
+  ]),
+  {
+    route: 'DELETE /api/wave/keep-outs/:id',
+    async request({ member, tracks }) {
+      const { body } = await member.post('/api/wave/keep-outs', {
+        kind: 'track',
+        target: tracks.main.id,
+      });
+      return { path: `/api/wave/keep-outs/${body.id}` };
+    },
+    answers: { ...seenOnlyBy('member', 204), tv: 403 },
+  },
+];

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { BROWSED_KINDS } from '../../src/library/browsedKinds.js';
+import { readCursor, writeCursor } from '../../src/library/cursors.js';
+import { rescan, writeMusic } from '../support/music.js';
+import { read, startLibraryServer } from './libraryServer.js';
+
+const TRACKS = 1100;
+// Few distinct names, so that most page breaks fall inside a tie.
+const server = await startLibraryServer({
+  MUSIC_DIR: Array.from({ length: TRACKS }, (_, index) => ({
+    title: `Study ${index % 7}`,
+    album: `Book ${index % 55}`,
+    artist: `Band ${index % 11}`,
+    genre: `Style ${index % 5}`,
+    year: index % 5 && 1990 + (index % 5),
+    seconds: 0.05,
+  })),
+});
+const member = await server.addUser();
+const ids = items => items.map(item => item.id ?? item.name);
+
+async function walk(route, query, cursor) {
+  const page = await read(member, route, {
+    ...query,
+    ...(cursor && { cursor }),
+  });
+  const rest = page.nextCursor ? await walk(route, query, page.nextCursor) : [];
+  return [...ids(page.items), ...rest];
+}
+
+for (const { name, sorts } of BROWSED_KINDS) {
+  for (const sort of sorts) {
+    test(`cursors and offsets meet all ${name} once, by ${sort}`, async () => {
+      const route = `/${name}`;
+      const { total } = await read(member, route, { sort, limit: 1 });
+      const all = await walk(route, { sort, limit: Math.ceil(total / 4) });
+      assert.deepEqual([all.length, new Set(all).size], [total, total]);
+      for (const offset of [3, 499, 500, 1001, total - 1, total, 5000]) {
+        const { items } = await read(member, route, { sort, offset, limit: 3 });
+        assert.deepEqual(ids(items), all.slice(offset, offset + 3));
+      }
+    });
+  }
+}
+
+test('a shuffle is the same for one seed, and draws from the whole library', async () => {
+  const start = async seed =>
+    ids((await read(member, '/tracks', { sort: 'shuffle', seed })).items);
+  assert.deepEqual(await start(5), await start(5));
+  assert.notDeepEqual(await start(5), await start(6));
+  const all = await walk('/tracks', { sort: 'album', limit: 1000 });
+  const fifths = (await start(7)).map(id =>
+    Math.floor((5 * all.indexOf(id)) / TRACKS),
+  );
+  assert.equal(new Set(fifths).size, 5);
+});
+
+test('a cursor that was altered or belongs to another list is refused', async () => {
+  const { nextCursor } = await read(member, '/tracks');
+  for (const query of [
+    '/tracks?cursor=nonsense',
+    `/tracks?cursor=${nextCursor.slice(0, -1)}`,
+    `/tracks?cursor=${nextCursor}&sort=added`,
+    `/tracks?cursor=${nextCursor}&liked=true`,
+    `/albums?cursor=${nextCursor}`,
+  ]) {
+    const { status, body } = await member.get(`/api${query}`);
+    assert.deepEqual([status, body.error.code], [400, 'bad_cursor'], query);
+  }
+});
+
+test('a well-made cursor is refused unless its values fit the keys', () => {
+  const keys = [{ type: 'text' }, { type: 'bigint' }];
+  const roundTrip = place =>
+    readCursor('list', keys, writeCursor('list', place));
+  for (const place of [
+    null,
+    ['a'],
+    ['a', 1],
+    ['\0', '1'],
+    ['a', '1e3'],
+    ['a', String(2n ** 63n)],
+  ]) {
+    assert.throws(() => roundTrip(place), { code: 'bad_cursor' });
+  }
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'grapheme' }),
+      fc.maxSafeInteger(),
+      (name, id) => {
+        assert.deepEqual(roundTrip([name, `${id}`]), [name, `${id}`]);
+      },
+    ),
+    { seed: 21 },
+  );
+});
+
+test('bad list options are refused', async () => {
+  for (const query of [
+    'limit=0',
+    'limit=1001',
+    'offset=-1',
+    'sort=constructor',
+    'artistId=x',
+    'genre=%00',
+  ]) {
+    assert.equal((await member.get(`/api/tracks?${query}`)).status, 400, query);
+  }
+});
+
+test('music that arrives ahead of a cursor repeats nothing after it', async () => {
+  const query = { limit: 600 };
+  const first = await read(member, '/tracks', query);
+  await writeMusic(server.variables.MUSIC_DIR, [
+    { path: 'New/1.wav', title: 'Aardvark' },
+  ]);
+  await rescan(server);
+  const all = [
+    ...ids(first.items),
+    ...(await walk('/tracks', query, first.nextCursor)),
+  ];
+  assert.deepEqual([all.length, new Set(all).size], [TRACKS, TRACKS]);
+  const { items } = await read(member, '/tracks', { offset: 1001, limit: 1 });
+  assert.deepEqual(ids(items), [all[1000]]);
+});

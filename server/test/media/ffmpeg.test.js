@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { copyFile, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { FfmpegFailure, runFfmpeg } from '../../src/media/ffmpeg.js';
+import { needsFfmpeg } from '../support/ffmpeg.js';
+import { waitFor } from '../support/waitFor.js';
+import { isRunning, writeHangingFfmpeg } from './faultyFfmpeg.js';
+
+const AS_PCM = ['-f', 's16le', 'pipe:1'];
+const TONE_BYTES = 44_100 * 2;
+
+describe('running ffmpeg', needsFfmpeg, () => {
+  let folder;
+  const inFolder = name => path.join(folder, name);
+  const decode = (file, options) =>
+    runFfmpeg('ffmpeg', { file, output: AS_PCM, ...options });
+
+  before(async () => {
+    folder = await mkdtemp(path.join(tmpdir(), 'woodnote-ffmpeg-'));
+    const source = ['-v', 'error', '-f', 'lavfi', '-i', 'sine=d=1'];
+    execFileSync('ffmpeg', [...source, inFolder('tone.wav')]);
+  });
+  after(() => rm(folder, { recursive: true }));
+
+  test('a name that looks like an option or an address stays a name', async () => {
+    const file = inFolder('-i concat:a|b %03d "x".wav');
+    await copyFile(inFolder('tone.wav'), file);
+    assert.equal((await decode(file)).bytes.length, TONE_BYTES);
+  });
+
+  test('an ffmpeg that has been removed is not blamed on the file', () =>
+    assert.rejects(
+      runFfmpeg(inFolder('gone'), {
+        file: inFolder('tone.wav'),
+        output: AS_PCM,
+      }),
+      { crashed: true, message: /did not start/ },
+    ));
+
+  test('a playlist in disguise opens nothing else', async () => {
+    const file = inFolder('disguised.mp3');
+    await writeFile(file, 'ffconcat version 1.0\nfile tone.wav\n');
+    await assert.rejects(decode(file), error => {
+      assert.ok(error instanceof FfmpegFailure);
+      assert.ok(!error.message.includes(folder));
+      return /not on whitelist/.test(error.log);
+    });
+  });
+
+  test('an error in the reader of the output ends the run', async () => {
+    const onOutput = () => assert.fail('no more');
+    await assert.rejects(decode(inFolder('tone.wav'), { onOutput }), /no more/);
+  });
+
+  test('an abort ends the process', async () => {
+    const { command, pidFile } = await writeHangingFfmpeg(folder);
+    const listener = new AbortController();
+    const run = runFfmpeg(command, {
+      file: inFolder('tone.wav'),
+      output: AS_PCM,
+      signal: listener.signal,
+      lowPriority: true,
+    });
+    const pid = await waitFor(() => readFile(pidFile, 'utf8').then(Number));
+    listener.abort();
+    await assert.rejects(run, { name: 'AbortError' });
+    await waitFor(() => !isRunning(pid));
+  });
+
+  test('a process that makes no progress is given up', async () => {
+    const { command } = await writeHangingFfmpeg(folder);
+    const file = inFolder('tone.wav');
+    await assert.rejects(
+      runFfmpeg(command, { file, output: AS_PCM, stallMs: 50 }),
+      { hung: true },
+    );
+  });
+});

@@ -1,0 +1,224 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { REASONS } from '../../src/scanner/reasons.js';
+import { needsFfmpeg } from '../support/ffmpeg.js';
+import { FRONT_COVER, bigEndian, bytes, id3Tag } from '../support/id3Tag.js';
+import { jpeg, setUpAudioFiles } from './audioFiles.js';
+import { apeTag, dffFile, id3v1Tag, withWmaPictures } from './olderFormats.js';
+
+const TITLE = 'Café Ωmega';
+const BACK_COVER = 4;
+// The file, ffmpeg's options for it, and its container and codec.
+const FORMATS = [
+  ['plain.mp3', '', 'mp3 mp3'],
+  ['constant.mp3', '-write_xing 0 -ar 22050 -b:a 56k', 'mp3 mp3'],
+  ['variable.mp3', '-write_xing 0 -q:a 4', 'mp3 mp3'],
+  ['raw.aac', '-write_id3v2 1', 'adts aac'],
+  ['float.wav', '-c:a pcm_f32le', 'wav pcm'],
+  ['large.wav', '-rf64 always', 'wav pcm'],
+  ['named.aif', '', 'aiff pcm'],
+  ['boxed.mka', '-c:a flac', 'matroska flac'],
+  ['fragments.m4a', '-movflags empty_moov -frag_duration 500000', 'mp4 aac'],
+  ['keyed.m4a', '-movflags use_metadata_tags', 'mp4 aac'],
+  ['alac.mp3', '-c:a alac -f ipod', 'mp4 alac'],
+  ['flac.mp3', '-f flac', 'flac flac'],
+  ['vorbis.m4a', '-f ogg', 'ogg vorbis'],
+  ['late.ogg', '-output_ts_offset 3', 'ogg vorbis'],
+  ['late.opus', '-output_ts_offset 3', 'ogg opus'],
+  ['flac.oga', '', 'ogg flac'],
+  ['rare.tta', '', 'other tta'],
+  ['packed.wv', '', 'wavpack wavpack'],
+  ['ripped.wma', '', 'asf wma'],
+];
+const UNTAGGED = ['bare.tta', 'bare.wv', 'bare.wav'];
+
+describe('reading audio files', needsFfmpeg, () => {
+  const { encode, contentOf, read, readContent, coverOfContent } =
+    setUpAudioFiles([
+      ...FORMATS.map(([name, options]) => ({
+        path: name,
+        options,
+        tags: { title: TITLE },
+      })),
+      ...UNTAGGED.map(name => ({ path: name, options: '-bitexact' })),
+    ]);
+
+  for (const [name, , format] of FORMATS) {
+    it(`knows ${name} by its content`, async () => {
+      const { container, codec, durationMs, tags } = await read(name);
+      assert.deepEqual([`${container} ${codec}`, tags.title], [format, TITLE]);
+      assert.ok(Math.abs(durationMs - 2000) <= 100, `${durationMs} ms`);
+    });
+  }
+
+  it('does not believe a length header that the file belies', async () => {
+    const whole = await contentOf('plain.mp3');
+    const half = await readContent(whole.subarray(0, whole.length / 2));
+    const twice = await readContent(bytes(whole, whole));
+    assert.deepEqual(
+      [half, twice].map(({ durationMs }) => Math.round(durationMs / 1000)),
+      [1, 4],
+    );
+  });
+
+  it('refuses tags without sound, and a playlist named like a song', async () => {
+    const flac = await contentOf('flac.mp3');
+    const flacHeader = flac.subarray(0, flac.indexOf(bytes([0xff, 0xf8]), 100));
+    for (const content of [
+      flacHeader,
+      bytes(flacHeader, Buffer.alloc(flac.length)),
+      bytes(id3Tag({ TITLE }), Buffer.alloc(50_000)),
+      "ffconcat version 1.0\nfile 'plain.mp3'\n",
+    ]) {
+      assert.equal((await readContent(content)).problem, REASONS.noAudio);
+    }
+  });
+
+  it('keeps whole sound that lies behind a gap', async () => {
+    const [flac, mp3] = [
+      await contentOf('flac.mp3'),
+      await contentOf('plain.mp3'),
+    ];
+    const firstFrame = flac.indexOf(bytes([0xff, 0xf8]), 100);
+    for (const content of [
+      bytes(
+        flac.subarray(0, firstFrame),
+        Buffer.alloc(300),
+        flac.subarray(firstFrame),
+      ),
+      bytes(id3Tag({ TITLE }), Buffer.alloc(300, 'left over'), mp3),
+    ]) {
+      const { tags, durationMs } = await readContent(content);
+      assert.deepEqual([tags.title, Math.round(durationMs / 500)], [TITLE, 4]);
+    }
+  });
+
+  for (const name of UNTAGGED) {
+    it(`reads an MP3’s tags around ${name}, and still knows its sound`, async () => {
+      const [sound, cover] = [await contentOf(name), jpeg('front')];
+      const bare = await read(name);
+      for (const content of [
+        bytes(sound, id3v1Tag({ title: 'Sap' })),
+        bytes(id3Tag({ TITLE: 'Sap' }, { cover: jpeg('front', 9000) }), sound),
+        bytes(
+          sound,
+          apeTag({
+            Title: 'Sap',
+            'Cover Art (Back)': jpeg('back'),
+            'Cover Art (Front)': cover,
+          }),
+        ),
+      ]) {
+        const { tags, codec, durationMs } = await readContent(content);
+        assert.deepEqual(
+          [tags.title, codec, durationMs],
+          ['Sap', bare.codec, bare.durationMs],
+        );
+      }
+      assert.deepEqual(await coverOfContent(), cover);
+    });
+  }
+
+  it('reads DSDIFF without ffmpeg, and knows its sound whatever its tags', async () => {
+    const cover = jpeg('front');
+    const bare = await readContent(dffFile(id3Tag({})), null);
+    const { codec, durationMs, tags, fingerprint } = await readContent(
+      dffFile(id3Tag({ TITLE }, { cover })),
+      null,
+    );
+    assert.deepEqual(
+      [codec, durationMs, tags.title, fingerprint, await coverOfContent()],
+      ['dsd', 1000, TITLE, bare.fingerprint, cover],
+    );
+  });
+
+  it('finds the whole front cover of a WMA file', async () => {
+    const cover = jpeg('front');
+    await readContent(
+      withWmaPictures(await contentOf('ripped.wma'), [
+        [BACK_COVER, jpeg('back')],
+        [FRONT_COVER, cover],
+      ]),
+    );
+    assert.deepEqual(await coverOfContent(), cover);
+  });
+
+  it('takes nothing for a cover that cannot be drawn', async () => {
+    for (const cover of ['BM, a bitmap', 'C:/Covers/front.jpg']) {
+      const { picture } = await readContent(
+        bytes(id3Tag({}, { cover }), await contentOf('plain.mp3')),
+      );
+      assert.equal(picture, null);
+    }
+  });
+
+  it('finds the cover that older Ogg taggers wrote', async () => {
+    await encode([
+      { path: 'old.ogg', tags: { coverart: jpeg('front').toString('base64') } },
+    ]);
+    assert.ok((await read('old.ogg')).picture);
+  });
+
+  it('reads FLAC inside Ogg without ffmpeg, with a picture that spans its pages', async () => {
+    const cover = jpeg('front', 60_000);
+    const sized = content => bytes(bigEndian(content.length), content);
+    const block = bytes(
+      bigEndian(FRONT_COVER),
+      sized('image/jpeg'),
+      sized(''),
+      Buffer.alloc(16),
+      sized(cover),
+    );
+    await encode([
+      {
+        path: 'pictured.oga',
+        tags: {
+          title: TITLE,
+          METADATA_BLOCK_PICTURE: block.toString('base64'),
+        },
+      },
+    ]);
+    const { tags, picture, awaitsFfmpeg } = await read('pictured.oga', null);
+    assert.deepEqual(
+      [tags.title, Boolean(picture), awaitsFfmpeg],
+      [TITLE, true, undefined],
+    );
+    assert.ok(cover.equals(await coverOfContent('pictured.oga')));
+  });
+
+  it('without ffmpeg, times a constant bitrate, and says when a file needs it', async () => {
+    const constant = await read('constant.mp3', null);
+    assert.deepEqual(constant, await read('constant.mp3'));
+    assert.deepEqual(await read('vorbis.m4a', null), await read('vorbis.m4a'));
+    assert.deepEqual(await read('rare.tta', null), {
+      problem: REASONS.needsFfmpeg,
+      awaitsFfmpeg: true,
+    });
+  });
+
+  it('gives a reason or storable values for a file damaged anywhere', async () => {
+    const damage = fc.array(
+      fc.tuple(fc.integer({ min: -600, max: 400 }), fc.nat(255)),
+    );
+    const property = fc.asyncProperty(
+      fc.constantFrom(...FORMATS),
+      damage,
+      async ([name], changes) => {
+        const content = await contentOf(name);
+        for (const [at, byte] of changes) {
+          content[(at + content.length) % content.length] = byte;
+        }
+        const {
+          problem,
+          durationMs,
+          sampleRate = 1,
+        } = await readContent(content, null);
+        const fits = value =>
+          Number.isInteger(value) && value >= 0 && value < 2 ** 31;
+        assert.ok(problem || [durationMs, sampleRate].every(fits));
+      },
+    );
+    await fc.assert(property, { seed: 3, numRuns: 200 });
+  });
+});

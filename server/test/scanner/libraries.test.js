@@ -1,0 +1,21 @@
+import { describe } from 'node:test';
+import { setUpLibrary } from './scannedLibrary.js';
+import { describeAlbums } from './suites/albums.js';
+import { describeAwkwardLibraries } from './suites/awkwardLibraries.js';
+import { describeDiscFolders } from './suites/discFolders.js';
+import { describeKeepingHistory } from './suites/keepingHistory.js';
+import { describeLinks } from './suites/links.js';
+import { describeNaming } from './suites/naming.js';
+import { describeSideFiles } from './suites/sideFiles.js';
+
+// They share one server, which costs more to start than any of them does to run.
+describe('scanned libraries', () => {
+  const library = setUpLibrary();
+  describeAwkwardLibraries(library);
+  describeAlbums(library);
+  describeDiscFolders(library);
+  describeNaming(library);
+  describeSideFiles(library);
+  describeLinks(library);
+  describeKeepingHistory(library);
+});

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import sharp from 'sharp';
+import sql from 'sql-template-tag';
+import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
+import { REASONS } from '../../../src/scanner/reasons.js';
+import { writeInto, writeMusic } from '../../support/music.js';
+import { albumOf, picture } from '../scannedLibrary.js';
+
+const TIDES = albumOf('Reed Signal', 'Tides', ['Ebb', 'Flow']);
+const [EBB, FLOW] = TIDES;
+
+export const describeSideFiles = library =>
+  describe('covers, lyrics and playlists beside the music', () => {
+    async function coverColour() {
+      const [{ artworkUrl }] = await library.list('albums');
+      if (!artworkUrl) {
+        return null;
+      }
+      const { body } = await library.owner.get(artworkUrl);
+      const pixel = [...(await sharp(body).resize(1).raw().toBuffer())];
+      return ['red', 'lime', 'blue'][pixel.indexOf(Math.max(...pixel))];
+    }
+
+    it('follows the cover as pictures come, change and go', async () => {
+      const cover = 'Reed Signal/Tides/cover.jpg';
+      const steps = [
+        [
+          async () =>
+            library.add([
+              { ...EBB, cover: await picture('red') },
+              { ...FLOW, cover: await picture('lime') },
+            ]),
+          'red',
+        ],
+        [async () => library.write(cover, await picture('lime')), 'lime'],
+        [async () => library.write(cover, await picture('blue')), 'blue'],
+        [() => library.write(cover, '<html>Not found</html>'), 'red'],
+        [() => library.remove(EBB.path), 'lime'],
+        [() => library.add([FLOW]), null],
+      ];
+      for (const [change, colour] of steps) {
+        await change();
+        await library.scan();
+        assert.equal(await coverColour(), colour);
+      }
+    });
+
+    it('follows a lyrics file as it comes, changes and goes', async () => {
+      await library.scan(TIDES);
+      const file = 'Reed Signal/Tides/01 Ebb.lrc';
+      const text = 'We’ll go down to the water in the light of the morning';
+      const steps = [
+        [() => library.write(file, text), [{ timeMs: null, text }]],
+        [
+          () => library.write(file, '[00:01]Out'),
+          [{ timeMs: 1000, text: 'Out' }],
+        ],
+        [() => library.remove(file), []],
+      ];
+      for (const [change, lines] of steps) {
+        await change();
+        await library.scan();
+        const { id, hasLyrics } = await library.track('Ebb');
+        assert.equal(hasLyrics, lines.length > 0);
+        assert.deepEqual(await library.get(`tracks/${id}/lyrics`), { lines });
+      }
+    });
+
+    it('keeps one playlist for the owner as its file changes, moves and goes', async () => {
+      await library.write('Evening.m3u', `${FLOW.path}\n${EBB.path}`);
+      await library.scan([EBB]);
+      const [first] = await library.playlists();
+      assert.equal(first.ownerId, library.owner.user.id);
+      assert.deepEqual(
+        [first.trackTitles, first.unmatchedLines],
+        [['Ebb'], [FLOW.path]],
+      );
+
+      const steps = [
+        [() => library.add([FLOW]), ['Flow', 'Ebb'], 2],
+        [() => library.write('Evening.m3u', FLOW.path), ['Flow'], 3],
+        [() => library.move('Evening.m3u', 'Lists/Evening.m3u'), ['Flow'], 3],
+        [() => library.move(FLOW.path, 'elsewhere/b.wav'), ['Flow'], 3],
+      ];
+      for (const [change, trackTitles, revision] of steps) {
+        await change();
+        await library.scan();
+        assert.deepEqual(await library.playlists(), [
+          { ...first, trackTitles, revision, unmatchedLines: [] },
+        ]);
+      }
+      await library.remove('Lists');
+      await library.scan();
+      assert.deepEqual(await library.playlists(), []);
+    });
+
+    it('leaves a playlist alone once a person has edited or deleted it', async () => {
+      const writeBoth = async content => {
+        await library.write('Lists/Edited.m3u', content);
+        await library.write('Lists/Deleted.m3u', content);
+      };
+      await writeBoth(EBB.path);
+      await library.scan(TIDES);
+      await library.server.db.run(
+        sql`update playlists set edited = name = 'Edited', deleted = name = 'Deleted'`,
+      );
+      const before = await library.playlists();
+      for (const change of [
+        () => writeBoth(FLOW.path),
+        () => library.move('Lists', 'Old lists'),
+        () => library.remove('Old lists'),
+      ]) {
+        await change();
+        await library.scan();
+        assert.deepEqual(await library.playlists(), before);
+      }
+    });
+
+    it('reports lyrics and playlists that are too large, but not a long text', async () => {
+      for (const name of ['a.lrc', 'b.txt', 'c.m3u']) {
+        await library.write(name, 'Song.mp3\n'.repeat(PLAYLIST_TRACKS_MAX + 1));
+      }
+      await library.scan([EBB]);
+      assert.deepEqual(await library.problems(), {
+        'a.lrc': REASONS.hugeLyrics,
+        'c.m3u': REASONS.hugePlaylist,
+      });
+    });
+
+    it('imports no playlist from the demo folder, and no track from another folder', async () => {
+      await writeMusic(library.demoDir, [FLOW]);
+      await writeInto(library.demoDir, 'Demo.m3u', FLOW.path);
+      await library.write('Mine.m3u', `../demo/${FLOW.path}`);
+      await library.scan([EBB]);
+      const playlists = await library.playlists();
+      assert.deepEqual(
+        playlists.map(({ name, trackTitles }) => [name, trackTitles]),
+        [['Mine', []]],
+      );
+    });
+  });

@@ -1,0 +1,3 @@
+import { needsProgram } from './programs.js';
+
+export const needsFfmpeg = needsProgram('ffmpeg');

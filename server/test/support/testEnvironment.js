@@ -1,0 +1,26 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createThrowAwayDatabase } from '../../../dev/databases.js';
+
+/** The variables of a server on loopback, with a database and a data folder of its own. */
+export async function createTestEnvironment(variables = {}) {
+  const database = await createThrowAwayDatabase();
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'woodnote-data-'));
+  return {
+    variables: {
+      DATABASE_URL: database.url,
+      DATA_DIR: dataDir,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      DISCOVERY: 'off',
+      ANALYSIS: 'off',
+      ...variables,
+    },
+    remove: () =>
+      Promise.all([
+        database.drop(),
+        rm(dataDir, { recursive: true, force: true }),
+      ]),
+  };
+}

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach, describe, it } from 'node:test';
+import sql from 'sql-template-tag';
+import { startTestServer } from '../support/testServer.js';
+import { seedChance } from './seedChance.js';
+import { countOf, distinct, listenerOf, styledTracks } from './styles.js';
+import {
+  addListener,
+  addTracks,
+  eventOf,
+  idsOf,
+  nextBatch,
+  send,
+  startWave,
+} from './waveLibrary.js';
+
+beforeEach(seedChance);
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.close());
+
+describe('a wave from a seed', () => {
+  for (const [kind, field] of Object.entries({
+    track: 'id',
+    album: 'albumId',
+    artist: 'artistId',
+  })) {
+    it(`opens with the ${kind} and stays near it`, async () => {
+      const user = await listenerOf(server, styledTracks({ artists: 14 }));
+      const id = user.inStyle('Parade')[3][field];
+      const wave = await startWave(user, { seed: { kind, id } });
+      assert.equal(wave.tracks[0][field], id);
+      const styles = [wave, await nextBatch(user, wave)].flatMap(user.stylesOf);
+      assert.ok(countOf(styles, 'Parade') >= 18, String(styles));
+    });
+  }
+});
+
+describe('keeping things out', () => {
+  const keepOut = async (user, kind, target) =>
+    (await user.post('/api/wave/keep-outs', { kind, target })).body;
+  const titlesIn = async user =>
+    distinct((await startWave(user)).tracks.map(track => track.title));
+
+  it('leaves out a track, album, artist or genre until it is let back in', async () => {
+    const user = await listenerOf(server, [
+      { title: 'track' },
+      { title: 'album' },
+      { title: 'artist' },
+      { title: 'guest turn' },
+      { title: 'genre', genres: ['Rock', 'Hip-Hop'] },
+      { title: 'stays', genres: ['Rock'] },
+    ]);
+    const [track, { albumId }, { artistId }, guestTurn] = user.tracks;
+    await server.db.run(sql`
+      update tracks set artist_ids = artist_ids || ${artistId}::bigint where id = ${guestTurn.id}`);
+    await keepOut(user, 'track', track.id);
+    await keepOut(user, 'album', albumId);
+    await keepOut(user, 'artist', artistId);
+    const genre = await keepOut(user, 'genre', 'hip hop');
+    assert.deepEqual(await keepOut(user, 'genre', 'Hip-Hop'), genre);
+
+    assert.deepEqual(await titlesIn(user), ['stays']);
+    assert.equal((await user.get('/api/wave/offline')).body.items.length, 1);
+    const { items } = (await user.get('/api/wave/keep-outs')).body;
+    assert.deepEqual(
+      items.map(item => item.name),
+      ['Hip-Hop', 'Artist 2', 'Artist 1 Live', 'track'],
+    );
+
+    await user.delete(`/api/wave/keep-outs/${genre.id}`);
+    assert.deepEqual(await titlesIn(user), ['genre', 'stays']);
+  });
+
+  it('refuses what the library does not hold', async () => {
+    const user = await listenerOf(server, [{}]);
+    for (const [kind, target] of [
+      ['genre', 'Polka'],
+      ['track', 'abc'],
+      ['album', '999999'],
+    ]) {
+      assert.equal((await keepOut(user, kind, target)).error.code, 'not_found');
+    }
+  });
+});
+
+describe('a library that changes', () => {
+  it('takes in new tracks, and drops those that are lost or moved to another folder', async () => {
+    const user = await listenerOf(server, [{}, {}, {}]);
+    const [lost, moved, kept] = user.tracks;
+    const wave = await startWave(user);
+    const [added] = await addTracks(server.db, user.folderId, [{}]);
+    const { folderId } = await addListener(server);
+    await server.db.run(
+      sql`update tracks set available = false where id = ${lost.id}`,
+    );
+    await server.db.run(
+      sql`update tracks set folder_id = ${folderId} where id = ${moved.id}`,
+    );
+
+    const played = idsOf(await nextBatch(user, wave));
+    assert.equal(played.length, 10);
+    assert.deepEqual(distinct(played), distinct([kept.id, added.id]));
+  });
+
+  it('serves a large library from the first request, and seeds and counts what is added since', async () => {
+    const many = Array.from({ length: 10_000 }, (_, place) => ({
+      artist: `Crowd ${place % 500}`,
+    }));
+    const user = await listenerOf(server, many);
+    const [known] = user.tracks.filter(({ id }) => id % 5 > 0);
+    await send(user, eventOf('finish', known));
+    assert.equal(
+      idsOf(await startWave(user, { character: 'familiar' }))[0],
+      known.id,
+    );
+    assert.equal((await user.get('/api/wave/fit')).body.fitting, 10_000);
+
+    const [{ id }] = await addTracks(server.db, user.folderId, [{}]);
+    assert.equal(
+      idsOf(await startWave(user, { seed: { kind: 'track', id } }))[0],
+      id,
+    );
+    await addTracks(server.db, user.folderId, [{ artist: 'Latecomer' }]);
+    assert.equal((await user.get('/api/wave/fit')).body.fitting, 10_002);
+  });
+
+  it('does not miss tracks from a transaction that was slow to commit', async () => {
+    const user = await listenerOf(server, [{}]);
+    await server.db.transaction(async tx => {
+      await addTracks(tx, user.folderId, [{ artist: 'Latecomer' }]);
+      await startWave(user);
+      assert.equal(distinct(idsOf(await startWave(user))).length, 1);
+    });
+    assert.equal(distinct(idsOf(await startWave(user))).length, 2);
+  });
+});
