@@ -1,0 +1,6329 @@
+openapi: 3.0.3
+info:
+  title: Woodnote
+  version: 0.1.0
+components:
+  securitySchemes:
+    token:
+      type: http
+      scheme: bearer
+    mediaKey:
+      type: apiKey
+      in: query
+      name: key
+  schemas:
+    Track:
+      type: object
+      required:
+        - id
+        - title
+        - artistId
+        - artistName
+        - albumId
+        - albumTitle
+        - albumArtistId
+        - albumArtistName
+        - artworkUrl
+        - discNumber
+        - trackNumber
+        - albumPosition
+        - year
+        - genres
+        - durationMs
+        - container
+        - codec
+        - lossless
+        - sampleRate
+        - sizeBytes
+        - trackGain
+        - albumGain
+        - bpm
+        - bpmConfidence
+        - introEndMs
+        - outroStartMs
+        - introBeatMs
+        - outroBeatMs
+        - soundAtStart
+        - soundAtEnd
+        - hasLyrics
+        - liked
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        artistId:
+          type: string
+        artistName:
+          type: string
+        albumId:
+          type: string
+        albumTitle:
+          type: string
+        albumArtistId:
+          type: string
+        albumArtistName:
+          type: string
+        artworkUrl:
+          type: string
+          nullable: true
+        discNumber:
+          type: integer
+          nullable: true
+        trackNumber:
+          type: integer
+          nullable: true
+        albumPosition:
+          type: integer
+        year:
+          type: integer
+          nullable: true
+        genres:
+          type: array
+          items:
+            type: string
+        durationMs:
+          type: integer
+        container:
+          type: string
+        codec:
+          type: string
+        lossless:
+          type: boolean
+        sampleRate:
+          type: integer
+          nullable: true
+        sizeBytes:
+          type: integer
+        trackGain:
+          type: number
+          nullable: true
+        albumGain:
+          type: number
+          nullable: true
+        bpm:
+          type: number
+          nullable: true
+        bpmConfidence:
+          type: number
+          nullable: true
+        introEndMs:
+          type: integer
+          nullable: true
+        outroStartMs:
+          type: integer
+          nullable: true
+        introBeatMs:
+          type: integer
+          nullable: true
+        outroBeatMs:
+          type: integer
+          nullable: true
+        soundAtStart:
+          type: boolean
+          nullable: true
+        soundAtEnd:
+          type: boolean
+          nullable: true
+        hasLyrics:
+          type: boolean
+        liked:
+          type: boolean
+      additionalProperties: false
+    Album:
+      type: object
+      required:
+        - id
+        - title
+        - artistId
+        - artistName
+        - year
+        - artworkUrl
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        artistId:
+          type: string
+        artistName:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        artworkUrl:
+          type: string
+          nullable: true
+      additionalProperties: false
+    Artist:
+      type: object
+      required:
+        - id
+        - name
+        - trackCount
+        - artworkUrl
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        trackCount:
+          type: integer
+        artworkUrl:
+          type: string
+          nullable: true
+      additionalProperties: false
+    Playlist:
+      type: object
+      required:
+        - id
+        - ownerId
+        - ownerName
+        - name
+        - shared
+        - updatedAt
+        - revision
+        - trackCount
+        - unavailableCount
+        - durationMs
+        - artworkUrls
+        - unmatchedLines
+      properties:
+        id:
+          type: string
+        ownerId:
+          type: string
+        ownerName:
+          type: string
+        name:
+          type: string
+        shared:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+        revision:
+          type: integer
+        trackCount:
+          type: integer
+        unavailableCount:
+          type: integer
+        durationMs:
+          type: integer
+        artworkUrls:
+          type: array
+          items:
+            type: string
+        unmatchedLines:
+          type: array
+          items:
+            type: string
+        trackIds:
+          type: array
+          items:
+            type: string
+      additionalProperties: false
+    NewSession:
+      type: object
+      required:
+        - token
+        - expiresAt
+        - mediaKey
+        - deviceId
+        - sharedScreen
+        - user
+      properties:
+        token:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        mediaKey:
+          type: string
+        deviceId:
+          type: string
+        sharedScreen:
+          type: boolean
+        user:
+          type: object
+          required:
+            - id
+            - username
+            - role
+          properties:
+            id:
+              type: string
+            username:
+              type: string
+            role:
+              type: string
+              enum:
+                - owner
+                - member
+                - guest
+          additionalProperties: false
+      additionalProperties: false
+    Refusal:
+      type: object
+      required:
+        - error
+      properties:
+        error:
+          type: object
+          required:
+            - code
+            - message
+          properties:
+            code:
+              type: string
+            message:
+              type: string
+          additionalProperties: false
+      additionalProperties: false
+paths:
+  /api/ping:
+    get:
+      summary: Identify this server
+      tags:
+        - ping
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - version
+                  - demo
+                  - converts
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  version:
+                    type: string
+                  demo:
+                    type: boolean
+                  converts:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/health:
+    get:
+      summary: Answer 200 while the database answers, and 503 otherwise
+      tags:
+        - health
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/login:
+    post:
+      summary: Sign in with a password
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - username
+                - password
+              properties:
+                username:
+                  type: string
+                  maxLength: 1000
+                password:
+                  type: string
+                  maxLength: 1000
+                device:
+                  type: object
+                  required:
+                    - name
+                    - kind
+                  properties:
+                    name:
+                      type: string
+                      maxLength: 60
+                    kind:
+                      type: string
+                      enum:
+                        - phone
+                        - tablet
+                        - computer
+                        - tv
+                        - watch
+                  additionalProperties: false
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/invite/accept:
+    post:
+      summary: Make an account with an invite, and sign in
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - username
+                - password
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+                username:
+                  type: string
+                  maxLength: 1000
+                password:
+                  type: string
+                  maxLength: 1000
+                device:
+                  type: object
+                  required:
+                    - name
+                    - kind
+                  properties:
+                    name:
+                      type: string
+                      maxLength: 60
+                    kind:
+                      type: string
+                      enum:
+                        - phone
+                        - tablet
+                        - computer
+                        - tv
+                        - watch
+                  additionalProperties: false
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/reset:
+    post:
+      summary: Choose a new password with a reset code, and sign in
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - password
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+                password:
+                  type: string
+                  maxLength: 1000
+                device:
+                  type: object
+                  required:
+                    - name
+                    - kind
+                  properties:
+                    name:
+                      type: string
+                      maxLength: 60
+                    kind:
+                      type: string
+                      enum:
+                        - phone
+                        - tablet
+                        - computer
+                        - tv
+                        - watch
+                  additionalProperties: false
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/demo:
+    post:
+      summary: Sign in as a temporary guest
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                device:
+                  type: object
+                  required:
+                    - name
+                    - kind
+                  properties:
+                    name:
+                      type: string
+                      maxLength: 60
+                    kind:
+                      type: string
+                      enum:
+                        - phone
+                        - tablet
+                        - computer
+                        - tv
+                        - watch
+                  additionalProperties: false
+              additionalProperties: false
+              nullable: true
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/session:
+    get:
+      summary: Describe this session, with a current media key
+      tags:
+        - auth
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - expiresAt
+                  - mediaKey
+                  - deviceId
+                  - sharedScreen
+                  - user
+                properties:
+                  expiresAt:
+                    type: string
+                    format: date-time
+                  mediaKey:
+                    type: string
+                  deviceId:
+                    type: string
+                  sharedScreen:
+                    type: boolean
+                  user:
+                    type: object
+                    required:
+                      - id
+                      - username
+                      - role
+                    properties:
+                      id:
+                        type: string
+                      username:
+                        type: string
+                      role:
+                        type: string
+                        enum:
+                          - owner
+                          - member
+                          - guest
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/logout:
+    post:
+      summary: End this session
+      tags:
+        - auth
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/account/password:
+    post:
+      summary: Change your password, which signs your other devices out
+      tags:
+        - account
+      description: Not for guests or shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - currentPassword
+                - password
+              properties:
+                currentPassword:
+                  type: string
+                  maxLength: 1000
+                password:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/account/sessions:
+    get:
+      summary: List your signed-in devices
+      tags:
+        - account
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - kind
+                        - createdAt
+                        - lastUsedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        kind:
+                          type: string
+                        createdAt:
+                          type: string
+                          format: date-time
+                        lastUsedAt:
+                          type: string
+                          format: date-time
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/account/sessions/{id}:
+    delete:
+      summary: Sign one of your devices out
+      tags:
+        - account
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/account/export:
+    get:
+      summary: Export your likes, history and playlists
+      tags:
+        - account
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - username
+                  - likes
+                  - history
+                  - playlists
+                properties:
+                  username:
+                    type: string
+                  likes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                      additionalProperties: false
+                  history:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - kind
+                        - positionMs
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        kind:
+                          type: string
+                        positionMs:
+                          type: integer
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                      additionalProperties: false
+                  playlists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - shared
+                        - tracks
+                      properties:
+                        name:
+                          type: string
+                        shared:
+                          type: boolean
+                        tracks:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - trackId
+                              - title
+                              - artist
+                              - album
+                              - path
+                            properties:
+                              trackId:
+                                type: string
+                              title:
+                                type: string
+                              artist:
+                                type: string
+                              album:
+                                type: string
+                                nullable: true
+                              path:
+                                type: string
+                            additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/invites:
+    get:
+      summary: List invites, newest first
+      tags:
+        - invites
+      description: Owners only.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                        - createdBy
+                        - expiresAt
+                        - usedAt
+                        - usedBy
+                        - revoked
+                        - folderIds
+                      properties:
+                        code:
+                          type: string
+                        createdBy:
+                          type: string
+                        expiresAt:
+                          type: string
+                          format: date-time
+                        usedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        usedBy:
+                          type: string
+                          nullable: true
+                        revoked:
+                          type: boolean
+                        folderIds:
+                          type: array
+                          items:
+                            type: string
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Make a single-use invite, to the main music folder unless others are
+        named
+      tags:
+        - invites
+      description: Owners only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                expiresInDays:
+                  type: integer
+                  minimum: 1
+                  maximum: 30
+                  default: 7
+                folderIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  uniqueItems: true
+                  maxItems: 1000
+              additionalProperties: false
+              nullable: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - code
+                  - createdBy
+                  - expiresAt
+                  - usedAt
+                  - usedBy
+                  - revoked
+                  - folderIds
+                properties:
+                  code:
+                    type: string
+                  createdBy:
+                    type: string
+                  expiresAt:
+                    type: string
+                    format: date-time
+                  usedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                  usedBy:
+                    type: string
+                    nullable: true
+                  revoked:
+                    type: boolean
+                  folderIds:
+                    type: array
+                    items:
+                      type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/invites/{code}:
+    delete:
+      summary: Revoke an invite
+      tags:
+        - invites
+      description: Owners only.
+      parameters:
+        - schema:
+            type: string
+            maxLength: 1000
+          in: path
+          name: code
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/members:
+    get:
+      summary: List owners and members
+      tags:
+        - members
+      description: Owners only.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - username
+                        - role
+                        - createdAt
+                        - folderIds
+                        - sharedPlaylists
+                      properties:
+                        id:
+                          type: string
+                        username:
+                          type: string
+                        role:
+                          type: string
+                          enum:
+                            - owner
+                            - member
+                        createdAt:
+                          type: string
+                          format: date-time
+                        folderIds:
+                          type: array
+                          items:
+                            type: string
+                        sharedPlaylists:
+                          type: integer
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/members/{id}:
+    patch:
+      summary: Change a member's music folders or role
+      tags:
+        - members
+      description: Owners only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                folderIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  uniqueItems: true
+                  maxItems: 1000
+                role:
+                  type: string
+                  enum:
+                    - owner
+                    - member
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - username
+                  - role
+                  - createdAt
+                  - folderIds
+                  - sharedPlaylists
+                properties:
+                  id:
+                    type: string
+                  username:
+                    type: string
+                  role:
+                    type: string
+                    enum:
+                      - owner
+                      - member
+                  createdAt:
+                    type: string
+                    format: date-time
+                  folderIds:
+                    type: array
+                    items:
+                      type: string
+                  sharedPlaylists:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Remove a member, keeping their shared playlists as your own or deleting
+        them
+      tags:
+        - members
+      description: Owners only.
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - keep
+              - delete
+            default: keep
+          in: query
+          name: sharedPlaylists
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/members/{id}/reset:
+    post:
+      summary: Make a single-use code with which a member chooses a new password
+      tags:
+        - members
+      description: Owners only.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - code
+                  - expiresAt
+                properties:
+                  code:
+                    type: string
+                  expiresAt:
+                    type: string
+                    format: date-time
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/library/scan:
+    post:
+      summary: Look through the music folders for changes
+      tags:
+        - library
+      description: Owners only.
+      responses:
+        "202":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - scan
+                properties:
+                  scan:
+                    type: object
+                    required:
+                      - state
+                      - done
+                      - total
+                    properties:
+                      state:
+                        type: string
+                      done:
+                        type: integer
+                      total:
+                        type: integer
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/library/problems:
+    get:
+      summary: What the scan could not read, and why
+      tags:
+        - library
+      description: Owners only.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - folderId
+                        - path
+                        - reason
+                      properties:
+                        folderId:
+                          type: string
+                        path:
+                          type: string
+                        reason:
+                          type: string
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/library/folders:
+    get:
+      summary: The music folders, and whether each can be read
+      tags:
+        - library
+      description: Owners only.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - path
+                        - kind
+                        - trackCount
+                        - unavailable
+                        - unavailableReason
+                        - scannedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        path:
+                          type: string
+                        kind:
+                          type: string
+                          enum:
+                            - main
+                            - extra
+                        trackCount:
+                          type: integer
+                        unavailable:
+                          type: boolean
+                        unavailableReason:
+                          type: string
+                          nullable: true
+                        scannedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/lyrics:
+    get:
+      summary: A track’s lyrics, with times where it has them
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - lines
+                properties:
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - timeMs
+                        - text
+                      properties:
+                        timeMs:
+                          type: integer
+                          nullable: true
+                        text:
+                          type: string
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/library:
+    get:
+      summary: Count the caller's music, and follow its scan and analysis
+      tags:
+        - library
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                  - albums
+                  - artists
+                  - revision
+                  - scan
+                  - analysis
+                  - ffmpeg
+                properties:
+                  tracks:
+                    type: integer
+                  albums:
+                    type: integer
+                  artists:
+                    type: integer
+                  revision:
+                    type: string
+                  scan:
+                    type: object
+                    required:
+                      - state
+                      - done
+                      - total
+                    properties:
+                      state:
+                        type: string
+                        enum:
+                          - idle
+                          - running
+                      done:
+                        type: integer
+                      total:
+                        type: integer
+                    additionalProperties: false
+                  analysis:
+                    type: object
+                    required:
+                      - state
+                      - done
+                      - total
+                    properties:
+                      state:
+                        type: string
+                        enum:
+                          - idle
+                          - running
+                      done:
+                        type: integer
+                      total:
+                        type: integer
+                    additionalProperties: false
+                  ffmpeg:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks:
+    get:
+      summary: List tracks
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: genre
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: played
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: seed
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - title
+              - artist
+              - album
+              - year
+              - added
+              - liked
+              - played
+              - plays
+              - shuffle
+            default: title
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/index:
+    get:
+      summary: Find where each initial begins in a list of tracks
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: genre
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: played
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: seed
+          required: false
+        - schema:
+            type: string
+            enum:
+              - title
+              - artist
+              - album
+            default: title
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums:
+    get:
+      summary: List albums
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: genre
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - title
+              - artist
+              - year
+              - added
+            default: title
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Album"
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums/index:
+    get:
+      summary: Find where each initial begins in a list of albums
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: genre
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: string
+            enum:
+              - title
+              - artist
+            default: title
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists:
+    get:
+      summary: List artists
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+              - size
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Artist"
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists/index:
+    get:
+      summary: Find where each initial begins in a list of artists
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - name
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/genres:
+    get:
+      summary: List genres
+      tags:
+        - genres
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+              - size
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/genres/index:
+    get:
+      summary: Find where each initial begins in a list of genres
+      tags:
+        - genres
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - name
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}:
+    get:
+      summary: Get a track
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Track"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums/{id}:
+    get:
+      summary: Get an album with its tracks
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - title
+                  - artistId
+                  - artistName
+                  - year
+                  - artworkUrl
+                  - tracks
+                properties:
+                  id:
+                    type: string
+                  title:
+                    type: string
+                  artistId:
+                    type: string
+                  artistName:
+                    type: string
+                  year:
+                    type: integer
+                    nullable: true
+                  artworkUrl:
+                    type: string
+                    nullable: true
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists/{id}:
+    get:
+      summary: Get an artist with their albums
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - trackCount
+                  - artworkUrl
+                  - albums
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  trackCount:
+                    type: integer
+                  artworkUrl:
+                    type: string
+                    nullable: true
+                  albums:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Album"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/search:
+    get:
+      summary: Find tracks, albums and artists, best first
+      tags:
+        - search
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          in: query
+          name: q
+          required: true
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 200
+            default: 30
+          in: query
+          name: limit
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                  - albums
+                  - artists
+                  - corrected
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  albums:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Album"
+                  artists:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Artist"
+                  corrected:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artwork/{id}:
+    get:
+      summary: Get a cover as JPEG, at the next served size up
+      tags:
+        - artwork
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            default: 1024
+          in: query
+          name: size
+          required: false
+        - schema:
+            type: string
+            maxLength: 200
+          in: query
+          name: v
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+        - mediaKey: []
+      responses:
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/stream:
+    get: &a1
+      summary: The sound of a track, whole or by byte range
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - original
+              - high
+              - normal
+            default: original
+          in: query
+          name: quality
+          required: false
+        - schema:
+            type: string
+            enum:
+              - mp3
+              - aac
+              - alac
+              - flac
+          in: query
+          name: format
+          required: false
+        - schema:
+            type: string
+            enum:
+              - play
+              - ahead
+              - download
+            default: play
+          in: query
+          name: purpose
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+        - mediaKey: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+                format: binary
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    head: *a1
+  /api/tracks/{id}/segments/{fromSecond}-{toSecond}:
+    get: &a2
+      summary: Some seconds of a track, cut exactly, for the browser to mix
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - original
+              - high
+              - normal
+            default: original
+          in: query
+          name: quality
+          required: false
+        - schema:
+            type: boolean
+            default: true
+          in: query
+          name: packets
+          required: false
+        - schema:
+            type: string
+            enum:
+              - play
+              - ahead
+              - download
+            default: play
+          in: query
+          name: purpose
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 1000000
+          in: path
+          name: fromSecond
+          required: true
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 1000000
+          in: path
+          name: toSecond
+          required: true
+      security:
+        - token: []
+        - mediaKey: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+                format: binary
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    head: *a2
+  /api/events:
+    post:
+      summary: Record finishes, skips, likes and unlikes
+      tags:
+        - events
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - events
+              properties:
+                events:
+                  type: array
+                  items: {}
+                  maxItems: 1000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - accepted
+                  - duplicates
+                  - rejected
+                properties:
+                  accepted:
+                    type: integer
+                  duplicates:
+                    type: integer
+                  rejected:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    get:
+      summary: List your own events, newest first
+      tags:
+        - events
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - trackId
+                        - waveSessionId
+                        - kind
+                        - positionMs
+                        - at
+                        - teaches
+                      properties:
+                        id:
+                          type: string
+                        trackId:
+                          type: string
+                        waveSessionId:
+                          type: string
+                          nullable: true
+                        kind:
+                          type: string
+                          enum:
+                            - finish
+                            - skip
+                            - like
+                            - unlike
+                        positionMs:
+                          type: integer
+                        at:
+                          type: string
+                          format: date-time
+                        teaches:
+                          type: boolean
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave:
+    post:
+      summary: Start a wave, or prepare one ahead
+      tags:
+        - wave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                mood:
+                  type: string
+                  enum:
+                    - any
+                    - calm
+                    - upbeat
+                    - melancholic
+                    - energetic
+                  default: any
+                activity:
+                  type: string
+                  enum:
+                    - any
+                    - work
+                    - road
+                    - workout
+                    - sleep
+                    - party
+                  default: any
+                character:
+                  type: string
+                  enum:
+                    - mixed
+                    - familiar
+                    - discover
+                    - popular-in-library
+                  default: mixed
+                seed:
+                  type: object
+                  required:
+                    - kind
+                    - id
+                  properties:
+                    kind:
+                      type: string
+                      enum:
+                        - track
+                        - album
+                        - artist
+                    id:
+                      type: string
+                      pattern: ^[1-9][0-9]{0,17}$
+                  additionalProperties: false
+                  nullable: true
+                prepared:
+                  type: boolean
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - tracks
+                  - nextCursor
+                  - widened
+                properties:
+                  id:
+                    type: string
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  nextCursor:
+                    type: string
+                  widened:
+                    type: array
+                    items:
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - mood
+                          - activity
+                          - character
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/{id}/start:
+    post:
+      summary: Say that a prepared wave has begun to play
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/{id}/next:
+    get:
+      summary: Get the next tracks of a wave, giving back any `dropped` ones
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            pattern: ^\d{1,18}(,\d{1,18}){0,49}$
+          in: query
+          name: dropped
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                  - nextCursor
+                  - widened
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  nextCursor:
+                    type: string
+                  widened:
+                    type: array
+                    items:
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - mood
+                          - activity
+                          - character
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/fit:
+    get:
+      summary: Count the tracks that fit a mood, activity and character
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - any
+              - calm
+              - upbeat
+              - melancholic
+              - energetic
+            default: any
+          in: query
+          name: mood
+          required: false
+        - schema:
+            type: string
+            enum:
+              - any
+              - work
+              - road
+              - workout
+              - sleep
+              - party
+            default: any
+          in: query
+          name: activity
+          required: false
+        - schema:
+            type: string
+            enum:
+              - mixed
+              - familiar
+              - discover
+              - popular-in-library
+            default: mixed
+          in: query
+          name: character
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - fitting
+                  - total
+                  - analysed
+                properties:
+                  fitting:
+                    type: integer
+                  total:
+                    type: integer
+                  analysed:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/offline:
+    get:
+      summary: Choose tracks to download for the offline wave
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: integer
+            minimum: 50
+            maximum: 500
+            default: 50
+          in: query
+          name: size
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - track
+                        - score
+                        - feel
+                      properties:
+                        track:
+                          $ref: "#/components/schemas/Track"
+                        score:
+                          type: number
+                        feel:
+                          type: object
+                          required:
+                            - intensity
+                            - cheer
+                            - pulse
+                            - bpm
+                          properties:
+                            intensity:
+                              type: number
+                              nullable: true
+                            cheer:
+                              type: number
+                              nullable: true
+                            pulse:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/keep-outs:
+    get:
+      summary: List what you keep out of your wave, newest first
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - kind
+                        - name
+                        - detail
+                      properties:
+                        id:
+                          type: string
+                        kind:
+                          type: string
+                          enum:
+                            - track
+                            - album
+                            - artist
+                            - genre
+                        name:
+                          type: string
+                        detail:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Keep a track, album or artist (by id) or a genre (by name) out of your
+        wave
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - kind
+                - target
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - track
+                    - album
+                    - artist
+                    - genre
+                target:
+                  type: string
+                  maxLength: 200
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - kind
+                  - name
+                  - detail
+                properties:
+                  id:
+                    type: string
+                  kind:
+                    type: string
+                    enum:
+                      - track
+                      - album
+                      - artist
+                      - genre
+                  name:
+                    type: string
+                  detail:
+                    type: string
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/keep-outs/{id}:
+    delete:
+      summary: Let something back into your wave
+      tags:
+        - wave
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/pick:
+    get:
+      summary: Say why the wave picked a track
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: waveId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - trackId
+                  - x
+                  - y
+                  - neighbors
+                  - reasons
+                  - details
+                properties:
+                  trackId:
+                    type: string
+                  x:
+                    type: number
+                  y:
+                    type: number
+                  neighbors:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - x
+                        - y
+                        - track
+                      properties:
+                        trackId:
+                          type: string
+                        x:
+                          type: number
+                        y:
+                          type: number
+                        track:
+                          $ref: "#/components/schemas/Track"
+                      additionalProperties: false
+                  reasons:
+                    type: array
+                    items:
+                      type: string
+                  details:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - seed
+                            - nearSeed
+                            - drifting
+                            - nearRecentLikes
+                            - nearLikes
+                            - nearFinishes
+                            - afterSkips
+                            - fits
+                            - unheard
+                            - liked
+                            - finished
+                            - popular
+                            - album
+                            - artist
+                            - genre
+                            - exploring
+                            - notPicked
+                            - widened
+                            - unjudged
+                        count:
+                          type: integer
+                        name:
+                          type: string
+                        lastAt:
+                          type: string
+                          format: date-time
+                        seedKind:
+                          type: string
+                        setting:
+                          type: string
+                        value:
+                          type: string
+                        basis:
+                          type: string
+                        feel:
+                          type: object
+                          required:
+                            - intensity
+                            - cheer
+                            - pulse
+                            - bpm
+                          properties:
+                            intensity:
+                              type: number
+                              nullable: true
+                            cheer:
+                              type: number
+                              nullable: true
+                            pulse:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/taste-map:
+    get:
+      summary: Get the dots and named regions of your library
+      tags:
+        - taste-map
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - dots
+                  - regions
+                  - total
+                properties:
+                  dots:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - x
+                        - y
+                      properties:
+                        trackId:
+                          type: string
+                        x:
+                          type: number
+                        y:
+                          type: number
+                      additionalProperties: false
+                  regions:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - key
+                        - name
+                        - x
+                        - y
+                        - radius
+                      properties:
+                        key:
+                          type: string
+                        name:
+                          type: string
+                          nullable: true
+                        x:
+                          type: number
+                        y:
+                          type: number
+                        radius:
+                          type: number
+                      additionalProperties: false
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/finish-rates:
+    get:
+      summary: Count your recent finishes and skips, in the wave and outside it
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - days
+                  - wave
+                  - elsewhere
+                properties:
+                  days:
+                    type: integer
+                  wave:
+                    type: object
+                    required:
+                      - finishes
+                      - skips
+                    properties:
+                      finishes:
+                        type: integer
+                      skips:
+                        type: integer
+                    additionalProperties: false
+                  elsewhere:
+                    type: object
+                    required:
+                      - finishes
+                      - skips
+                    properties:
+                      finishes:
+                        type: integer
+                      skips:
+                        type: integer
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists:
+    get:
+      summary: List your playlists, then those that other members share
+      tags:
+        - playlists
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: trackIds
+          required: false
+          description: False leaves the track ids out
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Playlist"
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Make a playlist
+      tags:
+        - playlists
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+              properties:
+                name:
+                  type: string
+                  maxLength: 1000
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+                shared:
+                  type: boolean
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Playlist"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}:
+    get:
+      summary: Get a playlist
+      tags:
+        - playlists
+      parameters:
+        - schema:
+            type: boolean
+          in: query
+          name: trackIds
+          required: false
+          description: False leaves the track ids out
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Playlist"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    patch:
+      summary: Change a playlist of your own; with `revision`, only if nobody has since
+      tags:
+        - playlists
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                name:
+                  type: string
+                  maxLength: 1000
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+                shared:
+                  type: boolean
+                revision:
+                  type: integer
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Playlist"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Delete a playlist of your own
+      tags:
+        - playlists
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}/copy:
+    post:
+      summary: Copy a playlist to a private one of your own
+      tags:
+        - playlists
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Playlist"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}/m3u8:
+    get:
+      summary: Export a playlist as an .m3u8 file
+      tags:
+        - playlists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}/entries:
+    get:
+      summary: List a playlist's tracks, in order or shuffled by `seed`
+      tags:
+        - playlists
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 1000000000
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+          in: query
+          name: seed
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - entryId
+                        - id
+                        - title
+                        - artistId
+                        - artistName
+                        - albumId
+                        - albumTitle
+                        - albumArtistId
+                        - albumArtistName
+                        - artworkUrl
+                        - discNumber
+                        - trackNumber
+                        - albumPosition
+                        - year
+                        - genres
+                        - durationMs
+                        - container
+                        - codec
+                        - lossless
+                        - sampleRate
+                        - sizeBytes
+                        - trackGain
+                        - albumGain
+                        - bpm
+                        - bpmConfidence
+                        - introEndMs
+                        - outroStartMs
+                        - introBeatMs
+                        - outroBeatMs
+                        - soundAtStart
+                        - soundAtEnd
+                        - hasLyrics
+                        - liked
+                      properties:
+                        entryId:
+                          type: string
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistId:
+                          type: string
+                        artistName:
+                          type: string
+                        albumId:
+                          type: string
+                        albumTitle:
+                          type: string
+                        albumArtistId:
+                          type: string
+                        albumArtistName:
+                          type: string
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        discNumber:
+                          type: integer
+                          nullable: true
+                        trackNumber:
+                          type: integer
+                          nullable: true
+                        albumPosition:
+                          type: integer
+                        year:
+                          type: integer
+                          nullable: true
+                        genres:
+                          type: array
+                          items:
+                            type: string
+                        durationMs:
+                          type: integer
+                        container:
+                          type: string
+                        codec:
+                          type: string
+                        lossless:
+                          type: boolean
+                        sampleRate:
+                          type: integer
+                          nullable: true
+                        sizeBytes:
+                          type: integer
+                        trackGain:
+                          type: number
+                          nullable: true
+                        albumGain:
+                          type: number
+                          nullable: true
+                        bpm:
+                          type: number
+                          nullable: true
+                        bpmConfidence:
+                          type: number
+                          nullable: true
+                        introEndMs:
+                          type: integer
+                          nullable: true
+                        outroStartMs:
+                          type: integer
+                          nullable: true
+                        introBeatMs:
+                          type: integer
+                          nullable: true
+                        outroBeatMs:
+                          type: integer
+                          nullable: true
+                        soundAtStart:
+                          type: boolean
+                          nullable: true
+                        soundAtEnd:
+                          type: boolean
+                          nullable: true
+                        hasLyrics:
+                          type: boolean
+                        liked:
+                          type: boolean
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Add tracks to a playlist, at its end or after an entry
+      tags:
+        - playlists
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - trackIds
+              properties:
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+                afterEntryId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+                  nullable: true
+                  description: Null means at the start
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                properties:
+                  revision:
+                    type: integer
+                  entryIds:
+                    type: array
+                    items:
+                      type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}/entries/{entryId}:
+    patch:
+      summary: Move an entry
+      tags:
+        - playlists
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - afterEntryId
+              properties:
+                afterEntryId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+                  nullable: true
+                  description: Null means at the start
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: entryId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                properties:
+                  revision:
+                    type: integer
+                  entryIds:
+                    type: array
+                    items:
+                      type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Remove an entry
+      tags:
+        - playlists
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: entryId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                properties:
+                  revision:
+                    type: integer
+                  entryIds:
+                    type: array
+                    items:
+                      type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/devices:
+    get:
+      summary: List your devices that are online, with what they play
+      tags:
+        - devices
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - kind
+                        - online
+                        - isActive
+                        - playing
+                        - address
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        kind:
+                          type: string
+                          enum:
+                            - phone
+                            - tablet
+                            - computer
+                            - tv
+                            - watch
+                        online:
+                          type: boolean
+                        isActive:
+                          type: boolean
+                        playing:
+                          type: object
+                          required:
+                            - title
+                            - artistName
+                            - artworkUrl
+                            - isPlaying
+                            - isParty
+                          properties:
+                            title:
+                              type: string
+                              maxLength: 200
+                              pattern: ^[^\0\p{Surrogate}]*$
+                            artistName:
+                              type: string
+                              maxLength: 200
+                              pattern: ^[^\0\p{Surrogate}]*$
+                            artworkUrl:
+                              type: string
+                              maxLength: 1000
+                              pattern: ^[^\0\p{Surrogate}]*$
+                              nullable: true
+                            isPlaying:
+                              type: boolean
+                            isParty:
+                              type: boolean
+                          additionalProperties: false
+                          nullable: true
+                        address:
+                          type: string
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/devices/{id}:
+    patch:
+      summary: Rename one of your devices
+      tags:
+        - devices
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+              properties:
+                name:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/lookup:
+    post:
+      summary: Get many tracks by id, without those that you cannot see
+      tags:
+        - tracks
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - ids
+              properties:
+                ids:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 5000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/socket:
+    get:
+      summary: The WebSocket for presence, transfers and parties
+      tags:
+        - socket
+      security: []
+      responses:
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/tv:
+    post:
+      summary: Get a code for a TV to show
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+              properties:
+                name:
+                  type: string
+                  maxLength: 60
+                  minLength: 1
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - code
+                  - secret
+                  - expiresAt
+                properties:
+                  code:
+                    type: string
+                  secret:
+                    type: string
+                  expiresAt:
+                    type: string
+                    format: date-time
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/tv/approve:
+    post:
+      summary: Let the TV that shows this code play your music
+      tags:
+        - auth
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/tv/collect:
+    post:
+      summary: Ask whether a TV's code is approved, and if so sign it in
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - secret
+              properties:
+                secret:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - state
+                properties:
+                  state:
+                    type: string
+                    enum:
+                      - waiting
+                      - approved
+                      - expired
+                  session:
+                    $ref: "#/components/schemas/NewSession"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party:
+    get:
+      summary: Get the party that you are at, if any
+      tags:
+        - party
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Host a party on this device, or move yours here
+      tags:
+        - party
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: End your party
+      tags:
+        - party
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/join:
+    post:
+      summary: Join a party by its code
+      tags:
+        - party
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/leave:
+    post:
+      summary: Leave, with your waiting tracks
+      tags:
+        - party
+      description: Not for shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/queue:
+    post:
+      summary: Add a track
+      tags:
+        - party
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - trackId
+              properties:
+                trackId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/queue/{id}:
+    delete:
+      summary: "Remove a waiting track: your own, or as the host any"
+      tags:
+        - party
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/skip:
+    post:
+      summary: As the host, skip from another device
+      tags:
+        - party
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - trackId
+              properties:
+                trackId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/playing:
+    put:
+      summary: As the host's device, say what is playing and what has played
+      tags:
+        - party
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - trackId
+                - entryId
+                - playedEntryIds
+              properties:
+                trackId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+                entryId:
+                  type: string
+                  pattern: ^[1-9][0-9]{0,17}$
+                  nullable: true
+                playedEntryIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 1000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/speaker-links/{token}/track.{extension}:
+    get: &a3
+      summary: The sound of the one track that a speaker was sent
+      tags:
+        - speaker-links
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{32}$
+          in: path
+          name: token
+          required: true
+        - schema:
+            type: string
+            maxLength: 10
+          in: path
+          name: extension
+          required: true
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+                format: binary
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    head: *a3
+  /api/speaker-links/{token}/cover.jpg:
+    get:
+      summary: The cover of the one track that a speaker was sent
+      tags:
+        - speaker-links
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{32}$
+          in: path
+          name: token
+          required: true
+      security: []
+      responses:
+        2XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+                format: binary
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/speakers:
+    get:
+      summary: List the speakers that have just answered, and look for more
+      tags:
+        - speakers
+      description: Not for guests.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                  - searches
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - model
+                        - inUse
+                      properties:
+                        id:
+                          type: string
+                          pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                        name:
+                          type: string
+                        model:
+                          type: string
+                        inUse:
+                          type: boolean
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                  searches:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/casts:
+    post:
+      summary: Take a speaker for this device, from whoever has it
+      tags:
+        - casts
+      description: Not for guests.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - speakerId
+              properties:
+                speakerId:
+                  type: string
+                  pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+              additionalProperties: false
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - wish
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                  wish:
+                    type: object
+                    required:
+                      - revision
+                      - fromIndex
+                      - trackIds
+                    properties:
+                      revision:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                      fromIndex:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                      trackIds:
+                        type: array
+                        items:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                        maxItems: 200
+                      load:
+                        type: object
+                        required:
+                          - revision
+                          - positionMs
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          positionMs:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                        additionalProperties: false
+                      seek:
+                        type: object
+                        required:
+                          - revision
+                          - index
+                          - positionMs
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          index:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          positionMs:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                        additionalProperties: false
+                      sound:
+                        type: object
+                        required:
+                          - revision
+                          - wanted
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          wanted:
+                            type: boolean
+                        additionalProperties: false
+                      volume:
+                        type: object
+                        required:
+                          - revision
+                          - percent
+                          - muted
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          percent:
+                            type: integer
+                            minimum: 0
+                            maximum: 100
+                          muted:
+                            type: boolean
+                        additionalProperties: false
+                      pauseInMs:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/casts/{id}:
+    get:
+      summary: Learn what the speaker has played, and where it is
+      tags:
+        - casts
+      description: Not for guests.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                  - run
+                  - state
+                  - plays
+                  - silentMs
+                  - volume
+                  - ending
+                properties:
+                  revision:
+                    type: integer
+                  run:
+                    type: integer
+                  state:
+                    type: string
+                    enum:
+                      - loading
+                      - playing
+                      - paused
+                  plays:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - index
+                        - trackId
+                        - positionMs
+                        - outcome
+                      properties:
+                        index:
+                          type: integer
+                        trackId:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                        positionMs:
+                          type: integer
+                        outcome:
+                          type: string
+                          enum:
+                            - ended
+                            - failed
+                            - null
+                          nullable: true
+                      additionalProperties: false
+                  silentMs:
+                    type: integer
+                  volume:
+                    type: object
+                    required:
+                      - percent
+                      - muted
+                    properties:
+                      percent:
+                        type: integer
+                        minimum: 0
+                        maximum: 100
+                      muted:
+                        type: boolean
+                    additionalProperties: false
+                    nullable: true
+                  ending:
+                    type: string
+                    enum:
+                      - left
+                      - taken
+                      - vanished
+                      - stopped
+                      - idle
+                      - null
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    put:
+      summary: Say what the speaker is to play
+      tags:
+        - casts
+      description: Not for guests.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - revision
+                - fromIndex
+                - trackIds
+              properties:
+                revision:
+                  type: integer
+                  minimum: 0
+                  maximum: 2147483647
+                fromIndex:
+                  type: integer
+                  minimum: 0
+                  maximum: 2147483647
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 200
+                load:
+                  type: object
+                  required:
+                    - revision
+                    - positionMs
+                  properties:
+                    revision:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                    positionMs:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                  additionalProperties: false
+                seek:
+                  type: object
+                  required:
+                    - revision
+                    - index
+                    - positionMs
+                  properties:
+                    revision:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                    index:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                    positionMs:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                  additionalProperties: false
+                sound:
+                  type: object
+                  required:
+                    - revision
+                    - wanted
+                  properties:
+                    revision:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                    wanted:
+                      type: boolean
+                  additionalProperties: false
+                volume:
+                  type: object
+                  required:
+                    - revision
+                    - percent
+                    - muted
+                  properties:
+                    revision:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483647
+                    percent:
+                      type: integer
+                      minimum: 0
+                      maximum: 100
+                    muted:
+                      type: boolean
+                  additionalProperties: false
+                pauseInMs:
+                  type: integer
+                  minimum: 0
+                  maximum: 2147483647
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                  - run
+                  - state
+                  - plays
+                  - silentMs
+                  - volume
+                  - ending
+                properties:
+                  revision:
+                    type: integer
+                  run:
+                    type: integer
+                  state:
+                    type: string
+                    enum:
+                      - loading
+                      - playing
+                      - paused
+                  plays:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - index
+                        - trackId
+                        - positionMs
+                        - outcome
+                      properties:
+                        index:
+                          type: integer
+                        trackId:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                        positionMs:
+                          type: integer
+                        outcome:
+                          type: string
+                          enum:
+                            - ended
+                            - failed
+                            - null
+                          nullable: true
+                      additionalProperties: false
+                  silentMs:
+                    type: integer
+                  volume:
+                    type: object
+                    required:
+                      - percent
+                      - muted
+                    properties:
+                      percent:
+                        type: integer
+                        minimum: 0
+                        maximum: 100
+                      muted:
+                        type: boolean
+                    additionalProperties: false
+                    nullable: true
+                  ending:
+                    type: string
+                    enum:
+                      - left
+                      - taken
+                      - vanished
+                      - stopped
+                      - idle
+                      - null
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Stop the speaker and let go of it
+      tags:
+        - casts
+      description: Not for guests.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/casts/{id}/rejoin:
+    post:
+      summary: Take up a cast after the app has restarted, under a new id
+      tags:
+        - casts
+      description: Not for guests.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - wish
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                  wish:
+                    type: object
+                    required:
+                      - revision
+                      - fromIndex
+                      - trackIds
+                    properties:
+                      revision:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                      fromIndex:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                      trackIds:
+                        type: array
+                        items:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                        maxItems: 200
+                      load:
+                        type: object
+                        required:
+                          - revision
+                          - positionMs
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          positionMs:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                        additionalProperties: false
+                      seek:
+                        type: object
+                        required:
+                          - revision
+                          - index
+                          - positionMs
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          index:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          positionMs:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                        additionalProperties: false
+                      sound:
+                        type: object
+                        required:
+                          - revision
+                          - wanted
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          wanted:
+                            type: boolean
+                        additionalProperties: false
+                      volume:
+                        type: object
+                        required:
+                          - revision
+                          - percent
+                          - muted
+                        properties:
+                          revision:
+                            type: integer
+                            minimum: 0
+                            maximum: 2147483647
+                          percent:
+                            type: integer
+                            minimum: 0
+                            maximum: 100
+                          muted:
+                            type: boolean
+                        additionalProperties: false
+                      pauseInMs:
+                        type: integer
+                        minimum: 0
+                        maximum: 2147483647
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+security:
+  - token: []
