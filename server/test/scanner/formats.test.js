@@ -62,6 +62,21 @@ describe('reading audio files', needsFfmpeg, () => {
     );
   });
 
+  it('times a piece of an Ogg stream that has a large cover', async () => {
+    // In two tags, since Linux takes no argument of more than 128 KB.
+    const half = jpeg('front', 75_000).toString('base64');
+    const files = ['covered.ogg', 'covered.opus'].map(name => ({
+      path: name,
+      options: '-output_ts_offset 3',
+      tags: { coverart: half, backart: half },
+    }));
+    await encode(files);
+    for (const file of files) {
+      const { durationMs } = await read(file.path);
+      assert.ok(Math.abs(durationMs - 2000) <= 100, `${durationMs} ms`);
+    }
+  });
+
   it('refuses tags without sound, and a playlist named like a song', async () => {
     const flac = await contentOf('flac.mp3');
     const flacHeader = flac.subarray(0, flac.indexOf(bytes([0xff, 0xf8]), 100));

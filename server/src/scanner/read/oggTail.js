@@ -1,4 +1,4 @@
-import { wholePages } from './oggPages.js';
+import { firstSoundHeader, wholePages } from './oggPages.js';
 
 // A page holds at most 65,307 bytes, so the tail has a whole one.
 const TAIL_BYTES = 140_000;
@@ -18,13 +18,12 @@ function secondsAt(granule, file, { codec, sampleRate }) {
 
 // A piece cut from a stream counts on from there, so its first page claims more than it holds.
 function startsLate(file, { codec }) {
-  for (const { granule, segments } of wholePages(file.bytesAt(0, TAIL_BYTES))) {
-    if (granule > 0) {
-      const packets = segments.filter(bytes => bytes < FULL_SEGMENT).length;
-      return granule > packets * (PACKET_SAMPLES[codec] ?? Infinity);
-    }
+  const first = firstSoundHeader(file);
+  if (!first) {
+    return false;
   }
-  return false;
+  const packets = first.segments.filter(bytes => bytes < FULL_SEGMENT).length;
+  return first.granule > packets * (PACKET_SAMPLES[codec] ?? Infinity);
 }
 
 /**
