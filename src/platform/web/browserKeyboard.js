@@ -1,4 +1,5 @@
 import { moveInGroup } from './choiceGroups.js';
+import { isInSheet } from './pageLayers.js';
 
 const TYPING = 'input, textarea, select, [contenteditable]';
 const PRESSED_BY_SPACE =
@@ -13,8 +14,6 @@ function nameOf({ key, shiftKey }) {
     ? key.toUpperCase()
     : `${shiftKey ? 'Shift+' : ''}${key}`;
 }
-
-const isInSheet = target => target.closest?.('[aria-modal=true]');
 
 const isUnclaimed = event =>
   !event.target.closest?.(TYPING) &&

@@ -1,11 +1,8 @@
 import { placeTabStops } from './choiceGroups.js';
+import { isShown, openSheet } from './pageLayers.js';
 import { putRowsInOrder } from './rowOrder.js';
 
-const SHEET = '[aria-modal=true]';
 const TAB_STOP = 'input, [tabindex="0"]';
-
-const isShown = element =>
-  element.isConnected && !element.closest('[aria-hidden="true"]');
 
 const canTakeFocus = element =>
   element && element !== document.body && isShown(element);
@@ -83,7 +80,7 @@ export function createBrowserPage() {
     },
     /** The focus starts on a sheet's first control, unless a field of it has asked for it. */
     focusSheet() {
-      const sheet = document.querySelector(SHEET);
+      const sheet = openSheet();
       if (!sheet.querySelector('input:focus')) {
         placeTabStops();
         sheet.tabIndex = -1;

@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy.js';
 import { isArrow, nextBox } from './nextControl.js';
+import { isShown, openSheet } from './pageLayers.js';
 
 /** The TV's screens are laid out for this size, and zoomed to fill whatever shows them. */
 const LAYOUT = { width: 960, height: 540 };
@@ -10,8 +11,6 @@ const SCROLL_STEP = 120;
 // Tab stops at one radio of a group, but a remote goes to each.
 const CONTROL = '[tabindex="0"], [role="radio"]';
 
-const openDialog = () => document.querySelector('[aria-modal="true"]');
-
 function zoomToFit() {
   document.documentElement.style.zoom = Math.min(
     window.innerWidth / LAYOUT.width,
@@ -19,11 +18,9 @@ function zoomToFit() {
   );
 }
 
-/** Leaves out covered screens. */
 const usableControls = () =>
-  [...(openDialog() ?? document).querySelectorAll(CONTROL)].filter(
-    control =>
-      !control.closest('[aria-hidden="true"]') && control.offsetHeight > 0,
+  [...(openSheet() ?? document).querySelectorAll(CONTROL)].filter(
+    control => isShown(control) && control.offsetHeight > 0,
   );
 
 function moveFocus(arrow) {
@@ -64,7 +61,7 @@ function createFocusKeeper() {
       (isSameScreen ? minBy(controls, distanceFromLast) : start)?.focus();
     }
     // The page is covered a moment before its sheet is there, and has no controls then.
-    if (start && !openDialog()) {
+    if (start && !openSheet()) {
       lastStart = start;
       lastBox = document.activeElement.getBoundingClientRect();
     }
