@@ -1,7 +1,7 @@
 // Bundles the phone app as a release does, compiles it to Hermes bytecode, and fails if tooling got in.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 
 const TOOLING = /^(dev|e2e|bench|__tests__|server)[\\/]/;
@@ -26,6 +26,8 @@ function checkBundle(os, folder) {
     `--platform=${os}`,
     '--dev=false',
     '--minify=false',
+    // Metro's default would leave one of two cores idle.
+    `--max-workers=${availableParallelism()}`,
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${sourceMap}`,
