@@ -1,4 +1,4 @@
-// Checks that the built server runs with only its own production dependencies, as docs/hosting.md says.
+// Checks that the built server runs with only its own production dependencies, as docs/guide/hosting.md says.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';

@@ -7,7 +7,7 @@ import { createToasts } from './shell/toasts.js';
 import { openSavedData } from './storage/savedData.js';
 import { createStore } from './storage/store.js';
 
-/** Wires what belongs to the device. docs/architecture.md describes `platform`. */
+/** Wires what belongs to the device. docs/internals/architecture.md describes `platform`. */
 export function createServices(platform) {
   const toasts = createToasts();
   const sheets = createSheets();

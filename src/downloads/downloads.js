@@ -27,7 +27,7 @@ const PARTS = {
   overview: createOverview,
 };
 
-/** The downloads of one user of one server. docs/offline.md gives the rules. */
+/** The downloads of one user of one server. docs/guide/offline.md gives the rules. */
 export function createDownloads(listener) {
   const parts = { ...listener };
   for (const [name, create] of Object.entries(PARTS)) {

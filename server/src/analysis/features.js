@@ -6,7 +6,7 @@ export const CONTRAST_BAND_COUNT = 6;
 const numbered = (name, first, count) =>
   Array.from({ length: count }, (_, index) => `${name}${first + index}`);
 
-/** What the stored vector holds, in order. docs/analysis.md explains each value. */
+/** What the stored vector holds, in order. docs/internals/analysis.md explains each value. */
 export const FEATURE_NAMES = [
   'tempo',
   'pulse',

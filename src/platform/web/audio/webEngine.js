@@ -11,7 +11,7 @@ import { wishesFor } from './tracks/wishes.js';
 const CAPABILITIES = { overlap: true, tempo: true, eq: true, spatial: true };
 const PREPARED_MAX = 3;
 
-/** The browser's audio engine; docs/audio.md describes the interface. */
+/** The browser's audio engine; docs/internals/audio.md describes the interface. */
 export function createWebEngine({ createContext, fetch, files }) {
   const events = createEvents();
   // Handlers call back into the engine, so they run only once it is at rest.
