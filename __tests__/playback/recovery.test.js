@@ -128,3 +128,23 @@ test('a stream that runs dry offline gives way to the next download', async () =
   await pass(2000);
   expect([soundingId(), events]).toEqual(['3', []]);
 });
+
+test('the device stays awake through an outage, until a pause or half an hour of silence', async () => {
+  const { player, engine, online, pass } = playAlbum(2);
+  const isAwake = () => engine.inspect().isAwake;
+  engine.fail('1', 'network');
+  online.set(false);
+  await pass(1000);
+  // From here on, a load never comes to sound.
+  engine.load = () => {};
+  await pass(29 * 60_000);
+  expect(isAwake()).toBe(true);
+  await pass(2 * 60_000);
+  expect(isAwake()).toBe(false);
+
+  player.pause();
+  player.play();
+  expect(isAwake()).toBe(true);
+  player.pause();
+  expect(isAwake()).toBe(false);
+});

@@ -17,6 +17,7 @@ export function createFakeEngine({ clock, capabilities = EVERYTHING }) {
   let state = 'idle';
   let positionMs = 0;
   let sound = null;
+  let isAwake = false;
   let ramp = { from: 1, to: 1, startedAt: 0, lengthMs: 0 };
   let cancelTick;
 
@@ -112,6 +113,9 @@ export function createFakeEngine({ clock, capabilities = EVERYTHING }) {
     setSound(newSound) {
       sound = newSound;
     },
+    setAwake(isNeeded) {
+      isAwake = isNeeded;
+    },
     capabilities: () => capabilities,
     prepare() {},
     unlock() {},
@@ -127,6 +131,7 @@ export function createFakeEngine({ clock, capabilities = EVERYTHING }) {
       state,
       positionMs,
       sound,
+      isAwake,
       volume: volume(),
       played,
     }),

@@ -19,6 +19,7 @@ export function createDeck({ soundSettings, describe }) {
   let foretold = [];
   let plays = 0;
   let isFadedOut = false;
+  let isAwake = false;
 
   function newKey(track) {
     plays += 1;
@@ -113,11 +114,20 @@ export function createDeck({ soundSettings, describe }) {
       ];
       applySound();
       applyVolume();
+      engine.setAwake?.(isAwake);
     },
 
     detach() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       stop();
+      engine.setAwake?.(false);
+    },
+
+    setAwake(isNeeded) {
+      if (isNeeded !== isAwake) {
+        isAwake = isNeeded;
+        engine.setAwake?.(isAwake);
+      }
     },
 
     load(item, options) {

@@ -5,6 +5,7 @@ import { createDeck } from './deck.js';
 import { createTrackDescriber } from './engineItem.js';
 import { createFeeder } from './feeder.js';
 import { followEngine } from './followEngine.js';
+import { keepAwake } from './keepAwake.js';
 import { keepSaved } from './keepSaved.js';
 import { createLocalCopies } from './localCopies.js';
 import { createOutputVolume } from './outputVolume.js';
@@ -44,6 +45,7 @@ export function createPlayer(services) {
   const snapshots = createSnapshots({ ...parts, transport });
   followEngine({ ...parts, transport, sleep });
   recoverFromErrors({ ...parts, transport, localCopies });
+  keepAwake(parts);
   keepSaved({ ...parts, snapshots });
 
   function cueNext() {
