@@ -18,7 +18,7 @@ import { registerPlaylists } from './playlists/index.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
-import { findFfmpeg } from './startup/findFfmpeg.js';
+import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { ownAddress } from './startup/ownAddress.js';
 import { StartupError } from './startup/StartupError.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';

@@ -4,7 +4,7 @@ import { openBus } from './database/bus.js';
 import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
 import { readEnvironment } from './startup/environment.js';
-import { findFfmpeg } from './startup/findFfmpeg.js';
+import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { createLog } from './startup/log.js';
 import { runCommand } from './startup/runCommand.js';
 import { readSettings } from './startup/settings.js';

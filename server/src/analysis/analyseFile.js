@@ -1,4 +1,4 @@
-import { withoutMp4Padding } from '../media/mp4Padding.js';
+import { withoutMp4Padding } from '../ffmpeg/mp4Padding.js';
 import { decode } from './decode.js';
 import { createSoundAnalyser } from './soundAnalyser.js';
 

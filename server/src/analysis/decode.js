@@ -1,5 +1,5 @@
 import { endianness } from 'node:os';
-import { FfmpegFailure, runFfmpeg } from '../media/ffmpeg.js';
+import { FfmpegFailure, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
 import { SAMPLE_RATE } from './sound/signal.js';
 
 const FILTERS = [

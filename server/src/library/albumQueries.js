@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import { artworkUrl, trackCredits, trackIsVisible } from './trackQueries.js';
+import { artworkUrl, trackCredits } from './trackQueries.js';
+import { trackIsVisible } from './visibilityQueries.js';
 
 export const albumIsVisible = caller =>
   sql`(al.available and al.folder_id = any(${caller.folderIds}::bigint[]))`;

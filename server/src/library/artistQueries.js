@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
-import { artworkUrl, trackCredits, trackIsVisible } from './trackQueries.js';
+import { artworkUrl, trackCredits } from './trackQueries.js';
+import { trackIsVisible } from './visibilityQueries.js';
 
 const ownTotals = caller =>
   sql`from artist_totals where artist_id = ar.id and tracks > 0 and ${inOwnFolders(caller)}`;

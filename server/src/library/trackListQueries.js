@@ -3,7 +3,8 @@ import { ALBUM_ORDERS } from './albumQueries.js';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import { shuffleOrder } from './shuffleQueries.js';
-import { trackCredits, trackIsVisible } from './trackQueries.js';
+import { trackCredits } from './trackQueries.js';
+import { trackIsVisible } from './visibilityQueries.js';
 
 const byId = numberKey(sql`t.id`);
 

@@ -1,8 +1,5 @@
 import sql from 'sql-template-tag';
-
-/** True for a track `t` that exists and lies in one of the caller's folders. */
-export const trackIsVisible = caller =>
-  sql`(t.available and t.folder_id = any(${caller.folderIds}::bigint[]))`;
+import { trackIsVisible } from './visibilityQueries.js';
 
 export const trackCredits = artistId =>
   sql`t.artist_ids @> array[${artistId}::bigint]`;

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { analysisJoin } from '../analysis/progressQueries.js';
-import { trackIsPlayable } from '../party/loanQueries.js';
+import { trackIsPlayable } from '../library/visibilityQueries.js';
 
 // Where the two lengths disagree, some frames could not be read, and the count is short.
 const analysedSeconds = sql`

@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../database/bus.js';
 import { notFound } from '../errors.js';
-import { musicFilePath } from '../scanner/musicFiles.js';
+import { musicFilePath } from '../files/musicFiles.js';
 import { findTrackFile } from './trackFileQueries.js';
 
 const REMEMBERED = { max: 500, ttl: 30_000 };

@@ -1,6 +1,6 @@
 import { Refusal } from '../errors.js';
 import { segmentOf } from './conversion/segments.js';
-import { FfmpegFailure } from './ffmpeg.js';
+import { FfmpegFailure } from '../ffmpeg/runFfmpeg.js';
 import { watchOpenStreams } from './openStreams.js';
 import { sendAudio } from './sendAudio.js';
 import { withStream } from './streams.js';

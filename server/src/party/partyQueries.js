@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { PARTY_IDLE_HOURS } from '../../../protocol/party.js';
-import { isAtParty, trackIsPlayable } from './loanQueries.js';
+import { isAtParty, trackIsPlayable } from '../library/visibilityQueries.js';
 
 const hostColumns = sql`p.id, p.host_id as "hostId", p.host_session_id as "hostDeviceId"`;
 

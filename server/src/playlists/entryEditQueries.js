@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { trackIsVisible } from '../library/trackQueries.js';
+import { trackIsVisible } from '../library/visibilityQueries.js';
 
 /** Counts a track whose file is away too, so that a queue holding one can still be saved. */
 export async function allInOwnFolders(db, caller, trackIds) {

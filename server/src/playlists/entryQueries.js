@@ -2,9 +2,9 @@ import sql from 'sql-template-tag';
 import {
   artworkUrl,
   trackColumns,
-  trackIsVisible,
   trackJoins,
 } from '../library/trackQueries.js';
+import { trackIsVisible } from '../library/visibilityQueries.js';
 
 const COVERS_FROM_FIRST = 100;
 

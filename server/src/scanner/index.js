@@ -1,4 +1,3 @@
-import { registerLyricsRoutes } from './lyrics/lyricsRoutes.js';
 import { createScanner } from './scanner.js';
 import { registerScanRoutes } from './scanRoutes.js';
 
@@ -14,7 +13,6 @@ export async function registerScanner(api, context) {
   });
   api.addHook('onClose', () => Promise.all([watch.close(), scanner.close()]));
   registerScanRoutes(api, { db, scanner });
-  registerLyricsRoutes(api, context);
   await scanner.start();
   return { scanner };
 }

@@ -2,8 +2,8 @@ import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 import watcher from '@parcel/watcher';
 import debounce from 'lodash/debounce.js';
-import { kindOfFile } from './fileKinds.js';
-import { liesWithin } from './musicFiles.js';
+import { kindOfFile } from '../files/fileKinds.js';
+import { liesWithin } from '../files/musicFiles.js';
 import { isClutter } from './walk/folderNames.js';
 
 const QUIET_MS = 1500;

@@ -1,5 +1,5 @@
 import { createSurveys } from './catalogue/surveys.js';
-import { registerEventRoutes } from './events/eventRoutes.js';
+import { registerEventRoutes } from '../listening/eventRoutes.js';
 import { registerExplainingRoutes } from './explaining/explainingRoutes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
 import { createOutlooks } from './outlooks.js';

@@ -3,7 +3,7 @@ import { stat, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { readSegment } from '../../../protocol/segments.js';
-import { kindOfFile } from '../../src/scanner/fileKinds.js';
+import { kindOfFile } from '../../src/files/fileKinds.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { startMediaServer } from './mediaServer.js';
 import { decode, encode, signal, sweep, worstError } from './testSignals.js';

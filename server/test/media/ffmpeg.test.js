@@ -4,7 +4,7 @@ import { copyFile, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { FfmpegFailure, runFfmpeg } from '../../src/media/ffmpeg.js';
+import { FfmpegFailure, runFfmpeg } from '../../src/ffmpeg/runFfmpeg.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { waitFor } from '../support/waitFor.js';
 import { isRunning, writeHangingFfmpeg } from './faultyFfmpeg.js';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { lyricsInTags } from '../../src/scanner/lyrics/lyricsInTags.js';
-import { parseLyrics } from '../../src/scanner/lyrics/parseLyrics.js';
+import { lyricsInTags } from '../../src/tags/lyricsInTags.js';
+import { parseLyrics } from '../../src/tags/parseLyrics.js';
 import { decodeText } from '../../src/text/decodeText.js';
 
 const brief = lines => lines.map(({ timeMs, text }) => `${timeMs} ${text}`);

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { creditOf } from '../../src/scanner/albums/credits.js';
-import { genreKey } from '../../src/scanner/genres.js';
-import { tidyTags } from '../../src/scanner/read/tidyTags.js';
+import { genreKey } from '../../src/tags/genres.js';
+import { tidyTags } from '../../src/tags/tidyTags.js';
 
 const asNative = tags =>
   Object.entries(tags).map(([id, value]) => ({ id, value }));

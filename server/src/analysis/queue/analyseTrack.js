@@ -1,6 +1,6 @@
 import { access, constants } from 'node:fs/promises';
-import { FfmpegFailure } from '../../media/ffmpeg.js';
-import { musicFilePath } from '../../scanner/musicFiles.js';
+import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
+import { musicFilePath } from '../../files/musicFiles.js';
 import { analyseFile } from '../analyseFile.js';
 import { saveFailure, saveResult } from '../resultQueries.js';
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Logger, runMigrations, runOnce } from 'graphile-worker';
 import { DatabaseOutage, openDatabase } from '../../database/database.js';
-import { giveWay } from '../../giveWay.js';
+import { lowerPriority } from '../../lowerPriority.js';
 import { analyseTrack } from './analyseTrack.js';
 import {
   findWaitingTrack,
@@ -73,7 +73,7 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 
 // Every ffmpeg inherits this.
-giveWay();
+lowerPriority();
 
 const [request] = await once(process, 'message');
 if (process.connected) {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { coverIsAtParty } from '../../party/loanQueries.js';
+import { coverIsAtParty } from '../visibilityQueries.js';
 
 export const findArtwork = (db, caller, id) =>
   db.row(

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { musicFilePath } from '../../scanner/musicFiles.js';
-import { picturesIn } from '../../scanner/read/picturesIn.js';
-import { readRawTags } from '../../scanner/read/readRawTags.js';
+import { musicFilePath } from '../../files/musicFiles.js';
+import { picturesIn } from '../../tags/picturesIn.js';
+import { readRawTags } from '../../tags/readRawTags.js';
 
 const MAX_SOURCE_PIXELS = 10_000 * 10_000;
 const JPEG_QUALITY = 82;

@@ -2,7 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 import { FIELD_BREAK } from '../../../../protocol/textKeys.js';
 import { albumIsVisible } from '../albumQueries.js';
 import { artistIsVisible } from '../artistQueries.js';
-import { trackIsVisible } from '../trackQueries.js';
+import { trackIsVisible } from '../visibilityQueries.js';
 
 // Bounds the work for a query that matches much of a huge library.
 const MAX_RANKED_ROWS = sql`5000`;

@@ -1,6 +1,6 @@
 import { fileKbps } from '../../../../protocol/media.js';
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
-import { FfmpegFailure } from '../ffmpeg.js';
+import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
 import {
   BARE_MP3_MUXER,
   SOUND_ONLY,

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
 import { PURPOSES } from '../../../../protocol/media.js';
-import { runFfmpeg } from '../ffmpeg.js';
+import { runFfmpeg } from '../../ffmpeg/runFfmpeg.js';
 
 const CORES = availableParallelism();
 // A piece takes well under a second, and the app gives up on a request after 15.

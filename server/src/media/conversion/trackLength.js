@@ -1,4 +1,4 @@
-import { withoutMp4Padding } from '../mp4Padding.js';
+import { withoutMp4Padding } from '../../ffmpeg/mp4Padding.js';
 import { SOUND_ONLY, seekTo, seeksExactly } from './ffmpegOptions.js';
 import { readPacketList } from './packetList.js';
 

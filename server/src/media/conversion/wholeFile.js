@@ -1,4 +1,4 @@
-import { FfmpegFailure } from '../ffmpeg.js';
+import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
 import { MONO_OR_STEREO, SOUND_ONLY, seeksExactly } from './ffmpegOptions.js';
 import { trueSeconds } from './trackLength.js';
 

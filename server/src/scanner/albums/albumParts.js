@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { groupBy } from '../grouping.js';
+import { groupBy } from '../../groupBy.js';
 import { countEach, nameKey, usual } from '../names.js';
 import { parentOf } from '../storedPaths.js';
 import { chooseCover } from './chooseCover.js';

@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { withoutExtension } from '../fileKinds.js';
+import { withoutExtension } from '../../files/fileKinds.js';
 import { nameKey } from '../names.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
 import { isCoverFolder } from '../walk/folderNames.js';

@@ -1,7 +1,7 @@
-import { extensionOf, withoutExtension } from '../fileKinds.js';
-import { groupBy } from '../grouping.js';
+import { extensionOf, withoutExtension } from '../../files/fileKinds.js';
+import { groupBy } from '../../groupBy.js';
 import { nameKey, usual } from '../names.js';
-import { isCountingTitle } from '../read/placeholders.js';
+import { isCountingTitle } from '../../tags/placeholders.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
 import { splitDisc } from '../walk/discNames.js';
 import { albumHomes } from './albumHomes.js';

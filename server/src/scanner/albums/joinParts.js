@@ -1,4 +1,4 @@
-import { groupBy } from '../grouping.js';
+import { groupBy } from '../../groupBy.js';
 import { usual } from '../names.js';
 import { VARIOUS_ARTISTS } from './credits.js';
 import { inPlayOrder, slotOf } from './playOrder.js';

@@ -1,4 +1,4 @@
-import { withoutExtension } from '../fileKinds.js';
+import { withoutExtension } from '../../files/fileKinds.js';
 import { nameKey } from '../names.js';
 import { nameOf } from '../storedPaths.js';
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../grouping.js';
+import { groupBy } from '../../groupBy.js';
 import { nameKey } from '../names.js';
 
 const UNNUMBERED = Number.MAX_SAFE_INTEGER;

@@ -4,7 +4,7 @@ import {
   tidyPlaylistName,
 } from '../../../../protocol/playlists.js';
 import { adoptImportedPlaylists } from '../../playlists/adoptionQueries.js';
-import { withoutExtension } from '../fileKinds.js';
+import { withoutExtension } from '../../files/fileKinds.js';
 import { findDirectoryFiles } from '../save/directoryQueries.js';
 import { childPath, nameOf } from '../storedPaths.js';
 import {

@@ -1,7 +1,11 @@
 import path from 'node:path';
 import { unescape } from 'node:querystring';
-import { extensionOf, kindOfFile, withoutExtension } from '../fileKinds.js';
-import { groupBy } from '../grouping.js';
+import {
+  extensionOf,
+  kindOfFile,
+  withoutExtension,
+} from '../../files/fileKinds.js';
+import { groupBy } from '../../groupBy.js';
 import { nameKey } from '../names.js';
 import { nameOf, parentOf } from '../storedPaths.js';
 

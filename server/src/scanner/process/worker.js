@@ -1,5 +1,5 @@
 import { realpathSync } from 'node:fs';
-import { giveWay } from '../../giveWay.js';
+import { lowerPriority } from '../../lowerPriority.js';
 import { reasonForError } from '../reasons.js';
 import { listDirectory } from '../walk/listDirectory.js';
 
@@ -9,9 +9,9 @@ const URGENT_READS = 100;
 let readCount = 0;
 
 // A few new files should show at once, but a long scan must give way to requests.
-function giveWayOnceBusy({ length }) {
+function lowerPriorityOnceBusy({ length }) {
   if (readCount >= URGENT_READS) {
-    giveWay();
+    lowerPriority();
   }
   readCount += length;
 }
@@ -29,7 +29,7 @@ const TASKS = {
   findRoot: () => findRoot,
   listDirectory: () => listDirectory,
   async readFile(items) {
-    giveWayOnceBusy(items);
+    lowerPriorityOnceBusy(items);
     return (await import('../read/fileReader.js')).createFileReader();
   },
 };

@@ -2,8 +2,8 @@ import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
-import { BlockTokenizer } from './BlockTokenizer.js';
-import { pictureStart } from './picturesIn.js';
+import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
+import { pictureStart } from '../../tags/picturesIn.js';
 import { readAudioFile } from './readAudioFile.js';
 
 async function readPlaylist(file) {

@@ -1,12 +1,12 @@
 import { crc32 } from 'node:zlib';
 import { REASONS } from '../reasons.js';
-import { askFfmpeg } from './askFfmpeg.js';
-import { describeFormat } from './audioFormat.js';
-import { measureSound } from './measureSound.js';
-import { parseTags } from './parseTags.js';
-import { picturesIn } from './picturesIn.js';
-import { rejoinSlashes } from './rejoinSlashes.js';
-import { tidyTags } from './tidyTags.js';
+import { askFfmpeg } from '../../tags/askFfmpeg.js';
+import { describeFormat } from '../../tags/audioFormat.js';
+import { measureSound } from '../../tags/measureSound.js';
+import { parseTags } from '../../tags/parseTags.js';
+import { picturesIn } from '../../tags/picturesIn.js';
+import { rejoinSlashes } from '../../tags/rejoinSlashes.js';
+import { tidyTags } from '../../tags/tidyTags.js';
 
 /** Changes with the pictures; null where there are none. */
 const pictureRevision = pictures =>

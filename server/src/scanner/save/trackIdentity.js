@@ -1,7 +1,7 @@
 import { searchTerms } from '../../../../protocol/textKeys.js';
 import { creditOf } from '../albums/credits.js';
-import { withoutExtension } from '../fileKinds.js';
-import { groupBy } from '../grouping.js';
+import { withoutExtension } from '../../files/fileKinds.js';
+import { groupBy } from '../../groupBy.js';
 import { nameKey } from '../names.js';
 import { nameOf } from '../storedPaths.js';
 

@@ -1,5 +1,5 @@
-import { genreKey } from '../genres.js';
-import { groupBy } from '../grouping.js';
+import { genreKey } from '../../tags/genres.js';
+import { groupBy } from '../../groupBy.js';
 import { mostUsed } from '../names.js';
 import { updateRows } from '../save/bulkQueries.js';
 import { artistRow } from '../save/libraryRows.js';

@@ -39,28 +39,6 @@ export const findSurvivingCopies = (tx, toleranceMs) =>
     from pairs join lost on lost.id = lost_id join tracks copy on copy.id = copy_id and copy.available
     order by lost.id, copy.folder_id <> lost.folder_id, copy.lossless desc, copy.id`);
 
-/** Moves likes, plays, playlist places and wave keep-outs between tracks. Of two likes the later one holds. */
-export const moveHistory = (tx, { fromIds, toIds }) =>
-  tx.run(sql`
-    with moves as (
-      select * from unnest(${fromIds}::bigint[], ${toIds}::bigint[]) as move (from_id, to_id)
-    ), events as (
-      update play_events set track_id = to_id from moves where track_id = from_id
-    ), entries as (
-      update playlist_entries set track_id = to_id from moves where track_id = from_id
-    ), moved_keep_outs as (
-      delete from wave_keep_outs using moves where kind = 'track' and target = from_id::text
-      returning user_id, kind, to_id::text, name, detail
-    ), keep_outs as (
-      insert into wave_keep_outs (user_id, kind, target, name, detail) select * from moved_keep_outs
-      on conflict do nothing
-    ), moved_likes as (
-      delete from likes using moves where track_id = from_id returning user_id, to_id, liked, at
-    )
-    insert into likes (user_id, track_id, liked, at) select * from moved_likes
-    on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at
-    where excluded.at > likes.at`);
-
 export const backdateAlbums = (tx, trackIds) =>
   tx.run(sql`
     update albums al set added_at = (select min(added_at) from tracks where album_id = al.id and available)

@@ -1,10 +1,7 @@
+import { mergeHistory } from '../../listening/mergeQueries.js';
 import { updateTracks } from '../save/libraryQueries.js';
 import { SAME_RECORDING_MS } from '../save/trackIdentity.js';
-import {
-  backdateAlbums,
-  findSurvivingCopies,
-  moveHistory,
-} from './successorQueries.js';
+import { backdateAlbums, findSurvivingCopies } from './successorQueries.js';
 
 function eachTrackOnce(pairs) {
   const used = new Set();
@@ -44,7 +41,7 @@ export async function passOnToSurvivors(tx) {
     tx,
     traded.map(({ id }) => id),
   );
-  await moveHistory(tx, {
+  await mergeHistory(tx, {
     fromIds: pairs.map(({ lost, survivor }) => Math.max(lost.id, survivor.id)),
     toIds: pairs.map(({ lost, survivor }) => Math.min(lost.id, survivor.id)),
   });

@@ -1,4 +1,4 @@
-import { groupBy } from '../grouping.js';
+import { groupBy } from '../../groupBy.js';
 import { FolderStalled } from '../process/workers.js';
 import { REASONS } from '../reasons.js';
 import { walkFolder } from './walkFolder.js';

@@ -1,7 +1,7 @@
 import { realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { kindOfFile } from '../fileKinds.js';
-import { liesWithin, mayFollowLink } from '../musicFiles.js';
+import { kindOfFile } from '../../files/fileKinds.js';
+import { liesWithin, mayFollowLink } from '../../files/musicFiles.js';
 import { REASONS } from '../reasons.js';
 import { isClutter } from './folderNames.js';
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { extensionOf, kindOfFile, MAX_BYTES } from '../fileKinds.js';
+import { extensionOf, kindOfFile, MAX_BYTES } from '../../files/fileKinds.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { childPath, nameOf } from '../storedPaths.js';
 import { possibleDiscs, splitDisc } from './discNames.js';

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk.js';
-import { liesWithin } from '../musicFiles.js';
+import { liesWithin } from '../../files/musicFiles.js';
 import { REASONS } from '../reasons.js';
 
 const DIRECTORIES_PER_TASK = 64;

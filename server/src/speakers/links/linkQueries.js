@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { trackIsPlayable } from '../../party/loanQueries.js';
+import { trackIsPlayable } from '../../library/visibilityQueries.js';
 
 // Renewed for as long as the speaker holds the track.
 const freshExpiry = sql`now() + interval '5 minutes'`;

@@ -1,4 +1,4 @@
-import { genreKey } from '../../scanner/genres.js';
+import { genreKey } from '../../tags/genres.js';
 import { createTable } from './table.js';
 
 // Features are kept as the upper half of a 32-bit float: within 0.4%, at half the memory.

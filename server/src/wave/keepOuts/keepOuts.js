@@ -3,7 +3,7 @@ import { libraryId } from '../../http/schemas.js';
 import { findAlbums } from '../../library/albumQueries.js';
 import { findArtists } from '../../library/artistQueries.js';
 import { findTracks } from '../../library/trackQueries.js';
-import { genreKey } from '../../scanner/genres.js';
+import { genreKey } from '../../tags/genres.js';
 import {
   deleteKeepOut,
   findKeepOuts,

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import { intensityBand } from '../../../../protocol/waveFit.js';
-import { genreKey } from '../../scanner/genres.js';
+import { genreKey } from '../../tags/genres.js';
 import { wordsOfGenre } from '../survey/genreKinship.js';
 
 const MOST_GENRE_REGIONS = 40;

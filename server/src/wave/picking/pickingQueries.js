@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { trackCredits, trackIsVisible } from '../../library/trackQueries.js';
+import { trackCredits } from '../../library/trackQueries.js';
+import { trackIsVisible } from '../../library/visibilityQueries.js';
 
 const TRACKS_OF = {
   track: id => sql`t.id = ${id}`,

@@ -11,7 +11,7 @@ import {
   eventOf,
   minutesAgo,
   send,
-} from './waveLibrary.js';
+} from '../wave/waveLibrary.js';
 
 const counts = (accepted, duplicates, rejected) => ({
   accepted,

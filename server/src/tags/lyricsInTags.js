@@ -1,4 +1,4 @@
-import { groupBy } from '../grouping.js';
+import { groupBy } from '../groupBy.js';
 import { bestLyrics, parseCues, parseLyrics } from './parseLyrics.js';
 
 // ID3v2.4 frames, section 4.9: stamps count milliseconds, or else MPEG frames.

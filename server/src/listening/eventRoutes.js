@@ -1,4 +1,4 @@
-import { EVENT_BATCH_MAX, EVENT_KINDS } from '../../../../protocol/events.js';
+import { EVENT_BATCH_MAX, EVENT_KINDS } from '../../../protocol/events.js';
 import {
   array,
   boolean,
@@ -11,7 +11,7 @@ import {
   pageQuery,
   string,
   time,
-} from '../../http/schemas.js';
+} from '../http/schemas.js';
 import { listEvents, recordEvents } from './events.js';
 
 const eventSchema = object({

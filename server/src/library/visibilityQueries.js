@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
-import { trackIsVisible } from '../library/trackQueries.js';
+
+/** True for a track `t` that exists and lies in one of the caller's folders. */
+export const trackIsVisible = caller =>
+  sql`(t.available and t.folder_id = any(${caller.folderIds}::bigint[]))`;
 
 /** True for the caller's row `me` at a party `p`. A TV has no part in one that its owner only visits. */
 export const isAtParty = ({ userId, sharedScreen }) => sql`

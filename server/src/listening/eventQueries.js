@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { lockUser } from '../../accounts/userQueries.js';
+import { lockUser } from '../accounts/userQueries.js';
 
 /**
  * Stores events in the order given, and counts those that were `known` (their

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { trackIsPlayable } from '../../party/loanQueries.js';
+import { trackIsPlayable } from '../visibilityQueries.js';
 
 export const findLyricsSources = (db, caller, id) =>
   db.row(sql`

@@ -1,4 +1,4 @@
-import { FfmpegFailure, runFfmpeg } from '../../media/ffmpeg.js';
+import { FfmpegFailure, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
 
 const outputFor = decode => [
   ...['-map', '0:a:0', ...(decode ? [] : ['-c', 'copy']), '-f', 'null', '-'],

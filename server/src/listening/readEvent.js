@@ -1,5 +1,5 @@
-import { EVENT_KINDS } from '../../../../protocol/events.js';
-import { libraryId } from '../../http/schemas.js';
+import { EVENT_KINDS } from '../../../protocol/events.js';
+import { libraryId } from '../http/schemas.js';
 
 const DEVICE_ID = /^[\x20-\x7e]{1,100}$/;
 const TRACK_ID = new RegExp(libraryId.pattern);

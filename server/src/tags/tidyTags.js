@@ -1,6 +1,6 @@
-import { tidyGenres } from '../genres.js';
-import { groupBy } from '../grouping.js';
-import { lyricsInTags } from '../lyrics/lyricsInTags.js';
+import { tidyGenres } from './genres.js';
+import { groupBy } from '../groupBy.js';
+import { lyricsInTags } from './lyricsInTags.js';
 import { isPlaceholder } from './placeholders.js';
 import { knownTags } from './tagFields.js';
 import {

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { constants, getPriority, setPriority } from 'node:os';
 import { it } from 'node:test';
-import { giveWay } from '../../src/giveWay.js';
+import { lowerPriority } from '../../src/lowerPriority.js';
 
 const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
 
 it('lowers the priority of background work, and never raises it', () => {
-  giveWay();
+  lowerPriority();
   assert.ok(getPriority() >= PRIORITY_BELOW_NORMAL);
 
   setPriority(PRIORITY_LOW);
-  giveWay();
+  lowerPriority();
   assert.equal(getPriority(), PRIORITY_LOW);
 });

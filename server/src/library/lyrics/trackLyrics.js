@@ -2,13 +2,13 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { notFound } from '../../errors.js';
 import { decodeText } from '../../text/decodeText.js';
-import { MAX_BYTES } from '../fileKinds.js';
-import { musicFilePath } from '../musicFiles.js';
-import { askFfmpeg } from '../read/askFfmpeg.js';
-import { knownTags } from '../read/tagFields.js';
-import { lyricsInTags } from './lyricsInTags.js';
+import { MAX_BYTES } from '../../files/fileKinds.js';
+import { musicFilePath } from '../../files/musicFiles.js';
+import { askFfmpeg } from '../../tags/askFfmpeg.js';
+import { knownTags } from '../../tags/tagFields.js';
+import { lyricsInTags } from '../../tags/lyricsInTags.js';
 import { findLyricsSources } from './lyricsQueries.js';
-import { bestLyrics, parseLyrics } from './parseLyrics.js';
+import { bestLyrics, parseLyrics } from '../../tags/parseLyrics.js';
 
 async function fromSideFile(file) {
   const bytes = await buffer(
@@ -18,7 +18,7 @@ async function fromSideFile(file) {
 }
 
 async function fromTags(file, ffmpegPath) {
-  const { readRawTags } = await import('../read/readRawTags.js');
+  const { readRawTags } = await import('../../tags/readRawTags.js');
   const linesIn = ({ native, format }) =>
     lyricsInTags(knownTags(native), format.sampleRate);
   const lines = linesIn(await readRawTags(file, { skipCovers: true }));
