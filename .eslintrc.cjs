@@ -1,19 +1,22 @@
 const inSrc = (...folders) => folders.map(folder => `./src/${folder}`);
 
+const SERVICES = [
+  'account',
+  'devices',
+  'downloads',
+  'library',
+  'listening',
+  'playback',
+  'playlists',
+  'shell',
+  'wave',
+];
 // Top to bottom. A layer may import only from itself and the layers below it.
 const APP_LAYERS = [
   inSrc('navigation'),
   inSrc('screens', 'overlays'),
   inSrc('components', 'hooks', 'theme'),
-  inSrc(
-    'account',
-    'library',
-    'playback',
-    'wave',
-    'downloads',
-    'devices',
-    'shell',
-  ),
+  inSrc(...SERVICES),
   inSrc('api', 'storage', 'i18n'),
 ];
 const layerZones = APP_LAYERS.slice(1).map((target, index) => ({
@@ -122,9 +125,7 @@ module.exports = {
       },
     },
     {
-      files: [
-        'src/{account,library,playback,wave,downloads,devices,shell,api,storage}/**/*.js',
-      ],
+      files: [`src/{${SERVICES},api,storage}/**/*.js`],
       rules: forbid(PHONE_ONLY, REACT),
     },
     {

@@ -1,17 +1,17 @@
 import { openConnection } from './account/connection.js';
-import { keepAnswersSaved } from './api/savedAnswers.js';
+import { keepAnswersSaved } from './api/persistQueries.js';
 import { watchDevices } from './devices/devices.js';
 import { createParty } from './devices/party/party.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
 import { createLibrary } from './library/library.js';
-import { createPlaylists } from './library/playlists.js';
+import { createPlaylists } from './playlists/playlists.js';
 import { createPlayer } from './playback/player.js';
 import { toastsUntil } from './shell/toasts.js';
-import { createLikes } from './wave/likes.js';
+import { createLikes } from './listening/likes.js';
 import { createOfflineWave } from './wave/offlineWave.js';
-import { createOutbox } from './wave/outbox.js';
+import { createOutbox } from './listening/outbox.js';
 import { createWave } from './wave/wave.js';
 
 // In order: each is handed the device's services, the connection, and those before it.

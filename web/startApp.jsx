@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App.jsx';
-import { loadTheRest } from '../src/navigation/loadLater.jsx';
+import { preloadAll } from '../src/navigation/lazyLoad.jsx';
 import { createServices } from '../src/services.js';
 import './fonts.css';
 import './page.css';
@@ -13,7 +13,7 @@ export function startApp(platform) {
   enableScreens();
   const services = createServices(platform);
   services.account.listener.subscribe(
-    listener => listener && setTimeout(loadTheRest, SETTLED_MS),
+    listener => listener && setTimeout(preloadAll, SETTLED_MS),
   );
   createRoot(document.getElementById('root')).render(
     <App services={services} />,

@@ -1,5 +1,5 @@
 import { TRACKS } from '../../dev/standIn/cannedLibrary.js';
-import { enterDemo } from '../../src/api/auth.js';
+import { enterDemo } from '../../src/account/accountApi.js';
 import {
   STAND_IN_URL,
   createStandInDevice,

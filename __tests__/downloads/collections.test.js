@@ -1,5 +1,5 @@
 import { ALBUMS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
-import { enterDemo } from '../../src/api/auth.js';
+import { enterDemo } from '../../src/account/accountApi.js';
 import { LIKED, WAVE } from '../../src/downloads/subjects.js';
 import { ownerPath } from '../../src/storage/table.js';
 import { STAND_IN_URL, settle, signIn } from '../support/standInDevice.js';

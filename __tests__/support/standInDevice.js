@@ -4,7 +4,7 @@ import { createFakeClock } from '../../dev/fakes/fakeClock.js';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform.js';
 import { createStandIn } from '../../dev/standIn/standIn.js';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
-import { logIn } from '../../src/api/auth.js';
+import { logIn } from '../../src/account/accountApi.js';
 import { createServices } from '../../src/services.js';
 
 // Node takes the many parts that wait for one sign-in's end for a leak.

@@ -4,7 +4,7 @@ import {
   checkLength,
   cutOff,
   noSpace,
-} from '../../src/downloads/wholeFile.js';
+} from '../../src/downloads/downloadChecks.js';
 
 /** `platform.files` in memory, keeping only each file's size. Set `capacityBytes` to fill the disk. */
 export function createFakeFiles(fetch, existingPaths = []) {

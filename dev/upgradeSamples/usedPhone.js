@@ -1,4 +1,4 @@
-import { logIn } from '../../src/api/auth.js';
+import { logIn } from '../../src/account/accountApi.js';
 import { createServices } from '../../src/services.js';
 import { waitFor } from '../../server/test/support/waitFor.js';
 import { createFakePlatform } from '../fakes/fakePlatform.js';

@@ -1,4 +1,4 @@
-import * as auth from '../api/auth.js';
+import * as auth from './accountApi.js';
 import { createApiClient } from '../api/client.js';
 import { eraseSavedMusic } from '../downloads/folders.js';
 import { createStore } from '../storage/store.js';

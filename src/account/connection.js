@@ -1,6 +1,6 @@
 import once from 'lodash/once.js';
 import { isUnreachable } from '../api/ApiError.js';
-import { fetchSession } from '../api/auth.js';
+import { fetchSession } from './accountApi.js';
 import { createApiClient } from '../api/client.js';
 import { createMediaUrls } from '../api/mediaUrls.js';
 import { createQueryClient } from '../api/queryClient.js';

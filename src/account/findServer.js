@@ -1,7 +1,7 @@
 import { compare, validate } from 'compare-versions';
 import { MIN_SERVER_VERSION } from '../../protocol/server.js';
 import { ApiError, isUnreachable } from '../api/ApiError.js';
-import { ping } from '../api/auth.js';
+import { ping } from './accountApi.js';
 import { createApiClient } from '../api/client.js';
 import { readServerAddress } from './serverAddress.js';
 

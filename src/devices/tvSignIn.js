@@ -1,5 +1,5 @@
 import { isUnreachable } from '../api/ApiError.js';
-import { collectTvSession, requestTvCode } from '../api/devices.js';
+import { collectTvSession, requestTvCode } from './devicesApi.js';
 
 const ASK_EVERY_MS = 1500;
 

@@ -1,18 +1,18 @@
 import { createStore } from '../storage/store.js';
 import { derivedFrom } from '../storage/table.js';
-import { createCollecting } from './collecting.js';
+import { createCollecting } from './collectionActions.js';
 import { createCovers } from './covers.js';
 import {
   GUEST_DOWNLOADS_MAX,
   openDownloadSettings,
 } from './downloadSettings.js';
 import { createFolders } from './folders.js';
-import { createHoldings, isDone } from './holdings.js';
-import { createOverview } from './overview.js';
+import { createHoldings, isDone } from './manifest.js';
+import { createOverview } from './downloadStatus.js';
 import { createSavedLyrics } from './savedLyrics.js';
-import { createTidy } from './tidy.js';
-import { createTransfers, lacksSpace } from './transfers.js';
-import { startUpkeep } from './upkeep.js';
+import { createTidy } from './cleanup.js';
+import { createTransfers, lacksSpace } from './downloader.js';
+import { startUpkeep } from './backgroundSync.js';
 
 // In order: each is handed the listener and those before it.
 const PARTS = {

@@ -1,6 +1,6 @@
 import { isUnreachable } from '../api/ApiError.js';
 import { ownerPath } from '../storage/table.js';
-import { isDone } from './holdings.js';
+import { isDone } from './manifest.js';
 
 /** The lyrics of downloaded tracks. They stay out of memory until they are shown. */
 export function createSavedLyrics(parts) {

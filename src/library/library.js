@@ -1,6 +1,6 @@
-import { everyItem } from '../api/everyItem.js';
+import { fetchAllPages } from '../api/fetchAllPages.js';
 import { createListFeed } from './listFeed.js';
-import { createSource } from './source.js';
+import { createSource } from './librarySource.js';
 
 const artistTracksQuery = artist => ({
   artistId: artist.id,
@@ -28,7 +28,7 @@ export function createLibrary(listener) {
   async function tracksOf({ track, album, artist }) {
     if (artist) {
       const { page } = source.get();
-      return everyItem(place =>
+      return fetchAllPages(place =>
         page('tracks', { ...artistTracksQuery(artist), ...place }),
       );
     }

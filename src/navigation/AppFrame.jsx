@@ -19,8 +19,8 @@ import { UpNextColumn } from '../components/player/UpNextColumn.jsx';
 import { useLayout } from '../hooks/useLayout.js';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { themedStyles } from '../theme/theme.js';
-import { PageFollower } from './PageFollower.jsx';
-import { RAIL_PLACES, TABS } from './places.js';
+import { BrowserPageSync } from './BrowserPageSync.jsx';
+import { RAIL_DESTINATIONS, TABS } from './destinations.js';
 import { LISTENER_SCREENS } from './screenList.js';
 
 const EDGES = {
@@ -74,7 +74,7 @@ export function AppFrame({ state, navigation, children }) {
       <View style={styles.columns}>
         {bars === 'wide' && (
           <SideRail
-            {...menuOf(RAIL_PLACES)}
+            {...menuOf(RAIL_DESTINATIONS)}
 
             footer={<RunningJob />}
           />
@@ -99,7 +99,7 @@ export function AppFrame({ state, navigation, children }) {
       </View>
       {bars === 'wide' && <PlayerBar />}
       {listener && topName !== 'Tv' && <KeyboardShortcuts />}
-      <PageFollower screenKey={screenKey} />
+      <BrowserPageSync screenKey={screenKey} />
       {companions && (
         <RequestedScreen
           requested={companions.requestedScreen}

@@ -8,7 +8,7 @@ import { useStore } from '../hooks/useStore.js';
 import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
 import { useTheme } from '../theme/theme.js';
 import { AppFrame } from './AppFrame.jsx';
-import { TABS } from './places.js';
+import { TABS } from './destinations.js';
 import { ScreenGuard } from './ScreenGuard.jsx';
 import {
   DOORWAY_SCREENS,

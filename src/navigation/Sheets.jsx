@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
-import { loadLater } from './loadLater.jsx';
+import { lazyLoad } from './lazyLoad.jsx';
 
-const ListedSheets = loadLater(() => import('./sheetList.js'), {
+const ListedSheets = lazyLoad(() => import('./sheetList.js'), {
   meanwhile: null,
 });
 

@@ -2,7 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import findKey from 'lodash/findKey.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
-import { TABS } from './places.js';
+import { TABS } from './destinations.js';
 import {
   DOORWAY_SCREENS,
   LASTING_SCREENS,

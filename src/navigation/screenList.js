@@ -2,13 +2,13 @@ import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
 import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import AlbumScreen from '../screens/library/AlbumScreen.jsx';
-import { loadLater } from './loadLater.jsx';
+import { lazyLoad } from './lazyLoad.jsx';
 
 /** Open with or without a sign-in, since a listener can add another server. */
 export const DOORWAY_SCREENS = {
   ServerConnect: {
     path: 'connect',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/account/ServerConnectScreen.jsx'),
     ),
   },
@@ -16,13 +16,13 @@ export const DOORWAY_SCREENS = {
   AcceptInvite: { path: 'invite/:code?', component: AcceptInviteScreen },
   ResetPassword: {
     path: 'reset/:code',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/account/ResetPasswordScreen.jsx'),
     ),
   },
 };
 
-const ScannedCode = loadLater(
+const ScannedCode = lazyLoad(
   () => import('../screens/devices/ScannedCodeScreen.jsx'),
 );
 
@@ -30,7 +30,7 @@ const ScannedCode = loadLater(
 export const LASTING_SCREENS = {
   Tv: {
     path: 'tv/:view?',
-    component: loadLater(() => import('../screens/tv/TvScreen.jsx')),
+    component: lazyLoad(() => import('../screens/tv/TvScreen.jsx')),
   },
   TvLink: { path: 'link/:code', component: ScannedCode },
   PartyLink: { path: 'join/:code', component: ScannedCode },
@@ -52,112 +52,112 @@ export const LISTENER_SCREENS = {
   Queue: {
     path: 'queue',
     immersive: true,
-    component: loadLater(() => import('../screens/player/QueueScreen.jsx')),
+    component: lazyLoad(() => import('../screens/player/QueueScreen.jsx')),
   },
   Lyrics: {
     path: 'lyrics',
     immersive: true,
-    component: loadLater(() => import('../screens/player/LyricsScreen.jsx')),
+    component: lazyLoad(() => import('../screens/player/LyricsScreen.jsx')),
   },
   HowPicked: {
     path: 'how-it-was-picked',
     immersive: true,
-    component: loadLater(() => import('../screens/wave/HowPickedScreen.jsx')),
+    component: lazyLoad(() => import('../screens/wave/HowPickedScreen.jsx')),
   },
   KeptOut: {
     path: 'settings/kept-out',
-    component: loadLater(() => import('../screens/wave/KeptOutScreen.jsx')),
+    component: lazyLoad(() => import('../screens/wave/KeptOutScreen.jsx')),
   },
   Sound: {
     path: 'settings/sound',
-    component: loadLater(() => import('../screens/sound/SoundScreen.jsx')),
+    component: lazyLoad(() => import('../screens/sound/SoundScreen.jsx')),
   },
   Devices: {
     path: 'devices',
-    component: loadLater(() => import('../screens/devices/DevicesScreen.jsx')),
+    component: lazyLoad(() => import('../screens/devices/DevicesScreen.jsx')),
   },
   TvSignIn: {
     path: 'devices/tv',
-    component: loadLater(() => import('../screens/devices/TvSignInScreen.jsx')),
+    component: lazyLoad(() => import('../screens/devices/TvSignInScreen.jsx')),
   },
   Party: {
     path: 'party',
-    component: loadLater(() => import('../screens/party/PartyScreen.jsx')),
+    component: lazyLoad(() => import('../screens/party/PartyScreen.jsx')),
   },
   PartyAdd: {
     path: 'party/add',
-    component: loadLater(() => import('../screens/party/PartyAddScreen.jsx')),
+    component: lazyLoad(() => import('../screens/party/PartyAddScreen.jsx')),
   },
   Search: {
     path: 'search',
-    component: loadLater(() => import('../screens/search/SearchScreen.jsx')),
+    component: lazyLoad(() => import('../screens/search/SearchScreen.jsx')),
   },
   Album: { path: 'albums/:id', component: AlbumScreen },
   Artist: {
     path: 'artists/:id',
-    component: loadLater(() => import('../screens/library/ArtistScreen.jsx')),
+    component: lazyLoad(() => import('../screens/library/ArtistScreen.jsx')),
   },
   ArtistAlbums: {
     path: 'artists/:id/albums',
-    component: loadLater(albumListScreens, {
+    component: lazyLoad(albumListScreens, {
       exportName: 'ArtistAlbumsScreen',
     }),
   },
   RecentlyAdded: {
     path: 'recently-added',
-    component: loadLater(albumListScreens, {
+    component: lazyLoad(albumListScreens, {
       exportName: 'RecentlyAddedScreen',
     }),
   },
   Liked: {
     path: 'liked',
-    component: loadLater(listeningScreens, { exportName: 'LikedScreen' }),
+    component: lazyLoad(listeningScreens, { exportName: 'LikedScreen' }),
   },
   History: {
     path: 'history',
-    component: loadLater(listeningScreens, { exportName: 'HistoryScreen' }),
+    component: lazyLoad(listeningScreens, { exportName: 'HistoryScreen' }),
   },
   Genres: {
     path: 'genres',
-    component: loadLater(genreScreens, { exportName: 'GenresScreen' }),
+    component: lazyLoad(genreScreens, { exportName: 'GenresScreen' }),
   },
   Genre: {
     path: 'genres/:genre/tracks',
-    component: loadLater(genreScreens, { exportName: 'GenreScreen' }),
+    component: lazyLoad(genreScreens, { exportName: 'GenreScreen' }),
   },
   GenreAlbums: {
     path: 'genres/:genre/albums',
-    component: loadLater(albumListScreens, { exportName: 'GenreAlbumsScreen' }),
+    component: lazyLoad(albumListScreens, { exportName: 'GenreAlbumsScreen' }),
   },
   Downloads: {
     path: 'downloads',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/downloads/DownloadsScreen.jsx'),
     ),
   },
   Playlist: {
     path: 'playlists/:id',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/playlists/PlaylistScreen.jsx'),
     ),
   },
   EditPlaylist: {
     path: 'playlists/:id/edit',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/playlists/EditPlaylistScreen.jsx'),
     ),
   },
   Account: {
     path: 'settings/account',
-    component: loadLater(() => import('../screens/members/AccountScreen.jsx')),
+    component: lazyLoad(() => import('../screens/members/AccountScreen.jsx')),
   },
   Members: {
     path: 'settings/members',
-    component: loadLater(() => import('../screens/members/MembersScreen.jsx')),
+    component: lazyLoad(() => import('../screens/members/MembersScreen.jsx')),
   },
   ServerMusic: {
     path: 'settings/music',
-    component: loadLater(
+    component: lazyLoad(
       () => import('../screens/serverMusic/ServerMusicScreen.jsx'),
     ),
   },

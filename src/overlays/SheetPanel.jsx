@@ -15,7 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/ui/IconButton.jsx';
-import { Rise } from '../components/ui/Rise.jsx';
+import { FadeIn } from '../components/ui/FadeIn.jsx';
 import { InputContext } from '../components/ui/TextField.jsx';
 import { GUTTER, RADIUS } from '../theme/metrics.js';
 import { TIMING } from '../theme/motion.js';
@@ -80,7 +80,7 @@ export function CentredPanel({ open, onClose, children }) {
   return (
     open && (
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <Rise timing={TIMING.leave} style={styles.card}>
+        <FadeIn timing={TIMING.leave} style={styles.card}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.cardContent]}
@@ -95,7 +95,7 @@ export function CentredPanel({ open, onClose, children }) {
             onPress={onClose}
             style={styles.close}
           />
-        </Rise>
+        </FadeIn>
       </KeyboardAvoidingView>
     )
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/ui/Button.jsx';
-import { Frost } from '../components/ui/Frost.jsx';
-import { Rise } from '../components/ui/Rise.jsx';
+import { FrostedPanel } from '../components/ui/FrostedPanel.jsx';
+import { FadeIn } from '../components/ui/FadeIn.jsx';
 import { Text } from '../components/ui/Text.jsx';
 import { useErrorText } from '../hooks/useErrorText.js';
 import { useServices } from '../hooks/useServices.js';
@@ -39,8 +39,8 @@ export function ToastHost() {
   return (
     <View role="status" style={[styles.strip, { bottom }]}>
       {toast && (
-        <Rise style={[styles.limit, !toast.undo && styles.seeThrough]}>
-          <Frost style={styles.toast}>
+        <FadeIn style={[styles.limit, !toast.undo && styles.seeThrough]}>
+          <FrostedPanel style={styles.toast}>
             <Text variant="row" style={styles.words}>
               {words}
             </Text>
@@ -53,8 +53,8 @@ export function ToastHost() {
                 style={styles.undo}
               />
             )}
-          </Frost>
-        </Rise>
+          </FrostedPanel>
+        </FadeIn>
       )}
     </View>
   );

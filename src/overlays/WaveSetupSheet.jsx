@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { WAVE_SETTING_VALUES } from '../../protocol/wave.js';
-import { fitQuery } from '../api/wave.js';
+import { fitQuery } from '../wave/waveApi.js';
 import { Button } from '../components/ui/Button.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { SettingPills } from '../components/wave/SettingPills.jsx';

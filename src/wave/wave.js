@@ -3,9 +3,9 @@ import {
   WAVE_SETTING_VALUES,
 } from '../../protocol/wave.js';
 import { isUnreachable } from '../api/ApiError.js';
-import { markWaveStarted, requestWave } from '../api/wave.js';
+import { markWaveStarted, requestWave } from './waveApi.js';
 import { createStore } from '../storage/store.js';
-import { followListener } from './followListener.js';
+import { followListener } from './playingWave.js';
 import { createKeepOuts } from './keepOuts.js';
 import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
 

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 import { DROPPED_TRACKS_MAX, WAVE_BATCH_SIZE } from '../../protocol/wave.js';
 import { isUnreachable } from '../api/ApiError.js';
-import { fetchNextBatch, requestWave } from '../api/wave.js';
-import { waveContext } from './waveWords.js';
+import { fetchNextBatch, requestWave } from './waveApi.js';
+import { waveContext } from './waveLabels.js';
 
 const trackIdsOf = items => items.map(item => item.track.id);
 

@@ -1,7 +1,7 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FEEL_SETTINGS } from '../../devices/companions/feel.js';
+import { FEEL_SETTINGS } from '../../devices/companions/moodAndActivity.js';
 import { useStore } from '../../hooks/useStore.js';
 import { RowGroup } from '../ui/Card.jsx';
 import { SwitchRow } from '../ui/SwitchRow.jsx';

@@ -15,7 +15,7 @@ import { WatchRow } from '../companions/WatchRow.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Row, RowButton } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
-import { NoLink } from './NoLink.jsx';
+import { NotConnected } from './NotConnected.jsx';
 import { PlayingThere } from './PlayingThere.jsx';
 
 function stateKey({ playing, isActive }) {
@@ -91,7 +91,7 @@ export function DeviceList({ onMoved }) {
     return (
       <View>
         <WatchRow />
-        <NoLink />
+        <NotConnected />
       </View>
     );
   }

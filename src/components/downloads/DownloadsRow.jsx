@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WAVE } from '../../downloads/subjects.js';
-import { useDownloads } from '../../hooks/useDownloads.js';
+import { useDownloads } from './useDownloads.js';
 import { useStore } from '../../hooks/useStore.js';
 import { fileSize } from '../../i18n/fileSize.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
@@ -12,7 +12,7 @@ import { RowCard } from '../ui/Card.jsx';
 import { Cover } from '../ui/Cover.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Section } from '../ui/Section.jsx';
-import { describeActivity } from './downloadWords.js';
+import { describeActivity } from './downloadLabels.js';
 
 const STACKED_SIZES = [52, 44, 36];
 const PEEK = 8;

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { identify } from '../../downloads/subjects.js';
-import { useDownloads } from '../../hooks/useDownloads.js';
+import { useDownloads } from './useDownloads.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useRemoveDownload } from './useRemoveDownload.js';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
-import { nameOf } from './downloadWords.js';
+import { nameOf } from './downloadLabels.js';
 
 /** Removes a subject's download. It asks first, unless that is one track that Undo can bring back. */
 export function useRemoveDownload() {

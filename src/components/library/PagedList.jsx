@@ -1,15 +1,15 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePagePadding } from '../../hooks/useLayout.js';
-import { useOnlyDownloads } from '../../hooks/useLibrary.js';
-import { usePagedList } from '../../hooks/usePagedList.js';
+import { useOnlyDownloads } from './useLibrary.js';
+import { usePagedList } from './usePagedList.js';
 import { useServices } from '../../hooks/useServices.js';
 import { TOUCH_SIZE } from '../../theme/metrics.js';
-import { Awaited } from '../ui/Awaited.jsx';
+import { QueryResult } from '../ui/QueryResult.jsx';
 import { PageList } from '../ui/PageList.jsx';
 import { NotDownloaded } from './EmptyLibrary.jsx';
-import { ListCompass } from './ListCompass.jsx';
-import { ListSlot } from './ListSlot.jsx';
+import { ScrollControls } from './ScrollControls.jsx';
+import { DeferredRow } from './DeferredRow.jsx';
 import { ListToolbar } from './ListToolbar.jsx';
 import { RefreshUnseen } from './RefreshUnseen.jsx';
 import { BlankRow } from './SubjectRow.jsx';
@@ -50,9 +50,9 @@ function SortedList({
     const { page, index } = locate(position);
     const item = page?.items[index];
     return (
-      <ListSlot position={position} blank={blank}>
+      <DeferredRow position={position} blank={blank}>
         {item && renderItem(item, position)}
-      </ListSlot>
+      </DeferredRow>
     );
   }
 
@@ -80,7 +80,7 @@ function SortedList({
     <View style={styles.fill}>
       {hasNewMusic && !scrolled && <RefreshUnseen onRefresh={refresh} />}
       {(scrolled || hasNewMusic) && (
-        <ListCompass
+        <ScrollControls
           topPosition={topPosition}
           initials={scrolled ? initials : undefined}
           onTop={scrolled && (() => scrollTo(0))}
@@ -117,9 +117,9 @@ function SortedList({
           </>
         }
         ListEmptyComponent={
-          <Awaited query={first} loading={loading}>
+          <QueryResult query={first} loading={loading}>
             {() => empty}
-          </Awaited>
+          </QueryResult>
         }
       />
     </View>

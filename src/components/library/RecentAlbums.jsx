@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useOnlyDownloads } from '../../hooks/useLibrary.js';
-import { useFirstPage } from '../../hooks/usePagedList.js';
-import { Awaited } from '../ui/Awaited.jsx';
+import { useOnlyDownloads } from './useLibrary.js';
+import { useFirstPage } from './usePagedList.js';
+import { QueryResult } from '../ui/QueryResult.jsx';
 import { AlbumShelf, SHELF_ALBUMS } from './AlbumShelf.jsx';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 import { RunningJob } from './RunningJob.jsx';
@@ -30,11 +30,11 @@ export function RecentAlbums() {
   return (
     <>
       {!fullRail && <RunningJob jobs={['scan']} />}
-      <Awaited query={recent} loading={shelf()}>
+      <QueryResult query={recent} loading={shelf()}>
         {page =>
           page.total > 0 ? shelf(page) : !onlyDownloads && <EmptyLibrary />
         }
-      </Awaited>
+      </QueryResult>
     </>
   );
 }

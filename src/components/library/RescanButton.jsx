@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { startScan } from '../../api/library.js';
-import { useLibrarySummary } from '../../hooks/useLibrary.js';
+import { startScan } from '../../library/libraryApi.js';
+import { useLibrarySummary } from './useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { Button } from '../ui/Button.jsx';
 

@@ -4,7 +4,7 @@ import {
   isUnderWay,
   useLibrarySummary,
   useOnlyDownloads,
-} from '../../hooks/useLibrary.js';
+} from './useLibrary.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { ProgressBar } from '../ui/Progress.jsx';
 import { Text } from '../ui/Text.jsx';

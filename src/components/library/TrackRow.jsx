@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useLiked } from '../../hooks/useLiked.js';
+import { useLiked } from '../listening/useLiked.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
 import { clockTime } from '../../i18n/durations.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';

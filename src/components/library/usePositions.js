@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import { useEffect, useMemo, useState } from 'react';
-import { PAGE_ITEMS } from '../../hooks/usePagedList.js';
+import { PAGE_ITEMS } from './usePagedList.js';
 
 const PART_ROWS = 25_000;
 // Long enough for the first screen of rows to fill in.

@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce.js';
 import { startTransition, useCallback, useEffect, useState } from 'react';
-import { pageOf } from '../../hooks/usePagedList.js';
+import { pageOf } from './usePagedList.js';
 import { useStore } from '../../hooks/useStore.js';
 import { createStore } from '../../storage/store.js';
 

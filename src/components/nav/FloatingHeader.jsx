@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR, RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
-import { Frost } from '../ui/Frost.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -17,7 +17,10 @@ export function FloatingHeader({ children }) {
   return (
     <>
       <View style={[styles.underStatusBar, { height: top }]} />
-      <Frost role="banner" style={[styles.bar, { top: top + BAR.topGap }]}>
+      <FrostedPanel
+        role="banner"
+        style={[styles.bar, { top: top + BAR.topGap }]}
+      >
         <Text
           variant="section"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
@@ -26,7 +29,7 @@ export function FloatingHeader({ children }) {
           {t('appName')}
         </Text>
         {children}
-      </Frost>
+      </FrostedPanel>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { BAR } from '../../theme/metrics.js';
-import { Frost } from '../ui/Frost.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { Text } from '../ui/Text.jsx';
 import { RailItem } from './RailItem.jsx';
 
@@ -11,7 +11,7 @@ export function SideRail({ places, currentName, onOpen, footer }) {
   const { t } = useTranslation();
   const { fullRail } = useLayout();
   return (
-    <Frost
+    <FrostedPanel
       role="navigation"
       aria-label={t('mainMenu')}
       style={[styles.rail, fullRail && styles.full]}
@@ -34,7 +34,7 @@ export function SideRail({ places, currentName, onOpen, footer }) {
         ))}
         {fullRail && <View style={styles.footer}>{footer}</View>}
       </ScrollView>
-    </Frost>
+    </FrostedPanel>
   );
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
-import { Frost } from '../ui/Frost.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -17,7 +17,7 @@ export function TabDock({ places, currentName, onOpen, leading }) {
   return (
     <View style={[styles.dock, { bottom }]}>
       {leading}
-      <Frost
+      <FrostedPanel
         role="navigation"
         aria-label={t('mainMenu')}
         style={styles.capsule}
@@ -45,7 +45,7 @@ export function TabDock({ places, currentName, onOpen, leading }) {
             </Tappable>
           );
         })}
-      </Frost>
+      </FrostedPanel>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useCurrentTrack, usePosition } from '../../hooks/usePlayer.js';
 import { shareOf } from '../../playback/playhead.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { Cover } from '../ui/Cover.jsx';
-import { Frost } from '../ui/Frost.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { ProgressRing } from '../ui/Progress.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 
@@ -39,14 +39,14 @@ export function DockDisc() {
       onPress={() => open('NowPlaying')}
       style={styles.round}
     >
-      <Frost style={[styles.round, styles.disc]}>
+      <FrostedPanel style={[styles.round, styles.disc]}>
         <Cover
           round
           artworkUrl={track.artworkUrl}
           name={track.albumTitle}
           size={SIZE - 10}
         />
-      </Frost>
+      </FrostedPanel>
       <Ring track={track} />
     </Tappable>
   );

@@ -7,12 +7,12 @@ import { BAR, RADIUS } from '../../theme/metrics.js';
 import { DevicesButton } from '../devices/DevicesButton.jsx';
 import { OutputButton } from '../speakers/OutputButton.jsx';
 import { Cover } from '../ui/Cover.jsx';
-import { Frost } from '../ui/Frost.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { TappableOver } from '../ui/TappableOver.jsx';
 import { Text } from '../ui/Text.jsx';
 import { HowPickedButton } from '../wave/HowPickedButton.jsx';
 import { ArtistOrStatus } from './ArtistOrStatus.jsx';
-import { LikeButton } from './LikeButton.jsx';
+import { LikeButton } from '../listening/LikeButton.jsx';
 import { Scrubber } from './Scrubber.jsx';
 import { LyricsButton, QueueButton, SleepButton } from './ToolButtons.jsx';
 import { TransportButtons } from './TransportButtons.jsx';
@@ -28,7 +28,7 @@ export function PlayerBar() {
     return null;
   }
   return (
-    <Frost role="region" aria-label={t('player')} style={styles.bar}>
+    <FrostedPanel role="region" aria-label={t('player')} style={styles.bar}>
       <TappableOver
         label={t('open', { title: track.title })}
         onPress={() => open('NowPlaying')}
@@ -63,7 +63,7 @@ export function PlayerBar() {
         {roomy && <SleepButton />}
         {roomy ? <VolumeControl style={styles.volume} /> : <MuteButton />}
       </View>
-    </Frost>
+    </FrostedPanel>
   );
 }
 

@@ -5,7 +5,7 @@ import { joinFacts } from '../../i18n/joinFacts.js';
 import { BAR, SECTION_GAP } from '../../theme/metrics.js';
 import { Heading, Text } from '../ui/Text.jsx';
 import { QueueRow } from './QueueRow.jsx';
-import { useContextWords } from './useContextWords.js';
+import { useContextLabel } from './useContextLabel.js';
 
 const SHOWN_ITEMS = 12;
 
@@ -14,7 +14,7 @@ export function UpNextColumn() {
   const { t } = useTranslation('player');
   const { items, index } = usePlayerState(state => state.queue);
   const hasFeed = usePlayerState(state => state.feed !== null);
-  const { kind, name } = useContextWords();
+  const { kind, name } = useContextLabel();
   if (items.length === 0) {
     return null;
   }

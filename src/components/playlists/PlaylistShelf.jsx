@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlaylists } from '../../hooks/usePlaylists.js';
+import { usePlaylists } from './usePlaylists.js';
 import { useSize } from '../../hooks/useSize.js';
 import { TILE_GAP, fitTiles } from '../library/AlbumTile.jsx';
 import { Card } from '../ui/Card.jsx';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { finishRatesQuery } from '../../api/wave.js';
+import { finishRatesQuery } from '../../wave/waveApi.js';
 import { useListener } from '../../hooks/useServices.js';
 import { Card } from '../ui/Card.jsx';
 import { ProgressBar } from '../ui/Progress.jsx';

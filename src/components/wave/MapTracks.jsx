@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLibraryItem } from '../../hooks/useLibrary.js';
+import { useLibraryItem } from '../library/useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { SubjectRow } from '../library/SubjectRow.jsx';
-import { Awaited } from '../ui/Awaited.jsx';
+import { QueryResult } from '../ui/QueryResult.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { LoadingRows } from '../ui/Loading.jsx';
@@ -35,12 +35,12 @@ function DetourRow({ track }) {
 export function ChosenTrack({ trackId }) {
   return (
     <RowCard aria-live="polite">
-      <Awaited
+      <QueryResult
         query={useLibraryItem('tracks', trackId)}
         loading={<LoadingRows count={1} />}
       >
         {track => <DetourRow track={track} />}
-      </Awaited>
+      </QueryResult>
     </RowCard>
   );
 }

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/theme.js';
 import { Text } from '../ui/Text.jsx';
-import { reasonWords } from './reasonWords.js';
+import { reasonLabels } from './reasonLabels.js';
 
 /** The weightiest reason as a headline, over the others. */
 export function Reasons({ details, reasons = [] }) {
   const styles = useStyles();
   const { t } = useTranslation('wave');
   const lines = details.map((reason, place) =>
-    reasonWords(t, reason, reasons[place]),
+    reasonLabels(t, reason, reasons[place]),
   );
   return (
     <View role="list" aria-label={t('picked.reasons')}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { WAVE_SETTING_VALUES } from '../../../protocol/wave.js';
 import { useStore } from '../../hooks/useStore.js';
-import { settingKey } from '../../wave/waveWords.js';
+import { settingKey } from '../../wave/waveLabels.js';
 import { PillGroup } from '../ui/PillGroup.jsx';
 
 /** Chooses the mood, activity or character that the store `settings` holds. */

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/index.js';
 import { PLAYER_COMMANDS } from '../../playback/commands.js';
 import { readLink } from './links.js';
-import { createStarts } from './starts.js';
+import { createStarts } from './musicStarter.js';
 
 const wordsOf = ({ error, text, values }) =>
   error

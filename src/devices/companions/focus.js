@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { createStore } from '../../storage/store.js';
-import { feelIn } from './feel.js';
+import { feelIn } from './moodAndActivity.js';
 
 const isFeel = fields => isEqual(feelIn(fields), fields);
 

@@ -1,6 +1,6 @@
 import { tidyCode } from '../../../protocol/accounts.js';
 import { readServerAddress } from '../../account/serverAddress.js';
-import { feelIn } from './feel.js';
+import { feelIn } from './moodAndActivity.js';
 
 const LINK = /^woodnote:\/\/([\w-]+)(?:\/([\w-]*))?\/?(?:\?([^#]*))?(?:#|$)/i;
 const LINK_MAX_CHARS = 2000;

@@ -1,5 +1,5 @@
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
-import { reportPlaying } from '../../api/party.js';
+import { reportPlaying } from './partyApi.js';
 import { upcoming } from '../../playback/queue.js';
 import { createWaveFeed, newFeedState } from '../../wave/waveFeed.js';
 

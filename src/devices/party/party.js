@@ -1,4 +1,4 @@
-import * as requests from '../../api/party.js';
+import * as requests from './partyApi.js';
 import { createHosting } from './hosting.js';
 import { createPartyState } from './partyState.js';
 

@@ -1,4 +1,4 @@
-import { fetchParty } from '../../api/party.js';
+import { fetchParty } from './partyApi.js';
 import { createStore } from '../../storage/store.js';
 
 const POLL_MS = 3000;

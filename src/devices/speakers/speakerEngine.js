@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import { CAST_TRACKS_MAX } from '../../../protocol/speakers.js';
 import { createEvents } from '../../storage/events.js';
-import { openCastLine } from './castLine.js';
+import { openCastLine } from './castConnection.js';
 import { followSpeaker } from './followSpeaker.js';
 import { createSpeakerVolume } from './speakerVolume.js';
 

@@ -1,5 +1,5 @@
 import { isUnreachable } from '../../api/ApiError.js';
-import { beginCast, leaveCast, rejoinCast } from '../../api/speakers.js';
+import { beginCast, leaveCast, rejoinCast } from './speakersApi.js';
 import { createStore } from '../../storage/store.js';
 import { createSpeakerEngine } from './speakerEngine.js';
 

@@ -1,6 +1,6 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
 import { answer, createAttempt } from './attempt.js';
-import { takeUp } from './takeUp.js';
+import { takeUp } from './resumePlayback.js';
 
 const NOTICES = { playing: 'devices:arrived', blocked: 'devices:blockedHere' };
 /** A sender that gives up at its last moment is heard here a little later. */

@@ -1,7 +1,7 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
 import { createAttempt, hearOutcomes, showOutcome } from './attempt.js';
 import { createCallOff } from './callOff.js';
-import { packPlayback } from './playbackInTransit.js';
+import { packPlayback } from './packPlayback.js';
 
 /** Engines report their position at least this often. */
 const REPORT_AGE_MAX_MS = 1000;

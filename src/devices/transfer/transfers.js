@@ -1,7 +1,7 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
 import { createStore } from '../../storage/store.js';
 import { answer, createAttempt, hearOutcomes, showOutcome } from './attempt.js';
-import { createHints } from './hints.js';
+import { createHints } from './prefetchHints.js';
 import { receive } from './receiving.js';
 import { createSender } from './sending.js';
 

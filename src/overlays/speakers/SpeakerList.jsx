@@ -4,7 +4,7 @@ import Speaker from 'lucide-react-native/icons/speaker';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { listSpeakers } from '../../api/speakers.js';
+import { listSpeakers } from '../../devices/speakers/speakersApi.js';
 import { useSpeaker } from '../../components/speakers/useSpeaker.js';
 import { RadioRow } from '../../components/ui/RadioRow.jsx';
 import { Row } from '../../components/ui/Row.jsx';

@@ -6,7 +6,7 @@ import {
   checkLength,
   cutOff,
   noSpace,
-} from '../../downloads/wholeFile.js';
+} from '../../downloads/downloadChecks.js';
 
 // Downloads leave this much free, so that the phone can still save likes and photos.
 const RESERVE_BYTES = 200_000_000;

@@ -7,7 +7,7 @@ import {
   checkLength,
   cutOff,
   noSpace,
-} from '../../downloads/wholeFile.js';
+} from '../../downloads/downloadChecks.js';
 import { connectTo } from './browserDatabase.js';
 import { watchedRequest } from './watchedRequest.js';
 

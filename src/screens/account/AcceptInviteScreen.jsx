@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { readServerAddress } from '../../account/serverAddress.js';
-import { acceptInvite } from '../../api/auth.js';
-import { DoorwayForm } from '../../components/account/DoorwayForm.jsx';
+import { acceptInvite } from '../../account/accountApi.js';
+import { AuthForm } from '../../components/account/AuthForm.jsx';
 import {
   NewPasswordField,
   UsernameField,
@@ -46,7 +46,7 @@ export default function AcceptInviteScreen({ navigation, route }) {
   );
 
   return (
-    <DoorwayForm leadIn={leadIn} title={t('invite.title')}>
+    <AuthForm leadIn={leadIn} title={t('invite.title')}>
       <AlreadySignedIn url={url} />
       <TextField
         control={form.control}
@@ -76,6 +76,6 @@ export default function AcceptInviteScreen({ navigation, route }) {
       {url === platform.ownServerUrl && (
         <OpenInAppButton place="invite" code={route.params?.code} />
       )}
-    </DoorwayForm>
+    </AuthForm>
   );
 }

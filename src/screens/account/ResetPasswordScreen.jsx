@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { resetPassword } from '../../api/auth.js';
-import { DoorwayForm } from '../../components/account/DoorwayForm.jsx';
+import { resetPassword } from '../../account/accountApi.js';
+import { AuthForm } from '../../components/account/AuthForm.jsx';
 import { NewPasswordField } from '../../components/account/LoginFields.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { FieldNote } from '../../components/ui/TextField.jsx';
@@ -18,10 +18,10 @@ export default function ResetPasswordScreen({ route }) {
     account.signIn(url, resetPassword, { ...fields, code: route.params.code }),
   );
   return (
-    <DoorwayForm leadIn={leadIn} title={t('reset.title')}>
+    <AuthForm leadIn={leadIn} title={t('reset.title')}>
       <NewPasswordField control={form.control} onSubmitEditing={submit} />
       <FieldNote error={failure} />
       <Button title={t('reset.submit')} busy={busy} onPress={submit} />
-    </DoorwayForm>
+    </AuthForm>
   );
 }

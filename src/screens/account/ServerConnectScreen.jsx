@@ -1,7 +1,7 @@
 import Server from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
 import { shortAddress } from '../../account/serverAddress.js';
-import { DoorwayForm } from '../../components/account/DoorwayForm.jsx';
+import { AuthForm } from '../../components/account/AuthForm.jsx';
 import { ServerAddressForm } from '../../components/account/ServerAddressForm.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Row } from '../../components/ui/Row.jsx';
@@ -26,7 +26,7 @@ export default function ServerConnectScreen({ navigation, route }) {
   }
 
   return (
-    <DoorwayForm leadIn={t('connect.leadIn')} title={t('connect.title')}>
+    <AuthForm leadIn={t('connect.leadIn')} title={t('connect.title')}>
       {(isLooking || servers.length > 0) && (
         <RowGroup label={t('connect.nearby')}>
           {servers.map(server => (
@@ -56,6 +56,6 @@ export default function ServerConnectScreen({ navigation, route }) {
         hint={t('connect.addressHint')}
         onFound={choose}
       />
-    </DoorwayForm>
+    </AuthForm>
   );
 }

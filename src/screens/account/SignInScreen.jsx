@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { logIn } from '../../api/auth.js';
-import { DoorwayForm } from '../../components/account/DoorwayForm.jsx';
+import { logIn } from '../../account/accountApi.js';
+import { AuthForm } from '../../components/account/AuthForm.jsx';
 import {
   CurrentPasswordField,
   UsernameField,
@@ -23,7 +23,7 @@ export default function SignInScreen({ navigation }) {
   );
 
   return (
-    <DoorwayForm leadIn={leadIn} title={t('signIn.title')}>
+    <AuthForm leadIn={leadIn} title={t('signIn.title')}>
       <AlreadySignedIn url={url} />
       <UsernameField
         control={form.control}
@@ -38,6 +38,6 @@ export default function SignInScreen({ navigation }) {
         title={t('signIn.haveInvite')}
         onPress={() => navigation.replace('AcceptInvite')}
       />
-    </DoorwayForm>
+    </AuthForm>
   );
 }

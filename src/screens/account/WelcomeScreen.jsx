@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { enterDemo } from '../../api/auth.js';
-import { Doorway } from '../../components/account/Doorway.jsx';
+import { enterDemo } from '../../account/accountApi.js';
+import { AuthLayout } from '../../components/account/AuthLayout.jsx';
 import { ServerRow } from '../../components/account/ServerRow.jsx';
 import { Wordmark } from '../../components/account/Wordmark.jsx';
 import { Button } from '../../components/ui/Button.jsx';
@@ -41,7 +41,7 @@ export default function WelcomeScreen({ navigation }) {
   }
 
   return (
-    <Doorway header={<Wordmark />}>
+    <AuthLayout header={<Wordmark />}>
       {servers.length > 0 && (
         <View>
           {servers.map(server => (
@@ -71,7 +71,7 @@ export default function WelcomeScreen({ navigation }) {
       <Text variant="caption" tone="secondary" style={styles.privacy}>
         {t('welcome.privacy')}
       </Text>
-    </Doorway>
+    </AuthLayout>
   );
 }
 

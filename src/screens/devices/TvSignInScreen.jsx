@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { approveTv } from '../../api/devices.js';
+import { approveTv } from '../../devices/devicesApi.js';
 import { CodeForm } from '../../components/devices/CodeForm.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Text } from '../../components/ui/Text.jsx';

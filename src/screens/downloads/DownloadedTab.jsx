@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
-import { useDownloads } from '../../hooks/useDownloads.js';
+import { useDownloads } from '../../components/downloads/useDownloads.js';
 import { CollectionRow, KINDS_WITH_A_PAGE } from './downloadRows.jsx';
 import { usePlayDownloads } from './usePlayDownloads.js';
 

@@ -9,7 +9,7 @@ import { PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { GroupHeading, Heading, Text } from '../../components/ui/Text.jsx';
-import { useDownloads } from '../../hooks/useDownloads.js';
+import { useDownloads } from '../../components/downloads/useDownloads.js';
 import { useListener } from '../../hooks/useServices.js';
 import { fileSize } from '../../i18n/fileSize.js';
 import { DownloadOptions } from './DownloadOptions.jsx';

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { describeCounts } from '../../components/downloads/downloadWords.js';
+import { describeCounts } from '../../components/downloads/downloadLabels.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { WAVE_SIZES } from '../../downloads/downloadSettings.js';
 import { WAVE } from '../../downloads/subjects.js';
-import { useDownloads } from '../../hooks/useDownloads.js';
+import { useDownloads } from '../../components/downloads/useDownloads.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeActivity } from '../../components/downloads/downloadWords.js';
+import { describeActivity } from '../../components/downloads/downloadLabels.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Card } from '../../components/ui/Card.jsx';
 import { Text } from '../../components/ui/Text.jsx';

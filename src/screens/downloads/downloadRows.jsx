@@ -7,7 +7,7 @@ import { DownloadedMark } from '../../components/downloads/DownloadedMark.jsx';
 import {
   describeCounts,
   nameOf,
-} from '../../components/downloads/downloadWords.js';
+} from '../../components/downloads/downloadLabels.js';
 import { useRemoveDownload } from '../../components/downloads/useRemoveDownload.js';
 import { SubjectRow } from '../../components/library/SubjectRow.jsx';
 import { Button } from '../../components/ui/Button.jsx';
@@ -15,7 +15,10 @@ import { Cover } from '../../components/ui/Cover.jsx';
 import { Row, RowButton } from '../../components/ui/Row.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { subjectOf } from '../../downloads/subjects.js';
-import { useDownloadState, useDownloads } from '../../hooks/useDownloads.js';
+import {
+  useDownloadState,
+  useDownloads,
+} from '../../components/downloads/useDownloads.js';
 import { useListener } from '../../hooks/useServices.js';
 import { fileSize } from '../../i18n/fileSize.js';
 import { joinFacts } from '../../i18n/joinFacts.js';

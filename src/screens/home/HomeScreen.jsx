@@ -8,7 +8,7 @@ import { Page } from '../../components/ui/Page.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useLibrarySummary } from '../../hooks/useLibrary.js';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
 

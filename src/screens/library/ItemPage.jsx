@@ -2,10 +2,13 @@ import Disc from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
 import { NotDownloaded } from '../../components/library/EmptyLibrary.jsx';
 import { LoadingDetails } from '../../components/library/LoadingDetails.jsx';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
-import { useLibraryItem, useOnlyDownloads } from '../../hooks/useLibrary.js';
+import {
+  useLibraryItem,
+  useOnlyDownloads,
+} from '../../components/library/useLibrary.js';
 
 export function GoneNotice() {
   const { t } = useTranslation('library');
@@ -26,7 +29,7 @@ export function QueriedPage({ query, children }) {
       {isGone ? (
         <GoneNotice />
       ) : (
-        <Awaited query={query} loading={<LoadingDetails />} />
+        <QueryResult query={query} loading={<LoadingDetails />} />
       )}
     </Page>
   );

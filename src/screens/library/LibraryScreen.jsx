@@ -6,7 +6,7 @@ import { IconButton } from '../../components/ui/IconButton.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { useLayout, usePagePadding } from '../../hooks/useLayout.js';
-import { useLibrarySummary } from '../../hooks/useLibrary.js';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { BAR, GUTTER } from '../../theme/metrics.js';
 import { DownloadedTab } from '../downloads/DownloadedTab.jsx';

@@ -10,8 +10,8 @@ import { Cover } from '../../components/ui/Cover.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
-import { useFirstPage } from '../../hooks/usePagedList.js';
-import { useSorting } from '../../hooks/useSorting.js';
+import { useFirstPage } from '../../components/library/usePagedList.js';
+import { useSorting } from '../../components/library/useSorting.js';
 import { GoneNotice } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 

@@ -3,15 +3,18 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { fetchExport, signDeviceOut } from '../../api/household.js';
+import { fetchExport, signDeviceOut } from '../../account/householdApi.js';
 import { DEVICE_ICONS } from '../../components/account/deviceIcons.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { LoadingRows } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
-import { useHousehold, useHouseholdChange } from '../../hooks/useHousehold.js';
+import {
+  useHousehold,
+  useHouseholdChange,
+} from '../../components/members/useHousehold.js';
 import { useListener } from '../../hooks/useServices.js';
 
 function DeviceRow({ device: { id, name, kind, lastUsedAt } }) {
@@ -90,11 +93,11 @@ export default function AccountScreen() {
         />
       </RowGroup>
       <RowGroup label={t('devices')}>
-        <Awaited query={devices} loading={<LoadingRows count={2} />}>
+        <QueryResult query={devices} loading={<LoadingRows count={2} />}>
           {all =>
             all.map(device => <DeviceRow key={device.id} device={device} />)
           }
-        </Awaited>
+        </QueryResult>
       </RowGroup>
     </Page>
   );

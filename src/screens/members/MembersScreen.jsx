@@ -2,12 +2,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
-import { revokeInvite } from '../../api/household.js';
+import { revokeInvite } from '../../account/householdApi.js';
 import {
   spacedCode,
   useShowInvite,
 } from '../../components/members/useShowInvite.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
@@ -15,7 +15,10 @@ import { LoadingRows } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
-import { useHousehold, useHouseholdChange } from '../../hooks/useHousehold.js';
+import {
+  useHousehold,
+  useHouseholdChange,
+} from '../../components/members/useHousehold.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 
@@ -87,18 +90,18 @@ function Household({ folders }) {
   return (
     <>
       <RowGroup label={t('people')}>
-        <Awaited query={members} loading={<LoadingRows count={2} />}>
+        <QueryResult query={members} loading={<LoadingRows count={2} />}>
           {all =>
             all.map(member => (
               <MemberRow key={member.id} member={member} folders={folders} />
             ))
           }
-        </Awaited>
+        </QueryResult>
       </RowGroup>
       {members.data && (
-        <Awaited query={invites} loading={null}>
+        <QueryResult query={invites} loading={null}>
           {all => <OpenInvites invites={all} />}
-        </Awaited>
+        </QueryResult>
       )}
       <Button
         icon={UserRoundPlus}
@@ -121,7 +124,9 @@ export default function MembersScreen() {
           caption={t('ownerOnlyHint')}
         />
       ) : (
-        <Awaited query={folders}>{all => <Household folders={all} />}</Awaited>
+        <QueryResult query={folders}>
+          {all => <Household folders={all} />}
+        </QueryResult>
       )}
     </Page>
   );

@@ -9,14 +9,14 @@ import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
 import { ShownTrack } from '../../components/party/ShownTrack.jsx';
 import { useParty, usePartyQuery } from '../../components/party/useParty.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Icon } from '../../components/ui/Icon.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
-import { useSearch } from '../../hooks/useLibrary.js';
-import { useFirstPage } from '../../hooks/usePagedList.js';
+import { useSearch } from '../../components/library/useLibrary.js';
+import { useFirstPage } from '../../components/library/usePagedList.js';
 import { useListener } from '../../hooks/useServices.js';
 import { SearchField, TYPING_PAUSE_MS } from '../search/SearchField.jsx';
 
@@ -53,7 +53,9 @@ function Choices({ title, query, tracks, empty }) {
           <GroupHeading style={styles.title}>{title}</GroupHeading>
         ) : null
       }
-      ListEmptyComponent={<Awaited query={query}>{() => empty}</Awaited>}
+      ListEmptyComponent={
+        <QueryResult query={query}>{() => empty}</QueryResult>
+      }
     />
   );
 }

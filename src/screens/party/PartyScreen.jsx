@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePartyQuery } from '../../components/party/useParty.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { JoinParty } from './JoinParty.jsx';
 import { PartyRoom } from './PartyRoom.jsx';
@@ -15,7 +15,7 @@ export default function PartyScreen({ route }) {
   }
   return (
     <Page narrow title={t('join.title')}>
-      <Awaited query={query}>{() => <JoinParty code={code} />}</Awaited>
+      <QueryResult query={query}>{() => <JoinParty code={code} />}</QueryResult>
     </Page>
   );
 }

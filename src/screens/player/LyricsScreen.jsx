@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { LyricLines } from '../../components/player/LyricLines.jsx';
 import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useLyrics } from '../../hooks/useLyrics.js';
+import { useLyrics } from '../../components/player/useLyrics.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { GUTTER } from '../../theme/metrics.js';
 import { PlayerFooter } from './PlayerFooter.jsx';
@@ -46,9 +46,9 @@ function TrackLyrics({ track }) {
     </Loading>
   );
   return (
-    <Awaited query={query} loading={loading}>
+    <QueryResult query={query} loading={loading}>
       {lines => <LyricLines lines={lines} scale={scale} onSeek={player.seek} />}
-    </Awaited>
+    </QueryResult>
   );
 }
 

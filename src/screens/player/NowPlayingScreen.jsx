@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
-import { useContextWords } from '../../components/player/useContextWords.js';
+import { useContextLabel } from '../../components/player/useContextLabel.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { BAR, GUTTER } from '../../theme/metrics.js';
 import { Controls } from './nowPlaying/Controls.jsx';
@@ -10,7 +10,7 @@ import { PullSheet } from './nowPlaying/PullSheet.jsx';
 import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 
 export default function NowPlayingScreen() {
-  const { kind, name } = useContextWords();
+  const { kind, name } = useContextLabel();
   const layout = useLayout().upright ? stacked : sideBySide;
   return (
     <PlayerScreenFrame>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { PlayerBar } from '../../components/player/PlayerBar.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
 import { PlayButton } from '../../components/player/TransportButtons.jsx';
-import { Frost } from '../../components/ui/Frost.jsx';
+import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 
@@ -12,10 +12,10 @@ export function PlayerFooter({ track }) {
     return <PlayerBar />;
   }
   return (
-    <Frost style={styles.strip}>
+    <FrostedPanel style={styles.strip}>
       <Scrubber track={track} style={styles.scrubber} />
       <PlayButton size={48} />
-    </Frost>
+    </FrostedPanel>
   );
 }
 

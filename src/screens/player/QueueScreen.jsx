@@ -6,7 +6,7 @@ import {
   RepeatButton,
   ShuffleButton,
 } from '../../components/player/TransportButtons.jsx';
-import { useContextWords } from '../../components/player/useContextWords.js';
+import { useContextLabel } from '../../components/player/useContextLabel.js';
 import { SaveQueueButton } from '../../components/playlists/SaveQueueButton.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
@@ -23,7 +23,7 @@ function Summary() {
   const { clearUpcoming } = usePlayer();
   const { items, index } = usePlayerState(state => state.queue);
   const hasFeed = usePlayerState(state => state.feed !== null);
-  const { kind, name } = useContextWords();
+  const { kind, name } = useContextLabel();
   const tracks = items.map(item => item.track);
   const facts = joinFacts(
     kind,

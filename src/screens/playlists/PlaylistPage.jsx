@@ -1,10 +1,13 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
-import { useOnlyDownloads } from '../../hooks/useLibrary.js';
-import { usePlaylist, usePlaylistEntries } from '../../hooks/usePlaylists.js';
+import { useOnlyDownloads } from '../../components/library/useLibrary.js';
+import {
+  usePlaylist,
+  usePlaylistEntries,
+} from '../../components/playlists/usePlaylists.js';
 import { QueriedPage } from '../library/ItemPage.jsx';
 
 /** Loads a playlist and its first entries side by side, then draws `Content` with them. */
@@ -29,7 +32,7 @@ export function PlaylistPage({ id, Content }) {
 export function NoEntries({ query }) {
   const { t } = useTranslation('playlists');
   return (
-    <Awaited query={query}>
+    <QueryResult query={query}>
       {() => (
         <Notice
           icon={ListMusic}
@@ -37,6 +40,6 @@ export function NoEntries({ query }) {
           caption={t('noTracksHint')}
         />
       )}
-    </Awaited>
+    </QueryResult>
   );
 }

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewPlaylistRow } from '../../components/playlists/NewPlaylistRow.jsx';
 import { PlaylistRow } from '../../components/playlists/PlaylistRow.jsx';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useOnline } from '../../hooks/useOnline.js';
-import { usePlaylists } from '../../hooks/usePlaylists.js';
+import { usePlaylists } from '../../components/playlists/usePlaylists.js';
 import { useListener } from '../../hooks/useServices.js';
 
 export function PlaylistsTab() {
@@ -43,7 +43,7 @@ export function PlaylistsTab() {
       keyExtractor={({ id }) => id}
       ListHeaderComponent={online ? <NewPlaylistRow onName={create} /> : null}
       ListEmptyComponent={
-        <Awaited query={query}>
+        <QueryResult query={query}>
           {() => (
             <Notice
               icon={ListMusic}
@@ -51,7 +51,7 @@ export function PlaylistsTab() {
               caption={t(`${empty}Hint`)}
             />
           )}
-        </Awaited>
+        </QueryResult>
       }
     />
   );

@@ -5,14 +5,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useSearch } from '../../hooks/useLibrary.js';
+import { useSearch } from '../../components/library/useLibrary.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { RESULT_KINDS, resultRows } from './resultRows.js';
 
@@ -85,7 +85,7 @@ export function SearchResults({ text, onChoose }) {
         renderItem={renderRow}
         keyboardDismissMode={KEYBOARD_DISMISS}
         ListEmptyComponent={
-          <Awaited query={search.isPlaceholderData ? {} : search}>
+          <QueryResult query={search.isPlaceholderData ? {} : search}>
             {() => (
               <Notice
                 role="status"
@@ -94,7 +94,7 @@ export function SearchResults({ text, onChoose }) {
                 caption={t('search.noneHint')}
               />
             )}
-          </Awaited>
+          </QueryResult>
         }
       />
     </>

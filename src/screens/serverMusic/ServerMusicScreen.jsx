@@ -4,8 +4,8 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fetchFolders, fetchProblems } from '../../api/library.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { fetchFolders, fetchProblems } from '../../library/libraryApi.js';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page, PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
@@ -57,9 +57,9 @@ function Report({ folders }) {
           </View>
         }
         ListEmptyComponent={
-          <Awaited query={problems}>
+          <QueryResult query={problems}>
             {() => <Row icon={CircleCheck} title={t('server.noProblems')} />}
-          </Awaited>
+          </QueryResult>
         }
       />
     </PageFrame>
@@ -85,7 +85,7 @@ export default function ServerMusicScreen() {
           caption={t('server.ownerOnlyHint')}
         />
       ) : (
-        <Awaited query={folders} />
+        <QueryResult query={folders} />
       )}
     </Page>
   );

@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RunningJob } from '../../components/library/RunningJob.jsx';
 import { RescanButton } from '../../components/library/RescanButton.jsx';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Card, RowCard } from '../../components/ui/Card.jsx';
 import { LoadingRows } from '../../components/ui/Loading.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { Text } from '../../components/ui/Text.jsx';
-import { useLibrarySummary } from '../../hooks/useLibrary.js';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 
 const COUNTED = ['tracks', 'albums', 'artists'];
 
 export function ServerSummary() {
   const { t } = useTranslation('library');
   return (
-    <Awaited query={useLibrarySummary()} loading={<LoadingRows count={2} />}>
+    <QueryResult
+      query={useLibrarySummary()}
+      loading={<LoadingRows count={2} />}
+    >
       {summary => (
         <View style={styles.cards}>
           <Card tinted style={styles.summary}>
@@ -52,7 +55,7 @@ export function ServerSummary() {
           )}
         </View>
       )}
-    </Awaited>
+    </QueryResult>
   );
 }
 

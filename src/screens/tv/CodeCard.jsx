@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Frost } from '../../components/ui/Frost.jsx';
+import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
 import { QrCode } from '../../components/ui/QrCode.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { RADIUS } from '../../theme/metrics.js';
@@ -7,7 +7,7 @@ import { RADIUS } from '../../theme/metrics.js';
 /** A code to read from across the room, beside the QR code of its `link`. */
 export function CodeCard({ label, code, link, qrLabel, caption, qrSize }) {
   return (
-    <Frost role="group" aria-label={label} style={styles.card}>
+    <FrostedPanel role="group" aria-label={label} style={styles.card}>
       <QrCode text={link} label={qrLabel} size={qrSize} />
       <View style={styles.words}>
         <Text variant="label" tone="secondary">
@@ -20,7 +20,7 @@ export function CodeCard({ label, code, link, qrLabel, caption, qrSize }) {
           {caption}
         </Text>
       </View>
-    </Frost>
+    </FrostedPanel>
   );
 }
 

@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
-import { useLibrarySummary } from '../../hooks/useLibrary.js';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener, useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ShownTrack } from '../../components/party/ShownTrack.jsx';
-import { LikeButton } from '../../components/player/LikeButton.jsx';
+import { LikeButton } from '../../components/listening/LikeButton.jsx';
 import { LyricLines } from '../../components/player/LyricLines.jsx';
-import { useContextWords } from '../../components/player/useContextWords.js';
+import { useContextLabel } from '../../components/player/useContextLabel.js';
 import { GroupHeading } from '../../components/ui/Text.jsx';
-import { useLyrics } from '../../hooks/useLyrics.js';
+import { useLyrics } from '../../components/player/useLyrics.js';
 import { useCurrentTrack, usePlayerState } from '../../hooks/usePlayer.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { TvColumns } from './TvFrame.jsx';
@@ -40,7 +40,7 @@ function LyricsOrUpNext({ track }) {
 
 export function TvNowPlaying({ goHome }) {
   const track = useCurrentTrack();
-  const { kind, name } = useContextWords();
+  const { kind, name } = useContextLabel();
   useEffect(() => {
     if (!track) {
       goHome();

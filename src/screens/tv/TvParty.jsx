@@ -6,7 +6,7 @@ import {
   useCredit,
   usePartyQuery,
 } from '../../components/party/useParty.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { playsParty } from '../../devices/party/hosting.js';
@@ -92,7 +92,7 @@ export function TvParty({ goHome }) {
     <PartyMode party={query.data} />
   ) : (
     <TvFrame style={styles.middle}>
-      <Awaited query={query}>{() => null}</Awaited>
+      <QueryResult query={query}>{() => null}</QueryResult>
     </TvFrame>
   );
 }

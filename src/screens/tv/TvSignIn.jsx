@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TV_CODE_MINUTES } from '../../../protocol/devices.js';
 import { Wordmark } from '../../components/account/Wordmark.jsx';
 import { Button } from '../../components/ui/Button.jsx';
-import { Frost } from '../../components/ui/Frost.jsx';
+import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
@@ -41,7 +41,7 @@ function Code({ onRetry }) {
 
   if (error) {
     return (
-      <Frost>
+      <FrostedPanel>
         <Notice
           role="alert"
           title={t('signIn.failed')}
@@ -49,7 +49,7 @@ function Code({ onRetry }) {
         >
           <Button compact title={t('common:retry')} onPress={onRetry} />
         </Notice>
-      </Frost>
+      </FrostedPanel>
     );
   }
   return code ? (

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { pickQuery } from '../../api/wave.js';
+import { pickQuery } from '../../wave/waveApi.js';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';

@@ -5,8 +5,8 @@ import Music from 'lucide-react-native/icons/music';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { keepOutsQuery } from '../../api/wave.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { keepOutsQuery } from '../../wave/waveApi.js';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
@@ -41,7 +41,7 @@ export default function KeptOutScreen() {
   const query = useQuery(keepOutsQuery(useListener().api));
   return (
     <Page narrow title={t('keptOut.title')}>
-      <Awaited query={query}>
+      <QueryResult query={query}>
         {({ items }) =>
           items.length > 0 ? (
             <RowGroup label={t('keptOut.label')}>
@@ -57,7 +57,7 @@ export default function KeptOutScreen() {
             />
           )
         }
-      </Awaited>
+      </QueryResult>
     </Page>
   );
 }

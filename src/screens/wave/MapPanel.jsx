@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tasteMapQuery } from '../../api/wave.js';
-import { Awaited } from '../../components/ui/Awaited.jsx';
+import { tasteMapQuery } from '../../wave/waveApi.js';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { MapLegend } from '../../components/wave/map/MapLegend.jsx';
 import { TasteMap } from '../../components/wave/map/TasteMap.jsx';
@@ -25,7 +25,7 @@ export function MapPanel({ pick }) {
   );
   return (
     <View style={[styles.mapPanel, wide && styles.fill]}>
-      <Awaited query={mapQuery} loading={blank}>
+      <QueryResult query={mapQuery} loading={blank}>
         {map =>
           pick ? (
             <TasteMap
@@ -40,7 +40,7 @@ export function MapPanel({ pick }) {
             blank
           )
         }
-      </Awaited>
+      </QueryResult>
       <MapLegend />
       {chosen && (
         <View style={wide && styles.overMap}>

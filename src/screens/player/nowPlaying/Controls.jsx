@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
 import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
-import { LikeButton } from '../../../components/player/LikeButton.jsx';
+import { LikeButton } from '../../../components/listening/LikeButton.jsx';
 import { Scrubber } from '../../../components/player/Scrubber.jsx';
 import {
   LyricsButton,

@@ -2,7 +2,7 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Cover } from '../../../components/ui/Cover.jsx';
-import { Frost } from '../../../components/ui/Frost.jsx';
+import { FrostedPanel } from '../../../components/ui/FrostedPanel.jsx';
 import { Icon } from '../../../components/ui/Icon.jsx';
 import { TappableOver } from '../../../components/ui/TappableOver.jsx';
 import { Text } from '../../../components/ui/Text.jsx';
@@ -22,7 +22,7 @@ export function NextPill() {
       onPress={() => open('Queue')}
       style={styles.press}
     >
-      <Frost style={styles.pill}>
+      <FrostedPanel style={styles.pill}>
         {track && (
           <>
             <Cover
@@ -46,7 +46,7 @@ export function NextPill() {
           {track?.title ?? t(hasFeed ? 'findingNext' : 'nothingNext')}
         </Text>
         <Icon glyph={ListMusic} size={20} />
-      </Frost>
+      </FrostedPanel>
     </TappableOver>
   );
 }

@@ -10,7 +10,7 @@ import { useGoBack } from '../../../hooks/useGoBack.js';
 import { useOpenScreen } from '../../../hooks/useOpenScreen.js';
 import { useSize } from '../../../hooks/useSize.js';
 import { TIMING } from '../../../theme/motion.js';
-import { reachOf } from './reach.js';
+import { projectDrag } from './projectDrag.js';
 
 const CLOSE_REACH = 180;
 const QUEUE_REACH = -90;
@@ -39,7 +39,7 @@ export function PullSheet({ children }) {
     .failOffsetX([-24, 24])
     .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isComplete) => {
-      const reach = isComplete ? reachOf(translationY, velocityY) : 0;
+      const reach = isComplete ? projectDrag(translationY, velocityY) : 0;
       if (reach > CLOSE_REACH) {
         close();
         return;

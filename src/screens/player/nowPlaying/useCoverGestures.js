@@ -5,10 +5,10 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useLiked } from '../../../hooks/useLiked.js';
+import { useLiked } from '../../../components/listening/useLiked.js';
 import { usePlayer } from '../../../hooks/usePlayer.js';
 import { TIMING } from '../../../theme/motion.js';
-import { reachOf } from './reach.js';
+import { projectDrag } from './projectDrag.js';
 
 const SKIP_REACH = 90;
 const WIND_STEP_MS = 5000;
@@ -40,7 +40,7 @@ export function useCoverGestures(track, size) {
     .activeOffsetX([-14, 14])
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, isComplete) => {
-      const reach = isComplete ? reachOf(translationX, velocityX) : 0;
+      const reach = isComplete ? projectDrag(translationX, velocityX) : 0;
       offset.set(withTiming(0, TIMING.open));
       if (reach < -SKIP_REACH) {
         player.next();

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { useListener } from '../../hooks/useServices.js';
+
+/** A query for `[{ timeMs, text }]`, where `timeMs` is null in untimed lyrics. */
+export function useLyrics(trackId) {
+  const { downloads } = useListener();
+  return useQuery({
+    queryKey: ['lyrics', trackId],
+    queryFn: ({ signal }) => downloads.fetchLyrics(trackId, signal),
+    select: ({ lines }) => lines,
+  });
+}

@@ -1,0 +1,69 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
+import { useLibrarySource } from '../library/useLibrary.js';
+import { useListener } from '../../hooks/useServices.js';
+
+function usePlaylistSource() {
+  const { name } = useLibrarySource();
+  return {
+    name,
+    source: useListener().playlists.sources[name],
+    // Other devices and members change playlists, so each visit asks again.
+    options: (...key) => ({
+      queryKey: playlistsKey(name, ...key),
+      staleTime: 0,
+    }),
+  };
+}
+
+/** The listener's own, then those that others share. */
+export function usePlaylists() {
+  const { name, source, options } = usePlaylistSource();
+  return useQuery({
+    ...options('all'),
+    queryFn: ({ signal }) => source.list(signal),
+    meta: { saved: name === 'server' },
+  });
+}
+
+export function usePlaylist(id) {
+  const { source, options } = usePlaylistSource();
+  return useQuery({
+    ...options(id, 'summary'),
+    queryFn: ({ signal }) => source.one(id, signal),
+  });
+}
+
+// An edit on another device can push an entry onto the next page as well.
+const loadedEntries = ({ pages }) =>
+  uniqBy(
+    pages.flatMap(({ items }) => items),
+    'entryId',
+  );
+
+/** Its data is the entries loaded so far; `loadMore` brings the next page. */
+export function usePlaylistEntries(id) {
+  const { source, options } = usePlaylistSource();
+  const query = useInfiniteQuery({
+    ...options(id, 'entries'),
+    queryFn: ({ pageParam, signal }) =>
+      source.entries(
+        id,
+        { offset: pageParam, limit: ENTRIES_PER_PAGE },
+        signal,
+      ),
+    initialPageParam: 0,
+    getNextPageParam({ total }, pages) {
+      const loaded = sumBy(pages, 'items.length');
+      return loaded < total ? loaded : null;
+    },
+    select: loadedEntries,
+  });
+  return {
+    query,
+    loadMore: () =>
+      query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,113 @@
+import { isUnreachable } from '../api/ApiError.js';
+import { isDone } from './manifest.js';
+import { LIKED, identify, subjectOf } from './subjects.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+// Lets the app start, and lets a tab that was in charge finish its last write.
+const SETTLE_MS = 3000;
+const ROUND_EVERY_MS = 15 * 60 * 1000;
+const DETAILS_LAST_MS = DAY_MS;
+const WAVE_LASTS_MS = 7 * DAY_MS;
+
+/** Keeps downloads current without being asked: playlists, Liked, the wave, and each track's details. */
+export function startUpkeep(parts) {
+  const { platform, storage, likes, holdings, collecting, transfers, signal } =
+    parts;
+  const { clock, inCharge } = platform;
+  const { collections, entries } = holdings;
+  const detailsCheckedAtMs = storage.store('downloads-checked', {
+    version: 1,
+    initial: 0,
+  });
+  let hasComparedFiles = false;
+  let cancelRound;
+
+  const isOlderThan = (ageMs, sinceMs) =>
+    Math.abs(clock.now() - sinceMs) >= ageMs;
+
+  /** One item that the server stumbles over does not hold up the others. */
+  async function forEachWhileAllowed(items, work) {
+    for (const item of items) {
+      if (!transfers.mayWork()) {
+        return;
+      }
+      await work(item).catch(
+        error => isUnreachable(error) && Promise.reject(error),
+      );
+    }
+  }
+
+  const refreshAll = isDue =>
+    forEachWhileAllowed(collections.rows().filter(isDue), collection =>
+      collecting.refresh(subjectOf(collection)),
+    );
+
+  /** Picks up new tags, covers and lyrics, and the analysis that transitions need. */
+  async function refreshDetails() {
+    await refreshAll(({ kind }) => ['track', 'album', 'artist'].includes(kind));
+    await forEachWhileAllowed(
+      entries.rows().filter(isDone),
+      async ({ track }) => {
+        await parts.lyrics.saveIfMissing(track, signal);
+        await parts.covers.save(track.artworkUrl, signal);
+      },
+    );
+    if (transfers.mayWork()) {
+      detailsCheckedAtMs.set(clock.now());
+    }
+  }
+
+  async function round() {
+    if (inCharge.get() && !hasComparedFiles) {
+      hasComparedFiles = true;
+      await parts.tidy.compareWithFiles();
+    }
+    await refreshAll(({ kind, refreshedAtMs }) =>
+      kind === 'wave'
+        ? isOlderThan(WAVE_LASTS_MS, refreshedAtMs) &&
+          !platform.network.get().metered
+        : ['playlist', 'liked'].includes(kind),
+    );
+    if (isOlderThan(DETAILS_LAST_MS, detailsCheckedAtMs.get())) {
+      await refreshDetails();
+    }
+  }
+
+  function planRound(delayMs) {
+    cancelRound?.();
+    cancelRound = clock.after(delayMs, () => {
+      planRound(ROUND_EVERY_MS);
+      // Nobody asked for this round, so the next one tries again in silence.
+      round().catch(() => null);
+    });
+  }
+
+  /** Stored tracks carry their likes through a restart offline, and Liked follows soon. */
+  function followLikes(trackIds) {
+    entries.change(
+      trackIds
+        .map(entries.get)
+        .filter(
+          entry => entry && entry.track.liked !== likes.isLiked(entry.track),
+        )
+        .map(({ track, ...entry }) => [
+          track.id,
+          { ...entry, track: { ...track, liked: !track.liked } },
+        ]),
+    );
+    const likedIds = collections.get(identify(LIKED).key)?.trackIds;
+    const differs = id => likedIds.includes(id) !== likes.isLiked({ id });
+    if (likedIds && trackIds.some(differs)) {
+      planRound(SETTLE_MS);
+    }
+  }
+
+  const stops = [
+    likes.subscribe(followLikes),
+    transfers.obstacle.subscribe(obstacle => obstacle || planRound(SETTLE_MS)),
+    inCharge.subscribe(isInCharge => isInCharge && planRound(SETTLE_MS)),
+    () => cancelRound(),
+  ];
+  stops.forEach(stop => signal.addEventListener('abort', stop));
+  planRound(SETTLE_MS);
+}

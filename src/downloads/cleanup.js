@@ -1,0 +1,59 @@
+import { isDone } from './manifest.js';
+
+/** Keeps the files on the device and the list of them in agreement. */
+export function createTidy({ holdings, folders, covers, lyrics, signal }) {
+  const { entries } = holdings;
+  const deletions = keys => keys.map(key => [key, null]);
+
+  /** Deletes the tracks that no collection lists, and the covers that no track shows. */
+  function dropUnlisted() {
+    const listed = holdings.listedIds();
+    const trackIds = entries.keys().filter(id => !listed.has(id));
+    const sounds = trackIds.map(entries.get).filter(isDone);
+    entries.change(deletions(trackIds));
+
+    const shown = new Set(
+      entries.rows().map(({ track }) => covers.keyOf(track.artworkUrl)),
+    );
+    const coverKeys = covers.stored.keys().filter(key => !shown.has(key));
+    const pictures = coverKeys.map(covers.stored.get);
+    covers.stored.change(deletions(coverKeys));
+
+    return Promise.allSettled([
+      lyrics.remove(trackIds),
+      ...[...sounds, ...pictures].map(({ folder }) => folders.remove(folder)),
+    ]);
+  }
+
+  /**
+   * Deletes what a kill left half written, and fetches again what has vanished, as
+   * after a phone is restored from a backup, which holds the list but not the music.
+   */
+  async function compareWithFiles() {
+    const foldersInUse = () =>
+      new Set(
+        [...entries.rows(), ...covers.stored.rows()].map(row => row.folder),
+      );
+    await dropUnlisted();
+    const expected = foldersInUse();
+    const present = new Set(await folders.list());
+    if (signal.aborted) {
+      return;
+    }
+    const keysLostFrom = table =>
+      table.keys().filter(key => {
+        const { folder } = table.get(key);
+        return folder && expected.has(folder) && !present.has(folder);
+      });
+    covers.stored.change(deletions(keysLostFrom(covers.stored)));
+    holdings.setState(keysLostFrom(entries), { state: 'queued' });
+
+    const inUse = foldersInUse();
+    const strays = [...present].filter(
+      folder => !inUse.has(folder) && !folders.isUnfinished(folder),
+    );
+    await Promise.all(strays.map(folders.remove));
+  }
+
+  return { dropUnlisted, compareWithFiles };
+}

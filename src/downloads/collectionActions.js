@@ -1,0 +1,185 @@
+import union from 'lodash/union.js';
+import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
+import { isDone } from './manifest.js';
+import { createSources, nullIfGone } from './downloadsApi.js';
+import { WAVE, identify } from './subjects.js';
+import { lacksSpace } from './downloader.js';
+
+/** These mirror the server. The others only grow, so a disk that is unplugged there costs no download. */
+const MIRRORED_KINDS = ['playlist', 'liked', 'wave'];
+
+/** Adds, updates and removes collections. */
+export function createCollecting(parts) {
+  const { platform, user, holdings, transfers, tidy, signal } = parts;
+  const { collections, entries } = holdings;
+  const sources = createSources(parts);
+  const isGuest = user.role === 'guest';
+  // An answer counts only if nothing newer was wished for its collection while it travelled.
+  const latestWishes = new Map();
+
+  function withinGuestLimit(key, trackIds) {
+    const others = collections.rows().filter(other => other.key !== key);
+    const counted = new Set(others.flatMap(other => other.trackIds));
+    const heldFirst = union(trackIds.filter(entries.get), trackIds);
+    heldFirst.forEach(
+      id => counted.size < GUEST_DOWNLOADS_MAX && counted.add(id),
+    );
+    return trackIds.filter(id => counted.has(id));
+  }
+
+  /** The old wave's tracks each stay until a new one has arrived, so a refresh never leaves silence. */
+  function sparesFor(trackIds, oldIds) {
+    const missing = trackIds.filter(id => !isDone(entries.get(id)));
+    return oldIds
+      .filter(id => isDone(entries.get(id)) && !trackIds.includes(id))
+      .slice(0, isGuest ? 0 : missing.length);
+  }
+
+  function waveFields(before, trackIds, picks) {
+    const spareIds = sparesFor(
+      trackIds,
+      union(before?.trackIds, before?.spareIds),
+    );
+    const pickOf = id => [id, picks[id] ?? before.picks[id]];
+    return {
+      spareIds,
+      picks: Object.fromEntries([...trackIds, ...spareIds].map(pickOf)),
+      refreshedAtMs: platform.clock.now(),
+    };
+  }
+
+  /** Returns how many tracks were `wanted`, and how many of them are `kept`. */
+  function save(identity, { tracks, picks, ...details }, leftOutIds) {
+    const { kind, key } = identity;
+    const before = collections.get(key);
+    const givenIds = tracks
+      .map(({ id }) => id)
+      .filter(id => !leftOutIds.includes(id));
+    const isMirrored = MIRRORED_KINDS.includes(kind);
+    const wantedIds = isMirrored ? givenIds : union(givenIds, before?.trackIds);
+    const trackIds = isGuest ? withinGuestLimit(key, wantedIds) : wantedIds;
+    const keptIds = new Set(trackIds);
+
+    if (before || trackIds.length > 0 || wantedIds.length === 0) {
+      const collection = {
+        addedAtMs: platform.clock.now(),
+        ...before,
+        ...identity,
+        ...details,
+        ...(picks && waveFields(before, trackIds, picks)),
+        artworkUrl: tracks.find(track => track.artworkUrl)?.artworkUrl ?? null,
+        trackIds,
+        leftOutIds,
+      };
+      holdings.keep(
+        collection,
+        tracks.filter(({ id }) => keptIds.has(id)),
+      );
+    }
+    if (before && isMirrored) {
+      tidy.dropUnlisted();
+    }
+    return { wanted: wantedIds.length, kept: trackIds.length };
+  }
+
+  function newWish(key) {
+    const wish = {};
+    latestWishes.set(key, wish);
+    return () => latestWishes.get(key) === wish && !signal.aborted;
+  }
+
+  async function applyRemoval(changes) {
+    changes.forEach(([key]) => latestWishes.delete(key));
+    collections.change(changes);
+    await tidy.dropUnlisted();
+    transfers.retry(lacksSpace);
+  }
+
+  /** A track that is removed by itself leaves every chosen collection, and is not fetched again. */
+  function withoutTrack(collection, trackId) {
+    const trackIds = collection.trackIds.filter(id => id !== trackId);
+    const leftOutIds = [...collection.leftOutIds, trackId];
+    return trackIds.length > 0 ? { ...collection, trackIds, leftOutIds } : null;
+  }
+
+  function remove(subject) {
+    const { kind, id, key } = identify(subject);
+    if (kind !== 'track') {
+      return applyRemoval([[key, null]]);
+    }
+    return applyRemoval(
+      collections
+        .rows()
+        .filter(each => each.kind !== 'wave' && each.trackIds.includes(id))
+        .map(each => [each.key, withoutTrack(each, id)]),
+    );
+  }
+
+  /** It brings its own details, so it can be wished for offline. One that was left out rejoins its collections. */
+  function addTrack(identity, track) {
+    const homes = collections
+      .rows()
+      .filter(({ leftOutIds }) => leftOutIds.includes(track.id));
+    const counts = save(identity, { name: track.title, tracks: [track] }, []);
+    if (counts.kept > 0 && homes.length > 0) {
+      const rejoined = home => ({
+        ...home,
+        trackIds: [...home.trackIds, track.id],
+        leftOutIds: home.leftOutIds.filter(id => id !== track.id),
+      });
+      collections.change([
+        ...homes.map(home => [home.key, rejoined(home)]),
+        [identity.key, null],
+      ]);
+    }
+    return counts;
+  }
+
+  function releaseSpares() {
+    const wave = collections.get(identify(WAVE).key);
+    const spareIds = wave && sparesFor(wave.trackIds, wave.spareIds);
+    if (wave && spareIds.length < wave.spareIds.length) {
+      holdings.keep({ ...wave, spareIds });
+      tidy.dropUnlisted();
+    }
+  }
+  entries.subscribe(() => transfers.mayWork() && releaseSpares());
+
+  return {
+    remove,
+    removeAll() {
+      latestWishes.clear();
+      return applyRemoval(collections.keys().map(key => [key, null]));
+    },
+
+    /** Resolves with `{ wanted, kept }`, or with null if a later wish overtook it. */
+    async add(subject) {
+      const identity = identify(subject);
+      const isLatest = newWish(identity.key);
+      if (subject.track) {
+        return addTrack(identity, subject.track);
+      }
+      const contents = await sources[identity.kind](identity.id);
+      return isLatest() ? save(identity, contents, []) : null;
+    },
+
+    /** Brings a downloaded collection up to date. */
+    async refresh(subject) {
+      const identity = identify(subject);
+      const { kind, id, key } = identity;
+      if (!collections.get(key)) {
+        return;
+      }
+      const isLatest = newWish(key);
+      const contents = await sources[kind](id).catch(nullIfGone);
+      if (!isLatest() || !collections.get(key)) {
+        return;
+      }
+      if (contents) {
+        save(identity, contents, collections.get(key).leftOutIds);
+      } else if (kind === 'playlist') {
+        await remove(subject);
+      }
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import sumBy from 'lodash/sumBy.js';
+import { derivedFrom } from '../storage/table.js';
+import { isDone } from './manifest.js';
+import { identify } from './subjects.js';
+import { lacksSpace } from './downloader.js';
+
+const newestFirst = (first, second) =>
+  second.addedAtMs - first.addedAtMs || first.order - second.order || 0;
+
+function count(someEntries) {
+  const done = someEntries.filter(isDone);
+  return {
+    total: someEntries.length,
+    done: done.length,
+    failed: someEntries.filter(({ state }) => state === 'failed').length,
+    bytes: sumBy(done, 'bytes'),
+  };
+}
+
+/** What screens show of the downloads. Each list stays the same array until something changes. */
+export function createOverview({ holdings, covers, transfers }) {
+  const { collections, entries } = holdings;
+  const derived = compute =>
+    derivedFrom([collections, entries, covers.stored], compute);
+  const entriesOf = trackIds => trackIds.map(entries.get).filter(Boolean);
+  const isChosen = ({ track }) => holdings.chosenIds().has(track.id);
+  const collectionOf = subject => collections.get(identify(subject).key);
+  const allCollections = derivedFrom([collections], () =>
+    collections.rows().sort(newestFirst),
+  );
+
+  return {
+    collectionOf,
+    collections: (...kinds) =>
+      allCollections().filter(({ kind }) => kinds.includes(kind)),
+    chosenEntries: derived(() =>
+      entries.rows().filter(isChosen).sort(newestFirst),
+    ),
+
+    /** Counts over everything. The bytes of covers count as chosen once anything is. */
+    totals: derived(() => {
+      const all = count(entries.rows());
+      const waveOnly = count(entries.rows().filter(entry => !isChosen(entry)));
+      const bytes = all.bytes + sumBy(covers.stored.rows(), 'bytes');
+      return {
+        ...all,
+        bytes,
+        waveBytes: waveOnly.total === all.total ? bytes : waveOnly.bytes,
+        lacksSpace: entries.rows().some(lacksSpace),
+      };
+    }),
+
+    /** `{ total, done, failed, bytes }` of a downloaded collection, or null. */
+    countsOf(subject) {
+      const collection = collectionOf(subject);
+      return collection
+        ? count(entriesOf([...new Set(collection.trackIds)]))
+        : null;
+    },
+
+    tracksOf: subject =>
+      entriesOf(collectionOf(subject)?.trackIds ?? [])
+        .filter(isDone)
+        .map(({ track }) => track),
+
+    /** Of a chosen track: queued, downloading, done or failed. Otherwise null. */
+    stateOf(trackId) {
+      const entry = entries.get(trackId);
+      if (!entry || !isChosen(entry)) {
+        return null;
+      }
+      const isRunning = trackId in transfers.progress.get() && !isDone(entry);
+      return isRunning ? 'downloading' : entry.state;
+    },
+  };
+}

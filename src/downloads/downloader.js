@@ -1,0 +1,177 @@
+import omit from 'lodash/omit.js';
+import { createStore } from '../storage/store.js';
+import { createBacklog } from './downloadQueue.js';
+import { createTrackFetcher } from './fetchTrack.js';
+
+// A browser allows six connections to a server, and playing and browsing need the rest.
+const FETCHING_AT_ONCE = 4;
+// A track that is being written frees its connection, but a slow disk must not let them pile up.
+const RUNNING_AT_ONCE = 8;
+const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
+const OUTDATED_RETRY_MS = 24 * 60 * 60 * 1000;
+const PROGRESS_STEPS = 25;
+const REASONS = [
+  'no_space',
+  'not_found',
+  'conversion_failed',
+  'server_failed',
+  'not_music',
+];
+const MAYBE_OFFLINE = ['cut_off', 'not_music'];
+
+export const lacksSpace = entry => entry.reason === 'no_space';
+
+/** Works through the entries that are not done, whenever this device may download. */
+export function createTransfers(parts) {
+  const { platform, reachability, settings, holdings, tidy, signal } = parts;
+  const { clock, network, inCharge } = platform;
+  const { entries } = holdings;
+  const fetchTrack = createTrackFetcher(parts);
+  const backlog = createBacklog(holdings);
+  const running = new Map();
+  /** From 0 to 1, by the id of each track that is downloading. */
+  const progress = createStore({});
+  /** Why nothing may be downloaded now: offline or metered; else null. */
+  const obstacle = createStore(null);
+  let isStarted = false;
+  let cancelWake;
+
+  function findObstacle() {
+    if (!reachability.online.get()) {
+      return 'offline';
+    }
+    return settings.get().wifiOnly && network.get().metered ? 'metered' : null;
+  }
+
+  const mayWork = () =>
+    isStarted && !findObstacle() && inCharge.get() && !signal.aborted;
+
+  function freePlaces() {
+    const fetching = Object.values(progress.get()).filter(share => share < 1);
+    return Math.min(
+      FETCHING_AT_ONCE - fetching.length,
+      RUNNING_AT_ONCE - running.size,
+    );
+  }
+
+  async function noteFailure({ track, failures = 0 }, error, attempt) {
+    const reason = REASONS.includes(error.code) ? error.code : 'cut_off';
+    if (MAYBE_OFFLINE.includes(reason) && !attempt.aborted) {
+      // Finding the server out of reach aborts the attempt, which then does not count.
+      await reachability.check();
+    }
+    if (attempt.aborted) {
+      return;
+    }
+    const entry = entries.get(track.id);
+    const delayMs = RETRY_DELAYS_MS[failures];
+    if (entry.isOutdated) {
+      // The old copy still plays, so nobody is shown a failure to retry.
+      const retryAtMs = clock.now() + (delayMs ?? OUTDATED_RETRY_MS);
+      entries.change([
+        [track.id, { ...entry, failures: failures + 1, retryAtMs }],
+      ]);
+    } else {
+      holdings.setState([track.id], {
+        state: 'failed',
+        reason,
+        failures: failures + 1,
+        retryAtMs: delayMs ? clock.now() + delayMs : null,
+      });
+    }
+  }
+
+  async function transfer(entry) {
+    const { id } = entry.track;
+    const attempt = new AbortController();
+    function onProgress(share) {
+      const stepped =
+        Math.floor(Math.min(share, 1) * PROGRESS_STEPS) / PROGRESS_STEPS;
+      if (running.get(id) === attempt && stepped !== progress.get()[id]) {
+        progress.merge({ [id]: stepped });
+        if (stepped === 1) {
+          carryOn();
+        }
+      }
+    }
+    running.set(id, attempt);
+    onProgress(0);
+    await fetchTrack(entry.track, { signal: attempt.signal, onProgress }).catch(
+      error => noteFailure(entry, error, attempt.signal),
+    );
+    running.delete(id);
+    progress.update(shares => omit(shares, [id]));
+    if (!entries.get(id)) {
+      tidy.dropUnlisted();
+    }
+    carryOn();
+  }
+
+  function startWhatIsDue() {
+    const failed = backlog.failed();
+    // While one track does not fit, fetching the others would only waste the network.
+    const waiting = (
+      failed.some(lacksSpace)
+        ? failed.filter(lacksSpace)
+        : [...failed, ...backlog.firstQueued(RUNNING_AT_ONCE)]
+    ).filter(
+      ({ track, retryAtMs }) => retryAtMs !== null && !running.has(track.id),
+    );
+    const nowMs = clock.now();
+    const waitMs = ({ retryAtMs = 0 }) => retryAtMs - nowMs;
+
+    waiting
+      .filter(entry => waitMs(entry) <= 0)
+      .slice(0, freePlaces())
+      .forEach(transfer);
+    const waits = waiting.map(waitMs).filter(eachMs => eachMs > 0);
+    if (waits.length > 0) {
+      cancelWake = clock.after(Math.min(...waits), carryOn);
+    }
+  }
+
+  function carryOn() {
+    obstacle.set(findObstacle());
+    cancelWake?.();
+    running.forEach((attempt, id) => {
+      if (!mayWork() || !entries.get(id)) {
+        attempt.abort();
+      }
+    });
+    if (mayWork() && freePlaces() > 0) {
+      startWhatIsDue();
+    }
+  }
+
+  [
+    holdings.collections,
+    entries,
+    reachability.online,
+    network,
+    inCharge,
+    settings,
+  ].forEach(source =>
+    signal.addEventListener('abort', source.subscribe(carryOn)),
+  );
+  signal.addEventListener('abort', carryOn);
+
+  return {
+    progress,
+    obstacle,
+    mayWork,
+    start() {
+      isStarted = true;
+      carryOn();
+    },
+    /** Gives failed entries, or those of them that are `wanted`, a fresh set of tries. */
+    retry(wanted = () => true) {
+      const failed = entries
+        .rows()
+        .filter(entry => entry.state === 'failed' && wanted(entry));
+      holdings.setState(
+        failed.map(({ track }) => track.id),
+        { state: 'queued' },
+      );
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { fetchAllPages } from '../api/fetchAllPages.js';
+
+export const nullIfGone = error =>
+  error.code === 'not_found' ? null : Promise.reject(error);
+
+/** For each kind of collection: how to ask the server for its `{ name, tracks }` by id. */
+export function createSources({ api, outbox, settings }) {
+  const one = (kind, id) => api.get(`/${kind}/${encodeURIComponent(id)}`);
+
+  const allTracks = (path, filter) =>
+    fetchAllPages(place => api.get(path, { query: { ...filter, ...place } }));
+
+  return {
+    async track(id) {
+      const track = await one('tracks', id);
+      return { name: track.title, tracks: [track] };
+    },
+    async album(id) {
+      const { title, artistName, tracks } = await one('albums', id);
+      return { name: title, artistName, tracks };
+    },
+    async artist(id) {
+      const { name } = await one('artists', id);
+      return {
+        name,
+        tracks: await allTracks('/tracks', { artistId: id, sort: 'year' }),
+      };
+    },
+    async playlist(id) {
+      const { name } = await one('playlists', id);
+      const entries = await allTracks(
+        `/playlists/${encodeURIComponent(id)}/entries`,
+      );
+      return { name, tracks: entries.map(({ entryId, ...track }) => track) };
+    },
+    async liked() {
+      await outbox.flush();
+      return {
+        tracks: await allTracks('/tracks', { liked: true, sort: 'liked' }),
+      };
+    },
+    async wave() {
+      await outbox.flush();
+      const query = { size: settings.get().waveSize };
+      const { items } = await api.get('/wave/offline', { query });
+      return {
+        tracks: items.map(({ track }) => track),
+        picks: Object.fromEntries(
+          items.map(({ track, score, feel }) => [track.id, { score, feel }]),
+        ),
+      };
+    },
+  };
+}

@@ -1,7 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import { useListener } from './useServices.js';
-
-export function useLiked(track) {
-  const { likes } = useListener();
-  return useSyncExternalStore(likes.subscribe, () => likes.isLiked(track));
-}

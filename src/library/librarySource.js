@@ -1,0 +1,33 @@
+import { serverLibrary } from './libraryApi.js';
+import { downloadedLibrary } from './downloadedLibrary.js';
+
+/** Where the library is read from: a store of the server or, while that is out of reach, the downloads. */
+export function createSource({
+  api,
+  downloads,
+  likes,
+  outbox,
+  reachability,
+  queryClient,
+}) {
+  const named = {
+    server: serverLibrary(api),
+    downloads: downloadedLibrary({ downloads, likes }),
+  };
+  const refresh = group =>
+    queryClient.invalidateQueries({ queryKey: [group, 'downloads'] });
+  downloads.tracks.subscribe(() => ['library', 'listening'].forEach(refresh));
+  likes.subscribe(() => refresh('listening'));
+  outbox.onDelivered(events => {
+    if (events.some(({ kind }) => kind === 'finish')) {
+      queryClient.invalidateQueries({
+        queryKey: ['listening', 'server', 'tracks', { played: true }],
+      });
+    }
+  });
+  return {
+    named,
+    get: () => (reachability.online.get() ? named.server : named.downloads),
+    subscribe: reachability.online.subscribe,
+  };
+}

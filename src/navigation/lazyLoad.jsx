@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { LoadingRows } from '../components/ui/Loading.jsx';
+import { Page } from '../components/ui/Page.jsx';
+
+const LOADING_PAGE = (
+  <Page>
+    <LoadingRows />
+  </Page>
+);
+
+const loaders = [];
+
+/**
+ * A part whose code the browser fetches after the first screen is up. Not
+ * React.lazy, which holds a part back for 300 ms however soon its code arrives.
+ */
+export function lazyLoad(
+  load,
+  { exportName = 'default', meanwhile = LOADING_PAGE } = {},
+) {
+  let loaded = {};
+  async function fetchCode() {
+    loaded = { Part: (await load())[exportName] };
+    return loaded;
+  }
+  loaders.push(fetchCode);
+
+  return function LoadedLater(props) {
+    const [{ Part, failure }, setOutcome] = useState(loaded);
+    useEffect(() => {
+      if (!Part) {
+        fetchCode().then(setOutcome, error => setOutcome({ failure: error }));
+      }
+    }, [Part]);
+    if (failure) {
+      throw failure;
+    }
+    return Part ? <Part {...props} /> : meanwhile;
+  };
+}
+
+/** Fetches them all, so that an open tab has every screen when the server goes away. */
+export const preloadAll = () =>
+  Promise.allSettled(loaders.map(fetchCode => fetchCode()));

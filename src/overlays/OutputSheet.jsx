@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VolumeControl } from '../components/player/VolumeControl.jsx';
+import { useSpeaker } from '../components/speakers/useSpeaker.js';
+import { Card } from '../components/ui/Card.jsx';
+import { SheetTitle } from '../components/ui/SheetTitle.jsx';
+import { Text } from '../components/ui/Text.jsx';
+import { FieldNote } from '../components/ui/TextField.jsx';
+import { useListener } from '../hooks/useServices.js';
+import { OwnOutputs } from './speakers/OwnOutputs.jsx';
+import { SpeakerList } from './speakers/SpeakerList.jsx';
+
+export function OutputSheet() {
+  const { t } = useTranslation('speakers');
+  const { user } = useListener();
+  const speaker = useSpeaker();
+  const [problem, setProblem] = useState(null);
+  return (
+    <>
+      <SheetTitle title={t('title')} caption={t('caption')} />
+      <View role="radiogroup" aria-label={t('title')}>
+        <OwnOutputs onProblem={setProblem} />
+        {user.role !== 'guest' && <SpeakerList onProblem={setProblem} />}
+      </View>
+      <FieldNote error={problem} />
+      {speaker && (
+        <Card tinted style={styles.speaker}>
+          <VolumeControl style={styles.volume} />
+          <Text variant="caption" tone="secondary">
+            {t('noEffects', speaker)}
+          </Text>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  speaker: { gap: 2 },
+  volume: { marginTop: -8, marginLeft: -12 },
+});

@@ -1,0 +1,123 @@
+import chunk from 'lodash/chunk.js';
+import { serverPlaylists } from './playlistsApi.js';
+import { downloadedPlaylists } from './downloadedPlaylists.js';
+import { createPlaylistFeed } from '../library/playlistFeed.js';
+
+export const ENTRIES_PER_PAGE = 100;
+
+/** Under 'library', so that they are fetched again when the music or the downloads change. */
+export const playlistsKey = (sourceName, ...rest) => [
+  'library',
+  sourceName,
+  'playlists',
+  ...rest,
+];
+
+const idsOf = tracks => tracks.map(({ id }) => id);
+
+export function createPlaylists({
+  platform,
+  api,
+  queryClient,
+  library,
+  downloads,
+  player,
+  toasts,
+}) {
+  const server = serverPlaylists(api);
+  const sources = { server, downloads: downloadedPlaylists(downloads) };
+  const currentSource = () => sources[library.source.get().name];
+  let lastEdit = Promise.resolve();
+
+  /** Sends edits one after another, then refreshes what shows the playlist. `shown` entries need no refetch. */
+  function send(playlist, request, { shown = false } = {}) {
+    const edit = lastEdit.then(request);
+    const refresh = keepEntries => {
+      queryClient.invalidateQueries({
+        queryKey: playlistsKey('server'),
+        predicate: ({ queryKey }) =>
+          !(keepEntries && queryKey.includes('entries')),
+      });
+      if (playlist) {
+        downloads.refresh({ playlist });
+      }
+    };
+    lastEdit = edit.then(
+      () => refresh(shown),
+      () => refresh(false),
+    );
+    return edit;
+  }
+
+  /** Lets `rearrange` change the loaded entries in place, ahead of the server, and returns its result. */
+  function showAtOnce(id, rearrange) {
+    const queryKey = playlistsKey('server', id, 'entries');
+    queryClient.cancelQueries({ queryKey });
+    const { pages } = queryClient.getQueryData(queryKey);
+    const entries = pages.flatMap(({ items }) => items);
+    const unloaded = pages.at(-1).total - entries.length;
+    const result = rearrange(entries);
+    const lots = entries.length > 0 ? chunk(entries, ENTRIES_PER_PAGE) : [[]];
+    queryClient.setQueryData(queryKey, {
+      pages: lots.map(items => ({ items, total: entries.length + unloaded })),
+      pageParams: lots.map((_, index) => index * ENTRIES_PER_PAGE),
+    });
+    return result;
+  }
+
+  const takeOut = (entries, { entryId }) => {
+    const index = entries.findIndex(each => each.entryId === entryId);
+    entries.splice(index, index < 0 ? 0 : 1);
+    return index;
+  };
+  const idBefore = (entries, index) => entries[index - 1]?.entryId ?? null;
+
+  return {
+    sources,
+    ...createPlaylistFeed({ platform, player, currentSource }),
+    create: (name, tracks) =>
+      send(null, () => server.create({ name, trackIds: idsOf(tracks) })),
+    copy: ({ id }) => send(null, () => server.copy(id)),
+    change: (playlist, fields) =>
+      send(playlist, () => server.change(playlist.id, fields)),
+    remove: playlist => send(playlist, () => server.remove(playlist.id)),
+    add: (playlist, tracks) =>
+      send(playlist, () =>
+        server.addEntries(playlist.id, { trackIds: idsOf(tracks) }),
+      ),
+
+    moveEntry(id, entry, toIndex) {
+      const afterEntryId = showAtOnce(id, entries => {
+        takeOut(entries, entry);
+        entries.splice(toIndex, 0, entry);
+        return idBefore(entries, toIndex);
+      });
+      send({ id }, () => server.moveEntry(id, entry.entryId, afterEntryId), {
+        shown: true,
+      }).catch(toasts.showFailure);
+    },
+
+    removeEntry(id, entry) {
+      const afterEntryId = showAtOnce(id, entries =>
+        idBefore(entries, takeOut(entries, entry)),
+      );
+      const putBack = () =>
+        server.addEntries(id, { trackIds: [entry.id], afterEntryId });
+      toasts.show({
+        text: 'playlists:removed',
+        undo: () => send({ id }, putBack).catch(toasts.showFailure),
+      });
+      send({ id }, () => server.removeEntry(id, entry.entryId), {
+        shown: true,
+      }).catch(toasts.showFailure);
+    },
+
+    async saveAsFile({ id, name }) {
+      await platform.sharing.saveFile({
+        name: `${name}.m3u8`,
+        type: 'audio/x-mpegurl',
+        text: await server.asM3u8(id),
+      });
+    },
+  };
+}
