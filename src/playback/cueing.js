@@ -3,15 +3,15 @@ import { indexOfItem } from './queue.js';
 import { gaplessPlan, planTransition } from './transitionPlan.js';
 
 /** Enough for an engine to fetch ahead of a few minutes without a network. */
-const LOOK_AHEAD = { lengthMs: 180_000, items: 5 };
+const LOOK_AHEAD = { lengthMs: 180_000, items: 20 };
 
-/** The items behind `next` that come up within the look-ahead. */
-function itemsBehind(queue, next) {
+/** The items behind `next` that come up within `lengthMs`. */
+function itemsBehind(queue, next, lengthMs = LOOK_AHEAD.lengthMs) {
   const from = indexOfItem(queue, next.id) + 1;
   const items = [];
   let startsInMs = next.track.durationMs;
   for (const item of queue.items.slice(from, from + LOOK_AHEAD.items)) {
-    if (startsInMs < LOOK_AHEAD.lengthMs) {
+    if (startsInMs < lengthMs) {
       items.push(item);
     }
     startsInMs += item.track.durationMs;
@@ -37,7 +37,7 @@ export function cueWhatFollows({ state, deck, sleep, soundSettings }) {
   }
   const { queue, current, next, repeat } = state.get();
   const item = repeat === 'one' ? current : next;
-  const { tracksAhead } = deck.capabilities();
+  const { tracksAhead, prefetchMs } = deck.capabilities();
   if (!item || sleep.endsWithTrack()) {
     deck.clearCue();
     deck.foretell([]);
@@ -53,6 +53,6 @@ export function cueWhatFollows({ state, deck, sleep, soundSettings }) {
       item,
       planTransition(current.track, item.track, settings, deck.capabilities()),
     );
-    deck.foretell(itemsBehind(queue, item).filter(state.canPlay));
+    deck.foretell(itemsBehind(queue, item, prefetchMs).filter(state.canPlay));
   }
 }

@@ -16,7 +16,7 @@ export function createDeck({ soundSettings, describe }) {
   let loaded = null;
   let cued = null;
   let lastTrack = null;
-  let foretold = [];
+  let foretold = { trackIds: [], quality: undefined };
   let plays = 0;
   let isFadedOut = false;
   let isAwake = false;
@@ -75,9 +75,12 @@ export function createDeck({ soundSettings, describe }) {
   const withNewKey = track => ({ ...describe(track), key: newKey(track) });
 
   function foretell(items) {
-    const trackIds = items.map(item => item.track.id);
-    if (!isEqual(trackIds, foretold)) {
-      foretold = trackIds;
+    const wanted = {
+      trackIds: items.map(item => item.track.id),
+      quality: cued?.origin.quality,
+    };
+    if (!isEqual(wanted, foretold)) {
+      foretold = wanted;
       engine.setLater?.(items.map(item => withNewKey(item.track)));
     }
   }
@@ -98,6 +101,7 @@ export function createDeck({ soundSettings, describe }) {
     isLoaded: () => loaded !== null,
     cuedPlan: () => cued?.plan ?? null,
     capabilities: () => engine.capabilities(),
+    hasPrefetched: ({ track }) => Boolean(engine.hasPrefetched?.(track.id)),
     play: () => engine.play(),
     pause: () => engine.pause(),
     seek: positionMs => engine.seek(positionMs),

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import { itemSource } from './playerState.js';
 import {
   indexOfItem,
@@ -18,6 +19,14 @@ const replaceable = (queue, { keepNext }) =>
   upcoming(queue)
     .slice(keepNext ? 1 : 0)
     .filter(item => !item.pinned);
+
+/** Whether the queue holds less than the engine needs, by its capabilities. */
+function isShort({ items, index }, { tracksAhead, prefetchMs = 0 }) {
+  const coming = items.slice(index + 1, index + 1 + MIN_UPCOMING_UNATTENDED);
+  const needsMany =
+    tracksAhead || sumBy(coming, 'track.durationMs') < prefetchMs;
+  return coming.length < (needsMany ? MIN_UPCOMING_UNATTENDED : MIN_UPCOMING);
+}
 
 /** Swaps out the `replacing` items, but for those that came up or were moved since. */
 function dropReplaced(queue, tracks, replacing, replacement) {
@@ -79,7 +88,11 @@ export function createFeeder({
 
   async function fetchBatch(replacement) {
     const { feed, queue, shuffle } = state.get();
-    const replacing = replacement ? replaceable(queue, replacement) : [];
+    const replacing = replacement
+      ? replaceable(queue, replacement).filter(
+          item => !(replacement.keepPrefetched && deck.hasPrefetched(item)),
+        )
+      : [];
     const own = new AbortController();
     request = own;
     const batch = await feeds
@@ -108,12 +121,11 @@ export function createFeeder({
 
   function supply() {
     const { feed, queue } = state.get();
-    const { tracksAhead, isOutOfTouch } = deck.capabilities();
-    const wanted = tracksAhead ? MIN_UPCOMING_UNATTENDED : MIN_UPCOMING;
-    const isShort = queue.items.length - queue.index - 1 < wanted;
-    const isDue = wantedReplacement || (isShort && !cancelRetry);
+    const capabilities = deck.capabilities();
+    const isDue =
+      wantedReplacement || (isShort(queue, capabilities) && !cancelRetry);
     // A speaker that has not been heard from may be deep in the tail already.
-    const isHeld = request || isOutOfTouch;
+    const isHeld = request || capabilities.isOutOfTouch;
     if (isHeld || !isDue || !feeds.has(feed?.kind) || signal.aborted) {
       return undefined;
     }
@@ -156,10 +168,12 @@ export function createFeeder({
       feeds.set(kind, feed);
       supply();
     },
-    replaceFeedTail({ keepNext = true } = {}) {
+    replaceFeedTail({ keepNext = true, keepPrefetched = false } = {}) {
       if (state.get().feed) {
         wantedReplacement = {
           keepNext: keepNext && (wantedReplacement?.keepNext ?? true),
+          keepPrefetched:
+            keepPrefetched && (wantedReplacement?.keepPrefetched ?? true),
         };
         supply();
       }

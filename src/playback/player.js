@@ -30,13 +30,15 @@ export function createPlayer(services) {
   } = services;
   const events = createEvents();
   const localCopies = createLocalCopies(services);
-  const state = createPlayerState(localCopies);
   const playhead = createPlayhead(platform.clock);
   const deck = createDeck({
     soundSettings,
     describe: createTrackDescriber({ ...services, localCopies }),
   });
   deck.attach(platform.audio);
+  const state = createPlayerState({
+    canPlay: item => localCopies.canPlay(item) || deck.hasPrefetched(item),
+  });
   const volume = createOutputVolume(services);
 
   const parts = { ...services, state, playhead, deck, cueNext, report };

@@ -123,11 +123,11 @@ function unbrokenJoin(outgoing, incoming) {
     outgoing.albumPosition + 1 === incoming.albumPosition &&
     outgoing.soundAtEnd &&
     incoming.soundAtStart;
-  return runsOn ? gaplessPlan(outgoing) : null;
+  return runsOn ? { ...gaplessPlan(outgoing), runsOn } : null;
 }
 
 const ATTEMPTS = {
-  gapless: [],
+  gapless: [unbrokenJoin],
   crossfade: [crossfade],
   smart: [unbrokenJoin, smart, crossfade],
   djmix: [unbrokenJoin, djMix, smart, crossfade],
@@ -137,6 +137,7 @@ const ATTEMPTS = {
  * How one track gives way to the next. At `outAtMs` of the outgoing track the
  * incoming one starts from its `inAtMs`. Both sound for `overlapMs`, the
  * outgoing one at `outRate`, with the curves' gains spread evenly over it.
+ * `runsOn` marks a join at which the least gap would be heard.
  */
 export function planTransition(
   outgoing,

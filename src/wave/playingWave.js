@@ -25,8 +25,11 @@ export function followListener({ player, outbox, reachability, toasts }) {
   outbox.onDelivered(
     events => events.some(({ kind }) => kind !== 'finish') && replaceTail(),
   );
-  // Offline, the next track goes too: it is most likely not downloaded.
-  reachability.online.subscribe(online => replaceTail({ keepNext: online }));
+  // Offline, only what the engine has prefetched can stay. It also stays
+  // once the server is back, since the next tunnel may be seconds away.
+  reachability.online.subscribe(online =>
+    replaceTail({ keepNext: online, keepPrefetched: true }),
+  );
   player.state.subscribe(
     (now, before) => now.current !== before.current && noteWidening(now),
   );
