@@ -125,7 +125,7 @@ test('the old tail stays when its replacement fails, and quick requests merge', 
   expect([queuedIds(), requests.length]).toEqual([['1', '6', '7', '8'], 2]);
 });
 
-test('a line-up replaces the last one ahead of the feed, and keeps an unchanged cue', () => {
+test('a line-up replaces the last one ahead of the feed, and keeps what was preloaded', () => {
   const { player, engine, queuedIds } = playFeed('party');
   const [first, second, third] = someTracks(3, 90).map(track => ({ track }));
   player.lineUp([first, second]);

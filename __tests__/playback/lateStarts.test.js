@@ -52,7 +52,7 @@ describe.each(Object.entries(STARTS))('a slow %s', (kind, start) => {
     expect(playingKind()).toBe('queue');
   });
 
-  it('wins over an earlier wish that is answered first', async () => {
+  it('wins over an earlier request that is answered first', async () => {
     const earlier = await startSlowly(({ library }) =>
       library.playAll({}, { context: { kind: 'library' } }),
     );

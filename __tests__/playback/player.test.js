@@ -67,7 +67,9 @@ test('repeat all wraps round, and repeat one loops until Next', () => {
 });
 
 test('shuffle never interrupts the track, and the wave cannot be shuffled', () => {
-  const { player, engine, queuedIds } = playAlbum(4, { random: () => 0 });
+  const draws = [0.9, 0.1, 0.5];
+  const random = () => draws.shift() ?? 0;
+  const { player, engine, queuedIds } = playAlbum(4, { random });
   player.setShuffle(true);
   expect(queuedIds()).toEqual(['1', '3', '4', '2']);
   expect(engine.inspect().next.item.trackId).toBe('3');

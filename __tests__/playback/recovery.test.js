@@ -113,7 +113,7 @@ test('offline, tracks that are not downloaded are passed over in both directions
   ]);
 });
 
-test('a download that is removed while it is cued is streamed instead', () => {
+test('a download that is removed while it is preloaded is streamed instead', () => {
   const { engine, downloaded } = playAlbum(2, { downloadedIds: ['2'] });
   downloaded.set([]);
   expect(engine.inspect().next.item.source.localFiles).toBeNull();

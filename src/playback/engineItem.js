@@ -5,7 +5,7 @@ const LOCK_SCREEN_ARTWORK_PX = 512;
 
 /** Returns the function that turns a track into what an engine plays. */
 export const createTrackDescriber =
-  ({ platform, api, server, soundSettings, likes, downloads, localCopies }) =>
+  ({ network, api, server, soundSettings, likes, downloads, localCopies }) =>
   track => ({
     trackId: track.id,
     source: {
@@ -18,7 +18,7 @@ export const createTrackDescriber =
         sampleRate: track.sampleRate,
         sizeBytes: track.sizeBytes,
       },
-      quality: streamingQuality(soundSettings.get(), platform.network.get()),
+      quality: streamingQuality(soundSettings.get(), network.get()),
       serverConverts: Boolean(server.get().converts),
       localFiles: localCopies.filesOf(track.id),
     },

@@ -54,7 +54,7 @@ function dropReplaced(queue, tracks, replacing, replacement) {
 export function createFeeder({
   platform: { clock, random },
   state,
-  deck,
+  driver,
   reachability,
   signal,
 }) {
@@ -90,7 +90,7 @@ export function createFeeder({
     const { feed, queue, shuffle } = state.get();
     const replacing = replacement
       ? replaceable(queue, replacement).filter(
-          item => !(replacement.keepPrefetched && deck.hasPrefetched(item)),
+          item => !(replacement.keepPrefetched && driver.hasPrefetched(item)),
         )
       : [];
     const own = new AbortController();
@@ -121,7 +121,7 @@ export function createFeeder({
 
   function supply() {
     const { feed, queue } = state.get();
-    const capabilities = deck.capabilities();
+    const capabilities = driver.capabilities();
     const isDue =
       wantedReplacement || (isShort(queue, capabilities) && !cancelRetry);
     // A speaker that has not been heard from may be deep in the tail already.

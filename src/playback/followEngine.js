@@ -5,24 +5,18 @@ import { gaplessPlan, plannedEndMs } from './transitionPlan.js';
 const WANTS_SOUND = { playing: true, paused: false, blocked: false };
 
 /** Keeps the queue and the playhead in step with what the engine reports. */
-export function followEngine({
-  state,
-  deck,
-  playhead,
-  transport,
-  sleep,
-  cueNext,
-}) {
-  deck.on('state', ({ state: status }) => {
+export function followEngine({ state, driver, playhead, transport, sleep }) {
+  driver.on('state', ({ state: status }) => {
     const before = state.get();
     const wantsSound = WANTS_SOUND[status] ?? before.wantsSound;
-    const isNews = status !== before.status || wantsSound !== before.wantsSound;
-    if (isNews && status !== 'idle') {
+    const hasChanged =
+      status !== before.status || wantsSound !== before.wantsSound;
+    if (hasChanged && status !== 'idle') {
       state.change({ status, wantsSound });
     }
   });
 
-  deck.on('progress', ({ positionMs, bufferedMs, playedThrough }) => {
+  driver.on('progress', ({ positionMs, bufferedMs, playedThrough }) => {
     // A speaker's news can come all at once, long after it was heard.
     if (playedThrough) {
       playhead.countTail(positionMs);
@@ -30,7 +24,7 @@ export function followEngine({
     playhead.playTo(positionMs, bufferedMs);
   });
 
-  deck.on('advanced', ({ item, plan, fromPositionMs, kindUsed }) => {
+  driver.on('advanced', ({ item, plan, fromPositionMs, kindUsed }) => {
     const { track } = state.get().current;
     const used = kindUsed === 'gapless' ? gaplessPlan(track) : plan;
     // A file that breaks off early was not cut short by its transition.
@@ -41,12 +35,11 @@ export function followEngine({
     const moveOn = () => {
       playhead.begin(used.inAtMs, startListening(used.inAtMs));
       state.change(transport.at(item));
-      cueNext();
     };
     transport.leave(moveOn, { untilMs });
   });
 
-  deck.on('ended', ({ positionMs }) => {
+  driver.on('ended', ({ positionMs }) => {
     const { current, repeat } = state.get();
     const play = !sleep.endsWithTrack();
     playhead.playTo(positionMs ?? current.track.durationMs);

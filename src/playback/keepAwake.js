@@ -8,7 +8,7 @@ const isAwaitingSound = ({ wantsSound, status }) =>
  * A locked phone puts a silent app to sleep, and its retries with it. So the
  * engine is told for as long as sound is wanted, whether or not any plays.
  */
-export function keepAwake({ platform: { clock }, state, deck, signal }) {
+export function keepAwake({ clock, state, driver, signal }) {
   let cancelLimit = null;
 
   state.subscribe((now, before) => {
@@ -18,9 +18,9 @@ export function keepAwake({ platform: { clock }, state, deck, signal }) {
     ) {
       cancelLimit?.();
       cancelLimit = isAwaitingSound(now)
-        ? clock.after(SILENCE_MAX_MS, () => deck.setAwake(false))
+        ? clock.after(SILENCE_MAX_MS, () => driver.setAwake(false))
         : null;
-      deck.setAwake(now.wantsSound);
+      driver.setAwake(now.wantsSound);
     }
   });
   signal.addEventListener('abort', () => cancelLimit?.());

@@ -1,7 +1,6 @@
 import { createEvents } from '../storage/events.js';
 import { PLAYER_COMMANDS } from './commands.js';
-import { cueWhatFollows } from './cueing.js';
-import { createDeck } from './deck.js';
+import { createEngineDriver } from './engineDriver.js';
 import { createTrackDescriber } from './engineItem.js';
 import { createFeeder } from './feeder.js';
 import { followEngine } from './followEngine.js';
@@ -11,6 +10,7 @@ import { createLocalCopies } from './localCopies.js';
 import { createOutputVolume } from './outputVolume.js';
 import { createPlayerState } from './playerState.js';
 import { createPlayhead } from './playhead.js';
+import { createPreloader } from './preloadNext.js';
 import { createQueueActions } from './queueActions.js';
 import { recoverFromErrors } from './recovery.js';
 import { createSleepTimer } from './sleepTimer.js';
@@ -18,57 +18,76 @@ import { createSnapshots } from './snapshot.js';
 import { createTransport } from './transport.js';
 
 /** The player of one sign-in. It decides everything, and the engine only executes. */
-export function createPlayer(services) {
-  const {
-    platform,
-    soundSettings,
-    outbox,
-    likes,
-    reachability,
-    downloads,
-    signal,
-  } = services;
+export function createPlayer({
+  platform,
+  api,
+  server,
+  storage,
+  soundSettings,
+  outbox,
+  likes,
+  reachability,
+  downloads,
+  toasts,
+  signal,
+}) {
+  const { clock, random, network } = platform;
   const events = createEvents();
-  const localCopies = createLocalCopies(services);
-  const playhead = createPlayhead(platform.clock);
-  const deck = createDeck({
+  const localCopies = createLocalCopies({ downloads, reachability });
+  const playhead = createPlayhead(clock);
+  const describe = createTrackDescriber({
+    network,
+    api,
+    server,
     soundSettings,
-    describe: createTrackDescriber({ ...services, localCopies }),
+    likes,
+    downloads,
+    localCopies,
   });
-  deck.attach(platform.audio);
+  const driver = createEngineDriver({ soundSettings, describe });
+  driver.attach(platform.audio);
   const state = createPlayerState({
-    canPlay: item => localCopies.canPlay(item) || deck.hasPrefetched(item),
+    canPlay: item => localCopies.canPlay(item) || driver.hasPrefetched(item),
   });
-  const volume = createOutputVolume(services);
-
-  const parts = { ...services, state, playhead, deck, cueNext, report };
-  const transport = createTransport(parts);
-  const sleep = createSleepTimer({ ...parts, transport });
-  const snapshots = createSnapshots({ ...parts, transport });
-  followEngine({ ...parts, transport, sleep });
-  recoverFromErrors({ ...parts, transport, localCopies });
-  keepAwake(parts);
-  keepSaved({ ...parts, snapshots });
-
-  function cueNext() {
-    cueWhatFollows({ state, deck, sleep, soundSettings });
-  }
+  const volume = createOutputVolume({ soundSettings, signal });
+  const transport = createTransport({ state, driver, playhead, report });
+  const { play, pause } = transport.controls;
+  const sleep = createSleepTimer({
+    clock,
+    storage,
+    state,
+    driver,
+    playhead,
+    pause,
+    signal,
+  });
+  const preloadNext = createPreloader({ state, driver, sleep, soundSettings });
+  const snapshots = createSnapshots({ state, playhead, transport });
+  followEngine({ state, driver, playhead, transport, sleep });
+  recoverFromErrors({
+    platform,
+    state,
+    driver,
+    playhead,
+    transport,
+    localCopies,
+    reachability,
+    toasts,
+    signal,
+  });
+  keepSaved({ platform, storage, state, playhead, snapshots, signal });
+  keepAwake({ clock, state, driver, signal });
 
   /** Offline, what comes next depends on what is downloaded. */
   function reconsiderNext() {
     state.change({});
-    cueNext();
+    preloadNext();
   }
 
-  function report(play) {
-    const { kind, item, positionMs } = play;
-    outbox.record({
-      kind,
-      trackId: item.track.id,
-      positionMs,
-      waveSessionId: item.waveSessionId,
-    });
-    events.emit('played', play);
+  function report({ kind, item, positionMs }) {
+    const { track, waveSessionId } = item;
+    outbox.record({ kind, trackId: track.id, positionMs, waveSessionId });
+    events.emit('played', { kind, item, positionMs });
   }
 
   function toggleLike() {
@@ -82,68 +101,58 @@ export function createPlayer(services) {
   }
 
   function showLiked() {
-    if (deck.isLoaded()) {
-      deck.showLiked(likes.isLiked(state.get().current.track));
+    if (driver.isLoaded()) {
+      driver.showLiked(likes.isLiked(state.get().current.track));
     }
   }
 
   function applySettings(now, before) {
     const differs = names => names.some(name => now[name] !== before[name]);
     if (differs(['volume', 'muted'])) {
-      deck.applyVolume();
+      driver.applyVolume();
     }
     if (differs(['normalization', 'eqBands', 'spatial'])) {
-      deck.applySound();
+      driver.applySound();
     }
-    cueNext();
+    preloadNext();
   }
 
-  const { resume: play, pause, next, previous, seek, seekBy, stop } = transport;
-  deck.on('command', ({ name, value }) =>
+  driver.on('command', ({ name, value }) =>
     PLAYER_COMMANDS[name]?.(player, value),
   );
-  state.watch(['items', 'next', 'repeat'], cueNext);
-  sleep.state.subscribe(cueNext);
 
   const subscriptions = [
     soundSettings.subscribe(applySettings),
-    platform.network.subscribe(cueNext),
+    network.subscribe(preloadNext),
     reachability.online.subscribe(reconsiderNext),
     downloads.playable.subscribe(reconsiderNext),
     likes.subscribe(showLiked),
   ];
   signal.addEventListener('abort', () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
-    deck.detach();
+    driver.detach();
   });
 
   const player = {
-    ...createQueueActions({ ...parts, transport }),
-    ...createFeeder(parts),
+    ...createQueueActions({ random, state, driver, transport, toasts, signal }),
+    ...createFeeder({ platform, state, driver, reachability, signal }),
     ...snapshots,
+    ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },
     position: playhead.position,
     sleep,
     volume,
-    play,
-    pause,
-    next,
-    previous,
-    seek,
-    seekBy,
-    stop,
     toggleLike,
     toggle: () => (state.get().wantsSound ? pause() : play()),
-    unlock: deck.unlock,
-    prepare: deck.prepare,
-    capabilities: deck.capabilities,
-
+    unlock: driver.unlock,
+    prepare: driver.prepare,
+    capabilities: driver.capabilities,
     on: events.on,
 
     /** Carries on from the same place on another output, such as a speaker. */
     switchEngine(engine, { play: keepsPlaying = state.get().wantsSound } = {}) {
-      deck.detach();
-      deck.attach(engine);
+      driver.detach();
+      driver.attach(engine);
       volume.follow(engine);
       (keepsPlaying ? play : pause)();
     },

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy.js';
+
 /**
  * The queue's rules. `index` is the current item, or -1 in an empty queue.
  * While shuffle is on, `naturalOrder` holds the item ids as they were before.
@@ -23,10 +25,10 @@ function arrange(queue, items) {
 const spliced = (list, at, added) =>
   list.slice(0, at).concat(added, list.slice(at));
 
-/** Adds tracks as new items, the first of them at position `at`. */
+/** Adds tracks as new items, the first of them at `at`. `itemFields` is for all, or a list with those of each. */
 export function insertTracks(queue, at, tracks, itemFields) {
   const added = tracks.map((track, offset) => ({
-    ...itemFields,
+    ...(Array.isArray(itemFields) ? itemFields[offset] : itemFields),
     id: queue.nextId + offset,
     track,
   }));
@@ -85,14 +87,7 @@ export function restoreItems(queue, removed, preceding) {
   return arrange(queue, spliced(queue.items, at, missing));
 }
 
-export function shuffled(list, random) {
-  const result = [...list];
-  for (let last = result.length - 1; last > 0; last -= 1) {
-    const drawn = Math.floor(random() * (last + 1));
-    [result[last], result[drawn]] = [result[drawn], result[last]];
-  }
-  return result;
-}
+export const shuffled = (list, random) => sortBy(list, () => random());
 
 /** The current item and those lined up next come first; all others are mixed. */
 export function shuffleQueue(queue, random) {
@@ -112,8 +107,7 @@ export function unshuffleQueue(queue) {
     return queue;
   }
   const ranks = new Map(queue.naturalOrder.map((id, rank) => [id, rank]));
-  const rankOf = item => ranks.get(item.id) ?? ranks.size;
-  const items = [...queue.items].sort((a, b) => rankOf(a) - rankOf(b));
+  const items = sortBy(queue.items, item => ranks.get(item.id));
   return { ...arrange(queue, items), naturalOrder: null };
 }
 
@@ -131,18 +125,8 @@ export function trimHistory(queue, kept) {
  * passed over, provided that one further on can.
  */
 export function neighbour({ items, index }, { step, wraps, canPlay }) {
-  const itemAt = distance => {
-    const at = index + distance * step;
-    return items[wraps ? (at + items.length) % items.length : at];
-  };
-  for (let distance = 1; distance <= items.length; distance += 1) {
-    const item = itemAt(distance);
-    if (!item) {
-      break;
-    }
-    if (canPlay(item)) {
-      return item;
-    }
-  }
-  return itemAt(1) ?? null;
+  const inOrder = step > 0 ? items : [...items].reverse();
+  const from = step > 0 ? index + 1 : items.length - index;
+  const ahead = inOrder.slice(from).concat(wraps ? inOrder.slice(0, from) : []);
+  return ahead.find(canPlay) ?? ahead[0] ?? null;
 }

@@ -18,14 +18,14 @@ const HAND_PICKED = { kind: 'queue' };
 
 /** What a listener can do to the queue. */
 export function createQueueActions({
-  platform: { random },
+  random,
   state,
-  deck,
+  driver,
   transport,
   toasts,
   signal,
 }) {
-  let wishes = 0;
+  let requests = 0;
   const edit = change => state.change({ queue: change(state.get().queue) });
 
   function playTracks(
@@ -86,15 +86,14 @@ export function createQueueActions({
   }
 
   /** Playback moves off an item before it can be removed. */
-  function stepOff(item) {
+  function moveOff(item) {
     const { next, items, index, wantsSound } = state.get();
     const hasNext = next && next !== item;
     const other = hasNext ? next : items[index - 1];
     if (other) {
-      const play = wantsSound && Boolean(hasNext);
-      transport.leave(() => transport.open(transport.at(other), { play }));
+      transport.goTo(other, { play: wantsSound && Boolean(hasNext) });
     } else {
-      transport.stop();
+      transport.controls.stop();
     }
   }
 
@@ -109,11 +108,11 @@ export function createQueueActions({
      */
     expectMusic() {
       const { queueId } = state.get();
-      wishes += 1;
-      const own = wishes;
-      deck.unlock();
+      requests += 1;
+      const own = requests;
+      driver.unlock();
       return () =>
-        own === wishes && queueId === state.get().queueId && !signal.aborted;
+        own === requests && queueId === state.get().queueId && !signal.aborted;
     },
 
     playNext: (tracks, itemFields) =>
@@ -128,7 +127,7 @@ export function createQueueActions({
 
     /**
      * Replaces what is lined up ahead of the feed by `wanted`, each `{ track, …itemFields }`.
-     * Leading items that already match stay, and so does their cue.
+     * Leading items that already match stay, so the engine keeps what it preloaded.
      */
     lineUp(wanted) {
       const { queue, context } = state.get();
@@ -136,30 +135,23 @@ export function createQueueActions({
       const kept = takeWhile(wanted, ({ track, ...fields }, place) =>
         isMatch(linedUp[place], { ...fields, track: { id: track.id } }),
       ).length;
-      const append = (soFar, { track, ...fields }) =>
-        insertTracks(soFar, afterPinned(soFar), [track], {
-          source: itemSource(context),
-          ...fields,
-          pinned: true,
-        });
       if (context && kept < Math.max(linedUp.length, wanted.length)) {
         const rest = removeItems(queue, linedUp.slice(kept));
-        state.change({ queue: wanted.slice(kept).reduce(append, rest) });
+        const added = wanted.slice(kept);
+        const tracks = added.map(item => item.track);
+        const source = itemSource(context);
+        const fields = added.map(item => ({ source, ...item, pinned: true }));
+        edit(() => insertTracks(rest, afterPinned(rest), tracks, fields));
       }
     },
 
-    jumpTo(itemId) {
-      const item = find(itemId);
-      if (item) {
-        transport.leave(() => transport.open(transport.at(item)));
-      }
-    },
+    jumpTo: itemId => find(itemId) && transport.goTo(find(itemId)),
 
     move: (itemId, toIndex) => edit(queue => moveItem(queue, itemId, toIndex)),
 
     remove(itemId) {
       if (itemId === state.get().current?.id) {
-        stepOff(find(itemId));
+        moveOff(find(itemId));
       }
       const item = find(itemId);
       if (item) {

@@ -11,7 +11,7 @@ const RECOVERED_AFTER_MS = 2000;
 export function recoverFromErrors({
   platform: { clock, random },
   state,
-  deck,
+  driver,
   playhead,
   transport,
   localCopies,
@@ -19,12 +19,12 @@ export function recoverFromErrors({
   toasts,
   signal,
 }) {
-  let trouble = null;
+  let failure = null;
   let unplayableInRow = 0;
   let cancelRetry = null;
   let isRetryWanted = false;
 
-  function passOver() {
+  function skipUnplayable() {
     const { current, next } = state.get();
     unplayableInRow += 1;
     const isTooMany = unplayableInRow >= MAX_UNPLAYABLE_IN_ROW;
@@ -39,37 +39,37 @@ export function recoverFromErrors({
     );
   }
 
-  function noteTrouble() {
+  function noteFailure() {
     const { current, queueId } = state.get();
     const place = `${queueId}/${current.id}`;
     const positionMs = playhead.positionMs();
     if (
-      trouble?.place !== place ||
-      Math.abs(positionMs - trouble.positionMs) > RECOVERED_AFTER_MS
+      failure?.place !== place ||
+      Math.abs(positionMs - failure.positionMs) > RECOVERED_AFTER_MS
     ) {
-      trouble = { place, positionMs, retries: 0, failuresOnline: 0 };
+      failure = { place, positionMs, retries: 0, failuresOnline: 0 };
     }
-    return trouble;
+    return failure;
   }
 
   function retry() {
     if (isRetryWanted) {
-      transport.resume();
+      transport.controls.play();
     }
   }
 
   async function retryLater() {
-    const noted = noteTrouble();
+    const noted = noteFailure();
     state.change({ status: 'waiting' });
     isRetryWanted = true;
     await reachability.check();
-    if (!isRetryWanted || noted !== trouble) {
+    if (!isRetryWanted || noted !== failure) {
       return;
     }
     noted.failuresOnline += reachability.online.get() ? 1 : 0;
     if (noted.failuresOnline > MAX_FAILURES_ONLINE) {
-      trouble = null;
-      passOver();
+      failure = null;
+      skipUnplayable();
       return;
     }
     cancelRetry?.();
@@ -82,19 +82,19 @@ export function recoverFromErrors({
     cancelRetry?.();
   }
 
-  deck.on('error', ({ kind }) => {
-    deck.release();
+  driver.on('error', ({ kind }) => {
+    driver.release();
     if (!state.get().wantsSound) {
       state.change({ status: 'paused' });
     } else if (kind !== 'decode') {
       retryLater();
     } else if (localCopies.distrust(state.get().current.track.id)) {
-      transport.resume();
+      transport.controls.play();
     } else {
-      passOver();
+      skipUnplayable();
     }
   });
-  deck.on('progress', () => {
+  driver.on('progress', () => {
     if (heardMs(playhead.listening()) > 0) {
       unplayableInRow = 0;
     }

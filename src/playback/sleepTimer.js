@@ -11,12 +11,12 @@ const RESTORE_AFTER_MS = 500;
  * a phone's screen is off, so every progress report checks the deadline too.
  */
 export function createSleepTimer({
-  platform: { clock },
+  clock,
   storage,
   state,
-  deck,
+  driver,
   playhead,
-  transport,
+  pause,
   signal,
 }) {
   const timer = storage.store('sleep', {
@@ -38,12 +38,12 @@ export function createSleepTimer({
   function check() {
     const leftMs = remainingMs();
     if (leftMs <= 0 && !endsWithTrack()) {
-      transport.pause();
+      pause();
       timer.set(null);
     } else if (state.get().wantsSound && leftMs <= FADE_MS) {
-      deck.fadeOut(leftMs);
+      driver.fadeOut(leftMs);
     } else if (state.get().wantsSound) {
-      deck.endFade();
+      driver.endFade();
     }
   }
 
@@ -59,7 +59,7 @@ export function createSleepTimer({
       ];
     }
     if (!state.get().wantsSound) {
-      alarms.push(clock.after(RESTORE_AFTER_MS, deck.endFade));
+      alarms.push(clock.after(RESTORE_AFTER_MS, driver.endFade));
     }
   }
 
@@ -69,14 +69,12 @@ export function createSleepTimer({
   signal.addEventListener('abort', clearAlarms);
   rearm();
 
+  const { min, max } = SLEEP_MINUTES;
   return {
     state: timer,
     endsWithTrack,
-    start(minutes) {
-      const lengthMs =
-        clamp(minutes, SLEEP_MINUTES.min, SLEEP_MINUTES.max) * 60_000;
-      timer.set({ endsAt: clock.now() + lengthMs });
-    },
+    start: minutes =>
+      timer.set({ endsAt: clock.now() + clamp(minutes, min, max) * 60_000 }),
     startForTrack: () => timer.set({ endOfTrack: true }),
     cancel: () => timer.set(null),
   };

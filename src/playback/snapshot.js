@@ -61,21 +61,10 @@ export function createSnapshots({ state, playhead, transport }) {
       if (!isSnapshot(snapshot)) {
         return false;
       }
-      const { context, feed = null, repeat } = snapshot;
-      transport.open(
-        {
-          queue: queueOf(snapshot),
-          queueId: state.get().queueId + 1,
-          context,
-          feed,
-          repeat,
-        },
-        {
-          play,
-          positionMs: snapshot.positionMs,
-          listening: snapshot.listening,
-        },
-      );
+      const { context, feed = null, repeat, positionMs, listening } = snapshot;
+      const queueId = state.get().queueId + 1;
+      const fields = { queue: queueOf(snapshot), queueId, context, feed };
+      transport.open({ ...fields, repeat }, { play, positionMs, listening });
       return true;
     },
 
@@ -85,13 +74,10 @@ export function createSnapshots({ state, playhead, transport }) {
       const index = items.findIndex(
         ({ id, track }) => id === current?.id && track.id === current.track.id,
       );
-      const whole = {
-        items: items.map((item, at) => (at === index ? current : item)),
-        index,
-        naturalOrder,
-      };
-      if (isQueue(whole)) {
-        state.change({ queue: queueOf(whole), feed });
+      const whole = items.map((item, at) => (at === index ? current : item));
+      const queue = { items: whole, index, naturalOrder };
+      if (isQueue(queue)) {
+        state.change({ queue: queueOf(queue), feed });
       }
     },
   };

@@ -12,16 +12,16 @@ const WIND_MARGIN_MS = 1000;
 const RESTART_AFTER_MS = 3000;
 
 /** Starts, stops and moves playback. `report` is told of each finish and skip. */
-export function createTransport({ state, deck, playhead, cueNext, report }) {
+export function createTransport({ state, driver, playhead, report }) {
   // How far past the queue's end the listener has gone, while the feed is on its way.
-  let stepsOwed = 0;
-  const isAwaitingFeed = () => stepsOwed > 0;
+  let pendingSteps = 0;
+  const isAwaitingFeed = () => pendingSteps > 0;
   let failedItem = null;
 
-  deck.on('error', () => {
+  driver.on('error', () => {
     failedItem = state.get().current;
   });
-  deck.on('state', event => {
+  driver.on('state', event => {
     failedItem = event.state === 'playing' ? null : failedItem;
   });
 
@@ -29,7 +29,7 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
   function leave(moveOn, { pressedNext = false, untilMs } = {}) {
     const { current: item, context } = state.get();
     const positionMs = Math.round(playhead.positionMs());
-    const plan = deck.cuedPlan();
+    const plan = driver.nextPlan();
     const kind =
       item &&
       classifyPlay({
@@ -51,24 +51,25 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
     return { queue: { ...queue, index: indexOfItem(queue, item.id) } };
   };
 
+  const goTo = (item, options) => leave(() => open(at(item), options));
+
   function load() {
     const { current, next } = state.get();
     if (!state.canPlay(current) && next && state.canPlay(next)) {
-      leave(() => open(at(next)));
+      goTo(next);
       return;
     }
     state.change({ status: 'loading', wantsSound: true });
-    deck.load(current, { positionMs: playhead.positionMs(), play: true });
-    cueNext();
+    driver.load(current, { positionMs: playhead.positionMs(), play: true });
   }
 
   /** Takes on `fields`, which change the current item. Paused, it loads nothing yet. */
   function open(fields, { play = true, positionMs = 0, listening } = {}) {
-    stepsOwed = 0;
+    pendingSteps = 0;
     if (play) {
-      deck.release();
+      driver.release();
     } else {
-      deck.stop();
+      driver.stop();
     }
     playhead.begin(positionMs, listening);
     state.change({
@@ -82,9 +83,9 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
   }
 
   function awaitFeed(play, steps = 1) {
-    stepsOwed += steps;
-    deck.release();
-    deck.pause();
+    pendingSteps += steps;
+    driver.release();
+    driver.pause();
     playhead.begin(playhead.positionMs());
     state.change({ status: 'waiting', wantsSound: play });
   }
@@ -101,10 +102,10 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
     }
   }
 
-  /** Takes the owed steps. The tracks on the way never sounded, so they are not judged. */
+  /** Takes the pending steps. The tracks on the way never sounded, so they are not judged. */
   function catchUp(play) {
-    let steps = stepsOwed;
-    stepsOwed = 0;
+    let steps = pendingSteps;
+    pendingSteps = 0;
     playhead.begin(0);
     for (; steps > 0 && state.get().next; steps -= 1) {
       state.change(at(state.get().next));
@@ -128,9 +129,9 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
   function resume() {
     if (isAwaitingFeed()) {
       state.change({ wantsSound: true });
-    } else if (deck.isLoaded()) {
+    } else if (driver.isLoaded()) {
       state.change({ wantsSound: true });
-      deck.play();
+      driver.play();
     } else if (state.get().current) {
       load();
     }
@@ -140,7 +141,7 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
     if (state.get().current) {
       const status = isAwaitingFeed() ? 'waiting' : 'paused';
       state.change({ status, wantsSound: false });
-      deck.pause();
+      driver.pause();
     }
   }
 
@@ -155,25 +156,20 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
       return;
     }
     playhead.jumpTo(positionMs);
-    if (deck.isLoaded()) {
-      deck.seek(positionMs);
+    if (driver.isLoaded()) {
+      driver.seek(positionMs);
     }
   }
 
-  return {
-    at,
-    open,
-    leave,
-    advance,
-    resume,
+  const controls = {
+    play: resume,
     pause,
     seek,
     stop: () => leave(() => open(NOTHING_QUEUED, { play: false })),
 
     seekBy(offsetMs) {
-      const fromMs = playhead.positionMs();
       const lastMs = state.get().current?.track.durationMs - WIND_MARGIN_MS;
-      seek(Math.min(fromMs + offsetMs, lastMs));
+      seek(Math.min(playhead.positionMs() + offsetMs, lastMs));
     },
 
     next() {
@@ -186,13 +182,14 @@ export function createTransport({ state, deck, playhead, cueNext, report }) {
     previous() {
       const item = state.previousItem();
       const playedMs = playhead.positionMs() - playhead.listening().fromMs;
-      if (stepsOwed > 1) {
-        stepsOwed -= 1;
+      if (pendingSteps > 1) {
+        pendingSteps -= 1;
       } else if (item && playedMs <= RESTART_AFTER_MS && !isAwaitingFeed()) {
-        leave(() => open(at(item)));
+        goTo(item);
       } else {
         seek(0);
       }
     },
   };
+  return { at, open, leave, goTo, advance, controls };
 }

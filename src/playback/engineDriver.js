@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import uniqueId from 'lodash/uniqueId.js';
 import { createEvents } from '../storage/events.js';
 import { preampDb } from './equalizer.js';
 import { gainDb, volumeGain, withSteadyAlbumGain } from './loudness.js';
@@ -7,42 +8,39 @@ const VOLUME_RAMP_MS = 40;
 
 /**
  * The one writer to the audio engine. It knows which queue item is loaded and
- * which is cued behind it, and passes on only the events that concern them.
+ * which is preloaded behind it, and passes on only the events that concern them.
  */
-export function createDeck({ soundSettings, describe }) {
+export function createEngineDriver({ soundSettings, describe }) {
   const events = createEvents();
   let engine;
   let subscriptions = [];
   let loaded = null;
-  let cued = null;
+  let next = null;
   let lastTrack = null;
-  let foretold = { trackIds: [], quality: undefined };
-  let plays = 0;
+  let later = { trackIds: [], quality: undefined };
   let isFadedOut = false;
   let isAwake = false;
 
-  function newKey(track) {
-    plays += 1;
-    return `${track.id}/${plays}`;
-  }
+  const newKey = track => uniqueId(`${track.id}/`);
 
-  function takeOver({ fromKey, toKey, fromPositionMs, kindUsed }) {
+  function onAdvanced({ fromKey, toKey, fromPositionMs, kindUsed }) {
     if (fromKey !== loaded?.key) {
       return;
     }
-    if (toKey !== cued?.key) {
+    if (toKey !== next?.key) {
       // The engine set off towards an item just as the queue replaced it.
       events.emit('ended', { positionMs: fromPositionMs });
       return;
     }
-    const { item, plan } = cued;
+    const { item, plan } = next;
     lastTrack = withSteadyAlbumGain(item.track, lastTrack);
-    loaded = cued;
-    cued = null;
+    loaded = next;
+    next = null;
     events.emit('advanced', { item, plan, fromPositionMs, kindUsed });
+    events.emit('loaded');
   }
 
-  const passOn = name =>
+  const forward = name =>
     engine.on(name, event => {
       if (loaded && event.key === loaded.key) {
         events.emit(name, event);
@@ -69,37 +67,37 @@ export function createDeck({ soundSettings, describe }) {
   /** Stops listening to what is loaded, ahead of loading something else. */
   function release() {
     loaded = null;
-    cued = null;
+    next = null;
   }
 
   const withNewKey = track => ({ ...describe(track), key: newKey(track) });
 
-  function foretell(items) {
+  function setLater(items) {
     const wanted = {
       trackIds: items.map(item => item.track.id),
-      quality: cued?.origin.quality,
+      quality: next?.origin.quality,
     };
-    if (!isEqual(wanted, foretold)) {
-      foretold = wanted;
+    if (!isEqual(wanted, later)) {
+      later = wanted;
       engine.setLater?.(items.map(item => withNewKey(item.track)));
     }
   }
 
   function stop() {
     release();
-    foretell([]);
+    setLater([]);
     engine.stop();
   }
 
   return {
     on: events.on,
     release,
-    foretell,
+    setLater,
     stop,
     applySound,
     applyVolume,
     isLoaded: () => loaded !== null,
-    cuedPlan: () => cued?.plan ?? null,
+    nextPlan: () => next?.plan ?? null,
     capabilities: () => engine.capabilities(),
     hasPrefetched: ({ track }) => Boolean(engine.hasPrefetched?.(track.id)),
     play: () => engine.play(),
@@ -112,8 +110,8 @@ export function createDeck({ soundSettings, describe }) {
     attach(newEngine) {
       engine = newEngine;
       subscriptions = [
-        ...['state', 'progress', 'ended', 'error'].map(passOn),
-        engine.on('advanced', takeOver),
+        ...['state', 'progress', 'ended', 'error'].map(forward),
+        engine.on('advanced', onAdvanced),
         engine.on('command', command => events.emit('command', command)),
       ];
       applySound();
@@ -136,27 +134,28 @@ export function createDeck({ soundSettings, describe }) {
 
     load(item, options) {
       loaded = { key: newKey(item.track), item };
-      cued = null;
+      next = null;
       lastTrack = withSteadyAlbumGain(item.track, lastTrack);
       engine.load({ ...describe(lastTrack), key: loaded.key }, options);
+      events.emit('loaded');
     },
 
-    cue(item, plan) {
+    setNext(item, plan) {
       const described = describe(withSteadyAlbumGain(item.track, lastTrack));
       const { quality, localFiles } = described.source;
       const origin = { itemId: item.id, quality, localFiles };
       // Under the same key the engine can keep what it has already fetched.
-      const key = isEqual(origin, cued?.origin) ? cued.key : newKey(item.track);
+      const key = isEqual(origin, next?.origin) ? next.key : newKey(item.track);
       const wanted = { key, item, plan, origin, gainDb: described.gainDb };
-      if (!isEqual(wanted, cued)) {
-        cued = wanted;
+      if (!isEqual(wanted, next)) {
+        next = wanted;
         engine.setNext({ ...described, key }, plan);
       }
     },
 
-    clearCue() {
-      if (cued) {
-        cued = null;
+    clearNext() {
+      if (next) {
+        next = null;
         engine.setNext(null, null);
       }
     },
