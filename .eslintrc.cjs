@@ -24,10 +24,51 @@ const layerZones = APP_LAYERS.slice(1).map((target, index) => ({
   from: APP_LAYERS.slice(0, index + 1).flat(),
 }));
 
+// Bottom to top. An area may import only the areas before it, and these modules.
+const SERVER_BASICS = [
+  'coalesce.js',
+  'errors.js',
+  'groupBy.js',
+  'lowerPriority.js',
+];
+const SERVER_AREAS = [
+  'text',
+  'startup',
+  'ffmpeg',
+  'files',
+  'tags',
+  'database',
+  'http',
+  'library',
+  'accounts',
+  'listening',
+  'playlists',
+  'analysis',
+  'media',
+  'scanner',
+  'wave',
+  'devices',
+  'party',
+  'speakers',
+  'status',
+  'discovery',
+];
+const areaZones = SERVER_AREAS.map((area, index) => ({
+  target: `./server/src/${area}`,
+  from: './server/src',
+  except: [...SERVER_BASICS, ...SERVER_AREAS.slice(0, index + 1)],
+  message: 'An area imports only those before it in SERVER_AREAS.',
+}));
+
 const PRODUCT = ['./src', './web', './protocol', './index.js', './server/src'];
 const TOOLING = ['./dev', './e2e', './bench', './__tests__', './server/test'];
 const zones = [
   ...layerZones,
+  ...areaZones,
+  {
+    target: SERVER_BASICS.map(file => `./server/src/${file}`),
+    from: './server/src',
+  },
   { target: APP_LAYERS.flat(), from: './src/platform' },
   { target: './src/platform', from: APP_LAYERS.slice(0, 2).flat() },
   { target: './src/platform/web', from: './src/platform/phone' },

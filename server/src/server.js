@@ -1,3 +1,4 @@
+import { guardRoutes } from './accounts/access.js';
 import { registerAccounts } from './accounts/index.js';
 import { renewOwnerInvite } from './accounts/invites.js';
 import { registerAnalysis } from './analysis/index.js';
@@ -6,12 +7,12 @@ import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
 import { registerDevices } from './devices/index.js';
 import { registerDiscovery } from './discovery/index.js';
-import { guardRoutes } from './http/access.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers } from './http/compression.js';
 import { createHttpServer } from './http/httpServer.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
+import { registerEventRoutes } from './listening/eventRoutes.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
 import { registerPlaylists } from './playlists/index.js';
@@ -24,24 +25,61 @@ import { StartupError } from './startup/StartupError.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';
 import { registerWave } from './wave/index.js';
 
-/**
- * Each area adds its routes, and stops its background work in an `onClose` hook.
- * What it returns joins the context of the areas after it.
- */
-const AREAS = [
-  registerStatusRoutes,
-  registerAccounts,
-  registerScanner,
-  registerAnalysis,
-  registerLibrary,
-  registerMedia,
-  registerWave,
-  registerPlaylists,
-  registerDevices,
-  registerParty,
-  registerSpeakers,
-  registerDiscovery,
-];
+/** Each area adds its routes, stops its own work as the server closes, and returns what others may call. */
+async function registerAreas(
+  api,
+  { settings, log, db, bus, folders, ffmpegPath, watchMusic },
+) {
+  await registerStatusRoutes(api, { db, settings, ffmpegPath });
+  registerAccounts(api, { db, settings });
+  const { scanner } = await registerScanner(api, {
+    db,
+    bus,
+    log,
+    settings,
+    folders,
+    ffmpegPath,
+    watchMusic,
+  });
+  const analysis = registerAnalysis(api, {
+    db,
+    bus,
+    log,
+    settings,
+    ffmpegPath,
+  });
+  const { sendCover } = registerLibrary(api, {
+    db,
+    log,
+    settings,
+    ffmpegPath,
+    scanStatus: scanner.status,
+    analysisStatus: analysis.status,
+  });
+  const { sendStream } = registerMedia(api, {
+    db,
+    bus,
+    log,
+    settings,
+    ffmpegPath,
+  });
+  registerEventRoutes(api, { db });
+  registerWave(api, { db, bus, log, folders });
+  registerPlaylists(api, { db });
+  const sockets = registerDevices(api, { db, bus, log, settings });
+  registerParty(api, { db, bus, settings, sockets });
+  registerSpeakers(api, {
+    db,
+    bus,
+    log,
+    settings,
+    ffmpegPath,
+    sendCover,
+    sendStream,
+  });
+  registerDiscovery(api, { db, log, settings });
+  return { scanner, analysis, sockets };
+}
 
 async function listen(app, { host, port }) {
   try {
@@ -70,23 +108,29 @@ export async function startServer({
   const db = openDatabase(settings.databaseUrl, log);
   const bus = await openBus(settings.databaseUrl, log);
   const folders = await openMusicFolders(db, settings);
-  const context = { settings, log, db, bus, folders, ffmpegPath, watchMusic };
 
-  const app = await createHttpServer(context);
+  const app = await createHttpServer({ settings, log });
   const routes = [];
+  let areas;
   app.addHook('onClose', () => Promise.all([bus.close(), db.close()]));
   await app.register(
     async api => {
       api.addHook('onRoute', route => routes.push(route));
-      guardRoutes(api, context);
+      guardRoutes(api, { db, settings });
       await compressAnswers(api);
-      for (const registerArea of AREAS) {
-        Object.assign(context, await registerArea(api, context));
-      }
+      areas = await registerAreas(api, {
+        settings,
+        log,
+        db,
+        bus,
+        folders,
+        ffmpegPath,
+        watchMusic,
+      });
     },
     { prefix: '/api' },
   );
-  await app.register(pages => serveApp(pages, context));
+  await app.register(pages => serveApp(pages, { settings, log }));
   const ownerCode = await renewOwnerInvite(db);
   await listen(app, settings);
 
@@ -95,5 +139,6 @@ export async function startServer({
   if (ownerCode) {
     log.info(`Open this link to become the owner: ${url}/invite/${ownerCode}`);
   }
+  const context = { log, db, bus, folders, ...areas };
   return { url, context, routes, close: () => app.close() };
 }

@@ -28,10 +28,14 @@ async function startWorker(settings, log) {
   await migrate(databaseUrl, log);
   const db = openDatabase(databaseUrl, log);
   const bus = await openBus(databaseUrl, log);
-  const worker = startAnalysisWorker(
-    { settings, log, db, bus, ffmpegPath },
-    createProgress(db),
-  );
+  const worker = startAnalysisWorker({
+    db,
+    bus,
+    log,
+    settings,
+    ffmpegPath,
+    progress: createProgress(db),
+  });
   return {
     async close() {
       await worker.close();

@@ -1,4 +1,4 @@
-import { repeatChore } from '../chores.js';
+import { runPeriodically } from '../http/runPeriodically.js';
 import { registerAccountRoutes } from './accountRoutes.js';
 import { limitGuests } from './guests.js';
 import { registerInviteRoutes } from './inviteRoutes.js';
@@ -8,12 +8,12 @@ import { deleteExpired } from './userQueries.js';
 
 const SWEEP_EVERY_MS = 10 * 60 * 1000;
 
-export function registerAccounts(api, context) {
-  limitGuests(api, context);
-  registerSignInRoutes(api, context);
-  registerAccountRoutes(api, context);
-  registerInviteRoutes(api, context);
-  registerMemberRoutes(api, context);
+export function registerAccounts(api, { db, settings }) {
+  limitGuests(api, { db });
+  registerSignInRoutes(api, { db, settings });
+  registerAccountRoutes(api, { db });
+  registerInviteRoutes(api, { db });
+  registerMemberRoutes(api, { db });
 
-  repeatChore(api, SWEEP_EVERY_MS, () => deleteExpired(context.db));
+  runPeriodically(api, SWEEP_EVERY_MS, () => deleteExpired(db));
 }

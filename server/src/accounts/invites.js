@@ -6,7 +6,6 @@ import {
 } from '../../../protocol/accounts.js';
 import { Refusal, badRequest, conflict } from '../errors.js';
 import { findFolderId } from '../library/folderQueries.js';
-import { adoptImportedPlaylists } from '../playlists/adoptionQueries.js';
 import { LINK_CODE_LENGTH, createCode } from './codes.js';
 import {
   dropOpenOwnerInvites,
@@ -14,6 +13,7 @@ import {
   lockOpenInvite,
   markInviteUsed,
 } from './inviteQueries.js';
+import { adoptImportedPlaylists } from './memberQueries.js';
 import { checkFolders } from './members.js';
 import { hashNewPassword } from './passwords.js';
 import { openSession } from './sessions.js';

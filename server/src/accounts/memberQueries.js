@@ -43,3 +43,14 @@ export async function cancelLinksIssuedBy(tx, userId) {
 
 export const deleteUser = (tx, id) =>
   tx.run(sql`delete from users where id = ${id}`);
+
+/** The first scan usually runs before there is an owner to import playlists for. */
+export const adoptImportedPlaylists = (db, ownerId) =>
+  db.run(
+    sql`update playlists set owner_id = ${ownerId} where owner_id is null`,
+  );
+
+export const handOverSharedPlaylists = (tx, fromUserId, toUserId) =>
+  tx.run(
+    sql`update playlists set owner_id = ${toUserId} where owner_id = ${fromUserId} and shared`,
+  );

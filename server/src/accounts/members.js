@@ -1,11 +1,11 @@
 import { FOLDERS_CHANGED, publish } from '../database/bus.js';
 import { badRequest, conflict, notFound } from '../errors.js';
-import { handOverSharedPlaylists } from '../playlists/adoptionQueries.js';
 import {
   cancelLinksIssuedBy,
   deleteUser,
   findGivableFolders,
   findMember,
+  handOverSharedPlaylists,
   lockOwners,
   setFolders,
   setRole,

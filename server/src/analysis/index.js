@@ -1,11 +1,18 @@
 import { createProgress } from './progress.js';
 import { startAnalysisWorker } from './queue/analysisWorker.js';
 
-export function registerAnalysis(api, context) {
-  const progress = createProgress(context.db);
-  if (context.settings.analysis && context.ffmpegPath) {
-    const worker = startAnalysisWorker(context, progress);
+export function registerAnalysis(api, { db, bus, log, settings, ffmpegPath }) {
+  const progress = createProgress(db);
+  if (settings.analysis && ffmpegPath) {
+    const worker = startAnalysisWorker({
+      db,
+      bus,
+      log,
+      settings,
+      ffmpegPath,
+      progress,
+    });
     api.addHook('onClose', () => worker.close());
   }
-  return { analysis: { status: progress.status } };
+  return { status: progress.status };
 }

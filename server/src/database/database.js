@@ -19,6 +19,10 @@ export class DatabaseOutage extends Error {
   }
 }
 
+/** For work in the background. An outage is in the log already, once a minute. */
+export const logUnlessOutage = (log, error) =>
+  error instanceof DatabaseOutage || log.error(error);
+
 /** Returns a function for `.catch` that makes an outage a DatabaseOutage, and tells the log. */
 function createOutageMarker(log) {
   let warnedAtMs = 0;

@@ -4,11 +4,11 @@ import { openHub } from './socket/hub.js';
 import { relayTransfers } from './transfers.js';
 import { registerTvRoutes } from './tv/tvRoutes.js';
 
-export function registerDevices(api, context) {
-  const sockets = openHub(api, context);
-  const presence = trackPresence(api, { ...context, sockets });
-  relayTransfers({ ...context, sockets });
-  registerDeviceRoutes(api, { ...context, presence });
-  registerTvRoutes(api, context);
-  return { sockets };
+export function registerDevices(api, { db, bus, log, settings: { basePath } }) {
+  const sockets = openHub(api, { db, bus, log, basePath });
+  const presence = trackPresence(api, { db, bus, sockets });
+  relayTransfers({ db, sockets, basePath });
+  registerDeviceRoutes(api, { db, presence });
+  registerTvRoutes(api, { db });
+  return sockets;
 }

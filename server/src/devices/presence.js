@@ -1,5 +1,5 @@
 import { CLOSE_CODES, HEARTBEAT_MS } from '../../../protocol/socket.js';
-import { repeatChore } from '../chores.js';
+import { runPeriodically } from '../http/runPeriodically.js';
 import { BUS_RECONNECTED, publish } from '../database/bus.js';
 import { boolean } from '../http/schemas.js';
 import { playingSchema } from './deviceSchemas.js';
@@ -10,7 +10,7 @@ import {
   saveSocket,
   touchSockets,
 } from './presenceQueries.js';
-import { createRefresher } from './socket/refresher.js';
+import { coalesce } from '../coalesce.js';
 
 /** `{ userId, leftAddress? }` */
 const DEVICES_CHANGED = 'devices-changed';
@@ -23,18 +23,18 @@ const seenBy = ({ sharedScreen, sessionId }, devices) =>
 
 /** Which devices are online and what they play. Each socket is told whenever its user's list changes. */
 export function trackPresence(api, { db, bus, sockets }) {
-  const { connections, noteFault } = sockets;
+  const { connections, logError } = sockets;
   const announce = (userId, leftAddress) =>
     publish(db, DEVICES_CHANGED, { userId, leftAddress });
   const announceLeft = rows =>
     Promise.all(rows.map(({ userId, address }) => announce(userId, address)));
 
-  const sendList = createRefresher(async userId => {
+  const sendList = coalesce(async userId => {
     const devices = await findOnlineDevices(db, userId);
     for (const { send, caller } of connections.of({ userId })) {
       send({ type: 'devices', devices: seenBy(caller, devices) });
     }
-  }, noteFault);
+  }, logError);
 
   async function show(connection) {
     if (!(await saveSocket(db, connection))) {
@@ -92,7 +92,7 @@ export function trackPresence(api, { db, bus, sockets }) {
   bus.subscribe(BUS_RECONNECTED, () =>
     connections.all().forEach(({ close }) => close(CLOSE_CODES.tryLater)),
   );
-  repeatChore(api, HEARTBEAT_MS, keepFresh);
+  runPeriodically(api, HEARTBEAT_MS, keepFresh);
 
   return {
     announce,

@@ -27,7 +27,7 @@ const playbackSchema = atLeast({
 });
 
 /** Passes the messages of a transfer between two sockets of one user. The devices decide the rest. */
-export function relayTransfers({ settings, db, sockets }) {
+export function relayTransfers({ db, sockets, basePath }) {
   function relay(type, { fields, watchMs, complete }) {
     sockets.onMessage(
       type,
@@ -53,7 +53,6 @@ export function relayTransfers({ settings, db, sockets }) {
   async function addTracks({ sessionId }, items) {
     const caller = await findCallerBySessionId(db, sessionId);
     const ids = [...new Set(items.map(item => item.trackId))];
-    const { basePath } = settings;
     return {
       tracks: caller ? await findTracks(db, { ...caller, basePath }, ids) : [],
     };

@@ -1,17 +1,33 @@
 import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
+import { createCoverSender } from './artwork/covers.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
 import { registerLyricsRoutes } from './lyrics/lyricsRoutes.js';
+import { createPaging } from './paging.js';
+import { createSearch } from './search/search.js';
 import { registerSearchRoutes } from './search/searchRoutes.js';
 import { createVocabularies } from './search/vocabularies.js';
 import { registerSummaryRoutes } from './summaryRoutes.js';
 
-export function registerLibrary(api, context) {
-  const vocabularies = createVocabularies(context);
-  registerSummaryRoutes(api, { ...context, vocabularies });
-  registerListRoutes(api, context);
-  registerItemRoutes(api, context);
-  registerSearchRoutes(api, { ...context, vocabularies });
-  registerArtworkRoutes(api, context);
-  registerLyricsRoutes(api, context);
+export function registerLibrary(
+  api,
+  { db, log, settings, ffmpegPath, scanStatus, analysisStatus },
+) {
+  const paging = createPaging(db);
+  const vocabularies = createVocabularies({ db, log, scanStatus });
+  const search = createSearch({ db, vocabularies });
+  const sendCover = createCoverSender({ db, log, dataDir: settings.dataDir });
+  registerSummaryRoutes(api, {
+    db,
+    ffmpegPath,
+    scanStatus,
+    analysisStatus,
+    vocabularies,
+  });
+  registerListRoutes(api, { paging });
+  registerItemRoutes(api, { db });
+  registerSearchRoutes(api, { search });
+  registerArtworkRoutes(api, { sendCover });
+  registerLyricsRoutes(api, { db, log, ffmpegPath });
+  return { paging, search, sendCover };
 }

@@ -2,14 +2,11 @@ import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
 import { between, object, oneOf, page, pageQuery } from '../http/schemas.js';
 import { BROWSED_KINDS } from './browsedKinds.js';
 import { indexSchema } from './browseSchemas.js';
-import { createPaging } from './paging.js';
 
 const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
 const sortOf = sorts => ({ ...oneOf(sorts), default: sorts[0] });
 
-export function registerListRoutes(api, { db }) {
-  const paging = createPaging(db);
-
+export function registerListRoutes(api, { paging }) {
   for (const kind of BROWSED_KINDS) {
     const { name, sorts, options } = kind;
     api.get(

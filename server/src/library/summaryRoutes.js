@@ -3,7 +3,7 @@ import { countArtists, findTotals } from './totalsQueries.js';
 
 export function registerSummaryRoutes(
   api,
-  { db, scanner, analysis, ffmpegPath, vocabularies },
+  { db, ffmpegPath, scanStatus, analysisStatus, vocabularies },
 ) {
   api.get(
     '/library',
@@ -15,11 +15,11 @@ export function registerSummaryRoutes(
     },
     async ({ caller }) => {
       // Asked first, so that an idle scan never stands beside counts from before its end.
-      const scan = await scanner.status(caller.folderIds);
-      const [totals, artists, analysisStatus] = await Promise.all([
+      const scan = await scanStatus(caller.folderIds);
+      const [totals, artists, analysis] = await Promise.all([
         findTotals(db, caller),
         countArtists(db, caller),
-        analysis.status(caller.folderIds),
+        analysisStatus(caller.folderIds),
       ]);
       // Apps ask this as they open and after each change, well before anyone searches.
       if (scan.state === 'idle') {
@@ -29,7 +29,7 @@ export function registerSummaryRoutes(
         ...totals,
         artists,
         scan,
-        analysis: analysisStatus,
+        analysis,
         ffmpeg: ffmpegPath !== null,
       };
     },

@@ -1,23 +1,39 @@
 import sql from 'sql-template-tag';
 
-/** Moves likes, plays, playlist places and wave keep-outs between tracks. Of two likes the later one holds. */
-export const mergeHistory = (tx, { fromIds, toIds }) =>
-  tx.run(sql`
-    with moves as (
-      select * from unnest(${fromIds}::bigint[], ${toIds}::bigint[]) as move (from_id, to_id)
-    ), events as (
-      update play_events set track_id = to_id from moves where track_id = from_id
-    ), entries as (
-      update playlist_entries set track_id = to_id from moves where track_id = from_id
-    ), moved_keep_outs as (
-      delete from wave_keep_outs using moves where kind = 'track' and target = from_id::text
-      returning user_id, kind, to_id::text, name, detail
-    ), keep_outs as (
-      insert into wave_keep_outs (user_id, kind, target, name, detail) select * from moved_keep_outs
-      on conflict do nothing
-    ), moved_likes as (
-      delete from likes using moves where track_id = from_id returning user_id, to_id, liked, at
-    )
-    insert into likes (user_id, track_id, liked, at) select * from moved_likes
+const NOT_HISTORY = null;
+
+/** Every column that names a track, with the statement that moves its rows from `from_id` to `to_id`. */
+export const TRACK_REFERENCES = {
+  'play_events.track_id': merges => sql`
+    update play_events set track_id = to_id from ${merges} where track_id = from_id`,
+  'playlist_entries.track_id': merges => sql`
+    update playlist_entries set track_id = to_id from ${merges} where track_id = from_id`,
+  // Of two likes or unlikes, the later one holds.
+  'likes.track_id': merges => sql`
+    with moved as (
+      delete from likes using ${merges} where track_id = from_id returning user_id, to_id, liked, at)
+    insert into likes (user_id, track_id, liked, at) select * from moved
     on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at
-    where excluded.at > likes.at`);
+    where excluded.at > likes.at`,
+  'wave_keep_outs.target': merges => sql`
+    with moved as (
+      delete from wave_keep_outs using ${merges} where kind = 'track' and target = from_id::text
+      returning user_id, kind, to_id::text, name, detail)
+    insert into wave_keep_outs (user_id, kind, target, name, detail) select * from moved
+    on conflict do nothing`,
+  // This describes a file's sound.
+  'track_analysis.track_id': NOT_HISTORY,
+  // These name what a device is playing now, by the id that it was given.
+  'wave_batches.track_ids': NOT_HISTORY,
+  'parties.playing_track_id': NOT_HISTORY,
+  'party_entries.track_id': NOT_HISTORY,
+  'speaker_links.track_id': NOT_HISTORY,
+};
+
+/** Hands the history of each track in `fromIds` to the one at its place in `toIds`. No id may come twice. */
+export async function mergeHistory(tx, { fromIds, toIds }) {
+  const merges = sql`unnest(${fromIds}::bigint[], ${toIds}::bigint[]) as merges (from_id, to_id)`;
+  for (const statementFor of Object.values(TRACK_REFERENCES).filter(Boolean)) {
+    await tx.run(statementFor(merges));
+  }
+}

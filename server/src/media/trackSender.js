@@ -12,9 +12,9 @@ const noFfmpeg = () =>
   new Refusal(409, 'no_ffmpeg', 'This server has no ffmpeg to cut segments');
 
 /** Answers requests for sound. What is `wanted` is `{ caller, trackId, query }`. */
-export function createTrackSender(context, converter) {
-  const withTrackFile = createTrackFiles(context);
-  const watchStream = watchOpenStreams(context);
+export function createTrackSender({ db, bus, log, converter }) {
+  const withTrackFile = createTrackFiles({ db, bus });
+  const watchStream = watchOpenStreams({ db, bus });
 
   /** Runs `work` on the wanted track, with a demand that ends when the listener leaves. */
   function forTrack({ caller, trackId, query }, reply, work) {
@@ -31,7 +31,7 @@ export function createTrackSender(context, converter) {
       } catch (error) {
         const isConversion = error instanceof FfmpegFailure;
         if (isConversion) {
-          context.log.warn(`Could not convert ${track.path}: ${error.message}`);
+          log.warn(`Could not convert ${track.path}: ${error.message}`);
         }
         if (error.name !== 'AbortError' && !reply.raw.headersSent) {
           throw isConversion ? conversionFailed() : error;

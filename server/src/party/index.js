@@ -1,4 +1,4 @@
-import { repeatChore } from '../chores.js';
+import { runPeriodically } from '../http/runPeriodically.js';
 import { createParties } from './parties.js';
 import { sendPartyNews } from './partyNews.js';
 import { deleteIdleParties } from './partyQueries.js';
@@ -7,11 +7,13 @@ import { registerPartyRoutes } from './partyRoutes.js';
 
 const SWEEP_MS = 15 * 60 * 1000;
 
-export function registerParty(api, context) {
-  const parties = createParties(context);
-  const queue = createPartyQueue({ ...context, parties });
-  registerPartyRoutes(api, { ...context, parties, queue });
-  sendPartyNews(context);
-
-  repeatChore(api, SWEEP_MS, () => deleteIdleParties(context.db));
+export function registerParty(
+  api,
+  { db, bus, settings: { basePath }, sockets },
+) {
+  const parties = createParties({ db, basePath });
+  const queue = createPartyQueue({ parties, sockets });
+  registerPartyRoutes(api, { db, parties, queue });
+  sendPartyNews({ db, bus, sockets, basePath });
+  runPeriodically(api, SWEEP_MS, () => deleteIdleParties(db));
 }

@@ -22,9 +22,7 @@ const stillHosting = () =>
   conflict('End the party that you are hosting first', 'still_hosting');
 
 /** Starting, joining, leaving and ending. */
-export function createParties(context) {
-  const { db } = context;
-
+export function createParties({ db, basePath }) {
   /** Runs `steps` on the caller's party, and tells its people. */
   const change = (caller, steps) =>
     db.transaction(async tx => {
@@ -49,7 +47,7 @@ export function createParties(context) {
 
     async describe(caller) {
       const party = await findPartyOf(db, caller);
-      const views = party && (await readParty(context, party.id));
+      const views = party && (await readParty(db, party.id, basePath));
       return views ? views[viewNameFor(caller, views)] : null;
     },
 

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
-import { createRefresher } from '../devices/socket/refresher.js';
+import { coalesce } from '../coalesce.js';
 import { findPartyOf } from './partyQueries.js';
 import { readParty, viewNameFor } from './partyView.js';
 import { findPeople } from './viewQueries.js';
@@ -11,8 +11,7 @@ const asMessage = party => JSON.stringify({ type: 'party', party });
 const NO_PARTY = asMessage(null);
 
 /** Sends each socket its user's party, when it connects and whenever that changes. */
-export function sendPartyNews(context) {
-  const { db, bus, sockets } = context;
+export function sendPartyNews({ db, bus, sockets, basePath }) {
   const lastTold = new WeakMap();
   const changedIds = new Set();
 
@@ -25,7 +24,7 @@ export function sendPartyNews(context) {
 
   async function tellOf(partyId) {
     const [views, people] = await Promise.all([
-      readParty(context, partyId),
+      readParty(db, partyId, basePath),
       findPeople(db, partyId),
     ]);
     const texts = mapValues(views, asMessage);
@@ -44,12 +43,12 @@ export function sendPartyNews(context) {
   }
 
   // One party after another, so that someone who changes parties hears of the new one last.
-  const tellOfChanged = createRefresher(async () => {
+  const tellOfChanged = coalesce(async () => {
     for (const partyId of changedIds) {
       changedIds.delete(partyId);
-      await tellOf(partyId).catch(sockets.noteFault);
+      await tellOf(partyId).catch(sockets.logError);
     }
-  }, sockets.noteFault);
+  }, sockets.logError);
 
   function noteChange({ partyId }) {
     changedIds.add(partyId);

@@ -73,6 +73,6 @@ export const createPartyQueue = ({ parties: { change }, sockets }) => ({
           { userId: hostId, sessionId: hostDeviceId },
           { type: 'partySkip', trackId },
         )
-        .catch(sockets.noteFault);
+        .catch(sockets.logError);
     }),
 });

@@ -12,7 +12,7 @@ const TRACKS_AHEAD = 5;
  * A party as its people see it (`forRoom`), and with the Tracks that come next
  * for the device that plays them (`forHost`). Undefined once it has ended.
  */
-export async function readParty({ db, settings: { basePath } }, partyId) {
+export async function readParty(db, partyId, basePath) {
   const [found, entries] = await Promise.all([
     findParty(db, partyId, basePath),
     findWaitingEntries(db, partyId, basePath),

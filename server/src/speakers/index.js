@@ -6,20 +6,23 @@ import { createFinder } from './finder.js';
 import { registerLinkRoutes } from './links/linkRoutes.js';
 import { registerSpeakerRoutes } from './speakerRoutes.js';
 
-export function registerSpeakers(api, serverContext) {
+export function registerSpeakers(
+  api,
+  { db, bus, log, settings, ffmpegPath, sendCover, sendStream },
+) {
   const lifetime = new AbortController();
-  const context = { ...serverContext, signal: lifetime.signal };
+  const { signal } = lifetime;
   // Every call to a speaker listens for the stop, and a house can have many speakers.
-  setMaxListeners(0, lifetime.signal);
+  setMaxListeners(0, signal);
   api.addHook('preClose', async () => lifetime.abort());
 
-  keepDriving(api, context);
-  registerLinkRoutes(api, context);
+  keepDriving(api, { db, bus, log, settings, ffmpegPath, signal });
+  registerLinkRoutes(api, { db, sendCover, sendStream });
   registerSpeakerRoutes(api, {
-    ...context,
-    casts: createCasts(context),
-    lookForSpeakers: usesHomeNetwork(context.settings)
-      ? createFinder(context)
+    db,
+    casts: createCasts({ db, signal }),
+    lookForSpeakers: usesHomeNetwork(settings)
+      ? createFinder({ db, log, signal })
       : null,
   });
 }

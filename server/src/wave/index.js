@@ -1,5 +1,4 @@
 import { createSurveys } from './catalogue/surveys.js';
-import { registerEventRoutes } from '../listening/eventRoutes.js';
 import { registerExplainingRoutes } from './explaining/explainingRoutes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
 import { createOutlooks } from './outlooks.js';
@@ -15,7 +14,6 @@ export function registerWave(api, { db, log }) {
     ...createOutlooks({ db, log, surveys }),
   };
   const picker = createPicker(knowledge);
-  registerEventRoutes(api, { db });
   registerWaveRoutes(api, { picker, waves: createWaves({ db, picker }) });
   registerKeepOutRoutes(api, knowledge);
   registerExplainingRoutes(api, knowledge);

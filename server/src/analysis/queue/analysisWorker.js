@@ -10,8 +10,14 @@ import { locateFolder } from './locateFolder.js';
 const LOOK_AGAIN_MS = 15_000;
 
 /** Analyses whatever waits, batch after batch, until it is closed. */
-export function startAnalysisWorker(context, progress) {
-  const { settings, db, bus, log, ffmpegPath } = context;
+export function startAnalysisWorker({
+  db,
+  bus,
+  log,
+  settings,
+  ffmpegPath,
+  progress,
+}) {
   const refreshedRevisions = new Map();
   const missingFolderIds = new Set();
   const closing = new AbortController();

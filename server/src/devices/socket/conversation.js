@@ -40,7 +40,7 @@ function createRateCheck() {
 }
 
 /** Passes a socket's messages to `onMessage` one at a time, in order, and then calls `onEnd`. */
-export function converse(socket, { onMessage, onEnd, noteFault }) {
+export function converse(socket, { onMessage, onEnd, logError }) {
   const connection = createConnection(socket);
   const isTooMany = createRateCheck();
   const signInDeadline = setTimeout(
@@ -51,7 +51,7 @@ export function converse(socket, { onMessage, onEnd, noteFault }) {
 
   function refuse(error) {
     if (!(error instanceof BadMessage)) {
-      noteFault(error);
+      logError(error);
       connection.close(CLOSE_CODES.tryLater);
     } else if (connection.caller) {
       // A newer app may say more than this server knows, which is no reason to hang up.

@@ -6,7 +6,7 @@ const DELIVERY = 'socket-delivery';
 const NOTIFIED_MAX_BYTES = 7000;
 
 /** Gets a message to a user's sockets, whichever process holds them and however large it is. */
-export function createDelivery({ db, bus, connections, noteFault }) {
+export function createDelivery({ db, bus, connections, logError }) {
   let lastArrival = Promise.resolve();
 
   function handOver({ audience, body, watchMs }) {
@@ -26,7 +26,7 @@ export function createDelivery({ db, bus, connections, noteFault }) {
   bus.subscribe(DELIVERY, delivery => {
     if (connections.of(delivery.audience).length > 0) {
       // A small message must not overtake a parcel that is still being fetched.
-      lastArrival = lastArrival.then(() => unwrap(delivery)).catch(noteFault);
+      lastArrival = lastArrival.then(() => unwrap(delivery)).catch(logError);
     }
   });
 

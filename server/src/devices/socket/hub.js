@@ -4,7 +4,7 @@ import {
 } from '../../../../protocol/socket.js';
 import { callerForToken } from '../../accounts/sessions.js';
 import { SESSION_ENDED } from '../../database/bus.js';
-import { DatabaseOutage } from '../../database/database.js';
+import { logUnlessOutage } from '../../database/database.js';
 import { text, uuid } from '../../http/schemas.js';
 import { createConnections } from './connections.js';
 import { converse } from './conversation.js';
@@ -13,19 +13,14 @@ import { createMessageTypes } from './messageTypes.js';
 import { acceptSockets } from './upgrades.js';
 
 /** The socket, as the areas that talk over it see it. */
-export function openHub(api, { settings, db, bus, log }) {
+export function openHub(api, { db, bus, log, basePath }) {
   const connections = createConnections();
   const greetings = createMessageTypes();
   const messages = createMessageTypes();
   const openSteps = [];
   const endSteps = [];
   let isStopping = false;
-
-  function noteFault(error) {
-    if (!isStopping && !(error instanceof DatabaseOutage)) {
-      log.error(error);
-    }
-  }
+  const logError = error => isStopping || logUnlessOutage(log, error);
 
   async function signIn(connection, { token, replaces }) {
     const caller = await callerForToken(db, token);
@@ -49,7 +44,7 @@ export function openHub(api, { settings, db, bus, log }) {
   );
 
   const conversation = {
-    noteFault,
+    logError,
     onMessage: (connection, data) =>
       (connection.caller ? messages : greetings).dispatch(connection, data),
     onEnd(connection) {
@@ -62,7 +57,7 @@ export function openHub(api, { settings, db, bus, log }) {
     // Now, while there is still a database through which to tell the other processes.
     await Promise.allSettled(connections.all().map(conversation.onEnd));
   });
-  acceptSockets(api, settings, socket => converse(socket, conversation));
+  acceptSockets(api, basePath, socket => converse(socket, conversation));
   bus.subscribe(SESSION_ENDED, session =>
     connections
       .of(session)
@@ -70,9 +65,9 @@ export function openHub(api, { settings, db, bus, log }) {
   );
 
   return {
-    ...createDelivery({ db, bus, connections, noteFault }),
+    ...createDelivery({ db, bus, connections, logError }),
     connections,
-    noteFault,
+    logError,
     onMessage: messages.define,
     onOpen: step => openSteps.push(step),
     onEnd: step => endSteps.push(step),

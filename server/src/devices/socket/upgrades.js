@@ -13,7 +13,7 @@ function declineUpgrade(httpServer, request, stream, head) {
 }
 
 /** Hands each WebSocket that opens at the socket's path to `onSocket`. */
-export function acceptSockets(api, { basePath }, onSocket) {
+export function acceptSockets(api, basePath, onSocket) {
   const httpServer = api.server;
   const paths = [SOCKET_PATH, basePath + SOCKET_PATH];
   const socketServer = new WebSocketServer({

@@ -1,11 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import fresh from 'fresh';
 import PQueue from 'p-queue';
+import { ARTWORK_SIZES } from '../../../../protocol/library.js';
 import { notFound } from '../../errors.js';
+import { findArtwork } from './artworkQueries.js';
 
 // Drawing shares Node's four file threads with the streams, which must not wait.
 const DRAWN_AT_ONCE = 2;
+const FOR_GOOD = 'private, max-age=31536000, immutable';
 
 async function keep(file, picture) {
   const draft = `${file}.${randomUUID()}`;
@@ -14,8 +18,8 @@ async function keep(file, picture) {
   await rename(draft, file);
 }
 
-/** Covers at the served sizes, drawn on first use and kept in the data folder. */
-export function createCovers({ settings, log }) {
+/** Sends covers at the served sizes, drawn on first use and kept in the data folder. */
+export function createCoverSender({ db, log, dataDir }) {
   const queue = new PQueue({ concurrency: DRAWN_AT_ONCE });
   const beingDrawn = new Map();
 
@@ -42,22 +46,33 @@ export function createCovers({ settings, log }) {
     return beingDrawn.get(file);
   }
 
-  return {
-    /** Differs for every picture, revision and size. */
-    nameOf: (artwork, size) =>
-      createHash('sha1')
-        .update(JSON.stringify([artwork, size]))
-        .digest('hex'),
-
-    read(artwork, size) {
-      const name = this.nameOf(artwork, size);
-      const file = path.join(
-        settings.dataDir,
-        'covers',
-        name.slice(0, 2),
-        `${name}.jpg`,
-      );
-      return readFile(file).catch(() => drawOnce(artwork, size, file));
-    },
+  /** A URL that names the cover's current `revision` may be cached for good. */
+  return async function sendCover(
+    reply,
+    { caller, artworkId, minSize, revision },
+  ) {
+    const artwork = await findArtwork(db, caller, artworkId);
+    if (!artwork) {
+      throw notFound('Cover');
+    }
+    const size =
+      ARTWORK_SIZES.find(one => one >= minSize) ?? ARTWORK_SIZES.at(-1);
+    const name = createHash('sha1')
+      .update(JSON.stringify([artwork, size]))
+      .digest('hex');
+    const file = path.join(dataDir, 'covers', name.slice(0, 2), `${name}.jpg`);
+    const etag = `"${name}"`;
+    const picture = fresh(reply.request.headers, { etag })
+      ? undefined
+      : await readFile(file).catch(() => drawOnce(artwork, size, file));
+    return reply
+      .code(picture ? 200 : 304)
+      .type('image/jpeg')
+      .headers({
+        etag,
+        'cache-control':
+          revision === artwork.revision ? FOR_GOOD : 'private, no-cache',
+      })
+      .send(picture);
   };
 }

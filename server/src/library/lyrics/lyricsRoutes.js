@@ -10,7 +10,7 @@ import { readTrackLyrics } from './trackLyrics.js';
 
 const line = object({ timeMs: nullable(integer), text: string });
 
-export function registerLyricsRoutes(api, context) {
+export function registerLyricsRoutes(api, { db, log, ffmpegPath }) {
   api.get(
     '/tracks/:id/lyrics',
     {
@@ -21,7 +21,7 @@ export function registerLyricsRoutes(api, context) {
       },
     },
     async ({ caller, params }) => ({
-      lines: await readTrackLyrics(context, caller, params.id),
+      lines: await readTrackLyrics({ db, log, ffmpegPath }, caller, params.id),
     }),
   );
 }

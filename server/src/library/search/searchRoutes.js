@@ -5,11 +5,8 @@ import {
 import { array, between, boolean, object, text } from '../../http/schemas.js';
 import { albumSchema, artistSchema } from '../browseSchemas.js';
 import { trackSchema } from '../librarySchemas.js';
-import { createSearch } from './search.js';
 
-export function registerSearchRoutes(api, context) {
-  const search = createSearch(context);
-
+export function registerSearchRoutes(api, { search }) {
   api.get(
     '/search',
     {

@@ -5,7 +5,7 @@ import { findVocabulary } from './searchQueries.js';
 const KEPT_VOCABULARIES = 4;
 
 /** The words that typos are put right against, for each set of music folders in use. */
-export function createVocabularies({ db, log, scanner }) {
+export function createVocabularies({ db, log, scanStatus }) {
   const keyOf = caller => String(caller.folderIds);
   const preparedRevisions = new Map();
   const vocabularies = new LRUCache({
@@ -17,7 +17,7 @@ export function createVocabularies({ db, log, scanner }) {
       const willDo =
         known &&
         (known.revision === revision ||
-          (await scanner.status(caller.folderIds)).state === 'running');
+          (await scanStatus(caller.folderIds)).state === 'running');
       return willDo
         ? known
         : { revision, words: await findVocabulary(db, caller) };

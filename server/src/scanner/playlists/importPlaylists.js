@@ -3,7 +3,7 @@ import {
   PLAYLIST_NAME_MAX,
   tidyPlaylistName,
 } from '../../../../protocol/playlists.js';
-import { adoptImportedPlaylists } from '../../playlists/adoptionQueries.js';
+import { adoptImportedPlaylists } from '../../accounts/memberQueries.js';
 import { withoutExtension } from '../../files/fileKinds.js';
 import { findDirectoryFiles } from '../save/directoryQueries.js';
 import { childPath, nameOf } from '../storedPaths.js';

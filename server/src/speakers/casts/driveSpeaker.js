@@ -26,8 +26,16 @@ function waitAfter(progress) {
  * Returns the function that gives a speaker one turn, if it is this process's to drive.
  * That resolves with how long to wait for the next turn, or with null once nobody casts to it.
  */
-export function createDriver(context) {
-  const { db, log, settings, signal, driverId, ownPort } = context;
+export function createDriver({
+  db,
+  log,
+  settings,
+  ffmpegPath,
+  signal,
+  driverId,
+  ownPort,
+}) {
+  const converts = Boolean(ffmpegPath);
   const lastDriven = new Map();
 
   async function leaveIfOver(speakerId, renderer, liveCast) {
@@ -39,8 +47,9 @@ export function createDriver(context) {
   }
 
   async function drive(speakerId, { abilities }, renderer, cast) {
-    const serverUrl = addressFor(abilities.serverAddress, settings, ownPort());
-    const links = createLinks(context, { ...abilities, cast, serverUrl });
+    const { serverAddress, mediaTypes } = abilities;
+    const serverUrl = addressFor(serverAddress, settings, ownPort());
+    const links = createLinks({ db, cast, mediaTypes, converts, serverUrl });
     lastDriven.set(speakerId, cast);
     const ending = await takeTurn({ ...cast, renderer, links, clock: Date });
     await saveProgress(db, cast, ending);

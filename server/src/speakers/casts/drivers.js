@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { BUS_RECONNECTED } from '../../database/bus.js';
-import { createRefresher } from '../../devices/socket/refresher.js';
+import { coalesce } from '../../coalesce.js';
+import { logUnlessOutage } from '../../database/database.js';
 import { releaseSpeakers } from '../speakerQueries.js';
 import { listSpeakersInUse } from './castQueries.js';
 
@@ -9,13 +10,11 @@ export const CAST_CHANGED = 'cast-changed';
 const RETRY_AFTER_FAULT_MS = 2000;
 
 /** Keeps giving turns to each speaker in use. A cast lives in the database, so it outlasts a restart. */
-export function keepDriving(api, context) {
-  const {
-    db,
-    bus,
-    signal,
-    sockets: { noteFault },
-  } = context;
+export function keepDriving(
+  api,
+  { db, bus, log, settings, ffmpegPath, signal },
+) {
+  const logError = error => signal.aborted || logUnlessOutage(log, error);
   const driverId = randomUUID();
   const ownPort = () => api.server.address().port;
   const timers = new Map();
@@ -27,7 +26,15 @@ export function keepDriving(api, context) {
     clearTimeout(timers.get(speakerId));
     try {
       driver ??= import('./driveSpeaker.js').then(({ createDriver }) =>
-        createDriver({ ...context, driverId, ownPort }),
+        createDriver({
+          db,
+          log,
+          settings,
+          ffmpegPath,
+          signal,
+          driverId,
+          ownPort,
+        }),
       );
       const giveTurn = await driver;
       waitMs = await giveTurn(speakerId);
@@ -38,15 +45,15 @@ export function keepDriving(api, context) {
     }
   }
 
-  const wake = createRefresher(async speakerId => {
+  const wake = coalesce(async speakerId => {
     if (api.server.listening && !signal.aborted) {
       turns.set(speakerId, turnAndWait(speakerId));
       await turns.get(speakerId);
     }
-  }, noteFault);
+  }, logError);
 
   const wakeAll = () =>
-    listSpeakersInUse(db).then(ids => ids.forEach(id => wake(id)), noteFault);
+    listSpeakersInUse(db).then(ids => ids.forEach(id => wake(id)), logError);
 
   bus.subscribe(CAST_CHANGED, ({ speakerId }) => wake(speakerId));
   bus.subscribe(BUS_RECONNECTED, wakeAll);
@@ -55,7 +62,7 @@ export function keepDriving(api, context) {
     await Promise.allSettled(turns.values());
     timers.forEach(timer => clearTimeout(timer));
     if (turns.size > 0) {
-      await releaseSpeakers(db, [...turns.keys()], driverId).catch(noteFault);
+      await releaseSpeakers(db, [...turns.keys()], driverId).catch(logError);
     }
   });
 }

@@ -1,8 +1,5 @@
 import { ARTWORK_SIZES } from '../../../../protocol/library.js';
-import { notFound } from '../../errors.js';
 import { object, string, text } from '../../http/schemas.js';
-import { findArtwork } from '../../library/artwork/artworkQueries.js';
-import { createCovers } from '../../library/artwork/covers.js';
 import { STREAM_FEATURES } from './formats.js';
 import { findLinkedTrack } from './linkQueries.js';
 import { TOKEN_PATTERN, followLink } from './links.js';
@@ -13,10 +10,7 @@ const token = { ...string, pattern: `^${TOKEN_PATTERN}$` };
 const response = { '2xx': { ...string, format: 'binary' } };
 
 // A speaker cannot sign in, so the link is all the proof that it has.
-export function registerLinkRoutes(api, context) {
-  const { db, sendStream } = context;
-  const covers = createCovers(context);
-
+export function registerLinkRoutes(api, { db, sendCover, sendStream }) {
   api.route({
     method: ['GET', 'HEAD'],
     url: '/speaker-links/:token/track.:extension',
@@ -49,15 +43,11 @@ export function registerLinkRoutes(api, context) {
     async handler({ params }, reply) {
       const { caller, trackId } = await followLink(db, params.token);
       const track = await findLinkedTrack(db, caller, trackId);
-      const artwork = track && (await findArtwork(db, caller, track.artworkId));
-      if (!artwork) {
-        throw notFound('Cover');
-      }
-      const picture = await covers.read(artwork, COVER_SIZE);
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, no-cache')
-        .send(picture);
+      return sendCover(reply, {
+        caller,
+        artworkId: track?.artworkId,
+        minSize: COVER_SIZE,
+      });
     },
   });
 }

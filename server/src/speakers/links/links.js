@@ -18,10 +18,7 @@ const idOfToken = token => hashSecret(token).toString('hex');
 export const linkIdIn = url => idOfToken(TOKEN_IN_URL.exec(url)?.[1] ?? '');
 
 /** The links of one cast. Each is good for one track, as the listener who casts may hear it. */
-export function createLinks(
-  { db, ffmpegPath },
-  { cast, mediaTypes, serverUrl },
-) {
+export function createLinks({ db, cast, mediaTypes, converts, serverUrl }) {
   return {
     /** Null for a track that the listener cannot play. */
     async make(trackId, { hasFailed = false } = {}) {
@@ -30,7 +27,6 @@ export function createLinks(
       if (!track) {
         return null;
       }
-      const converts = Boolean(ffmpegPath);
       const { format, extension, contentType } = chooseFormat(track, {
         mediaTypes,
         converts,

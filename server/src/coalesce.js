@@ -2,7 +2,7 @@
  * Runs `refresh(key)` for one key at a time. Calls made meanwhile become one more run,
  * so a burst of changes costs two queries and the latest state is always sent last.
  */
-export function createRefresher(refresh, noteFault) {
+export function coalesce(refresh, logError) {
   const isWantedAgain = new Map();
 
   return async function request(key) {
@@ -13,7 +13,7 @@ export function createRefresher(refresh, noteFault) {
     }
     while (isWantedAgain.get(key)) {
       isWantedAgain.set(key, false);
-      await refresh(key).catch(noteFault);
+      await refresh(key).catch(logError);
     }
     isWantedAgain.delete(key);
   };

@@ -1,4 +1,4 @@
-import { callerForMediaKey, callerForToken } from '../accounts/sessions.js';
+import { callerForMediaKey, callerForToken } from './sessions.js';
 import { forbidden, signInNeeded } from '../errors.js';
 
 const ownerOnly = () => forbidden('Owner only', 'owner_only');
