@@ -10,6 +10,7 @@ import { registerDiscovery } from './discovery/index.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers } from './http/compression.js';
 import { createHttpServer } from './http/httpServer.js';
+import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
 import { registerEventRoutes } from './listening/eventRoutes.js';
@@ -116,7 +117,10 @@ export async function startServer({
   await app.register(
     async api => {
       api.addHook('onRoute', route => routes.push(route));
-      guardRoutes(api, { db, settings });
+      api.addHook('preSerialization', async (request, reply, answer) =>
+        addArtworkUrls(answer, settings.basePath),
+      );
+      guardRoutes(api, { db });
       await compressAnswers(api);
       areas = await registerAreas(api, {
         settings,

@@ -34,7 +34,7 @@ function identify(db, request, access) {
 }
 
 /** Closes every route that is not marked `access: 'public'`, and sets `request.caller`. */
-export function guardRoutes(api, { db, settings }) {
+export function guardRoutes(api, { db }) {
   api.decorateRequest('caller', null);
 
   api.addHook('onRoute', ({ method, url, schema, config }) => {
@@ -56,6 +56,6 @@ export function guardRoutes(api, { db, settings }) {
     if (refusal) {
       throw refusal;
     }
-    request.caller = { ...caller, basePath: settings.basePath };
+    request.caller = caller;
   });
 }

@@ -13,6 +13,7 @@ import {
   text,
   uuid,
 } from '../http/schemas.js';
+import { withArtworkUrl } from '../library/artwork/artworkUrls.js';
 import { findTracks } from '../library/trackQueries.js';
 import { findSocket } from './presenceQueries.js';
 import { BadMessage } from './socket/messageTypes.js';
@@ -53,9 +54,8 @@ export function relayTransfers({ db, sockets, basePath }) {
   async function addTracks({ sessionId }, items) {
     const caller = await findCallerBySessionId(db, sessionId);
     const ids = [...new Set(items.map(item => item.trackId))];
-    return {
-      tracks: caller ? await findTracks(db, { ...caller, basePath }, ids) : [],
-    };
+    const tracks = caller ? await findTracks(db, caller, ids) : [];
+    return { tracks: tracks.map(track => withArtworkUrl(track, basePath)) };
   }
 
   async function refuseSharedScreen({ sharedScreen }) {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import { artworkUrl, trackCredits } from './trackQueries.js';
+import { artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 export const albumIsVisible = caller =>
@@ -36,15 +36,15 @@ export const albumList = (caller, { sort, genre, artistId }) => ({
   whole: !genre && !artistId,
 });
 
-const albumColumns = caller => sql`
+const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
-  ${artworkUrl(caller)} as "artworkUrl"`;
+  ${artworkColumns}`;
 
 /** Albums in the order of `ids`, without those the caller may not see. */
 export const findAlbums = (db, caller, ids) =>
   db.rows(
     sql`
-      select ${albumColumns(caller)}
+      select ${albumColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join albums al using (id)
       left join artworks art on art.id = al.artwork_id
@@ -56,7 +56,7 @@ export const findAlbums = (db, caller, ids) =>
 /** The artist's own albums, then those they appear on, each newest first. */
 export const findAlbumsOfArtist = (db, caller, artistId) =>
   db.rows(sql`
-    select ${albumColumns(caller)}
+    select ${albumColumns}
     from albums al left join artworks art on art.id = al.artwork_id
     where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
     order by al.artist_id <> ${artistId}, al.year desc nulls last, al.sort_title, al.id`);

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
-import { artworkUrl, trackCredits } from './trackQueries.js';
+import { artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 const ownTotals = caller =>
@@ -40,10 +40,10 @@ const portraitId = caller => sql`coalesce(
 export const findArtists = (db, caller, ids) =>
   db.rows(
     sql`
-      select ar.id, ar.name, size.tracks as "trackCount",
-        (select ${artworkUrl(caller)} from artworks art where art.id = ${portraitId(caller)}) as "artworkUrl"
+      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join artists ar using (id) ${withSize(caller)}
+      left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true
       where size.tracks > 0
       order by wanted.place`,
     'artists-by-id',

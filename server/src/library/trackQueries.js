@@ -4,16 +4,15 @@ import { trackIsVisible } from './visibilityQueries.js';
 export const trackCredits = artistId =>
   sql`t.artist_ids @> array[${artistId}::bigint]`;
 
-/** The URL of the cover joined as `art`, or null. */
-export const artworkUrl = caller =>
-  sql`(${caller.basePath}::text || '/api/artwork/' || art.id || '?v=' || art.revision)`;
+/** For the cover joined as `art`. */
+export const artworkColumns = sql`art.id as "artworkId", art.revision as "artworkRevision"`;
 
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
-export const trackColumns = caller => sql`
+export const trackColumns = sql`
   t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
   t.album_id as "albumId", al.title as "albumTitle",
   al.artist_id as "albumArtistId", al.artist_name as "albumArtistName",
-  ${artworkUrl(caller)} as "artworkUrl",
+  ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
   t.year, t.genres, t.duration_ms as "durationMs",
   t.container, t.codec, t.lossless, t.sample_rate as "sampleRate", t.size_bytes::float8 as "sizeBytes",
@@ -35,7 +34,7 @@ export const trackJoins = caller => sql`
 export function findTracks(db, caller, ids) {
   return db.rows(
     sql`
-      select ${trackColumns(caller)}
+      select ${trackColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join tracks t on t.id = wanted.id
       ${trackJoins(caller)}
@@ -49,7 +48,7 @@ export function findTracks(db, caller, ids) {
 export const findTracksOfAlbum = (db, caller, albumId) =>
   db.rows(
     sql`
-      select ${trackColumns(caller)} from tracks t ${trackJoins(caller)}
+      select ${trackColumns} from tracks t ${trackJoins(caller)}
       where t.album_id = ${albumId} and ${trackIsVisible(caller)}
       order by t.position, t.id`,
     'tracks-of-album',

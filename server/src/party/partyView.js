@@ -1,3 +1,4 @@
+import { withArtworkUrl } from '../library/artwork/artworkUrls.js';
 import { takeTurns } from './turns.js';
 import {
   findLentTracks,
@@ -14,24 +15,31 @@ const TRACKS_AHEAD = 5;
  */
 export async function readParty(db, partyId, basePath) {
   const [found, entries] = await Promise.all([
-    findParty(db, partyId, basePath),
-    findWaitingEntries(db, partyId, basePath),
+    findParty(db, partyId),
+    findWaitingEntries(db, partyId),
   ]);
   if (!found) {
     return undefined;
   }
-  const { lastTurns, ...party } = found;
-  const queue = takeTurns(entries, lastTurns).map(
-    ({ userId, ...entry }) => entry,
-  );
+  const { lastTurns, playing, ...party } = found;
+  const describe = ({ id, addedBy, track }) => ({
+    id,
+    addedBy,
+    track: withArtworkUrl(track, basePath),
+  });
+  const queue = takeTurns(entries, lastTurns).map(describe);
   const tracks = await findLentTracks(
     db,
-    { basePath, userId: party.host.id },
+    { userId: party.host.id },
     queue.slice(0, TRACKS_AHEAD).map(({ track }) => track.id),
   );
+  const view = { ...party, playing: playing && describe(playing), queue };
   return {
-    forRoom: { ...party, queue, tracks: [] },
-    forHost: { ...party, queue, tracks },
+    forRoom: { ...view, tracks: [] },
+    forHost: {
+      ...view,
+      tracks: tracks.map(track => withArtworkUrl(track, basePath)),
+    },
   };
 }
 

@@ -1,25 +1,21 @@
 import sql from 'sql-template-tag';
-import {
-  artworkUrl,
-  trackColumns,
-  trackJoins,
-} from '../library/trackQueries.js';
+import { trackColumns, trackJoins } from '../library/trackQueries.js';
 
 // What the room can read on the screen, and no more.
-const shownTrack = basePath => sql`
+const shownTrack = sql`
   json_build_object('id', t.id::text, 'title', t.title, 'artistName', t.artist_name,
-    'albumTitle', al.title, 'artworkUrl', ${artworkUrl({ basePath })})`;
+    'albumTitle', al.title, 'artworkId', art.id::text, 'artworkRevision', art.revision)`;
 const shownTrackJoins = sql`
   join albums al on al.id = t.album_id left join artworks art on art.id = al.artwork_id`;
 const person = sql`json_build_object('id', u.id, 'username', u.username)`;
 
-export const findParty = (db, partyId, basePath) =>
+export const findParty = (db, partyId) =>
   db.row(
     sql`
       select p.id, p.join_code as "joinCode", p.host_session_id as "hostDeviceId", true as active,
         s.device_name as "hostDeviceName", ${person} as host,
         (select count(*)::int from party_people where party_id = p.id) as "peopleCount",
-        (select json_build_object('id', p.playing_entry_id::text, 'track', ${shownTrack(basePath)}, 'addedBy', (
+        (select json_build_object('id', p.playing_entry_id::text, 'track', ${shownTrack}, 'addedBy', (
             select ${person} from party_entries e join users u on u.id = e.user_id where e.id = p.playing_entry_id))
           from tracks t ${shownTrackJoins} where t.id = p.playing_track_id) as playing,
         (select coalesce(json_object_agg(user_id, turn), '{}') from (
@@ -30,10 +26,10 @@ export const findParty = (db, partyId, basePath) =>
     'party',
   );
 
-export const findWaitingEntries = (db, partyId, basePath) =>
+export const findWaitingEntries = (db, partyId) =>
   db.rows(
     sql`
-      select e.id, e.user_id as "userId", ${shownTrack(basePath)} as track, ${person} as "addedBy"
+      select e.id, e.user_id as "userId", ${shownTrack} as track, ${person} as "addedBy"
       from playable_party_entries e join users u on u.id = e.user_id
       join tracks t on t.id = e.track_id ${shownTrackJoins}
       where e.party_id = ${partyId} and e.turn is null
@@ -48,7 +44,7 @@ export const findPeople = (db, partyId) =>
 /** Whole Tracks, whichever folder they lie in. */
 export function findLentTracks(db, host, ids) {
   return db.rows(
-    sql`select ${trackColumns(host)} from tracks t ${trackJoins(host)} where t.id = any(${ids}::bigint[])`,
+    sql`select ${trackColumns} from tracks t ${trackJoins(host)} where t.id = any(${ids}::bigint[])`,
     'party-tracks',
   );
 }

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {
-  artworkUrl,
+  artworkColumns,
   trackColumns,
   trackJoins,
 } from '../library/trackQueries.js';
@@ -20,17 +20,15 @@ export const tallyEntries = (db, caller, playlistId) =>
     where e.playlist_id = ${playlistId}`);
 
 /** The first four different covers. */
-export const findArtworkUrls = (db, caller, playlistId) =>
-  db.row(sql`
-    select array(
-      select ${artworkUrl(caller)}
-      from (
-        select e.position, t.album_id from ${visibleEntries(caller, playlistId)}
-        order by e.position limit ${COVERS_FROM_FIRST}
-      ) opening
-      join albums al on al.id = opening.album_id join artworks art on art.id = al.artwork_id
-      group by art.id order by min(opening.position) limit 4
-    ) as "artworkUrls"`);
+export const findArtworks = (db, caller, playlistId) =>
+  db.rows(sql`
+    select ${artworkColumns}
+    from (
+      select e.position, t.album_id from ${visibleEntries(caller, playlistId)}
+      order by e.position limit ${COVERS_FROM_FIRST}
+    ) opening
+    join albums al on al.id = opening.album_id join artworks art on art.id = al.artwork_id
+    group by art.id order by min(opening.position) limit 4`);
 
 export const findTrackIds = (db, caller, playlistId) =>
   db.row(sql`
@@ -42,7 +40,7 @@ export function listEntries(db, caller, playlistId, { offset, limit, seed }) {
   const order =
     seed === undefined ? sql`e.position` : sql`hashint8extended(e.id, ${seed})`;
   return db.rows(sql`
-    select chosen.id as "entryId", ${trackColumns(caller)}
+    select chosen.id as "entryId", ${trackColumns}
     from (
       select e.id, e.track_id, ${order} as place from ${visibleEntries(caller, playlistId)}
       order by place offset ${offset} limit ${limit}

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { findTotals } from '../library/totalsQueries.js';
-import { findArtworkUrls, findTrackIds, tallyEntries } from './entryQueries.js';
+import { findArtworks, findTrackIds, tallyEntries } from './entryQueries.js';
 
 const CACHE_BYTES = 8 * 1024 * 1024;
 const roughBytes = ({ trackIds = [] }) => 600 + trackIds.length * 32;
@@ -30,7 +30,7 @@ export function createPlaylistViews(db) {
     const summary = async playlist => ({
       ...playlist,
       ...(await tally(playlist)),
-      ...(await remembered(findArtworkUrls, playlist, playlist.revision)),
+      artworks: await remembered(findArtworks, playlist, playlist.revision),
     });
     const whole = async playlist => ({
       ...(await summary(playlist)),
