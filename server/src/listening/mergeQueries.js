@@ -7,7 +7,12 @@ export const TRACK_REFERENCES = {
   'play_events.track_id': merges => sql`
     update play_events set track_id = to_id from ${merges} where track_id = from_id`,
   'playlist_entries.track_id': merges => sql`
-    update playlist_entries set track_id = to_id from ${merges} where track_id = from_id`,
+    with changed as (
+      update playlists set revision = revision + 1
+      where id in (select playlist_id from playlist_entries join ${merges} on track_id = from_id)
+      returning id)
+    update playlist_entries set track_id = to_id from ${merges}, changed
+    where track_id = from_id and playlist_id = changed.id`,
   // Of two likes or unlikes, the later one holds.
   'likes.track_id': merges => sql`
     with moved as (
