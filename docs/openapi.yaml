@@ -1425,49 +1425,6 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
-  /api/tracks/{id}/lyrics:
-    get:
-      summary: A track’s lyrics, with times where it has them
-      tags:
-        - tracks
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - lines
-                properties:
-                  lines:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - timeMs
-                        - text
-                      properties:
-                        timeMs:
-                          type: integer
-                          nullable: true
-                        text:
-                          type: string
-                      additionalProperties: false
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
   /api/library:
     get:
       summary: Count the caller's music, and follow its scan and analysis
@@ -2300,6 +2257,49 @@ paths:
         - token: []
         - mediaKey: []
       responses:
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/lyrics:
+    get:
+      summary: A track’s lyrics, with times where it has them
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - lines
+                properties:
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - timeMs
+                        - text
+                      properties:
+                        timeMs:
+                          type: integer
+                          nullable: true
+                        text:
+                          type: string
+                      additionalProperties: false
+                additionalProperties: false
         4XX:
           description: Default Response
           content:
