@@ -9,6 +9,7 @@ import { createApiCaller } from '../server/test/support/apiCaller.js';
 import { spawnServer } from '../server/test/support/serverProcess.js';
 import { createTestEnvironment } from '../server/test/support/testEnvironment.js';
 import { whenIdle } from '../server/test/support/whenIdle.js';
+import { createThrowAwayDatabase } from './databases.js';
 import {
   DEMO_MUSIC_DIR,
   composeDemoMusic,
@@ -37,10 +38,13 @@ execFileSync(
 assert.ok(!existsSync(path.join(copy, 'node_modules/react-native')));
 await composeDemoMusic().everything;
 
-const environment = await createTestEnvironment({
-  DEMO_MUSIC_DIR,
-  ANALYSIS: 'on',
-});
+const environment = await createTestEnvironment(
+  {
+    DEMO_MUSIC_DIR,
+    ANALYSIS: 'on',
+  },
+  { createDatabase: createThrowAwayDatabase },
+);
 const server = spawnServer(environment.variables, {
   script: path.join(copy, 'server/src/main.js'),
 });

@@ -1,13 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { connectOrExplain } from '../server/src/database/connectOrExplain.js';
+import { migrate } from '../server/src/database/migrate.js';
 import { readEnvironment } from '../server/src/startup/environment.js';
+import { createLog } from '../server/src/startup/log.js';
 import { readSettings } from '../server/src/startup/settings.js';
 import { StartupError } from '../server/src/startup/StartupError.js';
+import { contentKey } from './contentKey.js';
 
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/woodnote';
 const ALREADY_EXISTS = '42P04';
 const NO_PERMISSION = '42501';
+const NO_SUCH_DATABASE = '3D000';
+const TEMPLATE_PREFIX = 'woodnote_template_';
+// Checkouts on different branches may share one PostgreSQL.
+const TEMPLATES_KEPT = 8;
 
 function givenAddress() {
   const DATABASE_URL =
@@ -61,10 +68,64 @@ const dropDatabase = name =>
 export const ensureDevDatabase = () =>
   createDatabase(`${givenAddress().name}_dev`);
 
+const throwAwayName = () => `woodnote_test_${randomBytes(6).toString('hex')}`;
+
+/** An empty database. */
 export async function createThrowAwayDatabase(options) {
-  const name = `woodnote_test_${randomBytes(6).toString('hex')}`;
+  const name = throwAwayName();
   return {
     url: await createDatabase(name, options),
     drop: () => dropDatabase(name),
   };
 }
+
+async function ensureTemplate(client, template) {
+  // Held until the connection ends, so that runs which start together migrate once.
+  await client.query('select pg_advisory_lock(hashtext($1))', [
+    TEMPLATE_PREFIX,
+  ]);
+  const { rows: newestFirst } = await client.query(
+    `select datname as name from pg_database
+     where starts_with(datname, $1) and pg_get_userbyid(datdba) = current_user
+     order by oid desc`,
+    [TEMPLATE_PREFIX],
+  );
+  if (newestFirst.some(({ name }) => name === template)) {
+    return;
+  }
+  for (const { name } of newestFirst.slice(TEMPLATES_KEPT - 1)) {
+    await client.query(`drop database ${name}`);
+  }
+  // It gets its name last, so that nobody copies a half-made one.
+  const draft = throwAwayName();
+  const url = await createDatabase(draft);
+  await migrate(url, createLog('error')).catch(async error => {
+    await dropDatabase(draft);
+    throw error;
+  });
+  await client.query(`alter database ${draft} allow_connections false`);
+  await client.query(`alter database ${draft} rename to ${template}`);
+}
+
+/** A throw-away database with today's tables, copied from a template that is migrated once. */
+export const createMigratedDatabase = () =>
+  administer(async client => {
+    // Only its owner may copy a database, so each user has a template of their own.
+    const {
+      rows: [user],
+    } = await client.query(
+      'select oid from pg_roles where rolname = current_user',
+    );
+    const template = `${TEMPLATE_PREFIX}${user.oid}_${contentKey('server/migrations', 'server/src/database/migrate.js')}`;
+    const name = throwAwayName();
+    const copy = () =>
+      client.query(`create database ${name} template ${template}`);
+    await copy().catch(async error => {
+      if (![NO_SUCH_DATABASE, NO_PERMISSION].includes(error.code)) {
+        throw error;
+      }
+      await ensureTemplate(client, template);
+      await copy();
+    });
+    return { url: givenAddress().urlOf(name), drop: () => dropDatabase(name) };
+  });

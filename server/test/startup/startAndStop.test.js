@@ -14,7 +14,10 @@ describe('starting and stopping', () => {
   let environment;
   let otherProgram;
   before(async () => {
-    environment = await createTestEnvironment();
+    environment = await createTestEnvironment(
+      {},
+      { createDatabase: createThrowAwayDatabase },
+    );
     otherProgram = createServer(socket => socket.resetAndDestroy()).listen(
       0,
       '127.0.0.1',

@@ -1,11 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createThrowAwayDatabase } from '../../../dev/databases.js';
+import { createMigratedDatabase } from '../../../dev/databases.js';
 
 /** The variables of a server on loopback, with a database and a data folder of its own. */
-export async function createTestEnvironment(variables = {}) {
-  const database = await createThrowAwayDatabase();
+export async function createTestEnvironment(
+  variables = {},
+  { createDatabase = createMigratedDatabase } = {},
+) {
+  const database = await createDatabase();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'woodnote-data-'));
   return {
     variables: {
