@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdtemp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 // Leaves the output file's path, if there is one, in $target.
@@ -17,7 +17,8 @@ async function writeCommand(folder, name, script) {
 /** An ffmpeg that begins its output, adds its process id to `pidFile` and does nothing more. */
 export async function writeHangingFfmpeg(folder) {
   const command = await writeCommand(
-    folder,
+    // A folder each, or a late process of an earlier test would add its id to this one's.
+    await mkdtemp(path.join(folder, 'hanging-')),
     'hanging-ffmpeg',
     '[ "$target" ] && echo half > "$target"; echo $$ >> "$0.pids"; exec sleep 600',
   );
