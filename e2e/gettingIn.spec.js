@@ -36,7 +36,7 @@ async function startImpostor(answer, chosenHosts) {
   return { address, close: () => impostor.close() };
 }
 
-test('acceptance check 1: "Try the demo" leads to Home with the wave button and demo albums', async ({
+test('"Try the demo" leads to Home with the wave button and demo albums', async ({
   page,
 }) => {
   const sound = await tapSound(page);
@@ -56,7 +56,7 @@ test('acceptance check 1: "Try the demo" leads to Home with the wave button and 
   await sound.expectSound();
 });
 
-test('acceptance check 2: an unreachable URL shows "Server not reachable" and stays on the screen', async ({
+test('an unreachable URL shows "Server not reachable" and stays on the screen', async ({
   page,
   chosenHosts,
 }) => {
@@ -69,7 +69,7 @@ test('acceptance check 2: an unreachable URL shows "Server not reachable" and st
   await expect(field(page, 'Server URL')).toHaveValue(`http://${gone.address}`);
 });
 
-test('acceptance check 3: an empty library shows its message and disables the wave button', async ({
+test('an empty library shows its message and disables the wave button', async ({
   page,
   startServer,
 }) => {

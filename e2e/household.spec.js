@@ -13,7 +13,7 @@ import {
   submitLogin,
 } from './support/steps.js';
 
-test('acceptance check 11: a second device accepts an invite, and has empty playlists and its own wave', async ({
+test('a second device accepts an invite, and has empty playlists and its own wave', async ({
   page,
   server,
   openDevice,

@@ -29,7 +29,7 @@ const likesOnServer = async member =>
     ({ kind }) => kind === 'like',
   );
 
-test('acceptance checks 9 and 10: offline, only the downloaded album is listed and plays, and a like arrives once', async ({
+test('offline, only the downloaded album is listed and plays, and a like arrives once', async ({
   page,
   context,
   server,

@@ -11,7 +11,7 @@ import {
 import { tapSound } from './support/soundTap.js';
 import { button, heading, radio, shownText } from './support/steps.js';
 
-test('acceptance check 6: a DJ mix into a track without a tempo is a smart transition', async ({
+test('a DJ mix into a track without a tempo is a smart transition', async ({
   page,
   server,
   member,
@@ -34,7 +34,7 @@ test('acceptance check 6: a DJ mix into a track without a tempo is a smart trans
     ]);
 });
 
-test('acceptance check 8: a sleep timer of 5 minutes fades, pauses and clears', async ({
+test('a sleep timer of 5 minutes fades, pauses and clears', async ({
   page,
   member,
   playAlbum,

@@ -85,7 +85,7 @@ test('a playlist is made, filled, reordered, renamed, shared, exported and delet
   await expect(heading(page, 'Playlists')).toBeHidden();
 });
 
-test('acceptance check 12: on another\'s shared playlist, edit controls are hidden and "Copy" is available', async ({
+test('on another\'s shared playlist, edit controls are hidden and "Copy" is available', async ({
   page,
   context,
   server,

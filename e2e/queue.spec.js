@@ -19,7 +19,7 @@ const drawnTitles = page =>
 const expectOrder = (page, titles) =>
   expect.poll(() => drawnTitles(page)).toEqual(titles);
 
-test('acceptance check 7: dragging item 5 to position 2 changes the playback order', async ({
+test('dragging item 5 to position 2 changes the playback order', async ({
   page,
   playAlbum,
 }) => {

@@ -20,7 +20,7 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('acceptance check 4: skip at 10 s sends a skip event', async ({
+test('skipping a track after 10 s sends a skip event', async ({
   page,
   server,
 }) => {
@@ -51,7 +51,7 @@ test('acceptance check 4: skip at 10 s sends a skip event', async ({
   expect(Math.abs(skip.positionMs - 10_000)).toBeLessThan(2500);
 });
 
-test('acceptance check 5: How it was picked shows the highlighted dot and a reason', async ({
+test('"How it was picked" shows the highlighted dot and a reason', async ({
   page,
   member,
 }) => {

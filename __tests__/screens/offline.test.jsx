@@ -43,7 +43,7 @@ async function boardWithAnAlbum() {
 }
 
 describe('offline', () => {
-  it('acceptance check 9: only the downloaded album is listed, and it plays', async () => {
+  it('offline, only the downloaded album is listed, and it plays', async () => {
     const { platform } = await boardWithAnAlbum();
     await press('Library');
     layOut();
@@ -58,7 +58,7 @@ describe('offline', () => {
     expect(platform.files.paths()).toContain(item.source.localFiles[0]);
   });
 
-  it('acceptance check 10: a like made offline reaches the server once', async () => {
+  it('a like made offline reaches the server once', async () => {
     const { platform, standIn, requests } = await boardWithAnAlbum();
     await userEvent.longPress(await findButton(named(TRACKS[1])));
     await press('Add to Liked');
