@@ -90,6 +90,9 @@ describe("merging two tracks' history", () => {
     assert.deepEqual(await read('playlists', 'trackIds'), [
       [one, one, other, other],
     ]);
-    assert.deepEqual(await read('wave/keep-outs', 'target'), [one]);
+    assert.deepEqual(
+      await server.db.rows(sql`select target from wave_keep_outs`),
+      [{ target: one }],
+    );
   });
 });
