@@ -10,12 +10,15 @@ const BLOCKS_KEPT = 4;
  */
 export class BlockTokenizer extends AbstractRandomAccessTokenizer {
   #descriptor;
+  #onRead;
   #blocks = [];
 
-  constructor(descriptor, size) {
+  /** `onRead` tells of each read from the disk, since counting frames can take long. */
+  constructor(descriptor, fileInfo, onRead) {
     super();
     this.#descriptor = descriptor;
-    this.fileInfo = { size };
+    this.fileInfo = fileInfo;
+    this.#onRead = onRead;
   }
 
   /** A view of the file's bytes, shorter than asked where the file ends. */
@@ -39,6 +42,7 @@ export class BlockTokenizer extends AbstractRandomAccessTokenizer {
     const start = Math.min(position, lastBlock);
     const room = Buffer.allocUnsafe(Math.max(BLOCK_BYTES, end - start));
     const count = readSync(this.#descriptor, room, 0, room.length, start);
+    this.#onRead?.();
     const block = { start, end: start + count, bytes: room.subarray(0, count) };
     this.#blocks = [block, ...this.#blocks.slice(0, BLOCKS_KEPT - 1)];
     return block;

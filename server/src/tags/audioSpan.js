@@ -1,62 +1,4 @@
-const ID3V1_BYTES = 128;
-const LYRICS3_FOOTER_BYTES = 15;
 const MAX_CHUNKS = 100_000;
-
-export const ID3_HEADER_BYTES = 10;
-export const APE_FOOTER_BYTES = 32;
-
-/** The whole size of the ID3v2 block with this header. */
-export function id3TagBytes(header) {
-  const size = header
-    .subarray(6, ID3_HEADER_BYTES)
-    .reduce((sum, byte) => (sum << 7) | (byte & 0x7f), 0);
-  const hasFooter = header[5] & 0x10;
-  return size + (hasFooter ? 2 : 1) * ID3_HEADER_BYTES;
-}
-
-/** The whole size of the APE tag that ends in these bytes, or 0 where none does. */
-export function apeTagBytes(footer) {
-  if (footer.toString('latin1', 0, 8) !== 'APETAGEX') {
-    return 0;
-  }
-  const hasHeader = footer[23] & 0x80;
-  return footer.readUInt32LE(12) + (hasHeader ? APE_FOOTER_BYTES : 0);
-}
-
-/** Where a file's own format begins, behind any ID3v2 blocks. */
-function afterLeadingTags(file) {
-  let start = 0;
-  while (file.textAt(start, 3) === 'ID3') {
-    start += id3TagBytes(file.bytesAt(start, ID3_HEADER_BYTES));
-  }
-  return start;
-}
-
-function trailingTagBytes(file, end) {
-  const apeBytes = apeTagBytes(
-    file.bytesAt(end - APE_FOOTER_BYTES, APE_FOOTER_BYTES),
-  );
-  if (apeBytes > 0) {
-    return apeBytes;
-  }
-  if (file.textAt(end - 9, 9) === 'LYRICS200') {
-    const size = Number(file.textAt(end - LYRICS3_FOOTER_BYTES, 6));
-    return size + LYRICS3_FOOTER_BYTES;
-  }
-  return file.textAt(end - ID3V1_BYTES, 3) === 'TAG' ? ID3V1_BYTES : 0;
-}
-
-function betweenTags(file) {
-  const start = afterLeadingTags(file);
-  let end = file.fileInfo.size;
-  for (;;) {
-    const tagBytes = trailingTagBytes(file, end);
-    if (!(tagBytes > 0 && end - tagBytes >= start)) {
-      return { start, end };
-    }
-    end -= tagBytes;
-  }
-}
 
 const even = size => size + (size % 2);
 const wideSize = (head, at) => Number(head.readBigUInt64LE(at));
@@ -113,10 +55,12 @@ function afterFlacBlocks(file, { start, end }) {
   return { start: Math.min(at, end), end };
 }
 
-/** The `{ start, end }` of a file's sound, without the tags around it. */
-export function audioSpan(file, container) {
-  const span =
-    (CHUNKED[container] && audioChunk(file, CHUNKED[container])) ??
-    betweenTags(file);
-  return container === 'flac' ? afterFlacBlocks(file, span) : span;
+/** The `{ start, end }` of a file's sound, within the `content` between its outer tags. */
+export function audioSpan(file, container, content) {
+  if (container === 'flac') {
+    return afterFlacBlocks(file, content);
+  }
+  return (
+    (CHUNKED[container] && audioChunk(file, CHUNKED[container])) ?? content
+  );
 }

@@ -1,4 +1,3 @@
-import { groupBy } from '../groupBy.js';
 import { bestLyrics, parseCues, parseLyrics } from './parseLyrics.js';
 
 // ID3v2.4 frames, section 4.9: stamps count milliseconds, or else MPEG frames.
@@ -22,18 +21,10 @@ function linesOf(value, sampleRate) {
   return typeof text === 'string' ? parseLyrics(text) : [];
 }
 
-// music-metadata cuts the text of a custom ID3v2.3 frame at every slash.
-const isPiece = ({ type, value }) =>
-  type === 'ID3v2.3' && typeof value === 'string';
-
 /** The best lyrics among a file's `knownTags`. */
-export function lyricsInTags(tags, sampleRate = 44_100) {
-  const lyrics = tags.filter(({ field }) => field === 'lyrics');
-  const versions = [...groupBy(lyrics, ({ rank }) => rank).values()].flatMap(
-    alike => {
-      const values = alike.map(({ value }) => value);
-      return alike.every(isPiece) ? values.join(' / ') : values;
-    },
+export const lyricsInTags = (tags, sampleRate = 44_100) =>
+  bestLyrics(
+    tags
+      .filter(({ field }) => field === 'lyrics')
+      .map(({ value }) => linesOf(value, sampleRate)),
   );
-  return bestLyrics(versions.map(value => linesOf(value, sampleRate)));
-}

@@ -1,69 +1,67 @@
-import { parseFromTokenizer } from 'music-metadata';
-import { id3TagBytes } from './audioSpan.js';
-import { mendedTags } from './mendedTags.js';
-import { withCoveredId3v1, withFirstId3v2Winning } from './stackedTags.js';
+import { parseBuffer, parseFromTokenizer } from 'music-metadata';
+import { findOuterTags } from './outerTags.js';
 
-const NOTHING_FOUND = { format: {}, native: {}, common: {} };
-const HEAD_BYTES = 10;
-const ID3V1_BYTES = 128;
+// The standard parts artists at slashes, and so cuts "HI/LO" in two.
+const WHOLE_NAMES = { id3v23Separator: '' };
 
-// Extensions lie, so content decides. music-metadata's own guess is slow, does
-// not know DSDIFF, and cannot see past a long ID3 tag.
-const PARSERS = [
-  [/^fLaC/, '.flac'],
-  [/^(\xff|\0{4})/, '.mp3'],
-  [/^(MPCK|MP\+)/, '.mpc'],
-  [/^FRM8/, '.dff'],
-];
-const NOT_MP3 = /^(MAC |wvpk|TTA1|tBaK|ajkg|OggS|RIFF|FORM)/;
-
-async function ownBeginning(bytesAt, start = 0, tagsAhead = 0) {
-  const head = await bytesAt(start, HEAD_BYTES);
-  const magic = head.toString('latin1');
-  return magic.startsWith('ID3')
-    ? ownBeginning(bytesAt, start + id3TagBytes(head), tagsAhead + 1)
-    : { magic, tagsAhead };
+function nothingFound(error) {
+  if (error.syscall) {
+    throw error;
+  }
+  return { format: {}, native: {}, common: {} };
 }
 
-async function endsInTag(bytesAt, size) {
-  const tail = await bytesAt(Math.max(0, size - ID3V1_BYTES), ID3V1_BYTES);
-  return /^TAG|APETAGEX/.test(tail.toString('latin1'));
+// Bytes of a format that music-metadata does not know can pass for a few MPEG frames.
+const isMistaken = async (
+  { container, duration, bitrate },
+  { start, end },
+  bytesAt,
+) =>
+  /^(MPEG|ADTS)/.test(container) &&
+  (duration * bitrate) / 8 < (end - start) / 3 &&
+  (await bytesAt(start, 1))[0] !== 0xff;
+
+// Some taggers put a new ID3v2 tag ahead of the old one, and music-metadata prefers the last.
+function letWin(first, parsed) {
+  for (const [type, frames] of Object.entries(first.native)) {
+    const ids = new Set(frames.map(({ id }) => id));
+    for (const [other, tags] of Object.entries(parsed.native)) {
+      parsed.native[other] = tags.filter(({ id }) => !ids.has(id));
+    }
+    parsed.native[type] = [...frames, ...(parsed.native[type] ?? [])];
+  }
 }
 
 /**
- * What music-metadata finds in a file, which is nothing where it is damaged.
- * `bytesAt(position, length)` reads the same file as `tokenizer`.
+ * What music-metadata finds in a file, which is nothing where it is damaged, and the
+ * `content` between its outer tags. `bytesAt(position, length)` reads the same file as `tokenizer`.
  */
-export async function parseTags({ tokenizer, bytesAt }, options) {
-  const { magic, tagsAhead } = await ownBeginning(bytesAt);
-  const { size } = tokenizer.fileInfo;
-
-  async function parseAs(extension) {
-    tokenizer.fileInfo.path = extension;
-    tokenizer.setPosition(0);
-    try {
-      const all = await parseFromTokenizer(tokenizer, { ...options });
-      const parsed =
-        tagsAhead > 1 ? await withFirstId3v2Winning(all, bytesAt) : all;
-      return await mendedTags(parsed, count => bytesAt(0, count), options);
-    } catch (error) {
-      if (error.syscall) {
-        throw error;
-      }
-      return NOTHING_FOUND;
-    }
+export async function parseTags({ tokenizer, bytesAt }, wanted) {
+  const options = { ...WHOLE_NAMES, ...wanted };
+  const parseAlone = async place =>
+    parseBuffer(await bytesAt(...place), 'audio/mpeg', options).catch(
+      nothingFound,
+    );
+  const { leading, trailing, ...content } = await findOuterTags(
+    bytesAt,
+    tokenizer.fileInfo.size,
+  );
+  const { format, native, common } = await parseFromTokenizer(
+    tokenizer,
+    options,
+  ).catch(nothingFound);
+  const parsed = { format, native, common, content };
+  if (await isMistaken(format, content, bytesAt)) {
+    parsed.format = {};
   }
-  // Taggers put an MP3's tags around any file, whose sound may then pass for MP3 frames.
-  const outerTags = async format => ({ ...(await parseAs('.mp3')), format });
-
-  const [, extension] = PARSERS.find(([pattern]) => pattern.test(magic)) ?? [];
-  if (tagsAhead > 0 && !extension) {
-    return NOT_MP3.test(magic) ? outerTags({}) : parseAs('.mp3');
+  if (leading.length > (common.title ? 1 : 0)) {
+    letWin(await parseAlone(leading[0]), parsed);
   }
-  const own = await parseAs(extension);
-  if (own.common.title || !(await endsInTag(bytesAt, size))) {
-    return own;
+  // It looks for these only behind some formats, and only in the usual order.
+  for (const place of common.title ? [] : trailing) {
+    const alone = await parseAlone(place);
+    parsed.native = { ...alone.native, ...parsed.native };
+    common.picture ??= alone.common.picture;
   }
-  const outer = await outerTags(own.format);
-  return outer.common.title ? outer : withCoveredId3v1(own, bytesAt, size);
+  return parsed;
 }

@@ -1,13 +1,8 @@
-const PICTURE_MAGIC = /\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP/;
-const MAGIC_WITHIN_BYTES = 1024;
+const PICTURE_MAGIC = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP)/;
 
-export const FRONT_COVER = 'Cover (front)';
-
-/** Where a picture that can be drawn begins among the first of these bytes, or -1. */
-export const pictureStart = bytes =>
-  Buffer.from(bytes.subarray(0, MAGIC_WITHIN_BYTES))
-    .toString('latin1')
-    .search(PICTURE_MAGIC);
+/** Whether these bytes begin a picture that can be drawn. */
+export const isPicture = bytes =>
+  PICTURE_MAGIC.test(String.fromCharCode(...bytes.subarray(0, 12)));
 
 const valuesOf = (tags = [], name) =>
   tags.filter(({ id }) => id.toUpperCase() === name).map(({ value }) => value);
@@ -19,8 +14,8 @@ export function picturesIn({ common, native }) {
   }));
   const apeFronts = valuesOf(native.APEv2, 'COVER ART (FRONT)');
   const isFront = picture =>
-    picture.type === FRONT_COVER || apeFronts.includes(picture);
+    picture.type === 'Cover (front)' || apeFronts.includes(picture);
   return (common.picture ?? ofOlderOggTaggers)
-    .filter(({ data }) => pictureStart(data) === 0)
+    .filter(({ data }) => isPicture(data))
     .sort((one, other) => isFront(other) - isFront(one));
 }

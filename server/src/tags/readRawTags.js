@@ -7,5 +7,8 @@ export async function readRawTags(file, options) {
   const blob = await openAsBlob(file);
   const bytesAt = async (position, length) =>
     Buffer.from(await blob.slice(position, position + length).arrayBuffer());
-  return parseTags({ tokenizer: fromBlob(blob), bytesAt }, options);
+  return parseTags(
+    { tokenizer: fromBlob(blob, { fileInfo: { path: file } }), bytesAt },
+    options,
+  );
 }

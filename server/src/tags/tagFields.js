@@ -31,7 +31,7 @@ const LESSER_TAG_TYPES =
 const plainName = id =>
   id
     .toUpperCase()
-    .replace(/^(TXXX?:|----:[^:]*:|WM\/|TRACK:|SEGMENT:)/, '')
+    .replace(/^(TXXX?:|----:[^:]*:|MDTA:|WM\/|TRACK:|SEGMENT:)/, '')
     .replace(/^LYRICS[-:].*/, 'LYRICS')
     .replace(/[ _:]/g, '');
 

@@ -1,22 +1,15 @@
-import { isUtf8 } from 'node:buffer';
-import iconv from 'iconv-lite';
+import { decodeText } from '../text/decodeText.js';
 
 const TEXT_MAX_CHARS = 500;
 const HIGHEST_NUMBER = 9999;
 const REPLAY_GAIN_REFERENCE_LUFS = -18;
 const R128_REFERENCE_LUFS = -23;
 
-// Tags that declare Latin-1 very often hold UTF-8 or Windows punctuation.
-function repairLatin1(text) {
-  if (/[\u0100-\uffff]/.test(text)) {
-    return text;
-  }
-  const bytes = Buffer.from(text, 'latin1');
-  if (isUtf8(bytes)) {
-    return bytes.toString();
-  }
-  return /[\x80-\x9f]/.test(text) ? iconv.decode(bytes, 'windows-1252') : text;
-}
+// Tags that declare Latin-1 often hold UTF-8 or Windows punctuation, where it has no letters.
+const repairLatin1 = text =>
+  /[\x80-\xbf]/.test(text) && !/[\u0100-\uffff]/.test(text)
+    ? decodeText(Buffer.from(text, 'latin1'), ['windows-1252', 'utf-8'])
+    : text;
 
 /** One line of composed text that PostgreSQL can store and index. */
 export function cleanText(value) {

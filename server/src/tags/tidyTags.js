@@ -44,6 +44,20 @@ function createLookup(tags) {
   };
 }
 
+// Before ID3v2.4, a slash parts the list of artists, unless the credit has it too.
+function splitAtSlashes(list, credit) {
+  const names = [];
+  for (const piece of list.split('/')) {
+    const isJoined =
+      names.length > 0 && credit.includes(`${names.at(-1)}/${piece}`);
+    names.push(isJoined ? `${names.pop()}/${piece}` : piece.trim());
+  }
+  return names.filter(Boolean);
+}
+
+const isSlashedList = ({ field, type }) =>
+  field === 'artists' && /^ID3v2.[23]/.test(type);
+
 const unlessEmpty = list => (list.length > 0 ? [...new Set(list)] : undefined);
 
 /** What the library keeps of a file's tags. Whatever is missing or senseless is undefined. */
@@ -51,10 +65,13 @@ export function tidyTags(native) {
   const tags = knownTags(native);
   const { all, first } = createLookup(tags);
   const place = first('number', parsePlace);
+  const artists = tags.some(isSlashedList)
+    ? all('artists').flatMap(list => splitAtSlashes(list, all('artist').join()))
+    : all('artists');
   return {
     title: first('title'),
     artist: unlessEmpty(all('artist')),
-    artists: unlessEmpty(all('artists')),
+    artists: unlessEmpty(artists),
     album: first('album'),
     albumArtist: unlessEmpty(all('albumArtist')),
     compilation: /^(1|true|yes)$/i.test(first('compilation')) || undefined,

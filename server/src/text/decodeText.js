@@ -1,9 +1,16 @@
-import chardet from 'chardet';
+// From version 1.0, iconv-lite ignores the byte-order mark of UTF-16.
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 
-/**
- * Turns a file that a person saved, in whatever encoding, into text. chardet is
- * sure of UTF-8 only from the fourth non-ASCII character, so it sees four copies.
- */
-export const decodeText = bytes =>
-  iconv.decode(bytes, chardet.detect(Buffer.concat(Array(4).fill(bytes))));
+// Among all that it knows, the detector takes a short text for a Mac or mainframe code page.
+const ENCODINGS_IN_USE = `
+  utf-8 utf-16 utf-16-le utf-16-be windows-1250 windows-1251 windows-1252
+  windows-1253 windows-1254 windows-1255 windows-1256 windows-1257 iso-8859-2
+  koi8-r cp874 gb18030 big5 cp932 euc-jp cp949`.match(/\S+/g);
+
+/** Text that a person saved in one of these encodings. Bytes that look binary count as the first. */
+export const decodeText = (bytes, detectEncodings = ENCODINGS_IN_USE) =>
+  iconv.decode(
+    bytes,
+    detect(bytes, { detectEncodings }).encoding ?? detectEncodings[0],
+  );

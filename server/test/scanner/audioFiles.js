@@ -34,10 +34,12 @@ export function setUpAudioFiles(files) {
     await writeInto(directory, 'made.mp3', content);
     return read('made.mp3', ffmpegPath);
   }
-  async function coverOfContent(name = 'made.mp3') {
-    const [front] = picturesIn(await readRawTags(path.join(directory, name)));
+  const rawTagsOf = (name = 'made.mp3') =>
+    readRawTags(path.join(directory, name));
+  async function coverOfContent(name) {
+    const [front] = picturesIn(await rawTagsOf(name));
     return Buffer.from(front.data);
   }
 
-  return { encode, contentOf, read, readContent, coverOfContent };
+  return { encode, contentOf, read, readContent, rawTagsOf, coverOfContent };
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { REASONS } from '../../src/scanner/reasons.js';
@@ -88,6 +89,15 @@ describe('reading audio files', needsFfmpeg, () => {
     ]) {
       assert.equal((await readContent(content)).problem, REASONS.noAudio);
     }
+  });
+
+  it('refuses noise in which a few bytes look like frames', async () => {
+    const noise = Buffer.concat(
+      Array.from({ length: 3000 }, (_, at) =>
+        hash('sha512', `${at}`, 'buffer'),
+      ),
+    );
+    assert.equal((await readContent(noise, null)).problem, REASONS.needsFfmpeg);
   });
 
   it('keeps whole sound that lies behind a gap', async () => {
@@ -202,10 +212,10 @@ describe('reading audio files', needsFfmpeg, () => {
     assert.ok(cover.equals(await coverOfContent('pictured.oga')));
   });
 
-  it('without ffmpeg, times a constant bitrate, and says when a file needs it', async () => {
-    const constant = await read('constant.mp3', null);
-    assert.deepEqual(constant, await read('constant.mp3'));
-    assert.deepEqual(await read('vorbis.m4a', null), await read('vorbis.m4a'));
+  it('without ffmpeg, times an MP3 that has no length header, and says when a file needs it', async () => {
+    for (const name of ['constant.mp3', 'variable.mp3', 'vorbis.m4a']) {
+      assert.deepEqual(await read(name, null), await read(name));
+    }
     assert.deepEqual(await read('rare.tta', null), {
       problem: REASONS.needsFfmpeg,
       awaitsFfmpeg: true,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { lyricsInTags } from '../../src/tags/lyricsInTags.js';
+import { knownTags } from '../../src/tags/tagFields.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { bigEndian, bytes, id3Tag } from '../support/id3Tag.js';
 import { jpeg, setUpAudioFiles } from './audioFiles.js';
@@ -8,10 +10,12 @@ import { apeTag, id3v1Tag } from './olderFormats.js';
 const TITLE = 'Café Ωmega';
 
 describe('ID3 tags as taggers write them', needsFfmpeg, () => {
-  const { contentOf, readContent, coverOfContent } = setUpAudioFiles([
-    { path: 'plain.mp3', tags: { title: TITLE } },
-    { path: 'bare.mp3', options: '-id3v2_version 0' },
-  ]);
+  const { contentOf, readContent, coverOfContent, rawTagsOf } = setUpAudioFiles(
+    [
+      { path: 'plain.mp3', tags: { title: TITLE } },
+      { path: 'bare.mp3', options: '-id3v2_version 0' },
+    ],
+  );
 
   it('keeps the artists of an ID3v2.3 tag as they were written', async () => {
     const sound = await contentOf('plain.mp3');
@@ -40,6 +44,19 @@ describe('ID3 tags as taggers write them', needsFfmpeg, () => {
       bytes(tag, await contentOf('plain.mp3')),
     );
     assert.deepEqual(tags.artists, ['HI/LO', 'Elm']);
+  });
+
+  it('loses no lyrics after a slash in a custom ID3v2.3 frame', async () => {
+    const tag = id3Tag(
+      { UNSYNCEDLYRICS: '[00:01]In / out\n[00:02]home' },
+      { version: 3 },
+    );
+    await readContent(bytes(tag, await contentOf('bare.mp3')));
+    const { native } = await rawTagsOf();
+    assert.deepEqual(
+      lyricsInTags(knownTags(native)).map(({ text }) => text),
+      ['In / out', 'home'],
+    );
   });
 
   it('reads the text and picture of an unsynchronised ID3v2.3 tag', async () => {

@@ -3,7 +3,7 @@ import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
-import { pictureStart } from '../../tags/picturesIn.js';
+import { isPicture } from '../../tags/picturesIn.js';
 import { readAudioFile } from './readAudioFile.js';
 
 async function readPlaylist(file) {
@@ -31,15 +31,14 @@ function readingOfFailure(error) {
 export function createFileReader() {
   let pictured = {};
 
-  async function readAudio(file, path, ffmpegPath) {
+  async function readAudio(file, ffmpegPath) {
     if (file.fileInfo.size === 0) {
       return { problem: REASONS.empty };
     }
-    const read = skipCovers =>
-      readAudioFile(file, { path, ffmpegPath, skipCovers });
+    const read = skipCovers => readAudioFile(file, { ffmpegPath, skipCovers });
     const albumOf = ({ tags }) =>
       `${tags?.album}/${tags?.albumArtist ?? tags?.artist}`;
-    const directory = parentOf(path);
+    const directory = parentOf(file.fileInfo.path);
     if (pictured.directory === directory) {
       const reading = await read(true);
       if (reading.problem || albumOf(reading) === pictured.album) {
@@ -54,16 +53,20 @@ export function createFileReader() {
   const readers = {
     audio: readAudio,
     playlist: readPlaylist,
-    image: file => ({ isPicture: pictureStart(file.bytesAt(0, 12)) === 0 }),
+    image: file => ({ isPicture: isPicture(file.bytesAt(0, 12)) }),
   };
 
-  return async ({ path, kind, size }, { realRoot, ffmpegPath }) => {
+  return async ({ path, kind, size }, { realRoot, ffmpegPath }, heartbeat) => {
     const onDisk = `${realRoot}/${path}`;
     let descriptor;
     try {
       descriptor = openSync(onDisk, 'r');
-      const file = new BlockTokenizer(descriptor, size);
-      return await readers[kind](file, onDisk, ffmpegPath);
+      const file = new BlockTokenizer(
+        descriptor,
+        { size, path: onDisk },
+        heartbeat,
+      );
+      return await readers[kind](file, ffmpegPath);
     } catch (error) {
       return readingOfFailure(error);
     } finally {
