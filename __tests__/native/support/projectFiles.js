@@ -18,6 +18,10 @@ const FOLDERS = [
   'node_modules/react-native-share/ios',
   'node_modules/react-native-zeroconf/ios/RNZeroconf',
 ];
+const BUILD_FILES = [
+  'Gemfile',
+  'node_modules/@react-native/gradle-plugin/settings.gradle.kts',
+];
 const BUILD_OUTPUT = /^(build|Pods|vendor|xcuserdata|\..+|.+\.xcworkspace)$/;
 
 const pathsUnder = folder =>
@@ -40,7 +44,11 @@ const WATCH_PODSPEC = pathsUnder(
   'node_modules/react-native-watch-connectivity',
 ).find(path => path.endsWith('.podspec'));
 
-const FILES = [...FOLDERS.flatMap(pathsUnder), WATCH_PODSPEC].map(path => ({
+const FILES = [
+  ...FOLDERS.flatMap(pathsUnder),
+  ...BUILD_FILES,
+  WATCH_PODSPEC,
+].map(path => ({
   path,
   text: readFileSync(path, 'utf8'),
 }));
