@@ -7,10 +7,12 @@ const ENCODER_DELAY = 576;
 const DECODER_DELAY = 529;
 
 // Where the "Info" tag and its LAME extension keep each field.
-const TAG = { name: 36, flags: 40, frames: 44, bytes: 48, table: 52 };
-const LAME = { version: 156, delayAndPadding: 177, bytes: 184 };
-const ALL_TAG_FIELDS = 0x0f;
-const TABLE_ENTRIES = 100;
+const TAG = { name: 36, flags: 40, frames: 44, bytes: 48 };
+const LAME = { version: 0, delayAndPadding: 21, bytes: 28 };
+// A seek table is exact only to 1/256 of a track, yet ExoPlayer prefers it to the bit rate.
+const ALL_FIELDS_BUT_SEEK_TABLE = 0x0b;
+// ffmpeg reads the extension right after those fields, ExoPlayer where a table would put it.
+const LAME_OFFSETS = [56, 156];
 
 const frameBytesTimesRate = kbps => (SAMPLES_PER_FRAME / 8) * kbps * 1000;
 
@@ -33,14 +35,14 @@ export function infoFrame({ samples, audioBytes, kbps }) {
 
   frame.set([0xff, 0xfb, BITRATE_INDEXES[kbps] << 4, 0x44]);
   frame.write('Info', TAG.name);
-  frame.writeUInt32BE(ALL_TAG_FIELDS, TAG.flags);
+  frame.writeUInt32BE(ALL_FIELDS_BUT_SEEK_TABLE, TAG.flags);
   frame.writeUInt32BE(frameCount, TAG.frames);
   frame.writeUInt32BE(size, TAG.bytes);
-  for (let entry = 0; entry < TABLE_ENTRIES; entry++) {
-    frame[TAG.table + entry] = (256 * entry) / TABLE_ENTRIES;
+  for (const offset of LAME_OFFSETS) {
+    const lame = frame.subarray(offset);
+    lame.write('LAME3.100', LAME.version);
+    lame.writeUIntBE((ENCODER_DELAY << 12) | padding, LAME.delayAndPadding, 3);
+    lame.writeUInt32BE(size, LAME.bytes);
   }
-  frame.write('LAME3.100', LAME.version);
-  frame.writeUIntBE((ENCODER_DELAY << 12) | padding, LAME.delayAndPadding, 3);
-  frame.writeUInt32BE(size, LAME.bytes);
   return frame;
 }
