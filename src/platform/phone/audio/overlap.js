@@ -15,7 +15,7 @@ const PROGRESS_STEP_MS = 250;
  */
 export function createOverlap(
   { os, mixer, clock },
-  { programme, main, inTurn, onChange },
+  { engineState, main, inTurn, onChange },
 ) {
   let attempt = null;
   let isTailOpen = false;
@@ -26,12 +26,12 @@ export function createOverlap(
       const { durationMs } = mine.outgoing.item;
       const positionMs = mine.timing.takeOverAtMs + clock.now() - cuedAt;
       clock.after(PROGRESS_STEP_MS, () => countTail(mine, cuedAt));
-      programme.reportPosition(Math.min(positionMs, durationMs), durationMs);
+      engineState.reportPosition(Math.min(positionMs, durationMs), durationMs);
     }
   }
 
   const announce = ({ timing, outgoing }) =>
-    programme.advance(
+    engineState.advance(
       timing.kind,
       Math.max(timing.outAtMs, outgoing.positionMs),
     );

@@ -1,50 +1,50 @@
 import isEqual from 'lodash/isEqual.js';
 import { createEvents } from '../../../storage/events.js';
-import { createConductor } from './conductor.js';
+import { createPlayerSync } from './playerSync.js';
 import { followInterruptions } from './interruptions.js';
 import { createLockScreen } from './lockScreen.js';
-import { createProgramme } from './programme.js';
+import { createEngineState } from './engineState.js';
 import { downloadParts } from './streams.js';
 
 /**
  * The audio engine of phones. `platform` is `{ os, trackPlayer, mixer, files, fetch, clock }`,
  * where `mixer` is our native module and may be absent. Each method only changes
- * the programme; the conductor then catches the native players up with it.
+ * its state, and `sync` then catches the native players up with it.
  */
 export function createPhoneEngine(platform) {
   const events = createEvents();
   const sendCommand = (name, value) => events.emit('command', { name, value });
-  const programme = createProgramme(platform, events.emit);
+  const engineState = createEngineState(platform, events.emit);
   const interruptions = followInterruptions(platform, {
-    wantsSound: () => programme.wantsSound,
+    wantsSound: () => engineState.wantsSound,
     pause() {
       pause();
       // The player may be between two tries of a track, and must not start the next one.
-      if (programme.current?.isOver) {
+      if (engineState.current?.isOver) {
         sendCommand('pause');
       }
     },
     resume() {
       askAgain();
-      return programme.current?.isOver ? sendCommand('play') : play();
+      return engineState.current?.isOver ? sendCommand('play') : play();
     },
   });
   // iOS does not report the end of every interruption.
   events.on(
     'progress',
-    () => programme.current.state === 'playing' && interruptions.end(),
+    () => engineState.current.state === 'playing' && interruptions.end(),
   );
-  const { sync, askAgain, warm, output, overlap } = createConductor(platform, {
-    programme,
+  const { sync, askAgain, warm, output, overlap } = createPlayerSync(platform, {
+    engineState,
     lockScreen: createLockScreen(platform, {
       sendCommand,
-      isLiked: () => Boolean(programme.current?.liked),
+      isLiked: () => Boolean(engineState.current?.liked),
     }),
     onSystemPause: interruptions.pauseForSystem,
   });
 
   function seek(positionMs) {
-    const { current, next } = programme;
+    const { current, next } = engineState;
     if (current) {
       overlap.abandon();
       current.needsReload ||= current.isOver;
@@ -53,32 +53,32 @@ export function createPhoneEngine(platform) {
         next.wasAttempted = false;
       }
       sync();
-      programme.reportPosition(positionMs, positionMs);
+      engineState.reportPosition(positionMs, positionMs);
     }
   }
 
   function setWantsSound(wantsSound) {
     interruptions.noteWish(wantsSound);
-    programme.wantsSound = wantsSound;
+    engineState.wantsSound = wantsSound;
     sync();
   }
 
   function play() {
-    if (programme.current) {
+    if (engineState.current) {
       // Whatever comes of it is reported, also a refusal that leaves it paused.
-      programme.current.state = null;
+      engineState.current.state = null;
       setWantsSound(true);
-      if (programme.current.isOver) {
-        seek(programme.current.positionMs);
+      if (engineState.current.isOver) {
+        seek(engineState.current.positionMs);
       }
     }
   }
 
   function pause() {
-    if (programme.current) {
+    if (engineState.current) {
       overlap.abandon();
       setWantsSound(false);
-      programme.reportState('paused');
+      engineState.reportState('paused');
     }
   }
 
@@ -89,7 +89,7 @@ export function createPhoneEngine(platform) {
     unlock: sync,
     setVolume: output.setVolume,
     capabilities: output.capabilities,
-    prepare: item => warm(programme.locate(item)),
+    prepare: item => warm(engineState.locate(item)),
     downloadParts: (track, options) =>
       downloadParts(platform.os, track, options),
 
@@ -97,13 +97,13 @@ export function createPhoneEngine(platform) {
 
     load(item, { positionMs = 0, play: wantsSound = true } = {}) {
       overlap.abandon();
-      programme.begin(item, positionMs);
+      engineState.begin(item, positionMs);
       setWantsSound(wantsSound);
-      programme.reportState(wantsSound ? 'loading' : 'paused');
+      engineState.reportState(wantsSound ? 'loading' : 'paused');
     },
 
     setNext(item, plan) {
-      const { current, next } = programme;
+      const { current, next } = engineState;
       if (!current) {
         return;
       }
@@ -115,29 +115,29 @@ export function createPhoneEngine(platform) {
       if (isSpoilt[overlap.stage()]) {
         overlap.abandon();
       }
-      programme.setNext(item, plan);
+      engineState.setNext(item, plan);
       sync();
     },
 
     stop() {
-      if (programme.current) {
+      if (engineState.current) {
         overlap.abandon();
         setWantsSound(false);
-        programme.reportState('idle');
-        programme.begin(null);
+        engineState.reportState('idle');
+        engineState.begin(null);
       }
     },
 
     setSound({ gainDb, ...effects }) {
-      if (programme.current) {
-        programme.current.gainDb = gainDb;
+      if (engineState.current) {
+        engineState.current.gainDb = gainDb;
       }
       output.setEffects(effects);
     },
 
     setLiked(liked) {
-      if (programme.current) {
-        programme.current.liked = liked;
+      if (engineState.current) {
+        engineState.current.liked = liked;
         sync();
       }
     },

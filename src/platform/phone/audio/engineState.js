@@ -8,7 +8,7 @@ const LONGEST_WAIT_MS = 60_000;
  * through an item. It is `isOver` once it has ended or failed, and `isAdrift`
  * after a seek that may have landed beside the position that it reports.
  */
-export function createProgramme(platform, emit) {
+export function createEngineState(platform, emit) {
   let withOverlaps = false;
   let cancelWait = null;
   const locate = item => locateAudio(platform, item, withOverlaps);
@@ -33,42 +33,42 @@ export function createProgramme(platform, emit) {
     cancelWait?.();
     if (['loading', 'buffering'].includes(play.state)) {
       cancelWait = platform.clock.after(LONGEST_WAIT_MS, () => {
-        if (play === programme.current && !play.isOver) {
-          programme.fail('network');
+        if (play === engineState.current && !play.isOver) {
+          engineState.fail('network');
         }
       });
     }
   }
 
-  const programme = {
+  const engineState = {
     current: null,
     next: null,
     wantsSound: false,
     locate,
 
     begin(item, positionMs) {
-      programme.current =
+      engineState.current =
         item && newPlay(item, { positionMs, seekToMs: positionMs });
-      programme.next = null;
+      engineState.next = null;
     },
 
     setNext(item, plan) {
       // Album neighbours may be joined gaplessly while overlaps are on.
       if (
         plan &&
-        (plan.overlapMs > 0 || item.album !== programme.current?.item.album)
+        (plan.overlapMs > 0 || item.album !== engineState.current?.item.album)
       ) {
         withOverlaps = plan.overlapMs > 0;
       }
-      if (item && item.key === programme.next?.item.key) {
-        Object.assign(programme.next, { plan, gainDb: item.gainDb });
+      if (item && item.key === engineState.next?.item.key) {
+        Object.assign(engineState.next, { plan, gainDb: item.gainDb });
       } else {
-        programme.next = item && newPlay(item, { plan });
+        engineState.next = item && newPlay(item, { plan });
       }
     },
 
     reportState(state) {
-      const play = programme.current;
+      const play = engineState.current;
       if (play && play.state !== state) {
         play.state = state;
         play.hasSounded ||= state === 'playing';
@@ -78,18 +78,18 @@ export function createProgramme(platform, emit) {
     },
 
     reportPosition(positionMs, bufferedMs) {
-      programme.current.positionMs = positionMs;
+      engineState.current.positionMs = positionMs;
       emit('progress', {
-        key: programme.current.item.key,
+        key: engineState.current.item.key,
         positionMs,
         bufferedMs,
       });
     },
 
     advance(kindUsed, fromPositionMs) {
-      const { current: from, next: to } = programme;
-      programme.current = to;
-      programme.next = null;
+      const { current: from, next: to } = engineState;
+      engineState.current = to;
+      engineState.next = null;
       emit('advanced', {
         fromKey: from.item.key,
         toKey: to.item.key,
@@ -100,10 +100,10 @@ export function createProgramme(platform, emit) {
 
     /** The current play has reached its true end. */
     finish() {
-      const { current, next } = programme;
+      const { current, next } = engineState;
       if (next) {
         next.positionMs = 0;
-        programme.advance('gapless', current.item.durationMs);
+        engineState.advance('gapless', current.item.durationMs);
       } else {
         Object.assign(current, { isOver: true, positionMs: 0, state: null });
         emit('ended', { key: current.item.key });
@@ -112,13 +112,13 @@ export function createProgramme(platform, emit) {
 
     /** Takes a kind or a promise of one. */
     async fail(finding) {
-      const play = programme.current;
+      const play = engineState.current;
       play.isOver = true;
       const kind = await finding;
-      if (play === programme.current && play.isOver) {
+      if (play === engineState.current && play.isOver) {
         emit('error', { key: play.item.key, kind });
       }
     },
   };
-  return programme;
+  return engineState;
 }

@@ -4,20 +4,20 @@ import { createOutput } from './output.js';
 import { createOverlap } from './overlap.js';
 
 /**
- * Brings the native players into line with the programme, one call at a time.
+ * Brings the native players into line with the engine's state, one call at a time.
  * track-player's events name no track and can arrive late or out of order, so
  * they only prompt `sync`, which reads the truth for itself.
  */
-export function createConductor(
+export function createPlayerSync(
   platform,
-  { programme, lockScreen, onSystemPause },
+  { engineState, lockScreen, onSystemPause },
 ) {
   const { trackPlayer } = platform;
   const { Event, State } = trackPlayer;
   const main = createMainPlayer(platform);
   const output = createOutput(platform, () => main.isSetUp() && sync());
   const overlap = createOverlap(platform, {
-    programme,
+    engineState,
     main,
     inTurn,
     onChange: sync,
@@ -27,27 +27,27 @@ export function createConductor(
 
   const isLive = play => Boolean(play) && !play.isOver;
   /** True where what track-player reports is about the current play as it now stands. */
-  const isSettled = ({ current } = programme) =>
+  const isSettled = ({ current } = engineState) =>
     isLive(current) && main.holds(current) && current.seekToMs === null;
 
   function inTurn(task) {
     const turn = lastTurn.then(task);
     lastTurn = turn.catch(
-      () => isLive(programme.current) && programme.fail('decode'),
+      () => isLive(engineState.current) && engineState.fail('decode'),
     );
     return turn;
   }
 
   async function observe() {
     const ended = await main.followAdvance();
-    if (ended && ended === programme.current && ended.seekToMs === null) {
+    if (ended && ended === engineState.current && ended.seekToMs === null) {
       overlap.abandon();
-      programme.finish();
+      engineState.finish();
     }
     if (await main.hasPausedItself()) {
       // iOS also pauses when a stream breaks off, and then sound is still wanted.
       const { state } = await trackPlayer.getPlaybackState();
-      if (programme.wantsSound && !(state === State.Error && isSettled())) {
+      if (engineState.wantsSound && !(state === State.Error && isSettled())) {
         onSystemPause();
       }
     }
@@ -75,7 +75,7 @@ export function createConductor(
     }
   }
 
-  async function queueNext({ next } = programme) {
+  async function queueNext({ next } = engineState) {
     if (next && !next.isWarm) {
       next.isWarm = true;
       warm(next.audio);
@@ -85,8 +85,8 @@ export function createConductor(
 
   async function apply() {
     const play =
-      overlap.stage() === 'cued' ? programme.next : programme.current;
-    if (!programme.wantsSound || (!isLive(play) && !main.holds(play))) {
+      overlap.stage() === 'cued' ? engineState.next : engineState.current;
+    if (!engineState.wantsSound || (!isLive(play) && !main.holds(play))) {
       await main.setPlaying(false);
     }
     if (isLive(play)) {
@@ -99,14 +99,14 @@ export function createConductor(
     // Only now, so that track-player is never heard on the wrong track.
     await overlap.closeTail();
     if (isSettled()) {
-      await main.setPlaying(programme.wantsSound);
+      await main.setPlaying(engineState.wantsSound);
       await queueNext();
     }
   }
 
   async function report() {
     const { state, error } = await trackPlayer.getPlaybackState();
-    const { current, wantsSound } = programme;
+    const { current, wantsSound } = engineState;
     if (current?.isOver && state === State.Playing) {
       // It came back after being given up on, and nobody follows it any more.
       await main.setPlaying(false);
@@ -119,13 +119,13 @@ export function createConductor(
       sync();
     }
     if (state === State.Error) {
-      programme.fail(failureKind(platform, current.audio, error));
+      engineState.fail(failureKind(platform, current.audio, error));
     } else if (state === State.Ended) {
-      programme.finish();
+      engineState.finish();
     } else if (wantsSound && state === State.Playing) {
-      programme.reportState('playing');
+      engineState.reportState('playing');
     } else if (wantsSound && [State.Loading, State.Buffering].includes(state)) {
-      programme.reportState(current.hasSounded ? 'buffering' : 'loading');
+      engineState.reportState(current.hasSounded ? 'buffering' : 'loading');
     }
   }
 
@@ -154,7 +154,7 @@ export function createConductor(
   }
 
   function followProgress({ track: index, position, buffered }) {
-    const { current, wantsSound } = programme;
+    const { current, wantsSound } = engineState;
     output.keepRamping();
     if (
       wantsSound &&
@@ -162,9 +162,13 @@ export function createConductor(
       index === 0 &&
       current.state === 'playing'
     ) {
-      programme.reportPosition(position * 1000, buffered * 1000);
-      if (isSettled() && main.hasNext(programme.next) && output.canOverlap()) {
-        overlap.beginIfDue(current, programme.next);
+      engineState.reportPosition(position * 1000, buffered * 1000);
+      if (
+        isSettled() &&
+        main.hasNext(engineState.next) &&
+        output.canOverlap()
+      ) {
+        overlap.beginIfDue(current, engineState.next);
       }
     }
   }
