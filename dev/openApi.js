@@ -7,8 +7,8 @@ import { object, string } from '../server/src/http/schemas.js';
 import {
   albumSchema,
   artistSchema,
-} from '../server/src/library/browseSchemas.js';
-import { trackSchema } from '../server/src/library/librarySchemas.js';
+  trackSchema,
+} from '../server/src/library/librarySchemas.js';
 import { playlistSchema } from '../server/src/playlists/playlistSchemas.js';
 
 export const OPEN_API_FILE = new URL('../docs/openapi.yaml', import.meta.url);

@@ -1,8 +1,8 @@
 /**
- * Runs `refresh(key)` for one key at a time. Calls made meanwhile become one more run,
+ * Runs `task(key)` for one key at a time. Calls made meanwhile become one more run,
  * so a burst of changes costs two queries and the latest state is always sent last.
  */
-export function coalesce(refresh, logError) {
+export function coalesce(task, logError) {
   const isWantedAgain = new Map();
 
   return async function request(key) {
@@ -13,7 +13,7 @@ export function coalesce(refresh, logError) {
     }
     while (isWantedAgain.get(key)) {
       isWantedAgain.set(key, false);
-      await refresh(key).catch(logError);
+      await task(key).catch(logError);
     }
     isWantedAgain.delete(key);
   };

@@ -19,6 +19,14 @@ export const forbidden = (message, code = 'forbidden') =>
 export const notFound = (what = 'Page') =>
   new Refusal(404, 'not_found', `${what} not found`);
 
+/** Passes on a row, or a count of changed rows, unless there is none. */
+export function orNotFound(found, what) {
+  if (!found) {
+    throw notFound(what);
+  }
+  return found;
+}
+
 export const conflict = (message, code) => new Refusal(409, code, message);
 
 export const tooManyAttempts = (

@@ -1,4 +1,4 @@
-import { notFound } from '../errors.js';
+import { orNotFound } from '../errors.js';
 import {
   array,
   boolean,
@@ -90,9 +90,7 @@ export function registerAccountRoutes(api, { db }) {
       response: { 204: nothing },
     },
     async handler({ caller, params }, reply) {
-      if (!(await deleteSession(db, caller.userId, params.id))) {
-        throw notFound('Device');
-      }
+      orNotFound(await deleteSession(db, caller.userId, params.id), 'Device');
       return reply.code(204).send();
     },
   });

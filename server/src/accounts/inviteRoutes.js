@@ -1,5 +1,5 @@
 import { INVITE_DAYS, tidyCode } from '../../../protocol/accounts.js';
-import { notFound } from '../errors.js';
+import { orNotFound } from '../errors.js';
 import {
   array,
   between,
@@ -62,9 +62,7 @@ export function registerInviteRoutes(api, { db }) {
       response: { 204: nothing },
     },
     async handler({ params }, reply) {
-      if (!(await revokeInvite(db, tidyCode(params.code)))) {
-        throw notFound('Invite');
-      }
+      orNotFound(await revokeInvite(db, tidyCode(params.code)), 'Invite');
       return reply.code(204).send();
     },
   });

@@ -1,4 +1,4 @@
-import { notFound } from '../errors.js';
+import { orNotFound } from '../errors.js';
 import {
   array,
   integer,
@@ -77,9 +77,7 @@ export function registerMemberRoutes(api, { db }) {
       response: { 200: object({ code: string, expiresAt: time }) },
     },
     async handler(request) {
-      if (!(await findMember(db, request.params.id))) {
-        throw notFound('Member');
-      }
+      orNotFound(await findMember(db, request.params.id), 'Member');
       return issueReset(db, request.params.id, request.caller.userId);
     },
   });

@@ -1,5 +1,5 @@
 import { FOLDERS_CHANGED, publish } from '../database/bus.js';
-import { badRequest, conflict, notFound } from '../errors.js';
+import { badRequest, conflict, orNotFound } from '../errors.js';
 import {
   cancelLinksIssuedBy,
   deleteUser,
@@ -21,9 +21,7 @@ export async function checkFolders(db, folderIds) {
 function withMember(db, id, change) {
   return db.transaction(async tx => {
     const otherOwner = (await lockOwners(tx)).find(owner => owner.id !== id);
-    if (!(await findMember(tx, id))) {
-      throw notFound('Member');
-    }
+    orNotFound(await findMember(tx, id), 'Member');
     return change(tx, function requireOtherOwner() {
       if (!otherOwner) {
         throw conflict(

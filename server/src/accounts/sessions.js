@@ -1,12 +1,15 @@
 import { randomBytes } from 'node:crypto';
+import { Refusal } from '../errors.js';
 import { hashSecret } from './codes.js';
 import { createMediaKey, readMediaKey } from './mediaKey.js';
+import { passwordMatches } from './passwords.js';
 import {
   findCallerBySessionId,
   findCallerByTokenHash,
   insertSession,
   renewSession,
 } from './sessionQueries.js';
+import { findUserByName, holdPassword } from './userQueries.js';
 
 const UNNAMED_DEVICE = { name: 'Unnamed device', kind: 'computer' };
 
@@ -48,4 +51,21 @@ export async function openSession(
     sharedScreen,
   });
   return { token, ...describeSession(await callerForToken(db, token)) };
+}
+
+const wrongLogin = () =>
+  new Refusal(401, 'wrong_login', 'Wrong username or password');
+
+export async function signInWithPassword(db, { username, password, device }) {
+  const user = await findUserByName(db, username);
+  if (!(await passwordMatches(user?.passwordHash, password))) {
+    throw wrongLogin();
+  }
+  // The check takes a while, and a change of password meanwhile must not miss this session.
+  return db.transaction(async tx => {
+    if (!(await holdPassword(tx, user))) {
+      throw wrongLogin();
+    }
+    return openSession(tx, { userId: user.id, device });
+  });
 }

@@ -11,8 +11,7 @@ import { signInAsGuest } from './guests.js';
 import { acceptInvite } from './invites.js';
 import { resetPassword } from './passwordChanges.js';
 import { deleteSession } from './sessionQueries.js';
-import { describeSession } from './sessions.js';
-import { signInWithPassword } from './signIn.js';
+import { describeSession, signInWithPassword } from './sessions.js';
 import { createThrottle } from './throttle.js';
 
 const login = { username: typedField, password: typedField };

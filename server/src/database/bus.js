@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
-import { NOTICE_SILENCE } from './database.js';
+import { CONNECTION_TIMEOUTS } from './database.js';
 
 const CHANNEL = 'woodnote';
 const RECONNECT_MS = 500;
@@ -33,7 +33,7 @@ export async function openBus(connectionString, log) {
   let closed = false;
 
   async function listen() {
-    listener = new pg.Client({ connectionString, ...NOTICE_SILENCE });
+    listener = new pg.Client({ connectionString, ...CONNECTION_TIMEOUTS });
     listener.on('notification', ({ payload }) => {
       const { topic, message } = JSON.parse(payload);
       topics.emit(topic, message);

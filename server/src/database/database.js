@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 /** Connection options, since a database whose machine loses power closes nothing. */
-export const NOTICE_SILENCE = {
+export const CONNECTION_TIMEOUTS = {
   connectionTimeoutMillis: 5000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
@@ -57,7 +57,7 @@ export function openDatabase(connectionString, log) {
   const markOutage = createOutageMarker(log);
   const pool = new pg.Pool({
     connectionString,
-    ...NOTICE_SILENCE,
+    ...CONNECTION_TIMEOUTS,
     // Compiling a query takes far longer than running any of ours.
     options: '-c jit=off',
   });

@@ -5,7 +5,7 @@ import {
   tidyDeviceName,
 } from '../../../protocol/devices.js';
 import { typedField } from '../accounts/accountSchemas.js';
-import { Refusal, badRequest, notFound } from '../errors.js';
+import { Refusal, badRequest, orNotFound } from '../errors.js';
 import {
   array,
   libraryId,
@@ -45,9 +45,10 @@ export function registerDeviceRoutes(api, { db, presence }) {
         throw badRequest(`Use 1 to ${DEVICE_NAME_MAX} characters`, problem);
       }
       const device = { userId, sessionId: params.id };
-      if (!(await renameDevice(db, device, tidyDeviceName(body.name)))) {
-        throw notFound('Device');
-      }
+      orNotFound(
+        await renameDevice(db, device, tidyDeviceName(body.name)),
+        'Device',
+      );
       await presence.announce(userId);
       return reply.code(204).send();
     },

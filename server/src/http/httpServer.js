@@ -1,10 +1,9 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { badRequest, notFound } from '../errors.js';
-import { clientNetwork } from './clientNetwork.js';
 import { replyWithError } from './errorReplies.js';
 import { TOO_DEEP, isTooDeep } from './nesting.js';
-import { dropUnsetFields } from './unsetFields.js';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 const ARRIVES_WITHIN_MS = 120_000;
@@ -17,6 +16,34 @@ function withoutBasePath(url, basePath) {
     return url;
   }
   return rest.startsWith('/') ? rest : `/${rest}`;
+}
+
+/** What attempts are counted by: an IPv4 address, or the /64 from which an IPv6 client can take any address. */
+function clientNetwork(ip) {
+  if (!ipaddr.isValid(ip)) {
+    return 'unknown';
+  }
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6'
+    ? address.parts.slice(0, 4).join(':')
+    : address.toString();
+}
+
+function dropUnset(fields, { properties = {}, required = [] } = {}, unset) {
+  for (const [name, { nullable }] of Object.entries(properties)) {
+    if (fields?.[name] === unset && !nullable && !required.includes(name)) {
+      delete fields[name];
+    }
+  }
+}
+
+/**
+ * Many clients write an optional field that they leave out as null, or as `?cursor=`.
+ * The validator would refuse that, or read the null as false or 0.
+ */
+async function dropUnsetFields({ body, query, routeOptions: { schema } }) {
+  dropUnset(body, schema?.body, null);
+  dropUnset(query, schema?.querystring, '');
 }
 
 export async function createHttpServer({ settings, log }) {

@@ -2,9 +2,13 @@ import { SHUFFLE_SEED } from '../../../protocol/browsing.js';
 import { between, boolean, libraryId, text } from '../http/schemas.js';
 import { ALBUM_ORDERS, albumList, findAlbums } from './albumQueries.js';
 import { ARTIST_ORDERS, artistList, findArtists } from './artistQueries.js';
-import { albumSchema, artistSchema, genreSchema } from './browseSchemas.js';
+import {
+  albumSchema,
+  artistSchema,
+  genreSchema,
+  trackSchema,
+} from './librarySchemas.js';
 import { GENRE_ORDERS, findGenres, genreList } from './genreQueries.js';
-import { trackSchema } from './librarySchemas.js';
 import { TRACK_ORDERS, trackList } from './trackListQueries.js';
 import { findTracks } from './trackQueries.js';
 

@@ -2,7 +2,6 @@ import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
 import { createCoverSender } from './artwork/covers.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
-import { registerLyricsRoutes } from './lyrics/lyricsRoutes.js';
 import { createPaging } from './paging.js';
 import { createSearch } from './search/search.js';
 import { registerSearchRoutes } from './search/searchRoutes.js';
@@ -25,9 +24,8 @@ export function registerLibrary(
     vocabularies,
   });
   registerListRoutes(api, { paging });
-  registerItemRoutes(api, { db });
+  registerItemRoutes(api, { db, log, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });
-  registerLyricsRoutes(api, { db, log, ffmpegPath });
   return { paging, search, sendCover };
 }

@@ -1,7 +1,7 @@
 import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
 import { between, object, oneOf, page, pageQuery } from '../http/schemas.js';
 import { BROWSED_KINDS } from './browsedKinds.js';
-import { indexSchema } from './browseSchemas.js';
+import { indexSchema } from './librarySchemas.js';
 
 const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
 const sortOf = sorts => ({ ...oneOf(sorts), default: sorts[0] });

@@ -1,9 +1,23 @@
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
 import {
   listExtraFolders,
   moveFolder,
+  sampleFiles,
   saveMusicFolders,
 } from './folderQueries.js';
-import { shareOfFiles } from './shareOfFiles.js';
+
+/** How much of a music folder lies in `directory`, from 0 to 1, going by a sample of its files. */
+async function shareOfFiles(db, folderId, directory) {
+  const files = await sampleFiles(db, folderId);
+  let found = 0;
+  // One by one, so that a disk that hangs cannot hold every file thread.
+  for (const file of files) {
+    const stats = await stat(path.join(directory, file.path)).catch(() => null);
+    found += Number(stats?.size === file.sizeBytes);
+  }
+  return found / Math.max(1, files.length);
+}
 
 /**
  * Returns the folders that the settings name, as `{ id, kind, path }`. An extra folder
@@ -28,4 +42,22 @@ export async function openMusicFolders(db, settings) {
     }
   }
   return saveMusicFolders(db, settings);
+}
+
+const candidatesFor = ({ kind }, { musicDir, demoMusicDir, extraMusicDirs }) =>
+  ({ main: [musicDir], demo: [demoMusicDir], extra: extraMusicDirs })[
+    kind
+  ].filter(Boolean);
+
+/**
+ * Where this machine has a music folder, or null. It is known by its files, since
+ * a second machine may mount it anywhere, and a share that is down looks empty.
+ */
+export async function locateFolder(db, settings, folder) {
+  let found = { directory: null, share: 0 };
+  for (const directory of candidatesFor(folder, settings)) {
+    const share = await shareOfFiles(db, folder.id, directory);
+    found = share > found.share ? { directory, share } : found;
+  }
+  return found.directory;
 }

@@ -1,4 +1,4 @@
-import { summarySchema } from './browseSchemas.js';
+import { summarySchema } from './librarySchemas.js';
 import { countArtists, findTotals } from './totalsQueries.js';
 
 export function registerSummaryRoutes(

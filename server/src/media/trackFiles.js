@@ -2,7 +2,7 @@ import { fstatSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../database/bus.js';
-import { notFound } from '../errors.js';
+import { notFound, orNotFound } from '../errors.js';
 import { musicFilePath } from '../files/musicFiles.js';
 import { findTrackFile } from './trackFileQueries.js';
 
@@ -50,10 +50,7 @@ export function createTrackFiles({ db, bus }) {
   }
 
   async function lookUp(caller, trackId) {
-    const row = await findTrackFile(db, caller, trackId);
-    if (!row) {
-      throw notFound('Track');
-    }
+    const row = orNotFound(await findTrackFile(db, caller, trackId), 'Track');
     try {
       const file = await musicFilePath(row.folderPath, row.path);
       const track = await openOnDisk({ ...row, file });

@@ -1,6 +1,6 @@
 import { runPeriodically } from '../http/runPeriodically.js';
 import { createParties } from './parties.js';
-import { sendPartyNews } from './partyNews.js';
+import { sendPartyUpdates } from './partyUpdates.js';
 import { deleteIdleParties } from './partyQueries.js';
 import { createPartyQueue } from './partyQueue.js';
 import { registerPartyRoutes } from './partyRoutes.js';
@@ -14,6 +14,6 @@ export function registerParty(
   const parties = createParties({ db, basePath });
   const queue = createPartyQueue({ parties, sockets });
   registerPartyRoutes(api, { db, parties, queue });
-  sendPartyNews({ db, bus, sockets, basePath });
+  sendPartyUpdates({ db, bus, sockets, basePath });
   runPeriodically(api, SWEEP_MS, () => deleteIdleParties(db));
 }

@@ -3,7 +3,7 @@ import { lockUser } from '../accounts/userQueries.js';
 import { publish } from '../database/bus.js';
 import { withFreeCode } from '../devices/screenCodes.js';
 import { Refusal, conflict, forbidden } from '../errors.js';
-import { PARTY_CHANGED } from './partyNews.js';
+import { PARTY_CHANGED } from './partyUpdates.js';
 import {
   deleteParty,
   findPartyOf,

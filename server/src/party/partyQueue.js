@@ -1,6 +1,6 @@
 import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
-import { conflict, notFound } from '../errors.js';
-import { findTracks } from '../library/trackQueries.js';
+import { conflict, orNotFound } from '../errors.js';
+import { getTrack } from '../library/items.js';
 import {
   countWaiting,
   deleteWaitingEntry,
@@ -32,10 +32,7 @@ function checkRoom({ hasTrack, own, all }) {
 export const createPartyQueue = ({ parties: { change }, sockets }) => ({
   add: (caller, trackId) =>
     change(caller, async (tx, party) => {
-      const [track] = await findTracks(tx, caller, [trackId]);
-      if (!track) {
-        throw notFound('Track');
-      }
+      await getTrack(tx, caller, trackId);
       const entry = { userId: caller.userId, trackId };
       checkRoom(await countWaiting(tx, party.id, entry));
       await insertEntry(tx, party.id, entry);
@@ -44,10 +41,10 @@ export const createPartyQueue = ({ parties: { change }, sockets }) => ({
   /** The host removes any entry, and others their own. */
   remove: (caller, entryId) =>
     change(caller, async (tx, party) => {
-      const entry = await deleteWaitingEntry(tx, party.id, entryId);
-      if (!entry) {
-        throw notFound('Waiting track');
-      }
+      const entry = orNotFound(
+        await deleteWaitingEntry(tx, party.id, entryId),
+        'Waiting track',
+      );
       if (![party.hostId, entry.userId].includes(caller.userId)) {
         throw hostOnly();
       }

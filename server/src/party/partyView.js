@@ -1,7 +1,7 @@
 import { withArtworkUrl } from '../library/artwork/artworkUrls.js';
 import { takeTurns } from './turns.js';
 import {
-  findLentTracks,
+  findTracksForHost,
   findParty,
   findWaitingEntries,
 } from './viewQueries.js';
@@ -28,7 +28,7 @@ export async function readParty(db, partyId, basePath) {
     track: withArtworkUrl(track, basePath),
   });
   const queue = takeTurns(entries, lastTurns).map(describe);
-  const tracks = await findLentTracks(
+  const tracks = await findTracksForHost(
     db,
     { userId: party.host.id },
     queue.slice(0, TRACKS_AHEAD).map(({ track }) => track.id),

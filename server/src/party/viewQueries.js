@@ -42,7 +42,7 @@ export const findPeople = (db, partyId) =>
     select user_id as "userId" from party_people where party_id = ${partyId}`);
 
 /** Whole Tracks, whichever folder they lie in. */
-export function findLentTracks(db, host, ids) {
+export function findTracksForHost(db, host, ids) {
   return db.rows(
     sql`select ${trackColumns} from tracks t ${trackJoins(host)} where t.id = any(${ids}::bigint[])`,
     'party-tracks',

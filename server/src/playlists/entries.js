@@ -2,7 +2,7 @@ import {
   GUEST_PLAYLIST_TRACKS_MAX,
   PLAYLIST_TRACKS_MAX,
 } from '../../../protocol/playlists.js';
-import { badRequest, conflict, notFound } from '../errors.js';
+import { badRequest, conflict, orNotFound } from '../errors.js';
 import {
   allInOwnFolders,
   deleteEntry,
@@ -36,9 +36,7 @@ async function makeRoom(tx, playlistId, afterEntryId, count) {
 
 /** Refuses tracks that are not the caller's or do not fit, and otherwise measures the playlist. */
 async function checkAddition(tx, caller, playlistId, trackIds) {
-  if (!(await allInOwnFolders(tx, caller, trackIds))) {
-    throw notFound('Track');
-  }
+  orNotFound(await allInOwnFolders(tx, caller, trackIds), 'Track');
   const measured = await measurePlaylist(tx, playlistId);
   const most =
     caller.role === 'guest' ? GUEST_PLAYLIST_TRACKS_MAX : PLAYLIST_TRACKS_MAX;

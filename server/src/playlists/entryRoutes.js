@@ -11,10 +11,13 @@ import {
   uuid,
 } from '../http/schemas.js';
 import { cursorAfter, shortListFields } from '../http/shortList.js';
-import { addEntries, moveEntry, removeEntry } from './entries.js';
 import { listEntries } from './entryQueries.js';
-import { saveEdit } from './playlistQueries.js';
-import { getPlaylist, withOwnPlaylist } from './playlists.js';
+import {
+  addToPlaylist,
+  getPlaylist,
+  moveInPlaylist,
+  removeFromPlaylist,
+} from './playlists.js';
 import { entrySchema, trackIdsSchema } from './playlistSchemas.js';
 
 const entryParams = object({ id: uuid, entryId: libraryId });
@@ -26,19 +29,7 @@ const edited = {
   200: object({ revision: integer }, { entryIds: array(string) }),
 };
 
-/** Edits name entries, not places, so those from two devices merge. */
 export function registerEntryRoutes(api, { db, viewFor }) {
-  const editing = (edit, kind) => request =>
-    withOwnPlaylist(
-      db,
-      request.caller,
-      request.params.id,
-      async (tx, { id }) => ({
-        entryIds: await edit(tx, request),
-        ...(await saveEdit(tx, id, { edited: true, ...kind })),
-      }),
-    );
-
   api.get('/playlists/:id/entries', {
     schema: {
       summary: "List a playlist's tracks, in order or shuffled by `seed`",
@@ -79,9 +70,8 @@ export function registerEntryRoutes(api, { db, viewFor }) {
       body: object({ trackIds: trackIdsSchema }, { afterEntryId }),
       response: edited,
     },
-    handler: editing((tx, { caller, params, body }) =>
-      addEntries(tx, caller, params.id, body),
-    ),
+    handler: ({ caller, params, body }) =>
+      addToPlaylist(db, caller, params.id, body),
   });
 
   api.patch('/playlists/:id/entries/:entryId', {
@@ -92,11 +82,8 @@ export function registerEntryRoutes(api, { db, viewFor }) {
       body: object({ afterEntryId }),
       response: edited,
     },
-    handler: editing(
-      (tx, { params, body }) =>
-        moveEntry(tx, params.id, params.entryId, body.afterEntryId),
-      { isMove: true },
-    ),
+    handler: ({ caller, params, body }) =>
+      moveInPlaylist(db, caller, params.id, params.entryId, body.afterEntryId),
   });
 
   api.delete('/playlists/:id/entries/:entryId', {
@@ -106,8 +93,7 @@ export function registerEntryRoutes(api, { db, viewFor }) {
       params: entryParams,
       response: edited,
     },
-    handler: editing((tx, { params }) =>
-      removeEntry(tx, params.id, params.entryId),
-    ),
+    handler: ({ caller, params }) =>
+      removeFromPlaylist(db, caller, params.id, params.entryId),
   });
 }

@@ -11,13 +11,13 @@ import {
 import { pageOf, shortListFields } from '../http/shortList.js';
 import { listEntryFiles } from './entryQueries.js';
 import { toM3u8 } from './m3u8.js';
-import { deletePlaylist, listPlaylists } from './playlistQueries.js';
+import { listPlaylists } from './playlistQueries.js';
 import {
   changePlaylist,
   copyPlaylist,
   createPlaylist,
   getPlaylist,
-  withOwnPlaylist,
+  removePlaylist,
 } from './playlists.js';
 import { playlistSchema, trackIdsSchema } from './playlistSchemas.js';
 
@@ -112,9 +112,7 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
       response: { 204: nothing },
     },
     async handler({ caller, params }, reply) {
-      await withOwnPlaylist(db, caller, params.id, tx =>
-        deletePlaylist(tx, params.id),
-      );
+      await removePlaylist(db, caller, params.id);
       return reply.code(204).send();
     },
   });

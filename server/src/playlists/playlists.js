@@ -4,11 +4,18 @@ import {
   playlistNameProblem,
   tidyPlaylistName,
 } from '../../../protocol/playlists.js';
-import { badRequest, forbidden, notFound } from '../errors.js';
-import { addEntries, changedElsewhere, replaceEntries } from './entries.js';
+import { badRequest, forbidden, orNotFound } from '../errors.js';
+import {
+  addEntries,
+  changedElsewhere,
+  moveEntry,
+  removeEntry,
+  replaceEntries,
+} from './entries.js';
 import { findTrackIds } from './entryQueries.js';
 import {
   countOwnPlaylists,
+  deletePlaylist,
   findPlaylist,
   insertPlaylist,
   lockPlaylist,
@@ -29,16 +36,11 @@ function checkFields(caller, { name, shared }) {
   return { name: name && tidyPlaylistName(name), shared };
 }
 
-export async function getPlaylist(db, caller, id, find = findPlaylist) {
-  const playlist = await find(db, caller, id);
-  if (!playlist) {
-    throw notFound('Playlist');
-  }
-  return playlist;
-}
+export const getPlaylist = async (db, caller, id, find = findPlaylist) =>
+  orNotFound(await find(db, caller, id), 'Playlist');
 
 /** Runs `edit(tx, playlist)` on a playlist of the caller's own. */
-export const withOwnPlaylist = (db, caller, id, edit) =>
+const withOwnPlaylist = (db, caller, id, edit) =>
   db.transaction(async tx => {
     const playlist = await getPlaylist(tx, caller, id, lockPlaylist);
     if (playlist.ownerId !== caller.userId) {
@@ -87,6 +89,28 @@ export const changePlaylist = (
     await saveEdit(tx, id, { name, shared, edited: Boolean(name || trackIds) });
     return findPlaylist(tx, caller, id);
   });
+
+// These edits name entries, not places, so those from two devices merge. Each gives the new `revision`.
+export const addToPlaylist = (db, caller, id, { trackIds, afterEntryId }) =>
+  withOwnPlaylist(db, caller, id, async tx => ({
+    entryIds: await addEntries(tx, caller, id, { trackIds, afterEntryId }),
+    ...(await saveEdit(tx, id, { edited: true })),
+  }));
+
+export const moveInPlaylist = (db, caller, id, entryId, afterEntryId) =>
+  withOwnPlaylist(db, caller, id, async tx => {
+    await moveEntry(tx, id, entryId, afterEntryId);
+    return saveEdit(tx, id, { edited: true, isMove: true });
+  });
+
+export const removeFromPlaylist = (db, caller, id, entryId) =>
+  withOwnPlaylist(db, caller, id, async tx => {
+    await removeEntry(tx, id, entryId);
+    return saveEdit(tx, id, { edited: true });
+  });
+
+export const removePlaylist = (db, caller, id) =>
+  withOwnPlaylist(db, caller, id, tx => deletePlaylist(tx, id));
 
 /** The copy is private, and holds the tracks that the caller can see. */
 export async function copyPlaylist(db, caller, id) {

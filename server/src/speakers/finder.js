@@ -1,7 +1,7 @@
 import { deleteLongUnseen, saveSpeaker } from './speakerQueries.js';
 
 /** Adds the device behind an answer to the list of speakers, and resolves with its id. */
-export async function meetSpeaker(db, answer, signal) {
+export async function storeSpeaker(db, answer, signal) {
   const { describeSpeaker } = await import('./upnp/describeSpeaker.js');
   return saveSpeaker(db, await describeSpeaker(answer, signal));
 }
@@ -14,7 +14,7 @@ export function createFinder({ db, log, signal }) {
   async function search() {
     const { searchNetwork } = await import('./upnp/searchNetwork.js');
     await searchNetwork(
-      answer => meetSpeaker(db, answer, signal).catch(note),
+      answer => storeSpeaker(db, answer, signal).catch(note),
       signal,
     );
     await deleteLongUnseen(db);

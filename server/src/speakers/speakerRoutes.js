@@ -7,7 +7,7 @@ import {
   uuid,
 } from '../http/schemas.js';
 import { pageOf, shortListQuery } from '../http/shortList.js';
-import { castSchema, reportSchema, wishSchema } from './casts/castSchemas.js';
+import { commandSchema, reportSchema } from './casts/castSchemas.js';
 import { listSpeakers } from './speakerQueries.js';
 
 const config = { access: 'member' };
@@ -15,6 +15,9 @@ const params = object({ id: uuid });
 const speakerPage = page(
   object({ id: uuid, name: string, model: string, inUse: boolean }),
 );
+// In the API, a cast's last command is its `wish`.
+const castSchema = object({ id: uuid, wish: commandSchema });
+const describeCast = ({ id, command }) => ({ id, wish: command });
 
 export function registerSpeakerRoutes(api, { db, casts, lookForSpeakers }) {
   api.get('/speakers', {
@@ -43,7 +46,9 @@ export function registerSpeakerRoutes(api, { db, casts, lookForSpeakers }) {
       response: { 201: castSchema },
     },
     handler: async ({ caller, body }, reply) =>
-      reply.code(201).send(await casts.begin(caller, body.speakerId)),
+      reply
+        .code(201)
+        .send(describeCast(await casts.begin(caller, body.speakerId))),
   });
 
   api.get('/casts/:id', {
@@ -61,11 +66,11 @@ export function registerSpeakerRoutes(api, { db, casts, lookForSpeakers }) {
     schema: {
       summary: 'Say what the speaker is to play',
       params,
-      body: wishSchema,
+      body: commandSchema,
       response: { 200: reportSchema },
     },
     handler: request =>
-      casts.wish(request.caller, request.params.id, request.body),
+      casts.command(request.caller, request.params.id, request.body),
   });
 
   api.post('/casts/:id/rejoin', {
@@ -75,7 +80,8 @@ export function registerSpeakerRoutes(api, { db, casts, lookForSpeakers }) {
       params,
       response: { 200: castSchema },
     },
-    handler: request => casts.rejoin(request.caller, request.params.id),
+    handler: async request =>
+      describeCast(await casts.rejoin(request.caller, request.params.id)),
   });
 
   api.delete('/casts/:id', {

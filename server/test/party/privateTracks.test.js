@@ -103,10 +103,10 @@ describe("a track from a participant's private folder", () => {
   };
   for (const [cause, end] of Object.entries(endings)) {
     it(`is private again once ${cause}`, async () => {
-      const loan = await lendTrack();
-      await end(loan);
-      assert.deepEqual(await reach(loan.tv, 'Lent'), []);
-      assert.deepEqual((await partyOf(loan.tv))?.queue ?? [], []);
+      const added = await lendTrack();
+      await end(added);
+      assert.deepEqual(await reach(added.tv, 'Lent'), []);
+      assert.deepEqual((await partyOf(added.tv))?.queue ?? [], []);
     });
   }
 });

@@ -14,7 +14,7 @@ import {
   addSpeaker,
   beginCast,
   castTrack,
-  wishToPlay,
+  commandToPlay,
 } from '../support/testSpeaker.js';
 import { waitFor } from '../support/waitFor.js';
 
@@ -23,7 +23,7 @@ const statusOf = async url => (await fetch(url, { method: 'HEAD' })).status;
 const becomes = (speaker, state) =>
   waitFor(() => speaker.inspect().state === state);
 const pausing = track => ({
-  ...wishToPlay(track),
+  ...commandToPlay(track),
   revision: 2,
   sound: { revision: 2, wanted: false },
 });
@@ -144,7 +144,7 @@ describe('casts', () => {
     await waitFor(() => server.db.run(freshLinks));
 
     await member.put(path, {
-      ...wishToPlay(),
+      ...commandToPlay(),
       revision: 2,
       load: { revision: 2, positionMs: 0 },
     });
@@ -176,7 +176,7 @@ describe('casts', () => {
     assert.equal(await statusOf(url), 404);
 
     const path = await beginCast(person, speaker);
-    await person.put(path, wishToPlay(track));
+    await person.put(path, commandToPlay(track));
     await reported(person, path, ({ plays }) => plays[0]?.outcome === 'failed');
     assert.equal(speaker.inspect().played.length, 1);
   });
@@ -196,16 +196,16 @@ describe('casts', () => {
     );
   });
 
-  it('ignores a wish that was overtaken, and keeps the sleep timer', async t => {
+  it('ignores a command that was overtaken, and keeps the sleep timer', async t => {
     const speaker = await speakerFor(t);
     const { path } = await castTrack(member, speaker, track);
     await reported(member, path, ({ state }) => state === 'playing');
     await member.put(path, {
-      ...wishToPlay(track),
+      ...commandToPlay(track),
       revision: 3,
       pauseInMs: 500,
     });
-    await member.put(path, { ...wishToPlay(track), revision: 2 });
+    await member.put(path, { ...commandToPlay(track), revision: 2 });
     await becomes(speaker, 'PAUSED_PLAYBACK');
   });
 

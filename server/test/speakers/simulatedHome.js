@@ -11,16 +11,19 @@ import { createFakeSpeaker } from '../../../dev/fakes/fakeSpeaker.js';
 import { serveSpeaker } from '../../../dev/fakes/serveSpeaker.js';
 import { ApiError } from '../../../src/api/ApiError.js';
 import { createSpeakers } from '../../../src/devices/speakers/speakers.js';
-import { wishSchema } from '../../src/speakers/casts/castSchemas.js';
+import { commandSchema } from '../../src/speakers/casts/castSchemas.js';
 import { startProgress } from '../../src/speakers/casts/progress.js';
 import { reportOf } from '../../src/speakers/casts/report.js';
-import { NO_WISH } from '../../src/speakers/casts/takeWish.js';
-import { leaveSpeaker, takeTurn } from '../../src/speakers/casts/turn.js';
+import { NO_COMMAND } from '../../src/speakers/casts/applyCommand.js';
+import {
+  leaveSpeaker,
+  pollSpeaker,
+} from '../../src/speakers/casts/pollSpeaker.js';
 import { linkIdIn } from '../../src/speakers/links/links.js';
 import { describeSpeaker } from '../../src/speakers/upnp/describeSpeaker.js';
 import { openRenderer } from '../../src/speakers/upnp/renderer.js';
 
-const isWish = new Ajv().compile(wishSchema);
+const isCommand = new Ajv().compile(commandSchema);
 export const shortTrack = number => aTrack(number, { durationMs: 30_000 });
 
 /** The server's rules for one speaker, with memory in place of its database. */
@@ -36,30 +39,30 @@ function simulateServer(clock, renderer) {
   };
   let cast;
 
-  function answer(method, path, { pauseInMs, ...wish } = {}) {
+  function answer(method, path, { pauseInMs, ...command } = {}) {
     if (path === '/casts') {
-      cast = { wish: NO_WISH, progress: startProgress(clock.now()) };
+      cast = { command: NO_COMMAND, progress: startProgress(clock.now()) };
     } else if (!path.includes(cast.id)) {
       throw new ApiError('not_found');
     }
     if (method === 'post') {
       cast.id = randomUUID();
-      return { id: cast.id, wish: cast.wish };
+      return { id: cast.id, wish: cast.command };
     }
-    if (method === 'put' && isWish({ ...wish, pauseInMs })) {
-      Object.assign(cast, { wish, pauseAt: clock.now() + pauseInMs });
+    if (method === 'put' && isCommand({ ...command, pauseInMs })) {
+      Object.assign(cast, { command, pauseAt: clock.now() + pauseInMs });
     } else if (method === 'delete') {
       cast.ending = 'left';
     }
     return structuredClone(reportOf({ ...cast, ageMs: 0 }));
   }
 
-  async function turn() {
+  async function poll() {
     if (cast && !cast.ending) {
-      const isBedtime = cast.pauseAt <= clock.now();
-      cast.ending = await takeTurn({
+      const isPauseDue = cast.pauseAt <= clock.now();
+      cast.ending = await pollSpeaker({
         ...cast,
-        isBedtime,
+        isPauseDue,
         renderer,
         links,
         clock,
@@ -70,7 +73,7 @@ function simulateServer(clock, renderer) {
       await leaveSpeaker({ ...cast, renderer });
     }
   }
-  return { answer, turn };
+  return { answer, poll };
 }
 
 /**
@@ -119,7 +122,7 @@ export async function simulateHome(
     for (let second = 0; second < seconds; second++) {
       await settle();
       clock.advance(1000);
-      await server.turn();
+      await server.poll();
       timers.advance(isAwake ? 1000 : 0);
     }
     await settle();

@@ -1,6 +1,6 @@
 import { createFakeSpeaker } from '../../../dev/fakes/fakeSpeaker.js';
 import { serveSpeaker } from '../../../dev/fakes/serveSpeaker.js';
-import { meetSpeaker } from '../../src/speakers/finder.js';
+import { storeSpeaker } from '../../src/speakers/finder.js';
 import { waitFor } from './waitFor.js';
 
 /** A fake speaker on loopback, known to the server as if it had just answered a search. */
@@ -12,13 +12,13 @@ export async function addSpeaker(
   const served = await serveSpeaker(speaker, name);
   return {
     ...speaker,
-    id: await meetSpeaker(db, served),
+    id: await storeSpeaker(db, served),
     name,
     switchOff: served.close,
   };
 }
 
-export const wishToPlay = (...tracks) => ({
+export const commandToPlay = (...tracks) => ({
   revision: 1,
   fromIndex: 0,
   trackIds: tracks.map(({ id }) => id),
@@ -35,7 +35,7 @@ export async function beginCast(person, speaker) {
 export async function castTrack(person, speaker, ...tracks) {
   const playedBefore = speaker.inspect().played.length;
   const path = await beginCast(person, speaker);
-  await person.put(path, wishToPlay(...tracks));
+  await person.put(path, commandToPlay(...tracks));
   return {
     path,
     ...(await waitFor(() => speaker.inspect().played[playedBefore])),

@@ -1,13 +1,32 @@
+import { fork } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../../database/bus.js';
 import { DatabaseOutage } from '../../database/database.js';
+import { locateFolder } from '../../library/musicFolders.js';
 import { findFolderRevisions } from '../progressQueries.js';
 import { refreshFolder } from '../resultQueries.js';
-import { runBatchProcess } from './batchProcess.js';
-import { locateFolder } from './locateFolder.js';
 
 /** For what sends no message: a retry falling due, a disk coming back, another worker's death. */
 const LOOK_AGAIN_MS = 15_000;
+const BATCH_MAIN = new URL('./batchMain.js', import.meta.url);
+
+/**
+ * Works through one batch of jobs in a process of its own, so that requests never
+ * wait behind it and all of its memory returns afterwards.
+ * `onReport` hears of each `trackId` that had its turn, and of any `problem`.
+ */
+function runBatchProcess(request, { signal, onReport }) {
+  const child = fork(BATCH_MAIN, {
+    execArgv: [],
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    signal,
+    killSignal: 'SIGKILL',
+  });
+  child.on('message', onReport).once('spawn', () => child.send(request));
+  return new Promise((resolve, reject) =>
+    child.on('close', resolve).on('error', reject),
+  );
+}
 
 /** Analyses whatever waits, batch after batch, until it is closed. */
 export function startAnalysisWorker({

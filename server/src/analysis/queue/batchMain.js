@@ -6,7 +6,7 @@ import { lowerPriority } from '../../lowerPriority.js';
 import { analyseTrack } from './analyseTrack.js';
 import {
   findWaitingTrack,
-  holdLifeSign,
+  holdWorkerLock,
   queueWaitingTracks,
   releaseAbandonedJobs,
   taskName,
@@ -43,12 +43,12 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
   }
 
   await db.withConnection(connection => {
-    // Without its life sign, this worker's jobs are anyone's.
+    // Without its lock, this worker's jobs are anyone's.
     connection.client.once('error', () => process.exit());
-    let lifeSign;
-    async function takeTurn(folder, trackId, job) {
-      lifeSign ??= holdLifeSign(connection, job.locked_by);
-      await lifeSign;
+    let workerLock;
+    async function runJob(folder, trackId, job) {
+      workerLock ??= holdWorkerLock(connection, job.locked_by);
+      await workerLock;
       const track = await findWaitingTrack(db, folder.id, trackId);
       if (track) {
         const failure = await analyseTrack({ db, ffmpegPath }, folder, track);
@@ -62,7 +62,7 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
       folders.map(folder => [
         taskName(folder.id),
         ({ trackId }, { job }) =>
-          takeTurn(folder, trackId, job).catch(endOnOutage),
+          runJob(folder, trackId, job).catch(endOnOutage),
       ]),
     );
     return runOnce({ ...queue, taskList, concurrency: CONCURRENCY });

@@ -33,12 +33,12 @@ export const queueWaitingTracks = (db, folderId, limit) =>
       where key not in (select key from graphile_worker.jobs where locked_by is not null and key is not null)`);
   });
 
-const lifeSign = workerId => sql`hashtextextended(${workerId}, 0)`;
+const workerLock = workerId => sql`hashtextextended(${workerId}, 0)`;
 
 /** Shows other processes that a worker lives, for as long as this connection does. */
-export const holdLifeSign = (connection, workerId) =>
+export const holdWorkerLock = (connection, workerId) =>
   connection.run(sql`
-    select set_config('tcp_keepalives_idle', '60', false), pg_advisory_lock(${lifeSign(workerId)})`);
+    select set_config('tcp_keepalives_idle', '60', false), pg_advisory_lock(${workerLock(workerId)})`);
 
 /** Frees the jobs of workers that died, which graphile-worker would leave locked for four hours. */
 export const releaseAbandonedJobs = db =>
@@ -46,7 +46,7 @@ export const releaseAbandonedJobs = db =>
     with holders as materialized (
       select distinct locked_by from graphile_worker.jobs where locked_by is not null)
     select graphile_worker.force_unlock_workers(array(
-      select locked_by from holders where pg_try_advisory_xact_lock(${lifeSign(sql`locked_by`)})))`);
+      select locked_by from holders where pg_try_advisory_xact_lock(${workerLock(sql`locked_by`)})))`);
 
 export const findWaitingTrack = (db, folderId, trackId) =>
   db.row(sql`

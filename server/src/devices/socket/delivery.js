@@ -1,5 +1,5 @@
 import { publish } from '../../database/bus.js';
-import { findParcel, insertParcel } from './parcelQueries.js';
+import { findLargeMessage, insertLargeMessage } from './largeMessageQueries.js';
 
 const DELIVERY = 'socket-delivery';
 // Leaves room in NOTIFY's 8,000 bytes for the envelope.
@@ -9,7 +9,7 @@ const NOTIFIED_MAX_BYTES = 7000;
 export function createDelivery({ db, bus, connections, logError }) {
   let lastArrival = Promise.resolve();
 
-  function handOver({ audience, body, watchMs }) {
+  function sendHere({ audience, body, watchMs }) {
     for (const connection of connections.of(audience)) {
       connection.sendText(body);
       if (watchMs) {
@@ -18,15 +18,15 @@ export function createDelivery({ db, bus, connections, logError }) {
     }
   }
 
-  async function unwrap({ parcelId, ...delivery }) {
-    const { body } = parcelId ? await findParcel(db, parcelId) : delivery;
-    handOver({ ...delivery, body });
+  async function receive({ bodyId, ...delivery }) {
+    const { body } = bodyId ? await findLargeMessage(db, bodyId) : delivery;
+    sendHere({ ...delivery, body });
   }
 
   bus.subscribe(DELIVERY, delivery => {
     if (connections.of(delivery.audience).length > 0) {
-      // A small message must not overtake a parcel that is still being fetched.
-      lastArrival = lastArrival.then(() => unwrap(delivery)).catch(logError);
+      // A small message must not overtake a large one that is still being fetched.
+      lastArrival = lastArrival.then(() => receive(delivery)).catch(logError);
     }
   });
 
@@ -36,12 +36,12 @@ export function createDelivery({ db, bus, connections, logError }) {
       const audience = { userId, sessionId, address };
       const body = JSON.stringify(message);
       if (address && connections.of(audience).length > 0) {
-        handOver({ audience, body, watchMs });
+        sendHere({ audience, body, watchMs });
         return;
       }
       const content =
         Buffer.byteLength(JSON.stringify(body)) > NOTIFIED_MAX_BYTES
-          ? await insertParcel(db, body)
+          ? await insertLargeMessage(db, body)
           : { body };
       await publish(db, DELIVERY, { audience, watchMs, ...content });
     },

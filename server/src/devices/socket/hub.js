@@ -7,7 +7,7 @@ import { SESSION_ENDED } from '../../database/bus.js';
 import { logUnlessOutage } from '../../database/database.js';
 import { text, uuid } from '../../http/schemas.js';
 import { createConnections } from './connections.js';
-import { converse } from './conversation.js';
+import { serveSocket } from './serveSocket.js';
 import { createDelivery } from './delivery.js';
 import { createMessageTypes } from './messageTypes.js';
 import { acceptSockets } from './upgrades.js';
@@ -15,7 +15,7 @@ import { acceptSockets } from './upgrades.js';
 /** The socket, as the areas that talk over it see it. */
 export function openHub(api, { db, bus, log, basePath }) {
   const connections = createConnections();
-  const greetings = createMessageTypes();
+  const signInMessages = createMessageTypes();
   const messages = createMessageTypes();
   const openSteps = [];
   const endSteps = [];
@@ -37,16 +37,19 @@ export function openHub(api, { db, bus, log, basePath }) {
       await Promise.all(openSteps.map(step => step(connection, replaces)));
     }
   }
-  greetings.define(
+  signInMessages.define(
     'hello',
     { fields: { token: text(200) }, optional: { replaces: uuid } },
     signIn,
   );
 
-  const conversation = {
+  const handlers = {
     logError,
     onMessage: (connection, data) =>
-      (connection.caller ? messages : greetings).dispatch(connection, data),
+      (connection.caller ? messages : signInMessages).dispatch(
+        connection,
+        data,
+      ),
     onEnd(connection) {
       connections.remove(connection);
       return Promise.all(endSteps.map(step => step(connection)));
@@ -55,9 +58,9 @@ export function openHub(api, { db, bus, log, basePath }) {
   api.addHook('preClose', async () => {
     isStopping = true;
     // Now, while there is still a database through which to tell the other processes.
-    await Promise.allSettled(connections.all().map(conversation.onEnd));
+    await Promise.allSettled(connections.all().map(handlers.onEnd));
   });
-  acceptSockets(api, basePath, socket => converse(socket, conversation));
+  acceptSockets(api, basePath, socket => serveSocket(socket, handlers));
   bus.subscribe(SESSION_ENDED, session =>
     connections
       .of(session)

@@ -4,7 +4,7 @@ import path from 'node:path';
 import fresh from 'fresh';
 import PQueue from 'p-queue';
 import { ARTWORK_SIZES } from '../../../../protocol/library.js';
-import { notFound } from '../../errors.js';
+import { notFound, orNotFound } from '../../errors.js';
 import { findArtwork } from './artworkQueries.js';
 
 // Drawing shares Node's four file threads with the streams, which must not wait.
@@ -51,10 +51,10 @@ export function createCoverSender({ db, log, dataDir }) {
     reply,
     { caller, artworkId, minSize, revision },
   ) {
-    const artwork = await findArtwork(db, caller, artworkId);
-    if (!artwork) {
-      throw notFound('Cover');
-    }
+    const artwork = orNotFound(
+      await findArtwork(db, caller, artworkId),
+      'Cover',
+    );
     const size =
       ARTWORK_SIZES.find(one => one >= minSize) ?? ARTWORK_SIZES.at(-1);
     const name = createHash('sha1')

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { notFound } from '../../errors.js';
+import { orNotFound } from '../../errors.js';
 import { decodeText } from '../../text/decodeText.js';
 import { MAX_BYTES } from '../../files/fileKinds.js';
 import { musicFilePath } from '../../files/musicFiles.js';
@@ -29,10 +29,7 @@ async function fromTags(file, ffmpegPath) {
 
 /** A track's lines, read from its files now. Timed ones win; then the side file does. */
 export async function readTrackLyrics({ db, log, ffmpegPath }, caller, id) {
-  const track = await findLyricsSources(db, caller, id);
-  if (!track) {
-    throw notFound('Track');
-  }
+  const track = orNotFound(await findLyricsSources(db, caller, id), 'Track');
   const read = (storedPath, reader) =>
     musicFilePath(track.folderPath, storedPath)
       .then(file => reader(file, ffmpegPath))

@@ -3,7 +3,7 @@ import { findAlbums } from '../albumQueries.js';
 import { findArtists } from '../artistQueries.js';
 import { findTracks } from '../trackQueries.js';
 import { findMatches } from './searchQueries.js';
-import { forgivingQuery, mayHoldTypo } from './typos.js';
+import { fuzzyQuery, mayHoldTypo } from './typos.js';
 import { queryTerms, wordQuery } from './wordQuery.js';
 
 const NOTHING = { tracks: [], albums: [], artists: [] };
@@ -12,7 +12,7 @@ const isEmpty = found => Object.values(found).every(ids => ids.length === 0);
 
 export function createSearch({ db, vocabularies }) {
   async function findDespiteTypo(caller, terms, limit) {
-    const words = forgivingQuery(terms, await vocabularies.wordsFor(caller));
+    const words = fuzzyQuery(terms, await vocabularies.wordsFor(caller));
     return words
       ? findMatches(db, caller, { words, start: null, limit })
       : NOTHING;
@@ -28,16 +28,14 @@ export function createSearch({ db, vocabularies }) {
             limit,
           })
         : NOTHING;
-    const forgiving = isEmpty(exact) && mayHoldTypo(terms);
-    const found = forgiving
-      ? await findDespiteTypo(caller, terms, limit)
-      : exact;
+    const isFuzzy = isEmpty(exact) && mayHoldTypo(terms);
+    const found = isFuzzy ? await findDespiteTypo(caller, terms, limit) : exact;
     const load = (find, ids) => (ids.length > 0 ? find(db, caller, ids) : []);
     const [tracks, albums, artists] = await Promise.all([
       load(findTracks, found.tracks),
       load(findAlbums, found.albums),
       load(findArtists, found.artists),
     ]);
-    return { tracks, albums, artists, corrected: forgiving && !isEmpty(found) };
+    return { tracks, albums, artists, corrected: isFuzzy && !isEmpty(found) };
   };
 }

@@ -3,8 +3,7 @@ import {
   SEARCH_RESULTS,
 } from '../../../../protocol/browsing.js';
 import { array, between, boolean, object, text } from '../../http/schemas.js';
-import { albumSchema, artistSchema } from '../browseSchemas.js';
-import { trackSchema } from '../librarySchemas.js';
+import { albumSchema, artistSchema, trackSchema } from '../librarySchemas.js';
 
 export function registerSearchRoutes(api, { search }) {
   api.get(

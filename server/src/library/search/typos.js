@@ -69,7 +69,7 @@ function mendings(terms, at, vocabulary) {
  * The word query for `terms` with one typo put right, a missing or stray space
  * included, or null if there is none. `vocabulary` has a line break round each word.
  */
-export function forgivingQuery(terms, vocabulary) {
+export function fuzzyQuery(terms, vocabulary) {
   const unknown = terms.flatMap((term, at) =>
     term.words.every(word => vocabulary.includes(`\n${word}`)) ? [] : at,
   );

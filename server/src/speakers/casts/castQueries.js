@@ -8,7 +8,7 @@ const castColumns = sql`
   (extract(epoch from now() - c.reported_at) * 1000)::float8 as "ageMs"`;
 
 /** Ends whatever cast the speaker had, and begins this one. */
-export const insertCast = (db, { speakerId, sessionId, wish, progress }) =>
+export const insertCast = (db, { speakerId, sessionId, command, progress }) =>
   db.transaction(async transaction => {
     await transaction.run(
       sql`select from speakers where id = ${speakerId} for update`,
@@ -20,9 +20,9 @@ export const insertCast = (db, { speakerId, sessionId, wish, progress }) =>
       sql`update casts set ending = 'taken' where speaker_id = ${speakerId} and ending is null`,
     );
     return transaction.row(sql`
-      insert into casts (speaker_id, session_id, wish, progress)
-      values (${speakerId}, ${sessionId}, ${wish}, ${progress})
-      returning handle as id, wish`);
+      insert into casts (speaker_id, session_id, command, progress)
+      values (${speakerId}, ${sessionId}, ${command}, ${progress})
+      returning handle as id, command`);
   });
 
 export const findCast = (db, caller, handle) =>
@@ -30,16 +30,21 @@ export const findCast = (db, caller, handle) =>
     sql`select ${castColumns} from casts c where ${isCallers(caller, handle)}`,
   );
 
-/** A wish that was overtaken on its way changes nothing. */
-export const saveWish = (db, caller, handle, { pauseInMs = null, ...wish }) =>
+/** A command that was overtaken on its way changes nothing. */
+export const saveCommand = (
+  db,
+  caller,
+  handle,
+  { pauseInMs = null, ...command },
+) =>
   db.run(sql`
-    update casts c set wish = ${wish}, pause_at = now() + ${pauseInMs}::int * interval '1 millisecond'
-    where ${isCallers(caller, handle)} and (c.wish -> 'revision')::int < ${wish.revision}`);
+    update casts c set command = ${command}, pause_at = now() + ${pauseInMs}::int * interval '1 millisecond'
+    where ${isCallers(caller, handle)} and (c.command -> 'revision')::int < ${command.revision}`);
 
 export const renewHandle = (db, caller, handle) =>
   db.row(sql`
     update casts c set handle = gen_random_uuid() where ${isCallers(caller, handle)}
-    returning c.handle as id, c.wish`);
+    returning c.handle as id, c.command`);
 
 export const leaveCast = (db, caller, handle) =>
   db.row(sql`
@@ -55,7 +60,7 @@ export async function listSpeakersInUse(db) {
 
 export const findLiveCast = (db, speakerId) =>
   db.row(sql`
-    select id, session_id as "sessionId", wish, progress, coalesce(pause_at <= now(), false) as "isBedtime"
+    select id, session_id as "sessionId", command, progress, coalesce(pause_at <= now(), false) as "isPauseDue"
     from casts where speaker_id = ${speakerId} and ending is null`);
 
 export const saveProgress = (db, { id, progress }, ending = null) =>

@@ -1,24 +1,19 @@
 import { publish } from '../../database/bus.js';
-import { conflict, notFound } from '../../errors.js';
+import { conflict, orNotFound } from '../../errors.js';
 import { findSpeaker } from '../speakerQueries.js';
 import {
   findCast,
   insertCast,
   leaveCast,
   renewHandle,
-  saveWish,
+  saveCommand,
 } from './castQueries.js';
 import { CAST_CHANGED } from './drivers.js';
 import { startProgress } from './progress.js';
 import { reportOf } from './report.js';
-import { NO_WISH } from './takeWish.js';
+import { NO_COMMAND } from './applyCommand.js';
 
-function found(cast) {
-  if (!cast) {
-    throw notFound('Cast');
-  }
-  return cast;
-}
+const found = cast => orNotFound(cast, 'Cast');
 
 /** A cast belongs to the session that began it. To any other it does not exist. */
 export function createCasts({ db, signal }) {
@@ -26,10 +21,7 @@ export function createCasts({ db, signal }) {
 
   return {
     async begin({ sessionId }, speakerId) {
-      const speaker = await findSpeaker(db, speakerId);
-      if (!speaker) {
-        throw notFound('Speaker');
-      }
+      const speaker = orNotFound(await findSpeaker(db, speakerId), 'Speaker');
       const { openRenderer } = await import('../upnp/renderer.js');
       await openRenderer(speaker, signal)
         .status()
@@ -40,7 +32,7 @@ export function createCasts({ db, signal }) {
       const cast = await insertCast(db, {
         speakerId,
         sessionId,
-        wish: NO_WISH,
+        command: NO_COMMAND,
         progress,
       });
       await announce({ speakerId });
@@ -50,8 +42,8 @@ export function createCasts({ db, signal }) {
     report: async (caller, id) =>
       reportOf(found(await findCast(db, caller, id))),
 
-    async wish(caller, id, wish) {
-      await saveWish(db, caller, id, wish);
+    async command(caller, id, command) {
+      await saveCommand(db, caller, id, command);
       const cast = found(await findCast(db, caller, id));
       await announce(cast);
       return reportOf(cast);

@@ -5,7 +5,7 @@ import { holdSpeaker, releaseSpeakers } from '../speakerQueries.js';
 import { openRenderer } from '../upnp/renderer.js';
 import { findLiveCast, saveProgress } from './castQueries.js';
 import { currentPlay, heldLinkIds, stateOf } from './progress.js';
-import { leaveSpeaker, takeTurn } from './turn.js';
+import { leaveSpeaker, pollSpeaker } from './pollSpeaker.js';
 
 const WAIT_MS = { closely: 250, usually: 1000, forOtherProcess: 5000 };
 const CLOSE_TO_END_MS = 3000;
@@ -23,8 +23,8 @@ function waitAfter(progress) {
 }
 
 /**
- * Returns the function that gives a speaker one turn, if it is this process's to drive.
- * That resolves with how long to wait for the next turn, or with null once nobody casts to it.
+ * Returns the function that polls a speaker once, if it is this process's to drive.
+ * That resolves with how long to wait for the next poll, or with null once nobody casts to it.
  */
 export function createDriver({
   db,
@@ -51,7 +51,7 @@ export function createDriver({
     const serverUrl = addressFor(serverAddress, settings, ownPort());
     const links = createLinks({ db, cast, mediaTypes, converts, serverUrl });
     lastDriven.set(speakerId, cast);
-    const ending = await takeTurn({ ...cast, renderer, links, clock: Date });
+    const ending = await pollSpeaker({ ...cast, renderer, links, clock: Date });
     await saveProgress(db, cast, ending);
     await renewLinks(db, heldLinkIds(cast.progress));
     if (ending) {
@@ -60,7 +60,7 @@ export function createDriver({
     return ending ? 0 : waitAfter(cast.progress);
   }
 
-  return async function giveTurn(speakerId) {
+  return async function poll(speakerId) {
     const speaker = await holdSpeaker(db, speakerId, driverId);
     const cast = await findLiveCast(db, speakerId);
     if (!speaker) {

@@ -5,11 +5,11 @@ import { logUnlessOutage } from '../../database/database.js';
 import { releaseSpeakers } from '../speakerQueries.js';
 import { listSpeakersInUse } from './castQueries.js';
 
-/** `{ speakerId }`: a cast to it has begun, ended, or has a new wish. */
+/** `{ speakerId }`: a cast to it has begun, ended, or has a new command. */
 export const CAST_CHANGED = 'cast-changed';
 const RETRY_AFTER_FAULT_MS = 2000;
 
-/** Keeps giving turns to each speaker in use. A cast lives in the database, so it outlasts a restart. */
+/** Keeps polling each speaker in use. A cast lives in the database, so it outlasts a restart. */
 export function keepDriving(
   api,
   { db, bus, log, settings, ffmpegPath, signal },
@@ -18,10 +18,10 @@ export function keepDriving(
   const driverId = randomUUID();
   const ownPort = () => api.server.address().port;
   const timers = new Map();
-  const turns = new Map();
+  const polls = new Map();
   let driver;
 
-  async function turnAndWait(speakerId) {
+  async function pollAndWait(speakerId) {
     let waitMs = RETRY_AFTER_FAULT_MS;
     clearTimeout(timers.get(speakerId));
     try {
@@ -36,8 +36,8 @@ export function keepDriving(
           ownPort,
         }),
       );
-      const giveTurn = await driver;
-      waitMs = await giveTurn(speakerId);
+      const poll = await driver;
+      waitMs = await poll(speakerId);
     } finally {
       if (waitMs !== null) {
         timers.set(speakerId, setTimeout(wake, waitMs, speakerId));
@@ -47,8 +47,8 @@ export function keepDriving(
 
   const wake = coalesce(async speakerId => {
     if (api.server.listening && !signal.aborted) {
-      turns.set(speakerId, turnAndWait(speakerId));
-      await turns.get(speakerId);
+      polls.set(speakerId, pollAndWait(speakerId));
+      await polls.get(speakerId);
     }
   }, logError);
 
@@ -59,10 +59,10 @@ export function keepDriving(
   bus.subscribe(BUS_RECONNECTED, wakeAll);
   api.addHook('onListen', async () => wakeAll());
   api.addHook('preClose', async () => {
-    await Promise.allSettled(turns.values());
+    await Promise.allSettled(polls.values());
     timers.forEach(timer => clearTimeout(timer));
-    if (turns.size > 0) {
-      await releaseSpeakers(db, [...turns.keys()], driverId).catch(logError);
+    if (polls.size > 0) {
+      await releaseSpeakers(db, [...polls.keys()], driverId).catch(logError);
     }
   });
 }

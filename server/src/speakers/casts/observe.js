@@ -67,7 +67,7 @@ function observeStop(progress, now) {
     // Many speakers drop a track after some minutes of pause.
     unload(progress);
   } else if (isNearEnd(progress, currentPlay(progress).positionMs)) {
-    // A very short track can begin and end between two looks.
+    // A very short track can begin and end between two polls.
     if (loaded.hasStarted || sinceToldMs > OBEYS_WITHIN_MS) {
       leaveTrack(progress, now);
     }

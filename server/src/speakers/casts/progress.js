@@ -5,7 +5,7 @@ const TRIES_PER_TRACK = 2;
 
 /** All that the server knows of a cast. It is plain JSON, so that any process can carry on from it. */
 export const startProgress = now => ({
-  // Of the last wish taken, and of the load that began the run of tracks now playing.
+  // Of the last command applied, and of the load that began the run of tracks now playing.
   revision: 0,
   run: 0,
   // `{ index, trackId, positionMs, outcome }` for each track that the app has yet to leave.
@@ -15,7 +15,7 @@ export const startProgress = now => ({
   loaded: null,
   cued: null,
   mustStop: false,
-  wasBedtime: false,
+  wasPauseDue: false,
   volume: null,
   wantedVolume: null,
   volumeReadAt: 0,
@@ -101,11 +101,11 @@ export function failPlay(progress, now) {
 }
 
 /** There is one chance, so that tracks added to a list that ran out hours ago do not start by themselves. */
-export function moveOnIfDue(progress, wish, now) {
+export function moveOnIfDue(progress, command, now) {
   const play = currentPlay(progress);
   if (play?.moveOnAt && play.moveOnAt <= now) {
     play.moveOnAt = null;
-    const trackId = nextTrackId(progress, wish);
+    const trackId = nextTrackId(progress, command);
     if (trackId) {
       beginPlay(progress, trackId);
     } else {

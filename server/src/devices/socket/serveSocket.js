@@ -40,7 +40,7 @@ function createRateCheck() {
 }
 
 /** Passes a socket's messages to `onMessage` one at a time, in order, and then calls `onEnd`. */
-export function converse(socket, { onMessage, onEnd, logError }) {
+export function serveSocket(socket, { onMessage, onEnd, logError }) {
   const connection = createConnection(socket);
   const isTooMany = createRateCheck();
   const signInDeadline = setTimeout(

@@ -1,13 +1,13 @@
 import { linkIdIn } from '../links/links.js';
 import { SpeakerSilent } from '../upnp/askSpeaker.js';
 import { SpeakerRefusal } from '../upnp/soap.js';
-import { commandPlayback, commandVolume, silence } from './command.js';
+import { controlPlayback, controlVolume, silence } from './control.js';
 import { observe } from './observe.js';
 import { heldLinkIds, moveOnIfDue } from './progress.js';
-import { takeWish } from './takeWish.js';
+import { applyCommand } from './applyCommand.js';
 
-/** A speaker is given up after this many turns, and this long, without an answer. */
-const VANISHED_AFTER = { turns: 3, ms: 5000 };
+/** A speaker is given up after this many polls, and this long, without an answer. */
+const VANISHED_AFTER = { polls: 3, ms: 5000 };
 /** After the server itself was away for this long, it cannot tell what was heard. */
 const LOST_AFTER_MS = 120_000;
 const IDLE_AFTER_MS = 30 * 60_000;
@@ -15,7 +15,7 @@ const IDLE_AFTER_MS = 30 * 60_000;
 const isSpeakerFault = error =>
   error instanceof SpeakerSilent || error instanceof SpeakerRefusal;
 
-async function look({ progress, renderer, links, clock }) {
+async function readStatus({ progress, renderer, links, clock }) {
   const status = await renderer.status();
   const now = clock.now();
   let ending;
@@ -30,44 +30,44 @@ async function look({ progress, renderer, links, clock }) {
   return ending;
 }
 
-async function lookAndCommand(parts) {
-  const { progress, wish, clock } = parts;
-  const ending = await look(parts);
+async function observeAndControl(parts) {
+  const { progress, command, clock } = parts;
+  const ending = await readStatus(parts);
   if (ending) {
     return ending;
   }
-  takeWish(progress, parts, clock.now());
-  moveOnIfDue(progress, wish, clock.now());
-  await commandPlayback(parts);
-  await commandVolume(parts);
+  applyCommand(progress, parts, clock.now());
+  moveOnIfDue(progress, command, clock.now());
+  await controlPlayback(parts);
+  await controlVolume(parts);
   return clock.now() - progress.usedAt > IDLE_AFTER_MS ? 'idle' : undefined;
 }
 
 /**
- * Looks at the speaker, takes the listener's wish, and tells the speaker what is left to do.
+ * Reads the speaker's status, applies the listener's command, and tells the speaker what is left to do.
  * It changes `progress`, and resolves with the cast's ending if it has come to one.
  */
-export async function takeTurn(parts) {
+export async function pollSpeaker(parts) {
   const { progress, clock } = parts;
   const startedAt = clock.now();
   if (startedAt - progress.seenAt > LOST_AFTER_MS) {
     return 'vanished';
   }
   try {
-    const ending = await lookAndCommand(parts);
+    const ending = await observeAndControl(parts);
     progress.unanswered = null;
     return ending;
   } catch (error) {
     if (!isSpeakerFault(error)) {
       throw error;
     }
-    const { turns, since } = progress.unanswered ?? {
-      turns: 0,
+    const { polls, since } = progress.unanswered ?? {
+      polls: 0,
       since: startedAt,
     };
-    progress.unanswered = { turns: turns + 1, since };
+    progress.unanswered = { polls: polls + 1, since };
     const isGone =
-      turns + 1 >= VANISHED_AFTER.turns &&
+      polls + 1 >= VANISHED_AFTER.polls &&
       clock.now() - since >= VANISHED_AFTER.ms;
     return isGone ? 'vanished' : undefined;
   }

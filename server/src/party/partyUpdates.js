@@ -11,18 +11,18 @@ const asMessage = party => JSON.stringify({ type: 'party', party });
 const NO_PARTY = asMessage(null);
 
 /** Sends each socket its user's party, when it connects and whenever that changes. */
-export function sendPartyNews({ db, bus, sockets, basePath }) {
-  const lastTold = new WeakMap();
+export function sendPartyUpdates({ db, bus, sockets, basePath }) {
+  const lastSent = new WeakMap();
   const changedIds = new Set();
 
-  function tell(connection, partyId, text) {
-    if (lastTold.get(connection)?.text !== text) {
-      lastTold.set(connection, { partyId, text });
+  function sendIfNew(connection, partyId, text) {
+    if (lastSent.get(connection)?.text !== text) {
+      lastSent.set(connection, { partyId, text });
       connection.sendText(text);
     }
   }
 
-  async function tellOf(partyId) {
+  async function broadcast(partyId) {
     const [views, people] = await Promise.all([
       readParty(db, partyId, basePath),
       findPeople(db, partyId),
@@ -35,36 +35,36 @@ export function sendPartyNews({ db, bus, sockets, basePath }) {
     for (const connection of sockets.connections.all()) {
       const { caller } = connection;
       if (isThere(caller)) {
-        tell(connection, partyId, texts[viewNameFor(caller, views)]);
-      } else if (lastTold.get(connection)?.partyId === partyId) {
-        tell(connection, null, NO_PARTY);
+        sendIfNew(connection, partyId, texts[viewNameFor(caller, views)]);
+      } else if (lastSent.get(connection)?.partyId === partyId) {
+        sendIfNew(connection, null, NO_PARTY);
       }
     }
   }
 
   // One party after another, so that someone who changes parties hears of the new one last.
-  const tellOfChanged = coalesce(async () => {
+  const broadcastChanged = coalesce(async () => {
     for (const partyId of changedIds) {
       changedIds.delete(partyId);
-      await tellOf(partyId).catch(sockets.logError);
+      await broadcast(partyId).catch(sockets.logError);
     }
   }, sockets.logError);
 
   function noteChange({ partyId }) {
     changedIds.add(partyId);
-    tellOfChanged();
+    broadcastChanged();
   }
 
   bus.subscribe(PARTY_CHANGED, noteChange);
   sockets.onOpen(async connection => {
     const party = await findPartyOf(db, connection.caller);
-    if (!lastTold.has(connection)) {
-      lastTold.set(connection, { partyId: party?.id });
+    if (!lastSent.has(connection)) {
+      lastSent.set(connection, { partyId: party?.id });
     }
     if (party) {
       noteChange({ partyId: party.id });
-    } else if (!lastTold.get(connection).text) {
-      tell(connection, null, NO_PARTY);
+    } else if (!lastSent.get(connection).text) {
+      sendIfNew(connection, null, NO_PARTY);
     }
   });
 }

@@ -68,9 +68,9 @@ async function seekIfDue({ progress: { loaded }, renderer, clock }) {
   }
 }
 
-async function cueIfDue({ progress, wish, renderer, links }) {
+async function cueIfDue({ progress, command, renderer, links }) {
   const { loaded, cued } = progress;
-  const trackId = nextTrackId(progress, wish);
+  const trackId = nextTrackId(progress, command);
   const leftMs = loaded.durationMs - currentPlay(progress).positionMs;
   // A speaker that does not name what it plays would go on to the next track unnoticed.
   const isDue =
@@ -86,7 +86,7 @@ async function cueIfDue({ progress, wish, renderer, links }) {
   }
 }
 
-export async function commandPlayback(parts) {
+export async function controlPlayback(parts) {
   const { progress, renderer } = parts;
   if (progress.loaded && progress.loaded.isToldToPlay !== progress.wantsSound) {
     await playOrPause(parts);
@@ -110,7 +110,7 @@ export async function commandPlayback(parts) {
 }
 
 /** The volume is the speaker's own. It changes only when the listener moves it. */
-export async function commandVolume({ progress, renderer, clock }) {
+export async function controlVolume({ progress, renderer, clock }) {
   const { wantedVolume: wanted, volume } = progress;
   if (wanted && wanted.percent !== volume?.percent) {
     await renderer.setVolume(wanted.percent);

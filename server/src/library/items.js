@@ -1,0 +1,25 @@
+import { orNotFound } from '../errors.js';
+import { findAlbums, findAlbumsOfArtist } from './albumQueries.js';
+import { findArtists } from './artistQueries.js';
+import { findTracks, findTracksOfAlbum } from './trackQueries.js';
+
+export async function getTrack(db, caller, id) {
+  const [track] = await findTracks(db, caller, [id]);
+  return orNotFound(track, 'Track');
+}
+
+export async function getAlbum(db, caller, id) {
+  const [album] = await findAlbums(db, caller, [id]);
+  return {
+    ...orNotFound(album, 'Album'),
+    tracks: await findTracksOfAlbum(db, caller, id),
+  };
+}
+
+export async function getArtist(db, caller, id) {
+  const [artist] = await findArtists(db, caller, [id]);
+  return {
+    ...orNotFound(artist, 'Artist'),
+    albums: await findAlbumsOfArtist(db, caller, id),
+  };
+}
