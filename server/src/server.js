@@ -65,7 +65,7 @@ async function registerAreas(
     ffmpegPath,
   });
   registerEventRoutes(api, { db });
-  registerWave(api, { db, bus, log, folders });
+  registerWave(api, { db, bus, log });
   registerPlaylists(api, { db });
   const sockets = registerDevices(api, { db, bus, log, settings });
   registerParty(api, { db, bus, settings, sockets });

@@ -10,16 +10,19 @@ export function insertSession(db, { userId, tokenHash, device, sharedScreen }) {
     from users u where u.id = ${userId}`);
 }
 
+/** The ids of the music folders that the user `u` may hear. */
+export const userFolderIds = sql`array(
+  select f.id from folder_access a join music_folders f on f.id = a.folder_id
+  where a.user_id = u.id and f.in_use and (f.kind = 'demo') = (u.role = 'guest')
+  order by f.id
+)`;
+
 const callerWhere = condition => sql`
   select s.id as "sessionId", s.token_hash as "tokenHash", s.expires_at as "expiresAt",
     s.shared_screen as "sharedScreen", s.renewed_at < now() - interval '1 hour' as "renewalDue",
     u.id as "userId", u.username,
     case when s.shared_screen and u.role = 'owner' then 'member' else u.role end as role,
-    array(
-      select f.id from folder_access a join music_folders f on f.id = a.folder_id
-      where a.user_id = u.id and f.in_use and (f.kind = 'demo') = (u.role = 'guest')
-      order by f.id
-    ) as "folderIds"
+    ${userFolderIds} as "folderIds"
   from sessions s join users u on u.id = s.user_id
   where ${condition} and s.expires_at > now()`;
 

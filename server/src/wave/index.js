@@ -1,20 +1,18 @@
-import { createSurveys } from './catalogue/surveys.js';
-import { registerExplainingRoutes } from './explaining/explainingRoutes.js';
+import { registerExplainRoutes } from './explain/explainRoutes.js';
+import { createIndexes } from './index/indexes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
-import { createOutlooks } from './outlooks.js';
-import { createPicker } from './picker.js';
+import { createModels } from './model/models.js';
+import { createRecommender } from './recommender.js';
 import { registerWaveRoutes } from './waveRoutes.js';
 import { createWaves } from './waves.js';
 
-export function registerWave(api, { db, log }) {
-  const surveys = createSurveys({ db, log });
-  const knowledge = {
-    db,
-    surveyFor: surveys.surveyFor,
-    ...createOutlooks({ db, log, surveys }),
-  };
-  const picker = createPicker(knowledge);
-  registerWaveRoutes(api, { picker, waves: createWaves({ db, picker }) });
-  registerKeepOutRoutes(api, knowledge);
-  registerExplainingRoutes(api, knowledge);
+export function registerWave(api, { db, bus, log }) {
+  const { indexFor, close } = createIndexes({ db, bus, log });
+  const modelFor = createModels({ db });
+  const recommender = createRecommender({ db, indexFor, modelFor });
+  const waves = createWaves({ db, recommender });
+  api.addHook('onClose', async () => close());
+  registerWaveRoutes(api, { waves, recommender });
+  registerKeepOutRoutes(api, { db, indexFor });
+  registerExplainRoutes(api, { db, indexFor, modelFor });
 }

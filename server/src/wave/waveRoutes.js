@@ -27,7 +27,7 @@ const idList = {
 };
 const seedSchema = object({ kind: oneOf(SEED_KINDS), id: libraryId });
 
-export function registerWaveRoutes(api, { waves, picker }) {
+export function registerWaveRoutes(api, { waves, recommender }) {
   api.post('/wave', {
     schema: {
       summary: 'Start a wave, or prepare one ahead',
@@ -76,7 +76,7 @@ export function registerWaveRoutes(api, { waves, picker }) {
         200: object({ fitting: integer, total: integer, analysed: integer }),
       },
     },
-    handler: ({ caller, query }) => picker.countFitting(caller, query),
+    handler: ({ caller, query }) => recommender.countFitting(caller, query),
   });
 
   api.get('/wave/offline', {
@@ -99,6 +99,6 @@ export function registerWaveRoutes(api, { waves, picker }) {
         }),
       },
     },
-    handler: ({ caller, query }) => waves.chooseOffline(caller, query.size),
+    handler: ({ caller, query }) => recommender.pickOffline(caller, query.size),
   });
 }

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { lockUser } from '../accounts/userQueries.js';
 import { badRequest, notFound } from '../errors.js';
 import { findTracks } from '../library/trackQueries.js';
-import { giveBack, handedOutUpTo } from './handedOut.js';
 import {
   deleteOlderWaves,
   findBatches,
@@ -14,8 +13,26 @@ import {
 // For each user. Enough for every device of theirs to hold one of each sort.
 const WAVES_KEPT = { prepared: 12, played: 30 };
 
-/** Waves as stored lines of batches. `picker` chooses the tracks. */
-export function createWaves({ db, picker }) {
+/** The track ids that a device was served up to the batch `parentId`, less those it gave back, in order. */
+function servedBefore(batches, { parentId, droppedIds }) {
+  const batchesById = new Map(batches.map(batch => [batch.id, batch]));
+  const chain = [{ droppedIds, trackIds: [] }];
+  for (let id = parentId; id !== null; id = batchesById.get(id).parentId) {
+    chain.push(batchesById.get(id));
+  }
+  const served = [];
+  for (const batch of chain.reverse()) {
+    for (const id of batch.droppedIds) {
+      const place = served.lastIndexOf(id);
+      served.splice(place, place >= 0 ? 1 : 0);
+    }
+    served.push(...batch.trackIds);
+  }
+  return served;
+}
+
+/** Waves as stored chains of batches. The `recommender` chooses the tracks. */
+export function createWaves({ db, recommender }) {
   async function describe(caller, { id, trackIds, widened }) {
     const tracks = await findTracks(db, caller, trackIds);
     const visible = new Set(tracks.map(track => track.id));
@@ -28,7 +45,7 @@ export function createWaves({ db, picker }) {
 
   async function create(caller, { settings, seed, prepared }) {
     const { userId } = caller;
-    const picks = await picker.pick(caller, { settings, seed, handedOut: [] });
+    const picks = await recommender.pick(caller, { settings, seed }, []);
     const { id, batch } = await db.transaction(async tx => {
       await lockUser(tx, userId);
       const waveId = await insertWave(tx, userId, { settings, seed, prepared });
@@ -63,22 +80,13 @@ export function createWaves({ db, picker }) {
     if (answered) {
       return describe(caller, answered);
     }
-    const handedOut = giveBack(handedOutUpTo(batches, parentId), droppedIds);
-    const picks = await picker.pick(caller, { ...wave, handedOut });
+    const served = servedBefore(batches, { parentId, droppedIds });
+    const picks = await recommender.pick(caller, wave, served);
     return describe(
       caller,
       await insertBatch(db, waveId, { parentId, droppedIds, picks }),
     );
   }
 
-  async function chooseOffline(caller, size) {
-    const picks = await picker.pickOffline(caller, size);
-    const picksById = new Map(picks.map(pick => [pick.trackId, pick]));
-    const tracks = await findTracks(db, caller, [...picksById.keys()]);
-    return {
-      items: tracks.map(track => ({ ...picksById.get(track.id), track })),
-    };
-  }
-
-  return { create, markPlaying, next, chooseOffline };
+  return { create, markPlaying, next };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { startTestServer } from '../support/testServer.js';
-import { seedChance } from './seedChance.js';
+import { seedRandom } from './seedRandom.js';
 import {
   addListener,
   addTracks,
@@ -13,7 +13,7 @@ import {
   startWave,
 } from './waveLibrary.js';
 
-beforeEach(seedChance);
+beforeEach(seedRandom);
 
 describe('wave batches', () => {
   let server;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import { startTestServer } from '../support/testServer.js';
-import { seedChance } from './seedChance.js';
+import { seedRandom } from './seedRandom.js';
 import { distinct, listenerOf } from './styles.js';
 import {
   eventOf,
@@ -12,7 +12,7 @@ import {
   startWave,
 } from './waveLibrary.js';
 
-beforeEach(seedChance);
+beforeEach(seedRandom);
 
 const DAY = 24 * 60;
 

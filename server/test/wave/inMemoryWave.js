@@ -1,20 +1,19 @@
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
 import { FEATURE_NAMES } from '../../src/analysis/features.js';
-import { createCatalogue } from '../../src/wave/catalogue/catalogue.js';
-import { luckOf } from '../../src/wave/chance.js';
-import { pickBatch } from '../../src/wave/picking/pickBatch.js';
-import { surveyCatalogue } from '../../src/wave/survey/survey.js';
-import { createTaste } from '../../src/wave/taste/taste.js';
+import { createIndex } from '../../src/wave/index/trackIndex.js';
+import { createTasteModel } from '../../src/wave/model/tasteModel.js';
+import { hashToUnit } from '../../src/wave/probability.js';
+import { pickBatch } from '../../src/wave/rank/pickBatch.js';
 
 const PLAY_MS = { finish: 200_000, skip: 10_000 };
 
-/** The picker's rules over `tracks`, with seeded chance and no database. A track's place is its slot. */
+/** The recommender over `tracks`, with seeded randomness and no database. A track's place is its row. */
 export async function inMemoryWave(tracks, { seed = 1, ...changes } = {}) {
-  const catalogue = createCatalogue(FEATURE_NAMES);
+  const index = createIndex(FEATURE_NAMES);
   const artistIds = new Map(tracks.map(({ artist }, id) => [artist, id]));
   tracks.forEach(
     ({ artist, genres = [], sound, song, durationMs = 200_000 }, id) =>
-      catalogue.put({
+      index.put({
         id,
         genres,
         durationMs,
@@ -25,36 +24,36 @@ export async function inMemoryWave(tracks, { seed = 1, ...changes } = {}) {
         features: sound ? FEATURE_NAMES.map(name => sound[name] ?? 0) : null,
       }),
   );
-  const survey = await surveyCatalogue(catalogue);
-  const taste = createTaste(survey);
+  await index.update();
+  const model = createTasteModel(index);
   const heard = [];
   let now = Date.UTC(2027, 0);
   let draws = 0;
 
   return {
     heard,
-    play(slot, kind) {
+    play(row, kind) {
       if (kind in PLAY_MS) {
         now += PLAY_MS[kind];
-        heard.push(slot);
+        heard.push(row);
       }
-      taste.learn({ slot, kind, at: now, teaches: true });
+      model.learn({ row, kind, at: now, teaches: true });
     },
-    pick: (handedOut = heard) =>
+    pick: (served = heard) =>
       pickBatch(
         {
-          survey,
-          taste,
+          index,
+          model,
           now,
           settings: DEFAULT_WAVE_SETTINGS,
-          seedSlots: [],
+          seedRows: [],
           startedAt: Infinity,
-          isOpening: handedOut.length === 0,
+          isOpening: served.length === 0,
           isAllowed: () => true,
-          random: () => luckOf(draws++, seed),
+          random: () => hashToUnit(draws++, seed),
           ...changes,
         },
-        handedOut,
-      ).map(({ slot }) => slot),
+        served,
+      ).map(({ row }) => row),
   };
 }

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import meanBy from 'lodash/meanBy.js';
 import { startTestServer } from '../support/testServer.js';
-import { seedChance } from './seedChance.js';
+import { seedRandom } from './seedRandom.js';
 import { listenerOf } from './styles.js';
 import { eventOf, minutesAgo, send, startWave } from './waveLibrary.js';
 
-beforeEach(seedChance);
+beforeEach(seedRandom);
 
 const plays = (kind, tracks, fields) =>
   tracks.map(track => eventOf(kind, track, fields));

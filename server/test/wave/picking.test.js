@@ -7,11 +7,11 @@ import { inMemoryWave } from './inMemoryWave.js';
 import { CLUES, countOf, distinct, styledTracks } from './styles.js';
 
 function playOn(wave, length) {
-  const line = [];
-  while (line.length < length) {
-    line.push(...wave.pick(line));
+  const sequence = [];
+  while (sequence.length < length) {
+    sequence.push(...wave.pick(sequence));
   }
-  return line.slice(0, length);
+  return sequence.slice(0, length);
 }
 
 describe('the order of a wave', () => {
@@ -26,11 +26,16 @@ describe('the order of a wave', () => {
       fc.asyncProperty(
         fc.array(anyTrack, { minLength: 2, maxLength: 35, size: 'max' }),
         async tracks => {
-          const line = playOn(await inMemoryWave(tracks), 3 * tracks.length);
-          for (const round of chunk(line, tracks.length)) {
+          const sequence = playOn(
+            await inMemoryWave(tracks),
+            3 * tracks.length,
+          );
+          for (const round of chunk(sequence, tracks.length)) {
             assert.equal(new Set(round).size, tracks.length);
           }
-          assert.ok(line.every((slot, place) => slot !== line[place - 1]));
+          assert.ok(
+            sequence.every((row, place) => row !== sequence[place - 1]),
+          );
         },
       ),
       { seed: 11, numRuns: 30 },
@@ -46,17 +51,17 @@ describe('the order of a wave', () => {
           const tracks = styledTracks({ artists, tracks: perArtist });
           const wave = await inMemoryWave(tracks, { seed });
           while (wave.heard.length < tracks.length) {
-            const slots = wave
+            const rows = wave
               .pick()
               .slice(0, tracks.length - wave.heard.length);
-            slots.forEach(slot =>
+            rows.forEach(row =>
               wave.play(
-                slot,
-                tracks[slot].artist === 'Neon 0' ? 'skip' : 'finish',
+                row,
+                tracks[row].artist === 'Neon 0' ? 'skip' : 'finish',
               ),
             );
           }
-          const names = wave.heard.map(slot => tracks[slot].artist);
+          const names = wave.heard.map(row => tracks[row].artist);
           assert.ok(
             names.every((name, place) => name !== names[place - 1]),
             String(names),
@@ -68,9 +73,9 @@ describe('the order of a wave', () => {
 
   it('rests an artist for ten tracks in a large library, and still repeats nothing', async () => {
     const tracks = styledTracks({ artists: 100, tracks: 10 });
-    const line = playOn(await inMemoryWave(tracks), 200);
-    assert.equal(new Set(line).size, 200);
-    const names = line.map(slot => tracks[slot].artist);
+    const sequence = playOn(await inMemoryWave(tracks), 200);
+    assert.equal(new Set(sequence).size, 200);
+    const names = sequence.map(row => tracks[row].artist);
     assert.ok(
       names.every(
         (name, place) => !names.slice(place + 1, place + 11).includes(name),
@@ -86,10 +91,10 @@ describe('the order of a wave', () => {
       { song: 99 },
     ];
     const tracks = times(24, artist => ({ artist, ...odd[artist] }));
-    const line = playOn(await inMemoryWave(tracks), 24);
+    const sequence = playOn(await inMemoryWave(tracks), 24);
     assert.ok(
-      line.slice(-3).every(slot => slot < odd.length),
-      String(line),
+      sequence.slice(-3).every(row => row < odd.length),
+      String(sequence),
     );
   });
 
@@ -98,11 +103,10 @@ describe('the order of a wave', () => {
       artist,
       genres: [artist % 1000 === 7 ? 'Gamelan' : 'Rock'],
     }));
-    const wave = await inMemoryWave(tracks, { seedSlots: [7] });
-    assert.deepEqual(
-      distinct(wave.pick().flatMap(slot => tracks[slot].genres)),
-      ['Gamelan'],
-    );
+    const wave = await inMemoryWave(tracks, { seedRows: [7] });
+    assert.deepEqual(distinct(wave.pick().flatMap(row => tracks[row].genres)), [
+      'Gamelan',
+    ]);
   });
 });
 
@@ -111,7 +115,7 @@ describe('how a wave answers', () => {
     it(`opens wide, follows finishes and turns after skips, going by ${name}`, async () => {
       const tracks = styledTracks({ artists: 30, tracks: 2 }).map(keep);
       const wave = await inMemoryWave(tracks);
-      const nextStyles = () => wave.pick().map(slot => tracks[slot].style);
+      const nextStyles = () => wave.pick().map(row => tracks[row].style);
       assert.ok(distinct(nextStyles()).length >= 4);
 
       const neon = tracks.findIndex(track => track.style === 'Neon');
@@ -129,13 +133,13 @@ describe('how a wave answers', () => {
   it('follows a like, and turns back when it is undone', async () => {
     const tracks = styledTracks({ artists: 30, tracks: 2 });
     const wave = await inMemoryWave(tracks);
-    const slotIn = style => tracks.findIndex(track => track.style === style);
+    const rowIn = style => tracks.findIndex(track => track.style === style);
     const nextStyles = () =>
-      distinct(wave.pick().map(slot => tracks[slot].style));
-    wave.play(slotIn('Meadow'), 'finish');
-    times(2, place => wave.play(slotIn('Neon') + place, 'like'));
+      distinct(wave.pick().map(row => tracks[row].style));
+    wave.play(rowIn('Meadow'), 'finish');
+    times(2, place => wave.play(rowIn('Neon') + place, 'like'));
     assert.deepEqual(nextStyles(), ['Neon']);
-    times(2, place => wave.play(slotIn('Neon') + place, 'unlike'));
+    times(2, place => wave.play(rowIn('Neon') + place, 'unlike'));
     assert.deepEqual(nextStyles(), ['Meadow']);
   });
 
@@ -154,7 +158,7 @@ describe('how a wave answers', () => {
       playSome('like', likedStyle, likes);
       playSome('finish', 'Meadow', finishesBetween, 22);
       playSome('unlike', likedStyle, likes);
-      const styles = wave.pick().map(slot => tracks[slot].style);
+      const styles = wave.pick().map(row => tracks[row].style);
       assert.deepEqual(distinct(styles), ['Meadow']);
     });
   }

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { ACTIVITIES, CHARACTERS, MOODS } from '../../../protocol/wave.js';
 import { misfit } from '../../../protocol/waveFit.js';
 import { startTestServer } from '../support/testServer.js';
-import { seedChance } from './seedChance.js';
+import { seedRandom } from './seedRandom.js';
 import { distinct, listenerOf, styledTracks } from './styles.js';
 import {
   analyse,
@@ -16,7 +16,7 @@ import {
   startWave,
 } from './waveLibrary.js';
 
-beforeEach(seedChance);
+beforeEach(seedRandom);
 
 const LAST_WEEK = { at: minutesAgo(10_000) };
 

@@ -1,4 +1,4 @@
-import { luckOf } from '../../src/wave/chance.js';
+import { hashToUnit } from '../../src/wave/probability.js';
 import { addListener, addTracks } from './waveLibrary.js';
 
 // The genres' names say nothing of a mood, so only the sound can.
@@ -20,8 +20,8 @@ export const styledTracks = ({ artists = 8, tracks = 3 } = {}) =>
       genres: [style],
       sound: {
         ...sound,
-        attack: sound.attack + luckOf(place, number) / 2,
-        [`mfcc${number + 1}`]: 10 + luckOf(place, -number),
+        attack: sound.attack + hashToUnit(place, number) / 2,
+        [`mfcc${number + 1}`]: 10 + hashToUnit(place, -number),
       },
     })),
   );

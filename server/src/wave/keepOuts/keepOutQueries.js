@@ -17,7 +17,7 @@ export const deleteKeepOut = (db, userId, id) =>
     sql`delete from wave_keep_outs where user_id = ${userId} and id = ${id}`,
   );
 
-/** Entries as `{ kind, target }`. An artist comes as every track that credits them, guest turns too. */
+/** Entries as `{ kind, target }`. An artist comes as every track that credits them, also as a guest. */
 export const findKeptOutTargets = (db, userId) =>
   db.rows(
     sql`

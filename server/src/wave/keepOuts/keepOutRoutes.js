@@ -19,7 +19,7 @@ const keepOutSchema = object({
   detail: nullable(string),
 });
 
-export function registerKeepOutRoutes(api, { db, surveyFor }) {
+export function registerKeepOutRoutes(api, { db, indexFor }) {
   api.get('/wave/keep-outs', {
     schema: {
       summary: 'List what you keep out of your wave, newest first',
@@ -36,7 +36,7 @@ export function registerKeepOutRoutes(api, { db, surveyFor }) {
       body: object({ kind, target: text(200) }),
       response: { 200: keepOutSchema },
     },
-    handler: ({ caller, body }) => keepOut({ db, surveyFor }, caller, body),
+    handler: ({ caller, body }) => keepOut({ db, indexFor }, caller, body),
   });
 
   api.delete('/wave/keep-outs/:id', {

@@ -12,9 +12,9 @@ import {
 
 const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
-async function describe({ db, surveyFor }, caller, { kind, target }) {
+async function describe({ db, indexFor }, caller, { kind, target }) {
   if (kind === 'genre') {
-    const { genres } = (await surveyFor(caller)).catalogue;
+    const { genres } = await indexFor(caller);
     const name = genres.names[genres.codeOf(genreKey(target))];
     return name && { target: genreKey(target), name, detail: null };
   }

@@ -1,46 +1,75 @@
-import { luckOf } from '../chance.js';
-import { placeOn } from './islands.js';
-import { extendLayout } from './layout.js';
+import groupBy from 'lodash/groupBy.js';
+import { forEachYielding } from '../forEachYielding.js';
+import { MAP } from '../parameters.js';
+import { hashToUnit, sampleOf } from '../probability.js';
+import { placeRegion, placeTrack } from './layout.js';
 import { findLayout, saveLayout } from './mapQueries.js';
-
-const DOTS_SHOWN = 2000;
+import { regionFinder } from './regions.js';
 
 const toFourDecimals = value => Math.round(value * 1e4) / 1e4;
 
-const mapsBySurvey = new WeakMap();
+/** The stored layout, unless it was drawn when less than half as much was scanned or analysed. Its regions are stored as `islands`. */
+function startingLayout(stored, { rows, analysedCount }) {
+  const isOutgrown =
+    !stored ||
+    rows.length > 2 * stored.tracks ||
+    analysedCount > 2 * stored.analysed;
+  return isOutgrown
+    ? { tracks: rows.length, analysed: analysedCount, islands: [] }
+    : stored;
+}
 
-async function drawMap(db, { folderIds }, survey) {
-  const stored = await findLayout(db, folderIds);
-  const { layout, inhabited, islandOf } = await extendLayout(stored, survey);
-  if (layout !== stored) {
-    await saveLayout(db, folderIds, layout);
+/** Adds to the stored layout each region that it lacks. Regions never move. */
+async function drawMap(db, { folderIds }, index) {
+  const layout = startingLayout(await findLayout(db, folderIds), index);
+  const placed = new Map(layout.islands.map(region => [region.key, region]));
+  const sample = sampleOf(index.rows, MAP.sampledTracks);
+  const regionOf = regionFinder(index, sample, layout.islands);
+  const groups = groupBy(sample, row => regionOf(row).key);
+  // A region too small to show in the sample needs its place all the same.
+  await forEachYielding(index.rows, row => {
+    groups[regionOf(row).key] ??= [row];
+  });
+
+  const unplaced = Object.values(groups)
+    .filter(rows => !placed.has(regionOf(rows[0]).key))
+    .sort((one, other) => other.length - one.length);
+  await forEachYielding(unplaced, rows => {
+    const share = rows.length / sample.length;
+    const region = { ...regionOf(rows[0]), rows, share };
+    placed.set(region.key, placeRegion(index, [...placed.values()], region));
+  });
+  if (unplaced.length > 0) {
+    const islands = [...placed.values()];
+    await saveLayout(db, folderIds, { ...layout, islands });
   }
+
   return {
-    regions: inhabited,
-    dotOf(slot) {
-      const { x, y } = placeOn(islandOf(slot), survey.catalogue, slot);
-      return {
-        trackId: survey.catalogue.idOf(slot),
-        x: toFourDecimals(x),
-        y: toFourDecimals(y),
-      };
+    regions: [...placed.values()].filter(({ key }) => key in groups),
+    dotOf(row) {
+      const point = placeTrack(index, placed.get(regionOf(row).key), row);
+      const [x, y] = point.map(toFourDecimals);
+      return { trackId: index.idOf(row), x, y };
     },
   };
 }
 
-/** The map of the caller's folders: its `regions`, and `dotOf(slot)` for any of their tracks. */
-export async function openMap(db, caller, survey) {
-  if (!mapsBySurvey.has(survey)) {
-    mapsBySurvey.set(survey, await drawMap(db, caller, survey));
+// By an index's `rows`, which every update replaces.
+const maps = new WeakMap();
+
+/** The map of the index as it is now: its `regions`, and `dotOf(row)` for any of its tracks. */
+export async function openMap(db, caller, { ...index }) {
+  if (!maps.has(index.rows)) {
+    maps.set(index.rows, await drawMap(db, caller, index));
   }
-  return mapsBySurvey.get(survey);
+  return maps.get(index.rows);
 }
 
 /** A large library shows a sample, chosen by id so that it is the same next time. */
-export async function describeMap(db, caller, survey) {
-  const { regions, dotOf } = await openMap(db, caller, survey);
-  const { slots, catalogue } = survey;
-  const share = DOTS_SHOWN / slots.length;
-  const shown = slots.filter(slot => luckOf(catalogue.tracks.id[slot]) < share);
-  return { dots: Array.from(shown, dotOf), regions, total: slots.length };
+export async function describeMap(db, caller, index) {
+  const { rows, tracks } = index;
+  const { regions, dotOf } = await openMap(db, caller, index);
+  const share = MAP.dots / rows.length;
+  const shown = rows.filter(row => hashToUnit(tracks.id[row]) < share);
+  return { dots: Array.from(shown, dotOf), regions, total: rows.length };
 }

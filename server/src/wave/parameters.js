@@ -1,0 +1,232 @@
+// Every tuning constant of the wave, but for the ranges of moods and activities, which the
+// app needs too (protocol/waveFit.js). Scores, bonuses and penalties are log-odds of a finish.
+
+export const DAY_MS = 86_400_000;
+
+// index/
+
+// The projection and the anchors are fitted again after this much change, or for a new genre.
+export const REFIT = { changedShare: 0.1, analysedGrowth: 2 };
+
+export const ANCHORS = { count: 1500, perAlbum: 3, forRareGenres: 300 };
+
+export const PROJECTION = {
+  dimensions: 20,
+  sampledArtists: 800,
+  sampledTracks: 2400,
+  // Keeps whitening from blowing up a direction that barely varies in the sample.
+  ridge: 0.1,
+};
+
+export const EMBEDDING = {
+  // One track's features are noisy; its album and artist say as much of its style.
+  blend: { track: 0.25, album: 0.45, artist: 0.3 },
+  tracksPerMean: 12,
+};
+
+export const GENRE = {
+  perTrack: 3,
+  sharedWordOverlap: 0.6,
+  soundVoters: 16,
+  artistVoters: 48,
+  artistWeight: 0.7,
+  // From this share up, an inferred genre counts as the track's own.
+  confidentShare: 0.35,
+};
+
+export const SIMILARITY = {
+  // The probability of a finish outside and inside the anchor's genre, and how sound and artist raise it.
+  outsideGenre: 0.03,
+  insideGenre: 0.36,
+  soundLift: 0.7,
+  artistLift: 0.9,
+  // For an anchor without a genre, this cosine counts as sharing one.
+  cosineAsGenre: 0.6,
+};
+
+export const FEEL = {
+  // Hard, steady, noisy sound is intense. The weights are for z-scores.
+  intensityWeights: {
+    attack: 1,
+    loudnessSpread: -1,
+    loudness: 0.5,
+    zeroCrossings: 0.5,
+    flux: 0.5,
+    entropy: 0.5,
+    pulse: 0.5,
+  },
+  percentileSample: 2000,
+  // A majorness of 0.1 is a clear major key.
+  cheerPerMajorness: 20,
+  // [words in a genre's name, intensity, cheer, pulse]. Model-labelled, and used only until analysis.
+  byGenre: [
+    [/ambient|new age|drone|meditat|lullab|sleep/, 0.08, 0.6, 0.05],
+    [/classical|piano|choral|chamber|baroque/, 0.18, 0.55, 0.1],
+    [/chill|downtempo|lo-?fi|lounge|easy|bossa/, 0.25, 0.6, 0.4],
+    [/folk|acoustic|songwriter/, 0.28, 0.6, 0.25],
+    [/ballad|slowcore|sad|nocturne|fado|trip.?hop/, 0.3, 0.2, 0.25],
+    [/jazz|soundtrack|score/, 0.35, 0.55, 0.2],
+    [/blues/, 0.42, 0.35, 0.3],
+    [/country|soul|r&b|reggae|gospel/, 0.5, 0.7, 0.4],
+    [/pop|indie/, 0.6, 0.75, 0.5],
+    [/hip.?hop|\brap/, 0.62, 0.45, 0.55],
+    [/funk|disco|latin|salsa|\bska|afrobeat/, 0.68, 0.8, 0.6],
+    [/electro/, 0.68, 0.45, 0.55],
+    [/rock|alternative|grunge/, 0.75, 0.48, 0.35],
+    [/dance|house|techno|trance|edm/, 0.8, 0.5, 0.7],
+    [/metal|punk|hardcore|industrial|dubstep|drum.*bass/, 0.92, 0.35, 0.35],
+  ],
+};
+
+// model/
+
+export const SESSION = {
+  gapMs: 60 * 60_000,
+  playsKept: 60,
+  // A change of taste: this many skips in a row, after this many finishes and this finish rate.
+  change: { skips: 3, finishes: 4, finishRate: 0.8 },
+  // Counted in finishes. From `threshold` up the listener is letting it play, and the wave drifts.
+  passivity: { min: -6, threshold: 6, max: 20, lostPerSkip: 4 },
+  // A track less likely than this to be finished lay outside the style that was playing.
+  offStyleProbability: 0.2,
+};
+
+export const PRIOR = {
+  // Spread over all anchors, so that no style is ever ruled out.
+  pseudoFinishes: 40,
+  pseudoLostPerSkip: 0.15,
+  minPseudoShare: 0.05,
+  // Makes the prior the last few hundred finishes.
+  decayPerFinish: 0.997,
+};
+
+export const INTENT = {
+  // The share of the posterior that returns to the prior after a finish grows through a session.
+  resetPerFinish: 0.006,
+  maxReset: 0.12,
+  // What is left is enough for one finish to bring the old posterior back.
+  resetAtChange: 0.95,
+  // Older updates have decayed from the posterior, and older events from the prior.
+  updatesReplayed: 100,
+  eventsReplayed: 1000,
+};
+
+const LIFE_DAYS = { hours: 0.06, week: 5, weeks: 14, season: 200, years: 3000 };
+const term = (variance, life) => ({ variance, lifeDays: LIFE_DAYS[life] });
+
+export const AFFINITY = {
+  // Each affinity is a sum of terms, with a prior variance and a time over which it decays.
+  terms: {
+    track: [term(1.5, 'years'), term(0.5, 'week')],
+    album: [term(0.2, 'years'), term(1.2, 'hours')],
+    artist: [term(0.3, 'years'), term(0.2, 'weeks'), term(0.3, 'hours')],
+    recency: [term(0.04, 'season')],
+    cohort: [term(0.05, 'years')],
+    streak: [term(0.3, 'years')],
+    listener: [term(0.3, 'years'), term(0.5, 'hours')],
+  },
+  cohortDays: 200,
+  // p × (1 − p), at a typical probability of a finish.
+  informationPerPlay: 0.15,
+  likeBonus: { track: 0.6, album: 0.25, artist: 0.15 },
+};
+
+export const CALIBRATION = {
+  neutralRelevance: -1.5,
+  minSlope: 0.15,
+  learningRate: 0.01,
+  relevancePlays: 10,
+  // SIMILARITY describes a choosy listener, who finishes this share.
+  baseFinishRate: 0.45,
+  finishRatePlays: 100,
+  maxBias: 2,
+};
+
+// rank/
+
+export const TARGET = {
+  posteriorDraws: 24,
+  // The rest is left to what the listener finishes and skips.
+  seedWeight: 0.75,
+  seedTracks: 8,
+};
+
+export const DRIFT = {
+  tracksPerStyle: 5,
+  recentAvoided: 10,
+  skipsAvoided: 10,
+  // How strongly the next style is drawn to the sound of the last track.
+  soundWeight: 3,
+};
+
+export const CANDIDATES = {
+  fitting: 1000,
+  known: 300,
+  perAlbumOrArtist: 8,
+  perGenre: 16,
+  finishesFollowed: 12,
+  widened: 300,
+  ofSeed: 200,
+};
+
+export const SCORE = {
+  // Enough to shuffle equals, and too little to overturn a preference.
+  jitter: 0.1,
+  newTrackEvery: 5,
+  // More than any favourite can make up, and less than playing an artist twice running costs.
+  newTrackBonus: 18,
+  // Both outweigh taste and diversity, so a setting gives way only when nothing fits it.
+  misfit: { penalty: 2000, perUnit: 30 },
+  outOfCharacterPenalty: 1000,
+  // Among the tracks that fit a mood, those deep in it come first.
+  intensityWeight: { calm: -3, melancholic: -2, upbeat: 1, energetic: 3 },
+};
+
+export const DIVERSITY = {
+  recentTracks: 100,
+  // Both gaps shrink in a library with few artists.
+  hardArtistGap: { tracks: 3, penalty: 12 },
+  softArtistGap: { tracks: 10, penalty: 3 },
+  // Above the bonus of a dominant artist, so that even they do not play twice running.
+  backToBackPenalty: 25,
+  dominantArtist: { lastTracks: 100, bonus: 20 },
+  // Each finish tires its artist a little, and more in a session that has been repeating artists.
+  fatigue: { perFinish: 0.2, perRepeat: 0.08, finishes: 20 },
+  // For another copy of a song, and for the song itself once the library is used up.
+  sameSong: { penalty: 10, extraIfLast: 30 },
+  // The first that applies counts.
+  repeats: [
+    { withinMs: DAY_MS / 4, penalty: 8 },
+    { withinMs: 3.75 * DAY_MS, penalty: 2 },
+    { withinMs: 30 * DAY_MS, penalty: 1, onlyIfSkipped: true },
+  ],
+  // Skits and hour-long sets make poor radio.
+  length: { minMs: 30_000, maxMs: 20 * 60_000, penalty: 4 },
+};
+
+// The noise lets tastes other than the strongest reach the device too.
+export const OFFLINE = { noise: 3, artistRepeatPenalty: 0.5 };
+
+export const POPULAR = { topShare: 1 / 5, minTracks: 10 };
+
+// explain/ and map/
+
+export const EXPLAIN = {
+  // A term is a reason once it has added this much to a track's score.
+  minLift: 0.15,
+  minGenreFinishes: 3,
+  maxReasons: 5,
+  similarLikes: 6,
+  closestLikes: 3,
+};
+
+export const MAP = {
+  dots: 2000,
+  maxGenres: 40,
+  sampledTracks: 10_000,
+  tracksForAxes: { min: 4, max: 200 },
+  radius: { ofWholeLibrary: 0.36, min: 0.03 },
+  gap: 0.015,
+  // An analysed track is scattered just enough to part copies of one recording.
+  scatter: { artist: 1.2, album: 0.6, track: 0.9, analysed: 0.15 },
+};

@@ -1,0 +1,39 @@
+/** The hard filter: a track's file is there, and none of the `keptOut` targets covers it. */
+export function allowedFilter({ tracks, genres, genresOf, has }, keptOut) {
+  const targets = (kind, read) =>
+    new Set(
+      keptOut
+        .filter(entry => entry.kind === kind)
+        .map(entry => read(entry.target)),
+    );
+  const trackIds = targets('track', Number);
+  const albumIds = targets('album', Number);
+  const genreCodes = targets('genre', genres.codeOf);
+
+  const isKeptOut = row =>
+    trackIds.has(tracks.id[row]) ||
+    albumIds.has(tracks.albumId[row]) ||
+    genresOf(row).some(code => genreCodes.has(code));
+  return keptOut.length === 0 ? has : row => has(row) && !isKeptOut(row);
+}
+
+/** Whether a track `isInCharacter`, and the smallest `pool` of rows that holds all such tracks. */
+export function characterOf({ index, model, settings, popularity }) {
+  const { isKnown, isNew, knownRows } = model.history;
+  return {
+    mixed: { pool: index.rows, isInCharacter: () => true },
+    familiar: { pool: knownRows, isInCharacter: isKnown },
+    discover: { pool: index.rows, isInCharacter: isNew },
+    'popular-in-library': {
+      pool: popularity?.topRows,
+      isInCharacter: popularity?.isTop,
+    },
+  }[settings.character];
+}
+
+/** The soft filter: mood, activity and character. A wave widens past it when no track passes. */
+export function settingsFilter(request) {
+  const fitsFeel = request.index.feels.filter(request.settings);
+  const { isInCharacter } = characterOf(request);
+  return row => fitsFeel(row) && isInCharacter(row);
+}

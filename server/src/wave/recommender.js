@@ -1,0 +1,81 @@
+import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
+import { notFound } from '../errors.js';
+import { findTracks } from '../library/trackQueries.js';
+import { explainPick } from './explain/reasons.js';
+import { findKeptOutTargets } from './keepOuts/keepOutQueries.js';
+import { allowedFilter, settingsFilter } from './rank/filters.js';
+import { pickBatch } from './rank/pickBatch.js';
+import { pickOffline } from './rank/pickOffline.js';
+import { createPopularity } from './rank/popularity.js';
+import { findTrackIdsOf } from './rank/rankQueries.js';
+
+/** Gathers what the pure functions in rank/ need for a caller, and turns their rows back into tracks. */
+export function createRecommender({ db, indexFor, modelFor }) {
+  const popularityIn = createPopularity({ db });
+
+  async function requestFor(caller, settings) {
+    const index = await indexFor(caller);
+    const isPopular = settings.character === 'popular-in-library';
+    const [model, keptOut, popularity] = await Promise.all([
+      modelFor(caller, index),
+      findKeptOutTargets(db, caller.userId),
+      isPopular ? popularityIn(caller, index) : null,
+    ]);
+    return {
+      index,
+      model,
+      settings,
+      popularity,
+      isAllowed: allowedFilter(index, keptOut),
+      now: Date.now(),
+      random: Math.random,
+    };
+  }
+
+  return {
+    async pick(caller, { settings, seed, createdAt }, servedIds) {
+      const isOpening = servedIds.length === 0;
+      const seedIds = seed ? await findTrackIdsOf(db, caller, seed) : [];
+      if (seed && isOpening && seedIds.length === 0) {
+        throw notFound(`That ${seed.kind} was`);
+      }
+      const general = await requestFor(caller, settings);
+      const { rowOf, idOf, has } = general.index;
+      const request = {
+        ...general,
+        seed,
+        seedRows: seedIds.map(rowOf).filter(has),
+        isOpening,
+        startedAt: createdAt?.getTime() ?? Infinity,
+      };
+      const served = servedIds.map(rowOf).filter(row => row >= 0);
+      return pickBatch(request, served).map(pick => ({
+        trackId: idOf(pick.row),
+        ...explainPick(request, pick),
+      }));
+    },
+
+    async pickOffline(caller, size) {
+      const request = await requestFor(caller, DEFAULT_WAVE_SETTINGS);
+      const { idOf, feels } = request.index;
+      const picks = new Map(
+        pickOffline(request, size).map(({ row, score }) => [
+          idOf(row),
+          { score, feel: feels.feelOf(row) },
+        ]),
+      );
+      const tracks = await findTracks(db, caller, [...picks.keys()]);
+      const items = tracks.map(track => ({ ...picks.get(track.id), track }));
+      return { items };
+    },
+
+    async countFitting(caller, settings) {
+      const request = await requestFor(caller, settings);
+      const { rows, analysedCount } = request.index;
+      const fitsSettings = settingsFilter(request);
+      const fits = row => fitsSettings(row) && request.isAllowed(row);
+      const fitting = rows.reduce((count, row) => count + Number(fits(row)), 0);
+      return { fitting, total: rows.length, analysed: analysedCount };
+    },
+  };
+}
