@@ -41,6 +41,7 @@ async function confirm(file, parsed, ffmpegPath) {
 
 /** A file's format, length, fingerprint and tidied tags, or a `problem`. */
 export async function readAudioFile(file, { ffmpegPath, skipCovers }) {
+  file.setPosition(0);
   const parsed = await parseTags(
     { tokenizer: file, bytesAt: file.bytesAt.bind(file) },
     { skipCovers, duration: true, estimateCbrDuration: true },
