@@ -15,7 +15,7 @@ import {
 const LOOK_AGAIN_MS = 500;
 
 /**
- * A wish for a scan is a row in the database. Any server process may fulfil
+ * A request for a scan is a row in the database. Any server process may run
  * it, and one takes over when the process that was scanning dies.
  */
 export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {

@@ -17,8 +17,8 @@ import { createProgress } from './progress.js';
 const applyChanges = async (scan, changes) =>
   (await import('../save/applyChanges.js')).applyChanges(scan, changes);
 
-async function saveProblems({ connection }, surveys) {
-  for (const { folder, problems } of surveys) {
+async function saveProblems({ connection }, walks) {
+  for (const { folder, problems } of walks) {
     await replaceListingProblems(connection, folder.id, problems);
   }
 }
@@ -26,7 +26,7 @@ async function saveProblems({ connection }, surveys) {
 // With nothing known, nothing can have moved, so reading need not wait for the walk.
 async function fillEmptyLibrary(scan) {
   const changed = new PassThrough({ objectMode: true });
-  const [surveys] = await Promise.all([
+  const [walks] = await Promise.all([
     findChanges({
       ...scan,
       knownDirectories: [],
@@ -34,20 +34,20 @@ async function fillEmptyLibrary(scan) {
     }).finally(() => changed.end()),
     applyChanges(scan, { changed, gone: [], revisited: [] }),
   ]);
-  await saveProblems(scan, surveys);
+  await saveProblems(scan, walks);
 }
 
 async function updateLibrary(scan, knownDirectories) {
   const found = [];
-  const surveys = await findChanges({
+  const walks = await findChanges({
     ...scan,
     knownDirectories,
     onChanged: directory => found.push(directory),
   });
-  await saveProblems(scan, surveys);
+  await saveProblems(scan, walks);
   const isInReach = ({ folder }) => !folder.unavailableReason;
   const changed = found.filter(isInReach);
-  const gone = surveys.filter(isInReach).flatMap(survey => survey.gone);
+  const gone = walks.filter(isInReach).flatMap(walk => walk.gone);
   if (changed.length + gone.length > 0) {
     const revisited = [...changed.filter(({ id }) => id), ...gone];
     await applyChanges(scan, { changed, gone, revisited });

@@ -6,40 +6,53 @@ const FILES_PER_TASK = 100;
 
 const whenStalled = () => ({ problem: REASONS.stalled, tryAgain: true });
 
-function withEarlierReadings(files, earlierFiles, { ffmpegPath }) {
-  const stamps = new Map(files.map(({ name, stamp }) => [name, stamp]));
-  const isUnchanged = ({ name, stamp }) => stamps.get(name) === stamp;
-  // Tracks whose pictures were passed over must now supply the cover.
-  const lostPicture = earlierFiles.some(
-    file => file.reading?.picture && !isUnchanged(file),
-  );
-  const stillHolds = ({ tryAgain, awaitsFfmpeg, tags, picture } = {}) =>
+/** Gives each unchanged file its earlier `reading`, and returns the files that must be read. */
+function reuseReadings(files, earlier, { ffmpegPath }) {
+  const byName = new Map(files.map(file => [file.name, file]));
+  let lostPicture = false;
+  for (const { name, stamp, reading } of earlier?.files ?? []) {
+    if (byName.get(name)?.stamp === stamp) {
+      byName.get(name).reading = reading;
+    } else if (reading?.picture) {
+      lostPicture = true;
+    }
+  }
+  const stillHolds = ({ tryAgain, awaitsFfmpeg, tags, picture }) =>
+    !earlier.isOutdated &&
     !tryAgain &&
     !(awaitsFfmpeg && ffmpegPath) &&
+    // Tracks whose pictures were passed over must now supply the cover.
     !(lostPicture && tags && picture === undefined);
-  const readings = new Map(
-    earlierFiles
-      .filter(file => isUnchanged(file) && stillHolds(file.reading))
-      .map(({ name, reading }) => [name, reading]),
+  return files.filter(
+    ({ kind, reading }) =>
+      kind !== 'lyrics' && !(reading && stillHolds(reading)),
   );
-  return files.map(file => ({ reading: readings.get(file.name), ...file }));
 }
 
-/** The batch's directories with a `reading` on each file. Only changed files are opened. */
-export async function readDirectories({ workers, folder, batch, earlier }) {
-  const earlierFiles = new Map(earlier.map(({ id, files }) => [id, files]));
-  const directories = batch.map(directory => ({
-    ...directory,
-    files: withEarlierReadings(
-      directory.files,
-      earlierFiles.get(directory.id) ?? [],
-      folder,
-    ),
-  }));
-  const unread = directories.flatMap(directory =>
-    directory.files
-      .filter(({ kind, reading }) => kind !== 'lyrics' && !reading)
-      .map(file => ({ file, path: childPath(directory.path, file.name) })),
+// An unchanged file keeps what is known of it while the disk or ffmpeg fails.
+function betterReading(earlier, reading) {
+  const { problem, tryAgain, awaitsFfmpeg } = reading;
+  const isTemporary = problem && (tryAgain || awaitsFfmpeg);
+  return isTemporary && earlier && !earlier.problem
+    ? { ...earlier, tryAgain, awaitsFfmpeg }
+    : reading;
+}
+
+/** Sets a `reading` on each file of the directories. Only changed and outdated files are opened. */
+export async function readDirectories({
+  workers,
+  folder,
+  directories,
+  earlier,
+}) {
+  const earlierById = new Map(
+    earlier.map(directory => [directory.id, directory]),
+  );
+  const unread = directories.flatMap(({ id, path, files }) =>
+    reuseReadings(files, earlierById.get(id), folder).map(file => ({
+      file,
+      path: childPath(path, file.name),
+    })),
   );
 
   async function readSome(some) {
@@ -52,9 +65,11 @@ export async function readDirectories({ workers, folder, batch, earlier }) {
       })),
       whenStalled,
     });
-    some.forEach(({ file }, index) => (file.reading = readings[index]));
+    some.forEach(
+      ({ file }, index) =>
+        (file.reading = betterReading(file.reading, readings[index])),
+    );
   }
 
   await Promise.all(chunk(unread, FILES_PER_TASK).map(readSome));
-  return directories;
 }

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { albumParts } from '../albums/albumParts.js';
+import { loadRecogniser } from '../identity/recogniser.js';
 import { FolderStalled } from '../process/workers.js';
 import { readDirectories } from '../read/readDirectories.js';
 import { REASONS } from '../reasons.js';
@@ -8,11 +9,8 @@ import {
   markUnsettled,
   sampleVisibility,
 } from '../scanQueries.js';
-import { childPath } from '../storedPaths.js';
 import { clearSignatures, findDirectoryFiles } from './directoryQueries.js';
-import { findLooseTracks } from './libraryQueries.js';
 import { saveDirectories, tracksIn } from './saveDirectories.js';
-import { createRecogniser } from './trackIdentity.js';
 
 // Small at first, so that there is something to play at once.
 const FIRST_BATCH_FILES = 25;
@@ -37,22 +35,6 @@ async function* inBatches(directories) {
   }
 }
 
-async function loadRecogniser(connection, revisited) {
-  const ids = revisited.map(({ id }) => id);
-  // Tracks may now leave these directories, so an interrupted scan must return to all of them.
-  await clearSignatures(connection, ids);
-  const listed = new Set(
-    revisited.flatMap(({ id, path, files }) =>
-      files.map(({ name }) => `${id}/${childPath(path, name)}`),
-    ),
-  );
-  const tracks = await findLooseTracks(connection, ids);
-  for (const track of tracks) {
-    track.isGone = !listed.has(`${track.directoryId}/${track.path}`);
-  }
-  return createRecogniser(tracks);
-}
-
 async function readBatch({ db, workers }, batch) {
   const [{ folder }] = batch;
   const earlier = await findDirectoryFiles(
@@ -60,9 +42,9 @@ async function readBatch({ db, workers }, batch) {
     batch.flatMap(({ id }) => id ?? []),
   );
   try {
-    const read = await readDirectories({ workers, folder, batch, earlier });
-    read.forEach(directory => (directory.parts = albumParts(directory)));
-    return read;
+    await readDirectories({ workers, folder, directories: batch, earlier });
+    batch.forEach(directory => (directory.parts = albumParts(directory)));
+    return batch;
   } catch (error) {
     if (!(error instanceof FolderStalled)) {
       throw error;
@@ -78,6 +60,11 @@ async function readBatch({ db, workers }, batch) {
  */
 export async function applyChanges(scan, { changed, gone, revisited }) {
   const { connection, progress } = scan;
+  // Tracks may now leave these directories, so an interrupted scan must return to all of them.
+  await clearSignatures(
+    connection,
+    revisited.map(({ id }) => id),
+  );
   const recogniser = await loadRecogniser(connection, revisited);
   const unsettledIds = new Set();
   const nowMs = Date.now();

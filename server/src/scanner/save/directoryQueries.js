@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
+import { READER_VERSION } from '../readerVersion.js';
 import { insertRows } from './bulkQueries.js';
 
+const columns = sql`id, folder_id as "folderId", path, reader_version < ${READER_VERSION} as "isOutdated"`;
+
 export const findDirectories = db =>
-  db.rows(
-    sql`select id, folder_id as "folderId", path, signature from scanned_directories`,
-  );
+  db.rows(sql`select ${columns}, signature from scanned_directories`);
 
 /** Directories with their `files` as they were last read. */
 export async function findDirectoryFiles(db, ids) {
@@ -12,12 +13,10 @@ export async function findDirectoryFiles(db, ids) {
     return [];
   }
   const rows = await db.rows(sql`
-    select id, folder_id as "folderId", path, files from scanned_directories
-    where id = any(${ids}::bigint[])`);
-  return rows.map(({ id, folderId, path, files }) => ({
-    id,
+    select ${columns}, files from scanned_directories where id = any(${ids}::bigint[])`);
+  return rows.map(({ folderId, files, ...directory }) => ({
+    ...directory,
     folder: { id: folderId },
-    path,
     files: JSON.parse(files),
   }));
 }

@@ -1,11 +1,12 @@
 import { searchText, sortKey } from '../../../../protocol/textKeys.js';
+import { audioKeyOf } from '../identity/recogniser.js';
+import { READER_VERSION } from '../readerVersion.js';
 import { childPath } from '../storedPaths.js';
-import { audioKeyOf } from './trackIdentity.js';
 
-// In a folder's first scan everything is new, and only the files' dates tell what is recent.
+// A first scan, or a better reader, finds old files. Only their dates then tell what is recent.
 const addedMsOf = ({ known, directory, file }, nowMs) =>
   known?.addedMs ??
-  (directory.folder.isNew
+  (directory.folder.isNew || directory.folder.isOutdated
     ? Math.max(0, Math.min(file.modifiedMs, nowMs))
     : nowMs);
 
@@ -90,7 +91,7 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     tag_bpm: reading.tags.bpm,
     has_lyrics: Boolean(reading.tags.hasLyrics || track.lyricsPath),
     lyrics_path: track.lyricsPath,
-    named_by_path: !reading.tags.title || !reading.tags.album,
+    untagged: !reading.tags.title,
     sort_title: sortKey(track.title),
     search_text: searchText(
       track.title,
@@ -109,6 +110,7 @@ export const directoryRow = ({ id, folder, path, signature, files }) => ({
   folder_id: folder.id,
   path,
   signature: files.some(({ reading }) => reading?.tryAgain) ? null : signature,
+  reader_version: READER_VERSION,
   has_playlists: files.some(({ kind }) => kind === 'playlist'),
   files: JSON.stringify(files),
 });

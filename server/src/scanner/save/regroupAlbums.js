@@ -1,8 +1,9 @@
 import { albumParts } from '../albums/albumParts.js';
 import { joinParts } from '../albums/joinParts.js';
+import { findAlbumTracks } from '../identity/identityQueries.js';
 import { countEach } from '../names.js';
 import { findDirectoryFiles } from './directoryQueries.js';
-import { findAlbumTracks, findNamesakeAlbums } from './libraryQueries.js';
+import { findNamesakeAlbums } from './libraryQueries.js';
 
 /** The parts that these albums have in directories other than the ones being saved. */
 async function partsElsewhere(tx, albums, savedTrackIds) {

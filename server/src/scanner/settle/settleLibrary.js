@@ -1,10 +1,10 @@
+import { mergeWithSuccessors } from '../identity/successors.js';
 import { importPlaylists } from '../playlists/importPlaylists.js';
 import { settleArtistNames, settleGenres } from './spellings.js';
-import { passOnToSurvivors } from './successors.js';
 
 /** The steps that need the whole library in view. Each can safely run twice. */
 export async function settleLibrary(db, changedFolders) {
-  await db.transaction(passOnToSurvivors);
+  await db.transaction(mergeWithSuccessors);
   await settleArtistNames(db);
   await settleGenres(db);
   for (const { id, kind } of changedFolders) {

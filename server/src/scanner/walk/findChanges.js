@@ -21,13 +21,15 @@ async function findRoots(workers, folders) {
 
 const asGone = (folder, { id, path }) => ({ id, folder, path, files: [] });
 
-async function surveyFolder({ workers, progress, onChanged }, folder, rows) {
+async function compareFolder({ workers, progress, onChanged }, folder, rows) {
   const unseen = new Map(rows.map(row => [row.path, row]));
+  const current = rows.filter(({ isOutdated }) => !isOutdated);
+  folder.isOutdated = current.length < rows.length;
   let audioCount = 0;
   const problems = await walkFolder({
     workers,
     folder,
-    known: unseen,
+    signatures: new Map(current.map(row => [row.path, row.signature])),
     onDirectory(directory) {
       const id = unseen.get(directory.path)?.id;
       unseen.delete(directory.path);
@@ -63,12 +65,12 @@ async function surveyFolder({ workers, progress, onChanged }, folder, rows) {
 export async function findChanges({ folders, knownDirectories, ...scan }) {
   await findRoots(scan.workers, folders);
   const known = groupBy(knownDirectories, ({ folderId }) => folderId);
-  const surveys = [];
+  const walks = [];
   for (const folder of folders) {
-    surveys.push(
+    walks.push(
       folder.unavailableReason
         ? { folder, problems: [], gone: [] }
-        : await surveyFolder(scan, folder, known.get(folder.id) ?? []),
+        : await compareFolder(scan, folder, known.get(folder.id) ?? []),
     );
     known.delete(folder.id);
   }
@@ -78,5 +80,5 @@ export async function findChanges({ folders, knownDirectories, ...scan }) {
     problems: [],
     gone: rows.map(row => asGone({ id }, row)),
   }));
-  return [...surveys, ...dropped];
+  return [...walks, ...dropped];
 }

@@ -15,7 +15,7 @@ const stalledListing = ({ path }) => ({
  * Visits every directory of a music folder, and hands those with music or
  * playlists to `onDirectory`. Resolves with what could not be listed.
  */
-export async function walkFolder({ workers, folder, known, onDirectory }) {
+export async function walkFolder({ workers, folder, signatures, onDirectory }) {
   const problems = [];
   const links = [];
 
@@ -24,7 +24,7 @@ export async function walkFolder({ workers, folder, known, onDirectory }) {
       folder,
       items: places.map(place => ({
         ...place,
-        knownSignature: known.get(place.path)?.signature,
+        knownSignature: signatures.get(place.path),
       })),
       whenStalled: stalledListing,
     });

@@ -117,6 +117,27 @@ export const describeKeepingHistory = library =>
       assert.equal((await library.ids()).Ebb, Ebb);
     });
 
+    it('nor to one of the same length, even where it had no album tag', async () => {
+      await library.scan([EBB, { ...FLOW, album: undefined }]);
+      const before = Object.values(await library.ids());
+      const others = albumOf('Copper Finch', 'Hedges', ['Thorn', 'Sloe']);
+      await library.scan(
+        others.map((other, at) => ({ ...other, path: TIDES[at].path })),
+      );
+      const after = Object.values(await library.ids());
+      assert.equal(new Set([...before, ...after]).size, 4);
+    });
+
+    it('when another rip takes its path, and one of the two has no tags', async () => {
+      await library.scan([{ ...EBB, title: 'Low' }, { path: FLOW.path }]);
+      const before = await library.ids();
+      await library.scan([{ path: EBB.path }, { ...FLOW, title: 'Flood' }]);
+      assert.deepEqual(await library.ids(), {
+        Ebb: before.Low,
+        Flood: before.Flow,
+      });
+    });
+
     for (const [order, scansBetween] of [
       ['at once', false],
       ['after both were there for a while', true],

@@ -1,0 +1,97 @@
+import { searchTerms, sortKey } from '../../../../protocol/textKeys.js';
+import { withoutExtension } from '../../files/fileKinds.js';
+import { creditOf } from '../albums/credits.js';
+import { nameOf } from '../storedPaths.js';
+
+// A file is a known track when they have the `same` clues and `when(known, file)`
+// holds, which is a like length unless a rule says otherwise. Earlier rules win.
+
+// Two rips of one recording differ by their gaps and padding.
+const SAME_RECORDING_MS = 4000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const folder = track => track.folderId;
+// The demo folder's tracks and everyone else's are never taken for each other.
+const anyFolder = track => track.isDemo;
+const sound = track => track.fingerprint;
+const path = track => track.path;
+const stem = track => withoutExtension(track.path);
+const fileName = track => nameOf(track.path);
+const title = track => sortKey(track.title);
+const artist = track => creditOf([track.artistName]).key;
+const album = track => sortKey(track.albumTitle);
+const disc = track => track.disc ?? 1;
+const number = track => track.number;
+const bareTitle = track =>
+  searchTerms(track.title.replace(/ [([\p{Pd}][^([]*remaster.*/iu, ''))
+    .flatMap(({ words }) => words)
+    .join('');
+const tags = [title, artist, album, number];
+
+const likeLength = (known, file) =>
+  Math.abs(known.durationMs - file.durationMs) <= SAME_RECORDING_MS;
+const anyLength = () => true;
+const likeLengthAnd = condition => (known, file) =>
+  likeLength(known, file) && condition(known, file);
+
+const rule = (same, when = likeLength) => ({ same, when });
+
+export const CERTAIN = [
+  rule([folder, path, sound], anyLength),
+  rule(
+    [folder, sound, ...tags],
+    likeLengthAnd(known => known.isGone),
+  ),
+];
+
+/** Its own music folder goes first: a track that leaves takes its members' likes along. */
+export const LIKELY = [
+  rule([folder, sound, ...tags]),
+  rule([folder, sound, title]),
+  rule([folder, sound, fileName]),
+  rule([folder, sound]),
+  rule([folder, stem, title], anyLength),
+  rule([folder, ...tags]),
+  rule([folder, title, artist, album]),
+  rule([anyFolder, sound, ...tags]),
+  rule([anyFolder, sound]),
+  // A file that was still being copied may have had neither its tags nor its length.
+  rule(
+    [folder, stem],
+    (known, file) =>
+      known.untagged || (file.untagged && likeLength(known, file)),
+  ),
+  rule([folder, bareTitle, artist, number]),
+  rule(
+    [anyFolder, ...tags],
+    likeLengthAnd(known => known.available),
+  ),
+];
+
+const cameLater = (lost, copy) =>
+  copy.cameAfterFirstScan && copy.addedMs > lost.addedMs;
+
+/** Stricter, since the file has been a track of its own and may be meant as one. */
+export const SUCCESSOR = [
+  rule(
+    [folder, title, artist, album, disc],
+    likeLengthAnd(
+      (lost, copy) =>
+        !lost.number || !copy.number || lost.number === copy.number,
+    ),
+  ),
+  rule(
+    [folder, sound],
+    likeLengthAnd((lost, copy) => cameLater(lost, copy) && copy.isOnlyCopy),
+  ),
+  // A move to another disk is a copy, and soon after it a deletion.
+  rule(
+    [anyFolder, sound, title],
+    likeLengthAnd(
+      (lost, copy) =>
+        cameLater(lost, copy) &&
+        copy.folderId !== lost.folderId &&
+        copy.addedMs > Date.now() - DAY_MS,
+    ),
+  ),
+];
