@@ -1548,6 +1548,14 @@ paths:
           name: seed
           required: false
         - schema:
+            type: string
+            pattern: ^[0-9]{1,18}(,[0-9]{1,18}){0,99}$
+          in: query
+          name: after
+          required: false
+          description: Track ids, with commas. The page starts behind the first of them
+            that the list holds, or else at the top
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -2174,6 +2182,49 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/lyrics:
+    get:
+      summary: A track’s lyrics, with times where it has them
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - lines
+                properties:
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - timeMs
+                        - text
+                      properties:
+                        timeMs:
+                          type: integer
+                          nullable: true
+                        text:
+                          type: string
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/search:
     get:
       summary: Find tracks, albums and artists, best first
@@ -2257,49 +2308,6 @@ paths:
         - token: []
         - mediaKey: []
       responses:
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/tracks/{id}/lyrics:
-    get:
-      summary: A track’s lyrics, with times where it has them
-      tags:
-        - tracks
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - lines
-                properties:
-                  lines:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - timeMs
-                        - text
-                      properties:
-                        timeMs:
-                          type: integer
-                          nullable: true
-                        text:
-                          type: string
-                      additionalProperties: false
-                additionalProperties: false
         4XX:
           description: Default Response
           content:

@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 import {
   EMPTY_QUEUE,
-  insertTracks,
+  insertItems,
   moveItem,
   neighbour,
   removeItems,
   restoreItems,
-  shuffleQueue,
   trimHistory,
-  unshuffleQueue,
+  withShuffle,
 } from '../../src/playback/queue.js';
 import { someTracks } from './support/testPlayer.js';
 
@@ -16,11 +15,14 @@ const check = property => fc.assert(property, { seed: 7 });
 const idsOf = queue => queue.items.map(item => item.id);
 const currentId = queue => queue.items[queue.index].id;
 const itemAt = (queue, pick) => queue.items[pick % queue.items.length];
+const someItems = (...given) => someTracks(...given).map(track => ({ track }));
+const shuffleQueue = (queue, random) => withShuffle(queue, true, { random });
+const unshuffleQueue = queue => withShuffle(queue, false, {});
 
 const queues = fc
   .tuple(fc.integer({ min: 1, max: 12 }), fc.nat())
   .map(([count, pick]) => ({
-    ...insertTracks(EMPTY_QUEUE, 0, someTracks(count)),
+    ...insertItems(EMPTY_QUEUE, 0, someItems(count)),
     index: pick % count,
   }));
 const randoms = fc
@@ -29,7 +31,7 @@ const randoms = fc
 
 const EDITS = [
   (queue, pick, other) =>
-    insertTracks(queue, pick % (queue.items.length + 1), someTracks(other % 3)),
+    insertItems(queue, pick % (queue.items.length + 1), someItems(other % 3)),
   (queue, pick, other) => moveItem(queue, itemAt(queue, pick).id, other % 15),
   (queue, pick) => removeItems(queue, [itemAt(queue, pick)]),
   (queue, pick) => trimHistory(queue, pick % 4),
@@ -91,10 +93,10 @@ test('a removed item is restored to its place', () => {
 
 test('a track put next while shuffled is still next once shuffle is off', () => {
   const mixed = shuffleQueue(
-    { ...insertTracks(EMPTY_QUEUE, 0, someTracks(4)), index: 1 },
+    { ...insertItems(EMPTY_QUEUE, 0, someItems(4)), index: 1 },
     () => 0,
   );
-  const restored = unshuffleQueue(insertTracks(mixed, 1, someTracks(1, 9)));
+  const restored = unshuffleQueue(insertItems(mixed, 1, someItems(1, 9)));
   expect(restored.items.map(item => item.track.id)).toEqual([
     '1',
     '2',
@@ -105,7 +107,7 @@ test('a track put next while shuffled is still next once shuffle is off', () => 
 });
 
 test('the neighbour wraps round only when asked to', () => {
-  const queue = { ...insertTracks(EMPTY_QUEUE, 0, someTracks(3)), index: 2 };
+  const queue = { ...insertItems(EMPTY_QUEUE, 0, someItems(3)), index: 2 };
   const rule = { step: 1, canPlay: () => true };
   expect(neighbour(queue, { ...rule, wraps: false })).toBeNull();
   expect(neighbour(queue, { ...rule, wraps: true })).toBe(queue.items[0]);

@@ -57,6 +57,7 @@ export const PLAYLIST = {
   updatedAt: MADE_AT,
   revision: 1,
   trackCount: ENTRIES.length,
+  trackIds: ENTRIES.map(({ id }) => id),
   unavailableCount: 0,
   durationMs: sumBy(ENTRIES, 'durationMs'),
   artworkUrls: [ALBUMS[0].artworkUrl],

@@ -83,6 +83,9 @@ export const SIGNED_IN_ROUTES = {
   'GET /artists': () => page(ARTISTS),
   'GET /genres': () => page(listOf('genres', TRACKS)),
   'GET /tracks/:id': ({ id }) => byId(TRACKS, id),
+  'POST /tracks/lookup': ({ body }) => ({
+    tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),
+  }),
   'GET /albums/:id': ({ id }) =>
     withFields(byId(ALBUMS, id), {
       tracks: TRACKS.filter(({ albumId }) => albumId === id),

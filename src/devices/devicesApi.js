@@ -1,9 +1,6 @@
 export const renameDevice = (api, id, name) =>
   api.patch(`/devices/${id}`, { name });
 
-export const lookUpTracks = (api, ids, signal) =>
-  api.post('/tracks/lookup', { ids }, { signal });
-
 export const requestTvCode = (api, name, signal) =>
   api.post('/auth/tv', { name }, { signal });
 export const collectTvSession = (api, secret, signal) =>

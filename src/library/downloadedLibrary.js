@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { searchTerms, searchText, sortKey } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
-import { listOf, orderOf } from './downloadedLists.js';
+import { listOf, offsetAfter, orderOf } from './downloadedLists.js';
 
 const wordsOf = memoize(name => ` ${searchText(name)}`);
 
@@ -62,9 +62,12 @@ export function downloadedLibrary({ downloads, likes }) {
   return {
     name: 'downloads',
 
-    async page(kind, { offset = 0, cursor = 0, limit, ...query }) {
+    async page(kind, { offset = 0, cursor = 0, after, limit, ...query }) {
       const all = await list(kind, query);
-      const end = Number(cursor) + offset + limit;
+      const start = after
+        ? offsetAfter(all, 'id', after.split(','))
+        : Number(cursor);
+      const end = start + offset + limit;
       return {
         items: all.slice(end - limit, end),
         nextCursor: end < all.length ? String(end) : null,
@@ -89,6 +92,14 @@ export function downloadedLibrary({ downloads, likes }) {
         throw new ApiError('not_found', { status: 404 });
       }
       return { ...item, ...(await contentsOf(kind, id)) };
+    },
+
+    lookUp: async ids =>
+      downloads.tracks.get().filter(({ id }) => ids.includes(id)),
+
+    async playlistTrackIds(id) {
+      await downloads.ready;
+      return downloads.tracksOf({ playlist: { id } }).map(track => track.id);
     },
 
     async search({ q: query, limit }) {

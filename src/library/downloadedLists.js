@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { shuffleRank } from '../../protocol/shuffle.js';
 import { sortKey } from '../../protocol/textKeys.js';
 
 const nameKey = memoize(sortKey);
@@ -20,9 +21,11 @@ const ORDERS = {
 };
 export const orderOf = sort => ORDERS[sort] ?? [ownName];
 
-// The far decimals of a sine are as good as random, and the same each time.
-const shuffledBy = seed => track =>
-  (Math.abs(Math.sin(Number(track.id) + seed)) * 1e5) % 1;
+/** The offset behind the first of `values` that some item has as its `field`, or 0. */
+export function offsetAfter(items, field, values) {
+  const offsets = new Map(items.map((item, at) => [item[field], at + 1]));
+  return offsets.get(values.find(value => offsets.has(value))) ?? 0;
+}
 
 const creditsOf = track =>
   uniqBy(
@@ -71,6 +74,6 @@ export function listOf(kind, tracks, { sort, seed, genre, artistId } = {}) {
   );
   return sortBy(
     GATHER[kind](passing),
-    sort === 'shuffle' ? shuffledBy(seed) : orderOf(sort),
+    sort === 'shuffle' ? ({ id }) => shuffleRank(id, seed) : orderOf(sort),
   );
 }

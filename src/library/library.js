@@ -1,6 +1,7 @@
 import { fetchAllPages } from '../api/fetchAllPages.js';
-import { createListFeed } from './listFeed.js';
+import { createPagedFeed } from '../playback/pagedFeed.js';
 import { createSource } from './librarySource.js';
+import { pageAround, readPage } from './listPages.js';
 
 const artistTracksQuery = artist => ({
   artistId: artist.id,
@@ -17,9 +18,15 @@ export function playContext({ album, artist }) {
 
 /** What a listener can do with a subject: a `{ track }`, an `{ album }` or an `{ artist }`. */
 export function createLibrary(listener) {
-  const { platform, storage, player, likes, toasts } = listener;
+  const { platform, storage, player, likes, reachability, toasts } = listener;
   const source = createSource(listener);
-  const lists = createListFeed({ platform, player, toasts, source });
+  const lists = createPagedFeed({
+    random: platform.random,
+    player,
+    readPage: (list, options) => readPage(source.get(), list, options),
+    online: reachability.online,
+    toasts,
+  });
   const showingFailure =
     action =>
     (...given) =>
@@ -85,7 +92,9 @@ export function createLibrary(listener) {
     tracksOf,
     play,
     playAll,
-    playFrom: lists.playFrom,
+    /** Starts at once on `page.items[index]`, where `page` begins at `offset` in the list. */
+    playFrom: (list, { page, context, ...place }) =>
+      lists.playFrom(list, pageAround(page, place), { context }),
     playNext: queueing(player.playNext),
     addToQueue: queueing(player.add),
     likeAll: showingFailure(likeAll),

@@ -1,3 +1,6 @@
+export const lookUpTracks = (api, ids, signal) =>
+  api.post('/tracks/lookup', { ids }, { signal });
+
 /** The server's library. `kind` is tracks, albums, artists or genres. */
 export const serverLibrary = api => ({
   name: 'server',
@@ -6,6 +9,13 @@ export const serverLibrary = api => ({
   one: (kind, id, signal) =>
     api.get(`/${kind}/${encodeURIComponent(id)}`, { signal }),
   search: (query, signal) => api.get('/search', { query, signal }),
+  lookUp: async (ids, signal) => (await lookUpTracks(api, ids, signal)).tracks,
+  /** None for a playlist that is gone. */
+  playlistTrackIds: (id, signal) =>
+    api.get(`/playlists/${encodeURIComponent(id)}`, { signal }).then(
+      ({ trackIds }) => trackIds,
+      error => (error.status === 404 ? [] : Promise.reject(error)),
+    ),
 });
 
 export const fetchSummary = (api, signal) => api.get('/library', { signal });

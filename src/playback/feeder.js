@@ -1,13 +1,7 @@
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { itemSource } from './playerState.js';
-import {
-  indexOfItem,
-  insertTracks,
-  removeItems,
-  shuffled,
-  trimHistory,
-  upcoming,
-} from './queue.js';
+import { toItems } from './playerState.js';
+import { insertItems, removeItems, trimHistory, upcoming } from './queue.js';
 import { retryDelayMs } from './retry.js';
 
 const MIN_UPCOMING = 3;
@@ -28,28 +22,10 @@ function isShort({ items, index }, { tracksAhead, prefetchMs = 0 }) {
   return coming.length < (needsMany ? MIN_UPCOMING_UNATTENDED : MIN_UPCOMING);
 }
 
-/** Swaps out the `replacing` items, but for those that came up or were moved since. */
-function dropReplaced(queue, tracks, replacing, replacement) {
-  if (!replacement || tracks.length === 0) {
-    return { queue, tracks };
-  }
-  const stillLoose = new Set(replaceable(queue, replacement));
-  const rest = removeItems(
-    queue,
-    replacing.filter(item => stillLoose.has(item)),
-  );
-  const keptTrackIds = replacing
-    .filter(item => indexOfItem(rest, item.id) !== -1)
-    .map(item => item.track.id);
-  return {
-    queue: rest,
-    tracks: tracks.filter(track => !keptTrackIds.includes(track.id)),
-  };
-}
-
 /**
  * Keeps the queue supplied from its feed, one request at a time. A feed is
  * `{ more(state, options) }`, which resolves with `{ tracks, state }`.
+ * A null state ends it for good; one that `isAtEnd` goes on only to repeat.
  */
 export function createFeeder({
   platform: { clock, random },
@@ -65,20 +41,18 @@ export function createFeeder({
   let failures = 0;
   let cancelRetry = null;
 
+  /** Swaps out the `replacing` items, but for those that came up or were moved since. */
   function takeBatch(batch, replacing, replacement) {
-    const { feed, context, shuffle, queue: before } = state.get();
-    const { queue, tracks } = dropReplaced(
-      before,
-      batch.tracks,
-      replacing,
-      replacement,
+    const { feed, context, queue } = state.get();
+    const isSwap = replacement && batch.tracks.length > 0;
+    const loose = isSwap ? replaceable(queue, replacement) : [];
+    const [dropped, kept] = partition(replacing, item => loose.includes(item));
+    const keptIds = kept.map(item => item.track.id);
+    const added = toItems(batch.tracks, context, batch.itemFields).filter(
+      item => !keptIds.includes(item.track.id),
     );
-    const extended = insertTracks(
-      queue,
-      queue.items.length,
-      shuffle ? shuffled(tracks, random) : tracks,
-      { source: itemSource(context), ...batch.itemFields },
-    );
+    const rest = removeItems(queue, dropped);
+    const extended = insertItems(rest, rest.items.length, added);
     state.change({
       queue: trimHistory(extended, HISTORY_KEPT),
       feed: batch.state ? { kind: feed.kind, state: batch.state } : null,
@@ -87,7 +61,7 @@ export function createFeeder({
   }
 
   async function fetchBatch(replacement) {
-    const { feed, queue, shuffle } = state.get();
+    const { feed, queue, items: queued, shuffle, repeat } = state.get();
     const replacing = replacement
       ? replaceable(queue, replacement).filter(
           item => !(replacement.keepPrefetched && driver.hasPrefetched(item)),
@@ -95,15 +69,9 @@ export function createFeeder({
       : [];
     const own = new AbortController();
     request = own;
-    const batch = await feeds
-      .get(feed.kind)
-      .more(feed.state, {
-        signal: own.signal,
-        replacing,
-        queued: queue.items,
-        shuffle,
-      })
-      .catch(() => null);
+    const options = { signal: own.signal, replacing, queued, shuffle, repeat };
+    const { more } = feeds.get(feed.kind);
+    const batch = await more(feed.state, options).catch(() => null);
     if (request !== own) {
       return;
     }
@@ -111,7 +79,8 @@ export function createFeeder({
       takeBatch(batch, replacing, replacement);
     }
     request = null;
-    failures = batch?.tracks.length > 0 ? 0 : failures + 1;
+    const foundEnd = batch?.state?.isAtEnd && !feed.state.isAtEnd;
+    failures = batch?.tracks.length > 0 || foundEnd ? 0 : failures + 1;
     if (failures > 0) {
       cancelRetry?.();
       cancelRetry = clock.after(retryDelayMs(failures, random), retryNow);
@@ -119,11 +88,11 @@ export function createFeeder({
     await supply();
   }
 
-  function supply() {
-    const { feed, queue } = state.get();
+  function supply({ isAsked = false } = {}) {
+    const { feed, hasMore, queue } = state.get();
     const capabilities = driver.capabilities();
-    const isDue =
-      wantedReplacement || (isShort(queue, capabilities) && !cancelRetry);
+    const isLow = isShort(queue, capabilities) && !cancelRetry;
+    const isDue = hasMore && (isAsked || wantedReplacement || isLow);
     // A speaker that has not been heard from may be deep in the tail already.
     const isHeld = request || capabilities.isOutOfTouch;
     if (isHeld || !isDue || !feeds.has(feed?.kind) || signal.aborted) {
@@ -167,6 +136,12 @@ export function createFeeder({
     registerFeed(kind, feed) {
       feeds.set(kind, feed);
       supply();
+    },
+    /** Goes on from another state of the feed, without the `dropped` items. */
+    resetFeed(feed, dropped) {
+      abandon();
+      state.change({ feed, queue: removeItems(state.get().queue, dropped) });
+      supply({ isAsked: dropped.length > 0 });
     },
     replaceFeedTail({ keepNext = true, keepPrefetched = false } = {}) {
       if (state.get().feed) {

@@ -6,8 +6,15 @@ export const REPEAT_MODES = ['off', 'all', 'one'];
 /** These choose their own order and never run out. */
 export const isEndless = context => ['wave', 'party'].includes(context?.kind);
 
-export const itemSource = ({ kind }) =>
-  ['wave', 'album', 'playlist', 'party'].includes(kind) ? kind : 'manual';
+const SOURCES = ['wave', 'album', 'playlist', 'party'];
+
+/** Queue items, but for their ids. `fields` is for all of them, or a list with those of each. */
+export const toItems = (tracks, { kind }, fields) =>
+  tracks.map((track, at) => ({
+    source: SOURCES.includes(kind) ? kind : 'manual',
+    ...(Array.isArray(fields) ? fields[at] : fields),
+    track,
+  }));
 
 export const NOTHING_QUEUED = {
   queue: EMPTY_QUEUE,
@@ -16,6 +23,10 @@ export const NOTHING_QUEUED = {
   status: 'idle',
   wantsSound: false,
 };
+
+/** A list at its end keeps its feed, for the sake of shuffle and repeat. */
+const hasMore = ({ feed, repeat }) =>
+  Boolean(feed) && (!feed.state.isAtEnd || repeat === 'all');
 
 /** The player's state, with the fields that follow from the queue kept in step. */
 export function createPlayerState({ canPlay }) {
@@ -28,6 +39,7 @@ export function createPlayerState({ canPlay }) {
     index: fields.queue.index,
     current: fields.queue.items[fields.queue.index] ?? null,
     next: beside(fields, 1),
+    hasMore: hasMore(fields),
     shuffle: fields.queue.naturalOrder !== null,
     canShuffle: !isEndless(fields.context),
   });

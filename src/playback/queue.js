@@ -25,13 +25,9 @@ function arrange(queue, items) {
 const spliced = (list, at, added) =>
   list.slice(0, at).concat(added, list.slice(at));
 
-/** Adds tracks as new items, the first of them at `at`. `itemFields` is for all, or a list with those of each. */
-export function insertTracks(queue, at, tracks, itemFields) {
-  const added = tracks.map((track, offset) => ({
-    ...(Array.isArray(itemFields) ? itemFields[offset] : itemFields),
-    id: queue.nextId + offset,
-    track,
-  }));
+/** Gives the items their ids, and puts the first of them at position `at`. */
+export function insertItems(queue, at, items) {
+  const added = items.map((item, n) => ({ ...item, id: queue.nextId + n }));
   let { naturalOrder } = queue;
   if (naturalOrder) {
     const naturalAt =
@@ -87,28 +83,26 @@ export function restoreItems(queue, removed, preceding) {
   return arrange(queue, spliced(queue.items, at, missing));
 }
 
-export const shuffled = (list, random) => sortBy(list, () => random());
-
 /** The current item and those lined up next come first; all others are mixed. */
-export function shuffleQueue(queue, random) {
-  if (queue.naturalOrder || queue.items.length === 0) {
-    return queue;
-  }
+function mixed(queue, random) {
   const others = [...queue.items];
   const leading = others.splice(queue.index, afterPinned(queue) - queue.index);
-  return {
-    ...arrange(queue, leading.concat(shuffled(others, random))),
-    naturalOrder: queue.items.map(item => item.id),
-  };
+  return leading.concat(sortBy(others, () => random()));
 }
 
-export function unshuffleQueue(queue) {
-  if (!queue.naturalOrder) {
+function unmixed({ items, naturalOrder }) {
+  const ranks = new Map(naturalOrder.map((id, rank) => [id, rank]));
+  return sortBy(items, item => ranks.get(item.id));
+}
+
+/** With a `feed` nothing moves, since only the feed knows the whole list. */
+export function withShuffle(queue, isOn, { random, feed }) {
+  if (isOn === Boolean(queue.naturalOrder) || queue.items.length === 0) {
     return queue;
   }
-  const ranks = new Map(queue.naturalOrder.map((id, rank) => [id, rank]));
-  const items = sortBy(queue.items, item => ranks.get(item.id));
-  return { ...arrange(queue, items), naturalOrder: null };
+  const items = feed ? queue.items : (isOn ? mixed : unmixed)(queue, random);
+  const naturalOrder = isOn ? queue.items.map(item => item.id) : null;
+  return { ...arrange(queue, items), naturalOrder };
 }
 
 export function trimHistory(queue, kept) {

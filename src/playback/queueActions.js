@@ -1,17 +1,16 @@
 import isMatch from 'lodash/isMatch.js';
 import takeWhile from 'lodash/takeWhile.js';
-import { isEndless, itemSource, REPEAT_MODES } from './playerState.js';
+import { isEndless, REPEAT_MODES, toItems } from './playerState.js';
 import {
   afterPinned,
   EMPTY_QUEUE,
   indexOfItem,
-  insertTracks,
+  insertItems,
   moveItem,
   removeItems,
   restoreItems,
-  shuffleQueue,
-  unshuffleQueue,
   upcoming,
+  withShuffle,
 } from './queue.js';
 
 const HAND_PICKED = { kind: 'queue' };
@@ -28,29 +27,18 @@ export function createQueueActions({
   let requests = 0;
   const edit = change => state.change({ queue: change(state.get().queue) });
 
-  function playTracks(
-    tracks,
-    {
-      index,
-      context = HAND_PICKED,
-      shuffle = false,
-      feed = null,
-      itemFields,
-    } = {},
-  ) {
+  function playTracks(tracks, { index, shuffle, ...options } = {}) {
+    const { context = HAND_PICKED, feed = null, itemFields } = options;
     if (tracks.length === 0 || signal.aborted) {
       return;
     }
-    const isShuffled = shuffle && !isEndless(context);
-    const anyIndex = isShuffled ? Math.floor(random() * tracks.length) : 0;
+    const isOn = Boolean(shuffle) && !isEndless(context);
+    const anyIndex = isOn && !feed ? Math.floor(random() * tracks.length) : 0;
     const inOrder = {
-      ...insertTracks(EMPTY_QUEUE, 0, tracks, {
-        source: itemSource(context),
-        ...itemFields,
-      }),
+      ...insertItems(EMPTY_QUEUE, 0, toItems(tracks, context, itemFields)),
       index: tracks[index] ? index : anyIndex,
     };
-    const queue = isShuffled ? shuffleQueue(inOrder, random) : inOrder;
+    const queue = withShuffle(inOrder, isOn, { random, feed });
     const queueId = state.get().queueId + 1;
     transport.leave(() => transport.open({ queue, queueId, context, feed }));
   }
@@ -59,8 +47,9 @@ export function createQueueActions({
     if (!state.get().current) {
       playTracks(tracks, { itemFields });
     } else if (tracks.length > 0) {
-      const fields = { source: 'manual', ...itemFields, pinned: true };
-      edit(queue => insertTracks(queue, at, tracks, fields));
+      const fields = { ...itemFields, pinned: true };
+      const items = toItems(tracks, HAND_PICKED, fields);
+      edit(queue => insertItems(queue, at, items));
       toasts.show({ text, values: { count: tracks.length } });
     }
   }
@@ -137,11 +126,10 @@ export function createQueueActions({
       ).length;
       if (context && kept < Math.max(linedUp.length, wanted.length)) {
         const rest = removeItems(queue, linedUp.slice(kept));
-        const added = wanted.slice(kept);
-        const tracks = added.map(item => item.track);
-        const source = itemSource(context);
-        const fields = added.map(item => ({ source, ...item, pinned: true }));
-        edit(() => insertTracks(rest, afterPinned(rest), tracks, fields));
+        const items = wanted.flatMap(item =>
+          toItems([item.track], context, { ...item, pinned: true }),
+        );
+        edit(() => insertItems(rest, afterPinned(rest), items.slice(kept)));
       }
     },
 
@@ -170,10 +158,9 @@ export function createQueueActions({
     },
 
     setShuffle(isOn) {
-      if (state.get().canShuffle) {
-        edit(queue =>
-          isOn ? shuffleQueue(queue, random) : unshuffleQueue(queue),
-        );
+      const { canShuffle, feed } = state.get();
+      if (canShuffle) {
+        edit(queue => withShuffle(queue, isOn, { random, feed }));
       }
     },
 

@@ -21,6 +21,7 @@ const isSnapshot = snapshot =>
   Boolean(snapshot) &&
   isQueue(snapshot) &&
   typeof snapshot.context?.kind === 'string' &&
+  (!snapshot.feed || Boolean(snapshot.feed.state)) &&
   REPEAT_MODES.includes(snapshot.repeat) &&
   snapshot.positionMs >= 0 &&
   isListening(snapshot.listening);

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import merge from 'lodash/merge.js';
 import { classifyPlay } from './listening.js';
 import { NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem } from './queue.js';
@@ -92,11 +93,15 @@ export function createTransport({ state, driver, playhead, report }) {
 
   /** Goes to the next item, waits for the feed to bring one, or rests at the top. */
   function advance({ play = true } = {}) {
-    const { next, feed, items } = state.get();
+    const { next, hasMore, feed, items } = state.get();
     if (next) {
       open(at(next), { play });
-    } else if (feed) {
+    } else if (hasMore) {
       awaitFeed(play);
+    } else if (feed) {
+      pendingSteps = 0;
+      state.change({ feed: merge({}, feed, { state: { isAtEnd: false } }) });
+      awaitFeed(false);
     } else {
       open(at(items[0]), { play: false });
     }
@@ -110,18 +115,18 @@ export function createTransport({ state, driver, playhead, report }) {
     for (; steps > 0 && state.get().next; steps -= 1) {
       state.change(at(state.get().next));
     }
-    if (steps > 0 && state.get().feed) {
+    if (steps > 0 && state.get().hasMore) {
       awaitFeed(play, steps);
     } else {
       open({}, { play });
     }
   }
 
-  state.watch(['next', 'feed'], () => {
-    const { next, feed, wantsSound } = state.get();
+  state.watch(['next', 'hasMore'], () => {
+    const { next, hasMore, wantsSound } = state.get();
     if (isAwaitingFeed() && next) {
       catchUp(wantsSound);
-    } else if (isAwaitingFeed() && !feed) {
+    } else if (isAwaitingFeed() && !hasMore) {
       advance();
     }
   });
@@ -173,8 +178,7 @@ export function createTransport({ state, driver, playhead, report }) {
     },
 
     next() {
-      const { next, feed } = state.get();
-      if (next || feed) {
+      if (state.get().next || state.get().hasMore) {
         leave(advance, { pressedNext: true });
       }
     },

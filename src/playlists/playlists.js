@@ -1,7 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import { serverPlaylists } from './playlistsApi.js';
 import { downloadedPlaylists } from './downloadedPlaylists.js';
-import { createPlaylistFeed } from '../library/playlistFeed.js';
 
 export const ENTRIES_PER_PAGE = 100;
 
@@ -14,6 +13,7 @@ export const playlistsKey = (sourceName, ...rest) => [
 ];
 
 const idsOf = tracks => tracks.map(({ id }) => id);
+const contextOf = ({ id, name }) => ({ kind: 'playlist', id, name });
 
 export function createPlaylists({
   platform,
@@ -21,12 +21,10 @@ export function createPlaylists({
   queryClient,
   library,
   downloads,
-  player,
   toasts,
 }) {
   const server = serverPlaylists(api);
   const sources = { server, downloads: downloadedPlaylists(downloads) };
-  const currentSource = () => sources[library.source.get().name];
   let lastEdit = Promise.resolve();
 
   /** Sends edits one after another, then refreshes what shows the playlist. `shown` entries need no refetch. */
@@ -74,7 +72,17 @@ export function createPlaylists({
 
   return {
     sources,
-    ...createPlaylistFeed({ platform, player, currentSource }),
+    playAll: (playlist, { shuffle }) =>
+      library.playAll(
+        { playlistId: playlist.id },
+        { context: contextOf(playlist), shuffle },
+      ),
+    /** Starts at once on one of the loaded `items`, which begin at the first entry. */
+    playFrom(playlist, items, index) {
+      const page = { items, total: playlist.trackCount };
+      const context = contextOf(playlist);
+      library.playFrom({ playlistId: playlist.id }, { page, index, context });
+    },
     create: (name, tracks) =>
       send(null, () => server.create({ name, trackIds: idsOf(tracks) })),
     copy: ({ id }) => send(null, () => server.copy(id)),

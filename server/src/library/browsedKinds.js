@@ -1,4 +1,5 @@
-import { SHUFFLE_SEED } from '../../../protocol/browsing.js';
+import { AFTER_IDS_MAX } from '../../../protocol/browsing.js';
+import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
 import { between, boolean, libraryId, text } from '../http/schemas.js';
 import { ALBUM_ORDERS, albumList, findAlbums } from './albumQueries.js';
 import { ARTIST_ORDERS, artistList, findArtists } from './artistQueries.js';
@@ -14,6 +15,13 @@ import { findTracks } from './trackQueries.js';
 
 const byTags = { genre: text(1000), artistId: libraryId };
 
+const after = {
+  type: 'string',
+  pattern: `^[0-9]{1,18}(,[0-9]{1,18}){0,${AFTER_IDS_MAX - 1}}$`,
+  description:
+    'Track ids, with commas. The page starts behind the first of them that the list holds, or else at the top',
+};
+
 /** What can be listed. The first sort of each is its default. */
 export const BROWSED_KINDS = [
   {
@@ -26,6 +34,7 @@ export const BROWSED_KINDS = [
       played: boolean,
       seed: between({ ...SHUFFLE_SEED, default: 0 }),
     },
+    pageOptions: { after },
     list: trackList,
     find: findTracks,
   },

@@ -8,7 +8,7 @@ const sortOf = sorts => ({ ...oneOf(sorts), default: sorts[0] });
 
 export function registerListRoutes(api, { paging }) {
   for (const kind of BROWSED_KINDS) {
-    const { name, sorts, options } = kind;
+    const { name, sorts, options, pageOptions } = kind;
     api.get(
       `/${name}`,
       {
@@ -16,7 +16,13 @@ export function registerListRoutes(api, { paging }) {
           summary: `List ${name}`,
           querystring: object(
             {},
-            { ...pageQuery, ...options, offset, sort: sortOf(sorts) },
+            {
+              ...pageQuery,
+              ...options,
+              ...pageOptions,
+              offset,
+              sort: sortOf(sorts),
+            },
           ),
           response: { 200: page(kind.schema) },
         },

@@ -33,7 +33,8 @@ export function createPaging(db) {
       list.personal
         ? find()
         : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
-    return { list, name, totals, remember };
+    const narrowedTo = ids => kind.list(caller, { ...choice, ids }, totals);
+    return { list, name, totals, remember, narrowedTo };
   }
 
   async function startAt({ list, remember }, offset) {
@@ -53,12 +54,22 @@ export function createPaging(db) {
     };
   }
 
+  async function placeOfFirst({ narrowedTo }, ids) {
+    const all = { skip: 0, limit: ids.length };
+    const rows = await findPlaces(db, narrowedTo(ids), all);
+    const places = new Map(rows.map(({ id, place }) => [id, place]));
+    return places.get(ids.find(id => places.has(id)));
+  }
+
   return {
-    async page(kind, caller, { limit, cursor, offset, ...choice }) {
+    async page(kind, caller, { limit, cursor, after, offset, ...choice }) {
       const opened = await open(kind, caller, choice);
       const { list, name, totals, remember } = opened;
-      const start = cursor
-        ? { after: readCursor(name, list.keys, cursor), skip: offset }
+      const place = cursor
+        ? readCursor(name, list.keys, cursor)
+        : after && (await placeOfFirst(opened, after.split(',')));
+      const start = place
+        ? { after: place, skip: offset }
         : await startAt(opened, offset);
       const [places, total] = await Promise.all([
         findPlaces(db, list, { ...start, limit: limit + 1 }),

@@ -49,7 +49,7 @@ const joinPlays = caller => sql`
 
 export function trackList(
   caller,
-  { sort, seed, liked, played, genre, artistId },
+  { sort, seed, liked, played, genre, artistId, ids },
   totals,
 ) {
   const filters = [
@@ -57,6 +57,7 @@ export function trackList(
     played && sql`heard.times > 0`,
     genre && trackHasGenre(genre),
     artistId && trackCredits(artistId),
+    ids && sql`t.id = any(${ids})`,
   ];
   const whole = !filters.some(Boolean);
   const order = TRACK_ORDERS[sort]({

@@ -1,4 +1,4 @@
-import { SHUFFLE_SEED } from '../../../protocol/browsing.js';
+import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
 import {
   array,
   between,

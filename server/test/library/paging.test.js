@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { SHUFFLE_SEED, shuffleRank } from '../../../protocol/shuffle.js';
 import { BROWSED_KINDS } from '../../src/library/browsedKinds.js';
 import { readCursor, writeCursor } from '../../src/library/cursors.js';
 import { rescan, writeMusic } from '../support/music.js';
@@ -55,6 +56,27 @@ test('a shuffle is the same for one seed, and draws from the whole library', asy
     Math.floor((5 * all.indexOf(id)) / TRACKS),
   );
   assert.equal(new Set(fifths).size, 5);
+});
+
+for (const sort of BROWSED_KINDS[0].sorts) {
+  test(`tracks by ${sort} go on after the first named track that the list holds`, async () => {
+    const query = { sort, genre: 'Style 1', limit: 1000 };
+    const all = await walk('/tracks', query);
+    const [other] = await walk('/tracks', { ...query, genre: 'Style 2' });
+    const after = (...named) =>
+      walk('/tracks', { ...query, limit: 150, after: named.join() });
+    assert.deepEqual(await after(other, all[40], all[90]), all.slice(41));
+    assert.deepEqual(await after(all.at(-1)), []);
+    assert.deepEqual(await after(other), all);
+  });
+}
+
+test('a shuffle has the order that the app gives its downloads', async () => {
+  for (const seed of [SHUFFLE_SEED.min, 123_456_789, SHUFFLE_SEED.max]) {
+    const all = await walk('/tracks', { sort: 'shuffle', seed, limit: 1000 });
+    const byRank = (a, b) => shuffleRank(a, seed) - shuffleRank(b, seed);
+    assert.deepEqual(all, all.toSorted(byRank));
+  }
 });
 
 test('a cursor that was altered or belongs to another list is refused', async () => {

@@ -68,7 +68,7 @@ export function TransportButtons({ large, withModes }) {
   const styles = useStyles();
   const { t } = useTranslation('player');
   const { previous, next } = usePlayer();
-  const hasNext = usePlayerState(state => Boolean(state.next ?? state.feed));
+  const hasNext = usePlayerState(state => state.next !== null || state.hasMore);
   const skip = large ? { size: 56, iconSize: 28 } : { iconSize: 20 };
   return (
     <View style={styles.row}>

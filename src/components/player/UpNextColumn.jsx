@@ -13,7 +13,7 @@ const SHOWN_ITEMS = 12;
 export function UpNextColumn() {
   const { t } = useTranslation('player');
   const { items, index } = usePlayerState(state => state.queue);
-  const hasFeed = usePlayerState(state => state.feed !== null);
+  const hasMore = usePlayerState(state => state.hasMore);
   const { kind, name } = useContextLabel();
   if (items.length === 0) {
     return null;
@@ -38,7 +38,7 @@ export function UpNextColumn() {
         ))}
         {shown.length === 0 && (
           <Text tone="secondary">
-            {t(hasFeed ? 'findingNext' : 'nothingNext')}
+            {t(hasMore ? 'findingNext' : 'nothingNext')}
           </Text>
         )}
       </ScrollView>

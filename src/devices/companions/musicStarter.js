@@ -11,10 +11,8 @@ const PLAY = {
   track: ({ library }, track) => library.play({ track }),
   album: ({ library }, album, shuffle) => library.play({ album }, { shuffle }),
   artist: ({ library }, artist) => library.play({ artist }, { shuffle: true }),
-  playlist: ({ playlists, toasts }, playlist, shuffle) =>
-    playlist.trackCount > 0
-      ? playlists.playAll(playlist, { shuffle })
-      : toasts.show({ text: 'library:nothingToPlay' }),
+  playlist: ({ playlists }, playlist, shuffle) =>
+    playlists.playAll(playlist, { shuffle }),
   genre: ({ library }, { name }) =>
     library.playAll(
       { genre: name },

@@ -1,5 +1,5 @@
 import { nearItems } from '../../../protocol/devices.js';
-import { lookUpTracks } from '../devicesApi.js';
+import { lookUpTracks } from '../../library/libraryApi.js';
 import { retryDelayMs } from '../../playback/retry.js';
 import { unpackPlayback } from './packPlayback.js';
 

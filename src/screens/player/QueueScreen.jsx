@@ -22,14 +22,14 @@ function Summary() {
   const { t } = useTranslation('player');
   const { clearUpcoming } = usePlayer();
   const { items, index } = usePlayerState(state => state.queue);
-  const hasFeed = usePlayerState(state => state.feed !== null);
+  const hasMore = usePlayerState(state => state.hasMore);
   const { kind, name } = useContextLabel();
   const tracks = items.map(item => item.track);
   const facts = joinFacts(
     kind,
     name,
     describeTracks(t, tracks),
-    hasFeed && t('queue.continues'),
+    hasMore && t('queue.continues'),
   );
   return (
     <View style={styles.summary}>

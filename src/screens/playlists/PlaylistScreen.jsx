@@ -31,14 +31,14 @@ function UnmatchedLines({ lines }) {
 
 function Playlist({ playlist, entries: { query, loadMore } }) {
   const { t } = useTranslation('playlists');
-  const { playlists, toasts, user } = useListener();
+  const { playlists, user } = useListener();
   const online = useOnline();
   const isOwn = playlist.ownerId === user.id;
   const playFrom = index => playlists.playFrom(playlist, query.data, index);
   const play = ({ shuffle }) =>
     query.data && !shuffle
       ? playFrom(0)
-      : playlists.playAll(playlist, { shuffle }).catch(toasts.showFailure);
+      : playlists.playAll(playlist, { shuffle });
 
   const removal = entry => ({
     key: 'remove',

@@ -15,7 +15,7 @@ export function NextPill() {
   const { t } = useTranslation('player');
   const open = useOpenScreen();
   const track = usePlayerState(state => state.next?.track);
-  const hasFeed = usePlayerState(state => state.feed !== null);
+  const hasMore = usePlayerState(state => state.hasMore);
   return (
     <TappableOver
       label={t('queue.title')}
@@ -43,7 +43,7 @@ export function NextPill() {
           lines={1}
           style={styles.title}
         >
-          {track?.title ?? t(hasFeed ? 'findingNext' : 'nothingNext')}
+          {track?.title ?? t(hasMore ? 'findingNext' : 'nothingNext')}
         </Text>
         <Icon glyph={ListMusic} size={20} />
       </FrostedPanel>

@@ -1,0 +1,63 @@
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import { AFTER_IDS_MAX } from '../../protocol/browsing.js';
+import { shuffleRank } from '../../protocol/shuffle.js';
+import { offsetAfter } from './downloadedLists.js';
+
+const PAGE_TRACKS = 100;
+
+/** An entry's key is its track's id, numbered where a playlist holds the track again. */
+function toEntries(tracks) {
+  const counts = new Map();
+  return tracks.map(track => {
+    const copy = counts.get(track.id) ?? 0;
+    counts.set(track.id, copy + 1);
+    return { track, copy, key: copy ? `${track.id}#${copy}` : track.id };
+  });
+}
+
+/** A playlist is put in order here, since its downloads know nothing of the server's entries. */
+async function readPlaylist(source, id, { seed, after, signal }) {
+  const trackIds = await source.playlistTrackIds(id, signal);
+  const inOrder = toEntries(trackIds.map(trackId => ({ id: trackId })));
+  const rank = ({ track, copy }) => shuffleRank(track.id, seed + copy);
+  const all = seed === null ? inOrder : sortBy(inOrder, rank);
+  const start = offsetAfter(all, 'key', after);
+  const wanted = all.slice(start, start + PAGE_TRACKS);
+  const wantedIds = wanted.map(({ track }) => track.id);
+  const tracks = keyBy(await source.lookUp(wantedIds, signal), 'id');
+  return {
+    entries: wanted
+      .map(({ key, track }) => ({ key, track: tracks[track.id] }))
+      .filter(({ track }) => track),
+    total: all.length,
+    isLast: start + PAGE_TRACKS >= all.length,
+  };
+}
+
+/**
+ * A page `{ entries, total, isLast }` of a `{ playlistId }` or of a query for tracks, shuffled
+ * unless `seed` is null. It starts behind the first of the keys in `after` that the list holds.
+ */
+export async function readPage(source, list, { seed, after = [], signal }) {
+  if (list.playlistId) {
+    return readPlaylist(source, list.playlistId, { seed, after, signal });
+  }
+  const query = {
+    ...list,
+    ...(seed !== null && { sort: 'shuffle', seed }),
+    after: after.slice(0, AFTER_IDS_MAX).join() || undefined,
+    limit: PAGE_TRACKS,
+  };
+  const page = await source.page('tracks', query, signal);
+  const { items, total, nextCursor } = page;
+  return { entries: toEntries(items), total, isLast: !nextCursor };
+}
+
+/** The page round `items[index]`, out of the items that a screen has loaded from `offset` on. */
+export function pageAround({ items, total }, { offset = 0, index }) {
+  const start = Math.max(0, index - PAGE_TRACKS);
+  const entries = toEntries(items).slice(start, index + PAGE_TRACKS);
+  const isLast = offset + start + entries.length >= total;
+  return { entries, total, isLast, index: index - start };
+}

@@ -1,0 +1,126 @@
+import findLast from 'lodash/findLast.js';
+import pickBy from 'lodash/pickBy.js';
+import takeWhile from 'lodash/takeWhile.js';
+import { SHUFFLE_SEED } from '../../protocol/shuffle.js';
+import { upcoming } from './queue.js';
+
+const KIND = 'paged';
+const KINDS_OF_0_1_0 = ['track-list', 'playlist'];
+const UNKNOWN_TOTAL = Number.MAX_SAFE_INTEGER;
+
+const isFromList = item => !item.pinned;
+const keyOf = item => item?.key ?? item?.track.id ?? null;
+const placeOf = item => ({ round: item?.round ?? 0, after: keyOf(item) });
+const endOf = round => ({ round: round + 1, after: null, isAtEnd: true });
+
+/**
+ * Plays a list of any length, a page at a time, in its own order or shuffled by `seed`. Its place
+ * is a `round` of the list and the entry that it goes on `after`, which hold in either order,
+ * on any device and offline. `first` is the place that was playing when shuffle came on.
+ */
+export function createPagedFeed({ random, player, readPage, online, toasts }) {
+  const newSeed = () => Math.floor(random() * SHUFFLE_SEED.max);
+
+  function toBatch(state, { entries, total, isLast }, { isOnline, repeat }) {
+    const { round } = state;
+    // Where the downloads hold only a part of the list, their end is not its end.
+    const isPartial = !isOnline && total < state.total;
+    const endsRound = isLast && (!isPartial || repeat === 'all');
+    const after = entries.at(-1)?.key ?? state.after;
+    const place = endsRound ? endOf(round) : { after, isAtEnd: false };
+    const known = { isPartial, total: isPartial ? state.total : total };
+    return {
+      tracks: entries.map(entry => entry.track),
+      itemFields: entries.map(({ key, track }) =>
+        pickBy({ round, isPartial, key: key !== track.id && key }),
+      ),
+      state: known.total > 0 ? { ...state, ...place, ...known } : null,
+    };
+  }
+
+  async function more(state, { signal, shuffle, repeat, queued }) {
+    const { list, round, first } = state;
+    const isNew = key => first?.round !== round || first.after !== key;
+    // Should the last entry have left the list, an earlier one gives the place.
+    const earlier = queued
+      .filter(item => isFromList(item) && placeOf(item).round === round)
+      .map(keyOf);
+    const keys = state.after ? [state.after, ...earlier.reverse()] : [];
+    const after = takeWhile(keys, isNew);
+    const seed = shuffle ? state.seed : null;
+    const isOnline = online.get();
+    const page = await readPage(list, { seed, after, signal });
+    const entries = page.entries.filter(({ key }) => isNew(key));
+    return toBatch(state, { ...page, entries }, { isOnline, repeat });
+  }
+
+  /** Takes `dropped` out of the queue, and goes on behind what stays. */
+  function rewind(state, dropped, changes) {
+    const stays = item => isFromList(item) && !dropped.includes(item);
+    const place = placeOf(findLast(player.state.get().items, stays));
+    const rewound = { ...state, ...place, isAtEnd: false, ...changes };
+    player.resetFeed({ kind: KIND, state: rewound }, dropped);
+  }
+
+  /** The shuffles of 0.1.0 had another order, so they start afresh rather than miss tracks. */
+  function migrate({ feed, shuffle }) {
+    const { id: playlistId, query: list = { playlistId }, seed } = feed.state;
+    const place = (shuffle || seed) && placeOf();
+    rewind({ list, seed: newSeed(), total: UNKNOWN_TOTAL }, [], place);
+  }
+
+  /** Keeps what is upcoming true to shuffle, repeat and the server's reach. */
+  function reviseUpcoming(now, before) {
+    const { state } = now.feed;
+    const coming = upcoming(now).filter(isFromList);
+    const playing = findLast(now.items, isFromList, now.index);
+    const { round } = placeOf(playing ?? coming[0]);
+    const nextRounds = coming.filter(item => item.round > round);
+    if (now.queueId === before.queueId && now.shuffle !== before.shuffle) {
+      const first = now.shuffle ? placeOf(playing) : null;
+      rewind(state, coming, { seed: newSeed(), first });
+    } else if (state.isPartial && online.get()) {
+      const withGaps = coming.filter(item => item.isPartial);
+      rewind({ ...state, isPartial: false }, withGaps);
+    } else if (now.repeat !== 'all' && nextRounds.length > 0) {
+      rewind(state, nextRounds, !state.isPartial && endOf(round));
+    }
+  }
+
+  /** A list that fits its first page needs no feed. */
+  function playFrom(list, page, { context, shuffle, seed = 0 }) {
+    const start = { list, seed, total: page.total, round: 0 };
+    const { tracks, state, itemFields } = toBatch(start, page, {});
+    const feed = tracks.length < page.total ? { kind: KIND, state } : null;
+    const { index } = page;
+    player.playTracks(tracks, { index, context, shuffle, feed, itemFields });
+  }
+
+  async function playAll(list, { context, shuffle }) {
+    const isWanted = player.expectMusic();
+    const seed = newSeed();
+    const [inOrder, mixed] = await Promise.all([
+      readPage(list, { seed: null }),
+      shuffle && readPage(list, { seed }),
+    ]);
+    if (inOrder.total === 0) {
+      toasts.show({ text: 'library:nothingToPlay' });
+    } else if (isWanted()) {
+      const page = shuffle && !inOrder.isLast ? mixed : inOrder;
+      playFrom(list, page, { context, shuffle, seed });
+    }
+  }
+
+  function followPlayer(now, before = now) {
+    if (now.feed?.kind === KIND) {
+      reviseUpcoming(now, before);
+    } else if (KINDS_OF_0_1_0.includes(now.feed?.kind)) {
+      migrate(now);
+    }
+  }
+  player.state.subscribe(followPlayer);
+  online.subscribe(() => followPlayer(player.state.get()));
+  followPlayer(player.state.get());
+  player.registerFeed(KIND, { more });
+  return { playFrom, playAll };
+}
