@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { connectOrExplain } from '../server/src/database/connectOrExplain.js';
 import { migrate } from '../server/src/database/migrate.js';
-import { readEnvironment } from '../server/src/startup/environment.js';
 import { createLog } from '../server/src/startup/log.js';
-import { readSettings } from '../server/src/startup/settings.js';
+import {
+  readEnvironment,
+  readSettings,
+} from '../server/src/startup/settings.js';
 import { StartupError } from '../server/src/startup/StartupError.js';
 import { contentKey } from './contentKey.js';
 

@@ -3,11 +3,12 @@ import { openDatabase } from '../server/src/database/database.js';
 import { migrate } from '../server/src/database/migrate.js';
 import { notFound } from '../server/src/errors.js';
 import { startServer } from '../server/src/server.js';
-import { readEnvironment } from '../server/src/startup/environment.js';
 import { createLog } from '../server/src/startup/log.js';
-import { runCommand } from '../server/src/startup/runCommand.js';
-import { readSettings } from '../server/src/startup/settings.js';
-import { stopOnSignal } from '../server/src/startup/stopOnSignal.js';
+import { runCommand, stopOnSignal } from '../server/src/startup/runCommand.js';
+import {
+  readEnvironment,
+  readSettings,
+} from '../server/src/startup/settings.js';
 import { addTestLogin } from './addTestLogin.js';
 import { ensureDevDatabase } from './databases.js';
 import {

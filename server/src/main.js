@@ -1,9 +1,7 @@
 import { startServer } from './server.js';
-import { readEnvironment } from './startup/environment.js';
 import { createLog } from './startup/log.js';
-import { runCommand } from './startup/runCommand.js';
-import { readSettings } from './startup/settings.js';
-import { stopOnSignal } from './startup/stopOnSignal.js';
+import { runCommand, stopOnSignal } from './startup/runCommand.js';
+import { readEnvironment, readSettings } from './startup/settings.js';
 
 await runCommand(async () => {
   const log = createLog();

@@ -3,11 +3,10 @@ import { listMembers } from './accounts/memberQueries.js';
 import { issueReset } from './accounts/passwordChanges.js';
 import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
-import { readEnvironment } from './startup/environment.js';
 import { createLog } from './startup/log.js';
 import { ownAddress } from './startup/ownAddress.js';
 import { runCommand } from './startup/runCommand.js';
-import { readSettings } from './startup/settings.js';
+import { readEnvironment, readSettings } from './startup/settings.js';
 import { StartupError } from './startup/StartupError.js';
 
 function choose(members, name) {

@@ -7,9 +7,9 @@ import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
 import { registerDevices } from './devices/index.js';
 import { registerDiscovery } from './discovery/index.js';
+import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { serveBuiltApp } from './http/builtApp.js';
-import { compressAnswers } from './http/compression.js';
-import { createHttpServer } from './http/httpServer.js';
+import { compressAnswers, createHttpServer } from './http/httpServer.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
@@ -20,7 +20,6 @@ import { registerPlaylists } from './playlists/index.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
-import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { ownAddress } from './startup/ownAddress.js';
 import { StartupError } from './startup/StartupError.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';
@@ -109,6 +108,7 @@ export async function startServer({
   const db = openDatabase(settings.databaseUrl, log);
   const bus = await openBus(settings.databaseUrl, log);
   const folders = await openMusicFolders(db, settings);
+  const resources = { settings, log, db, bus, folders, ffmpegPath, watchMusic };
 
   const app = await createHttpServer({ settings, log });
   const routes = [];
@@ -122,15 +122,7 @@ export async function startServer({
       );
       guardRoutes(api, { db });
       await compressAnswers(api);
-      areas = await registerAreas(api, {
-        settings,
-        log,
-        db,
-        bus,
-        folders,
-        ffmpegPath,
-        watchMusic,
-      });
+      areas = await registerAreas(api, resources);
     },
     { prefix: '/api' },
   );

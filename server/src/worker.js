@@ -3,13 +3,11 @@ import { startAnalysisWorker } from './analysis/queue/analysisWorker.js';
 import { openBus } from './database/bus.js';
 import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
-import { readEnvironment } from './startup/environment.js';
 import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { createLog } from './startup/log.js';
-import { runCommand } from './startup/runCommand.js';
-import { readSettings } from './startup/settings.js';
+import { runCommand, stopOnSignal } from './startup/runCommand.js';
+import { readEnvironment, readSettings } from './startup/settings.js';
 import { StartupError } from './startup/StartupError.js';
-import { stopOnSignal } from './startup/stopOnSignal.js';
 
 /** Sound analysis without the server: it scans nothing and listens on no port. */
 async function startWorker(settings, log) {

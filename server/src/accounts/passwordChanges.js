@@ -2,10 +2,15 @@ import { tidyCode } from '../../../protocol/accounts.js';
 import { Refusal, forbidden } from '../errors.js';
 import { LINK_CODE_LENGTH, createCode, hashSecret } from './codes.js';
 import { hashNewPassword, passwordMatches } from './passwords.js';
-import { cancelReset, saveReset, spendReset } from './resetQueries.js';
 import { deleteOtherSessions } from './sessionQueries.js';
 import { openSession } from './sessions.js';
-import { findUserByName, setPasswordHash } from './userQueries.js';
+import {
+  cancelReset,
+  findUserByName,
+  saveReset,
+  setPasswordHash,
+  spendReset,
+} from './userQueries.js';
 
 // Whoever knew the old password is signed out with it.
 async function replacePassword(tx, { userId, sessionId }, passwordHash) {

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import ipaddr from 'ipaddr.js';
@@ -8,6 +9,7 @@ import { TOO_DEEP, isTooDeep } from './nesting.js';
 const BODY_LIMIT_BYTES = 1024 * 1024;
 const ARRIVES_WITHIN_MS = 120_000;
 const PREFLIGHT_CACHE_SECONDS = 86_400;
+const COMPRESS_FROM_BYTES = 4096;
 
 // Routes know nothing of BASE_PATH, so a proxy may pass it on or strip it.
 function withoutBasePath(url, basePath) {
@@ -91,4 +93,19 @@ export async function createHttpServer({ settings, log }) {
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
   return app;
+}
+
+/** Compresses JSON answers. Audio and covers are compressed already, and ranges must stay exact. */
+export async function compressAnswers(api) {
+  api.addHook('onRoute', route => {
+    if (['media', 'public'].includes(route.config?.access)) {
+      route.compress = false;
+    }
+  });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 }

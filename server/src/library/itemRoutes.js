@@ -6,7 +6,7 @@ import {
   lyricsSchema,
   trackSchema,
 } from './librarySchemas.js';
-import { readTrackLyrics } from './lyrics/trackLyrics.js';
+import { readTrackLyrics } from './lyrics.js';
 
 export function registerItemRoutes(api, { db, log, ffmpegPath }) {
   const route = (url, summary, answer, get) =>

@@ -5,15 +5,12 @@ export function registerSummaryRoutes(
   api,
   { db, ffmpegPath, scanStatus, analysisStatus, vocabularies },
 ) {
-  api.get(
-    '/library',
-    {
-      schema: {
-        summary: "Count the caller's music, and follow its scan and analysis",
-        response: { 200: summarySchema },
-      },
+  api.get('/library', {
+    schema: {
+      summary: "Count the caller's music, and follow its scan and analysis",
+      response: { 200: summarySchema },
     },
-    async ({ caller }) => {
+    async handler({ caller }) {
       // Asked first, so that an idle scan never stands beside counts from before its end.
       const scan = await scanStatus(caller.folderIds);
       const [totals, artists, analysis] = await Promise.all([
@@ -33,5 +30,5 @@ export function registerSummaryRoutes(
         ffmpeg: ffmpegPath !== null,
       };
     },
-  );
+  });
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { trackIsVisible } from './visibilityQueries.js';
+import { trackIsPlayable, trackIsVisible } from './visibilityQueries.js';
 
 export const trackCredits = artistId =>
   sql`t.artist_ids @> array[${artistId}::bigint]`;
@@ -53,3 +53,9 @@ export const findTracksOfAlbum = (db, caller, albumId) =>
       order by t.position, t.id`,
     'tracks-of-album',
   );
+
+export const findLyricsSources = (db, caller, id) =>
+  db.row(sql`
+    select f.path as "folderPath", t.path, t.lyrics_path as "lyricsPath", t.has_lyrics as "hasLyrics"
+    from tracks t join music_folders f on f.id = t.folder_id
+    where t.id = ${id} and ${trackIsPlayable(caller)}`);

@@ -1,3 +1,4 @@
+import Ajv from 'ajv';
 import { EVENT_BATCH_MAX, EVENT_KINDS } from '../../../protocol/events.js';
 import {
   array,
@@ -5,6 +6,7 @@ import {
   integer,
   libraryId,
   nullable,
+  number,
   object,
   oneOf,
   page,
@@ -24,6 +26,34 @@ const eventSchema = object({
   teaches: boolean,
 });
 
+const ISO_TIME = String.raw`^\d{4}-\d\d-\d\d[Tt]\d\d:\d\d(:\d\d(\.\d+)?)?([Zz]|[+-]\d\d:?\d\d)$`;
+const idFromDevice = { ...string, pattern: '^[ -~]{1,100}$' };
+
+// Not part of the route's schema, which would refuse a whole batch for one bad entry.
+const entrySchema = object(
+  {
+    id: idFromDevice,
+    trackId: libraryId,
+    kind: oneOf(EVENT_KINDS),
+    at: { ...string, pattern: ISO_TIME },
+  },
+  {
+    waveSessionId: nullable(idFromDevice),
+    positionMs: nullable({ ...number, minimum: 0, maximum: 2 ** 31 - 1 }),
+    teaches: nullable(boolean),
+  },
+);
+const ajv = new Ajv({ removeAdditional: true });
+const isEvent = entry =>
+  ajv.validate(entrySchema, entry) && Date.parse(entry.at) >= 0;
+
+const toEvent = entry => ({
+  ...entry,
+  at: new Date(entry.at),
+  positionMs: Math.round(entry.positionMs ?? 0),
+  teaches: entry.teaches ?? true,
+});
+
 export function registerEventRoutes(api, { db }) {
   api.post('/events', {
     schema: {
@@ -37,7 +67,12 @@ export function registerEventRoutes(api, { db }) {
         }),
       },
     },
-    handler: ({ caller, body }) => recordEvents(db, caller, body.events),
+    async handler({ caller, body }) {
+      const events = body.events.filter(isEvent).map(toEvent);
+      const { known, accepted } = await recordEvents(db, caller, events);
+      const rejected = body.events.length - known;
+      return { accepted, duplicates: known - accepted, rejected };
+    },
   });
 
   api.get('/events', {

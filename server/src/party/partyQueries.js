@@ -66,3 +66,25 @@ export const setPlaying = (tx, caller, partyId, { trackId, entryId }) =>
       select id from party_entries where id = ${entryId} and party_id = party.id and track_id = t.id)
     from tracks t
     where party.id = ${partyId} and t.id = ${trackId} and ${trackIsPlayable(caller)}`);
+
+export const countWaiting = (tx, partyId, { userId, trackId }) =>
+  tx.row(sql`
+    select count(*)::int as "all", (count(*) filter (where user_id = ${userId}))::int as own,
+      bool_or(track_id = ${trackId}) as "hasTrack"
+    from playable_party_entries where party_id = ${partyId} and turn is null`);
+
+export const insertEntry = (tx, partyId, { userId, trackId }) =>
+  tx.run(sql`
+    insert into party_entries (party_id, user_id, track_id) values (${partyId}, ${userId}, ${trackId})`);
+
+export const deleteWaitingEntry = (tx, partyId, entryId) =>
+  tx.row(sql`
+    delete from party_entries where id = ${entryId} and party_id = ${partyId} and turn is null
+    returning user_id as "userId"`);
+
+export const markPlayed = (tx, partyId, entryIds) =>
+  tx.run(sql`
+    update party_entries e
+    set turn = played.place + (select coalesce(max(turn), 0) from party_entries where party_id = ${partyId})
+    from unnest(${entryIds}::bigint[]) with ordinality as played (id, place)
+    where e.id = played.id and e.party_id = ${partyId} and e.turn is null`);

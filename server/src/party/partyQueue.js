@@ -1,14 +1,14 @@
 import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
 import { conflict, orNotFound } from '../errors.js';
 import { getTrack } from '../library/items.js';
+import { hostOnly } from './parties.js';
 import {
   countWaiting,
   deleteWaitingEntry,
   insertEntry,
   markPlayed,
-} from './entryQueries.js';
-import { hostOnly } from './parties.js';
-import { setPlaying } from './partyQueries.js';
+  setPlaying,
+} from './partyQueries.js';
 
 function checkRoom({ hasTrack, own, all }) {
   if (hasTrack) {

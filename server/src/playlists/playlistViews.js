@@ -18,28 +18,21 @@ export function createPlaylistViews(db) {
   return async function viewFor(caller) {
     const library = await findTotals(db, caller);
 
-    async function remembered(find, { id }, revision) {
+    async function remembered(find, { id, revision }) {
       const key = [find.name, id, revision, library.revision].join(' ');
       const found = cache.get(key) ?? (await find(db, caller, id));
       cache.set(key, found);
       return found;
     }
 
-    const tally = playlist =>
-      remembered(tallyEntries, playlist, playlist.tallyRevision);
-    const summary = async playlist => ({
+    const tally = ({ id, tallyRevision }) =>
+      remembered(tallyEntries, { id, revision: tallyRevision });
+    const describe = async (playlist, { trackIds = true } = {}) => ({
       ...playlist,
       ...(await tally(playlist)),
-      artworks: await remembered(findArtworks, playlist, playlist.revision),
+      artworks: await remembered(findArtworks, playlist),
+      ...(trackIds && (await remembered(findTrackIds, playlist))),
     });
-    const whole = async playlist => ({
-      ...(await summary(playlist)),
-      ...(await remembered(findTrackIds, playlist, playlist.revision)),
-    });
-    return {
-      tally,
-      describe: (playlist, { trackIds = true } = {}) =>
-        (trackIds ? whole : summary)(playlist),
-    };
+    return { tally, describe };
   };
 }

@@ -1,3 +1,4 @@
+import closeWithGrace from 'close-with-grace';
 import { StartupError } from './StartupError.js';
 
 /** Runs a shell entry point. A StartupError ends it with its message and no stack. */
@@ -10,4 +11,16 @@ export async function runCommand(command) {
     );
     process.exit(1);
   }
+}
+
+/** Closes `running`, which may still be starting, on Ctrl-C, a stop signal or an uncaught error, then exits. */
+export function stopOnSignal(running, log) {
+  closeWithGrace({ logger: log }, async ({ err, signal }) => {
+    if (err) {
+      log.error(err.stack);
+    } else {
+      log.info(`Stopping (${signal})`);
+    }
+    await (await running).close();
+  });
 }

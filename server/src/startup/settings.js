@@ -1,8 +1,10 @@
-import { existsSync, realpathSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
+import dotenv from 'dotenv';
 import untildify from 'untildify';
 import { DEFAULT_PORT } from '../../../protocol/server.js';
+import { decodeText } from '../text/decodeText.js';
 import { StartupError } from './StartupError.js';
 
 const EXAMPLE_DATABASE = 'postgres://user:password@localhost:5432/woodnote';
@@ -122,4 +124,12 @@ export function readSettings(environment) {
     ].filter(Boolean),
   );
   return settings;
+}
+
+/** The process's variables, over those in a `.env` file. */
+export function readEnvironment(file = '.env') {
+  const saved = existsSync(file)
+    ? dotenv.parse(decodeText(readFileSync(file)))
+    : {};
+  return { ...saved, ...process.env };
 }

@@ -12,13 +12,12 @@ import { serveSpeaker } from '../../../dev/fakes/serveSpeaker.js';
 import { ApiError } from '../../../src/api/ApiError.js';
 import { createSpeakers } from '../../../src/devices/speakers/speakers.js';
 import { commandSchema } from '../../src/speakers/casts/castSchemas.js';
-import { startProgress } from '../../src/speakers/casts/progress.js';
-import { reportOf } from '../../src/speakers/casts/report.js';
 import { NO_COMMAND } from '../../src/speakers/casts/applyCommand.js';
 import {
   leaveSpeaker,
   pollSpeaker,
 } from '../../src/speakers/casts/pollSpeaker.js';
+import { reportOf, startProgress } from '../../src/speakers/casts/progress.js';
 import { linkIdIn } from '../../src/speakers/links/links.js';
 import { describeSpeaker } from '../../src/speakers/upnp/describeSpeaker.js';
 import { openRenderer } from '../../src/speakers/upnp/renderer.js';

@@ -9,8 +9,7 @@ import {
 import { homedir, tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
-import { readEnvironment } from '../../src/startup/environment.js';
-import { readSettings } from '../../src/startup/settings.js';
+import { readEnvironment, readSettings } from '../../src/startup/settings.js';
 
 const read = variables =>
   readSettings({ DATABASE_URL: 'postgres://localhost/woodnote', ...variables });

@@ -9,9 +9,8 @@ import {
   saveCommand,
 } from './castQueries.js';
 import { CAST_CHANGED } from './drivers.js';
-import { startProgress } from './progress.js';
-import { reportOf } from './report.js';
 import { NO_COMMAND } from './applyCommand.js';
+import { reportOf, startProgress } from './progress.js';
 
 const found = cast => orNotFound(cast, 'Cast');
 

@@ -1,14 +1,14 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { orNotFound } from '../../errors.js';
-import { decodeText } from '../../text/decodeText.js';
-import { MAX_BYTES } from '../../files/fileKinds.js';
-import { musicFilePath } from '../../files/musicFiles.js';
-import { askFfmpeg } from '../../tags/askFfmpeg.js';
-import { knownTags } from '../../tags/tagFields.js';
-import { lyricsInTags } from '../../tags/lyricsInTags.js';
-import { findLyricsSources } from './lyricsQueries.js';
-import { bestLyrics, parseLyrics } from '../../tags/parseLyrics.js';
+import { orNotFound } from '../errors.js';
+import { decodeText } from '../text/decodeText.js';
+import { MAX_BYTES } from '../files/fileKinds.js';
+import { musicFilePath } from '../files/musicFiles.js';
+import { askFfmpeg } from '../tags/askFfmpeg.js';
+import { knownTags } from '../tags/tagFields.js';
+import { lyricsInTags } from '../tags/lyricsInTags.js';
+import { bestLyrics, parseLyrics } from '../tags/parseLyrics.js';
+import { findLyricsSources } from './trackQueries.js';
 
 async function fromSideFile(file) {
   const bytes = await buffer(
@@ -18,7 +18,7 @@ async function fromSideFile(file) {
 }
 
 async function fromTags(file, ffmpegPath) {
-  const { readRawTags } = await import('../../tags/readRawTags.js');
+  const { readRawTags } = await import('../tags/readRawTags.js');
   const linesIn = ({ native, format }) =>
     lyricsInTags(knownTags(native), format.sampleRate);
   const lines = linesIn(await readRawTags(file, { skipCovers: true }));
