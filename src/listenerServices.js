@@ -1,57 +1,144 @@
 import { openConnection } from './account/connection.js';
-import { keepAnswersSaved } from './api/persistQueries.js';
+import { persistQueries } from './api/persistQueries.js';
 import { watchDevices } from './devices/devices.js';
 import { createParty } from './devices/party/party.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
 import { createLibrary } from './library/library.js';
-import { createPlaylists } from './playlists/playlists.js';
-import { createPlayer } from './playback/player.js';
-import { toastsUntil } from './shell/toasts.js';
 import { createLikes } from './listening/likes.js';
-import { createOfflineWave } from './wave/offlineWave.js';
 import { createOutbox } from './listening/outbox.js';
+import { createPlayer } from './playback/player.js';
+import { createPlaylists } from './playlists/playlists.js';
+import { toastsUntil } from './shell/toasts.js';
+import { openTables } from './storage/table.js';
 import { createWave } from './wave/wave.js';
 
-// In order: each is handed the device's services, the connection, and those before it.
-const PARTS = {
-  savedAnswers: keepAnswersSaved,
-  outbox: createOutbox,
-  likes: createLikes,
-  api: ({ api, likes }) => likes.learningFrom(api),
-  downloads: createDownloads,
-  player: createPlayer,
-  offlineWave: createOfflineWave,
-  wave: createWave,
-  library: createLibrary,
-  devices: watchDevices,
-  transfers: createTransfers,
-  party: createParty,
-  playlists: createPlaylists,
-  speakers: createSpeakers,
-};
-
-/** Wires what lives for one sign-in. Each part stops itself when `signal` aborts. */
+/** Wires what lives for one sign-in. Each service stops itself when `signal` aborts. */
 export function createListenerServices(device, signIn) {
+  const { platform, soundSettings } = device;
+  const { serverId, session } = signIn;
+  const { user } = session.get();
   const lifetime = new AbortController();
-  const { user } = signIn.session.get();
-  const listener = {
-    ...device,
-    ...openConnection({
-      ...signIn,
-      platform: device.platform,
-      signal: lifetime.signal,
-    }),
-    key: device.platform.createId(),
+  const { signal } = lifetime;
+  const toasts = toastsUntil(signal, device.toasts);
+  const storage = device.storage.scope(serverId).scope(user.id);
+  const tables = openTables({ platform, serverId, user, toasts, signal });
+  const connection = openConnection({ platform, signIn, signal });
+  const { server, api, queryClient, reachability, messages } = connection;
+  persistQueries({ queryClient, storage, signal });
+
+  const outbox = createOutbox({
+    platform,
+    api,
+    storage,
+    tables,
+    reachability,
+    toasts,
+    signal,
+  });
+  const likes = createLikes({ platform, api, queryClient, tables, outbox });
+  const downloads = createDownloads({
+    platform,
+    api,
+    server,
     user,
-    storage: device.storage.scope(signIn.serverId).scope(user.id),
-    toasts: toastsUntil(lifetime.signal, device.toasts),
-    signal: lifetime.signal,
+    storage,
+    tables,
+    reachability,
+    outbox,
+    likes,
+    toasts,
+    signal,
+  });
+  const player = createPlayer({
+    platform,
+    api,
+    server,
+    storage,
+    soundSettings,
+    reachability,
+    outbox,
+    likes,
+    downloads,
+    toasts,
+    signal,
+  });
+  const wave = createWave({
+    platform,
+    api,
+    queryClient,
+    storage,
+    reachability,
+    outbox,
+    downloads,
+    player,
+    toasts,
+  });
+  const library = createLibrary({
+    platform,
+    api,
+    queryClient,
+    storage,
+    reachability,
+    outbox,
+    likes,
+    downloads,
+    player,
+    toasts,
+  });
+
+  return {
+    ...device,
+    ...connection,
+    key: platform.createId(),
+    signal,
     close: () => lifetime.abort(),
+    user,
+    storage,
+    toasts,
+    outbox,
+    likes,
+    downloads,
+    player,
+    wave,
+    library,
+    playlists: createPlaylists({
+      platform,
+      api,
+      queryClient,
+      library,
+      downloads,
+      toasts,
+    }),
+    devices: watchDevices({ platform, messages, player, signal }),
+    transfers: createTransfers({
+      platform,
+      api,
+      messages,
+      player,
+      toasts,
+      signal,
+    }),
+    party: createParty({
+      platform,
+      api,
+      session,
+      messages,
+      reachability,
+      player,
+      waveFeed: wave.feed,
+      toasts,
+      signal,
+    }),
+    speakers: createSpeakers({
+      platform,
+      api,
+      storage,
+      reachability,
+      player,
+      toasts,
+      signal,
+    }),
   };
-  for (const [name, create] of Object.entries(PARTS)) {
-    listener[name] = create(listener);
-  }
-  return listener;
 }

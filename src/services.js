@@ -26,7 +26,9 @@ export function createServices(platform) {
   };
 
   const account = createAccount({
-    ...device,
+    platform,
+    storage,
+    toasts,
     createListener: signIn => createListenerServices(device, signIn),
   });
   account.listener.subscribe(sheets.close);

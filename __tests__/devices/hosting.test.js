@@ -1,4 +1,5 @@
 import { createParty } from '../../src/devices/party/party.js';
+import { createWaveFeed } from '../../src/wave/waveFeed.js';
 import { aTrack, someTracks } from '../playback/support/testPlayer.js';
 import { startDevice } from './testDevice.js';
 
@@ -45,6 +46,7 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
     {
       api: ({ api }) => ({ ...api, ...routes }),
       outbox: ({ outbox }) => ({ ...outbox, flush: async () => {} }),
+      waveFeed: createWaveFeed,
       party: createParty,
     },
     options,

@@ -1,6 +1,7 @@
 import { ALBUMS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import { enterDemo } from '../../src/account/accountApi.js';
 import { LIKED, WAVE } from '../../src/downloads/subjects.js';
+import { createOfflineWave } from '../../src/wave/offlineWave.js';
 import { ownerPath } from '../../src/storage/table.js';
 import { STAND_IN_URL, settle, signIn } from '../support/standInDevice.js';
 import {
@@ -207,7 +208,11 @@ describe('the offline wave', () => {
   it('draws on other downloads only while it has too few of its own', async () => {
     const settings = { mood: 'any', activity: 'any' };
     const draw = () =>
-      phone.listener.offlineWave.draw({ settings, count: 12, recent: [] });
+      createOfflineWave(phone.listener).draw({
+        settings,
+        count: 12,
+        recent: [],
+      });
     expect(await draw()).toEqual([]);
     await phone.download({ album });
     expect(new Set(idsOf(await draw())).size).toBe(4);

@@ -10,15 +10,8 @@ import { openMessages } from './messages.js';
 import { createReachability } from './reachability.js';
 
 /** One sign-in's link to its server: the client, the cache of answers, and whether it can be reached. */
-export function openConnection({
-  platform,
-  servers,
-  serverId,
-  token,
-  session,
-  onExpired,
-  signal,
-}) {
+export function openConnection({ platform, signIn, signal }) {
+  const { servers, serverId, token, session, onExpired } = signIn;
   const server = createStore(servers.find(serverId));
   const serverUrl = server.get().url;
   const queryClient = createQueryClient();

@@ -34,6 +34,8 @@ function readAnswer(status, text) {
  * every request that the caller did not cancel, with its error or with null.
  */
 export function createApiClient({ platform, serverUrl, token, onOutcome }) {
+  const observers = [];
+
   async function exchange(method, path, { query, body, signal }) {
     const request = new AbortController();
     const abort = () => request.abort();
@@ -64,6 +66,7 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
   }
 
   async function send(method, path, options = {}) {
+    const answerHandlers = observers.map(observer => observer());
     let answer;
     try {
       const { status, text } = await exchange(method, path, options);
@@ -76,6 +79,7 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
       throw error;
     }
     onOutcome?.(null);
+    answerHandlers.forEach(handler => handler(answer));
     return answer;
   }
 
@@ -87,5 +91,7 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
     post: withBody('POST'),
     put: withBody('PUT'),
     patch: withBody('PATCH'),
+    /** `observer` is called as each request starts, and returns the handler of its answer. */
+    observe: observer => observers.push(observer),
   };
 }

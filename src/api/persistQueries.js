@@ -10,7 +10,7 @@ const SAVED_ANSWERS = {
  * Keeps the last answer of each query marked `meta: { saved: true }` on the device. At the
  * next start it is there at once, and stale, so the screen that shows it also asks again.
  */
-export function keepAnswersSaved({ queryClient, storage, signal }) {
+export function persistQueries({ queryClient, storage, signal }) {
   const saved = storage.store('answers', SAVED_ANSWERS);
   for (const { queryKey, data } of saved.get()) {
     queryClient.setQueryData(queryKey, data, { updatedAt: 1 });

@@ -5,22 +5,31 @@ import { LIKED, identify, subjectOf } from './subjects.js';
 const DAY_MS = 24 * 60 * 60 * 1000;
 // Lets the app start, and lets a tab that was in charge finish its last write.
 const SETTLE_MS = 3000;
-const ROUND_EVERY_MS = 15 * 60 * 1000;
+const SYNC_EVERY_MS = 15 * 60 * 1000;
 const DETAILS_LAST_MS = DAY_MS;
 const WAVE_LASTS_MS = 7 * DAY_MS;
 
 /** Keeps downloads current without being asked: playlists, Liked, the wave, and each track's details. */
-export function startUpkeep(parts) {
-  const { platform, storage, likes, holdings, collecting, transfers, signal } =
-    parts;
+export function startBackgroundSync({
+  platform,
+  storage,
+  likes,
+  manifest,
+  covers,
+  lyrics,
+  cleanup,
+  downloader,
+  actions,
+  signal,
+}) {
   const { clock, inCharge } = platform;
-  const { collections, entries } = holdings;
+  const { collections, entries } = manifest;
   const detailsCheckedAtMs = storage.store('downloads-checked', {
     version: 1,
     initial: 0,
   });
   let hasComparedFiles = false;
-  let cancelRound;
+  let cancelSync;
 
   const isOlderThan = (ageMs, sinceMs) =>
     Math.abs(clock.now() - sinceMs) >= ageMs;
@@ -28,7 +37,7 @@ export function startUpkeep(parts) {
   /** One item that the server stumbles over does not hold up the others. */
   async function forEachWhileAllowed(items, work) {
     for (const item of items) {
-      if (!transfers.mayWork()) {
+      if (!downloader.mayDownload()) {
         return;
       }
       await work(item).catch(
@@ -39,7 +48,7 @@ export function startUpkeep(parts) {
 
   const refreshAll = isDue =>
     forEachWhileAllowed(collections.rows().filter(isDue), collection =>
-      collecting.refresh(subjectOf(collection)),
+      actions.refresh(subjectOf(collection)),
     );
 
   /** Picks up new tags, covers and lyrics, and the analysis that transitions need. */
@@ -48,19 +57,19 @@ export function startUpkeep(parts) {
     await forEachWhileAllowed(
       entries.rows().filter(isDone),
       async ({ track }) => {
-        await parts.lyrics.saveIfMissing(track, signal);
-        await parts.covers.save(track.artworkUrl, signal);
+        await lyrics.saveIfMissing(track, signal);
+        await covers.save(track.artworkUrl, signal);
       },
     );
-    if (transfers.mayWork()) {
+    if (downloader.mayDownload()) {
       detailsCheckedAtMs.set(clock.now());
     }
   }
 
-  async function round() {
+  async function sync() {
     if (inCharge.get() && !hasComparedFiles) {
       hasComparedFiles = true;
-      await parts.tidy.compareWithFiles();
+      await cleanup.compareWithFiles();
     }
     await refreshAll(({ kind, refreshedAtMs }) =>
       kind === 'wave'
@@ -73,12 +82,12 @@ export function startUpkeep(parts) {
     }
   }
 
-  function planRound(delayMs) {
-    cancelRound?.();
-    cancelRound = clock.after(delayMs, () => {
-      planRound(ROUND_EVERY_MS);
-      // Nobody asked for this round, so the next one tries again in silence.
-      round().catch(() => null);
+  function scheduleSync(delayMs) {
+    cancelSync?.();
+    cancelSync = clock.after(delayMs, () => {
+      scheduleSync(SYNC_EVERY_MS);
+      // Nobody asked for this sync, so the next one tries again in silence.
+      sync().catch(() => null);
     });
   }
 
@@ -98,16 +107,18 @@ export function startUpkeep(parts) {
     const likedIds = collections.get(identify(LIKED).key)?.trackIds;
     const differs = id => likedIds.includes(id) !== likes.isLiked({ id });
     if (likedIds && trackIds.some(differs)) {
-      planRound(SETTLE_MS);
+      scheduleSync(SETTLE_MS);
     }
   }
 
   const stops = [
     likes.subscribe(followLikes),
-    transfers.obstacle.subscribe(obstacle => obstacle || planRound(SETTLE_MS)),
-    inCharge.subscribe(isInCharge => isInCharge && planRound(SETTLE_MS)),
-    () => cancelRound(),
+    downloader.obstacle.subscribe(
+      obstacle => obstacle || scheduleSync(SETTLE_MS),
+    ),
+    inCharge.subscribe(isInCharge => isInCharge && scheduleSync(SETTLE_MS)),
+    () => cancelSync(),
   ];
   stops.forEach(stop => signal.addEventListener('abort', stop));
-  planRound(SETTLE_MS);
+  scheduleSync(SETTLE_MS);
 }

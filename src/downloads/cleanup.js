@@ -1,13 +1,13 @@
+import { deletions } from '../storage/table.js';
 import { isDone } from './manifest.js';
 
 /** Keeps the files on the device and the list of them in agreement. */
-export function createTidy({ holdings, folders, covers, lyrics, signal }) {
-  const { entries } = holdings;
-  const deletions = keys => keys.map(key => [key, null]);
+export function createCleanup({ manifest, folders, covers, lyrics, signal }) {
+  const { entries } = manifest;
 
   /** Deletes the tracks that no collection lists, and the covers that no track shows. */
-  function dropUnlisted() {
-    const listed = holdings.listedIds();
+  function deleteUnlisted() {
+    const listed = manifest.listedIds();
     const trackIds = entries.keys().filter(id => !listed.has(id));
     const sounds = trackIds.map(entries.get).filter(isDone);
     entries.change(deletions(trackIds));
@@ -34,7 +34,7 @@ export function createTidy({ holdings, folders, covers, lyrics, signal }) {
       new Set(
         [...entries.rows(), ...covers.stored.rows()].map(row => row.folder),
       );
-    await dropUnlisted();
+    await deleteUnlisted();
     const expected = foldersInUse();
     const present = new Set(await folders.list());
     if (signal.aborted) {
@@ -46,14 +46,14 @@ export function createTidy({ holdings, folders, covers, lyrics, signal }) {
         return folder && expected.has(folder) && !present.has(folder);
       });
     covers.stored.change(deletions(keysLostFrom(covers.stored)));
-    holdings.setState(keysLostFrom(entries), { state: 'queued' });
+    manifest.setState(keysLostFrom(entries), { state: 'queued' });
 
     const inUse = foldersInUse();
-    const strays = [...present].filter(
+    const orphans = [...present].filter(
       folder => !inUse.has(folder) && !folders.isUnfinished(folder),
     );
-    await Promise.all(strays.map(folders.remove));
+    await Promise.all(orphans.map(folders.remove));
   }
 
-  return { dropUnlisted, compareWithFiles };
+  return { deleteUnlisted, compareWithFiles };
 }

@@ -1,7 +1,8 @@
 import union from 'lodash/union.js';
+import { deletions } from '../storage/table.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
 import { isDone } from './manifest.js';
-import { createSources, nullIfGone } from './downloadsApi.js';
+import { nullIfGone } from './downloadsApi.js';
 import { WAVE, identify } from './subjects.js';
 import { lacksSpace } from './downloader.js';
 
@@ -9,13 +10,18 @@ import { lacksSpace } from './downloader.js';
 const MIRRORED_KINDS = ['playlist', 'liked', 'wave'];
 
 /** Adds, updates and removes collections. */
-export function createCollecting(parts) {
-  const { platform, user, holdings, transfers, tidy, signal } = parts;
-  const { collections, entries } = holdings;
-  const sources = createSources(parts);
-  const isGuest = user.role === 'guest';
-  // An answer counts only if nothing newer was wished for its collection while it travelled.
-  const latestWishes = new Map();
+export function createCollectionActions({
+  clock,
+  isGuest,
+  fetchers,
+  manifest,
+  downloader,
+  cleanup,
+  signal,
+}) {
+  const { collections, entries } = manifest;
+  // An answer counts only if its request is still the latest for its collection.
+  const latestRequests = new Map();
 
   function withinGuestLimit(key, trackIds) {
     const others = collections.rows().filter(other => other.key !== key);
@@ -44,7 +50,7 @@ export function createCollecting(parts) {
     return {
       spareIds,
       picks: Object.fromEntries([...trackIds, ...spareIds].map(pickOf)),
-      refreshedAtMs: platform.clock.now(),
+      refreshedAtMs: clock.now(),
     };
   }
 
@@ -62,7 +68,7 @@ export function createCollecting(parts) {
 
     if (before || trackIds.length > 0 || wantedIds.length === 0) {
       const collection = {
-        addedAtMs: platform.clock.now(),
+        addedAtMs: clock.now(),
         ...before,
         ...identity,
         ...details,
@@ -71,28 +77,28 @@ export function createCollecting(parts) {
         trackIds,
         leftOutIds,
       };
-      holdings.keep(
+      manifest.keep(
         collection,
         tracks.filter(({ id }) => keptIds.has(id)),
       );
     }
     if (before && isMirrored) {
-      tidy.dropUnlisted();
+      cleanup.deleteUnlisted();
     }
     return { wanted: wantedIds.length, kept: trackIds.length };
   }
 
-  function newWish(key) {
-    const wish = {};
-    latestWishes.set(key, wish);
-    return () => latestWishes.get(key) === wish && !signal.aborted;
+  function beginRequest(key) {
+    const request = {};
+    latestRequests.set(key, request);
+    return () => latestRequests.get(key) === request && !signal.aborted;
   }
 
   async function applyRemoval(changes) {
-    changes.forEach(([key]) => latestWishes.delete(key));
+    changes.forEach(([key]) => latestRequests.delete(key));
     collections.change(changes);
-    await tidy.dropUnlisted();
-    transfers.retry(lacksSpace);
+    await cleanup.deleteUnlisted();
+    downloader.retry(lacksSpace);
   }
 
   /** A track that is removed by itself leaves every chosen collection, and is not fetched again. */
@@ -115,20 +121,20 @@ export function createCollecting(parts) {
     );
   }
 
-  /** It brings its own details, so it can be wished for offline. One that was left out rejoins its collections. */
+  /** It brings its own details, so it can be added offline. One that was left out rejoins its collections. */
   function addTrack(identity, track) {
-    const homes = collections
+    const parents = collections
       .rows()
       .filter(({ leftOutIds }) => leftOutIds.includes(track.id));
     const counts = save(identity, { name: track.title, tracks: [track] }, []);
-    if (counts.kept > 0 && homes.length > 0) {
-      const rejoined = home => ({
-        ...home,
-        trackIds: [...home.trackIds, track.id],
-        leftOutIds: home.leftOutIds.filter(id => id !== track.id),
+    if (counts.kept > 0 && parents.length > 0) {
+      const rejoined = parent => ({
+        ...parent,
+        trackIds: [...parent.trackIds, track.id],
+        leftOutIds: parent.leftOutIds.filter(id => id !== track.id),
       });
       collections.change([
-        ...homes.map(home => [home.key, rejoined(home)]),
+        ...parents.map(parent => [parent.key, rejoined(parent)]),
         [identity.key, null],
       ]);
     }
@@ -139,27 +145,27 @@ export function createCollecting(parts) {
     const wave = collections.get(identify(WAVE).key);
     const spareIds = wave && sparesFor(wave.trackIds, wave.spareIds);
     if (wave && spareIds.length < wave.spareIds.length) {
-      holdings.keep({ ...wave, spareIds });
-      tidy.dropUnlisted();
+      manifest.keep({ ...wave, spareIds });
+      cleanup.deleteUnlisted();
     }
   }
-  entries.subscribe(() => transfers.mayWork() && releaseSpares());
+  entries.subscribe(() => downloader.mayDownload() && releaseSpares());
 
   return {
     remove,
     removeAll() {
-      latestWishes.clear();
-      return applyRemoval(collections.keys().map(key => [key, null]));
+      latestRequests.clear();
+      return applyRemoval(deletions(collections.keys()));
     },
 
-    /** Resolves with `{ wanted, kept }`, or with null if a later wish overtook it. */
+    /** Resolves with `{ wanted, kept }`, or with null if a later request overtook it. */
     async add(subject) {
       const identity = identify(subject);
-      const isLatest = newWish(identity.key);
+      const isLatest = beginRequest(identity.key);
       if (subject.track) {
         return addTrack(identity, subject.track);
       }
-      const contents = await sources[identity.kind](identity.id);
+      const contents = await fetchers[identity.kind](identity.id);
       return isLatest() ? save(identity, contents, []) : null;
     },
 
@@ -170,8 +176,8 @@ export function createCollecting(parts) {
       if (!collections.get(key)) {
         return;
       }
-      const isLatest = newWish(key);
-      const contents = await sources[kind](id).catch(nullIfGone);
+      const isLatest = beginRequest(key);
+      const contents = await fetchers[kind](id).catch(nullIfGone);
       if (!isLatest() || !collections.get(key)) {
         return;
       }

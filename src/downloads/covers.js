@@ -1,6 +1,5 @@
 import { ARTWORK_SIZES } from '../../protocol/library.js';
 import { createStore } from '../storage/store.js';
-import { openTable } from '../storage/table.js';
 
 // One for rows and tiles, one for the player.
 const [SMALL_PX, LARGE_PX] = ARTWORK_SIZES.slice(-2);
@@ -9,9 +8,8 @@ const [SMALL_PX, LARGE_PX] = ARTWORK_SIZES.slice(-2);
 const keyOf = artworkUrl => artworkUrl?.split('/').pop();
 
 /** The covers of downloaded tracks, each stored once. */
-export function createCovers(parts) {
-  const { platform, api, folders } = parts;
-  const stored = openTable(parts, 'covers-1', ({ folder }) => folder);
+export function createCovers({ platform, api, tables, folders }) {
+  const stored = tables.inMemory('covers-1', ({ folder }) => folder);
   const fetching = new Map();
   const urls = new Map();
   const lastOpened = createStore(null);

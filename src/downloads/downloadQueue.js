@@ -1,11 +1,11 @@
 /** The entries that are yet to be fetched, kept apart so that finding the next one is as quick among thousands. */
-export function createBacklog({ collections, entries, chosenIds }) {
+export function createDownloadQueue({ collections, entries, chosenIds }) {
   let queuedIds = new Set();
   const failedIds = new Set();
-  let isInTurn = true;
+  let isSorted = true;
 
   /** What the listener chose comes before the offline wave, and otherwise the oldest first. */
-  function byTurn(firstId, secondId) {
+  function byPriority(firstId, secondId) {
     const first = entries.get(firstId);
     const second = entries.get(secondId);
     const chosen = chosenIds();
@@ -16,7 +16,7 @@ export function createBacklog({ collections, entries, chosenIds }) {
     );
   }
 
-  function file(id) {
+  function classify(id) {
     const { state, isOutdated, failures } = entries.get(id) ?? {};
     queuedIds.delete(id);
     failedIds.delete(id);
@@ -24,21 +24,21 @@ export function createBacklog({ collections, entries, chosenIds }) {
       failedIds.add(id);
     } else if (state === 'queued' || isOutdated) {
       queuedIds.add(id);
-      isInTurn = false;
+      isSorted = false;
     }
   }
 
-  entries.subscribe(ids => ids.forEach(file));
+  entries.subscribe(ids => ids.forEach(classify));
   collections.subscribe(() => {
-    isInTurn = false;
+    isSorted = false;
   });
 
   return {
     failed: () => [...failedIds].map(entries.get),
     firstQueued(count) {
-      if (!isInTurn) {
-        queuedIds = new Set([...queuedIds].sort(byTurn));
-        isInTurn = true;
+      if (!isSorted) {
+        queuedIds = new Set([...queuedIds].sort(byPriority));
+        isSorted = true;
       }
       const ids = queuedIds.values();
       return Array.from({ length: Math.min(count, queuedIds.size) }, () =>

@@ -18,12 +18,12 @@ function count(someEntries) {
 }
 
 /** What screens show of the downloads. Each list stays the same array until something changes. */
-export function createOverview({ holdings, covers, transfers }) {
-  const { collections, entries } = holdings;
+export function createDownloadStatus({ manifest, covers, downloader }) {
+  const { collections, entries } = manifest;
   const derived = compute =>
     derivedFrom([collections, entries, covers.stored], compute);
   const entriesOf = trackIds => trackIds.map(entries.get).filter(Boolean);
-  const isChosen = ({ track }) => holdings.chosenIds().has(track.id);
+  const isChosen = ({ track }) => manifest.chosenIds().has(track.id);
   const collectionOf = subject => collections.get(identify(subject).key);
   const allCollections = derivedFrom([collections], () =>
     collections.rows().sort(newestFirst),
@@ -69,7 +69,7 @@ export function createOverview({ holdings, covers, transfers }) {
       if (!entry || !isChosen(entry)) {
         return null;
       }
-      const isRunning = trackId in transfers.progress.get() && !isDone(entry);
+      const isRunning = trackId in downloader.progress.get() && !isDone(entry);
       return isRunning ? 'downloading' : entry.state;
     },
   };

@@ -1,7 +1,6 @@
 import omit from 'lodash/omit.js';
 import { createStore } from '../storage/store.js';
-import { createBacklog } from './downloadQueue.js';
-import { createTrackFetcher } from './fetchTrack.js';
+import { createDownloadQueue } from './downloadQueue.js';
 
 // A browser allows six connections to a server, and playing and browsing need the rest.
 const FETCHING_AT_ONCE = 4;
@@ -22,12 +21,18 @@ const MAYBE_OFFLINE = ['cut_off', 'not_music'];
 export const lacksSpace = entry => entry.reason === 'no_space';
 
 /** Works through the entries that are not done, whenever this device may download. */
-export function createTransfers(parts) {
-  const { platform, reachability, settings, holdings, tidy, signal } = parts;
+export function createDownloader({
+  platform,
+  reachability,
+  settings,
+  manifest,
+  cleanup,
+  fetchTrack,
+  signal,
+}) {
   const { clock, network, inCharge } = platform;
-  const { entries } = holdings;
-  const fetchTrack = createTrackFetcher(parts);
-  const backlog = createBacklog(holdings);
+  const { entries } = manifest;
+  const queue = createDownloadQueue(manifest);
   const running = new Map();
   /** From 0 to 1, by the id of each track that is downloading. */
   const progress = createStore({});
@@ -43,10 +48,10 @@ export function createTransfers(parts) {
     return settings.get().wifiOnly && network.get().metered ? 'metered' : null;
   }
 
-  const mayWork = () =>
+  const mayDownload = () =>
     isStarted && !findObstacle() && inCharge.get() && !signal.aborted;
 
-  function freePlaces() {
+  function freeSlots() {
     const fetching = Object.values(progress.get()).filter(share => share < 1);
     return Math.min(
       FETCHING_AT_ONCE - fetching.length,
@@ -72,7 +77,7 @@ export function createTransfers(parts) {
         [track.id, { ...entry, failures: failures + 1, retryAtMs }],
       ]);
     } else {
-      holdings.setState([track.id], {
+      manifest.setState([track.id], {
         state: 'failed',
         reason,
         failures: failures + 1,
@@ -81,7 +86,7 @@ export function createTransfers(parts) {
     }
   }
 
-  async function transfer(entry) {
+  async function download(entry) {
     const { id } = entry.track;
     const attempt = new AbortController();
     function onProgress(share) {
@@ -90,7 +95,7 @@ export function createTransfers(parts) {
       if (running.get(id) === attempt && stepped !== progress.get()[id]) {
         progress.merge({ [id]: stepped });
         if (stepped === 1) {
-          carryOn();
+          schedule();
         }
       }
     }
@@ -102,18 +107,18 @@ export function createTransfers(parts) {
     running.delete(id);
     progress.update(shares => omit(shares, [id]));
     if (!entries.get(id)) {
-      tidy.dropUnlisted();
+      cleanup.deleteUnlisted();
     }
-    carryOn();
+    schedule();
   }
 
   function startWhatIsDue() {
-    const failed = backlog.failed();
+    const failed = queue.failed();
     // While one track does not fit, fetching the others would only waste the network.
     const waiting = (
       failed.some(lacksSpace)
         ? failed.filter(lacksSpace)
-        : [...failed, ...backlog.firstQueued(RUNNING_AT_ONCE)]
+        : [...failed, ...queue.firstQueued(RUNNING_AT_ONCE)]
     ).filter(
       ({ track, retryAtMs }) => retryAtMs !== null && !running.has(track.id),
     );
@@ -122,53 +127,53 @@ export function createTransfers(parts) {
 
     waiting
       .filter(entry => waitMs(entry) <= 0)
-      .slice(0, freePlaces())
-      .forEach(transfer);
+      .slice(0, freeSlots())
+      .forEach(download);
     const waits = waiting.map(waitMs).filter(eachMs => eachMs > 0);
     if (waits.length > 0) {
-      cancelWake = clock.after(Math.min(...waits), carryOn);
+      cancelWake = clock.after(Math.min(...waits), schedule);
     }
   }
 
-  function carryOn() {
+  function schedule() {
     obstacle.set(findObstacle());
     cancelWake?.();
     running.forEach((attempt, id) => {
-      if (!mayWork() || !entries.get(id)) {
+      if (!mayDownload() || !entries.get(id)) {
         attempt.abort();
       }
     });
-    if (mayWork() && freePlaces() > 0) {
+    if (mayDownload() && freeSlots() > 0) {
       startWhatIsDue();
     }
   }
 
   [
-    holdings.collections,
+    manifest.collections,
     entries,
     reachability.online,
     network,
     inCharge,
     settings,
   ].forEach(source =>
-    signal.addEventListener('abort', source.subscribe(carryOn)),
+    signal.addEventListener('abort', source.subscribe(schedule)),
   );
-  signal.addEventListener('abort', carryOn);
+  signal.addEventListener('abort', schedule);
 
   return {
     progress,
     obstacle,
-    mayWork,
+    mayDownload,
     start() {
       isStarted = true;
-      carryOn();
+      schedule();
     },
     /** Gives failed entries, or those of them that are `wanted`, a fresh set of tries. */
     retry(wanted = () => true) {
       const failed = entries
         .rows()
         .filter(entry => entry.state === 'failed' && wanted(entry));
-      holdings.setState(
+      manifest.setState(
         failed.map(({ track }) => track.id),
         { state: 'queued' },
       );

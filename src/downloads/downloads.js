@@ -1,56 +1,99 @@
 import { createStore } from '../storage/store.js';
 import { derivedFrom } from '../storage/table.js';
-import { createCollecting } from './collectionActions.js';
+import { startBackgroundSync } from './backgroundSync.js';
+import { createCleanup } from './cleanup.js';
+import { createCollectionActions } from './collectionActions.js';
 import { createCovers } from './covers.js';
+import { createDownloader, lacksSpace } from './downloader.js';
+import { collectionFetchers } from './downloadsApi.js';
 import {
   GUEST_DOWNLOADS_MAX,
   openDownloadSettings,
 } from './downloadSettings.js';
+import { createDownloadStatus } from './downloadStatus.js';
+import { createTrackFetcher } from './fetchTrack.js';
 import { createFolders } from './folders.js';
-import { createHoldings, isDone } from './manifest.js';
-import { createOverview } from './downloadStatus.js';
+import { createManifest, isDone } from './manifest.js';
 import { createSavedLyrics } from './savedLyrics.js';
-import { createTidy } from './cleanup.js';
-import { createTransfers, lacksSpace } from './downloader.js';
-import { startUpkeep } from './backgroundSync.js';
 
-// In order: each is handed the listener and those before it.
-const PARTS = {
-  settings: ({ storage }) => openDownloadSettings(storage),
-  holdings: createHoldings,
-  folders: createFolders,
-  covers: createCovers,
-  lyrics: createSavedLyrics,
-  tidy: createTidy,
-  transfers: createTransfers,
-  collecting: createCollecting,
-  overview: createOverview,
-};
-
-/** The downloads of one user of one server. docs/guide/offline.md gives the rules. */
-export function createDownloads(listener) {
-  const parts = { ...listener };
-  for (const [name, create] of Object.entries(PARTS)) {
-    parts[name] = create(parts);
-  }
-  const { toasts, holdings, folders, covers, transfers, collecting, overview } =
-    parts;
-  const { entries } = holdings;
+/** The downloads of one user of one server. docs/internals/offline.md gives the rules. */
+export function createDownloads({
+  platform,
+  api,
+  server,
+  user,
+  storage,
+  tables,
+  reachability,
+  outbox,
+  likes,
+  toasts,
+  signal,
+}) {
+  const { clock } = platform;
+  const { online } = reachability;
+  const settings = openDownloadSettings(storage);
+  const manifest = createManifest({ clock, tables });
+  const folders = createFolders({ platform, root: tables.path });
+  const covers = createCovers({ platform, api, tables, folders });
+  const lyrics = createSavedLyrics({ api, tables, online, manifest, signal });
+  const cleanup = createCleanup({ manifest, folders, covers, lyrics, signal });
+  const fetchTrack = createTrackFetcher({
+    platform,
+    api,
+    server,
+    settings,
+    manifest,
+    folders,
+    covers,
+    lyrics,
+  });
+  const downloader = createDownloader({
+    platform,
+    reachability,
+    settings,
+    manifest,
+    cleanup,
+    fetchTrack,
+    signal,
+  });
+  const actions = createCollectionActions({
+    clock,
+    isGuest: user.role === 'guest',
+    fetchers: collectionFetchers({ api, outbox, settings }),
+    manifest,
+    downloader,
+    cleanup,
+    signal,
+  });
+  const status = createDownloadStatus({ manifest, covers, downloader });
+  const { entries } = manifest;
 
   const revision = createStore(0);
-  [holdings.collections, entries, covers.stored].forEach(table =>
+  [manifest.collections, entries, covers.stored].forEach(table =>
     table.subscribe(() => revision.update(count => count + 1)),
   );
 
-  // With part of the list unread, tidying up would take good files for strays.
-  const ready = Promise.all([holdings.loaded, covers.stored.loaded]).then(
+  // With part of the list unread, the cleanup would take good files for orphans.
+  const ready = Promise.all([manifest.loaded, covers.stored.loaded]).then(
     loaded => {
       const isWhole = loaded.every(Boolean);
-      if (isWhole && !listener.signal.aborted) {
+      if (isWhole && !signal.aborted) {
         // Room may have been made since the app last ran.
-        transfers.retry(lacksSpace);
-        transfers.start();
-        startUpkeep(parts);
+        downloader.retry(lacksSpace);
+        downloader.start();
+        startBackgroundSync({
+          platform,
+          storage,
+          likes,
+          manifest,
+          covers,
+          lyrics,
+          cleanup,
+          downloader,
+          actions,
+          signal,
+        });
       }
       return isWhole;
     },
@@ -66,34 +109,34 @@ export function createDownloads(listener) {
       .catch(toasts.showFailure);
 
   async function add(subject) {
-    const counts = await collecting.add(subject);
+    const counts = await actions.add(subject);
     if (counts?.kept < counts?.wanted) {
       const values = { max: GUEST_DOWNLOADS_MAX };
       toasts.show({ text: 'downloads:guestLimit', values });
-    } else if (counts && transfers.obstacle.get()) {
+    } else if (counts && downloader.obstacle.get()) {
       toasts.show({
-        text: `downloads:startsLater.${transfers.obstacle.get()}`,
+        text: `downloads:startsLater.${downloader.obstacle.get()}`,
       });
     }
   }
 
-  const doneTracks = derivedFrom([holdings.collections, entries], () =>
-    overview
+  const doneTracks = derivedFrom([manifest.collections, entries], () =>
+    status
       .chosenEntries()
       .filter(isDone)
       .map(({ track }) => track),
   );
 
   return {
-    ...overview,
+    ...status,
     ready,
     covers,
     revision,
-    settings: parts.settings,
-    progress: transfers.progress,
-    obstacle: transfers.obstacle,
+    settings,
+    progress: downloader.progress,
+    obstacle: downloader.obstacle,
     /** The Tracks that the listener chose and that have arrived. */
-    tracks: { get: doneTracks, subscribe: holdings.watchStock },
+    tracks: { get: doneTracks, subscribe: manifest.onFilesChange },
     /** The same with those of the offline wave. */
     playable: {
       get: () =>
@@ -101,15 +144,15 @@ export function createDownloads(listener) {
           .rows()
           .filter(isDone)
           .map(({ track }) => track),
-      subscribe: holdings.watchStock,
+      subscribe: manifest.onFilesChange,
     },
-    fetchLyrics: parts.lyrics.fetch,
+    fetchLyrics: lyrics.fetch,
     add: whenReady(add),
-    refresh: whenReady(collecting.refresh),
-    remove: whenReady(collecting.remove),
-    removeAll: whenReady(collecting.removeAll),
-    retry: trackId => transfers.retry(({ track }) => track.id === trackId),
-    retryAll: () => transfers.retry(),
+    refresh: whenReady(actions.refresh),
+    remove: whenReady(actions.remove),
+    removeAll: whenReady(actions.removeAll),
+    retry: trackId => downloader.retry(({ track }) => track.id === trackId),
+    retryAll: () => downloader.retry(),
 
     localFiles(trackId) {
       const entry = entries.get(trackId);

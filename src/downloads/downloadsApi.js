@@ -3,12 +3,15 @@ import { fetchAllPages } from '../api/fetchAllPages.js';
 export const nullIfGone = error =>
   error.code === 'not_found' ? null : Promise.reject(error);
 
+export const fetchLyrics = (api, trackId, signal) =>
+  api.get(`/tracks/${trackId}/lyrics`, { signal });
+
 /** For each kind of collection: how to ask the server for its `{ name, tracks }` by id. */
-export function createSources({ api, outbox, settings }) {
+export function collectionFetchers({ api, outbox, settings }) {
   const one = (kind, id) => api.get(`/${kind}/${encodeURIComponent(id)}`);
 
   const allTracks = (path, filter) =>
-    fetchAllPages(place => api.get(path, { query: { ...filter, ...place } }));
+    fetchAllPages(page => api.get(path, { query: { ...filter, ...page } }));
 
   return {
     async track(id) {

@@ -10,7 +10,7 @@ const withoutIfRefused = error =>
 
 /** Returns the function that stores all that a track needs offline, and only then marks it done. */
 export const createTrackFetcher =
-  ({ platform, api, server, settings, holdings, folders, covers, lyrics }) =>
+  ({ platform, api, server, settings, manifest, folders, covers, lyrics }) =>
   async (track, { signal, onProgress }) => {
     await Promise.all([
       covers.save(track.artworkUrl, signal).catch(withoutIfRefused),
@@ -30,8 +30,8 @@ export const createTrackFetcher =
       signal,
       onProgress,
       onStored(stored) {
-        const outdatedFolder = holdings.entries.get(track.id).folder;
-        holdings.setState([track.id], {
+        const outdatedFolder = manifest.entries.get(track.id).folder;
+        manifest.setState([track.id], {
           ...stored,
           state: 'done',
           fileNames: sound.map(({ name }) => name),

@@ -4,16 +4,15 @@ import { ownerPath } from '../storage/table.js';
  * This listener's part of `platform.files`. Each attempt writes a folder of its own, so
  * clearing up after one never harms another, in this tab or the next.
  */
-export function createFolders({ platform, server, user }) {
+export function createFolders({ platform, root }) {
   const { files } = platform;
-  const home = ownerPath(server.get().id, user.id);
   const unfinished = new Set();
-  // A folder that cannot be deleted now is a stray, which the next tidy-up finds.
-  const remove = folder => files.remove(`${home}/${folder}`).catch(() => null);
+  // A folder that cannot be deleted now is an orphan, which the next cleanup finds.
+  const remove = folder => files.remove(`${root}/${folder}`).catch(() => null);
 
   return {
-    pathOf: (folder, name) => `${home}/${folder}/${name}`,
-    list: () => files.list(home),
+    pathOf: (folder, name) => `${root}/${folder}/${name}`,
+    list: () => files.list(root),
     isUnfinished: folder => unfinished.has(folder),
     remove,
 
@@ -22,7 +21,7 @@ export function createFolders({ platform, server, user }) {
       const folder = platform.createId();
       unfinished.add(folder);
       try {
-        const bytes = await files.download(`${home}/${folder}`, parts, {
+        const bytes = await files.download(`${root}/${folder}`, parts, {
           signal,
           onProgress,
         });

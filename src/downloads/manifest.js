@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from '../storage/store.js';
-import { derivedFrom, openTable } from '../storage/table.js';
+import { derivedFrom } from '../storage/table.js';
 
 const isCollection = ({ key, trackIds }) => key && Array.isArray(trackIds);
 const isEntry = ({ track, state }) => track?.id && state;
@@ -14,17 +14,16 @@ const withTrack = (entry, track) =>
     : { ...entry, track };
 
 /**
- * What this listener keeps on the device. A collection is a wish: an album, a playlist, one
- * track, the offline wave. An entry is one track's download, and lasts while any collection lists it.
+ * What this listener keeps on the device. A collection is what they asked for: an album, a playlist,
+ * one track, the offline wave. An entry is one track's download, and lasts while any collection lists it.
  *
  * collection = { key, kind, id, name, artworkUrl, trackIds, leftOutIds, addedAtMs }
  * entry = { track, addedAtMs, order, state: queued | failed | done, … }, and when
  *   failed: { reason, failures, retryAtMs }; done: { folder, fileNames, bytes, quality, isOutdated }
  */
-export function createHoldings(listener) {
-  const { clock } = listener.platform;
-  const collections = openTable(listener, 'collections-1', isCollection);
-  const entries = openTable(listener, 'downloads-1', isEntry);
+export function createManifest({ clock, tables }) {
+  const collections = tables.inMemory('collections-1', isCollection);
+  const entries = tables.inMemory('downloads-1', isEntry);
 
   const idsListedBy = wanted =>
     derivedFrom(
@@ -43,22 +42,22 @@ export function createHoldings(listener) {
   const chosenIds = idsListedBy(({ kind }) => kind !== 'wave');
 
   const knownFolders = new Map();
-  const stockChanges = createStore(0);
-  const noteStockChange = () => stockChanges.update(count => count + 1);
-  collections.subscribe(noteStockChange);
+  const fileChanges = createStore(0);
+  const noteFileChange = () => fileChanges.update(count => count + 1);
+  collections.subscribe(noteFileChange);
   entries.subscribe(ids => {
-    const turned = ids.filter(
+    const changed = ids.filter(
       id => entries.get(id)?.folder !== knownFolders.get(id),
     );
-    turned.forEach(id => knownFolders.set(id, entries.get(id)?.folder));
-    if (turned.length > 0) {
-      noteStockChange();
+    changed.forEach(id => knownFolders.set(id, entries.get(id)?.folder));
+    if (changed.length > 0) {
+      noteFileChange();
     }
   });
 
   return {
     /** For files that come or go, and not for each like or failure. */
-    watchStock: stockChanges.subscribe,
+    onFilesChange: fileChanges.subscribe,
     collections,
     entries,
     listedIds,
@@ -70,7 +69,7 @@ export function createHoldings(listener) {
 
     /** Saves a collection, queues those of `tracks` that are new, and updates the others' details. */
     keep(collection, tracks = []) {
-      // The collection goes first, since an entry that nothing lists may be tidied away.
+      // The collection goes first, since an entry that nothing lists may be deleted.
       if (!isEqual(collection, collections.get(collection.key))) {
         collections.change([[collection.key, collection]]);
       }

@@ -17,9 +17,26 @@ export function playContext({ album, artist }) {
 }
 
 /** What a listener can do with a subject: a `{ track }`, an `{ album }` or an `{ artist }`. */
-export function createLibrary(listener) {
-  const { platform, storage, player, likes, reachability, toasts } = listener;
-  const source = createSource(listener);
+export function createLibrary({
+  platform,
+  api,
+  queryClient,
+  storage,
+  reachability,
+  outbox,
+  likes,
+  downloads,
+  player,
+  toasts,
+}) {
+  const source = createSource({
+    api,
+    queryClient,
+    reachability,
+    outbox,
+    likes,
+    downloads,
+  });
   const lists = createPagedFeed({
     random: platform.random,
     player,

@@ -1,10 +1,10 @@
 import { isUnreachable } from '../api/ApiError.js';
 import { createEvents } from '../storage/events.js';
-import { ownerPath } from '../storage/table.js';
+import { deletions } from '../storage/table.js';
 
 const BATCH_SIZE = 200;
 const RETRY_MS = 30_000;
-const PLACE_DIGITS = 15;
+const SEQUENCE_DIGITS = 15;
 const REFUSING_STATUSES = [400, 413, 422];
 
 // A Wi-Fi login page may answer with these too, but then it counts as unreachable.
@@ -33,45 +33,52 @@ async function deliver(api, events) {
 }
 
 /**
- * Play events wait here, saved, until the server has them. Each is a row of its own,
- * so recording one never reads or rewrites the rest, or those of another tab.
+ * Listening events, such as skips and likes, wait here, saved, until the server has them. Each is
+ * a row of its own, so recording one never reads or rewrites the rest, or those of another tab.
  */
-export function createOutbox(listener) {
-  const { platform, api, storage, reachability, toasts, signal } = listener;
-  const { records, clock } = platform;
-  const table = `${ownerPath(listener.server.get().id, listener.user.id)}/events-1`;
-  const news = createEvents();
+export function createOutbox({
+  platform,
+  api,
+  storage,
+  tables,
+  reachability,
+  toasts,
+  signal,
+}) {
+  const { clock } = platform;
+  const table = tables.onDisk('events-1');
+  const emitter = createEvents();
   // What a full device could not save is still sent, if the app stays open.
   const unsaved = new Map();
-  let lastPlace = 0;
+  let lastSequence = 0;
   let flushing = Promise.resolve();
   let isFlushQueued = false;
   let cancelRetry;
 
-  /** The first of `count` new places. They rise with every event of any tab, even where the clock is set back. */
-  function takePlaces(count) {
+  /** The first of `count` new sequence numbers. They rise with every event of any tab, even where the clock is set back. */
+  function nextSequence(count) {
     const before = Math.max(
-      lastPlace,
+      lastSequence,
       Number(storage.read('outbox-place')) || 0,
     );
     const first = Math.max(Math.floor(clock.now()), before + 1);
-    lastPlace = first + count - 1;
-    storage.write('outbox-place', lastPlace);
+    lastSequence = first + count - 1;
+    storage.write('outbox-place', lastSequence);
     return first;
   }
 
-  function rowOf({ positionMs = 0, atMs = clock.now(), ...fields }, place) {
+  function rowOf({ positionMs = 0, atMs = clock.now(), ...fields }, sequence) {
     const id = platform.createId();
-    const key = `${String(place).padStart(PLACE_DIGITS, '0')}-${id.slice(-8)}`;
+    const key = `${String(sequence).padStart(SEQUENCE_DIGITS, '0')}-${id.slice(-8)}`;
     const at = new Date(atMs).toISOString();
     return [key, { id, ...fields, positionMs: Math.round(positionMs), at }];
   }
 
-  /** Returns the first event's place in the order of sending. The others follow it, one apart. */
+  /** Returns the first event's sequence number. The others follow it, one apart. */
   function recordAll(events) {
-    const first = takePlaces(events.length);
+    const first = nextSequence(events.length);
     const rows = events.map((event, index) => rowOf(event, first + index));
-    records.write(table, rows).catch(() => {
+    table.write(rows).catch(() => {
       rows.forEach(([key, event]) => unsaved.set(key, event));
       toasts.show({ text: 'errors:storage_full' });
       flush();
@@ -81,7 +88,7 @@ export function createOutbox(listener) {
   }
 
   async function oldestWaiting() {
-    const saved = await records.read(table, BATCH_SIZE).catch(() => []);
+    const saved = await table.read(BATCH_SIZE).catch(() => []);
     return [...saved, ...unsaved]
       .sort(([first], [second]) => (first < second ? -1 : 1))
       .slice(0, BATCH_SIZE);
@@ -100,11 +107,8 @@ export function createOutbox(listener) {
       if (!signal.aborted) {
         storage.write('outbox-delivered', parseInt(batch.at(-1)[0], 10));
         batch.forEach(([key]) => unsaved.delete(key));
-        news.emit('delivered', events);
-        await records.write(
-          table,
-          batch.map(([key]) => [key, null]),
-        );
+        emitter.emit('delivered', events);
+        await table.write(deletions(batch.map(([key]) => key)));
       }
     }
   }
@@ -131,9 +135,9 @@ export function createOutbox(listener) {
 
   return {
     flush,
-    /** The place of the last event that the server is known to have. */
-    deliveredPlace: () => Number(storage.read('outbox-delivered')) || 0,
-    onDelivered: handler => news.on('delivered', handler),
+    /** The sequence number of the last event that the server is known to have. */
+    deliveredSequence: () => Number(storage.read('outbox-delivered')) || 0,
+    onDelivered: handler => emitter.on('delivered', handler),
     record: event => recordAll([event]),
     recordAll,
   };

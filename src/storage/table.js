@@ -7,16 +7,7 @@ const safeName = id =>
 /** The folder of files, and the prefix of tables, for a server or for one user of it. */
 export const ownerPath = (...ids) => ids.map(safeName).join('/');
 
-/**
- * One table of `platform.records`, held in memory and kept in step with other tabs. It is
- * empty until `loaded` resolves, with false if the device could not read it.
- */
-export function openTable(
-  { platform: { records }, server, user, toasts, signal },
-  name,
-  isValid,
-) {
-  const table = `${ownerPath(server.get().id, user.id)}/${name}`;
+function loadTable({ records, table, isValid, toasts, signal }) {
   const rows = new Map();
   const changedKeys = createStore([]);
   let changedWhileLoading = new Set();
@@ -63,6 +54,26 @@ export function openTable(
     },
   };
 }
+
+/** One user's tables in `platform.records`. */
+export function openTables({ platform, serverId, user, toasts, signal }) {
+  const { records } = platform;
+  const path = ownerPath(serverId, user.id);
+  return {
+    path,
+    /** Kept in step with other tabs. It is empty until `loaded` resolves, with false if the device could not read it. */
+    inMemory: (name, isValid) =>
+      loadTable({ records, table: `${path}/${name}`, isValid, toasts, signal }),
+    onDisk: name => ({
+      get: key => records.get(`${path}/${name}`, key),
+      read: limit => records.read(`${path}/${name}`, limit),
+      write: changes => records.write(`${path}/${name}`, changes),
+    }),
+  };
+}
+
+/** The changes that delete these rows of a table. */
+export const deletions = keys => keys.map(key => [key, null]);
 
 /** Returns a function that gives `compute()`, worked out again only after one of `tables` changes. */
 export function derivedFrom(tables, compute) {

@@ -6,7 +6,7 @@ const UNSCORED = { score: 0.3, feel: {} };
 
 /** The wave without a server, drawn from what is on the device. */
 export const createOfflineWave = ({ platform, downloads }) => ({
-  async draw(wish) {
+  async draw({ settings, count, recent }) {
     await downloads.ready;
     const picks = downloads.collectionOf(WAVE)?.picks ?? {};
     const playable = downloads.playable.get();
@@ -15,7 +15,7 @@ export const createOfflineWave = ({ platform, downloads }) => ({
     const tracks = picked.length >= WAVE_BATCH_SIZE ? picked : playable;
     return pickOffline(
       tracks.map(track => ({ track, ...(picks[track.id] ?? UNSCORED) })),
-      { ...wish, random: platform.random },
+      { settings, count, recent, random: platform.random },
     );
   },
 });

@@ -1,8 +1,8 @@
 export const playingWave = ({ feed }) =>
   feed?.kind === 'wave' ? feed.state : null;
 
-/** Replaces a playing wave's tail when there is news for it, and says when the wave has widened. */
-export function followListener({ player, outbox, reachability, toasts }) {
+/** Replaces a playing wave's upcoming tracks when they are out of date, and says when the wave has widened. */
+export function watchPlayingWave({ player, outbox, reachability, toasts }) {
   let widenedWaveId = null;
 
   function replaceTail(options) {

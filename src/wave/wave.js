@@ -5,8 +5,9 @@ import {
 import { isUnreachable } from '../api/ApiError.js';
 import { markWaveStarted, requestWave } from './waveApi.js';
 import { createStore } from '../storage/store.js';
-import { followListener } from './playingWave.js';
+import { watchPlayingWave } from './playingWave.js';
 import { createKeepOuts } from './keepOuts.js';
+import { createOfflineWave } from './offlineWave.js';
 import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
 
 const PREPARED_KEY = ['listening', 'prepared-wave'];
@@ -18,18 +19,27 @@ const isValid = settings =>
   );
 
 /** The listener's wave: its settings, and the ways to start and steer it. */
-export function createWave(listener) {
-  const { api, queryClient, storage, player, outbox, reachability, toasts } =
-    listener;
+export function createWave({
+  platform,
+  api,
+  queryClient,
+  storage,
+  reachability,
+  outbox,
+  downloads,
+  player,
+  toasts,
+}) {
   const settings = storage.store('wave-settings', {
     version: 1,
     initial: DEFAULT_WAVE_SETTINGS,
     isValid,
   });
   const starting = createStore(false);
-  const feed = createWaveFeed(listener);
+  const offlineWave = createOfflineWave({ platform, downloads });
+  const feed = createWaveFeed({ api, outbox, reachability, offlineWave });
   player.registerFeed('wave', feed);
-  followListener(listener);
+  watchPlayingWave({ player, outbox, reachability, toasts });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),
   );
@@ -96,7 +106,8 @@ export function createWave(listener) {
   }
 
   return {
-    ...createKeepOuts(listener),
+    ...createKeepOuts({ api, queryClient, player, toasts }),
+    feed,
     settings,
     starting,
     preparedQuery,

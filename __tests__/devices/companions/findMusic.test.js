@@ -102,8 +102,8 @@ test('any words give music or a reason', () =>
     fc.asyncProperty(
       fc.string({ unit: 'grapheme', maxLength: 250, size: 'max' }),
       async words => {
-        const { kind, setback } = await findMusic(listener, words);
-        expect(kind ?? setback.text).toEqual(expect.any(String));
+        const { kind, failure } = await findMusic(listener, words);
+        expect(kind ?? failure.text).toEqual(expect.any(String));
       },
     ),
     { seed: 9, numRuns: 50 },

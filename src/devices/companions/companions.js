@@ -8,15 +8,22 @@ import { createSnapshot } from './snapshot.js';
  * Joins a phone's watch, widgets, voice, focus and links to the app.
  * Commands come in through one dispatcher, and one snapshot goes out.
  */
-export function createCompanions(services) {
-  const { onCommand, findWatch } = services.platform.companions;
-  const snapshot = createSnapshot(services);
-  const focus = createFocus(services);
-  const screens = createScreenRequests(services);
-  keepDisplayed(services.platform.companions, snapshot);
-  onCommand(createDispatcher({ ...services, snapshot, focus, screens }));
+export function createCompanions({
+  platform: { clock, companions },
+  account,
+  storage,
+  sheets,
+  toasts,
+}) {
+  const snapshot = createSnapshot({ clock, companions, account });
+  const focus = createFocus({ companions, account, storage });
+  const screens = createScreenRequests({ account, sheets });
+  keepDisplayed(companions, snapshot);
+  companions.onCommand(
+    createDispatcher({ account, toasts, snapshot, focus, screens }),
+  );
   return {
-    findWatch,
+    findWatch: companions.findWatch,
     requestedScreen: screens.requested,
     doNotDisturb: focus.doNotDisturb,
   };

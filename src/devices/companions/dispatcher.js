@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n/index.js';
 import { PLAYER_COMMANDS } from '../../playback/commands.js';
 import { readLink } from './links.js';
-import { createStarts } from './musicStarter.js';
+import { createMusicStarter } from './musicStarter.js';
 
-const wordsOf = ({ error, text, values }) =>
+const textOf = ({ error, text, values }) =>
   error
     ? i18n.t([`errors:${error.code}`, 'errors:unknown'], error.values)
     : i18n.t(text, values);
@@ -14,19 +14,24 @@ const entryOf = (table, name) => Object.hasOwn(table, name) && table[name];
  * Returns the function that takes every outside command. A command is `{ name }` with
  * more fields of text. The answer is empty, or the reason why nothing came of it.
  */
-export function createDispatcher(parts) {
-  const { account, toasts, snapshot, focus, screens } = parts;
-  const starts = createStarts(focus);
+export function createDispatcher({
+  account,
+  toasts,
+  snapshot,
+  focus,
+  screens,
+}) {
+  const starter = createMusicStarter(focus);
 
   const forListener = {
     play: listener =>
       listener.player.state.get().current
         ? PLAYER_COMMANDS.play(listener.player)
-        : starts.wave(listener, {}),
-    wave: starts.wave,
-    playWords: (listener, { words = '' }) => starts.words(listener, words),
+        : starter.wave(listener, {}),
+    wave: starter.wave,
+    playWords: (listener, { words = '' }) => starter.words(listener, words),
     pause({ player }) {
-      starts.callOff();
+      starter.cancel();
       PLAYER_COMMANDS.pause(player);
     },
     refused({ player }) {
@@ -48,16 +53,16 @@ export function createDispatcher(parts) {
     focus: focus.follow,
     async link({ url }) {
       const { wave, ...destination } = readLink(url);
-      const setback = wave && (await obey({ ...wave, name: 'wave' }));
-      if (!setback) {
+      const failure = wave && (await execute({ ...wave, name: 'wave' }));
+      if (!failure) {
         screens.open(destination);
       }
-      return setback;
+      return failure;
     },
   };
 
   /** Gives the toast that says what went wrong, if anything did. */
-  function obey(command) {
+  function execute(command) {
     const { name, value } = command;
     const listener = account.listener.get();
     const act = entryOf(forListener, name);
@@ -79,12 +84,12 @@ export function createDispatcher(parts) {
     // The command may be what launched the app.
     await account.restored;
     await account.listener.get()?.downloads.ready;
-    const setback = await obey(command);
-    if (!setback) {
+    const failure = await execute(command);
+    if (!failure) {
       return '';
     }
-    const reason = wordsOf(setback);
-    toasts.current.set(setback);
+    const reason = textOf(failure);
+    toasts.current.set(failure);
     snapshot.say(reason);
     return reason;
   };

@@ -1,6 +1,6 @@
 import { tidyCode } from '../../../protocol/accounts.js';
 import { readServerAddress } from '../../account/serverAddress.js';
-import { feelIn } from './moodAndActivity.js';
+import { moodAndActivityIn } from './moodAndActivity.js';
 
 const LINK = /^woodnote:\/\/([\w-]+)(?:\/([\w-]*))?\/?(?:\?([^#]*))?(?:#|$)/i;
 const LINK_MAX_CHARS = 2000;
@@ -19,7 +19,10 @@ function plainAddress(given) {
 const PLACES = new Map(
   Object.entries({
     'now-playing': () => ({ screen: NOW_PLAYING }),
-    wave: ({ query }) => ({ wave: feelIn(query), screen: NOW_PLAYING }),
+    wave: ({ query }) => ({
+      wave: moodAndActivityIn(query),
+      screen: NOW_PLAYING,
+    }),
     party: ({ code, address }) => ({
       screen: { name: 'Party', params: { code } },
       address,

@@ -6,11 +6,14 @@ import {
 } from '../../../protocol/wave.js';
 
 /** The wave settings that can be chosen from outside the app. */
-export const FEEL_SETTINGS = ['mood', 'activity'];
-export const NO_FEEL = pick(DEFAULT_WAVE_SETTINGS, FEEL_SETTINGS);
+export const MOOD_AND_ACTIVITY = ['mood', 'activity'];
+export const ANY_MOOD_AND_ACTIVITY = pick(
+  DEFAULT_WAVE_SETTINGS,
+  MOOD_AND_ACTIVITY,
+);
 
 /** The mood and activity among `fields`, where the wave knows them. */
-export const feelIn = fields =>
-  pickBy(pick(fields, FEEL_SETTINGS), (value, name) =>
+export const moodAndActivityIn = fields =>
+  pickBy(pick(fields, MOOD_AND_ACTIVITY), (value, name) =>
     WAVE_SETTING_VALUES[name].includes(value),
   );

@@ -1,5 +1,5 @@
 import isEmpty from 'lodash/isEmpty.js';
-import { NO_FEEL, feelIn } from './moodAndActivity.js';
+import { ANY_MOOD_AND_ACTIVITY, moodAndActivityIn } from './moodAndActivity.js';
 import { findMusic } from './voice/findMusic.js';
 
 const LIKED_CONTEXT = { kind: 'library', nameKeys: ['library:liked.title'] };
@@ -7,7 +7,7 @@ const LIKED_CONTEXT = { kind: 'library', nameKeys: ['library:liked.title'] };
 const PLAY = {
   // A mood that is asked for must not be at odds with a saved activity.
   wave: ({ wave }, feel) =>
-    wave.start(isEmpty(feel) ? {} : { ...NO_FEEL, ...feel }),
+    wave.start(isEmpty(feel) ? {} : { ...ANY_MOOD_AND_ACTIVITY, ...feel }),
   track: ({ library }, track) => library.play({ track }),
   album: ({ library }, album, shuffle) => library.play({ album }, { shuffle }),
   artist: ({ library }, artist) => library.play({ artist }, { shuffle: true }),
@@ -23,20 +23,20 @@ const PLAY = {
 };
 
 /**
- * Starts music for someone who is not looking at the app. The latest wish wins,
+ * Starts music for someone who is not looking at the app. The latest request wins,
  * and each start resolves with the toast that says why it failed, if it did.
  */
-export function createStarts(focus) {
+export function createMusicStarter(focus) {
   let latest = null;
 
   async function start(listener, find) {
     const { player, toasts, signal } = listener;
-    const wish = {};
-    latest = wish;
+    const request = {};
+    latest = request;
     await focus.catchUp();
-    const { kind, item, shuffle, setback } = await find();
-    if (setback || latest !== wish || signal.aborted) {
-      return setback;
+    const { kind, item, shuffle, failure } = await find();
+    if (failure || latest !== request || signal.aborted) {
+      return failure;
     }
     const toastBefore = toasts.current.get();
     const { queueId } = player.state.get();
@@ -55,11 +55,14 @@ export function createStarts(focus) {
 
   return {
     wave: (listener, fields) =>
-      attempt(listener, () => ({ kind: 'wave', item: feelIn(fields) })),
+      attempt(listener, () => ({
+        kind: 'wave',
+        item: moodAndActivityIn(fields),
+      })),
     words: (listener, words) =>
       attempt(listener, () => findMusic(listener, words)),
     /** Whatever is still on its way will not sound. */
-    callOff() {
+    cancel() {
       latest = null;
     },
   };

@@ -49,7 +49,7 @@ function describe(listener, displays) {
  * What is playing, for displays outside the app: a store of `describe`'s fields,
  * with the `positionMs` that had been reached at the time `atMs`.
  */
-export function createSnapshot({ platform: { clock, companions }, account }) {
+export function createSnapshot({ clock, companions, account }) {
   const store = createStore(null);
   let subscriptions = [];
   let notice = null;

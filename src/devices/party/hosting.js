@@ -1,7 +1,7 @@
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
 import { reportPlaying } from './partyApi.js';
 import { upcoming } from '../../playback/queue.js';
-import { createWaveFeed, newFeedState } from '../../wave/waveFeed.js';
+import { newFeedState } from '../../wave/waveFeed.js';
 
 const FILLER_SETTINGS = { ...DEFAULT_WAVE_SETTINGS, activity: 'party' };
 
@@ -12,16 +12,13 @@ const wasAdded = ({ id }, items = []) =>
   items.some(item => item.partyEntryId && item.track.id === id);
 
 /** The host's wave, with nothing that would tie its plays to a wave or rename the queue. */
-function createFiller(listener) {
-  const wave = createWaveFeed(listener);
-  return {
-    async more(before, options) {
-      const { tracks, state } = await wave.more(before, options);
-      const unheard = tracks.filter(track => !wasAdded(track, options?.queued));
-      return { tracks: unheard.length > 0 ? unheard : tracks, state };
-    },
-  };
-}
+const createFiller = waveFeed => ({
+  async more(before, options) {
+    const { tracks, state } = await waveFeed.more(before, options);
+    const unheard = tracks.filter(track => !wasAdded(track, options?.queued));
+    return { tracks: unheard.length > 0 ? unheard : tracks, state };
+  },
+});
 
 /** The leading entries of the queue as the player's items, but for those that it has reached. */
 function itemsToLineUp({ queue, tracks }, reachedIds = []) {
@@ -36,9 +33,16 @@ function itemsToLineUp({ queue, tracks }, reachedIds = []) {
 }
 
 /** On the device that hosts a party: plays its queue, and tells the server how far it has got. */
-export function createHosting(listener, { state, call }) {
-  const { player, session, messages, reachability, signal } = listener;
-  const filler = createFiller(listener);
+export function createHosting({
+  party: { state, call },
+  session,
+  messages,
+  online,
+  player,
+  waveFeed,
+  signal,
+}) {
+  const filler = createFiller(waveFeed);
   let reportedItem = null;
   let lastReport = Promise.resolve();
   // With nothing at all to play, the queue that the first added track is to replace.
@@ -80,7 +84,7 @@ export function createHosting(listener, { state, call }) {
     player.lineUp(itemsToLineUp(party, reachedIds));
     avoidRepeats();
     // A second tab restores the same queue, paused and behind, and must not speak for it.
-    if (current !== reportedItem && wantsSound && reachability.online.get()) {
+    if (current !== reportedItem && wantsSound && online.get()) {
       report(current, reachedIds);
     }
   }
@@ -126,7 +130,7 @@ export function createHosting(listener, { state, call }) {
 
   player.registerFeed('party', filler);
   state.subscribe(keepInStep);
-  reachability.online.subscribe(keepInStep);
+  online.subscribe(keepInStep);
   player.state.subscribe((now, before) => {
     if (
       now.current !== before.current ||

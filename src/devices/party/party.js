@@ -3,10 +3,29 @@ import { createHosting } from './hosting.js';
 import { createPartyState } from './partyState.js';
 
 /** The party that the listener hosts or has joined. Whatever shows no toast of its own rejects on failure. */
-export function createParty(listener) {
-  const { api, player, toasts } = listener;
-  const { state, call, take } = createPartyState(listener);
-  const hosting = createHosting(listener, { state, call });
+export function createParty({
+  platform,
+  api,
+  session,
+  messages,
+  reachability,
+  player,
+  waveFeed,
+  toasts,
+  signal,
+}) {
+  const { online } = reachability;
+  const party = createPartyState({ platform, api, messages, online, signal });
+  const { state, call } = party;
+  const hosting = createHosting({
+    party,
+    session,
+    messages,
+    online,
+    player,
+    waveFeed,
+    signal,
+  });
   let isLeaving = false;
 
   state.subscribe((now, before) => {
@@ -24,7 +43,7 @@ export function createParty(listener) {
 
     async host() {
       const isWanted = player.expectMusic();
-      take(await requests.hostParty(api));
+      party.update(await requests.hostParty(api));
       if (isWanted()) {
         await hosting.play();
       }

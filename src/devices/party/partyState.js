@@ -7,20 +7,14 @@ const POLL_MS = 3000;
  * The listener's party: undefined until known, and null without one. The socket keeps it
  * current; where that cannot connect, asking again and again does.
  */
-export function createPartyState({
-  platform,
-  api,
-  messages,
-  reachability,
-  signal,
-}) {
+export function createPartyState({ platform, api, messages, online, signal }) {
   const state = createStore(undefined);
   let updates = 0;
   let latestUpdate = 0;
   let cancelPoll;
 
-  /** Returns the function that takes in news, unless fresher news has come since. */
-  function expectNews() {
+  /** Returns the function that applies an update, unless a newer one has come since. */
+  function expectUpdate() {
     updates += 1;
     const own = updates;
     return ({ party }) => {
@@ -31,11 +25,12 @@ export function createPartyState({
     };
   }
 
-  /** Makes one of the calls of api/party.js. */
-  const call = (request, ...given) => request(api, ...given).then(expectNews());
+  /** Makes one of the calls of partyApi.js. */
+  const call = (request, ...given) =>
+    request(api, ...given).then(expectUpdate());
 
   async function poll() {
-    if (reachability.online.get()) {
+    if (online.get()) {
       await call(fetchParty).catch(() => undefined);
     }
     planPoll();
@@ -48,13 +43,13 @@ export function createPartyState({
     }
   }
 
-  const take = news => expectNews()(news);
-  messages.on('party', take);
+  const update = message => expectUpdate()(message);
+  messages.on('party', update);
   state.subscribe(planPoll);
   const unsubscribe = messages.connected.subscribe(planPoll);
   signal.addEventListener('abort', () => {
     unsubscribe();
     cancelPoll?.();
   });
-  return { state, call, take };
+  return { state, call, update };
 }

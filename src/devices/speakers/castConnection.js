@@ -1,4 +1,4 @@
-import { readCast, sendWish } from './speakersApi.js';
+import { readCast, updateCast } from './speakersApi.js';
 
 const ASK_EVERY_MS = { closely: 250, usually: 1000 };
 /** A command that cannot be delivered for this long ends the cast. Mere silence does not: the speaker plays on. */
@@ -6,22 +6,22 @@ const UNDELIVERED_MAX_MS = 6000;
 const COMMANDS = ['load', 'seek', 'sound', 'volume'];
 
 /**
- * Keeps the server told of the wish for a cast, and fetches its reports, one request at a time.
+ * Sends the server the desired state of a cast, and fetches its reports, one request at a time.
  * `onLost` is called with `takenOver` or `unreachable`.
  */
-export function openCastLine(
-  { platform: { clock }, api, player },
+export function openCastConnection(
+  { clock, api, sleep },
   { cast, onReport, onLost },
 ) {
-  let { wish } = cast;
-  let deliveredRevision = wish.revision;
+  let desired = cast.wish;
+  let deliveredRevision = desired.revision;
   let failingSince = null;
   let isBusy = false;
   let isClosed = false;
   let cancelWait;
 
   const revisionOf = names =>
-    Math.max(...names.map(name => wish[name]?.revision ?? 0));
+    Math.max(...names.map(name => desired[name]?.revision ?? 0));
 
   function waitThenExchange(waitMs) {
     cancelWait?.();
@@ -30,19 +30,19 @@ export function openCastLine(
 
   // The phone is likely asleep when the sleep timer runs out, so the server keeps it too.
   function withSleepTimer(fields) {
-    const endsAt = player.sleep.state.get()?.endsAt;
+    const endsAt = sleep.state.get()?.endsAt;
     return endsAt
       ? { ...fields, pauseInMs: Math.max(0, Math.round(endsAt - clock.now())) }
       : fields;
   }
 
-  function hear(report, sentRevision) {
+  function onAnswer(report, sentRevision) {
     deliveredRevision = sentRevision;
     failingSince = null;
     onReport(report);
     const isSettled =
-      report.revision === wish.revision && report.state !== 'loading';
-    if (deliveredRevision < wish.revision) {
+      report.revision === desired.revision && report.state !== 'loading';
+    if (deliveredRevision < desired.revision) {
       exchange();
     } else {
       waitThenExchange(isSettled ? ASK_EVERY_MS.usually : ASK_EVERY_MS.closely);
@@ -69,11 +69,11 @@ export function openCastLine(
     if (isBusy || isClosed) {
       return;
     }
-    const { revision } = wish;
-    const hasNews = deliveredRevision < revision;
-    const sentAt = hasNews ? clock.now() : null;
-    const request = hasNews
-      ? sendWish(api, cast.id, withSleepTimer(wish))
+    const { revision } = desired;
+    const hasChanges = deliveredRevision < revision;
+    const sentAt = hasChanges ? clock.now() : null;
+    const request = hasChanges
+      ? updateCast(api, cast.id, withSleepTimer(desired))
       : readCast(api, cast.id);
     isBusy = true;
     const [{ value: report, reason: error }] = await Promise.allSettled([
@@ -81,26 +81,26 @@ export function openCastLine(
     ]);
     isBusy = false;
     if (!isClosed) {
-      report ? hear(report, revision) : fail(error, sentAt);
+      report ? onAnswer(report, revision) : fail(error, sentAt);
     }
   }
 
   function change(fields) {
-    wish = { ...wish, ...fields, revision: wish.revision + 1 };
+    desired = { ...desired, ...fields, revision: desired.revision + 1 };
     // One tap makes several changes, which travel together.
     Promise.resolve().then(exchange);
   }
 
-  const stopWatchingSleep = player.sleep.state.subscribe(() => change({}));
+  const stopWatchingSleep = sleep.state.subscribe(() => change({}));
   change({});
 
   return {
-    wish: () => wish,
+    desired: () => desired,
     /** When the latest of these commands was given. */
     revisionOf,
     change,
     command: (name, fields) =>
-      change({ [name]: { ...fields, revision: wish.revision + 1 } }),
+      change({ [name]: { ...fields, revision: desired.revision + 1 } }),
     close() {
       isClosed = true;
       cancelWait?.();

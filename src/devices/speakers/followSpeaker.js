@@ -6,16 +6,16 @@ const RESUMES_WITHIN_MS = 30_000;
 
 /**
  * Turns the server's reports into engine events. After a sleep, one report covers many tracks,
- * and the player is led through each in turn. `programme` is `{ current, next, index, wantsSound }`.
+ * and the player is led through each in turn. `playback` is `{ current, next, index, wantsSound }`.
  */
-export function followSpeaker({ clock, line, programme, emit }) {
-  let heardAt = clock.now();
+export function followSpeaker({ clock, connection, playback, emit }) {
+  let reportedAt = clock.now();
   let cancelTick;
-  const isOutOfTouch = () => clock.now() - heardAt > OUT_OF_TOUCH_MS;
+  const isOutOfTouch = () => clock.now() - reportedAt > OUT_OF_TOUCH_MS;
   const stopTicking = () => cancelTick?.();
 
   function showPosition(positionMs) {
-    const { key, durationMs } = programme.current;
+    const { key, durationMs } = playback.current;
     emit('progress', {
       key,
       positionMs: Math.min(positionMs, durationMs),
@@ -28,14 +28,14 @@ export function followSpeaker({ clock, line, programme, emit }) {
     cancelTick = clock.after(TICK_MS, () => {
       if (!isOutOfTouch()) {
         tickFrom(positionMs);
-        showPosition(positionMs + clock.now() - heardAt);
+        showPosition(positionMs + clock.now() - reportedAt);
       }
     });
   }
 
   function advance({ positionMs }) {
-    const { current, next, index } = programme;
-    Object.assign(programme, { current: next, next: null, index: index + 1 });
+    const { current, next, index } = playback;
+    Object.assign(playback, { current: next, next: null, index: index + 1 });
     emit('advanced', {
       fromKey: current.key,
       toKey: next.key,
@@ -45,7 +45,7 @@ export function followSpeaker({ clock, line, programme, emit }) {
   }
 
   function finish({ outcome, positionMs }, goesOn) {
-    const { key } = programme.current;
+    const { key } = playback.current;
     if (!goesOn) {
       emit('state', { key, state: 'paused' });
     }
@@ -61,17 +61,17 @@ export function followSpeaker({ clock, line, programme, emit }) {
 
   // Any event may make the player give a new command, which outdates the rest of the report.
   const covers = (report, commands) =>
-    programme.current && report.revision >= line.revisionOf(commands);
+    playback.current && report.revision >= connection.revisionOf(commands);
 
   function follow(report) {
     const playAt = offset =>
-      report.plays.find(({ index }) => index === programme.index + offset);
+      report.plays.find(({ index }) => index === playback.index + offset);
     const [play, following] = [playAt(0), playAt(1)];
     if (!play || !covers(report, ['load', 'seek'])) {
       return;
     }
     showPosition(play.positionMs);
-    if (following && following.trackId === programme.next?.trackId) {
+    if (following && following.trackId === playback.next?.trackId) {
       advance(play);
       follow(report);
     } else if (covers(report, ['sound'])) {
@@ -85,22 +85,22 @@ export function followSpeaker({ clock, line, programme, emit }) {
       const wasSounding = following
         ? state !== 'paused'
         : silentMs < RESUMES_WITHIN_MS;
-      finish(play, wasSounding && programme.wantsSound);
+      finish(play, wasSounding && playback.wantsSound);
       return;
     }
-    programme.wantsSound = state !== 'paused';
+    playback.wantsSound = state !== 'paused';
     if (state === 'playing') {
       tickFrom(play.positionMs);
     }
-    emit('state', { key: programme.current.key, state });
+    emit('state', { key: playback.current.key, state });
   }
 
   return {
     isOutOfTouch,
     stopTicking,
-    hear(report) {
+    onReport(report) {
       stopTicking();
-      heardAt = clock.now();
+      reportedAt = clock.now();
       follow(report);
     },
   };

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import { CAST_TRACKS_MAX } from '../../../protocol/speakers.js';
 import { createEvents } from '../../storage/events.js';
-import { openCastLine } from './castConnection.js';
+import { openCastConnection } from './castConnection.js';
 import { followSpeaker } from './followSpeaker.js';
 import { createSpeakerVolume } from './speakerVolume.js';
 
@@ -9,26 +9,31 @@ const NO_EFFECTS = { overlap: false, tempo: false, eq: false, spatial: false };
 
 /**
  * An audio engine whose sound comes from a speaker that the server drives. With `rejoins`, the
- * first `load` names what is already playing there. `onOver` is told why the cast has ended.
+ * first `load` names what is already playing there. `onOver` is sent why the cast has ended.
  */
-export function createSpeakerEngine(listener, { cast, rejoins, onOver }) {
-  const { clock } = listener.platform;
+export function createSpeakerEngine(
+  { clock, api, sleep },
+  { cast, rejoins, onOver },
+) {
   const { on, emit } = createEvents();
-  const programme = {
+  const playback = {
     current: null,
     next: null,
     later: [],
     index: cast.wish.fromIndex,
     wantsSound: false,
   };
-  const line = openCastLine(listener, { cast, onReport, onLost: onOver });
-  const volume = createSpeakerVolume(line);
-  const follower = followSpeaker({ clock, line, programme, emit });
+  const connection = openCastConnection(
+    { clock, api, sleep },
+    { cast, onReport, onLost: onOver },
+  );
+  const volume = createSpeakerVolume(connection);
+  const follower = followSpeaker({ clock, connection, playback, emit });
   let isRejoining = rejoins;
 
   function onReport(report) {
-    volume.hear(report);
-    follower.hear(report);
+    volume.onReport(report);
+    follower.onReport(report);
     if (report.ending) {
       onOver(report.ending);
     } else {
@@ -42,26 +47,26 @@ export function createSpeakerEngine(listener, { cast, rejoins, onOver }) {
       next,
       later,
       index: fromIndex,
-    } = Object.assign(programme, changes);
+    } = Object.assign(playback, changes);
     const trackIds = (current && next ? [current, next, ...later] : [current])
       .filter(Boolean)
       .map(item => item.trackId);
-    const told = line.wish();
-    if (fromIndex !== told.fromIndex || !isEqual(trackIds, told.trackIds)) {
-      line.change({ fromIndex, trackIds });
+    const sent = connection.desired();
+    if (fromIndex !== sent.fromIndex || !isEqual(trackIds, sent.trackIds)) {
+      connection.change({ fromIndex, trackIds });
     }
   }
 
   function command(name, fields) {
     follower.stopTicking();
-    line.command(name, fields);
+    connection.command(name, fields);
   }
 
   function wantSound(wanted) {
-    programme.wantsSound = wanted;
+    playback.wantsSound = wanted;
     command('sound', { wanted });
     emit('state', {
-      key: programme.current?.key,
+      key: playback.current?.key,
       state: wanted ? 'loading' : 'paused',
     });
   }
@@ -87,7 +92,7 @@ export function createSpeakerEngine(listener, { cast, rejoins, onOver }) {
     pause: () => wantSound(false),
     seek: positionMs =>
       command('seek', {
-        index: programme.index,
+        index: playback.index,
         positionMs: Math.round(positionMs),
       }),
     // This device's level, often the highest, must never reach an amplifier.
@@ -103,7 +108,7 @@ export function createSpeakerEngine(listener, { cast, rejoins, onOver }) {
     on,
     close() {
       follower.stopTicking();
-      line.close();
+      connection.close();
     },
   };
 }

@@ -4,7 +4,7 @@ import { createStore } from '../../storage/store.js';
 const NONE = { volume: 0, muted: false, isFixed: true };
 
 /** A speaker's own volume, in the form that `player.volume` follows. */
-export function createSpeakerVolume(line) {
+export function createSpeakerVolume(connection) {
   const { get, set, merge, subscribe } = createStore(NONE);
   return {
     get,
@@ -13,15 +13,18 @@ export function createSpeakerVolume(line) {
       if (!get().isFixed) {
         merge(fields);
         const { volume, muted } = get();
-        line.command('volume', { percent: Math.round(volume * 100), muted });
+        connection.command('volume', {
+          percent: Math.round(volume * 100),
+          muted,
+        });
       }
     },
-    hear({ revision, volume }) {
+    onReport({ revision, volume }) {
       const reported = volume
         ? { volume: volume.percent / 100, muted: volume.muted }
         : NONE;
       if (
-        revision >= line.revisionOf(['volume']) &&
+        revision >= connection.revisionOf(['volume']) &&
         !isEqual(reported, get())
       ) {
         set(reported);

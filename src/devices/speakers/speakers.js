@@ -4,9 +4,15 @@ import { createStore } from '../../storage/store.js';
 import { createSpeakerEngine } from './speakerEngine.js';
 
 /** Moves the player's sound between this device and a network speaker. `current` holds that speaker, or null. */
-export function createSpeakers(listener) {
-  const { platform, api, player, storage, reachability, toasts, signal } =
-    listener;
+export function createSpeakers({
+  platform,
+  api,
+  storage,
+  reachability,
+  player,
+  toasts,
+  signal,
+}) {
   const current = createStore(null);
   const saved = storage.store('cast', {
     version: 1,
@@ -19,13 +25,16 @@ export function createSpeakers(listener) {
   let engine = null;
 
   function attach(speaker, cast, { rejoins = false } = {}) {
-    engine = createSpeakerEngine(listener, { cast, rejoins, onOver: handBack });
+    engine = createSpeakerEngine(
+      { clock: platform.clock, api, sleep: player.sleep },
+      { cast, rejoins, onOver: onCastEnded },
+    );
     saved.set({ id: cast.id, speaker });
     player.switchEngine(engine, rejoins ? { play: true } : {});
     current.set(speaker);
   }
 
-  function letGo({ leaves = true } = {}) {
+  function disconnect({ leaves = true } = {}) {
     if (engine && leaves) {
       saved.merge({ isLeft: true });
       unsettled = saved.get();
@@ -37,13 +46,13 @@ export function createSpeakers(listener) {
 
   function playHere(options) {
     if (engine) {
-      letGo(options);
+      disconnect(options);
       player.switchEngine(platform.audio, options);
       current.set(null);
     }
   }
 
-  function handBack(reason) {
+  function onCastEnded(reason) {
     toasts.show({ text: `speakers:over.${reason}`, values: current.get() });
     playHere({ play: false, leaves: reason !== 'takenOver' });
   }
@@ -74,7 +83,7 @@ export function createSpeakers(listener) {
   }
 
   reachability.online.subscribe(isOnline => isOnline && settle());
-  signal.addEventListener('abort', () => engine && letGo());
+  signal.addEventListener('abort', () => engine && disconnect());
   settle();
 
   return {
@@ -85,7 +94,7 @@ export function createSpeakers(listener) {
     async playOn({ id, name }) {
       const cast = await beginCast(api, id);
       if (!signal.aborted) {
-        letGo();
+        disconnect();
         attach({ id, name }, cast);
       }
     },

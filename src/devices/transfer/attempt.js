@@ -15,10 +15,10 @@ export function createAttempt(signal) {
 }
 
 /** Calls `onOutcome` with what `device` reports of transfer `id`, or with `offline` if it leaves. */
-export const hearOutcomes = (messages, { id, device }, onOutcome) => [
+export const onOutcomes = (messages, { id, device }, onOutcome) => [
   messages.on(
     'transferOutcome',
-    news => news.id === id && onOutcome(news.outcome, news.from),
+    message => message.id === id && onOutcome(message.outcome, message.from),
   ),
   messages.on(
     'left',

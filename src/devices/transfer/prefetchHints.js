@@ -4,7 +4,7 @@ const HINT_EVERY_MS = 3000;
 const HINTS_MAX = 10;
 
 /** Lets a device fetch the sound before the music moves to it. Both functions return the one that stops them. */
-export function createHints({ platform, player, messages }) {
+export function createPrefetchHints({ platform, player, messages }) {
   const mayFetch = () => !platform.network.get().metered;
 
   function sendHint(address) {

@@ -1,13 +1,13 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
 import { answer, createAttempt } from './attempt.js';
-import { takeUp } from './resumePlayback.js';
+import { completeQueue, resumePlayback } from './resumePlayback.js';
 
 const NOTICES = { playing: 'devices:arrived', blocked: 'devices:blockedHere' };
 /** A sender that gives up at its last moment is heard here a little later. */
 const CANCELLABLE_MS = 2 * TRANSFER_WINDOW_MS;
 
 /** What the player's state says of the item that it was handed, or undefined while that is open. */
-function judge({ status, wantsSound, current }, handedId) {
+function outcomeOf({ status, wantsSound, current }, handedId) {
   if (status === 'playing' || status === 'blocked') {
     return status;
   }
@@ -18,8 +18,10 @@ function judge({ status, wantsSound, current }, handedId) {
  * Plays what another device hands over, and tells it how that went. If it goes
  * wrong, or the sender takes it back, the queue that was here before returns.
  */
-export function receive(listener, { id, from, playback, tracks }) {
-  const { platform, player, messages, toasts, signal } = listener;
+export function receive(
+  { id, from, playback, tracks },
+  { platform, api, messages, player, toasts, signal },
+) {
   const report = outcome => answer(messages, { id, from }, outcome);
   const before = player.snapshot();
   const { wantsSound: wasPlaying, context } = player.state.get();
@@ -28,8 +30,7 @@ export function receive(listener, { id, from, playback, tracks }) {
     report('hostingParty');
     return undefined;
   }
-  const fetchTheRest = takeUp(listener, { playback, tracks });
-  if (!fetchTheRest) {
+  if (!resumePlayback(player, playback, tracks)) {
     report('unplayable');
     return undefined;
   }
@@ -38,7 +39,7 @@ export function receive(listener, { id, from, playback, tracks }) {
   let hasSounded = false;
   let fetching;
 
-  function putBack() {
+  function restoreQueue() {
     attempt.end();
     if (!player.resumeFrom(before, { play: wasPlaying })) {
       // What the sender heard is still its own to record.
@@ -59,11 +60,12 @@ export function receive(listener, { id, from, playback, tracks }) {
     report(outcome);
     hasSounded = outcome === 'playing';
     if (hasSounded) {
-      fetching = fetchTheRest()?.then(() => (fetching = undefined));
+      const rest = completeQueue(playback, { platform, api, player, signal });
+      fetching = rest?.then(() => (fetching = undefined));
     } else {
       attempt.end();
       // Once the player has finished the move that it is in the middle of.
-      Promise.resolve().then(putBack);
+      Promise.resolve().then(restoreQueue);
     }
     if (outcome in NOTICES) {
       toasts.show({ text: NOTICES[outcome], values: { name: from.name } });
@@ -71,7 +73,7 @@ export function receive(listener, { id, from, playback, tracks }) {
   }
 
   function follow(state) {
-    const outcome = judge(state, playback.currentId);
+    const outcome = outcomeOf(state, playback.currentId);
     if (state.queueId !== queueId) {
       moveOn();
     } else if (outcome && !hasSounded) {
@@ -81,10 +83,16 @@ export function receive(listener, { id, from, playback, tracks }) {
 
   attempt.until(
     player.state.subscribe(follow),
-    messages.on('transferCancel', news => news.id === id && putBack()),
+    messages.on(
+      'transferCancel',
+      message => message.id === id && restoreQueue(),
+    ),
     // The sender may have taken the lost socket for a lost device.
     messages.on('welcome', () => hasSounded && report('playing')),
-    platform.clock.after(TRANSFER_WINDOW_MS, () => hasSounded || putBack()),
+    platform.clock.after(
+      TRANSFER_WINDOW_MS,
+      () => hasSounded || restoreQueue(),
+    ),
     platform.clock.after(CANCELLABLE_MS, attempt.end),
   );
   follow(player.state.get());

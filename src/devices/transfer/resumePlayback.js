@@ -3,9 +3,20 @@ import { lookUpTracks } from '../../library/libraryApi.js';
 import { retryDelayMs } from '../../playback/retry.js';
 import { unpackPlayback } from './packPlayback.js';
 
-/** Resolves after the first attempt, and keeps trying if that failed. */
-function fetchWholeQueue(listener, playback) {
-  const { platform, api, player, signal } = listener;
+const cameWhole = playback =>
+  nearItems(playback).length === playback.items.length;
+
+/** Starts on the tracks that came with a queue, so that a long one sounds as soon as a short one. False if it cannot be played. */
+export function resumePlayback(player, playback, tracks) {
+  // A feed would take the end of the part for the end of the queue.
+  const part = cameWhole(playback)
+    ? playback
+    : { ...playback, items: nearItems(playback), feed: null };
+  return player.resumeFrom(unpackPlayback(part, tracks));
+}
+
+/** Fetches the other tracks, if there are any. Resolves after the first attempt, and keeps trying if that failed. */
+export function completeQueue(playback, { platform, api, player, signal }) {
   const { queueId } = player.state.get();
   const isWanted = () =>
     !signal.aborted && player.state.get().queueId === queueId;
@@ -21,19 +32,5 @@ function fetchWholeQueue(listener, playback) {
       platform.clock.after(delayMs, () => attempt(failures + 1));
     }
   }
-  return attempt(0);
-}
-
-/**
- * Starts on the part of a queue whose tracks came with it, so that a long one sounds as soon as
- * a short one. Returns the function that fetches the rest, or null if it cannot be played.
- */
-export function takeUp(listener, { playback, tracks }) {
-  const items = nearItems(playback);
-  const isWhole = items.length === playback.items.length;
-  // A feed would take the end of the part for the end of the queue.
-  const part = isWhole ? playback : { ...playback, items, feed: null };
-  return listener.player.resumeFrom(unpackPlayback(part, tracks))
-    ? () => (isWhole ? undefined : fetchWholeQueue(listener, playback))
-    : null;
+  return cameWhole(playback) ? undefined : attempt(0);
 }

@@ -1,20 +1,35 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
-import { createAttempt, hearOutcomes, showOutcome } from './attempt.js';
-import { createCallOff } from './callOff.js';
+import { createAttempt, onOutcomes, showOutcome } from './attempt.js';
 import { packPlayback } from './packPlayback.js';
 
 /** Engines report their position at least this often. */
 const REPORT_AGE_MAX_MS = 1000;
 
+/**
+ * Returns the function that cancels a transfer. The message is lost while either
+ * device is between two sockets, and both would play, so it is sent again.
+ */
+function createCanceller(messages) {
+  let latest = null;
+
+  function cancel(id, address) {
+    latest = { type: 'transferCancel', id, to: address };
+    messages.send(latest);
+  }
+
+  messages.on('welcome', () => latest && messages.send(latest));
+  messages.on('transferOutcome', ({ id, from }) => {
+    if (id === latest?.id && from.address !== latest.to) {
+      cancel(id, from.address);
+    }
+  });
+  return cancel;
+}
+
 /** Returns the function that hands playback to a device, and takes it back should that fail. */
-export function createSender({
-  platform: { clock },
-  player,
-  messages,
-  toasts,
-  signal,
-}) {
-  const callOff = createCallOff(messages);
+export function createSender({ platform, messages, player, toasts, signal }) {
+  const { clock } = platform;
+  const cancel = createCanceller(messages);
   let reportedAt = clock.now();
   player.position.subscribe(() => {
     reportedAt = clock.now();
@@ -41,7 +56,7 @@ export function createSender({
 
     function giveUp() {
       attempt.end();
-      callOff(id, target.address);
+      cancel(id, target.address);
     }
 
     function takeBack(reason) {
@@ -54,7 +69,7 @@ export function createSender({
       showOutcome(toasts, reason, device);
     }
 
-    function hear(outcome, from) {
+    function onOutcome(outcome, from) {
       // A phone in a pocket can get messages while its timers stand still.
       const isSettled = isPlayingThere && clock.now() > closesAt;
       if (outcome === 'movedOn' || isSettled) {
@@ -79,7 +94,7 @@ export function createSender({
     });
     player.pause();
     attempt.until(
-      ...hearOutcomes(messages, { id, device: target }, hear),
+      ...onOutcomes(messages, { id, device: target }, onOutcome),
       clock.after(TRANSFER_WINDOW_MS, () =>
         isPlayingThere ? attempt.end() : takeBack('silent'),
       ),

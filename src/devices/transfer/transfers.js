@@ -1,7 +1,7 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
 import { createStore } from '../../storage/store.js';
-import { answer, createAttempt, hearOutcomes, showOutcome } from './attempt.js';
-import { createHints } from './prefetchHints.js';
+import { answer, createAttempt, onOutcomes, showOutcome } from './attempt.js';
+import { createPrefetchHints } from './prefetchHints.js';
 import { receive } from './receiving.js';
 import { createSender } from './sending.js';
 
@@ -14,9 +14,15 @@ export function reasonToStay({ current, context }) {
 }
 
 /** Moves playback between this device and the listener's others, one move at a time. */
-export function createTransfers(listener) {
-  const { platform, player, messages, toasts, signal } = listener;
-  const send = createSender(listener);
+export function createTransfers({
+  platform,
+  api,
+  messages,
+  player,
+  toasts,
+  signal,
+}) {
+  const send = createSender({ platform, messages, player, toasts, signal });
   // The address of the device that a move is waiting on.
   const awaited = createStore(null);
   // A device that was asleep answers late, when nobody expects music here any more.
@@ -63,10 +69,10 @@ export function createTransfers(listener) {
     player.unlock();
     messages.send({ type: 'transferRequest', id, to: device.address });
     attempt.until(
-      ...hearOutcomes(messages, { id, device }, fail),
+      ...onOutcomes(messages, { id, device }, fail),
       platform.clock.after(TRANSFER_WINDOW_MS, () => fail('silent')),
-      messages.on('transfer', news => {
-        if (news.id === id) {
+      messages.on('transfer', message => {
+        if (message.id === id) {
           onMoved();
           attempt.end();
         }
@@ -81,7 +87,14 @@ export function createTransfers(listener) {
     } else if (awaited.get() && transfer.id !== askedId) {
       answer(messages, transfer, 'busy');
     } else {
-      arrival = receive(listener, transfer);
+      arrival = receive(transfer, {
+        platform,
+        api,
+        messages,
+        player,
+        toasts,
+        signal,
+      });
     }
   });
   messages.on('transferRequest', ({ id, from }) => {
@@ -95,7 +108,7 @@ export function createTransfers(listener) {
 
   return {
     awaited,
-    ...createHints(listener),
+    ...createPrefetchHints({ platform, messages, player }),
     sendTo: async device =>
       !awaited.get() && handOver({ id: platform.createId(), device }),
     bringFrom: async device =>

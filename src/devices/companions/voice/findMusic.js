@@ -71,19 +71,19 @@ const firstMatch = (searches, kinds, matches) =>
     .find(({ item }) => item);
 
 const notFound = ({ reachability }, words) => ({
-  setback: {
+  failure: {
     text: `companions:${reachability.online.get() ? 'notFound' : 'notDownloaded'}`,
     values: { words },
   },
 });
 
 /**
- * The `{ kind, item, shuffle }` that spoken words ask for, or `{ setback }`.
+ * The `{ kind, item, shuffle }` that spoken words ask for, or `{ failure }`.
  * It looks on the server or, while that is out of reach, among the downloads.
  */
 export async function findMusic(listener, words) {
   if (words.length > SEARCH_MAX_CHARS) {
-    return { setback: { text: 'companions:tooLong' } };
+    return { failure: { text: 'companions:tooLong' } };
   }
   const { described, readings, shuffle } = readWords(words);
   if (described.isCertain) {
