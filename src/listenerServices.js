@@ -1,3 +1,5 @@
+import { librarySource } from './library/librarySource.js';
+import { refreshOnDelivery } from './listening/refreshQueries.js';
 import { openConnection } from './account/connection.js';
 import { persistQueries } from './api/persistQueries.js';
 import { watchDevices } from './devices/devices.js';
@@ -37,7 +39,8 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
-  const likes = createLikes({ platform, api, queryClient, tables, outbox });
+  const likes = createLikes({ platform, api, tables, outbox });
+  refreshOnDelivery({ outbox, queryClient });
   const downloads = createDownloads({
     platform,
     api,
@@ -77,13 +80,10 @@ export function createListenerServices(device, signIn) {
   });
   const library = createLibrary({
     platform,
-    api,
-    queryClient,
     storage,
     reachability,
-    outbox,
+    source: librarySource({ api, queryClient, reachability, likes, downloads }),
     likes,
-    downloads,
     player,
     toasts,
   });

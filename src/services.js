@@ -21,7 +21,7 @@ export function createServices(platform) {
     sheets,
     appearance: createAppearance(storage),
     // True while the TV layout shows.
-    tenFoot: createStore(false),
+    isTvLayout: createStore(false),
     soundSettings: createSoundSettings(storage),
   };
 

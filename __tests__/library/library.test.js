@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '../../protocol/server.js';
 import { createLibrary } from '../../src/library/library.js';
+import { librarySource } from '../../src/library/librarySource.js';
 import { createStore } from '../../src/storage/store.js';
 import { someTracks, startPlayer } from '../playback/support/testPlayer.js';
 
@@ -9,12 +10,12 @@ test('an artist with more tracks than a page holds is queued whole', async () =>
     artistId: '7',
   }));
   const rig = startPlayer();
-  const library = createLibrary({
+  const source = librarySource({
     ...rig,
     downloads: { tracks: createStore(tracks) },
     reachability: { online: createStore(false) },
-    outbox: { onDelivered() {} },
   });
+  const library = createLibrary({ ...rig, source });
   await library.addToQueue({ artist: { id: '7' } });
   expect(rig.player.state.get().items).toHaveLength(tracks.length);
 });

@@ -1,3 +1,4 @@
+import { onAbort } from '../storage/events.js';
 import { isUnreachable } from '../api/ApiError.js';
 import { createStore } from '../storage/store.js';
 
@@ -45,10 +46,7 @@ export function createReachability({
   const stopWatchingNetwork = network.subscribe(({ connected }) =>
     connected ? check() : online.set(false),
   );
-  signal.addEventListener('abort', () => {
-    stopWatchingNetwork();
-    cancelNextCheck?.();
-  });
+  onAbort(signal, stopWatchingNetwork, () => cancelNextCheck?.());
 
   return {
     online,

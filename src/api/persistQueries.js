@@ -9,6 +9,7 @@ const SAVED_ANSWERS = {
 /**
  * Keeps the last answer of each query marked `meta: { saved: true }` on the device. At the
  * next start it is there at once, and stale, so the screen that shows it also asks again.
+ * Not TanStack's persister, which restores asynchronously and saves at every change of the cache.
  */
 export function persistQueries({ queryClient, storage, signal }) {
   const saved = storage.store('answers', SAVED_ANSWERS);

@@ -19,6 +19,7 @@ const JITTER = 0.25;
 /**
  * The PushChannel over the server's own socket: `register`, `onMessage`, `send`,
  * `retry`, `reconnect` and the store `connected`. It serves one sign-in at a time.
+ * Not partysocket, whose timers are not the platform's clock and which cannot notice silence.
  */
 export function createSocketChannel({ clock, random, openSocket }) {
   const events = createEvents();
@@ -35,7 +36,7 @@ export function createSocketChannel({ clock, random, openSocket }) {
     cancelTimer = clock.after(delayMs, step);
   }
 
-  function hangUp() {
+  function disconnect() {
     const old = socket;
     socket = null;
     cancelTimer?.();
@@ -44,13 +45,13 @@ export function createSocketChannel({ clock, random, openSocket }) {
   }
 
   function retryLater() {
-    hangUp();
+    disconnect();
     const delayMs = delaysMs[failures] ?? delaysMs.at(-1);
     failures += 1;
     next(delayMs * (1 - JITTER * random()), connect);
   }
 
-  function hear({ data }) {
+  function onMessage({ data }) {
     const message = parseJson(data);
     next(SILENCE_MAX_MS, retryLater);
     if (message?.type === 'welcome') {
@@ -64,7 +65,7 @@ export function createSocketChannel({ clock, random, openSocket }) {
     }
   }
 
-  function noteClosed({ code }) {
+  function onClose({ code }) {
     retryLater();
     if (code === CLOSE_CODES.signInNeeded) {
       signIn.onRefused();
@@ -84,8 +85,8 @@ export function createSocketChannel({ clock, random, openSocket }) {
       own === socket
         ? own.send(JSON.stringify({ type: 'hello', token, replaces: address }))
         : own.close();
-    own.onmessage = whileCurrent(hear);
-    own.onclose = whileCurrent(noteClosed);
+    own.onmessage = whileCurrent(onMessage);
+    own.onclose = whileCurrent(onClose);
     own.onerror = whileCurrent(retryLater);
     next(CONNECT_WITHIN_MS, retryLater);
   }
@@ -95,7 +96,7 @@ export function createSocketChannel({ clock, random, openSocket }) {
 
     /** Stays connected while the store `online` is true. Returns the function that ends it. */
     register(given) {
-      hangUp();
+      disconnect();
       signIn = given;
       address = undefined;
       delaysMs = RETRY_DELAYS_MS.neverOpened;
@@ -106,7 +107,7 @@ export function createSocketChannel({ clock, random, openSocket }) {
         unsubscribe();
         if (signIn === given) {
           signIn = null;
-          hangUp();
+          disconnect();
         }
       };
     },
@@ -126,7 +127,7 @@ export function createSocketChannel({ clock, random, openSocket }) {
 
     /** Gives up the present socket for a new one. */
     reconnect() {
-      hangUp();
+      disconnect();
       connect();
     },
   };

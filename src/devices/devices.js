@@ -1,3 +1,4 @@
+import { onAbort } from '../storage/events.js';
 import isEqual from 'lodash/isEqual.js';
 import { SHOWN_TITLE_MAX } from '../../protocol/devices.js';
 import { createStore } from '../storage/store.js';
@@ -39,7 +40,8 @@ export function watchDevices({ platform, messages, player, signal }) {
   }
 
   messages.on('devices', message => devices.set(message.devices));
-  const subscriptions = [
+  onAbort(
+    signal,
     player.state.subscribe(reportSoon),
     platform.inCharge.subscribe(reportSoon),
     messages.connected.subscribe(() => {
@@ -47,11 +49,8 @@ export function watchDevices({ platform, messages, player, signal }) {
       reported = undefined;
       reportSoon();
     }),
-  ];
-  signal.addEventListener('abort', () => {
-    subscriptions.forEach(unsubscribe => unsubscribe());
-    cancelReport?.();
-  });
+    () => cancelReport?.(),
+  );
   reportSoon();
   return devices;
 }

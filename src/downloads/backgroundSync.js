@@ -1,3 +1,4 @@
+import { onAbort } from '../storage/events.js';
 import { isUnreachable } from '../api/ApiError.js';
 import { isDone } from './manifest.js';
 import { LIKED, identify, subjectOf } from './subjects.js';
@@ -111,14 +112,14 @@ export function startBackgroundSync({
     }
   }
 
-  const stops = [
+  onAbort(
+    signal,
     likes.subscribe(followLikes),
     downloader.obstacle.subscribe(
       obstacle => obstacle || scheduleSync(SETTLE_MS),
     ),
     inCharge.subscribe(isInCharge => isInCharge && scheduleSync(SETTLE_MS)),
     () => cancelSync(),
-  ];
-  stops.forEach(stop => signal.addEventListener('abort', stop));
+  );
   scheduleSync(SETTLE_MS);
 }

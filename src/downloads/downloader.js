@@ -1,3 +1,4 @@
+import { onAbort } from '../storage/events.js';
 import omit from 'lodash/omit.js';
 import { createStore } from '../storage/store.js';
 import { createDownloadQueue } from './downloadQueue.js';
@@ -31,7 +32,8 @@ export function createDownloader({
   signal,
 }) {
   const { clock, network, inCharge } = platform;
-  const { entries } = manifest;
+  const { collections, entries } = manifest;
+  const { online } = reachability;
   const queue = createDownloadQueue(manifest);
   const running = new Map();
   /** From 0 to 1, by the id of each track that is downloading. */
@@ -42,7 +44,7 @@ export function createDownloader({
   let cancelWake;
 
   function findObstacle() {
-    if (!reachability.online.get()) {
+    if (!online.get()) {
       return 'offline';
     }
     return settings.get().wifiOnly && network.get().metered ? 'metered' : null;
@@ -148,17 +150,8 @@ export function createDownloader({
     }
   }
 
-  [
-    manifest.collections,
-    entries,
-    reachability.online,
-    network,
-    inCharge,
-    settings,
-  ].forEach(source =>
-    signal.addEventListener('abort', source.subscribe(schedule)),
-  );
-  signal.addEventListener('abort', schedule);
+  const inputs = [collections, entries, online, network, inCharge, settings];
+  onAbort(signal, ...inputs.map(input => input.subscribe(schedule)), schedule);
 
   return {
     progress,

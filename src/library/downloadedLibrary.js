@@ -40,7 +40,7 @@ function bestMatches(items, query) {
   );
 }
 
-/** Answers as api/library.js does, from the tracks on this device alone. */
+/** Answers as libraryApi.js does, from the tracks on this device alone. */
 export function downloadedLibrary({ downloads, likes }) {
   async function list(kind, { liked, played, ...query } = {}) {
     if (played) {

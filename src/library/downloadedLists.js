@@ -36,7 +36,7 @@ const creditsOf = track =>
     'id',
   );
 
-const GATHER = {
+const GROUP_INTO = {
   tracks: tracks => tracks,
   albums: tracks =>
     uniqBy(tracks, 'albumId').map(track => ({
@@ -73,7 +73,7 @@ export function listOf(kind, tracks, { sort, seed, genre, artistId } = {}) {
       (!artistId || creditsOf(track).some(({ id }) => id === artistId)),
   );
   return sortBy(
-    GATHER[kind](passing),
+    GROUP_INTO[kind](passing),
     sort === 'shuffle' ? ({ id }) => shuffleRank(id, seed) : orderOf(sort),
   );
 }

@@ -1,6 +1,5 @@
 import { fetchAllPages } from '../api/fetchAllPages.js';
 import { createPagedFeed } from '../playback/pagedFeed.js';
-import { createSource } from './librarySource.js';
 import { pageAround, readPage } from './listPages.js';
 
 const artistTracksQuery = artist => ({
@@ -19,24 +18,13 @@ export function playContext({ album, artist }) {
 /** What a listener can do with a subject: a `{ track }`, an `{ album }` or an `{ artist }`. */
 export function createLibrary({
   platform,
-  api,
-  queryClient,
   storage,
   reachability,
-  outbox,
+  source,
   likes,
-  downloads,
   player,
   toasts,
 }) {
-  const source = createSource({
-    api,
-    queryClient,
-    reachability,
-    outbox,
-    likes,
-    downloads,
-  });
   const lists = createPagedFeed({
     random: platform.random,
     player,

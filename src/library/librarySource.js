@@ -2,11 +2,10 @@ import { serverLibrary } from './libraryApi.js';
 import { downloadedLibrary } from './downloadedLibrary.js';
 
 /** Where the library is read from: a store of the server or, while that is out of reach, the downloads. */
-export function createSource({
+export function librarySource({
   api,
   downloads,
   likes,
-  outbox,
   reachability,
   queryClient,
 }) {
@@ -18,13 +17,6 @@ export function createSource({
     queryClient.invalidateQueries({ queryKey: [group, 'downloads'] });
   downloads.tracks.subscribe(() => ['library', 'listening'].forEach(refresh));
   likes.subscribe(() => refresh('listening'));
-  outbox.onDelivered(events => {
-    if (events.some(({ kind }) => kind === 'finish')) {
-      queryClient.invalidateQueries({
-        queryKey: ['listening', 'server', 'tracks', { played: true }],
-      });
-    }
-  });
   return {
     named,
     get: () => (reachability.online.get() ? named.server : named.downloads),

@@ -1,6 +1,6 @@
 import { createTrackField } from './trackField.js';
 
-export function createLikes({ platform, api, queryClient, tables, outbox }) {
+export function createLikes({ platform, api, tables, outbox }) {
   const liked = createTrackField({
     field: 'liked',
     choices: tables.inMemory('likes-1', row => 'liked' in row),
@@ -18,12 +18,6 @@ export function createLikes({ platform, api, queryClient, tables, outbox }) {
         return { value, event: { kind, trackId: track.id, ...moment } };
       }),
     );
-
-  outbox.onDelivered(events => {
-    if (events.some(({ kind }) => ['like', 'unlike'].includes(kind))) {
-      queryClient.invalidateQueries({ queryKey: ['listening'] });
-    }
-  });
 
   return {
     isLiked: liked.get,

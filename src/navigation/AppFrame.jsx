@@ -33,12 +33,13 @@ const showsBars = name =>
   name === 'Tabs' ||
   (name in LISTENER_SCREENS && !LISTENER_SCREENS[name].immersive);
 
-/** The place to highlight: the topmost open screen that is one, else the tab beneath. */
-function currentPlace({ routes }, places) {
+/** The destination to highlight: the topmost open screen that is one, else the tab beneath. */
+function currentDestination({ routes }, destinations) {
   const tabs = routes[0].state;
   const tab = tabs?.routes[tabs.index ?? 0].name ?? TABS[0].name;
-  const isPlace = route => places.some(({ name }) => name === route.name);
-  return routes.findLast(isPlace)?.name ?? tab;
+  const isDestination = route =>
+    destinations.some(({ name }) => name === route.name);
+  return routes.findLast(isDestination)?.name ?? tab;
 }
 
 /** The bars around the screens. `children` keeps its place in the tree as they come and go. */
@@ -52,20 +53,20 @@ export function AppFrame({ state, navigation, children }) {
   const size = wide ? 'wide' : 'phone';
   const bars = listener && showsBars(topName) ? size : 'none';
 
-  const screenKey = `${state.routes.at(-1).key} ${currentPlace(state, TABS)}`;
+  const screenKey = `${state.routes.at(-1).key} ${currentDestination(state, TABS)}`;
 
   const search = () => navigation.navigate('Search');
-  const menuOf = places => ({
-    places,
-    currentName: currentPlace(state, places),
-    onOpen: place =>
-      TABS.includes(place)
+  const menuOf = destinations => ({
+    destinations,
+    currentName: currentDestination(state, destinations),
+    onOpen: destination =>
+      TABS.includes(destination)
         ? navigation.navigate(
             'Tabs',
-            { screen: place.name, merge: true },
+            { screen: destination.name, merge: true },
             { pop: true },
           )
-        : navigation.navigate(place.name, undefined, { pop: true }),
+        : navigation.navigate(destination.name, undefined, { pop: true }),
   });
 
   return (
@@ -73,11 +74,7 @@ export function AppFrame({ state, navigation, children }) {
       {listener && <OfflineBanner underStatusBar={bars !== 'wide'} />}
       <View style={styles.columns}>
         {bars === 'wide' && (
-          <SideRail
-            {...menuOf(RAIL_DESTINATIONS)}
-
-            footer={<RunningJob />}
-          />
+          <SideRail {...menuOf(RAIL_DESTINATIONS)} footer={<RunningJob />} />
         )}
         {bars === 'phone' && topName === 'Tabs' && (
           <FloatingHeader>

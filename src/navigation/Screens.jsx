@@ -1,3 +1,4 @@
+import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -5,18 +6,20 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
-import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
 import { useTheme } from '../theme/theme.js';
 import { AppFrame } from './AppFrame.jsx';
 import { TABS } from './destinations.js';
-import { ScreenGuard } from './ScreenGuard.jsx';
 import {
-  DOORWAY_SCREENS,
-  LASTING_SCREENS,
+  AUTH_SCREENS,
+  PERSISTENT_SCREENS,
   LISTENER_SCREENS,
 } from './screenList.js';
 import { Sheets } from './Sheets.jsx';
 import { useLinking } from './useLinking.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Page } from '../components/ui/Page.jsx';
+import { RenderFailure } from '../components/ui/RenderFailure.jsx';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -31,6 +34,24 @@ const withFrame = props => <AppFrame {...props} />;
 const withGuard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 // AppFrame draws the dock, so that it stays over pushed screens too.
 const noTabBar = () => null;
+
+const FailedPage = failure => (
+  <Page>
+    <RenderFailure {...failure} />
+  </Page>
+);
+
+/** Keeps a screen's render errors from taking the app down. */
+function ScreenGuard({ children }) {
+  const queryClient = useQueryClient();
+  // A bad answer is the likeliest cause, so trying again asks afresh.
+  const forgetAnswers = () => queryClient.removeQueries({ type: 'inactive' });
+  return (
+    <ErrorBoundary FallbackComponent={FailedPage} onReset={forgetAnswers}>
+      {children}
+    </ErrorBoundary>
+  );
+}
 
 function Tabs() {
   return (
@@ -98,9 +119,9 @@ export function Screens() {
           </Stack.Group>
           {/* An invite or a reset link stays open when the old session turns out to be over. */}
           <Stack.Group navigationKey={latestKey}>
-            {stackScreens(DOORWAY_SCREENS)}
+            {stackScreens(AUTH_SCREENS)}
           </Stack.Group>
-          {stackScreens(LASTING_SCREENS)}
+          {stackScreens(PERSISTENT_SCREENS)}
         </Stack.Navigator>
       </View>
       <Sheets key={listener?.key} />

@@ -5,7 +5,7 @@ import { useStore } from '../hooks/useStore.js';
 import { lazyLoad } from './lazyLoad.jsx';
 
 const ListedSheets = lazyLoad(() => import('./sheetList.js'), {
-  meanwhile: null,
+  fallback: null,
 });
 
 /** The sheets, with the library that draws them, stay out of the first load. */

@@ -16,7 +16,7 @@ const loaders = [];
  */
 export function lazyLoad(
   load,
-  { exportName = 'default', meanwhile = LOADING_PAGE } = {},
+  { exportName = 'default', fallback = LOADING_PAGE } = {},
 ) {
   let loaded = {};
   async function fetchCode() {
@@ -25,7 +25,7 @@ export function lazyLoad(
   }
   loaders.push(fetchCode);
 
-  return function LoadedLater(props) {
+  return function LazyPart(props) {
     const [{ Part, failure }, setOutcome] = useState(loaded);
     useEffect(() => {
       if (!Part) {
@@ -35,7 +35,7 @@ export function lazyLoad(
     if (failure) {
       throw failure;
     }
-    return Part ? <Part {...props} /> : meanwhile;
+    return Part ? <Part {...props} /> : fallback;
   };
 }
 

@@ -4,8 +4,8 @@ import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { TABS } from './destinations.js';
 import {
-  DOORWAY_SCREENS,
-  LASTING_SCREENS,
+  AUTH_SCREENS,
+  PERSISTENT_SCREENS,
   LISTENER_SCREENS,
 } from './screenList.js';
 
@@ -33,9 +33,12 @@ const over = (first, state) =>
 
 /**
  * Keeps a browser's address and the screens in step. `onOpened` gets the screens
- * of a link, and `onKeptOut` those of one that needs a sign-in first.
+ * of a link, and `onSignInNeeded` those of one that needs a sign-in first.
  */
-export function createLinking(basePath, { isSignedIn, onOpened, onKeptOut }) {
+export function createLinking(
+  basePath,
+  { isSignedIn, onOpened, onSignInNeeded },
+) {
   return {
     prefixes: [],
     config: {
@@ -43,8 +46,8 @@ export function createLinking(basePath, { isSignedIn, onOpened, onKeptOut }) {
       screens: {
         Tabs: { screens: pathsOf(keyBy(TABS, 'name')) },
         Welcome: 'welcome',
-        ...pathsOf(DOORWAY_SCREENS),
-        ...pathsOf(LASTING_SCREENS),
+        ...pathsOf(AUTH_SCREENS),
+        ...pathsOf(PERSISTENT_SCREENS),
         ...pathsOf(LISTENER_SCREENS),
       },
     },
@@ -59,7 +62,7 @@ export function createLinking(basePath, { isSignedIn, onOpened, onKeptOut }) {
         return overTabs;
       }
       if (needsSignIn(state.routes[0])) {
-        onKeptOut(overTabs);
+        onSignInNeeded(overTabs);
       }
       return over({ name: 'Welcome' }, state);
     },

@@ -5,7 +5,7 @@ import AlbumScreen from '../screens/library/AlbumScreen.jsx';
 import { lazyLoad } from './lazyLoad.jsx';
 
 /** Open with or without a sign-in, since a listener can add another server. */
-export const DOORWAY_SCREENS = {
+export const AUTH_SCREENS = {
   ServerConnect: {
     path: 'connect',
     component: lazyLoad(
@@ -27,7 +27,7 @@ const ScannedCode = lazyLoad(
 );
 
 /** These stay open as someone signs in or out. */
-export const LASTING_SCREENS = {
+export const PERSISTENT_SCREENS = {
   Tv: {
     path: 'tv/:view?',
     component: lazyLoad(() => import('../screens/tv/TvScreen.jsx')),

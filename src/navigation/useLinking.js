@@ -2,11 +2,11 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { createLinking } from './linking.js';
-import { DOORWAY_SCREENS } from './screenList.js';
+import { AUTH_SCREENS } from './screenList.js';
 
 const accountOf = ({ server, user }) => `${server.get().id} ${user.id}`;
-const withoutDoorways = ({ routes }) => ({
-  routes: routes.filter(({ name }) => !(name in DOORWAY_SCREENS)),
+const withoutAuthScreens = ({ routes }) => ({
+  routes: routes.filter(({ name }) => !(name in AUTH_SCREENS)),
 });
 
 /**
@@ -31,7 +31,7 @@ export function useLinking() {
     return () => {
       if (account.expiredServerId.get() && lastSignedIn.current) {
         waiting.current = {
-          state: withoutDoorways(lastSignedIn.current),
+          state: withoutAuthScreens(lastSignedIn.current),
           isFor: next => accountOf(next) === accountOf(listener),
         };
       }
@@ -44,7 +44,7 @@ export function useLinking() {
         lastSignedIn.current = state;
       }
     }
-    function onKeptOut(state) {
+    function onSignInNeeded(state) {
       // Its ids mean nothing on another server.
       const isFor = ({ server }) => server.get().url === platform.ownServerUrl;
       waiting.current = { state, isFor };
@@ -55,7 +55,7 @@ export function useLinking() {
         : createLinking(platform.basePath, {
             isSignedIn: account.listener.get,
             onOpened: onStateChange,
-            onKeptOut,
+            onSignInNeeded,
           });
     return { ref, linking, onStateChange };
   }, [platform, account, ref]);

@@ -8,8 +8,8 @@ import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Text } from '../components/ui/Text.jsx';
 import { FieldNote } from '../components/ui/TextField.jsx';
 import { useListener } from '../hooks/useServices.js';
-import { OwnOutputs } from './speakers/OwnOutputs.jsx';
-import { SpeakerList } from './speakers/SpeakerList.jsx';
+import { OwnOutputs } from '../components/speakers/OwnOutputs.jsx';
+import { SpeakerList } from '../components/speakers/SpeakerList.jsx';
 
 export function OutputSheet() {
   const { t } = useTranslation('speakers');

@@ -18,7 +18,7 @@ import { SheetLayer } from './SheetLayer.jsx';
 import { CentredPanel, RisingPanel } from './SheetPanel.jsx';
 
 /** The open sheet or, while it slides away, the one just closed. */
-function useLingering(current) {
+function useShownSheet(current) {
   const [last, setLast] = useState(current);
   if (current && current !== last) {
     setLast(current);
@@ -64,7 +64,7 @@ export function SheetHost({ sheetList }) {
   const styles = useStyles();
   const { sheets } = useServices();
   const current = useStore(sheets.current);
-  const shown = useLingering(current);
+  const shown = useShownSheet(current);
   if (!shown) {
     return null;
   }

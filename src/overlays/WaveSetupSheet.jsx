@@ -6,13 +6,12 @@ import { fitQuery } from '../wave/waveApi.js';
 import { Button } from '../components/ui/Button.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { SettingPills } from '../components/wave/SettingPills.jsx';
-import { useStartWave } from '../components/wave/useStartWave.js';
-import { useOnline } from '../hooks/useOnline.js';
-import { useListener } from '../hooks/useServices.js';
+import { useStartWave } from '../components/wave/useWaveActions.js';
+import { useOnline, useListener } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { joinFacts } from '../i18n/joinFacts.js';
 
-function useFitWords(settings) {
+function useFitLabel(settings) {
   const { t } = useTranslation('wave');
   const { api } = useListener();
   const online = useOnline();
@@ -41,7 +40,7 @@ export function WaveSetupSheet({ close }) {
   const startWave = useStartWave();
   return (
     <>
-      <SheetTitle title={t('shape')} caption={useFitWords(settings)} />
+      <SheetTitle title={t('shape')} caption={useFitLabel(settings)} />
       {Object.keys(WAVE_SETTING_VALUES).map(name => (
         <SettingPills key={name} name={name} settings={wave.settings} />
       ))}

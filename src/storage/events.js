@@ -11,3 +11,7 @@ export function createEvents() {
     },
   };
 }
+
+/** Ends subscriptions and timers, by their `stops`, when `signal` aborts. */
+export const onAbort = (signal, ...stops) =>
+  signal.addEventListener('abort', () => stops.forEach(stop => stop()));

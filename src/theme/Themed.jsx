@@ -42,9 +42,9 @@ const paperTheme = memoize(({ dark, colors }) => {
 
 /** Gives its children the chosen theme, ours and Paper's alike. */
 export function Themed({ children }) {
-  const { appearance, tenFoot } = useServices();
+  const { appearance, isTvLayout } = useServices();
   const chosen = useStore(appearance).theme;
-  const theme = useStore(tenFoot) ? 'dark' : chosen;
+  const theme = useStore(isTvLayout) ? 'dark' : chosen;
   const automatic = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.sand;
   const palette = PALETTES[theme] ?? automatic;
   return (

@@ -1,7 +1,7 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FEEL_SETTINGS } from '../../devices/companions/moodAndActivity.js';
+import { MOOD_AND_ACTIVITY } from '../../devices/companions/moodAndActivity.js';
 import { useStore } from '../../hooks/useStore.js';
 import { RowGroup } from '../ui/Card.jsx';
 import { SwitchRow } from '../ui/SwitchRow.jsx';
@@ -22,7 +22,7 @@ export function DoNotDisturbSetting({ preset }) {
       />
       {isOn && (
         <View style={styles.choices}>
-          {FEEL_SETTINGS.map(name => (
+          {MOOD_AND_ACTIVITY.map(name => (
             <SettingPills key={name} name={name} settings={preset} />
           ))}
         </View>

@@ -7,16 +7,39 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { reasonToStay } from '../../devices/transfer/transfers.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
-import { useListener } from '../../hooks/useServices.js';
+import { useListener, useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { DEVICE_ICONS } from '../account/deviceIcons.js';
-import { WatchRow } from '../companions/WatchRow.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Row, RowButton } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { NotConnected } from './NotConnected.jsx';
 import { PlayingThere } from './PlayingThere.jsx';
+import { useQuery } from '@tanstack/react-query';
+
+const LOOK_EVERY_MS = 5000;
+
+/** The watch that is connected to this phone, if there is one. It needs no server. */
+function WatchRow() {
+  const { t } = useTranslation('companions');
+  const { companions } = useServices();
+  const { data: name } = useQuery({
+    queryKey: ['watch'],
+    queryFn: () => companions.findWatch(),
+    enabled: Boolean(companions),
+    staleTime: 0,
+    refetchInterval: LOOK_EVERY_MS,
+  });
+  return name ? (
+    <Row
+      lines={2}
+      icon={DEVICE_ICONS.watch}
+      title={name}
+      caption={t('watchRemote')}
+    />
+  ) : null;
+}
 
 function stateKey({ playing, isActive }) {
   if (!playing) {

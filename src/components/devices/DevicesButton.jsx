@@ -2,7 +2,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
 import { ModeButton } from '../player/ModeButton.jsx';
-import { useSoundingElsewhere } from './useSoundingElsewhere.js';
+import { usePlayingElsewhere } from './usePlayingElsewhere.js';
 
 export function DevicesButton() {
   const { t } = useTranslation('devices');
@@ -11,7 +11,7 @@ export function DevicesButton() {
     <ModeButton
       icon={MonitorSmartphone}
       label={t('title')}
-      isOn={Boolean(useSoundingElsewhere())}
+      isOn={Boolean(usePlayingElsewhere())}
       onPress={() => sheets.open('devices')}
     />
   );

@@ -6,7 +6,7 @@ import { useParty, usePartyName } from '../party/useParty.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Row } from '../ui/Row.jsx';
 import { PlayingThere } from './PlayingThere.jsx';
-import { useSoundingElsewhere } from './useSoundingElsewhere.js';
+import { usePlayingElsewhere } from './usePlayingElsewhere.js';
 
 /** On Home: the music that is playing in another room, and the party that the listener is at. */
 export function ElsewhereCard() {
@@ -14,7 +14,7 @@ export function ElsewhereCard() {
   const open = useOpenScreen();
   const party = useParty();
   const partyName = usePartyName();
-  const device = useSoundingElsewhere();
+  const device = usePlayingElsewhere();
   const offersMove = usePlayerState(state => !state.wantsSound) && device;
   if (!party && !offersMove) {
     return null;

@@ -1,8 +1,7 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline.js';
-import { useListener } from '../../hooks/useServices.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { Button } from '../ui/Button.jsx';
 import { LoadingRows } from '../ui/Loading.jsx';
 import { Notice } from '../ui/Notice.jsx';

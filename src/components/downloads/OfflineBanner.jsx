@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../hooks/useOnline.js';
+import { useOnline } from '../../hooks/useServices.js';
 import { themedStyles } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { Icon } from '../ui/Icon.jsx';

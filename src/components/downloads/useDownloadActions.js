@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { identify } from '../../downloads/subjects.js';
 import { useDownloads } from './useDownloads.js';
-import { useOnline } from '../../hooks/useOnline.js';
-import { useRemoveDownload } from './useRemoveDownload.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
+import { nameOf } from './downloadLabels.js';
 
 /** Menu entries `{ key, icon, title, onPress }` for a subject. */
 export function useDownloadActions(subject) {
@@ -40,4 +40,29 @@ export function useDownloadActions(subject) {
   }
   // Only the server knows which tracks a collection has.
   return track || online ? [add] : [];
+}
+
+/** Removes a subject's download. It asks first, unless that is one track that Undo can bring back. */
+export function useRemoveDownload() {
+  const { t } = useTranslation('downloads');
+  const { downloads, reachability, sheets, toasts } = useListener();
+  return subject => {
+    const online = reachability.online.get();
+    if (subject.track && online) {
+      downloads.remove(subject);
+      toasts.show({
+        text: 'downloads:removal.done',
+        undo: () => downloads.add(subject),
+      });
+      return;
+    }
+    const name =
+      subject.track?.title ?? nameOf(t, downloads.collectionOf(subject));
+    sheets.open('question', {
+      question: t('removal.question', { name }),
+      detail: t(online ? 'removal.detail' : 'removal.offlineDetail'),
+      verb: t('common:remove'),
+      onConfirm: () => downloads.remove(subject),
+    });
+  };
 }

@@ -1,4 +1,10 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePagePadding } from '../../hooks/useLayout.js';
 import { useOnlyDownloads } from './useLibrary.js';
@@ -11,14 +17,26 @@ import { NotDownloaded } from './EmptyLibrary.jsx';
 import { ScrollControls } from './ScrollControls.jsx';
 import { DeferredRow } from './DeferredRow.jsx';
 import { ListToolbar } from './ListToolbar.jsx';
-import { RefreshUnseen } from './RefreshUnseen.jsx';
 import { BlankRow } from './SubjectRow.jsx';
 import { usePositions } from './usePositions.js';
-import { useScrollPlace } from './useScrollPlace.js';
+import { useScrollPosition } from './useScrollPosition.js';
+import { useIsShown } from '../../hooks/useIsShown.js';
 
 const SPARE_ROWS = 8;
 // Always the same element, so that React does not draw it again.
 const BLANK_ROW = <BlankRow />;
+
+/** Draws nothing. Refreshes an outdated list once nobody is looking at it. */
+function RefreshUnseen({ onRefresh }) {
+  const isShown = useIsShown();
+  const refresh = useEffectEvent(onRefresh);
+  useEffect(() => {
+    if (!isShown) {
+      refresh();
+    }
+  }, [isShown]);
+  return null;
+}
 
 function SortedList({
   ref,
@@ -37,7 +55,7 @@ function SortedList({
   const padding = usePagePadding();
   const scroller = useRef(null);
   const { topPosition, nearPage, hasRows, scrolled, listProps } =
-    useScrollPlace(columns);
+    useScrollPosition(columns);
   const { first, failed, locate, initials, hasNewMusic, refresh } =
     usePagedList(kind, query, nearPage);
   const total = first.data?.total;
@@ -98,7 +116,7 @@ function SortedList({
         maxItemsInRecyclePool={SPARE_ROWS * columns}
         contentContainerStyle={{
           paddingRight: padding.paddingHorizontal - columnGap,
-          // The last row clears the compass.
+          // The last row clears the scroll controls.
           paddingBottom: padding.paddingBottom + TOUCH_SIZE,
         }}
         ListHeaderComponentStyle={{ paddingRight: columnGap }}

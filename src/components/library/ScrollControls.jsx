@@ -25,7 +25,7 @@ export function ScrollControls({
   );
   const reload = onRetry ?? onRefresh;
   return (
-    <FrostedPanel style={[styles.compass, { bottom }]}>
+    <FrostedPanel style={[styles.panel, { bottom }]}>
       {onTop && (
         <IconButton
           icon={ArrowUp}
@@ -57,7 +57,7 @@ export function ScrollControls({
 }
 
 const styles = StyleSheet.create({
-  compass: {
+  panel: {
     position: 'absolute',
     zIndex: 1,
     alignSelf: 'center',

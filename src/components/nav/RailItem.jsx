@@ -9,9 +9,9 @@ import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
 
-/** One place of the side rail. On a slim rail its name goes under its icon. */
+/** One destination of the side rail. On a slim rail its name goes under its icon. */
 export function RailItem({
-  place: { name, icon, shortcut },
+  destination: { name, icon, shortcut },
   isCurrent,
   onPress,
 }) {

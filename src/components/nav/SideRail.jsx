@@ -7,7 +7,7 @@ import { Text } from '../ui/Text.jsx';
 import { RailItem } from './RailItem.jsx';
 
 /** What the header and the dock become on a wide screen. A slim rail has no room for the `footer`. */
-export function SideRail({ places, currentName, onOpen, footer }) {
+export function SideRail({ destinations, currentName, onOpen, footer }) {
   const { t } = useTranslation();
   const { fullRail } = useLayout();
   return (
@@ -24,12 +24,12 @@ export function SideRail({ places, currentName, onOpen, footer }) {
             {t('appName')}
           </Text>
         )}
-        {places.map(place => (
+        {destinations.map(destination => (
           <RailItem
-            key={place.name}
-            place={place}
-            isCurrent={place.name === currentName}
-            onPress={() => onOpen(place)}
+            key={destination.name}
+            destination={destination}
+            isCurrent={destination.name === currentName}
+            onPress={() => onOpen(destination)}
           />
         ))}
         {fullRail && <View style={styles.footer}>{footer}</View>}

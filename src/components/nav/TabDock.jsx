@@ -10,7 +10,7 @@ import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
 
 /** The phone's bottom bar. `leading` is the playing track's disc. */
-export function TabDock({ places, currentName, onOpen, leading }) {
+export function TabDock({ destinations, currentName, onOpen, leading }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const bottom = useSafeAreaInsets().bottom + BAR.bottomGap;
@@ -22,24 +22,24 @@ export function TabDock({ places, currentName, onOpen, leading }) {
         aria-label={t('mainMenu')}
         style={styles.capsule}
       >
-        {places.map(place => {
-          const current = place.name === currentName;
+        {destinations.map(destination => {
+          const current = destination.name === currentName;
           const tone = current ? 'accent' : 'secondary';
           return (
             <Tappable
-              key={place.name}
+              key={destination.name}
               aria-current={current && 'page'}
-              onPress={() => onOpen(place)}
+              onPress={() => onOpen(destination)}
               style={styles.tab}
             >
-              <Icon glyph={place.icon} size={21} tone={tone} />
+              <Icon glyph={destination.icon} size={21} tone={tone} />
               <Text
                 variant="small"
                 tone={tone}
                 lines={1}
                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
               >
-                {t(`places.${place.name}`)}
+                {t(`places.${destination.name}`)}
               </Text>
               {current && <View style={styles.dot} />}
             </Tappable>

@@ -1,3 +1,4 @@
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
@@ -42,4 +43,17 @@ export function useAskToQuit(action) {
       ...t(action, { returnObjects: true }),
       onConfirm: party[action],
     });
+}
+
+/** For a track's menu, while the listener is at a party. */
+export function usePartyActions({ track }) {
+  const { t } = useTranslation('party');
+  const { party } = useListener();
+  const action = {
+    key: 'addToParty',
+    icon: PartyPopper,
+    title: t('add'),
+    onPress: () => party.add(track),
+  };
+  return useParty(Boolean) && track ? [action] : [];
 }

@@ -4,7 +4,7 @@ import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Text } from '../ui/Text.jsx';
 
-const HOLD_UPS = {
+const WAIT_REASONS = {
   loading: 'buffering',
   buffering: 'buffering',
   waiting: 'waiting',
@@ -17,15 +17,18 @@ const NOTICED_AFTER_MS = 800;
 export function ArtistOrStatus({ track, ...text }) {
   const { t } = useTranslation('player');
   const { clock } = useServices().platform;
-  const holdUp = usePlayerState(({ status }) => HOLD_UPS[status]);
+  const waitReason = usePlayerState(({ status }) => WAIT_REASONS[status]);
   const [lasting, setLasting] = useState();
   useEffect(
-    () => clock.after(holdUp ? NOTICED_AFTER_MS : 0, () => setLasting(holdUp)),
-    [clock, holdUp],
+    () =>
+      clock.after(waitReason ? NOTICED_AFTER_MS : 0, () =>
+        setLasting(waitReason),
+      ),
+    [clock, waitReason],
   );
   return (
     <Text tone="secondary" lines={1} {...text}>
-      {holdUp && lasting ? t(`status.${lasting}`) : track.artistName}
+      {waitReason && lasting ? t(`status.${lasting}`) : track.artistName}
     </Text>
   );
 }

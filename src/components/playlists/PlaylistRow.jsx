@@ -6,7 +6,7 @@ import { Row } from '../ui/Row.jsx';
 import { PlaylistCover } from './PlaylistCover.jsx';
 
 /** "Shared" on one's own shared playlist, and its owner on another's. */
-export function useSharingWords({ shared, ownerId, ownerName }) {
+export function useSharingLabel({ shared, ownerId, ownerName }) {
   const { t } = useTranslation('playlists');
   const { user } = useListener();
   return (
@@ -24,7 +24,7 @@ export function PlaylistRow({ playlist, coverSize = 50, ...row }) {
       lines={1}
       title={playlist.name}
       caption={joinFacts(
-        useSharingWords(playlist),
+        useSharingLabel(playlist),
         t('count.tracks', { count: playlist.trackCount }),
       )}
       leading={<PlaylistCover playlist={playlist} size={coverSize} />}

@@ -1,9 +1,11 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
 import { useLibrarySource } from '../library/useLibrary.js';
-import { useListener } from '../../hooks/useServices.js';
+import { useListener, useOnline } from '../../hooks/useServices.js';
+import { useTranslation } from 'react-i18next';
 
 function usePlaylistSource() {
   const { name } = useLibrarySource();
@@ -66,4 +68,19 @@ export function usePlaylistEntries(id) {
     loadMore: () =>
       query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };
+}
+
+/** "Add to playlist" for a track, an album or some `{ tracks }`; nothing while offline. */
+export function usePlaylistActions(subject) {
+  const { t } = useTranslation('playlists');
+  const { library, sheets } = useListener();
+  const online = useOnline();
+  const findTracks = async () => subject.tracks ?? library.tracksOf(subject);
+  const action = {
+    key: 'addToPlaylist',
+    icon: ListMusic,
+    title: t('addTo'),
+    onPress: () => sheets.open('addToPlaylist', { findTracks }),
+  };
+  return online && !subject.artist ? [action] : [];
 }

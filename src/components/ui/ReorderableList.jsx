@@ -77,9 +77,9 @@ export function ReorderableList({
 
   const remove = useCallback(
     (index, { passFocus }) => {
-      const heir = shownItems[index + 1] ?? shownItems[index - 1];
-      if (passFocus && heir) {
-        grips.current[keyOf(heir)]?.focus();
+      const neighbour = shownItems[index + 1] ?? shownItems[index - 1];
+      if (passFocus && neighbour) {
+        grips.current[keyOf(neighbour)]?.focus();
       }
       onRemove(shownItems[index]);
     },

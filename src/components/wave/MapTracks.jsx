@@ -11,7 +11,7 @@ import { LoadingRows } from '../ui/Loading.jsx';
 import { GroupHeading } from '../ui/Text.jsx';
 
 /** Plays the track at once. The wave carries on after it. */
-function DetourRow({ track }) {
+function PlayNowRow({ track }) {
   const { t } = useTranslation('wave');
   const { player, toasts } = useListener();
 
@@ -39,7 +39,7 @@ export function ChosenTrack({ trackId }) {
         query={useLibraryItem('tracks', trackId)}
         loading={<LoadingRows count={1} />}
       >
-        {track => <DetourRow track={track} />}
+        {track => <PlayNowRow track={track} />}
       </QueryResult>
     </RowCard>
   );
@@ -54,7 +54,7 @@ export function LikedNearby({ neighbors }) {
           {t('map.legend.liked')}
         </GroupHeading>
         {neighbors.map(({ track }) => (
-          <DetourRow key={track.id} track={track} />
+          <PlayNowRow key={track.id} track={track} />
         ))}
       </View>
     )

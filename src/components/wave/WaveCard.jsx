@@ -7,9 +7,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsShown } from '../../hooks/useIsShown.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLibrarySummary } from '../library/useLibrary.js';
-import { useOnline } from '../../hooks/useOnline.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
-import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { gradient } from '../../theme/gradient.js';
@@ -21,7 +20,7 @@ import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Heading, Text } from '../ui/Text.jsx';
 import { WaveLines } from '../ui/WaveLines.jsx';
-import { useStartWave } from './useStartWave.js';
+import { useStartWave } from './useWaveActions.js';
 
 const BUTTON_SIZE = 72;
 

@@ -1,9 +1,9 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline.js';
-import { useListener } from '../../hooks/useServices.js';
-import { useStartWave } from './useStartWave.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useOpenScreen } from '../../hooks/useOpenScreen.js';
 
 /** The thing itself first; a track also leads to its album, artist and genres. */
 function subjectsOf({ track, album, artist }) {
@@ -58,4 +58,17 @@ export function useWaveActions(about) {
     return [];
   }
   return session.get().sharedScreen ? [start] : [start, keepOut];
+}
+
+/** Starts the wave, from a seed if given one, and shows it unless the player bar already does. */
+export function useStartWave() {
+  const { wave } = useListener();
+  const open = useOpenScreen();
+  const { wide } = useLayout();
+  return async seed => {
+    const began = await (seed ? wave.startFrom(seed) : wave.start());
+    if (began && !wide) {
+      open('NowPlaying');
+    }
+  };
 }

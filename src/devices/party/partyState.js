@@ -1,3 +1,4 @@
+import { onAbort } from '../../storage/events.js';
 import { fetchParty } from './partyApi.js';
 import { createStore } from '../../storage/store.js';
 
@@ -46,10 +47,6 @@ export function createPartyState({ platform, api, messages, online, signal }) {
   const update = message => expectUpdate()(message);
   messages.on('party', update);
   state.subscribe(planPoll);
-  const unsubscribe = messages.connected.subscribe(planPoll);
-  signal.addEventListener('abort', () => {
-    unsubscribe();
-    cancelPoll?.();
-  });
+  onAbort(signal, messages.connected.subscribe(planPoll), () => cancelPoll?.());
   return { state, call, update };
 }

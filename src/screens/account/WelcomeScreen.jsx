@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text.jsx';
 import { FailureNote } from '../../components/ui/TextField.jsx';
 import { useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
-import { useServerAt } from './useServerAt.js';
+import { useServerAt } from './useChosenServer.js';
 
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('account');

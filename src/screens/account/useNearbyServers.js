@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { identifyServer } from '../../account/findServer.js';
 import { ApiError } from '../../api/ApiError.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useServerAt } from './useServerAt.js';
+import { useServerAt } from './useChosenServer.js';
 
 const ASKED_MAX = 20;
 

@@ -8,7 +8,7 @@ import {
   describeCounts,
   nameOf,
 } from '../../components/downloads/downloadLabels.js';
-import { useRemoveDownload } from '../../components/downloads/useRemoveDownload.js';
+import { useRemoveDownload } from '../../components/downloads/useDownloadActions.js';
 import { SubjectRow } from '../../components/library/SubjectRow.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';

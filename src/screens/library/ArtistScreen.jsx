@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { describeSubject } from '../../components/library/facts.js';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
-import { useSorting } from '../../components/library/useSorting.js';
+import { useSorting } from '../../components/library/useLibrary.js';
 import { playContext } from '../../library/library.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';

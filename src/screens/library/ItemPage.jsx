@@ -1,7 +1,6 @@
 import Disc from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
 import { NotDownloaded } from '../../components/library/EmptyLibrary.jsx';
-import { LoadingDetails } from '../../components/library/LoadingDetails.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
@@ -9,6 +8,31 @@ import {
   useLibraryItem,
   useOnlyDownloads,
 } from '../../components/library/useLibrary.js';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
+import { Blank, Loading } from '../../components/ui/Loading.jsx';
+import { DetailHeader } from '../../components/library/DetailHeader.jsx';
+import { BlankRow } from '../../components/library/SubjectRow.jsx';
+
+const BlankCover = ({ size }) => (
+  <Blank width={size} height={size} radius={RADIUS.cover} />
+);
+
+/** Blanks in the shape of a DetailHeader over some tracks. */
+const LoadingDetails = () => (
+  <Loading>
+    <DetailHeader Picture={BlankCover} cover={{}}>
+      <View style={styles.words}>
+        <Blank width="70%" height={32} />
+        <Blank width="40%" height={14} />
+        <Blank width={134} height={TOUCH_SIZE} radius={RADIUS.pill} />
+      </View>
+    </DetailHeader>
+    {Array.from({ length: 4 }, (_, index) => (
+      <BlankRow key={index} />
+    ))}
+  </Loading>
+);
 
 export function GoneNotice() {
   const { t } = useTranslation('library');
@@ -39,3 +63,5 @@ export function QueriedPage({ query, children }) {
 export function ItemPage({ kind, id, children }) {
   return <QueriedPage query={useLibraryItem(kind, id)}>{children}</QueriedPage>;
 }
+
+const styles = StyleSheet.create({ words: { maxWidth: 420, gap: 16 } });

@@ -3,7 +3,7 @@ import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
-import { useSorting } from '../../components/library/useSorting.js';
+import { useSorting } from '../../components/library/useLibrary.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 
 function AlbumsPage({ label, title, ...list }) {

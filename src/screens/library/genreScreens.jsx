@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { useFirstPage } from '../../components/library/usePagedList.js';
-import { useSorting } from '../../components/library/useSorting.js';
+import { useSorting } from '../../components/library/useLibrary.js';
 import { GoneNotice } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 

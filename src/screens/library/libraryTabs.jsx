@@ -3,7 +3,7 @@ import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
 import { PagedList } from '../../components/library/PagedList.jsx';
 import { PagedTracks } from '../../components/library/PagedTracks.jsx';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
-import { useSorting } from '../../components/library/useSorting.js';
+import { useSorting } from '../../components/library/useLibrary.js';
 import { Shortcuts } from './Shortcuts.jsx';
 
 export const ALL_TRACKS = { kind: 'library', nameKeys: ['library:allTracks'] };

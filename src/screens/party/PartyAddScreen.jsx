@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
-import { ShownTrack } from '../../components/party/ShownTrack.jsx';
+import { PartyTrackRow } from '../../components/party/PartyTrackRow.jsx';
 import { useParty, usePartyQuery } from '../../components/party/useParty.js';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Icon } from '../../components/ui/Icon.jsx';
@@ -27,7 +27,7 @@ function AddableTrack({ track }) {
     current?.queue.some(entry => entry.track.id === track.id),
   );
   return (
-    <ShownTrack
+    <PartyTrackRow
       track={track}
       label={t(isWaiting ? 'waiting' : 'addTitle', { title: track.title })}
       trailing={

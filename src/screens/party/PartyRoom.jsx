@@ -3,7 +3,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AddedBy, ShownTrack } from '../../components/party/ShownTrack.jsx';
+import {
+  AddedBy,
+  PartyTrackRow,
+} from '../../components/party/PartyTrackRow.jsx';
 import {
   useAskToQuit,
   useCredit,
@@ -34,7 +37,7 @@ function NowPlaying({ entry, isHost }) {
       <Text variant="label" tone="secondary">
         {joinFacts(t('nowPlaying'), credit(entry))}
       </Text>
-      <ShownTrack
+      <PartyTrackRow
         track={entry.track}
         coverSize={64}
         action={
@@ -97,7 +100,7 @@ function WaitingTrack({ entry, isHost }) {
   const { t } = useTranslation('party');
   const { party, user } = useListener();
   return (
-    <ShownTrack
+    <PartyTrackRow
       track={entry.track}
       trailing={<AddedBy person={entry.addedBy} />}
       action={

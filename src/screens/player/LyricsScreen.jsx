@@ -1,9 +1,7 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { LyricLines } from '../../components/player/LyricLines.jsx';
-import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
@@ -12,8 +10,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { useLyrics } from '../../components/player/useLyrics.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { GUTTER } from '../../theme/metrics.js';
-import { PlayerFooter } from './PlayerFooter.jsx';
-import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
+import { PlayerPage } from './PlayerPage.jsx';
 
 const BLANK_LINES = ['82%', '64%', '90%', '52%', '74%'];
 
@@ -56,31 +53,23 @@ export default function LyricsScreen() {
   const { t } = useTranslation('player');
   const { roomy } = useLayout();
   return (
-    <PlayerScreenFrame>
+    <PlayerPage label={t('lyrics.title')}>
       {track => (
-        <>
-          <PlayerHeader
-            label={t('lyrics.title')}
-            title={track.title}
-            action={<ActionsButton subject={{ track }} />}
-          />
-          <View style={styles.body}>
-            {roomy && (
-              <Cover
-                artworkUrl={track.artworkUrl}
-                name={track.albumTitle}
-                size={380}
-                style={styles.cover}
-              />
-            )}
-            <View style={styles.lyrics}>
-              <TrackLyrics key={track.id} track={track} />
-            </View>
+        <View style={styles.body}>
+          {roomy && (
+            <Cover
+              artworkUrl={track.artworkUrl}
+              name={track.albumTitle}
+              size={380}
+              style={styles.cover}
+            />
+          )}
+          <View style={styles.lyrics}>
+            <TrackLyrics key={track.id} track={track} />
           </View>
-          <PlayerFooter track={track} />
-        </>
+        </View>
       )}
-    </PlayerScreenFrame>
+    </PlayerPage>
   );
 }
 

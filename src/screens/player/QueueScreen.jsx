@@ -1,22 +1,37 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeTracks } from '../../components/library/facts.js';
-import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import {
   RepeatButton,
   ShuffleButton,
 } from '../../components/player/TransportButtons.jsx';
 import { useContextLabel } from '../../components/player/useContextLabel.js';
-import { SaveQueueButton } from '../../components/playlists/SaveQueueButton.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { GUTTER, READABLE_WIDTH } from '../../theme/metrics.js';
-import { PlayerFooter } from './PlayerFooter.jsx';
-import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
+import { PlayerPage } from './PlayerPage.jsx';
 import { QueueList } from './QueueList.jsx';
+import { IconButton } from '../../components/ui/IconButton.jsx';
+import { usePlaylistActions } from '../../components/playlists/usePlaylists.js';
+
+function SaveQueueButton() {
+  const { t } = useTranslation('playlists');
+  const { items } = usePlayerState(state => state.queue);
+  const [action] = usePlaylistActions({
+    tracks: items.map(({ track }) => track),
+  });
+  return action ? (
+    <IconButton
+      icon={ListPlus}
+      label={t('addQueue')}
+      onPress={action.onPress}
+    />
+  ) : null;
+}
 
 function Summary() {
   const { t } = useTranslation('player');
@@ -52,32 +67,23 @@ function Summary() {
 
 export default function QueueScreen() {
   // On a roomy screen the player bar has these two.
-  const modes = !useLayout().roomy && (
+  const { roomy } = useLayout();
+  const actions = (
     <>
-      <ShuffleButton />
-      <RepeatButton />
+      <SaveQueueButton />
+      {!roomy && <ShuffleButton />}
+      {!roomy && <RepeatButton />}
     </>
   );
   return (
-    <PlayerScreenFrame plain>
-      {track => (
-        <>
-          <PlayerHeader
-            action={
-              <>
-                <SaveQueueButton />
-                {modes}
-              </>
-            }
-          />
-          <View style={styles.column}>
-            <Summary />
-            <QueueList />
-          </View>
-          <PlayerFooter track={track} />
-        </>
+    <PlayerPage plain headerActions={actions}>
+      {() => (
+        <View style={styles.column}>
+          <Summary />
+          <QueueList />
+        </View>
       )}
-    </PlayerScreenFrame>
+    </PlayerPage>
   );
 }
 

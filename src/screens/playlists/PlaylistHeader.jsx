@@ -9,7 +9,7 @@ import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
 import { PlaylistCover } from '../../components/playlists/PlaylistCover.jsx';
-import { useSharingWords } from '../../components/playlists/PlaylistRow.jsx';
+import { useSharingLabel } from '../../components/playlists/PlaylistRow.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { Text } from '../../components/ui/Text.jsx';
@@ -33,7 +33,7 @@ export function PlaylistHeader({ playlist, onPlay }) {
       title={name}
     >
       <Text variant="caption" tone="secondary">
-        {joinFacts(useSharingWords(playlist), facts)}
+        {joinFacts(useSharingLabel(playlist), facts)}
       </Text>
       {trackCount > 0 && (
         <PlayButtons

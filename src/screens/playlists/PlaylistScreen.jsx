@@ -6,8 +6,7 @@ import { Card } from '../../components/ui/Card.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { Text } from '../../components/ui/Text.jsx';
-import { useOnline } from '../../hooks/useOnline.js';
-import { useListener } from '../../hooks/useServices.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { PlaylistHeader, PlaylistTools } from './PlaylistHeader.jsx';
 import { NoEntries, PlaylistPage } from './PlaylistPage.jsx';
 

@@ -8,9 +8,8 @@ import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
-import { useOnline } from '../../hooks/useOnline.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { usePlaylists } from '../../components/playlists/usePlaylists.js';
-import { useListener } from '../../hooks/useServices.js';
 
 export function PlaylistsTab() {
   const { t } = useTranslation('playlists');

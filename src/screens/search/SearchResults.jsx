@@ -14,10 +14,31 @@ import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useSearch } from '../../components/library/useLibrary.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
-import { RESULT_KINDS, resultRows } from './resultRows.js';
 
 // A browser would drop the field's focus at any scroll, our own to the top included.
 const KEYBOARD_DISMISS = Platform.select({ web: 'none', default: 'on-drag' });
+
+const PREVIEWED = { artists: 3, albums: 3, tracks: 20 };
+const SUBJECT_OF = { artists: 'artist', albums: 'album', tracks: 'track' };
+
+const RESULT_KINDS = Object.keys(PREVIEWED);
+
+/** What was found as the rows of one list: all of one kind, or the best of each under headings. */
+function resultRows(found, shownKind) {
+  const rowsOf = kind =>
+    found[kind].map((item, index) => ({
+      type: kind,
+      [SUBJECT_OF[kind]]: item,
+      index,
+    }));
+  if (shownKind !== 'all') {
+    return rowsOf(shownKind);
+  }
+  return RESULT_KINDS.filter(kind => found[kind].length > 0).flatMap(kind => [
+    { type: 'heading', kind, hasMore: found[kind].length > PREVIEWED[kind] },
+    ...rowsOf(kind).slice(0, PREVIEWED[kind]),
+  ]);
+}
 
 export function SearchResults({ text, onChoose }) {
   const { t } = useTranslation('library');

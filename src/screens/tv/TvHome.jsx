@@ -90,7 +90,7 @@ function PartyTile() {
 }
 
 /** A TV signs out. A computer that only borrowed the layout goes back to its own. */
-function WayOut() {
+function ExitButton() {
   const { t } = useTranslation('tv');
   const navigation = useNavigation();
   const { account, sheets } = useServices();
@@ -127,7 +127,7 @@ export function TvHome() {
         <Text variant="row" tone="secondary" lines={1}>
           {joinFacts(deviceName, user.username)}
         </Text>
-        <WayOut />
+        <ExitButton />
       </View>
       <View {...FIRST_FOCUS}>
         <WaveCard disabled={libraryIsEmpty} />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ShownTrack } from '../../components/party/ShownTrack.jsx';
+import { PartyTrackRow } from '../../components/party/PartyTrackRow.jsx';
 import { LikeButton } from '../../components/listening/LikeButton.jsx';
 import { LyricLines } from '../../components/player/LyricLines.jsx';
 import { useContextLabel } from '../../components/player/useContextLabel.js';
@@ -23,7 +23,7 @@ function UpNext() {
       <View>
         <GroupHeading style={styles.label}>{t('upNext')}</GroupHeading>
         {shown.map(({ id, track }) => (
-          <ShownTrack key={id} track={track} />
+          <PartyTrackRow key={id} track={track} />
         ))}
       </View>
     )

@@ -2,7 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AddedBy, ShownTrack } from '../../components/party/ShownTrack.jsx';
+import {
+  AddedBy,
+  PartyTrackRow,
+} from '../../components/party/PartyTrackRow.jsx';
 import { Icon } from '../../components/ui/Icon.jsx';
 import { GroupHeading, Text } from '../../components/ui/Text.jsx';
 import { usePlayerState } from '../../hooks/usePlayer.js';
@@ -22,7 +25,7 @@ function WaitingRow({ entry }) {
   const aim = () => setAimedAt(true);
   const leave = () => setAimedAt(false);
   return (
-    <ShownTrack
+    <PartyTrackRow
       track={entry.track}
       label={t('remove', { title: entry.track.title })}
       onPress={() => party.remove(entry)}
@@ -66,7 +69,7 @@ export function TvPartyQueue({ entries }) {
       )}
       {filler.length > 0 && <Label>{t('waveFills')}</Label>}
       {filler.map(({ id, track }) => (
-        <ShownTrack key={id} track={track} />
+        <PartyTrackRow key={id} track={track} />
       ))}
     </ScrollView>
   );

@@ -12,8 +12,8 @@ const VIEWS = new Map([
 ]);
 
 /** While mounted, the whole app is dark, drawn large and steered by a remote. */
-function TenFoot({ onBack, children }) {
-  const { platform, sheets, tenFoot } = useServices();
+function TvLayout({ onBack, children }) {
+  const { platform, sheets, isTvLayout } = useServices();
   const { takeRemoteControl } = use(platform.loadRemoteControl());
   const goBack = useEffectEvent(() => {
     const action = sheets.current.get() ? sheets.close : onBack;
@@ -22,12 +22,12 @@ function TenFoot({ onBack, children }) {
   });
   useLayoutEffect(() => {
     const release = takeRemoteControl(() => goBack());
-    tenFoot.set(true);
+    isTvLayout.set(true);
     return () => {
       release();
-      tenFoot.set(false);
+      isTvLayout.set(false);
     };
-  }, [takeRemoteControl, tenFoot]);
+  }, [takeRemoteControl, isTvLayout]);
   return children;
 }
 
@@ -48,9 +48,9 @@ export default function TvScreen({ navigation, route }) {
 
   return (
     isFocused && (
-      <TenFoot onBack={[TvHome, TvSignIn].includes(View) ? undefined : goHome}>
+      <TvLayout onBack={[TvHome, TvSignIn].includes(View) ? undefined : goHome}>
         <View key={listener?.key} goHome={goHome} />
-      </TenFoot>
+      </TvLayout>
     )
   );
 }

@@ -3,20 +3,16 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { pickQuery } from '../../wave/waveApi.js';
-import { ActionsButton } from '../../components/library/SubjectRow.jsx';
-import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { FailureNotice, Notice } from '../../components/ui/Notice.jsx';
 import { FinishRateCard } from '../../components/wave/FinishRateCard.jsx';
 import { LikedNearby } from '../../components/wave/MapTracks.jsx';
 import { Reasons } from '../../components/wave/Reasons.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useOnline } from '../../hooks/useOnline.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
-import { useListener } from '../../hooks/useServices.js';
 import { GUTTER, WIDE_GUTTER } from '../../theme/metrics.js';
-import { PlayerFooter } from '../player/PlayerFooter.jsx';
-import { PlayerScreenFrame } from '../player/PlayerScreenFrame.jsx';
+import { PlayerPage } from '../player/PlayerPage.jsx';
 import { MapPanel } from './MapPanel.jsx';
 
 function Words({ item, pick }) {
@@ -81,29 +77,21 @@ export default function HowPickedScreen() {
   const online = useOnline();
   const item = usePlayerState(state => state.current);
   return (
-    <PlayerScreenFrame plain>
-      {track => (
-        <>
-          <PlayerHeader
-            label={t('picked.title')}
-            title={track.title}
-            action={<ActionsButton subject={{ track }} />}
-          />
-          {online ? (
-            <Explanation item={item} />
-          ) : (
-            <View style={styles.middle}>
-              <Notice
-                icon={CloudOff}
-                title={t('picked.needsServer')}
-                caption={t('picked.needsServerHint')}
-              />
-            </View>
-          )}
-          <PlayerFooter track={track} />
-        </>
-      )}
-    </PlayerScreenFrame>
+    <PlayerPage plain label={t('picked.title')}>
+      {() =>
+        online ? (
+          <Explanation item={item} />
+        ) : (
+          <View style={styles.middle}>
+            <Notice
+              icon={CloudOff}
+              title={t('picked.needsServer')}
+              caption={t('picked.needsServerHint')}
+            />
+          </View>
+        )
+      }
+    </PlayerPage>
   );
 }
 

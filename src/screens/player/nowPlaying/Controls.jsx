@@ -1,3 +1,4 @@
+import Disc from 'lucide-react-native/icons/disc-3';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
 import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
@@ -16,11 +17,34 @@ import { SpeakerLine } from '../../../components/speakers/SpeakerLine.jsx';
 import { Heading } from '../../../components/ui/Text.jsx';
 import { HowPickedButton } from '../../../components/wave/HowPickedButton.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { AlbumPill } from './AlbumPill.jsx';
 import { NextPill } from './NextPill.jsx';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button.jsx';
+import { usePlayerState } from '../../../hooks/usePlayer.js';
 
 /** A shorter screen has no room for the pill that shows the next track. */
 const TALL_FROM = 700;
+
+/** Leads to the track's album. In the wave, "How it was picked" has its place. */
+function AlbumPill({ track, style }) {
+  const { t } = useTranslation('player');
+  const navigation = useNavigation();
+  const isFromWave = usePlayerState(state => state.current?.source === 'wave');
+  if (isFromWave) {
+    return null;
+  }
+  return (
+    <Button
+      compact
+      kind="quiet"
+      icon={Disc}
+      title={t('showAlbum')}
+      onPress={() => navigation.navigate('Album', { id: track.albumId })}
+      style={style}
+    />
+  );
+}
 
 /** Everything on Now Playing but the header and the cover. */
 export function Controls({ track, style }) {

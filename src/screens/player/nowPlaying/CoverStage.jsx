@@ -41,7 +41,10 @@ export function CoverStage({ track, style }) {
   const styles = useStyles();
   const [{ width, height }, onLayout] = useSize();
   const size = Math.floor(Math.min(width, height));
-  const { gesture, offset, heart, winding } = useCoverGestures(track, size);
+  const { gesture, offset, heart, seekDirection } = useCoverGestures(
+    track,
+    size,
+  );
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.value }],
   }));
@@ -65,11 +68,11 @@ export function CoverStage({ track, style }) {
             <Animated.View style={[styles.loose, styles.badge, swelling]}>
               <Icon filled glyph={Heart} size={44} tone={BRAND.cream} />
             </Animated.View>
-            {winding !== 0 && (
+            {seekDirection !== 0 && (
               <View style={[styles.loose, styles.badge]}>
                 <Icon
                   filled
-                  glyph={winding > 0 ? FastForward : Rewind}
+                  glyph={seekDirection > 0 ? FastForward : Rewind}
                   size={32}
                   tone={BRAND.cream}
                 />

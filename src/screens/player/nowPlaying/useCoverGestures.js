@@ -11,29 +11,29 @@ import { TIMING } from '../../../theme/motion.js';
 import { projectDrag } from './projectDrag.js';
 
 const SKIP_REACH = 90;
-const WIND_STEP_MS = 5000;
-const WIND_EVERY_MS = 400;
+const SEEK_STEP_MS = 5000;
+const SEEK_EVERY_MS = 400;
 
 /**
  * On the cover, a swipe skips, a double tap likes, and holding one half winds
- * that way. `offset` and `heart` are shared values; `winding` is -1, 0 or 1.
+ * that way. `offset` and `heart` are shared values; `seekDirection` is -1, 0 or 1.
  */
 export function useCoverGestures(track, size) {
   const player = usePlayer();
   const isLiked = useLiked(track);
   const offset = useSharedValue(0);
   const heart = useSharedValue(0);
-  const [winding, setWinding] = useState(0);
+  const [seekDirection, setSeekDirection] = useState(0);
 
   useEffect(() => {
-    if (winding === 0) {
+    if (seekDirection === 0) {
       return undefined;
     }
-    const wind = () => player.seekBy(winding * WIND_STEP_MS);
-    wind();
-    const timer = setInterval(wind, WIND_EVERY_MS);
+    const seekStep = () => player.seekBy(seekDirection * SEEK_STEP_MS);
+    seekStep();
+    const timer = setInterval(seekStep, SEEK_EVERY_MS);
     return () => clearInterval(timer);
-  }, [player, winding]);
+  }, [player, seekDirection]);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -63,13 +63,13 @@ export function useCoverGestures(track, size) {
 
   const hold = Gesture.LongPress()
     .runOnJS(true)
-    .onStart(({ x }) => setWinding(x < size / 2 ? -1 : 1))
-    .onFinalize(() => setWinding(0));
+    .onStart(({ x }) => setSeekDirection(x < size / 2 ? -1 : 1))
+    .onFinalize(() => setSeekDirection(0));
 
   return {
     gesture: Gesture.Race(swipe, doubleTap, hold),
     offset,
     heart,
-    winding,
+    seekDirection,
   };
 }

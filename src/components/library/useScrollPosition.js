@@ -10,7 +10,7 @@ const SCROLLED_FROM_ROW = 2;
 const SETTLE_MS = 100;
 
 /** Follows a FlashList that is given `listProps`. `topPosition` is a store, so that a scroll redraws little. */
-export function useScrollPlace(columns) {
+export function useScrollPosition(columns) {
   const [topPosition] = useState(() => createStore(null));
   const [nearPage, setNearPage] = useState(0);
 

@@ -2,10 +2,10 @@ import Airplay from 'lucide-react-native/icons/airplay';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
-import { DEVICE_ICONS } from '../../components/account/deviceIcons.js';
-import { useSpeaker } from '../../components/speakers/useSpeaker.js';
-import { RadioRow } from '../../components/ui/RadioRow.jsx';
-import { Row } from '../../components/ui/Row.jsx';
+import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { useSpeaker } from './useSpeaker.js';
+import { RadioRow } from '../ui/RadioRow.jsx';
+import { Row } from '../ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 

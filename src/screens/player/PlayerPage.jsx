@@ -1,3 +1,6 @@
+import { ActionsButton } from '../../components/library/SubjectRow.jsx';
+import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
+import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 import { StyleSheet } from 'react-native';
 import { PlayerBar } from '../../components/player/PlayerBar.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
@@ -7,7 +10,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 
 /** Keeps the music within reach under the queue and the lyrics. */
-export function PlayerFooter({ track }) {
+function PlayerFooter({ track }) {
   if (useLayout().wide) {
     return <PlayerBar />;
   }
@@ -18,6 +21,26 @@ export function PlayerFooter({ track }) {
     </FrostedPanel>
   );
 }
+
+/**
+ * A screen that opens from Now Playing, over a footer with the playing track. `children` is called
+ * with that track. The header names it, unless `headerActions` take its place.
+ */
+export const PlayerPage = ({ plain, label, headerActions, children }) => (
+  <PlayerScreenFrame plain={plain}>
+    {track => (
+      <>
+        <PlayerHeader
+          label={label}
+          title={headerActions ? undefined : track.title}
+          action={headerActions ?? <ActionsButton subject={{ track }} />}
+        />
+        {children(track)}
+        <PlayerFooter track={track} />
+      </>
+    )}
+  </PlayerScreenFrame>
+);
 
 const styles = StyleSheet.create({
   strip: {

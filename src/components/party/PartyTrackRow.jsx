@@ -8,7 +8,7 @@ import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 
 /** A track's row without the library's menu, since the track may be in somebody else's folder. */
-export function ShownTrack({ track, coverSize = 44, ...row }) {
+export function PartyTrackRow({ track, coverSize = 44, ...row }) {
   const { t } = useTranslation();
   const { title, caption, cover } = describeSubject(t, { track });
   return (

@@ -5,11 +5,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listSpeakers } from '../../devices/speakers/speakersApi.js';
-import { useSpeaker } from '../../components/speakers/useSpeaker.js';
-import { RadioRow } from '../../components/ui/RadioRow.jsx';
-import { Row } from '../../components/ui/Row.jsx';
-import { Spinner } from '../../components/ui/Spinner.jsx';
-import { GroupHeading } from '../../components/ui/Text.jsx';
+import { useSpeaker } from './useSpeaker.js';
+import { RadioRow } from '../ui/RadioRow.jsx';
+import { Row } from '../ui/Row.jsx';
+import { Spinner } from '../ui/Spinner.jsx';
+import { GroupHeading } from '../ui/Text.jsx';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useListener } from '../../hooks/useServices.js';
 
