@@ -116,7 +116,7 @@ test('unplayable tracks get a message and no skip, and three in a row stop the m
 }) => {
   const { body } = await member.get('/api/search?q=birch');
   await page.route(`**/api/tracks/${body.tracks[0].id}/**`, route =>
-    route.fulfill({ status: 404 }),
+    route.fulfill({ status: 404, json: { error: { code: 'not_found' } } }),
   );
   const sound = await tapSound(page);
   await playAlbum('Trees');

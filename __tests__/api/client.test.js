@@ -52,6 +52,8 @@ describe('the API client', () => {
   it.each([
     ['a Wi-Fi login page', 200, '<html>Log in</html>', 'unreachable'],
     ['a proxy with no server behind it', 502, '', 'unreachable'],
+    ['a tunnel that is down', 530, '', 'unreachable'],
+    ['a proxy’s own JSON', 401, '{"error":{"code":401}}', 'unreachable'],
     [
       'a server with no database',
       503,

@@ -1,10 +1,9 @@
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import { ApiError } from './ApiError.js';
+import { readRefusal } from './refusal.js';
 
 const DEADLINE_MS = 15_000;
-// What a proxy says when the server behind it is down, and the server when its database is.
-const OUTAGE_STATUSES = [502, 503, 504];
 
 export function apiUrl(serverUrl, path, query) {
   const search = String(new URLSearchParams(omitBy(query, isNil)));
@@ -12,21 +11,15 @@ export function apiUrl(serverUrl, path, query) {
 }
 
 function readAnswer(status, text) {
-  let body;
+  if (status >= 400) {
+    throw readRefusal(status, text);
+  }
   try {
-    body = text === '' ? null : JSON.parse(text);
+    return text === '' ? null : JSON.parse(text);
   } catch (cause) {
     // Something else answered in the server's place, such as a Wi-Fi login page.
     throw new ApiError('unreachable', { status, cause });
   }
-  if (OUTAGE_STATUSES.includes(status)) {
-    throw new ApiError('unreachable', { status });
-  }
-  if (status >= 400) {
-    const { code = 'refused', message } = body?.error ?? {};
-    throw new ApiError(code, { status, message });
-  }
-  return body;
 }
 
 /**

@@ -13,6 +13,7 @@ const counted = original =>
 for (const [owner, method] of [
   [window, 'fetch'],
   [Response.prototype, 'arrayBuffer'],
+  [Response.prototype, 'text'],
   [Blob.prototype, 'arrayBuffer'],
   [BaseAudioContext.prototype, 'decodeAudioData'],
 ]) {

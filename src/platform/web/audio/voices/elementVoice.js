@@ -25,7 +25,9 @@ export function createElementVoice(
   // An element reports a lost server, a refusal and a bad file alike.
   async function explainFailure() {
     if (!source.localFiles) {
-      await platform.fetchAudio(element.src, { method: 'HEAD' });
+      await platform.fetchAudio(element.src, {
+        headers: { Range: 'bytes=0-0' },
+      });
     }
     throw audioFailure('decode');
   }

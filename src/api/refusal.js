@@ -1,0 +1,16 @@
+import { parseJson } from '../storage/parseJson.js';
+import { ApiError } from './ApiError.js';
+
+// What a proxy says when the server behind it is down, and the server when its database is.
+const OUTAGE_STATUSES = [502, 503, 504];
+
+/**
+ * The error for an answer that is no success. Only Woodnote's own words are a refusal.
+ * Any others come from a proxy or a login page in its place, and so are an outage.
+ */
+export function readRefusal(status, text) {
+  const { code, message } = parseJson(text)?.error ?? {};
+  return typeof code === 'string' && !OUTAGE_STATUSES.includes(status)
+    ? new ApiError(code, { status, message })
+    : new ApiError('unreachable', { status });
+}
