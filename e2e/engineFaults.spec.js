@@ -145,6 +145,7 @@ test.describe('on a real audio device', () => {
     studioServer,
   }) => {
     await openUntouched(page, studioServer, studio => {
+      Object.defineProperty(navigator, 'userAgent', { value: 'Firefox/153' });
       HTMLMediaElement.prototype.play = async function () {
         window.element = this;
       };

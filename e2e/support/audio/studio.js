@@ -1,5 +1,6 @@
 // Runs in the page: the real engine, fed by the real server, playing into a recording.
 import { ENGINE_CONTRACT } from '../../../__tests__/support/engineContract.js';
+import { platformBasics } from '../../../src/platform/basics.js';
 import { createWebEngine } from '../../../src/platform/web/audio/webEngine.js';
 import { createSteppedContext } from './steppedContext.js';
 
@@ -27,6 +28,8 @@ window.openStudio = ({ tracks, mediaKey, live, ...recording }) => {
 
   const engine = createWebEngine({
     createContext: options => context ?? new AudioContext(options),
+    // A recording's time stands still between steps, which is no stalled device.
+    clock: live ? platformBasics.clock : { after: () => () => {} },
     files: { read: async name => stored.get(name) },
     async fetch(url, options) {
       if (!network.up) {

@@ -38,6 +38,7 @@ export function createWebPlatform() {
     audio: createWebEngine({
       createContext:
         audioOutputs?.createContext ?? (options => new AudioContext(options)),
+      clock: platformBasics.clock,
       fetch: platformBasics.fetch,
       files,
     }),

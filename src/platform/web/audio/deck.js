@@ -40,7 +40,6 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
   function settle(newState) {
     silence();
     wantsSound = false;
-    output.rest();
     enter(newState);
   }
 
@@ -143,6 +142,8 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
     });
   }
 
+  output.on('stalled', () => wantsSound && cue(positionFrame(), 'buffering'));
+
   const toFrame = positionMs => Math.max(0, msToFrames(positionMs));
 
   return {
@@ -151,6 +152,7 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
       nextItem: next?.item,
       fading: fading?.voice.isStopped() ? null : fading,
       wantsSound,
+      isSounding: state === 'playing',
       positionMs: framesToMs(positionFrame()),
     }),
     setGainDb(decibels) {

@@ -1,5 +1,3 @@
-import once from 'lodash/once.js';
-
 const COMMANDS = {
   play: 'play',
   pause: 'pause',
@@ -7,25 +5,8 @@ const COMMANDS = {
   nexttrack: 'next',
   previoustrack: 'previous',
 };
-// Firefox ignores an element whose samples stay under -60 dB. A constant level
-// above that counts, yet makes no sound, and the volume takes it below 16 bits.
-const SILENCE = { sampleRate: 8000, seconds: 10, level: 64, volume: 0.001 };
-
-function silentWaveFile() {
-  const { sampleRate, seconds, level } = SILENCE;
-  const samples = new Int16Array(sampleRate * seconds).fill(level);
-  const monoSixteenBit = [
-    Uint16Array.of(1, 1),
-    Uint32Array.of(sampleRate, 2 * sampleRate),
-    Uint16Array.of(2, 16),
-  ];
-  const parts = [
-    ['RIFF', Uint32Array.of(36 + samples.byteLength), 'WAVE'],
-    ['fmt ', Uint32Array.of(16), ...monoSixteenBit],
-    ['data', Uint32Array.of(samples.byteLength), samples],
-  ];
-  return new Blob(parts.flat(), { type: 'audio/wav' });
-}
+// Holds the bar still while sound is awaited. A rate of zero is refused.
+const WAITING_RATE = 0.0001;
 
 /** Media keys, and the system's panel and lock screen for what is playing. */
 export function createMediaControls(onCommand) {
@@ -34,14 +15,6 @@ export function createMediaControls(onCommand) {
     return { show() {} };
   }
   let shownItem = null;
-
-  // Most browsers give these controls only to a page whose media element plays.
-  const silence = once(() =>
-    Object.assign(new Audio(URL.createObjectURL(silentWaveFile())), {
-      loop: true,
-      volume: SILENCE.volume,
-    }),
-  );
 
   for (const [action, name] of Object.entries(COMMANDS)) {
     session.setActionHandler(action, () => onCommand({ name }));
@@ -55,23 +28,17 @@ export function createMediaControls(onCommand) {
     return new MediaMetadata({ title, artist, album, artwork: pictures });
   }
 
-  function show({ item, isPlaying, positionMs }) {
+  function show({ item, isPlaying, isSounding, positionMs }) {
     if (item !== shownItem) {
       shownItem = item;
       session.metadata = item && describe(item);
-    }
-    if (isPlaying) {
-      silence()
-        .play()
-        .catch(() => {});
-    } else {
-      silence().pause();
     }
     session.playbackState = item ? (isPlaying ? 'playing' : 'paused') : 'none';
     if (item) {
       session.setPositionState({
         duration: item.durationMs / 1000,
         position: Math.min(positionMs, item.durationMs) / 1000,
+        playbackRate: isPlaying && !isSounding ? WAITING_RATE : 1,
       });
     }
   }

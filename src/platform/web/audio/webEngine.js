@@ -1,8 +1,8 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { createEvents } from '../../../storage/events.js';
 import { createDeck } from './deck.js';
-import { createMediaControls } from './mediaControls.js';
 import { createAudioOutput } from './output/audioOutput.js';
+import { createSystemSession } from './systemSession.js';
 import { downloadParts } from './tracks/deliveries.js';
 import { fetchAudio } from './tracks/fetchAudio.js';
 import { createTrackPool } from './tracks/trackPool.js';
@@ -12,7 +12,7 @@ const CAPABILITIES = { overlap: true, tempo: true, eq: true, spatial: true };
 const PREPARED_MAX = 3;
 
 /** The browser's audio engine; docs/internals/audio.md describes the interface. */
-export function createWebEngine({ createContext, fetch, files }) {
+export function createWebEngine({ createContext, clock, fetch, files }) {
   const events = createEvents();
   // Handlers call back into the engine, so they run only once it is at rest.
   const emit = (name, event) => queueMicrotask(() => events.emit(name, event));
@@ -21,12 +21,13 @@ export function createWebEngine({ createContext, fetch, files }) {
     fetchAudio: (url, options) => fetchAudio(fetch, url, options),
   };
   const pool = createTrackPool(platform);
-  const output = createAudioOutput({
-    createContext,
-    onInterrupted: () => emit('command', { name: 'pause' }),
-  });
+  const output = createAudioOutput({ createContext, clock });
   const deck = createDeck({ output, pool, platform, emit, onTick });
-  const controls = createMediaControls(command => emit('command', command));
+  const session = createSystemSession({
+    deck,
+    output,
+    onCommand: command => events.emit('command', command),
+  });
   let later = [];
   let prepared = [];
 
@@ -45,13 +46,20 @@ export function createWebEngine({ createContext, fetch, files }) {
     }
   }
 
-  events.on('state', () => {
-    const { item, wantsSound, positionMs } = deck.status();
-    controls.show({ item, isPlaying: wantsSound, positionMs });
-  });
+  events.on('state', session.refresh);
 
   return {
     ...deck.controls,
+    pause() {
+      session.cancelResume();
+      deck.controls.pause();
+    },
+    stop() {
+      session.cancelResume();
+      deck.controls.stop();
+    },
+    unlock: session.unlock,
+    setAwake: session.setAwake,
     setVolume: output.setVolume,
     setSound({ gainDb, ...effects }) {
       deck.setGainDb(gainDb);
@@ -66,12 +74,6 @@ export function createWebEngine({ createContext, fetch, files }) {
       const wanted = [{ item, fromMs }, ...prepared];
       prepared = uniqBy(wanted, 'item.trackId').slice(0, PREPARED_MAX);
       renewWishes();
-    },
-    unlock() {
-      output.wake();
-      if (!deck.status().wantsSound) {
-        output.rest();
-      }
     },
     capabilities: () => CAPABILITIES,
     downloadParts,

@@ -1,0 +1,70 @@
+import once from 'lodash/once.js';
+import { createMediaControls } from './mediaControls.js';
+import { createSilentElement } from './silentElement.js';
+
+/**
+ * Shows the system what the engine is doing, and follows what the system does to it.
+ * Any stop, for a call or for unplugged headphones, becomes the player's pause.
+ */
+export function createSystemSession({ deck, output, onCommand }) {
+  const controls = createMediaControls(onCommand);
+  const element = once(() =>
+    createSilentElement({
+      onStopped,
+      onResumed,
+      // At each loop, WebKit replaces the lock screen's position with the element's.
+      onLooped: refresh,
+    }),
+  );
+  let isAwake = false;
+  let isInterrupted = false;
+
+  const isPlaying = () => isAwake || deck.status().wantsSound;
+
+  function refresh() {
+    element().setPlaying(isPlaying());
+    controls.show({ ...deck.status(), isPlaying: isPlaying() });
+    if (!isPlaying()) {
+      output.rest();
+    }
+  }
+
+  function onStopped() {
+    if (isPlaying()) {
+      onCommand({ name: 'pause' });
+      isInterrupted = true;
+    }
+  }
+
+  function onResumed() {
+    if (isInterrupted) {
+      isInterrupted = false;
+      onCommand({ name: 'play' });
+    }
+    refresh();
+  }
+
+  output.on('stopped', onStopped);
+  output.on('resumed', onResumed);
+
+  return {
+    refresh,
+    setAwake(isNeeded) {
+      isAwake = isNeeded;
+      // The player says so at start too, when there is nothing to show.
+      if (isAwake || deck.status().item) {
+        refresh();
+      }
+    },
+    /** What the listener stops during a call stays stopped after it. */
+    cancelResume() {
+      isInterrupted = false;
+    },
+    /** Started once inside a tap, the device and the element may later start without one. */
+    unlock() {
+      output.wake();
+      element().setPlaying(true);
+      refresh();
+    },
+  };
+}
