@@ -2399,6 +2399,13 @@ paths:
         - schema:
             type: string
             enum:
+              - mp3
+          in: query
+          name: format
+          required: false
+        - schema:
+            type: string
+            enum:
               - play
               - ahead
               - download

@@ -162,6 +162,22 @@ test.describe('on a real audio device', () => {
     expect(decibels(level * volume)).toBeLessThan(-96);
   });
 
+  test('a download that Web Audio cannot decode plays offline all the same', async ({
+    page,
+    studioServer,
+  }) => {
+    const sound = await tapSound(page);
+    await openUntouched(page, studioServer, async studio => {
+      BaseAudioContext.prototype.decodeAudioData = () =>
+        Promise.reject(new DOMException('No decoder', 'EncodingError'));
+      await studio.download('sweep.ogg');
+      studio.network.up = false;
+      studio.play('sweep.ogg');
+    });
+    await page.evaluate(() => window.studio.engine.play());
+    await sound.expectSound();
+  });
+
   test('a track too long to decode plays where the server has no ffmpeg', async ({
     page,
     studioServer,

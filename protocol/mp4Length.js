@@ -1,5 +1,7 @@
 // An MP4 file is a tree of boxes (ISO/IEC 14496-12). All of this reads DataViews.
-export const BOX_HEADER_BYTES = 8;
+const BOX_HEADER_BYTES = 8;
+const MAX_BOXES = 100;
+const MAX_INDEX_BYTES = 64 * 2 ** 20;
 // Apple's gapless note: a zero, the priming, the padding and the true length.
 const ITUNES_LENGTH = /iTunSMPB[^]{16} ?(?:[\dA-F]{8} ){3}([\dA-F]{16})/i;
 const ITUNES_NOTE_BYTES = 80;
@@ -11,11 +13,11 @@ const textOf = view => String.fromCharCode(...bytesOf(view));
 const part = ({ buffer, byteOffset, byteLength }, from, to) =>
   new DataView(buffer, byteOffset + from, Math.min(to, byteLength) - from);
 
-export const boxSize = header =>
+const boxSize = header =>
   header.getUint32(0) === 1
     ? Number(header.getBigUint64(BOX_HEADER_BYTES))
     : header.getUint32(0);
-export const boxType = header => textOf(part(header, 4, BOX_HEADER_BYTES));
+const boxType = header => textOf(part(header, 4, BOX_HEADER_BYTES));
 
 /** The contents of every box that a path of types leads to. */
 function boxesAt(contents, [type, ...deeper]) {
@@ -84,34 +86,41 @@ function notedLength(index) {
   return null;
 }
 
-/** A box that is cut short says nothing. */
-const nullIfCutShort = read => view => {
+/** The contents of the `moov` box, which describes the file's tracks. */
+async function readIndex(fileBytes, read) {
+  for (
+    let count = 0, position = 0;
+    count < MAX_BOXES && position < fileBytes;
+    count++
+  ) {
+    const header = await read(position, 2 * BOX_HEADER_BYTES);
+    const size = boxSize(header);
+    if (size < BOX_HEADER_BYTES) {
+      break;
+    }
+    if (boxType(header) === 'moov') {
+      const length = Math.min(
+        size - BOX_HEADER_BYTES,
+        fileBytes,
+        MAX_INDEX_BYTES,
+      );
+      return read(position + BOX_HEADER_BYTES, length);
+    }
+    position += size;
+  }
+  return null;
+}
+
+/** A file's frames without the encoder's padding; or null. `read(position, length)` gives its bytes. */
+export async function readStatedFrameCount(fileBytes, read) {
   try {
-    return read(view);
+    const index = await readIndex(fileBytes, read);
+    return index && (notedLength(index) ?? editedLength(index));
   } catch (error) {
+    // A box that is cut short says nothing.
     if (error instanceof RangeError) {
       return null;
     }
     throw error;
   }
-};
-
-/** The frames without the encoder's padding, going by the contents of the `moov` box; or null. */
-export const statedFrameCount = nullIfCutShort(
-  index => notedLength(index) ?? editedLength(index),
-);
-
-/**
- * A browser stops where a file's edit does, which may have been rounded down. This
- * lengthens the edit by one tick, in place, and gives the frames to keep, or null.
- */
-export const uncoverEnding = nullIfCutShort(file => {
-  const [index] = boxesAt(file, ['moov']);
-  const frameCount = index ? statedFrameCount(index) : null;
-  const edits = editList(soundTrack(index));
-  if (frameCount && edits) {
-    const lowBitsAt = FIRST_EDIT_AT + (isWide(edits) ? 4 : 0);
-    edits.setUint32(lowBitsAt, edits.getUint32(lowBitsAt) + 1);
-  }
-  return frameCount;
-});
+}

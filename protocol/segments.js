@@ -14,12 +14,31 @@ const HEADER_FIELDS = [
 const FIELD_BYTES = 4;
 const HEADER_BYTES = HEADER_FIELDS.length * FIELD_BYTES;
 
-export function segmentHeader(fields) {
+function segmentHeader(fields) {
   const view = new DataView(new ArrayBuffer(HEADER_BYTES));
   HEADER_FIELDS.forEach((name, index) =>
     view.setUint32(index * FIELD_BYTES, Number(fields[name]), true),
   );
   return new Uint8Array(view.buffer);
+}
+
+/**
+ * The parts of a span's segment. The cut's `bytes` decode to the track's frames from
+ * `startFrame` to `endFrame`. A span past the end is empty, and marked as last.
+ */
+export function segmentOfCut(cut, { fromSecond, toSecond }, lengthFrames) {
+  const { bytes, sampleRate, startFrame, endFrame } = cut;
+  const from = fromSecond * sampleRate;
+  const wantedTo = toSecond * sampleRate;
+  const to = Math.min(wantedTo, lengthFrames, endFrame);
+  const header = segmentHeader({
+    sampleRate,
+    leadFrames: Math.max(0, from - startFrame),
+    frameCount: Math.max(0, to - from),
+    tailFrames: endFrame - to,
+    isLast: lengthFrames <= wantedTo,
+  });
+  return to > from ? [header, bytes] : [header];
 }
 
 export function readSegmentHeader(buffer) {

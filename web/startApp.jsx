@@ -2,18 +2,21 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App.jsx';
 import { preloadAll } from '../src/navigation/lazyLoad.jsx';
+import { loadCutter } from '../src/platform/web/audio/tracks/deliveries.js';
 import { createServices } from '../src/services.js';
 import './fonts.css';
 import './page.css';
 
 const SETTLED_MS = 1500;
 
+const loadForOffline = () => Promise.allSettled([preloadAll(), loadCutter()]);
+
 export function startApp(platform) {
   // Without this, the Tab key reaches controls on hidden tabs.
   enableScreens();
   const services = createServices(platform);
   services.account.listener.subscribe(
-    listener => listener && setTimeout(preloadAll, SETTLED_MS),
+    listener => listener && setTimeout(loadForOffline, SETTLED_MS),
   );
   createRoot(document.getElementById('root')).render(
     <App services={services} />,

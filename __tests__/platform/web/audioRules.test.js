@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import sumBy from 'lodash/sumBy.js';
+import { createDecodedSpans } from '../../../src/platform/web/audio/tracks/decodedSpans.js';
 import { resample } from '../../../src/platform/web/audio/tracks/resample.js';
 import { msToFrames } from '../../../src/platform/web/audio/units.js';
 import { chooseJoin } from '../../../src/platform/web/audio/voices/chooseJoin.js';
@@ -73,4 +75,22 @@ test('a track that ends before its planned fade joins gaplessly at its true end'
     inAtFrame: 0,
     overlapFrames: 0,
   });
+});
+
+test('decoded sound stays within its bound, and keeps the spans used last', () => {
+  const sizes = fc.array(fc.integer({ min: 1, max: 9e6 }), { minLength: 20 });
+  const uses = fc.array(fc.nat(19), { minLength: 30 });
+  const property = fc.property(sizes, uses, (sizesBytes, indexes) => {
+    const decodedSpans = createDecodedSpans();
+    const spans = sizesBytes.map(() => ({}));
+    indexes.forEach((index, turn) => {
+      spans[index].piece = { sizeBytes: sizesBytes[index] };
+      decodedSpans.use(spans[index]);
+      expect(sumBy(spans, 'piece.sizeBytes')).toBeLessThanOrEqual(40e6);
+      for (const recent of indexes.slice(Math.max(0, turn - 3), turn + 1)) {
+        expect(spans[recent].piece).not.toBeNull();
+      }
+    });
+  });
+  fc.assert(property, { seed: 1, numRuns: 20 });
 });

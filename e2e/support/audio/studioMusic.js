@@ -46,7 +46,7 @@ export function writeStudioMusic(folder) {
     [signal(20, sine(330, TONE_LEVEL)), 'high.flac high.wma'],
     [
       signal(1, sine(220, TONE_LEVEL)),
-      `-af aloop=199:${SAMPLE_RATE} -sample_fmt s16 long.flac`,
+      `-af aloop=199:${SAMPLE_RATE} -sample_fmt s16 long.flac -af aloop=199:${SAMPLE_RATE} -ac 2 -sample_fmt s16 stereo.flac`,
     ],
     [signal(30, everyBand), 'bands.flac'],
     [signal(6, fullScaleBursts), 'loud.flac'],

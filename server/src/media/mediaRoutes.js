@@ -51,7 +51,12 @@ export function registerMediaRoutes(api, { sendStream, sendSegment }) {
       params: object({ id: libraryId, fromSecond: second, toSecond: second }),
       querystring: object(
         {},
-        { quality, packets: { ...boolean, default: true }, purpose },
+        {
+          quality,
+          packets: { ...boolean, default: true },
+          format: oneOf(['mp3']),
+          purpose,
+        },
       ),
       response: audioResponse,
     },

@@ -1,5 +1,5 @@
 import { fitsQuality, lossyKbps } from '../../../../protocol/media.js';
-import { segmentHeader } from '../../../../protocol/segments.js';
+import { segmentOfCut } from '../../../../protocol/segments.js';
 import { TAIL_SECONDS, cutEncoded, cutPackets } from './cuts.js';
 import { trueSeconds } from './trackLength.js';
 
@@ -8,11 +8,11 @@ const PACKET_MAX_SECONDS = 0.08;
 // Many MP3 files stop in mid-frame. A browser would drop that frame, and so miscount from the end.
 const MP3_FILLER = Buffer.alloc(1441);
 
-function chooseEncoding(track, { quality, packets }) {
-  const fits = fitsQuality(track, quality);
+function chooseEncoding(track, { quality, packets, format }) {
+  const isKept = !format && fitsQuality(track, quality);
   return {
-    copied: fits && packets && !track.lossless,
-    kbps: fits && track.lossless ? null : lossyKbps(track, quality),
+    copied: isKept && packets && !track.lossless,
+    kbps: isKept && track.lossless ? null : lossyKbps(track, quality),
   };
 }
 
@@ -32,26 +32,13 @@ async function makeSegment(converter, track, span, { copied, kbps }, demand) {
   const cut =
     (copied && (await cutPackets(converter, track, span, demand))) ||
     (await cutEncoded(converter, track, span, kbps, demand));
-  const { sampleRate } = cut;
   const length = await lengthFrames(converter, track, span, cut, demand);
-  const from = span.fromSecond * sampleRate;
-  const wantedTo = span.toSecond * sampleRate;
-  const to = Math.min(wantedTo, length, cut.endFrame);
-  const header = segmentHeader({
-    sampleRate,
-    leadFrames: Math.max(0, from - cut.startFrame),
-    frameCount: Math.max(0, to - from),
-    tailFrames: cut.endFrame - to,
-    isLast: length <= wantedTo,
-  });
+  const [header, audio] = segmentOfCut(cut, span, length);
   const filler = track.codec === 'mp3' && length < Infinity ? [MP3_FILLER] : [];
-  return Buffer.concat(to > from ? [header, cut.bytes, ...filler] : [header]);
+  return Buffer.concat(audio ? [header, audio, ...filler] : [header]);
 }
 
-/**
- * A span of a track for the browser's engine, as `{ recipe, bytes }`; the layout
- * is in protocol/segments.js. A span past the end is empty, and marked as last.
- */
+/** A span of a track for the browser's engine, as `{ recipe, bytes }`; the layout is in protocol/segments.js. */
 export async function segmentOf(converter, track, span, query, demand) {
   const encoding = chooseEncoding(track, query);
   const kind = encoding.copied ? 'packets' : (encoding.kbps ?? 'lossless');

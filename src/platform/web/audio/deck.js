@@ -1,4 +1,4 @@
-import { canBeDecoded } from './tracks/deliveries.js';
+import { canBeDecoded, comesInSegments } from './tracks/deliveries.js';
 import { framesToMs, msToFrames } from './units.js';
 import { createBufferVoice } from './voices/bufferVoice.js';
 import { createElementVoice } from './voices/elementVoice.js';
@@ -132,14 +132,22 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
     state = waitingState;
     const cued = openVoice(item, { fromFrame, gainDb });
     voice = cued;
-    startWhenReady(cued, waitingState).catch(error => {
-      if (voice === cued && error.name === 'NotAllowedError') {
-        settle('blocked');
-      } else if (voice === cued) {
-        settle('idle');
-        emit('error', { key: item.key, kind: error.kind ?? 'decode' });
-      }
-    });
+    startWhenReady(cued, waitingState).catch(
+      error => voice === cued && recover(error, waitingState),
+    );
+  }
+
+  function recover({ name, kind }, waitingState) {
+    if (name === 'NotAllowedError') {
+      settle('blocked');
+    } else if (!kind && canBeDecoded(item) && !comesInSegments(item.source)) {
+      // An audio element knows formats that Web Audio does not, and forgives more damage.
+      item = { ...item, failedToDecode: true };
+      cue(positionFrame(), waitingState);
+    } else {
+      settle('idle');
+      emit('error', { key: item.key, kind: kind ?? 'decode' });
+    }
   }
 
   output.on('stalled', () => wantsSound && cue(positionFrame(), 'buffering'));

@@ -6,7 +6,7 @@ import { createSystemSession } from './systemSession.js';
 import { downloadParts } from './tracks/deliveries.js';
 import { fetchAudio } from './tracks/fetchAudio.js';
 import { createTrackPool } from './tracks/trackPool.js';
-import { wishesFor } from './tracks/wishes.js';
+import { prefetchesFor } from './tracks/prefetches.js';
 
 const CAPABILITIES = { overlap: true, tempo: true, eq: true, spatial: true };
 const PREPARED_MAX = 3;
@@ -31,13 +31,13 @@ export function createWebEngine({ createContext, clock, fetch, files }) {
   let later = [];
   let prepared = [];
 
-  function renewWishes() {
-    pool.wishFor(wishesFor({ ...deck.status(), later, prepared }));
+  function renewPrefetches() {
+    pool.setPrefetches(prefetchesFor({ ...deck.status(), later, prepared }));
   }
 
   function onTick() {
     // Deferred past the setNext that follows a load, so that its sound is kept.
-    queueMicrotask(renewWishes);
+    queueMicrotask(renewPrefetches);
     const { item, positionMs } = deck.status();
     if (item) {
       const fetchedMs = pool.fetchedUntilMs(item, positionMs);
@@ -67,13 +67,15 @@ export function createWebEngine({ createContext, clock, fetch, files }) {
     },
     setLater(items) {
       later = items;
-      renewWishes();
+      renewPrefetches();
     },
     prepare(item, fromMs = 0) {
       output.openAsleep();
-      const wanted = [{ item, fromMs }, ...prepared];
+      // A download starts quickly anyway, so only the latest is worth its memory.
+      const streamed = prepared.filter(each => !each.item.source.localFiles);
+      const wanted = [{ item, fromMs }, ...streamed];
       prepared = uniqBy(wanted, 'item.trackId').slice(0, PREPARED_MAX);
-      renewWishes();
+      renewPrefetches();
     },
     capabilities: () => CAPABILITIES,
     downloadParts,

@@ -1,19 +1,23 @@
 import memoize from 'lodash/memoize.js';
-import { conversionFor, fileKbps } from '../../../../../protocol/media.js';
+import {
+  conversionFor,
+  fileKbps,
+  streamExtension,
+} from '../../../../../protocol/media.js';
 import { readSegmentHeader } from '../../../../../protocol/segments.js';
-import { WHOLE_FILE_RATES, decodeSegment, decodeWholeFile } from './pieces.js';
+import { WHOLE_FILE_RATES, decodeSegment } from './pieces.js';
 
 // Segments start short, so that sound comes at once, and double from there.
-const STREAMED_SECONDS = { first: 2, longest: 10 };
-// Stored downloads depend on all three of these.
+const SEGMENT_SECONDS = { first: 2, longest: 10 };
+// Stored downloads depend on both of these.
 const STORED_SECONDS = 20;
 const STORED_EXTENSION = 'segment';
-const CONVERTED_EXTENSION = 'converted';
-// Decoded, this much sound takes about 250 MB.
+// A longer file is slow to fetch, and to seek in.
 const WHOLE_FILE_MAX_MS = 12 * 60_000;
 // Denser than 24-bit stereo means surround sound, or 64-bit samples that no browser decodes.
 const WHOLE_FILE_MAX_KBPS = 2400;
 
+const AS_MP3 = { format: 'mp3' };
 const PACKET_TYPES = {
   mp3: 'audio/mpeg',
   aac: 'audio/aac',
@@ -29,7 +33,11 @@ const FILE_TYPES = {
   'pcm in wav': 'audio/wav',
 };
 const decodes = memoize((type = '') => new Audio().canPlayType(type) !== '');
-const decodesPackets = codec => decodes(PACKET_TYPES[codec]);
+/** A segment holds FLAC or the file's own packets, unless MP3 is asked for. */
+const segmentFormat = ({ codec, lossless }) =>
+  decodes(lossless ? FILE_TYPES['flac in flac'] : PACKET_TYPES[codec])
+    ? {}
+    : AS_MP3;
 const decodesFile = track =>
   decodes(FILE_TYPES[`${track.codec} in ${track.container}`]) &&
   track.sampleRate <= WHOLE_FILE_RATES.max &&
@@ -55,43 +63,47 @@ export function downloadParts(track, { quality, serverConverts }) {
     (isConverted || decodesFile(track))
   ) {
     const query = { quality, purpose: 'download' };
-    const extension = isConverted ? CONVERTED_EXTENSION : track.container;
+    const extension = streamExtension(track, query);
     return [{ subPath: '/stream', query, extension }];
   }
   // A stated duration can fall a little short of the sound.
   const length = Math.ceil((track.durationMs / 1000 + 1) / STORED_SECONDS);
-  const packets = decodesPackets(track.codec);
   return Array.from({ length }, (_, index) => ({
     subPath: segmentPath(storedSpan(index)),
-    query: { quality, packets, purpose: 'download' },
+    query: { quality, ...segmentFormat(track), purpose: 'download' },
     extension: STORED_EXTENSION,
   }));
 }
 
-const readStored = async (files, name) =>
-  (await files.read(name)).arrayBuffer();
+/** The cutter is large, so it is not among the code that the first screen waits for. */
+export const loadCutter = () => import('./fileCutter.js');
+
+const GROWING_SEGMENTS = {
+  spanAt(second, before) {
+    const { first, longest } = SEGMENT_SECONDS;
+    const seconds = before ? Math.min(longest, before.seconds * 2) : first;
+    // Ending on the same marks lets every listener share the server's cache.
+    const nextMark = (Math.floor(second / longest) + 1) * longest;
+    const toSecond = Math.min(second + seconds, nextMark);
+    return { fromSecond: second, toSecond, seconds };
+  },
+  endsTrack: bytes => readSegmentHeader(bytes).isLast,
+  decode: decodeSegment,
+};
 
 function streamedSegments({ format }, { fetchAudio }) {
-  let packets = decodesPackets(format.codec);
+  let encoding = segmentFormat(format);
   return {
-    spanAt(second, before) {
-      const { first, longest } = STREAMED_SECONDS;
-      const seconds = before ? Math.min(longest, before.seconds * 2) : first;
-      // Ending on the same marks lets every listener share the server's cache.
-      const nextMark = (Math.floor(second / longest) + 1) * longest;
-      const toSecond = Math.min(second + seconds, nextMark);
-      return { fromSecond: second, toSecond, seconds, packets };
-    },
+    ...GROWING_SEGMENTS,
     fetch(source, span, { purpose, signal }) {
-      const query = { quality: source.quality, packets: span.packets, purpose };
+      span.encoding = encoding;
+      const query = { quality: source.quality, ...encoding, purpose };
       return fetchAudio(source.url(segmentPath(span), query), { signal });
     },
-    endsTrack: bytes => readSegmentHeader(bytes).isLast,
-    decode: decodeSegment,
     // ffmpeg gets through damage and rare profiles that stop a browser's decoder.
     findOtherWay(failedSpan) {
-      packets = false;
-      return failedSpan.packets;
+      encoding = AS_MP3;
+      return failedSpan.encoding !== AS_MP3;
     },
   };
 }
@@ -103,7 +115,8 @@ function storedSegments({ localFiles }, { files }) {
       second < last.fromSecond
         ? storedSpan(Math.floor(second / STORED_SECONDS))
         : { ...last },
-    fetch: (source, { index }) => readStored(files, localFiles[index]),
+    fetch: async (source, { index }) =>
+      (await files.read(localFiles[index])).arrayBuffer(),
     async decode(bytes, span) {
       const piece = await decodeSegment(bytes, span);
       return { ...piece, isLast: piece.isLast || span.index === last.index };
@@ -111,25 +124,41 @@ function storedSegments({ localFiles }, { files }) {
   };
 }
 
-const wholeFile = ({ format, localFiles }, { fetchAudio, files }) => ({
-  spanAt: () => ({ fromSecond: 0, toSecond: Infinity }),
-  fetch: (source, span, { signal }) =>
-    localFiles
-      ? readStored(files, localFiles[0])
-      : fetchAudio(source.url('/stream', {}), { signal }),
-  decode: bytes =>
-    decodeWholeFile(
-      bytes,
-      localFiles?.[0].endsWith(CONVERTED_EXTENSION) ? {} : format,
-    ),
-});
+/** A download, or a file from a server without ffmpeg. It is cut here, and never decoded whole. */
+function wholeFile({ localFiles }, { fetchAudio, files }) {
+  const request = new AbortController();
+  let opening = null;
 
-const comesInSegments = ({ localFiles, serverConverts }) =>
+  const fetchFile = async source =>
+    new Blob([await fetchAudio(source.url('/stream', {}), request)]);
+
+  async function open(source) {
+    try {
+      const [{ openCutter }, file] = await Promise.all([
+        loadCutter(),
+        localFiles ? files.read(localFiles[0]) : fetchFile(source),
+      ]);
+      return await openCutter(file);
+    } catch (error) {
+      opening = null;
+      throw error;
+    }
+  }
+
+  return {
+    ...GROWING_SEGMENTS,
+    fetch: async (source, span) => (await (opening ??= open(source)))(span),
+    close: () => request.abort(),
+  };
+}
+
+export const comesInSegments = ({ localFiles, serverConverts }) =>
   localFiles ? localFiles[0].endsWith(STORED_EXTENSION) : serverConverts;
 
-/** False for a whole file that is too long to hold in memory, decoded. */
-export const canBeDecoded = ({ source, durationMs }) =>
-  comesInSegments(source) || durationMs <= WHOLE_FILE_MAX_MS;
+/** False for a whole file that only an audio element can play. */
+export const canBeDecoded = ({ source, durationMs, failedToDecode }) =>
+  comesInSegments(source) ||
+  (durationMs <= WHOLE_FILE_MAX_MS && !failedToDecode);
 
 /**
  * How a track's sound reaches this browser: the span of seconds to ask for

@@ -1,12 +1,9 @@
-import { uncoverEnding } from '../../../../../protocol/mp4Length.js';
 import { readSegment } from '../../../../../protocol/segments.js';
 import { FRAMES_PER_SECOND } from '../units.js';
 import { resample } from './resample.js';
 
 // Decoders drop up to this many frames of their own at the start of a stream.
 const DECODER_PRIMING_MAX_FRAMES = 4224;
-const AAC_PADDING_MAX_FRAMES = 2048;
-const OPUS_SAMPLE_RATE = 48_000;
 
 export const WHOLE_FILE_RATES = { min: 8000, max: 48_000 };
 
@@ -18,6 +15,7 @@ const decode = (bytes, sampleRate) =>
 function createPiece({ channels, sampleRate, origin, frameCount, isLast }) {
   return {
     channelCount: channels.length,
+    sizeBytes: channels.length * channels[0].byteLength,
     frameCount: Math.round((frameCount * FRAMES_PER_SECOND) / sampleRate),
     isLast,
     copyTo(output, channel, fromFrame) {
@@ -55,31 +53,10 @@ export async function decodeSegment(bytes, { fromSecond }) {
 }
 
 /** The file's own rate where that is sure, since the browser's resampling clicks at a join. */
-function rateToDecodeAt({ codec, sampleRate }) {
-  if (codec === 'opus') {
-    return OPUS_SAMPLE_RATE;
-  }
+export function rateToDecodeAt(codec, sampleRate) {
   // HE-AAC may state half of its true rate.
   const min = codec === 'aac' ? FRAMES_PER_SECOND : WHOLE_FILE_RATES.min;
   return sampleRate >= min && sampleRate <= WHOLE_FILE_RATES.max
     ? sampleRate
     : FRAMES_PER_SECOND;
-}
-
-export async function decodeWholeFile(bytes, format) {
-  const sampleRate = rateToDecodeAt(format);
-  const copy = bytes.slice(0);
-  const stated =
-    format.container === 'mp4' && uncoverEnding(new DataView(copy));
-  const buffer = await decode(copy, sampleRate);
-  const padding = stated ? buffer.length - stated : 0;
-  const frameCount =
-    padding > 0 && padding <= AAC_PADDING_MAX_FRAMES ? stated : buffer.length;
-  return createPiece({
-    channels: channelsOf(buffer, 0, frameCount),
-    sampleRate,
-    origin: 0,
-    frameCount,
-    isLast: true,
-  });
 }

@@ -6,14 +6,15 @@ const OPENING_SECONDS = 6;
 // A file this small is fetched whole, so that no seek waits for the server.
 const SMALL_FILE_BYTES = 12e6;
 
-function wish(item, fromMs, seconds, decoded = false) {
+function prefetch(item, fromMs, seconds, decoded = false) {
   const fromSecond = Math.floor(fromMs / 1000);
   // A download needs no reserve.
   const wanted = item.source.localFiles ? OPENING_SECONDS : seconds;
   return { item, fromSecond, toSecond: fromSecond + wanted, decoded };
 }
 
-const opening = ({ item, fromMs }) => wish(item, fromMs, OPENING_SECONDS, true);
+const opening = ({ item, fromMs }) =>
+  prefetch(item, fromMs, OPENING_SECONDS, true);
 
 const isSmall = ({ source }) =>
   source.quality === 'original' && source.format.sizeBytes <= SMALL_FILE_BYTES;
@@ -22,9 +23,10 @@ const isSmall = ({ source }) =>
 function reserve(stretches) {
   let missingSeconds = RESERVE_SECONDS;
   return stretches.flatMap(({ item, fromMs }) => {
-    const wishes = missingSeconds > 0 ? wish(item, fromMs, missingSeconds) : [];
+    const prefetches =
+      missingSeconds > 0 ? prefetch(item, fromMs, missingSeconds) : [];
     missingSeconds -= (item.durationMs - fromMs) / 1000;
-    return wishes;
+    return prefetches;
   });
 }
 
@@ -34,18 +36,18 @@ function whilePlaying({ item, positionMs, nextItem, fading, later, prepared }) {
     fromMs: 0,
   }));
   return [
-    wish(item, positionMs, OPENING_SECONDS),
-    ...(fading ? [wish(fading.item, fading.fromMs, 0)] : []),
+    prefetch(item, positionMs, OPENING_SECONDS),
+    ...(fading ? [prefetch(fading.item, fading.fromMs, 0)] : []),
     ...[...coming.slice(0, 1), ...prepared].map(opening),
     ...reserve([{ item, fromMs: positionMs }, ...coming]),
-    ...(isSmall(item) ? [wish(item, 0, item.durationMs / 1000)] : []),
+    ...(isSmall(item) ? [prefetch(item, 0, item.durationMs / 1000)] : []),
   ];
 }
 
 /** The sound that is worth having at hand, most urgent first. */
-export function wishesFor(status) {
-  const wishes = status.item
+export function prefetchesFor(status) {
+  const prefetches = status.item
     ? whilePlaying(status)
     : status.prepared.map(opening);
-  return wishes.filter(({ item }) => canBeDecoded(item));
+  return prefetches.filter(({ item }) => canBeDecoded(item));
 }

@@ -2,20 +2,16 @@ import { FRAMES_PER_SECOND } from '../units.js';
 import { copySpan } from './copySpan.js';
 import { chooseDelivery } from './deliveries.js';
 
-// Enough for what is sounding, what is scheduled and the start of a repeat.
-const DECODED_SPANS_MAX = 5;
-
 const secondOf = frame => Math.floor(frame / FRAMES_PER_SECOND);
 
 /**
  * The sound of one track, held as spans of seconds. A span stays encoded until
  * it is about to be heard, which keeps minutes of reserve small.
  */
-export function createTrackAudio(firstSource, platform) {
+export function createTrackAudio(firstSource, platform, decodedSpans) {
   const delivery = chooseDelivery(firstSource, platform);
   let source = firstSource;
   let spans = [];
-  let decodedSpans = [];
   let lengthFrames = Infinity;
 
   const spanHolding = second =>
@@ -29,7 +25,7 @@ export function createTrackAudio(firstSource, platform) {
   function drop(span) {
     span.request.abort();
     spans = spans.filter(other => other !== span);
-    decodedSpans = decodedSpans.filter(other => other !== span);
+    decodedSpans.release(span);
   }
 
   async function download(span, purpose) {
@@ -59,13 +55,6 @@ export function createTrackAudio(firstSource, platform) {
     return span.fetched;
   }
 
-  function keepDecoded(span) {
-    decodedSpans = [span, ...decodedSpans.filter(other => other !== span)];
-    for (const stale of decodedSpans.splice(DECODED_SPANS_MAX)) {
-      Object.assign(stale, { piece: null, decoding: null });
-    }
-  }
-
   async function decodeAt(second, purpose) {
     const span = await fetchAt(second, purpose);
     try {
@@ -78,7 +67,7 @@ export function createTrackAudio(firstSource, platform) {
       }
       return decodeAt(second, purpose);
     }
-    keepDecoded(span);
+    decodedSpans.use(span);
     if (span.piece.isLast) {
       const end = span.fromSecond * FRAMES_PER_SECOND + span.piece.frameCount;
       lengthFrames = Math.min(lengthFrames, end);
@@ -115,6 +104,7 @@ export function createTrackAudio(firstSource, platform) {
       const outputs = channels.map(samples =>
         samples.subarray(from - fromFrame, to - fromFrame),
       );
+      decodedSpans.use(span);
       copySpan(span, from, outputs, spanHolding(span.fromSecond - 1));
     }
     return { channels, isLast: end === lengthFrames };
@@ -143,7 +133,15 @@ export function createTrackAudio(firstSource, platform) {
     fetchAt,
     decodeAt,
     fetchedUntil,
-    isDecodedAt: second => Boolean(spanHolding(second)?.piece),
+    /** Marks the decoded sound at `second` as still in use. False where there is none. */
+    keepDecodedAt(second) {
+      const span = spanHolding(second);
+      if (span?.piece) {
+        decodedSpans.use(span);
+      }
+      return Boolean(span?.piece);
+    },
+    close: () => delivery.close?.(),
     dropUnless: isWanted => spans.filter(span => !isWanted(span)).forEach(drop),
     /** A later item's source carries a fresher key. */
     renewSource: fresher => (source = fresher),

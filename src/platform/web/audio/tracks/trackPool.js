@@ -1,3 +1,4 @@
+import { createDecodedSpans } from './decodedSpans.js';
 import { createTrackAudio } from './trackAudio.js';
 
 const KEPT_AROUND_SECONDS = 60;
@@ -13,43 +14,45 @@ const keyOf = ({ source }) =>
     source.localFiles?.[0],
   ]);
 
-const liesNear = (span, wish) =>
-  span.toSecond > wish.fromSecond - KEPT_AROUND_SECONDS &&
-  span.fromSecond < wish.toSecond + KEPT_AROUND_SECONDS;
+const liesNear = (span, prefetch) =>
+  span.toSecond > prefetch.fromSecond - KEPT_AROUND_SECONDS &&
+  span.fromSecond < prefetch.toSecond + KEPT_AROUND_SECONDS;
 
-/** Holds the sound that is wished for, fetches what it lacks, and lets go of the rest. */
+/** Holds the sound that is to be prefetched, fetches what it lacks, and lets go of the rest. */
 export function createTrackPool(platform) {
   const tracks = new Map();
-  let wishes = [];
+  const decodedSpans = createDecodedSpans();
+  let prefetches = [];
   let isFetching = false;
 
   function trackOf(item) {
     const key = keyOf(item);
     if (!tracks.has(key)) {
-      const audio = createTrackAudio(item.source, platform);
+      const audio = createTrackAudio(item.source, platform, decodedSpans);
       tracks.set(key, { audio, retryAt: 0 });
     }
     return tracks.get(key);
   }
 
-  function stepTowards(wish) {
-    const { audio } = wish.track;
-    const missing = audio.fetchedUntil(wish.fromSecond);
-    if (wish.decoded && !audio.isDecodedAt(wish.fromSecond)) {
-      wish.decoded = false;
-      return audio.decodeAt(wish.fromSecond, 'ahead');
+  function stepTowards(prefetch) {
+    const { audio } = prefetch.track;
+    const missing = audio.fetchedUntil(prefetch.fromSecond);
+    if (prefetch.decoded && !audio.keepDecodedAt(prefetch.fromSecond)) {
+      prefetch.decoded = false;
+      return audio.decodeAt(prefetch.fromSecond, 'ahead');
     }
-    return missing < wish.toSecond ? audio.fetchAt(missing, 'ahead') : null;
+    return missing < prefetch.toSecond ? audio.fetchAt(missing, 'ahead') : null;
   }
 
   // A failure here is not reported: the voice that comes to need the sound meets it again.
   function nextStep() {
-    for (const wish of wishes) {
-      const step = wish.track.retryAt <= performance.now() && stepTowards(wish);
+    for (const prefetch of prefetches) {
+      const step =
+        prefetch.track.retryAt <= performance.now() && stepTowards(prefetch);
       if (step) {
         return step.catch(({ kind }) => {
           const waitMs = kind === 'network' ? RETRY_MS : Infinity;
-          wish.track.retryAt = performance.now() + waitMs;
+          prefetch.track.retryAt = performance.now() + waitMs;
         });
       }
     }
@@ -75,16 +78,24 @@ export function createTrackPool(platform) {
     fetchedUntilMs(item, positionMs) {
       const second = Math.floor(positionMs / 1000);
       const until = tracks.get(keyOf(item))?.audio.fetchedUntil(second) ?? 0;
-      return Math.max(positionMs, until * 1000);
+      return item.source.localFiles
+        ? Infinity
+        : Math.max(positionMs, until * 1000);
     },
 
     /** Takes `{ item, fromSecond, toSecond, decoded }` for all that is worth having, most urgent first. */
-    wishFor(wanted) {
-      wishes = wanted.map(wish => ({ ...wish, track: trackOf(wish.item) }));
+    setPrefetches(wanted) {
+      prefetches = wanted.map(prefetch => ({
+        ...prefetch,
+        track: trackOf(prefetch.item),
+      }));
       for (const [key, track] of tracks) {
-        const own = wishes.filter(wish => wish.track === track);
-        track.audio.dropUnless(span => own.some(wish => liesNear(span, wish)));
+        const own = prefetches.filter(prefetch => prefetch.track === track);
+        track.audio.dropUnless(span =>
+          own.some(prefetch => liesNear(span, prefetch)),
+        );
         if (own.length === 0) {
+          track.audio.close();
           tracks.delete(key);
         }
       }
