@@ -118,7 +118,7 @@ export const createMigratedDatabase = () =>
     } = await client.query(
       'select oid from pg_roles where rolname = current_user',
     );
-    const template = `${TEMPLATE_PREFIX}${user.oid}_${contentKey('server/migrations', 'server/src/database/migrate.js')}`;
+    const template = `${TEMPLATE_PREFIX}${user.oid}_${contentKey(['server/migrations', 'server/src/database/migrate.js'])}`;
     const name = throwAwayName();
     const copy = () =>
       client.query(`create database ${name} template ${template}`);
