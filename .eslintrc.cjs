@@ -145,12 +145,23 @@ module.exports = {
   overrides: [
     {
       files: ['*.js', '*.jsx', '*.mjs', '*.cjs'],
-      parser: '@babel/eslint-parser',
-      parserOptions: {
-        requireConfigFile: false,
-        sourceType: 'module',
-        babelOptions: { configFile: false, parserOpts: { plugins: ['jsx'] } },
+      // ESLint's own parser is quicker than Babel's, which only Flow needs.
+      parser: 'espree',
+      parserOptions: { ecmaVersion: 'latest' },
+    },
+    {
+      // The slowest rules, each of which needs JSX to find anything.
+      files: ['*.js', '*.mjs', '*.cjs'],
+      parserOptions: { ecmaFeatures: { jsx: false } },
+      rules: {
+        'react/no-unstable-nested-components': 'off',
+        'react-native/no-inline-styles': 'off',
       },
+    },
+    {
+      // No React runs here.
+      files: ['{server,protocol,bench}/**'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
     },
     {
       files: ['src/**/*.{js,jsx}'],
