@@ -5,7 +5,10 @@ import { DEMO_PIECES } from './demoMusic/catalogue.js';
 import { DEMO_MUSIC_DIR } from './demoMusic/composeDemoMusic.js';
 
 /** Only guests see the demo folder, so the test logins get a copy of it. */
-export const SAMPLE_MUSIC_DIR = path.join(DEMO_MUSIC_DIR, '..', 'sample-music');
+export const SAMPLE_MUSIC_DIR = path.join(
+  import.meta.dirname,
+  '.cache/sample-music',
+);
 
 /** Copies what has been composed so far. */
 export async function copyDemoToSampleMusic() {

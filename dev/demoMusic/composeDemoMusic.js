@@ -1,17 +1,21 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, totalmem } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import envPaths from 'env-paths';
 import { Piscina } from 'piscina';
 import writeFileAtomic from 'write-file-atomic';
+import { contentKey } from '../contentKey.js';
 import { DEMO_ALBUMS } from './catalogue.js';
 import { drawCover } from './covers.js';
 
-export const DEMO_MUSIC_DIR = fileURLToPath(
-  new URL('../.cache/demo-music', import.meta.url),
+/** Named by the code that composes it, so that every checkout can share it. */
+export const DEMO_MUSIC_DIR = path.join(
+  envPaths('woodnote', { suffix: '' }).cache,
+  `demo-music-${contentKey(['dev/demoMusic'], { packages: /mediabunny|pure-rand|resvg/ })}`,
 );
-const MOST_THREADS = 4;
+// A thread takes about 300 MB, and a small machine has more cores than gigabytes.
+const MOST_THREADS = Math.min(Math.ceil(totalmem() / 2 ** 30), 4);
 
 /**
  * Writes whatever `dir` lacks of the catalogue. Files appear whole and every

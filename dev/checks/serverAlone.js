@@ -5,15 +5,15 @@ import { existsSync } from 'node:fs';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createApiCaller } from '../server/test/support/apiCaller.js';
-import { spawnServer } from '../server/test/support/serverProcess.js';
-import { createTestEnvironment } from '../server/test/support/testEnvironment.js';
-import { whenIdle } from '../server/test/support/whenIdle.js';
-import { createThrowAwayDatabase } from './databases.js';
+import { createApiCaller } from '../../server/test/support/apiCaller.js';
+import { spawnServer } from '../../server/test/support/serverProcess.js';
+import { createTestEnvironment } from '../../server/test/support/testEnvironment.js';
+import { whenIdle } from '../../server/test/support/whenIdle.js';
+import { createThrowAwayDatabase } from '../databases.js';
 import {
   DEMO_MUSIC_DIR,
   composeDemoMusic,
-} from './demoMusic/composeDemoMusic.js';
+} from '../demoMusic/composeDemoMusic.js';
 
 const SHIPPED = [
   'dist',
@@ -32,7 +32,16 @@ for (const name of SHIPPED) {
 }
 execFileSync(
   'npm',
-  ['ci', '--omit=dev', '--workspace', 'server', '--ignore-scripts'],
+  [
+    'ci',
+    '--omit=dev',
+    '--workspace',
+    'server',
+    '--ignore-scripts',
+    '--prefer-offline',
+    '--no-audit',
+    '--no-fund',
+  ],
   { cwd: copy, stdio: 'inherit' },
 );
 assert.ok(!existsSync(path.join(copy, 'node_modules/react-native')));
