@@ -129,5 +129,10 @@ export const createMigratedDatabase = () =>
       await ensureTemplate(client, template);
       await copy();
     });
-    return { url: givenAddress().urlOf(name), drop: () => dropDatabase(name) };
+    const url = givenAddress().urlOf(name);
+    // A migration draws the server's id, and apps would take two copies for one server.
+    await connectOrExplain(url, own =>
+      own.query('update server_identity set id = default'),
+    );
+    return { url, drop: () => dropDatabase(name) };
   });

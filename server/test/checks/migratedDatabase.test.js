@@ -4,17 +4,19 @@ import { test } from 'node:test';
 import { createMigratedDatabase } from '../../../dev/databases.js';
 import { connectOrExplain } from '../../src/database/connectOrExplain.js';
 
-test('test databases made at once each have every migration, and share no rows', async t => {
+const SUMMARY = `
+  select id, array(select name || '.sql' from migrations m order by m.id) as migrations
+  from server_identity`;
+
+test('test databases made at once each have every migration, and a server id of their own', async t => {
   const databases = await Promise.all([1, 2, 3].map(createMigratedDatabase));
   t.after(() => Promise.all(databases.map(({ drop }) => drop())));
   const files = await readdir(new URL('../../migrations', import.meta.url));
+  const ids = new Set();
   for (const { url } of databases) {
-    const { rows } = await connectOrExplain(url, client =>
-      client.query('delete from migrations returning name'),
-    );
-    assert.deepEqual(
-      rows.map(({ name }) => `${name}.sql`).sort(),
-      files.sort(),
-    );
+    const { rows } = await connectOrExplain(url, own => own.query(SUMMARY));
+    assert.deepEqual(rows[0].migrations, files.sort());
+    ids.add(rows[0].id);
   }
+  assert.equal(ids.size, databases.length);
 });
