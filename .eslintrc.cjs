@@ -169,6 +169,16 @@ module.exports = {
       rules: forbid(PHONE_ONLY),
     },
     {
+      // Compiled for a phone, a constant that is read too early is a silent undefined.
+      files: ['src/**/*.js'],
+      rules: {
+        'no-use-before-define': [
+          'error',
+          { functions: false, variables: false },
+        ],
+      },
+    },
+    {
       files: ['{src,protocol}/**/*.{js,jsx}'],
       excludedFiles: ['src/platform/web/**'],
       rules: {

@@ -1,5 +1,3 @@
-import { librarySource } from './library/librarySource.js';
-import { refreshOnDelivery } from './listening/refreshQueries.js';
 import { openConnection } from './account/connection.js';
 import { persistQueries } from './api/persistQueries.js';
 import { watchDevices } from './devices/devices.js';
@@ -8,8 +6,10 @@ import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
 import { createLibrary } from './library/library.js';
+import { librarySource } from './library/librarySource.js';
 import { createLikes } from './listening/likes.js';
 import { createOutbox } from './listening/outbox.js';
+import { refreshOnDelivery } from './listening/refreshQueries.js';
 import { createPlayer } from './playback/player.js';
 import { createPlaylists } from './playlists/playlists.js';
 import { toastsUntil } from './shell/toasts.js';

@@ -1,7 +1,7 @@
-import * as auth from './accountApi.js';
 import { createApiClient } from '../api/client.js';
 import { eraseSavedMusic } from '../downloads/folders.js';
 import { createStore } from '../storage/store.js';
+import * as auth from './accountApi.js';
 import { findServer, identifyServer } from './findServer.js';
 import { createSavedServers } from './savedServers.js';
 

@@ -1,10 +1,10 @@
 import once from 'lodash/once.js';
 import { isUnreachable } from '../api/ApiError.js';
-import { fetchSession } from './accountApi.js';
 import { createApiClient } from '../api/client.js';
 import { createMediaUrls } from '../api/mediaUrls.js';
 import { createQueryClient } from '../api/queryClient.js';
 import { createStore } from '../storage/store.js';
+import { fetchSession } from './accountApi.js';
 import { identifyServer } from './findServer.js';
 import { openMessages } from './messages.js';
 import { createReachability } from './reachability.js';

@@ -1,8 +1,8 @@
 import { compare, validate } from 'compare-versions';
 import { MIN_SERVER_VERSION } from '../../protocol/server.js';
 import { ApiError, isUnreachable } from '../api/ApiError.js';
-import { ping } from './accountApi.js';
 import { createApiClient } from '../api/client.js';
+import { ping } from './accountApi.js';
 import { readServerAddress } from './serverAddress.js';
 
 const notAServer = cause => new ApiError('not_a_server', { cause });

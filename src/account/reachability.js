@@ -1,5 +1,5 @@
-import { onAbort } from '../storage/events.js';
 import { isUnreachable } from '../api/ApiError.js';
+import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];

@@ -1,6 +1,6 @@
-import { onAbort } from '../storage/events.js';
 import isEqual from 'lodash/isEqual.js';
 import { SHOWN_TITLE_MAX } from '../../protocol/devices.js';
+import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 
 /** Gathers the changes of one action, or of a key held down on Next, into one message. */

@@ -1,5 +1,5 @@
-import { onAbort } from '../storage/events.js';
 import { isUnreachable } from '../api/ApiError.js';
+import { onAbort } from '../storage/events.js';
 import { isDone } from './manifest.js';
 import { LIKED, identify, subjectOf } from './subjects.js';
 

@@ -1,10 +1,10 @@
 import union from 'lodash/union.js';
 import { deletions } from '../storage/table.js';
+import { lacksSpace } from './downloader.js';
+import { nullIfGone } from './downloadsApi.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
 import { isDone } from './manifest.js';
-import { nullIfGone } from './downloadsApi.js';
 import { WAVE, identify } from './subjects.js';
-import { lacksSpace } from './downloader.js';
 
 /** These mirror the server. The others only grow, so a disk that is unplugged there costs no download. */
 const MIRRORED_KINDS = ['playlist', 'liked', 'wave'];

@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
 import { derivedFrom } from '../storage/table.js';
+import { lacksSpace } from './downloader.js';
 import { isDone } from './manifest.js';
 import { identify } from './subjects.js';
-import { lacksSpace } from './downloader.js';
 
 const newestFirst = (first, second) =>
   second.addedAtMs - first.addedAtMs || first.order - second.order || 0;

@@ -1,5 +1,5 @@
-import { onAbort } from '../storage/events.js';
 import omit from 'lodash/omit.js';
+import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 import { createDownloadQueue } from './downloadQueue.js';
 

@@ -1,5 +1,5 @@
-import { serverLibrary } from './libraryApi.js';
 import { downloadedLibrary } from './downloadedLibrary.js';
+import { serverLibrary } from './libraryApi.js';
 
 /** Where the library is read from: a store of the server or, while that is out of reach, the downloads. */
 export function librarySource({

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { useListener, useServices } from '../hooks/useServices.js';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTrack } from '../hooks/usePlayer.js';
+import { useListener, useServices } from '../hooks/useServices.js';
 import { joinFacts } from '../i18n/joinFacts.js';
 
 /** Draws nothing. Names the current track in the browser's tab. */

@@ -1,11 +1,15 @@
-import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+import { Page } from '../components/ui/Page.jsx';
+import { RenderFailure } from '../components/ui/RenderFailure.jsx';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
+import WelcomeScreen from '../screens/account/WelcomeScreen.jsx';
 import { useTheme } from '../theme/theme.js';
 import { AppFrame } from './AppFrame.jsx';
 import { TABS } from './destinations.js';
@@ -16,10 +20,6 @@ import {
 } from './screenList.js';
 import { Sheets } from './Sheets.jsx';
 import { useLinking } from './useLinking.js';
-import { useQueryClient } from '@tanstack/react-query';
-import { ErrorBoundary } from 'react-error-boundary';
-import { Page } from '../components/ui/Page.jsx';
-import { RenderFailure } from '../components/ui/RenderFailure.jsx';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -1,7 +1,7 @@
 import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
-import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import AlbumScreen from '../screens/library/AlbumScreen.jsx';
+import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import { lazyLoad } from './lazyLoad.jsx';
 
 /** Open with or without a sign-in, since a listener can add another server. */

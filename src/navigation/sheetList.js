@@ -1,22 +1,22 @@
 import { createElement } from 'react';
+import { ActionSheet } from '../overlays/ActionSheet.jsx';
+import { AddToPlaylistSheet } from '../overlays/AddToPlaylistSheet.jsx';
+import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
 import { DevicesSheet } from '../overlays/DevicesSheet.jsx';
-import { ActionSheet } from '../overlays/ActionSheet.jsx';
 import { InitialsSheet } from '../overlays/InitialsSheet.jsx';
-import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { MemberSheet } from '../overlays/MemberSheet.jsx';
 import { NewInviteSheet } from '../overlays/NewInviteSheet.jsx';
-import { RemoveMemberSheet } from '../overlays/RemoveMemberSheet.jsx';
-import { SecretLinkSheet } from '../overlays/SecretLinkSheet.jsx';
-import { AddToPlaylistSheet } from '../overlays/AddToPlaylistSheet.jsx';
+import { OutputSheet } from '../overlays/OutputSheet.jsx';
 import { PlaylistNameSheet } from '../overlays/PlaylistNameSheet.jsx';
 import { QuestionSheet } from '../overlays/QuestionSheet.jsx';
+import { RemoveMemberSheet } from '../overlays/RemoveMemberSheet.jsx';
+import { SecretLinkSheet } from '../overlays/SecretLinkSheet.jsx';
 import { ServerAddressSheet } from '../overlays/ServerAddressSheet.jsx';
 import { SheetHost } from '../overlays/SheetHost.jsx';
 import { ShortcutsSheet } from '../overlays/ShortcutsSheet.jsx';
 import { SleepTimerSheet } from '../overlays/SleepTimerSheet.jsx';
-import { OutputSheet } from '../overlays/OutputSheet.jsx';
 import { WaveSetupSheet } from '../overlays/WaveSetupSheet.jsx';
 
 /** What `sheets.open(name, props)` can show. Each also gets `close`. */

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDownloadActions } from '../components/downloads/useDownloadActions.js';
 import { describeSubject } from '../components/library/facts.js';
-import { usePlaylistActions } from '../components/playlists/usePlaylists.js';
-import { usePartyActions } from '../components/party/useParty.js';
-import { Cover } from '../components/ui/Cover.jsx';
-import { Row } from '../components/ui/Row.jsx';
-import { SheetTitle } from '../components/ui/SheetTitle.jsx';
-import { useWaveActions } from '../components/wave/useWaveActions.js';
 import {
   useGoToActions,
   useLikeActions,
   usePlayActions,
 } from '../components/library/libraryActions.js';
+import { usePartyActions } from '../components/party/useParty.js';
+import { usePlaylistActions } from '../components/playlists/usePlaylists.js';
+import { Cover } from '../components/ui/Cover.jsx';
+import { Row } from '../components/ui/Row.jsx';
+import { SheetTitle } from '../components/ui/SheetTitle.jsx';
+import { useWaveActions } from '../components/wave/useWaveActions.js';
 
 /**
  * What can be done with a `track`, an `album` or an `artist`. An action is `{ key, icon,

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NewPlaylistRow } from '../components/playlists/NewPlaylistRow.jsx';
 import { PlaylistRow } from '../components/playlists/PlaylistRow.jsx';
-import { QueryResult } from '../components/ui/QueryResult.jsx';
-import { LoadingRows } from '../components/ui/Loading.jsx';
-import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { usePlaylists } from '../components/playlists/usePlaylists.js';
+import { LoadingRows } from '../components/ui/Loading.jsx';
+import { QueryResult } from '../components/ui/QueryResult.jsx';
+import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { useListener } from '../hooks/useServices.js';
 
 export function AddToPlaylistSheet({ findTracks, close }) {

@@ -5,10 +5,10 @@ import {
   CurrentPasswordField,
   NewPasswordField,
 } from '../components/account/LoginFields.jsx';
+import { useHouseholdChange } from '../components/members/useHousehold.js';
 import { Button } from '../components/ui/Button.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { FieldNote } from '../components/ui/TextField.jsx';
-import { useHouseholdChange } from '../components/members/useHousehold.js';
 import { useServices } from '../hooks/useServices.js';
 import { useSubmit } from '../hooks/useSubmit.js';
 

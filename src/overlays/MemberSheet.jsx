@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { changeMember, issueReset } from '../account/householdApi.js';
 import { FolderSwitches } from '../components/members/FolderSwitches.jsx';
-import { Row } from '../components/ui/Row.jsx';
-import { SheetTitle } from '../components/ui/SheetTitle.jsx';
-import { SwitchRow } from '../components/ui/SwitchRow.jsx';
-import { FailureNote } from '../components/ui/TextField.jsx';
 import {
   useHousehold,
   useHouseholdChange,
 } from '../components/members/useHousehold.js';
+import { Row } from '../components/ui/Row.jsx';
+import { SheetTitle } from '../components/ui/SheetTitle.jsx';
+import { SwitchRow } from '../components/ui/SwitchRow.jsx';
+import { FailureNote } from '../components/ui/TextField.jsx';
 import { useListener } from '../hooks/useServices.js';
 
 export function MemberSheet({ member: opened, folders }) {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { INVITE_DAYS } from '../../protocol/accounts.js';
 import { createInvite } from '../account/householdApi.js';
 import { FolderSwitches } from '../components/members/FolderSwitches.jsx';
+import { useHouseholdChange } from '../components/members/useHousehold.js';
 import { useShowInvite } from '../components/members/useShowInvite.js';
 import { Button } from '../components/ui/Button.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Slider } from '../components/ui/Slider.jsx';
 import { Text } from '../components/ui/Text.jsx';
 import { FailureNote } from '../components/ui/TextField.jsx';
-import { useHouseholdChange } from '../components/members/useHousehold.js';
 
 export function NewInviteSheet({ folders }) {
   const { t } = useTranslation('members');

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VolumeControl } from '../components/player/VolumeControl.jsx';
+import { OwnOutputs } from '../components/speakers/OwnOutputs.jsx';
+import { SpeakerList } from '../components/speakers/SpeakerList.jsx';
 import { useSpeaker } from '../components/speakers/useSpeaker.js';
 import { Card } from '../components/ui/Card.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Text } from '../components/ui/Text.jsx';
 import { FieldNote } from '../components/ui/TextField.jsx';
 import { useListener } from '../hooks/useServices.js';
-import { OwnOutputs } from '../components/speakers/OwnOutputs.jsx';
-import { SpeakerList } from '../components/speakers/SpeakerList.jsx';
 
 export function OutputSheet() {
   const { t } = useTranslation('speakers');

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeMember } from '../account/householdApi.js';
-import { PillGroup } from '../components/ui/PillGroup.jsx';
 import { useHouseholdChange } from '../components/members/useHousehold.js';
+import { PillGroup } from '../components/ui/PillGroup.jsx';
 import { QuestionSheet } from './QuestionSheet.jsx';
 
 export function RemoveMemberSheet({ member, close }) {

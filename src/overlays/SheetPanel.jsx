@@ -14,8 +14,8 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/ui/IconButton.jsx';
 import { FadeIn } from '../components/ui/FadeIn.jsx';
+import { IconButton } from '../components/ui/IconButton.jsx';
 import { InputContext } from '../components/ui/TextField.jsx';
 import { GUTTER, RADIUS } from '../theme/metrics.js';
 import { TIMING } from '../theme/motion.js';

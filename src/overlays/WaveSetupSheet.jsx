@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { WAVE_SETTING_VALUES } from '../../protocol/wave.js';
-import { fitQuery } from '../wave/waveApi.js';
 import { Button } from '../components/ui/Button.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { SettingPills } from '../components/wave/SettingPills.jsx';
@@ -10,6 +9,7 @@ import { useStartWave } from '../components/wave/useWaveActions.js';
 import { useOnline, useListener } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { joinFacts } from '../i18n/joinFacts.js';
+import { fitQuery } from '../wave/waveApi.js';
 
 function useFitLabel(settings) {
   const { t } = useTranslation('wave');

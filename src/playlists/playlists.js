@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
-import { serverPlaylists } from './playlistsApi.js';
 import { downloadedPlaylists } from './downloadedPlaylists.js';
+import { serverPlaylists } from './playlistsApi.js';
 
 export const ENTRIES_PER_PAGE = 100;
 

@@ -1,5 +1,5 @@
-import { addKeepOut, removeKeepOut } from './waveApi.js';
 import { playingWave } from './playingWave.js';
+import { addKeepOut, removeKeepOut } from './waveApi.js';
 
 const COVERS = {
   track: (track, id) => track.id === id,

@@ -3,11 +3,11 @@ import {
   WAVE_SETTING_VALUES,
 } from '../../protocol/wave.js';
 import { isUnreachable } from '../api/ApiError.js';
-import { markWaveStarted, requestWave } from './waveApi.js';
 import { createStore } from '../storage/store.js';
-import { watchPlayingWave } from './playingWave.js';
 import { createKeepOuts } from './keepOuts.js';
 import { createOfflineWave } from './offlineWave.js';
+import { watchPlayingWave } from './playingWave.js';
+import { markWaveStarted, requestWave } from './waveApi.js';
 import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
 
 const PREPARED_KEY = ['listening', 'prepared-wave'];

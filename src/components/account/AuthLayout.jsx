@@ -11,8 +11,8 @@ import { gradient } from '../../theme/gradient.js';
 import { BAR, GUTTER } from '../../theme/metrics.js';
 import { BRAND } from '../../theme/palettes.js';
 import { themedStyles } from '../../theme/theme.js';
-import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { FadeIn } from '../ui/FadeIn.jsx';
+import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { WaveLines } from '../ui/WaveLines.jsx';
 
 /** The backdrop of every screen before sign-in: `header`, the wave mark, then a card. */

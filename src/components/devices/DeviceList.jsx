@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import partition from 'lodash/partition.js';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -16,7 +17,6 @@ import { Row, RowButton } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { NotConnected } from './NotConnected.jsx';
 import { PlayingThere } from './PlayingThere.jsx';
-import { useQuery } from '@tanstack/react-query';
 
 const LOOK_EVERY_MS = 5000;
 

@@ -3,11 +3,11 @@ import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDownloadState } from './useDownloads.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { Icon } from '../ui/Icon.jsx';
 import { ProgressRing } from '../ui/Progress.jsx';
+import { useDownloadState } from './useDownloads.js';
 
 const ICONS = {
   queued: { glyph: CircleDashed, tone: 'tertiary' },

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Plane from 'lucide-react-native/icons/plane';
 import uniqBy from 'lodash/uniqBy.js';
+import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WAVE } from '../../downloads/subjects.js';
-import { useDownloads } from './useDownloads.js';
 import { useStore } from '../../hooks/useStore.js';
 import { fileSize } from '../../i18n/fileSize.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
@@ -13,6 +12,7 @@ import { Cover } from '../ui/Cover.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Section } from '../ui/Section.jsx';
 import { describeActivity } from './downloadLabels.js';
+import { useDownloads } from './useDownloads.js';
 
 const STACKED_SIZES = [52, 44, 36];
 const PEEK = 8;

@@ -3,9 +3,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { identify } from '../../downloads/subjects.js';
-import { useDownloads } from './useDownloads.js';
 import { useOnline, useListener } from '../../hooks/useServices.js';
 import { nameOf } from './downloadLabels.js';
+import { useDownloads } from './useDownloads.js';
 
 /** Menu entries `{ key, icon, title, onPress }` for a subject. */
 export function useDownloadActions(subject) {

@@ -3,11 +3,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Disc from 'lucide-react-native/icons/disc-3';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import { useTranslation } from 'react-i18next';
-import { isUnderWay, useLibrarySummary } from './useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { Button } from '../ui/Button.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { RescanButton } from './RescanButton.jsx';
+import { isUnderWay, useLibrarySummary } from './useLibrary.js';
 
 export function NotDownloaded() {
   const { t } = useTranslation('library');

@@ -6,21 +6,21 @@ import {
   useEffectEvent,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShown } from '../../hooks/useIsShown.js';
 import { usePagePadding } from '../../hooks/useLayout.js';
-import { useOnlyDownloads } from './useLibrary.js';
-import { usePagedList } from './usePagedList.js';
 import { useServices } from '../../hooks/useServices.js';
 import { TOUCH_SIZE } from '../../theme/metrics.js';
-import { QueryResult } from '../ui/QueryResult.jsx';
 import { PageList } from '../ui/PageList.jsx';
-import { NotDownloaded } from './EmptyLibrary.jsx';
-import { ScrollControls } from './ScrollControls.jsx';
+import { QueryResult } from '../ui/QueryResult.jsx';
 import { DeferredRow } from './DeferredRow.jsx';
+import { NotDownloaded } from './EmptyLibrary.jsx';
 import { ListToolbar } from './ListToolbar.jsx';
+import { ScrollControls } from './ScrollControls.jsx';
 import { BlankRow } from './SubjectRow.jsx';
+import { useOnlyDownloads } from './useLibrary.js';
+import { usePagedList } from './usePagedList.js';
 import { usePositions } from './usePositions.js';
 import { useScrollPosition } from './useScrollPosition.js';
-import { useIsShown } from '../../hooks/useIsShown.js';
 
 const SPARE_ROWS = 8;
 // Always the same element, so that React does not draw it again.

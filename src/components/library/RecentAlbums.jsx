@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useOnlyDownloads } from './useLibrary.js';
-import { useFirstPage } from './usePagedList.js';
 import { QueryResult } from '../ui/QueryResult.jsx';
 import { AlbumShelf, SHELF_ALBUMS } from './AlbumShelf.jsx';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 import { RunningJob } from './RunningJob.jsx';
+import { useOnlyDownloads } from './useLibrary.js';
+import { useFirstPage } from './usePagedList.js';
 
 /** Home's newest albums, or else why there are none. */
 export function RecentAlbums() {

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { startScan } from '../../library/libraryApi.js';
-import { useLibrarySummary } from './useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
+import { startScan } from '../../library/libraryApi.js';
 import { Button } from '../ui/Button.jsx';
+import { useLibrarySummary } from './useLibrary.js';
 
 export function RescanButton({ style }) {
   const { t } = useTranslation('library');

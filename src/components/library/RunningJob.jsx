@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../i18n/joinFacts.js';
+import { ProgressBar } from '../ui/Progress.jsx';
+import { Text } from '../ui/Text.jsx';
 import {
   isUnderWay,
   useLibrarySummary,
   useOnlyDownloads,
 } from './useLibrary.js';
-import { joinFacts } from '../../i18n/joinFacts.js';
-import { ProgressBar } from '../ui/Progress.jsx';
-import { Text } from '../ui/Text.jsx';
 
 /** How far the server's `scan` or `analysis` has come. */
 function JobProgress({ name, job: { done, total } }) {

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { fetchSummary } from '../../library/libraryApi.js';
-import { refreshMusic } from '../../library/refreshMusic.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
+import { fetchSummary } from '../../library/libraryApi.js';
+import { refreshMusic } from '../../library/refreshMusic.js';
 
 const POLL_MS = { scanning: 1500, waiting: 4000, settled: 30_000 };
 

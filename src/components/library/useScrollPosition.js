@@ -1,8 +1,8 @@
 import debounce from 'lodash/debounce.js';
 import { startTransition, useCallback, useEffect, useState } from 'react';
-import { pageOf } from './usePagedList.js';
 import { useStore } from '../../hooks/useStore.js';
 import { createStore } from '../../storage/store.js';
+import { pageOf } from './usePagedList.js';
 
 const SEEN_AT_ONCE = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
 const SCROLLED_FROM_ROW = 2;

@@ -1,10 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
-import { useLiked } from './useLiked.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { Button } from '../ui/Button.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { toggleState } from '../ui/toggleState.js';
+import { useLiked } from './useLiked.js';
 
 /** Likes the playing track. `worded` makes it a pill. */
 export function LikeButton({ track, worded, style }) {

@@ -4,8 +4,8 @@ import {
   fetchMembers,
   fetchSignedInDevices,
 } from '../../account/householdApi.js';
-import { fetchFolders } from '../../library/libraryApi.js';
 import { useListener } from '../../hooks/useServices.js';
+import { fetchFolders } from '../../library/libraryApi.js';
 
 const FETCHERS = {
   members: fetchMembers,

@@ -1,5 +1,5 @@
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useQuery } from '@tanstack/react-query';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';

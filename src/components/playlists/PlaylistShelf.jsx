@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlaylists } from './usePlaylists.js';
 import { useSize } from '../../hooks/useSize.js';
 import { TILE_GAP, fitTiles } from '../library/AlbumTile.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Section } from '../ui/Section.jsx';
 import { PlaylistRow } from './PlaylistRow.jsx';
+import { usePlaylists } from './usePlaylists.js';
 
 const MIN_CARD_WIDTH = 240;
 const SWIPED = { columns: 3, size: 256 };

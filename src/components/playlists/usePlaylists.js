@@ -1,11 +1,11 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useListener, useOnline } from '../../hooks/useServices.js';
 import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
 import { useLibrarySource } from '../library/useLibrary.js';
-import { useListener, useOnline } from '../../hooks/useServices.js';
-import { useTranslation } from 'react-i18next';
 
 function usePlaylistSource() {
   const { name } = useLibrarySource();

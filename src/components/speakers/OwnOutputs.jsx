@@ -2,12 +2,12 @@ import Airplay from 'lucide-react-native/icons/airplay';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
-import { DEVICE_ICONS } from '../account/deviceIcons.js';
-import { useSpeaker } from './useSpeaker.js';
-import { RadioRow } from '../ui/RadioRow.jsx';
-import { Row } from '../ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
+import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { RadioRow } from '../ui/RadioRow.jsx';
+import { Row } from '../ui/Row.jsx';
+import { useSpeaker } from './useSpeaker.js';
 
 const PICKER_ICONS = { airplay: Airplay, switcher: Bluetooth };
 

@@ -5,13 +5,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listSpeakers } from '../../devices/speakers/speakersApi.js';
-import { useSpeaker } from './useSpeaker.js';
+import { useErrorText } from '../../hooks/useErrorText.js';
+import { useListener } from '../../hooks/useServices.js';
 import { RadioRow } from '../ui/RadioRow.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Spinner } from '../ui/Spinner.jsx';
 import { GroupHeading } from '../ui/Text.jsx';
-import { useErrorText } from '../../hooks/useErrorText.js';
-import { useListener } from '../../hooks/useServices.js';
+import { useSpeaker } from './useSpeaker.js';
 
 const ASK_EVERY_MS = 1000;
 /** By now every speaker has had the time to answer. */

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { finishRatesQuery } from '../../wave/waveApi.js';
 import { useListener } from '../../hooks/useServices.js';
+import { finishRatesQuery } from '../../wave/waveApi.js';
 import { Card } from '../ui/Card.jsx';
 import { ProgressBar } from '../ui/Progress.jsx';
 import { GroupHeading, Text } from '../ui/Text.jsx';

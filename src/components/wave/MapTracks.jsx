@@ -1,13 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLibraryItem } from '../library/useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { SubjectRow } from '../library/SubjectRow.jsx';
-import { QueryResult } from '../ui/QueryResult.jsx';
+import { useLibraryItem } from '../library/useLibrary.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { LoadingRows } from '../ui/Loading.jsx';
+import { QueryResult } from '../ui/QueryResult.jsx';
 import { GroupHeading } from '../ui/Text.jsx';
 
 /** Plays the track at once. The wave carries on after it. */

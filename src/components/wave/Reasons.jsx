@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { themedStyles } from '../../theme/theme.js';
-import { Text } from '../ui/Text.jsx';
 import { intensityBand } from '../../../protocol/waveFit.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
+import { themedStyles } from '../../theme/theme.js';
 import { settingKey } from '../../wave/waveLabels.js';
+import { Text } from '../ui/Text.jsx';
 
 // Nearer the middle than this, the key is anyone's guess.
 const CLEAR_KEY = 0.15;

@@ -1,9 +1,9 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { useOnline, useListener } from '../../hooks/useServices.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useOpenScreen } from '../../hooks/useOpenScreen.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 
 /** The thing itself first; a track also leads to its album, artist and genres. */
 function subjectsOf({ track, album, artist }) {

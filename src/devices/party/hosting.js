@@ -1,7 +1,7 @@
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
-import { reportPlaying } from './partyApi.js';
 import { upcoming } from '../../playback/queue.js';
 import { newFeedState } from '../../wave/waveFeed.js';
+import { reportPlaying } from './partyApi.js';
 
 const FILLER_SETTINGS = { ...DEFAULT_WAVE_SETTINGS, activity: 'party' };
 

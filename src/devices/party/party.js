@@ -1,5 +1,5 @@
-import * as requests from './partyApi.js';
 import { createHosting } from './hosting.js';
+import * as requests from './partyApi.js';
 import { createPartyState } from './partyState.js';
 
 /** The party that the listener hosts or has joined. Whatever shows no toast of its own rejects on failure. */

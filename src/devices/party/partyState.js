@@ -1,6 +1,6 @@
 import { onAbort } from '../../storage/events.js';
-import { fetchParty } from './partyApi.js';
 import { createStore } from '../../storage/store.js';
+import { fetchParty } from './partyApi.js';
 
 const POLL_MS = 3000;
 

@@ -1,7 +1,7 @@
 import { isUnreachable } from '../../api/ApiError.js';
-import { beginCast, leaveCast, rejoinCast } from './speakersApi.js';
 import { createStore } from '../../storage/store.js';
 import { createSpeakerEngine } from './speakerEngine.js';
+import { beginCast, leaveCast, rejoinCast } from './speakersApi.js';
 
 /** Moves the player's sound between this device and a network speaker. `current` holds that speaker, or null. */
 export function createSpeakers({

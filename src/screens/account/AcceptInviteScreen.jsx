@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { readServerAddress } from '../../account/serverAddress.js';
 import { acceptInvite } from '../../account/accountApi.js';
+import { readServerAddress } from '../../account/serverAddress.js';
 import { AuthForm } from '../../components/account/AuthForm.jsx';
 import {
   NewPasswordField,

@@ -1,9 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
+import { identifyServer } from '../../account/findServer.js';
 import { shortAddress } from '../../account/serverAddress.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { useQuery } from '@tanstack/react-query';
-import { identifyServer } from '../../account/findServer.js';
 
 /** The server to sign in to: the one picked, else the page's own. `leadIn` names it. */
 export function useChosenServer() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { approveTv } from '../../devices/devicesApi.js';
 import { CodeForm } from '../../components/devices/CodeForm.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Text } from '../../components/ui/Text.jsx';
+import { approveTv } from '../../devices/devicesApi.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useTvAddress } from '../tv/tvAddress.js';
 

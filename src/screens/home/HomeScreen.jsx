@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { ElsewhereCard } from '../../components/devices/ElsewhereCard.jsx';
 import { DownloadsRow } from '../../components/downloads/DownloadsRow.jsx';
 import { RecentAlbums } from '../../components/library/RecentAlbums.jsx';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { PlaylistShelf } from '../../components/playlists/PlaylistShelf.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
 

@@ -1,18 +1,18 @@
 import Disc from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { NotDownloaded } from '../../components/library/EmptyLibrary.jsx';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
-import { Notice } from '../../components/ui/Notice.jsx';
-import { Page } from '../../components/ui/Page.jsx';
+import { BlankRow } from '../../components/library/SubjectRow.jsx';
 import {
   useLibraryItem,
   useOnlyDownloads,
 } from '../../components/library/useLibrary.js';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
-import { DetailHeader } from '../../components/library/DetailHeader.jsx';
-import { BlankRow } from '../../components/library/SubjectRow.jsx';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 
 const BlankCover = ({ size }) => (
   <Blank width={size} height={size} radius={RADIUS.cover} />

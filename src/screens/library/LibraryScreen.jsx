@@ -1,12 +1,12 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { useLayout, usePagePadding } from '../../hooks/useLayout.js';
-import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { useListener } from '../../hooks/useServices.js';
 import { BAR, GUTTER } from '../../theme/metrics.js';
 import { DownloadedTab } from '../downloads/DownloadedTab.jsx';

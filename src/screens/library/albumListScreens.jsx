@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
-import { PageFrame } from '../../components/ui/Page.jsx';
 import { useSorting } from '../../components/library/useLibrary.js';
+import { PageFrame } from '../../components/ui/Page.jsx';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 
 function AlbumsPage({ label, title, ...list }) {

@@ -6,12 +6,12 @@ import {
 } from '../../components/library/AlbumShelf.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedList } from '../../components/library/PagedList.jsx';
+import { useSorting } from '../../components/library/useLibrary.js';
+import { useFirstPage } from '../../components/library/usePagedList.js';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
-import { useFirstPage } from '../../components/library/usePagedList.js';
-import { useSorting } from '../../components/library/useLibrary.js';
 import { GoneNotice } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/ui/Notice.jsx';
 import { useSorting } from '../../components/library/useLibrary.js';
+import { Notice } from '../../components/ui/Notice.jsx';
 import { TracksPage } from './TracksPage.jsx';
 
 function ListeningPage({ name, icon, sorts, ...page }) {

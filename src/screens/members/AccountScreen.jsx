@@ -5,16 +5,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { fetchExport, signDeviceOut } from '../../account/householdApi.js';
 import { DEVICE_ICONS } from '../../components/account/deviceIcons.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
-import { RowGroup } from '../../components/ui/Card.jsx';
-import { LoadingRows } from '../../components/ui/Loading.jsx';
-import { Notice } from '../../components/ui/Notice.jsx';
-import { Page } from '../../components/ui/Page.jsx';
-import { Row, RowLink } from '../../components/ui/Row.jsx';
 import {
   useHousehold,
   useHouseholdChange,
 } from '../../components/members/useHousehold.js';
+import { RowGroup } from '../../components/ui/Card.jsx';
+import { LoadingRows } from '../../components/ui/Loading.jsx';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { Row, RowLink } from '../../components/ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 
 function DeviceRow({ device: { id, name, kind, lastUsedAt } }) {

@@ -4,21 +4,21 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { revokeInvite } from '../../account/householdApi.js';
 import {
+  useHousehold,
+  useHouseholdChange,
+} from '../../components/members/useHousehold.js';
+import {
   spacedCode,
   useShowInvite,
 } from '../../components/members/useShowInvite.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { LoadingRows } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
-import {
-  useHousehold,
-  useHouseholdChange,
-} from '../../components/members/useHousehold.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 

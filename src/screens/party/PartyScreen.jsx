@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePartyQuery } from '../../components/party/useParty.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { JoinParty } from './JoinParty.jsx';
 import { PartyRoom } from './PartyRoom.jsx';
 

@@ -1,13 +1,13 @@
-import { ActionsButton } from '../../components/library/SubjectRow.jsx';
-import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
-import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 import { StyleSheet } from 'react-native';
+import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { PlayerBar } from '../../components/player/PlayerBar.jsx';
+import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
 import { PlayButton } from '../../components/player/TransportButtons.jsx';
 import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
+import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 
 /** Keeps the music within reach under the queue and the lyrics. */
 function PlayerFooter({ track }) {

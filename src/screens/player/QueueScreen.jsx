@@ -7,7 +7,9 @@ import {
   ShuffleButton,
 } from '../../components/player/TransportButtons.jsx';
 import { useContextLabel } from '../../components/player/useContextLabel.js';
+import { usePlaylistActions } from '../../components/playlists/usePlaylists.js';
 import { Button } from '../../components/ui/Button.jsx';
+import { IconButton } from '../../components/ui/IconButton.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
@@ -15,8 +17,6 @@ import { joinFacts } from '../../i18n/joinFacts.js';
 import { GUTTER, READABLE_WIDTH } from '../../theme/metrics.js';
 import { PlayerPage } from './PlayerPage.jsx';
 import { QueueList } from './QueueList.jsx';
-import { IconButton } from '../../components/ui/IconButton.jsx';
-import { usePlaylistActions } from '../../components/playlists/usePlaylists.js';
 
 function SaveQueueButton() {
   const { t } = useTranslation('playlists');

@@ -1,13 +1,13 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
-import { Notice } from '../../components/ui/Notice.jsx';
-import { Page } from '../../components/ui/Page.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import {
   usePlaylist,
   usePlaylistEntries,
 } from '../../components/playlists/usePlaylists.js';
+import { Notice } from '../../components/ui/Notice.jsx';
+import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { QueriedPage } from '../library/ItemPage.jsx';
 
 /** Loads a playlist and its first entries side by side, then draws `Content` with them. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NewPlaylistRow } from '../../components/playlists/NewPlaylistRow.jsx';
 import { PlaylistRow } from '../../components/playlists/PlaylistRow.jsx';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { usePlaylists } from '../../components/playlists/usePlaylists.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useOnline, useListener } from '../../hooks/useServices.js';
-import { usePlaylists } from '../../components/playlists/usePlaylists.js';
 
 export function PlaylistsTab() {
   const { t } = useTranslation('playlists');

@@ -5,14 +5,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { useSearch } from '../../components/library/useLibrary.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useSearch } from '../../components/library/useLibrary.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
 
 // A browser would drop the field's focus at any scroll, our own to the top included.

@@ -1,14 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RunningJob } from '../../components/library/RunningJob.jsx';
 import { RescanButton } from '../../components/library/RescanButton.jsx';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { RunningJob } from '../../components/library/RunningJob.jsx';
+import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { Card, RowCard } from '../../components/ui/Card.jsx';
 import { LoadingRows } from '../../components/ui/Loading.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { Text } from '../../components/ui/Text.jsx';
-import { useLibrarySummary } from '../../components/library/useLibrary.js';
 
 const COUNTED = ['tracks', 'albums', 'artists'];
 

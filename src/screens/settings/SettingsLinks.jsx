@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/nav/LinkRow.jsx';

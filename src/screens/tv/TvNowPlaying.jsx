@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PartyTrackRow } from '../../components/party/PartyTrackRow.jsx';
 import { LikeButton } from '../../components/listening/LikeButton.jsx';
+import { PartyTrackRow } from '../../components/party/PartyTrackRow.jsx';
 import { LyricLines } from '../../components/player/LyricLines.jsx';
 import { useContextLabel } from '../../components/player/useContextLabel.js';
-import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useLyrics } from '../../components/player/useLyrics.js';
+import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useCurrentTrack, usePlayerState } from '../../hooks/usePlayer.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { TvColumns } from './TvFrame.jsx';

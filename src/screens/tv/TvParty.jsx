@@ -6,8 +6,8 @@ import {
   useCredit,
   usePartyQuery,
 } from '../../components/party/useParty.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Button } from '../../components/ui/Button.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { playsParty } from '../../devices/party/hosting.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';

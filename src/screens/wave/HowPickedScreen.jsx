@@ -2,16 +2,16 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { pickQuery } from '../../wave/waveApi.js';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { FailureNotice, Notice } from '../../components/ui/Notice.jsx';
 import { FinishRateCard } from '../../components/wave/FinishRateCard.jsx';
 import { LikedNearby } from '../../components/wave/MapTracks.jsx';
 import { Reasons } from '../../components/wave/Reasons.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useOnline, useListener } from '../../hooks/useServices.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useOnline, useListener } from '../../hooks/useServices.js';
 import { GUTTER, WIDE_GUTTER } from '../../theme/metrics.js';
+import { pickQuery } from '../../wave/waveApi.js';
 import { PlayerPage } from '../player/PlayerPage.jsx';
 import { MapPanel } from './MapPanel.jsx';
 
@@ -96,7 +96,6 @@ export default function HowPickedScreen() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   middle: { flex: 1, justifyContent: 'center' },
   page: { padding: GUTTER, paddingTop: 12 },
   sections: { gap: 22 },

@@ -5,14 +5,14 @@ import Music from 'lucide-react-native/icons/music';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { keepOutsQuery } from '../../wave/waveApi.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
+import { keepOutsQuery } from '../../wave/waveApi.js';
 
 const ICONS = { track: Music, album: Disc, artist: User, genre: Tag };
 

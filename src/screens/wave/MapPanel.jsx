@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tasteMapQuery } from '../../wave/waveApi.js';
-import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
+import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { MapLegend } from '../../components/wave/map/MapLegend.jsx';
 import { TasteMap } from '../../components/wave/map/TasteMap.jsx';
 import { ChosenTrack } from '../../components/wave/MapTracks.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useListener } from '../../hooks/useServices.js';
 import { RADIUS } from '../../theme/metrics.js';
+import { tasteMapQuery } from '../../wave/waveApi.js';
 
 /** The taste map with its legend, and the track of a tapped dot. */
 export function MapPanel({ pick }) {

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Disc from 'lucide-react-native/icons/disc-3';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
-import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
 import { LikeButton } from '../../../components/listening/LikeButton.jsx';
+import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
 import { Scrubber } from '../../../components/player/Scrubber.jsx';
 import {
   LyricsButton,
@@ -14,14 +16,12 @@ import { TransportButtons } from '../../../components/player/TransportButtons.js
 import { VolumeControl } from '../../../components/player/VolumeControl.jsx';
 import { OutputButton } from '../../../components/speakers/OutputButton.jsx';
 import { SpeakerLine } from '../../../components/speakers/SpeakerLine.jsx';
+import { Button } from '../../../components/ui/Button.jsx';
 import { Heading } from '../../../components/ui/Text.jsx';
 import { HowPickedButton } from '../../../components/wave/HowPickedButton.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { NextPill } from './NextPill.jsx';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/Button.jsx';
 import { usePlayerState } from '../../../hooks/usePlayer.js';
+import { NextPill } from './NextPill.jsx';
 
 /** A shorter screen has no room for the pill that shows the next track. */
 const TALL_FROM = 700;
