@@ -62,7 +62,7 @@ export async function assignGenres(index, albumIds, previous) {
   const shares = arrayFrom(Float32Array, length, previous?.shares);
   const mainGenre = arrayFrom(Uint16Array, tracks.size, previous?.mainGenre);
   const prevalence = new Float32Array(genres.names.length);
-  const overlapsOf = createOverlaps(genres.names);
+  const overlapsOf = previous?.overlapsOf ?? createOverlaps(genres.names);
 
   function assign(row, pairs) {
     mainGenre[row] = pairs[0]?.[1] >= GENRE.confidentShare ? pairs[0][0] : 0;
@@ -83,11 +83,14 @@ export async function assignGenres(index, albumIds, previous) {
       ),
     );
   });
-  codes.forEach((code, at) => (prevalence[code] += shares[at] / rows.length));
+  for (let at = 0; at < length; at++) {
+    prevalence[codes[at]] += shares[at] / rows.length;
+  }
 
   return {
     codes,
     shares,
+    overlapsOf,
     /** By row, the code of the first or likeliest genre, or 0. */
     mainGenre,
     ...groupRows(rows, mainGenre),

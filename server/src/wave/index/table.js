@@ -43,9 +43,14 @@ export function createTable(columnTypes) {
 
 /** Groups rows by a column such as the album id, with a counting sort. */
 export function groupRows(rows, column) {
-  const keyCount = rows.reduce((max, row) => Math.max(max, column[row]), 0) + 1;
+  let keyCount = 1;
+  for (let at = 0; at < rows.length; at++) {
+    keyCount = Math.max(keyCount, column[rows[at]] + 1);
+  }
   const starts = new Int32Array(keyCount + 1);
-  rows.forEach(row => (starts[column[row] + 1] += 1));
+  for (let at = 0; at < rows.length; at++) {
+    starts[column[rows[at]] + 1] += 1;
+  }
   const keys = [];
   for (let key = 0; key < keyCount; key++) {
     if (starts[key + 1] > 0) {
@@ -55,7 +60,9 @@ export function groupRows(rows, column) {
   }
   const sorted = new Int32Array(rows.length);
   const filled = starts.slice();
-  rows.forEach(row => (sorted[filled[column[row]]++] = row));
+  for (let at = 0; at < rows.length; at++) {
+    sorted[filled[column[rows[at]]]++] = rows[at];
+  }
   return {
     keys,
     rowsOf: key => sorted.subarray(starts[key] ?? 0, starts[key + 1] ?? 0),
