@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App.jsx';
 import { preloadAll } from '../src/navigation/lazyLoad.jsx';
+import { keepPageAboveKeyboard } from '../src/platform/web/aboveKeyboard.js';
 import { loadCutter } from '../src/platform/web/audio/tracks/deliveries.js';
 import { createServices } from '../src/services.js';
 import './fonts.css';
@@ -14,6 +15,7 @@ const loadForOffline = () => Promise.allSettled([preloadAll(), loadCutter()]);
 export function startApp(platform) {
   // Without this, the Tab key reaches controls on hidden tabs.
   enableScreens();
+  keepPageAboveKeyboard();
   const services = createServices(platform);
   services.account.listener.subscribe(
     listener => listener && setTimeout(loadForOffline, SETTLED_MS),

@@ -12,12 +12,14 @@ const OUTDATED_RETRY_MS = 24 * 60 * 60 * 1000;
 const PROGRESS_STEPS = 25;
 const REASONS = [
   'no_space',
+  'private_window',
   'not_found',
   'conversion_failed',
   'server_failed',
   'not_music',
 ];
-const MAYBE_OFFLINE = ['cut_off', 'not_music'];
+// Any other failure may be a proxy's, answering in the server's place.
+const DEVICE_REASONS = ['no_space', 'private_window'];
 
 export const lacksSpace = entry => entry.reason === 'no_space';
 
@@ -38,7 +40,7 @@ export function createDownloader({
   const running = new Map();
   /** From 0 to 1, by the id of each track that is downloading. */
   const progress = createStore({});
-  /** Why nothing may be downloaded now: offline or metered; else null. */
+  /** Why nothing may be downloaded now: offline, savesData or metered; else null. */
   const obstacle = createStore(null);
   let isStarted = false;
   let cancelWake;
@@ -46,6 +48,9 @@ export function createDownloader({
   function findObstacle() {
     if (!online.get()) {
       return 'offline';
+    }
+    if (network.get().savesData) {
+      return 'savesData';
     }
     return settings.get().wifiOnly && network.get().metered ? 'metered' : null;
   }
@@ -63,7 +68,7 @@ export function createDownloader({
 
   async function noteFailure({ track, failures = 0 }, error, attempt) {
     const reason = REASONS.includes(error.code) ? error.code : 'cut_off';
-    if (MAYBE_OFFLINE.includes(reason) && !attempt.aborted) {
+    if (!DEVICE_REASONS.includes(reason) && !attempt.aborted) {
       // Finding the server out of reach aborts the attempt, which then does not count.
       await reachability.check();
     }

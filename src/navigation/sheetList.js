@@ -5,6 +5,7 @@ import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
 import { DevicesSheet } from '../overlays/DevicesSheet.jsx';
+import { HomeScreenSheet } from '../overlays/HomeScreenSheet.jsx';
 import { InitialsSheet } from '../overlays/InitialsSheet.jsx';
 import { MemberSheet } from '../overlays/MemberSheet.jsx';
 import { NewInviteSheet } from '../overlays/NewInviteSheet.jsx';
@@ -27,6 +28,7 @@ const SHEETS = {
   choice: ChoiceSheet,
   deviceName: DeviceNameSheet,
   devices: DevicesSheet,
+  homeScreen: HomeScreenSheet,
   initials: InitialsSheet,
   member: MemberSheet,
   newInvite: NewInviteSheet,

@@ -49,7 +49,13 @@ export function setEqualizer(soundSettings, eqBands) {
 }
 
 /** Mobile data never streams at a higher quality than Wi-Fi does. */
-export function streamingQuality({ quality, meteredQuality }, { metered }) {
+export function streamingQuality(
+  { quality, meteredQuality },
+  { metered, savesData },
+) {
+  if (savesData) {
+    return QUALITIES.at(-1);
+  }
   const isLower =
     QUALITIES.indexOf(meteredQuality) > QUALITIES.indexOf(quality);
   return metered && isLower ? meteredQuality : quality;

@@ -4,9 +4,9 @@ test("a phone's browser follows a move to mobile data, and not each change of sp
   const connection = Object.assign(new EventTarget(), { type: 'wifi' });
   const navigator = { onLine: true, connection };
   const seen = [];
-  watchNetwork(Object.assign(new EventTarget(), { navigator })).subscribe(
-    ({ metered }) => seen.push(metered),
-  );
+  watchNetwork(Object.assign(new EventTarget(), { navigator }), {
+    onOutsideChange() {},
+  }).subscribe(({ metered }) => seen.push(metered));
   for (const type of ['wifi', 'cellular', 'cellular', 'wifi']) {
     Object.assign(connection, { type }).dispatchEvent(new Event('change'));
   }

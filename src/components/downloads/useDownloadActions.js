@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { identify } from '../../downloads/subjects.js';
 import { useOnline, useListener } from '../../hooks/useServices.js';
 import { nameOf } from './downloadLabels.js';
+import { useAddDownload } from './useAddDownload.js';
 import { useDownloads } from './useDownloads.js';
 
 /** Menu entries `{ key, icon, title, onPress }` for a subject. */
@@ -12,6 +13,7 @@ export function useDownloadActions(subject) {
   const { t } = useTranslation('downloads');
   const downloads = useDownloads();
   const online = useOnline();
+  const addDownload = useAddDownload();
   const removeDownload = useRemoveDownload();
   const { track } = subject;
   const trackState = track && downloads.stateOf(track.id);
@@ -20,7 +22,7 @@ export function useDownloadActions(subject) {
     key: 'download',
     icon: Download,
     title: t(`add.${identify(subject).kind}`),
-    onPress: () => downloads.add(subject),
+    onPress: () => addDownload(subject),
   };
   const remove = {
     key: 'removeDownload',

@@ -14,3 +14,9 @@ export function describeBrowser() {
     kind: KINDS[platform.type] ?? 'computer',
   };
 }
+
+/** An iPad says that it is a Mac, but no Mac has a touch screen. */
+export const isIosTab = () =>
+  /iPhone|iPad|Macintosh/.test(navigator.userAgent) &&
+  navigator.maxTouchPoints > 0 &&
+  !navigator.standalone;

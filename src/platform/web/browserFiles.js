@@ -9,9 +9,11 @@ import {
   noSpace,
 } from '../../downloads/downloadChecks.js';
 import { connectTo } from './browserDatabase.js';
+import { isIosTab } from './browserDevice.js';
 import { watchedRequest } from './watchedRequest.js';
 
 const STORE = 'folders';
+const TRIAL_KEY = 'trial';
 // Counting bytes takes each through the main thread, at three times the cost. A segment or cover is not worth it.
 const SMALL_PART_BYTES = 4_000_000;
 const SLOWEST_BYTES_PER_MS = 10;
@@ -44,11 +46,24 @@ function fetchBlob(url, signal, onProgress) {
   });
 }
 
+/** A private window in WebKit stores no Blob of any size. Found out first, that wastes no network. */
+async function checkKeepsBlobs(connection) {
+  try {
+    await connection.put(STORE, new Blob(['trial']), TRIAL_KEY);
+    await connection.delete(STORE, TRIAL_KEY);
+  } catch (cause) {
+    if (cause?.name !== 'QuotaExceededError') {
+      throw new ApiError('private_window', { cause });
+    }
+  }
+}
+
 /** Downloads in IndexedDB. A folder is one record, so it is there whole or not at all. */
 export function createBrowserFiles() {
   const database = connectTo(STORE);
   // Asks the browser not to evict downloads. Plain http has no `navigator.storage`.
   const askToKeep = once(() => navigator.storage?.persist());
+  const checkWindow = once(async () => checkKeepsBlobs(await database()));
 
   async function read(path) {
     const nameStart = path.lastIndexOf('/') + 1;
@@ -65,11 +80,14 @@ export function createBrowserFiles() {
   return {
     /** Without a service worker, the app cannot be opened afresh while offline. */
     needsOpenTab: !navigator.serviceWorker,
+    /** iOS keeps a site's storage for good only once the site is on the Home Screen. */
+    needsHomeScreen: isIosTab(),
     read,
     imageUrl: async path => URL.createObjectURL(await read(path)),
 
     async download(folder, parts, { signal, onProgress }) {
       askToKeep();
+      await checkWindow();
       const blobs = {};
       for (const [index, { url, name }] of parts.entries()) {
         blobs[name] = await fetchBlob(url, signal, share =>

@@ -44,7 +44,7 @@ export function createWebPlatform() {
     }),
     records: createBrowserRecords(),
     inCharge: watchTabInCharge(),
-    network: watchNetwork(window),
+    network: watchNetwork(window, keyValue),
     push: createSocketChannel(platformBasics),
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QUALITIES, QUALITY_KBPS } from '../../../protocol/media.js';
+import { SaveDataRow } from '../../components/downloads/SaveDataRow.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { SwitchRow } from '../../components/ui/SwitchRow.jsx';
 import { useListener } from '../../hooks/useServices.js';
@@ -45,11 +46,21 @@ export function DownloadOptions() {
         onPress={converts ? chooseQuality : undefined}
       />
       {(metered || KINDS_WITH_MOBILE_DATA.includes(platform.device.kind)) && (
-        <SwitchRow
-          title={t('wifiOnly')}
-          caption={t('wifiOnlyHint')}
-          value={wifiOnly}
-          onChange={chosen => downloads.settings.merge({ wifiOnly: chosen })}
+        <SaveDataRow>
+          <SwitchRow
+            title={t('wifiOnly')}
+            caption={t('wifiOnlyHint')}
+            value={wifiOnly}
+            onChange={chosen => downloads.settings.merge({ wifiOnly: chosen })}
+          />
+        </SaveDataRow>
+      )}
+      {platform.files.needsHomeScreen && (
+        <Row
+          chevron
+          title={t('homeScreen.title')}
+          caption={t('homeScreen.hint')}
+          onPress={() => sheets.open('homeScreen')}
         />
       )}
     </>

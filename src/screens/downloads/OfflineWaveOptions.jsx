@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { describeCounts } from '../../components/downloads/downloadLabels.js';
+import { useAddDownload } from '../../components/downloads/useAddDownload.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { WAVE_SIZES } from '../../downloads/downloadSettings.js';
@@ -26,7 +27,8 @@ export function OfflineWaveOptions() {
   const downloads = useDownloads();
   const online = useOnline();
   const { waveSize } = useStore(downloads.settings);
-  const refresh = useMutation({ mutationFn: () => downloads.add(WAVE) });
+  const addDownload = useAddDownload();
+  const refresh = useMutation({ mutationFn: () => addDownload(WAVE) });
   const wave = downloads.collectionOf(WAVE);
   const tracks = count => t('library:count.tracks', { count });
 

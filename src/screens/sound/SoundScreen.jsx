@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QUALITIES } from '../../../protocol/media.js';
+import { SaveDataRow } from '../../components/downloads/SaveDataRow.jsx';
 import { VolumeControl } from '../../components/player/VolumeControl.jsx';
 import { useSpeaker } from '../../components/speakers/useSpeaker.js';
 import { Card, RowGroup } from '../../components/ui/Card.jsx';
@@ -74,12 +75,14 @@ export default function SoundScreen() {
             setting="quality"
             values={QUALITIES}
           />
-          <ChoiceRow
-            title={t('sound.quality.meteredLabel')}
-            setting="meteredQuality"
-            words="quality"
-            values={QUALITIES}
-          />
+          <SaveDataRow>
+            <ChoiceRow
+              title={t('sound.quality.meteredLabel')}
+              setting="meteredQuality"
+              words="quality"
+              values={QUALITIES}
+            />
+          </SaveDataRow>
         </RowGroup>
       )}
       {platform.keyboard && platform.device.kind === 'computer' && (
