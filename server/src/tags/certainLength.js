@@ -1,4 +1,3 @@
-import { audioSpan } from './audioSpan.js';
 import { isCutFromStream } from './oggPages.js';
 
 const LOWEST_BITRATE = 6000;
@@ -30,8 +29,7 @@ const HEADER_CHECKS = {
 };
 
 /** Whether the length in `format` can be believed without going through the file. */
-export function hasCertainLength(file, content, { container, codec, seconds }) {
-  const span = audioSpan(file, container, content);
+export function hasCertainLength(file, span, { container, codec, seconds }) {
   // Cut-off files and radio recordings claim more time than their bytes can hold.
   const isPossible =
     seconds > 0 && ((span.end - span.start) * 8) / seconds > LOWEST_BITRATE;

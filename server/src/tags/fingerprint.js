@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { audioSpan } from './audioSpan.js';
 import { lastOggSound } from './oggPages.js';
 
 const SAMPLE_BYTES = 2048;
@@ -21,7 +20,7 @@ function digestSpan(file, { start, end }) {
 }
 
 /** A digest of the encoded sound that no change of tags alters. Saved tracks are known by it. */
-export const fingerprintSound = (file, content, { container }) =>
+export const fingerprintSound = (file, span, { container }) =>
   container === 'ogg'
     ? digest(lastOggSound(file).subarray(-OGG_SAMPLE_BYTES))
-    : digestSpan(file, audioSpan(file, container, content));
+    : digestSpan(file, span);

@@ -1,5 +1,4 @@
 import { tidyGenres } from './genres.js';
-import { groupBy } from '../groupBy.js';
 import { lyricsInTags } from './lyricsInTags.js';
 import { isPlaceholder } from './placeholders.js';
 import { knownTags } from './tagFields.js';
@@ -14,27 +13,27 @@ import {
 } from './tagValues.js';
 
 function createLookup(tags) {
-  const byField = groupBy(
-    tags
-      .filter(({ value }) => typeof value !== 'object' && value !== undefined)
-      // A zero byte ends a value. Another may follow, or what an earlier one left.
-      .flatMap(tag =>
-        `${tag.value}`
-          .split('\0')
-          .map(text => ({ tag, text: cleanText(text) })),
-      )
-      .filter(({ text }) => text !== '' && !isPlaceholder(text)),
-    ({ tag }) => tag.field,
-  );
+  const byField = {};
+  for (const { field, rank, value = '' } of tags) {
+    // A zero byte ends a value. Another may follow, or what an earlier one left.
+    for (const piece of typeof value === 'object'
+      ? []
+      : `${value}`.split('\0')) {
+      const text = cleanText(piece);
+      if (text !== '' && !isPlaceholder(text)) {
+        (byField[field] ??= []).push({ rank, text });
+      }
+    }
+  }
   return {
     /** The values of the most trusted tag. */
     all: field =>
-      (byField.get(field) ?? [])
-        .filter(({ tag }, _, [best]) => tag.rank === best.tag.rank)
+      (byField[field] ?? [])
+        .filter(({ rank }, _, [best]) => rank === best.rank)
         .map(({ text }) => text),
     /** The most trusted value that `parse` makes sense of. */
     first(field, parse = text => text) {
-      for (const { text } of byField.get(field) ?? []) {
+      for (const { text } of byField[field] ?? []) {
         const parsed = parse(text);
         if (parsed !== undefined) {
           return parsed;

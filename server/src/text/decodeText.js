@@ -1,6 +1,7 @@
-// From version 1.0, iconv-lite ignores the byte-order mark of UTF-16.
-import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { createRequire } from 'node:module';
+
+// The detector is large, and most threads of a scan never need it.
+const require = createRequire(import.meta.url);
 
 // Among all that it knows, the detector takes a short text for a Mac or mainframe code page.
 const ENCODINGS_IN_USE = `
@@ -10,7 +11,9 @@ const ENCODINGS_IN_USE = `
 
 /** Text that a person saved in one of these encodings. Bytes that look binary count as the first. */
 export const decodeText = (bytes, detectEncodings = ENCODINGS_IN_USE) =>
-  iconv.decode(
+  // From version 1.0, iconv-lite ignores the byte-order mark of UTF-16.
+  require('iconv-lite').decode(
     bytes,
-    detect(bytes, { detectEncodings }).encoding ?? detectEncodings[0],
+    require('jschardet').detect(bytes, { detectEncodings }).encoding ??
+      detectEncodings[0],
   );

@@ -6,6 +6,9 @@ import { listDirectory } from '../walk/listDirectory.js';
 const HEARTBEAT_MS = 200;
 const URGENT_READS = 100;
 
+// Files are read in blocks too large for the default pool, and allocating each alone is slow.
+Buffer.poolSize = 512 * 1024;
+
 let readCount = 0;
 
 // A few new files should show at once, but a long scan must give way to requests.

@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import { REASONS } from '../reasons.js';
 import { askFfmpeg } from '../../tags/askFfmpeg.js';
 import { describeFormat } from '../../tags/audioFormat.js';
+import { audioSpan } from '../../tags/audioSpan.js';
 import { hasCertainLength } from '../../tags/certainLength.js';
 import { fingerprintSound } from '../../tags/fingerprint.js';
 import { parseTags } from '../../tags/parseTags.js';
@@ -21,20 +22,24 @@ const mayHideTags = ({ container }, native) =>
 /** What music-metadata found, with ffmpeg's word on whatever it left in doubt. */
 async function confirm(file, parsed, ffmpegPath) {
   const { native, content } = parsed;
-  const format = describeFormat(parsed.format);
+  const withSpan = found => {
+    const format = describeFormat(found);
+    return { format, span: audioSpan(file, format.container, content) };
+  };
+  const { format, span } = withSpan(parsed.format);
   const isCertain =
-    format.codec !== 'other' && hasCertainLength(file, content, format);
+    format.codec !== 'other' && hasCertainLength(file, span, format);
   if (isCertain && !mayHideTags(format, native)) {
-    return { format, native };
+    return { format, span, native };
   }
   if (!ffmpegPath) {
-    return { format, native, awaitsFfmpeg: true };
+    return { format, span, native, awaitsFfmpeg: true };
   }
   // Counting the frames of an MP3 is enough; any other doubtful file must prove that it decodes.
   const decode = !isCertain && format.container !== 'mp3';
   const answer = await askFfmpeg(ffmpegPath, file.fileInfo.path, { decode });
   return {
-    format: isCertain ? format : describeFormat(answer.format),
+    ...(isCertain ? { format, span } : withSpan(answer.format)),
     native: { ...native, ...answer.native },
   };
 }
@@ -46,7 +51,7 @@ export async function readAudioFile(file, { ffmpegPath, skipCovers }) {
     { tokenizer: file, bytesAt: file.bytesAt.bind(file) },
     { skipCovers, duration: true, estimateCbrDuration: true },
   );
-  const { format, native, awaitsFfmpeg } = await confirm(
+  const { format, span, native, awaitsFfmpeg } = await confirm(
     file,
     parsed,
     ffmpegPath,
@@ -62,7 +67,7 @@ export async function readAudioFile(file, { ffmpegPath, skipCovers }) {
     lossless: format.lossless,
     sampleRate: format.sampleRate,
     durationMs,
-    fingerprint: fingerprintSound(file, parsed.content, format),
+    fingerprint: fingerprintSound(file, span, format),
     picture: skipCovers ? undefined : pictureRevision(picturesIn(parsed)),
     tags: tidyTags(native),
     awaitsFfmpeg,
