@@ -1,5 +1,6 @@
 import './src/platform/phone/polyfills.js';
+import { nativeLibraries } from './src/platform/phone/nativeLibraries.js';
 import { createPhonePlatform } from './src/platform/phone/phonePlatform.js';
 import { startPhoneApp } from './src/platform/phone/startPhoneApp.jsx';
 
-startPhoneApp(createPhonePlatform());
+startPhoneApp(createPhonePlatform(nativeLibraries));

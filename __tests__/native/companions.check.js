@@ -48,7 +48,6 @@ function vocabularyProblems(project) {
     ...keysIn(project.text(`${COMPANIONS}/snapshot.js`), 'describe', 'take'),
     ...keysIn(project.text(`${COMPANIONS}/displays.js`), 'show'),
   ];
-  const tasks = captures(adapter, /_TASK = '(\w+)'/g);
   const choices = captures(
     project.text('ios/Woodnote/Commands/WaveChoices.swift'),
     /^ {2}case (.+)/gm,
@@ -74,13 +73,6 @@ function vocabularyProblems(project) {
       /^ {2}var (\w+):[^{\n]*$/gm,
       fields,
       'field',
-    ),
-    ...strays(
-      project,
-      /^android\/.*\.kt$/,
-      /taskKey = "(\w+)"/g,
-      tasks,
-      'task',
     ),
     ...xor([...choices, 'any'], [...MOODS, ...ACTIVITIES]).map(
       name => `Siri and the wave disagree about ${name}`,
@@ -111,11 +103,6 @@ check(
       'a renamed field of the snapshot',
       replacing('companions/snapshot.js', /\bliked:/g, 'loved:'),
       /Snapshot.kt has the field liked[^]*Snapshot.swift has the field liked/,
-    ],
-    [
-      'a task that is not registered',
-      replacing('heldCommands.js', 'WoodnoteAwake', 'Awake'),
-      /task WoodnoteAwake/,
     ],
     [
       'a mood that Siri lacks',

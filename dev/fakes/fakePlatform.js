@@ -42,7 +42,7 @@ export function createFakePlatform({
     demoServerUrl: null,
     fetch,
     keyValue,
-    records: createPhoneRecords(() => keyValue),
+    records: createPhoneRecords(() => keyValue, platformBasics.clock),
     files: createFakeFiles(fetch),
     inCharge: createStore(true),
     secrets: createFakeSecrets(),

@@ -2,8 +2,8 @@ import { parseSync, traverse } from '@babel/core';
 import memoize from 'lodash/memoize.js';
 import { TRACK_PLAYER } from './projectFiles.js';
 
-// track-player's JavaScript provides these itself.
-const NOT_NATIVE = ['addEventListener', 'registerPlaybackService'];
+// track-player's JavaScript provides this itself.
+const NOT_NATIVE = ['addEventListener'];
 
 const callsIn = memoize(text => {
   const calls = [];

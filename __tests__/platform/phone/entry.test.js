@@ -8,6 +8,7 @@ import {
   Platform,
 } from 'react-native';
 import { describePhone } from '../../../src/platform/phone/phoneDevice.js';
+import { createPhonePlatform } from '../../../src/platform/phone/phonePlatform.js';
 import { findButton } from '../../support/renderApp.jsx';
 import { item } from './fakePhone.js';
 
@@ -37,13 +38,12 @@ Object.assign(NativeModules, {
 });
 Platform.constants.Model = 'Handset';
 const register = jest.spyOn(AppRegistry, 'registerComponent');
-jest.spyOn(AppRegistry, 'registerHeadlessTask').mockReturnValue();
 
 // The libraries look for their native modules as they load, so these cannot be imports.
 require('../../../index.js');
 const {
-  createPhonePlatform,
-} = require('../../../src/platform/phone/phonePlatform.js');
+  nativeLibraries,
+} = require('../../../src/platform/phone/nativeLibraries.js');
 
 test('the entry point registers an app that opens on Welcome, with no demo', async () => {
   const [name, provideRoot] = register.mock.lastCall;
@@ -54,7 +54,7 @@ test('the entry point registers an app that opens on Welcome, with no demo', asy
 });
 
 test('a download reaches track-player’s native module as a file, with icons it can find', async () => {
-  const { audio } = createPhonePlatform();
+  const { audio } = createPhonePlatform(nativeLibraries);
   const { load, updateOptions } = NativeModules.TrackPlayerModule;
   const loaded = new Promise(resolve => load.mockImplementation(resolve));
   audio.load(item('a', { source: { localFiles: ['a/0.flac'] } }), {
@@ -69,7 +69,7 @@ test('a download reaches track-player’s native module as a file, with icons it
 });
 
 test('the watch library carries presses and snapshots on iOS, and is left alone on Android', async () => {
-  const { companions } = createPhonePlatform();
+  const { companions } = createPhonePlatform(nativeLibraries);
   const { updateApplicationContext, sendMessage, replyToMessageWithId } =
     NativeModules.WatchConnectivity;
   const dispatch = jest.fn();
@@ -90,7 +90,7 @@ test('the watch library carries presses and snapshots on iOS, and is left alone 
 });
 
 test('secrets stay on this device, and can be read while it is locked', async () => {
-  const { secrets } = createPhonePlatform();
+  const { secrets } = createPhonePlatform(nativeLibraries);
   await secrets.set('home', 'first token');
   await secrets.set('work', 'second token');
   await secrets.remove('home');
@@ -109,7 +109,7 @@ test('secrets stay on this device, and can be read while it is locked', async ()
 });
 
 test('the key-value store answers null for what it lacks', () => {
-  const { keyValue } = createPhonePlatform();
+  const { keyValue } = createPhonePlatform(nativeLibraries);
   keyValue.set('kept', '');
   keyValue.set('dropped', 'text');
   keyValue.remove('dropped');
@@ -121,7 +121,7 @@ test('the key-value store answers null for what it lacks', () => {
 });
 
 test('the network is followed without probing the internet', () => {
-  const { network } = createPhonePlatform();
+  const { network } = createPhonePlatform(nativeLibraries);
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(
     false,
   );

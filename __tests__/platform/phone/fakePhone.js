@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { createFakeClock } from '../../../dev/fakes/fakeClock.js';
+import { createFakeFiles } from '../../../dev/fakes/fakeFiles.js';
 import { createFakeMixer } from '../../../dev/fakes/phone/fakeMixer.js';
 import { createFakeTrackPlayer } from '../../../dev/fakes/phone/fakeTrackPlayer.js';
 import { apiUrl } from '../../../src/api/client.js';
@@ -61,6 +62,7 @@ const trackIdOf = url => url.match(/(?:tracks|downloads)\/(\w+)/)[1];
 export function createFakePhone({
   withMixer = true,
   stepMs = 50,
+  leftInCache = [],
   ...speeds
 } = {}) {
   const clock = createFakeClock();
@@ -77,15 +79,19 @@ export function createFakePhone({
     },
   });
   const { mixer, desk, heard } = createFakeMixer({
+    os: Platform.OS,
     clock,
     player: device.player,
   });
+  // No prefetch ever arrives, so that every track is streamed.
+  const cacheFiles = createFakeFiles(() => new Promise(() => {}), leftInCache);
   const engine = createPhoneEngine({
     os: Platform.OS,
     clock,
     trackPlayer,
     mixer: withMixer ? mixer : undefined,
     files: { uri: name => `file:///downloads/${name}` },
+    cacheFiles,
     async fetch(url, { method }) {
       requests.push(`${method} ${url}`);
       const { status = 200 } = faults[trackIdOf(url)] ?? {};
@@ -119,6 +125,7 @@ export function createFakePhone({
   return {
     engine,
     trackPlayer,
+    cacheFiles,
     clock,
     device,
     desk,

@@ -11,7 +11,7 @@ beforeEach(() => {
   phone = createFakePhone();
 });
 
-const approach = (transition, next = item('b', { gainDb: 3 })) =>
+const approach = (transition, next = item('b', { gainDb: -1 })) =>
   phone.start(item('a', { gainDb: -5 }), {
     positionMs: 15_000,
     next,
@@ -33,7 +33,7 @@ test('a crossfade keeps its power from start to end, each track at its own gain'
     phone
       .heard()
       .forEach(({ trackId, gainDb }) =>
-        expect(gainDb).toBe({ a: -5, b: 3 }[trackId]),
+        expect(gainDb).toBe({ a: -5, b: -1 }[trackId]),
       );
   }
   expect(phone.sent('advanced')).toEqual([
@@ -73,8 +73,9 @@ test('a DJ mix bends the outgoing tempo and enters on the first beat', async () 
   expect(phone.desk.requests.bringIn.onTheBeat).toBe(true);
 });
 
-test('tracks of one album join with no silence and no overlap', async () => {
-  await approach('gapless', item('b', { album: 'Album a' }));
+test('music that runs on across a join has no silence and no overlap', async () => {
+  await approach('gapless');
+  phone.engine.setNext(item('b'), { ...plan('gapless'), runsOn: true });
   await phone.reach('a', DURATION_MS - 4000);
   for (let passedMs = 0; passedMs < 5000; passedMs += 50) {
     await phone.pass(50);
@@ -83,6 +84,29 @@ test('tracks of one album join with no silence and no overlap', async () => {
   expectAlone('b');
   expect('takeOver' in phone.desk.requests).toBe(isIos);
 });
+
+test('other neighbours of an album need no second player', async () => {
+  await approach('gapless', item('b', { album: 'Album a' }));
+  await phone.reach('b', 500);
+  expect(phone.desk.requests.takeOver).toBeUndefined();
+});
+
+test.each([
+  [0, 'crossfade'],
+  [15_000, isIos ? 'crossfade' : 'gapless'],
+])(
+  'a downloaded MP3 that began at %i ms ends with %s, as its position is known or not',
+  async (positionMs, kindUsed) => {
+    const source = { localFiles: ['a.mp3'], format: { container: 'mp3' } };
+    await phone.start(item('a', { source }), {
+      positionMs,
+      next: item('b'),
+      transition: 'crossfade',
+    });
+    await phone.reach('b', 500);
+    expect(phone.sent('advanced')).toMatchObject([{ kindUsed }]);
+  },
+);
 
 test('a seek to just before a DJ mix still blends, as a shorter crossfade', async () => {
   await approach('djmix');
@@ -133,7 +157,7 @@ describe.each([
     await phone.pass(600);
     expectAlone(trackId);
     expect(phone.heard()[0]).toMatchObject({
-      gainDb: { a: -5, b: 3 }[trackId],
+      gainDb: { a: -5, b: -1 }[trackId],
     });
     expect(Math.floor(phone.heard()[0].positionMs / 1000)).toBe(10);
   });

@@ -1,60 +1,22 @@
 import { Platform } from 'react-native';
+import { createFakeFileSystem } from '../../../dev/fakes/phone/fakeFileSystem.js';
 import { createPhoneFiles } from '../../../src/platform/phone/phoneFiles.js';
 
 const WHOLE = { status: 200, type: 'audio/flac', length: 10, sent: 10 };
 
-/** Behaves as react-native-fs 2.20.0 does, by its Downloader.java and Downloader.m. */
-function createFileSystem(documents, answer) {
-  const { status, type, length, sent, ending, fillsDisk } = {
-    ...WHOLE,
-    ...answer,
-  };
-  const paths = new Set();
-  const under = folder =>
-    [...paths].filter(path => `${path}/`.startsWith(`${folder}/`));
-  const isIos = Platform.OS === 'ios';
-
-  async function transfer({ toFile, begin, progress, resumable }) {
-    if (status !== 200) {
-      return { statusCode: status, bytesWritten: 0 };
-    }
-    begin({
-      contentLength: length,
-      headers: { [isIos ? 'Content-Type' : 'content-type']: type },
+function startDownload({ capacityBytes = 1e9, ...answer } = {}) {
+  const { type, length } = { ...WHOLE, ...answer };
+  const fileSystem = createFakeFileSystem({
+    os: Platform.OS,
+    answerFor: async () => ({ ...WHOLE, ...answer }),
+  });
+  Object.assign(fileSystem, { capacityBytes });
+  jest.spyOn(fileSystem, 'mkdir');
+  const fetch = async () =>
+    new Response(null, {
+      headers: { 'content-type': type, 'content-length': length },
     });
-    paths.add(toFile);
-    progress({ contentLength: length, bytesWritten: sent });
-    if (!ending) {
-      return { statusCode: status, bytesWritten: sent };
-    }
-    if (ending === 'cut' && !isIos) {
-      throw new Error('unexpected end of stream');
-    }
-    return new Promise(() => ending === 'cut' && resumable({}));
-  }
-
-  return {
-    paths,
-    DocumentDirectoryPath: documents,
-    getFSInfo: async () => ({
-      freeSpace: fillsDisk && paths.size > 0 ? 0 : 1e9,
-    }),
-    mkdir: jest.fn(async path => paths.add(path)),
-    exists: async path => under(path).length > 0,
-    unlink: async path => under(path).forEach(each => paths.delete(each)),
-    readdir: async path => [
-      ...new Set(
-        under(path).map(each => each.slice(path.length).split('/')[1]),
-      ),
-    ],
-    downloadFile: options => ({ jobId: 7, promise: transfer(options) }),
-    stopDownload: jest.fn(),
-  };
-}
-
-function startDownload(answer) {
-  const fileSystem = createFileSystem('/App 1/Documents', answer);
-  const files = createPhoneFiles(fileSystem);
+  const files = createPhoneFiles({ fileSystem, fetch }, '/App 1/downloads');
   const attempt = new AbortController();
   const result = files.download(
     'server/user/a',
@@ -62,7 +24,7 @@ function startDownload(answer) {
     {
       signal: attempt.signal,
       onProgress: () =>
-        answer?.ending === 'hangs' && setTimeout(() => attempt.abort()),
+        answer.ending === 'hangs' && setTimeout(() => attempt.abort()),
     },
   );
   return { fileSystem, files, result };
@@ -78,36 +40,44 @@ describe('files on a phone', () => {
       NSURLIsExcludedFromBackupKey: true,
     });
     expect(
-      createPhoneFiles(createFileSystem('/App 2/Documents')).uri(
+      createPhoneFiles({ fileSystem }, '/App 2/downloads').uri(
         'server/user/a/0.flac',
       ),
-    ).toBe('file:///App%202/Documents/downloads/server/user/a/0.flac');
+    ).toBe('file:///App%202/downloads/server/user/a/0.flac');
   });
 
   it('takes a download whose length a proxy left out', () =>
     expect(startDownload({ length: -1 }).result).resolves.toBe(10));
 
+  it('takes a download that ends with no report of its progress', () =>
+    expect(startDownload({ ending: 'unreported' }).result).resolves.toBe(10));
+
   it.each([
     ['a cut connection', { sent: 4, ending: 'cut' }, 'cut_off'],
     ['an early end', { sent: 9 }, 'cut_off'],
     ['a Wi-Fi login page', { type: 'text/html' }, 'not_music'],
+    [
+      'one that comes unreported',
+      { type: 'text/html', ending: 'unreported' },
+      'not_music',
+    ],
     ['a redirect to one', { status: 302 }, 'cut_off'],
     ['a missing file', { status: 404 }, 'not_found'],
     [
       'a disk that fills',
-      { sent: 4, ending: 'cut', fillsDisk: true },
+      { sent: 4, ending: 'cut', capacityBytes: 200_000_001 },
       'no_space',
     ],
   ])('names %s and leaves nothing', async (_, answer, code) => {
     const { fileSystem, result } = startDownload(answer);
     await expect(result).rejects.toMatchObject({ code });
-    expect([...fileSystem.paths]).toEqual([]);
+    expect([...fileSystem.sizes]).toEqual([]);
   });
 
   it('stops a transfer that will never settle', async () => {
     const { fileSystem, result } = startDownload({ sent: 4, ending: 'hangs' });
     await expect(result).rejects.toMatchObject({ code: 'cut_off' });
-    expect(fileSystem.stopDownload).toHaveBeenCalledWith(7);
-    expect([...fileSystem.paths]).toEqual([]);
+    expect(fileSystem.stopped.size).toBe(1);
+    expect([...fileSystem.sizes]).toEqual([]);
   });
 });

@@ -104,6 +104,13 @@ test('the server starts converting a prepared or next track ahead of time', asyn
   ]);
 });
 
+test('a launch deletes what an earlier run had prefetched, and nothing else', async () => {
+  const leftInCache = ['prefetched/7/12.flac', 'images/cover.jpg'];
+  const phone = createFakePhone({ leftInCache });
+  await phone.pass(0);
+  expect(phone.cacheFiles.paths()).toEqual(['images/cover.jpg']);
+});
+
 test('a download plays from its file', async () => {
   const phone = createFakePhone();
   await phone.start(item('a', { source: { localFiles: ['a.flac'] } }));

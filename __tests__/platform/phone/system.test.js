@@ -18,7 +18,7 @@ async function takeCall(meanwhile = () => {}) {
 
 describe('calls and headphones', () => {
   test('music that a call interrupted comes back after it', async () => {
-    await takeCall();
+    await takeCall(() => expect(phone.state()).toBe('paused'));
     expect(phone.heard()).toMatchObject([{ trackId: 'a' }]);
     expect(phone.state()).toBe('playing');
   });
@@ -156,11 +156,4 @@ describe('the lock screen', () => {
     await phone.start(item('b'));
     expect(heart()).toBe(false);
   });
-});
-
-test('the background task never finishes, which keeps timers running', async () => {
-  const finished = jest.fn();
-  phone.device.backgroundTask().then(finished);
-  await phone.pass(1000);
-  expect(finished).not.toHaveBeenCalled();
 });

@@ -76,6 +76,17 @@ test('after two minutes without a network, a stream resumes in place by itself',
   expect(played).toEqual([]);
 });
 
+test('a call shows as a pause, and the music goes on after it', async () => {
+  phone.device.startCall();
+  await phone.pass(DURATION_MS);
+  expect(listener.player.state.get().status).toBe('paused');
+
+  phone.device.endCall();
+  await phone.pass(500);
+  expect(listener.player.state.get().status).toBe('playing');
+  expect(phone.heard()).toMatchObject([{ trackId: 'a' }]);
+});
+
 test('a missing file is passed over without a skip', async () => {
   phone.faults.b = { code: 'lost', status: 404 };
   await phone.reach('c', 500);

@@ -39,7 +39,6 @@ export function createFakeCompanionModules({ os, clock }) {
     onWidget: [],
     onWatch: [],
     onOpenWatch: [],
-    tasks: [],
     openApp: () => events.emit('change', 'active'),
     refusePlaybackService: () =>
       events.emit(Event.PlayerError, {
@@ -57,7 +56,6 @@ export function createFakeCompanionModules({ os, clock }) {
 
   const modules = {
     commands,
-    appRegistry: { registerHeadlessTask: name => outside.tasks.push(name) },
     appState: { addEventListener: events.on },
     trackPlayer: { Event, addEventListener: events.on },
     focus: { read: async () => outside.focus },

@@ -7,7 +7,7 @@ function gainAt(curve, progress) {
 }
 
 /** Our native mixer, beside a fake native player. Methods named in `failing` reject. */
-export function createFakeMixer({ clock, player }) {
+export function createFakeMixer({ os, clock, player }) {
   const desk = {
     sound: null,
     volume: 1,
@@ -15,11 +15,17 @@ export function createFakeMixer({ clock, player }) {
     tail: null,
     requests: {},
     failing: new Set(),
+    isEffectBroken: false,
     hasSpatialHeadphones: false,
   };
 
   const tailPositionMs = ({ fromMs, since, rate }) =>
     fromMs + (clock.now() - since) * rate;
+
+  function gainDbOf(url) {
+    const { gainDb = 0, nextUrl, nextGainDb } = desk.sound ?? {};
+    return url === nextUrl ? nextGainDb : gainDb;
+  }
 
   async function waitUntil(isDone) {
     const { tail } = desk;
@@ -33,7 +39,15 @@ export function createFakeMixer({ clock, player }) {
   }
 
   const methods = {
-    setSound: sound => Object.assign(desk, { sound }),
+    setSound(sound) {
+      const needsEffect = sound.gainsDb.some(
+        gainDb => os === 'android' || gainDb !== 0,
+      );
+      if (needsEffect && desk.isEffectBroken) {
+        throw new Error('The effect could not be made');
+      }
+      desk.sound = sound;
+    },
     setVolume(volume) {
       desk.volume = volume;
       player.volume = 1;
@@ -43,7 +57,7 @@ export function createFakeMixer({ clock, player }) {
     async takeOver({ url, atMs }) {
       desk.tail = {
         url,
-        gainDb: desk.sound.gainDb,
+        gainDb: gainDbOf(url),
         fade: 0,
         durationMs: player.track().duration * 1000,
       };
@@ -96,7 +110,7 @@ export function createFakeMixer({ clock, player }) {
 
   /** What comes out of the phone, the outgoing track first. */
   function heard() {
-    const { tail, volume, mainFade, sound } = desk;
+    const { tail, volume, mainFade } = desk;
     const voices = [
       tail &&
         tailPositionMs(tail) < tail.durationMs && {
@@ -110,7 +124,7 @@ export function createFakeMixer({ clock, player }) {
         url: player.track().url,
         positionMs: player.positionMs,
         level: player.volume * volume * mainFade,
-        gainDb: sound?.gainDb ?? 0,
+        gainDb: gainDbOf(player.track().url),
         rate: 1,
       },
     ];

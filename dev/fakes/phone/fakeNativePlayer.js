@@ -30,6 +30,13 @@ export function createFakeNativePlayer({ os, clock, emit, faultAt, loadMs }) {
       }
     },
 
+    setSuppressed(isSuppressed) {
+      if (player.isSuppressed !== isSuppressed) {
+        player.isSuppressed = isSuppressed;
+        emit('playback-state', { state: player.state });
+      }
+    },
+
     setPlayWhenReady(playWhenReady) {
       if (player.playWhenReady === playWhenReady) {
         return;

@@ -12,6 +12,7 @@ const CAPABILITIES = [
   'SeekTo',
   'JumpForward',
 ];
+const BUFFER_SEC = 30;
 
 /**
  * react-native-track-player 4.1.2 with our patch, as its source reads for each
@@ -45,13 +46,12 @@ export function createFakeTrackPlayer({
     setUpOptions: null,
     options: null,
     nowPlaying: null,
-    backgroundTask: null,
     isInCall: false,
     press: emit,
     unplug: () => player.setPlayWhenReady(false),
     startCall() {
       device.isInCall = true;
-      player.isSuppressed = os === 'android';
+      player.setSuppressed(os === 'android');
       if (os === 'ios') {
         player.setPlayWhenReady(false);
         clock.after(20, () => emit(Event.RemoteDuck, { paused: true }));
@@ -59,7 +59,7 @@ export function createFakeTrackPlayer({
     },
     endCall() {
       device.isInCall = false;
-      player.isSuppressed = false;
+      player.setSuppressed(false);
       if (os === 'ios') {
         player.setPlayWhenReady(
           player.playWhenReady ||
@@ -73,7 +73,10 @@ export function createFakeTrackPlayer({
   const progress = () => ({
     position: player.positionMs / 1000,
     duration: player.track()?.duration ?? 0,
-    buffered: player.track()?.duration ?? 0,
+    buffered: Math.min(
+      player.positionMs / 1000 + BUFFER_SEC,
+      player.track()?.duration ?? 0,
+    ),
   });
 
   function sendProgress() {
@@ -145,7 +148,11 @@ export function createFakeTrackPlayer({
     setVolume: volume => Object.assign(player, { volume }),
     getPlayWhenReady: () => player.playWhenReady,
     getActiveTrackIndex: () => (player.track() ? player.index : undefined),
-    getPlaybackState: () => ({ state: player.state, error: player.error }),
+    getPlaybackState: () => ({
+      state: player.state,
+      error: player.error,
+      isInterrupted: player.isSuppressed && player.playWhenReady,
+    }),
     getProgress: progress,
   };
 
@@ -167,8 +174,6 @@ export function createFakeTrackPlayer({
     Capability: Object.fromEntries(capabilities.map(name => [name, name])),
     RatingType: os === 'ios' ? {} : { Heart: 'Heart' },
     addEventListener: events.on,
-    registerPlaybackService: factory =>
-      Object.assign(device, { backgroundTask: factory() }),
   };
   return { trackPlayer, device };
 }

@@ -16,9 +16,8 @@ const PROGRESS_EVERY_MS = 250;
 const contentTypeIn = headers =>
   find(headers, (value, name) => name.toLowerCase() === 'content-type');
 
-/** Downloads in the app's own folder, whose path changes with each iOS update and so is never saved. */
-export function createPhoneFiles(fileSystem) {
-  const root = `${fileSystem.DocumentDirectoryPath}/downloads`;
+/** Files in one of the app's own folders, whose path changes with each iOS update and so is never saved. */
+export function createPhoneFiles({ fileSystem, fetch }, root) {
   const uri = path => encodeURI(`file://${root}/${path}`);
   const freeBytes = async () => (await fileSystem.getFSInfo()).freeSpace;
 
@@ -34,11 +33,19 @@ export function createPhoneFiles(fileSystem) {
     }
   }
 
+  async function askForHead(url, signal) {
+    const { headers } = await fetch(url, { method: 'HEAD', signal });
+    return {
+      headers: { 'content-type': headers.get('content-type') },
+      contentLength: Number(headers.get('content-length')),
+    };
+  }
+
   async function fetchFile(fromUrl, toFile, signal, onProgress) {
     if (signal.aborted) {
       throw cutOff();
     }
-    let head = {};
+    let head;
     let stop;
     const { statusCode, bytesWritten } = await new Promise(
       (resolve, reject) => {
@@ -65,7 +72,11 @@ export function createPhoneFiles(fileSystem) {
       },
     ).finally(() => signal.removeEventListener('abort', stop));
 
-    checkAnswer(statusCode, contentTypeIn(head.headers));
+    // iOS sends the headers with the first report of progress, which it does not promise.
+    if (statusCode === 200) {
+      head ??= await askForHead(fromUrl, signal);
+    }
+    checkAnswer(statusCode, contentTypeIn(head?.headers));
     checkLength(bytesWritten, head.contentLength);
     return bytesWritten;
   }

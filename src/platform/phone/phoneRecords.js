@@ -5,12 +5,11 @@ const SEPARATOR = '|';
 // Parsing this many rows takes about one frame on a slow phone.
 const ROWS_PER_TURN = 500;
 
-const nextTurn = () => new Promise(resolve => setTimeout(resolve));
-
 /** Tables of JSON rows in a key-value store of their own, which is opened at first use. */
-export function createPhoneRecords(openKeyValue) {
+export function createPhoneRecords(openKeyValue, clock) {
   const keyValue = once(openKeyValue);
   const tables = new Map();
+  const nextTurn = () => new Promise(resolve => clock.after(0, resolve));
 
   function keysIn(table) {
     if (!tables.has(table)) {

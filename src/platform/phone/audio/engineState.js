@@ -5,13 +5,13 @@ const LONGEST_WAIT_MS = 60_000;
 
 /**
  * What should be sounding, and the events that tell of it. A play is one pass
- * through an item. It is `isOver` once it has ended or failed, and `isAdrift`
- * after a seek that may have landed beside the position that it reports.
+ * through an item. It is `isOver` once it has ended or failed.
  */
-export function createEngineState(platform, emit) {
-  let withOverlaps = false;
+export function createEngineState(platform, { prefetcher, emit }) {
   let cancelWait = null;
-  const locate = item => locateAudio(platform, item, withOverlaps);
+  const locate = item =>
+    (!item.source.localFiles && prefetcher.audioOf(item.trackId)) ||
+    locateAudio(platform, item, engineState.withOverlaps);
 
   function newPlay(item, fields) {
     let audio;
@@ -20,10 +20,14 @@ export function createEngineState(platform, emit) {
       gainDb: item.gainDb,
       liked: Boolean(item.liked),
       positionMs: 0,
+      bufferedMs: 0,
       seekToMs: null,
       // Chosen on first use, by when the `setNext` that follows a `load` has told of overlaps.
       get audio() {
         return (audio ??= locate(item));
+      },
+      set audio(chosen) {
+        audio = chosen;
       },
       ...fields,
     };
@@ -41,12 +45,19 @@ export function createEngineState(platform, emit) {
   }
 
   const engineState = {
+    previous: null,
     current: null,
     next: null,
+    /** The items behind `next`. */
+    later: [],
+    loadedAt: 0,
     wantsSound: false,
+    withOverlaps: false,
     locate,
 
     begin(item, positionMs) {
+      engineState.loadedAt = platform.clock.now();
+      engineState.previous = item && engineState.current;
       engineState.current =
         item && newPlay(item, { positionMs, seekToMs: positionMs });
       engineState.next = null;
@@ -58,13 +69,33 @@ export function createEngineState(platform, emit) {
         plan &&
         (plan.overlapMs > 0 || item.album !== engineState.current?.item.album)
       ) {
-        withOverlaps = plan.overlapMs > 0;
+        engineState.withOverlaps = plan.overlapMs > 0;
       }
       if (item && item.key === engineState.next?.item.key) {
         Object.assign(engineState.next, { plan, gainDb: item.gainDb });
       } else {
         engineState.next = item && newPlay(item, { plan });
       }
+    },
+
+    /** Has the next play use a file that has arrived since it was queued. */
+    relocateNext() {
+      const { item, audio, plan, gainDb } = engineState.next ?? {};
+      if (item && locate(item).url !== audio.url) {
+        engineState.next = newPlay(item, { plan, gainDb });
+      }
+    },
+
+    /** Moves the current play from its stream to its file, or back. False if it has only one. */
+    relocateCurrent() {
+      const play = engineState.current;
+      const audio = locate(play.item);
+      const hasOther = audio.isLocal !== play.audio.isLocal;
+      if (hasOther) {
+        const seekToMs = play.positionMs;
+        Object.assign(play, { audio, seekToMs, needsReload: true });
+      }
+      return hasOther;
     },
 
     reportState(state) {
@@ -78,7 +109,7 @@ export function createEngineState(platform, emit) {
     },
 
     reportPosition(positionMs, bufferedMs) {
-      engineState.current.positionMs = positionMs;
+      Object.assign(engineState.current, { positionMs, bufferedMs });
       emit('progress', {
         key: engineState.current.item.key,
         positionMs,
@@ -88,8 +119,7 @@ export function createEngineState(platform, emit) {
 
     advance(kindUsed, fromPositionMs) {
       const { current: from, next: to } = engineState;
-      engineState.current = to;
-      engineState.next = null;
+      Object.assign(engineState, { previous: from, current: to, next: null });
       emit('advanced', {
         fromKey: from.item.key,
         toKey: to.item.key,

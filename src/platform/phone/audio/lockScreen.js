@@ -1,6 +1,6 @@
 const PROGRESS_INTERVAL_SEC = 0.25;
 /** Android refuses to bring a service back to the foreground later, so it stays through an outage. */
-const FOREGROUND_GRACE_SEC = 300;
+const FOREGROUND_GRACE_SEC = 600;
 
 /** The system's media controls: which buttons show, and what pressing them means. */
 export function createLockScreen(

@@ -32,9 +32,6 @@ export function createMainPlayer({ os, trackPlayer }) {
   let next = null;
   let playsWhenReady = false;
 
-  // Android runs JavaScript's timers in the background only while this task is unfinished.
-  trackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
-
   // Left to itself, Android's player decodes the file's own cover at full size, on the main thread, at every change.
   async function nameOnLockScreen(play) {
     if (os === 'android') {

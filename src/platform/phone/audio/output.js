@@ -1,8 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
 import { EQ_PRESETS } from '../../../playback/equalizer.js';
-import { NATIVE_EQUALIZER } from './nativeEqualizer.js';
+import { nativeSound } from './nativeSound.js';
 
 const RAMP_STEP_MS = 50;
+const NO_EQUALIZER = { eqDb: EQ_PRESETS.flat, preampDb: 0 };
 
 const succeeds = call =>
   call.then(
@@ -17,7 +18,8 @@ const succeeds = call =>
  */
 export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
   let mixerWorks = Boolean(mixer);
-  let effects = { eqDb: EQ_PRESETS.flat, preampDb: 0, spatial: false };
+  let equalizerWorks = mixerWorks;
+  let effects = { ...NO_EQUALIZER, spatial: false };
   let ramp = { from: 1, to: 1, startedAt: 0, lengthMs: 0 };
   let cancelStep = null;
   let applied = {};
@@ -37,18 +39,20 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
       level() === ramp.to ? null : clock.after(RAMP_STEP_MS, stepRamp);
   }
 
-  const sendSound = ({ gainDb, eqDb, preampDb, spatial }) =>
-    mixer.setSound({
-      ...NATIVE_EQUALIZER[os](eqDb),
-      gainDb: gainDb + preampDb,
-      spatial,
-    });
+  /** The equalizer is a system effect that some phones refuse. Nothing else depends on it. */
+  async function sendSound(play, next) {
+    const send = chosen =>
+      succeeds(mixer.setSound(nativeSound(os, chosen, play, next)));
+    equalizerWorks = await send(effects);
+    mixerWorks =
+      equalizerWorks || (await send({ ...effects, ...NO_EQUALIZER }));
+  }
 
   return {
     capabilities: () => ({
       overlap: mixerWorks,
       tempo: mixerWorks,
-      eq: mixerWorks,
+      eq: mixerWorks && equalizerWorks,
       spatial: mixerWorks && mixer.canSpatialize(),
     }),
     canOverlap: () => mixerWorks,
@@ -69,19 +73,22 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
     keepRamping: () => cancelStep && stepRamp(),
 
     /** Sends everything again for each play: a failed mixer gets another try, and iOS may have a new player. */
-    async apply(play) {
-      const sound = { ...effects, gainDb: play.gainDb };
+    async apply(play, next) {
+      const sound = {
+        ...effects,
+        plays: [play, next].map(each => each && [each.audio.url, each.gainDb]),
+      };
       const volume = level();
       const isNewSound =
         play !== applied.play || !isEqual(sound, applied.sound);
       if (isNewSound && mixer) {
-        mixerWorks = await succeeds(sendSound(sound));
+        await sendSound(play, next);
       }
       if (isNewSound || volume !== applied.volume) {
         mixerWorks &&= await succeeds(mixer.setVolume(volume));
         if (!mixerWorks) {
           await trackPlayer.setVolume(
-            volume * Math.min(1, 10 ** (sound.gainDb / 20)),
+            volume * Math.min(1, 10 ** (play.gainDb / 20)),
           );
         }
       }

@@ -47,6 +47,7 @@ export function createOverlap(
       if (attempt === mine) {
         mine.stage = 'cued';
         incoming.positionMs = inAtMs;
+        incoming.hasSought = inAtMs > 0;
         countTail(mine, clock.now());
         await main.skipToNext(inAtMs);
       }
@@ -94,7 +95,7 @@ export function createOverlap(
       const timing =
         !isTailOpen &&
         !incoming.wasAttempted &&
-        overlapTiming(os, incoming.plan, outgoing, incoming);
+        overlapTiming(os, incoming.plan, outgoing);
       if (timing) {
         const mine = { stage: 'opening', outgoing, incoming, timing };
         attempt = mine;

@@ -11,12 +11,12 @@ const SHORTEST_OVERLAP_MS = 500;
 const UNFADED = [1, 1];
 
 // ExoPlayer joins tracks by itself. AVPlayer leaves a gap, which is worth
-// closing where the music may run on: within an album.
-const needsSecondPlayer = (os, plan, outgoing, incoming) =>
-  plan.overlapMs > 0 ||
-  (os === 'ios' &&
-    outgoing.item.album === incoming.item.album &&
-    !outgoing.isAdrift);
+// closing only where the music runs on.
+const needsSecondPlayer = (os, plan) =>
+  plan.overlapMs > 0 || (os === 'ios' && plan.runsOn);
+
+// The second player would open where the first says it is, and repeat or drop some music.
+const isPositionRough = play => play.hasSought && play.audio.seeksRoughly;
 
 function startingLater(plan, outAtMs, durationMs) {
   const overlapMs = Math.min(plan.overlapMs, durationMs - outAtMs);
@@ -31,7 +31,7 @@ function startingLater(plan, outAtMs, durationMs) {
  * moment at which the second player takes over. Null if it is too early to begin,
  * or if track-player's own advance has to do.
  */
-export function overlapTiming(os, plan, outgoing, incoming) {
+export function overlapTiming(os, plan, outgoing) {
   const { openMs, cueMs } = NEEDS[os];
   const { durationMs } = outgoing.item;
   const asked =
@@ -39,7 +39,7 @@ export function overlapTiming(os, plan, outgoing, incoming) {
       ? plan
       : { ...plan, outAtMs: durationMs, outCurve: UNFADED, inCurve: UNFADED };
   const isEarly = outgoing.positionMs < asked.outAtMs - cueMs - AMPLE_OPEN_MS;
-  if (isEarly || !needsSecondPlayer(os, plan, outgoing, incoming)) {
+  if (isEarly || !needsSecondPlayer(os, plan) || isPositionRough(outgoing)) {
     return null;
   }
   const earliestMs = outgoing.positionMs + openMs + cueMs;

@@ -1,20 +1,27 @@
 import isEqual from 'lodash/isEqual.js';
 import { createEvents } from '../../../storage/events.js';
-import { createPlayerSync } from './playerSync.js';
+import { createEngineState } from './engineState.js';
 import { followInterruptions } from './interruptions.js';
 import { createLockScreen } from './lockScreen.js';
-import { createEngineState } from './engineState.js';
+import { createPlayerSync } from './playerSync.js';
+import { PREFETCH_MS } from './prefetchList.js';
+import { createPrefetcher } from './prefetcher.js';
+import { stayAwakeInSilence } from './stayAwake.js';
 import { downloadParts } from './streams.js';
 
 /**
- * The audio engine of phones. `platform` is `{ os, trackPlayer, mixer, files, fetch, clock }`,
- * where `mixer` is our native module and may be absent. Each method only changes
- * its state, and `sync` then catches the native players up with it.
+ * The audio engine of phones. `platform` is `{ os, trackPlayer, mixer, commands, files,
+ * cacheFiles, fetch, clock }`, where our native modules may be absent. Each method only
+ * changes its state, and `sync` then catches the native players up with it.
  */
 export function createPhoneEngine(platform) {
   const events = createEvents();
   const sendCommand = (name, value) => events.emit('command', { name, value });
-  const engineState = createEngineState(platform, events.emit);
+  const prefetcher = createPrefetcher(platform, () => sync());
+  const engineState = createEngineState(platform, {
+    prefetcher,
+    emit: events.emit,
+  });
   const interruptions = followInterruptions(platform, {
     wantsSound: () => engineState.wantsSound,
     pause() {
@@ -36,6 +43,7 @@ export function createPhoneEngine(platform) {
   );
   const { sync, askAgain, warm, output, overlap } = createPlayerSync(platform, {
     engineState,
+    prefetcher,
     lockScreen: createLockScreen(platform, {
       sendCommand,
       isLiked: () => Boolean(engineState.current?.liked),
@@ -88,7 +96,9 @@ export function createPhoneEngine(platform) {
     seek,
     unlock: sync,
     setVolume: output.setVolume,
-    capabilities: output.capabilities,
+    setAwake: stayAwakeInSilence(platform),
+    capabilities: () => ({ ...output.capabilities(), prefetchMs: PREFETCH_MS }),
+    hasPrefetched: trackId => Boolean(prefetcher.audioOf(trackId)),
     prepare: item => warm(engineState.locate(item)),
     downloadParts: (track, options) =>
       downloadParts(platform.os, track, options),
@@ -117,6 +127,10 @@ export function createPhoneEngine(platform) {
       }
       engineState.setNext(item, plan);
       sync();
+    },
+
+    setLater(items) {
+      engineState.later = items;
     },
 
     stop() {

@@ -3,6 +3,9 @@ import { createMainPlayer } from './mainPlayer.js';
 import { createOutput } from './output.js';
 import { createOverlap } from './overlap.js';
 
+/** A next track that has no file this long before it is due will be streamed. */
+const WARM_AHEAD_MS = 60_000;
+
 /**
  * Brings the native players into line with the engine's state, one call at a time.
  * track-player's events name no track and can arrive late or out of order, so
@@ -10,7 +13,7 @@ import { createOverlap } from './overlap.js';
  */
 export function createPlayerSync(
   platform,
-  { engineState, lockScreen, onSystemPause },
+  { engineState, prefetcher, lockScreen, onSystemPause },
 ) {
   const { trackPlayer } = platform;
   const { Event, State } = trackPlayer;
@@ -68,22 +71,16 @@ export function createPlayerSync(
       play.needsReload = false;
       await main.load(play, positionMs);
     }
-    play.isAdrift =
-      positionMs > 0 && play.audio.scanToSeek && !play.audio.isLocal;
+    play.hasSought = positionMs > 0;
     if (play.seekToMs === seekToMs) {
       play.seekToMs = null;
     }
   }
 
-  async function queueNext({ next } = engineState) {
-    if (next && !next.isWarm) {
-      next.isWarm = true;
-      warm(next.audio);
-    }
-    await main.setNext(next);
-  }
-
   async function apply() {
+    if (!overlap.stage()) {
+      engineState.relocateNext();
+    }
     const play =
       overlap.stage() === 'cued' ? engineState.next : engineState.current;
     if (!engineState.wantsSound || (!isLive(play) && !main.holds(play))) {
@@ -92,7 +89,7 @@ export function createPlayerSync(
     if (isLive(play)) {
       await lockScreen.show(play.liked);
       await place(play);
-      await output.apply(play);
+      await output.apply(play, engineState.next);
     } else if (!play) {
       await main.clear();
     }
@@ -100,12 +97,35 @@ export function createPlayerSync(
     await overlap.closeTail();
     if (isSettled()) {
       await main.setPlaying(engineState.wantsSound);
-      await queueNext();
+      await main.setNext(engineState.next);
+    }
+  }
+
+  /** True if a stream that has stuck or failed goes on from its file, or a failed file from its stream. */
+  function changeSource(state) {
+    const { audio, item } = engineState.current;
+    if (state === State.Error && audio.isLocal) {
+      prefetcher.distrust(item.trackId);
+    }
+    const isStuck = state === State.Error || state === State.Buffering;
+    return isStuck && engineState.relocateCurrent();
+  }
+
+  function reportActivity({ state, isInterrupted }) {
+    if (isInterrupted) {
+      // Android holds the music through a call, and resumes it by itself.
+      engineState.reportState('paused');
+    } else if (state === State.Playing) {
+      engineState.reportState('playing');
+    } else if (state === State.Loading || state === State.Buffering) {
+      const { hasSounded } = engineState.current;
+      engineState.reportState(hasSounded ? 'buffering' : 'loading');
     }
   }
 
   async function report() {
-    const { state, error } = await trackPlayer.getPlaybackState();
+    const playback = await trackPlayer.getPlaybackState();
+    const { state, error } = playback;
     const { current, wantsSound } = engineState;
     if (current?.isOver && state === State.Playing) {
       // It came back after being given up on, and nobody follows it any more.
@@ -114,18 +134,20 @@ export function createPlayerSync(
     if (!isSettled()) {
       return;
     }
-    if (state === State.Error || state === State.Ended) {
+    const hasNewSource = changeSource(state);
+    if (hasNewSource || state === State.Error || state === State.Ended) {
       overlap.abandon();
       sync();
+    }
+    if (hasNewSource) {
+      return;
     }
     if (state === State.Error) {
       engineState.fail(failureKind(platform, current.audio, error));
     } else if (state === State.Ended) {
       engineState.finish();
-    } else if (wantsSound && state === State.Playing) {
-      engineState.reportState('playing');
-    } else if (wantsSound && [State.Loading, State.Buffering].includes(state)) {
-      engineState.reportState(current.hasSounded ? 'buffering' : 'loading');
+    } else if (wantsSound) {
+      reportActivity(playback);
     }
   }
 
@@ -144,12 +166,21 @@ export function createPlayerSync(
       // Android refuses to play during a call, and sends no event to say so.
       await observe();
       await report();
+      prefetcher.update(engineState);
     });
   }
 
   function warm({ aheadUrl }) {
     if (aheadUrl) {
       streamStatus(platform, aheadUrl);
+    }
+  }
+
+  function warmNextIfDue({ current, next } = engineState) {
+    const leftMs = current.item.durationMs - current.positionMs;
+    if (!next.isWarm && leftMs < WARM_AHEAD_MS) {
+      next.isWarm = true;
+      warm(next.audio);
     }
   }
 
@@ -163,12 +194,12 @@ export function createPlayerSync(
       current.state === 'playing'
     ) {
       engineState.reportPosition(position * 1000, buffered * 1000);
-      if (
-        isSettled() &&
-        main.hasNext(engineState.next) &&
-        output.canOverlap()
-      ) {
-        overlap.beginIfDue(current, engineState.next);
+      prefetcher.update(engineState);
+      if (isSettled() && main.hasNext(engineState.next)) {
+        warmNextIfDue();
+        if (output.canOverlap()) {
+          overlap.beginIfDue(current, engineState.next);
+        }
       }
     }
   }
