@@ -4,6 +4,7 @@ import { adding, check, removing, replacing } from './support/projectFiles.js';
 
 /** Modules, methods and events that JavaScript expects on one system only. */
 const ONLY_ON = {
+  countDown: 'Android',
   'player-error': 'Android',
   'remote-like': 'iOS',
   'remote-set-rating': 'Android',
