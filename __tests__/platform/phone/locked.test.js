@@ -66,6 +66,20 @@ describe('on a phone that suspends a silent app, and as Android freezes its time
     },
   );
 
+  if (!isIos) {
+    test('after an outage that outlasts the files, the wave comes back by itself', async () => {
+      await phone.startWave();
+      await phone.pass(MINUTE_MS);
+      phone.server.setSignal('none');
+      await phone.pass(25 * MINUTE_MS);
+      expect(phone.heard()).toEqual([]);
+
+      phone.server.setSignal('mobile');
+      await phone.pass(3000);
+      expect(phone.heard()).toHaveLength(1);
+    });
+  }
+
   test('a pause lets the phone sleep', async () => {
     await phone.startWave();
     await phone.device.press('remote-pause');
