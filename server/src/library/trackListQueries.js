@@ -33,19 +33,16 @@ export const TRACK_ORDERS = {
     ],
   }),
   liked: () => personal(sql`newest_first(lk.at)`, { likes: true }),
-  played: () => personal(sql`newest_first(heard.at)`, { plays: true }),
-  plays: () => personal(sql`-heard.times`, { plays: true }),
+  played: () => personal(sql`newest_first(pt.last_played_at)`, { plays: true }),
+  plays: () => personal(sql`-pt.plays`, { plays: true }),
   shuffle: shuffleOrder,
 };
 
 const joinLikes = caller =>
   sql`left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId} and lk.liked`;
 
-const joinPlays = caller => sql`
-  left join (
-    select track_id, max(at) as at, count(*) as times from play_events
-    where user_id = ${caller.userId} and kind = 'finish' group by track_id
-  ) heard on heard.track_id = t.id`;
+const joinPlays = caller =>
+  sql`left join play_totals pt on pt.track_id = t.id and pt.user_id = ${caller.userId}`;
 
 export function trackList(
   caller,
@@ -54,7 +51,7 @@ export function trackList(
 ) {
   const filters = [
     liked && sql`lk.liked`,
-    played && sql`heard.times > 0`,
+    played && sql`pt.plays > 0`,
     genre && trackHasGenre(genre),
     artistId && trackCredits(artistId),
     ids && sql`t.id = any(${ids})`,

@@ -26,6 +26,8 @@ export const TRACK_REFERENCES = {
       returning user_id, kind, to_id::text, name, detail)
     insert into wave_keep_outs (user_id, kind, target, name, detail) select * from moved
     on conflict do nothing`,
+  // This follows play_events, by its triggers.
+  'play_totals.track_id': NOT_HISTORY,
   // This describes a file's sound.
   'track_analysis.track_id': NOT_HISTORY,
   // These name what a device is playing now, by the id that it was given.
