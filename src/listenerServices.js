@@ -9,7 +9,6 @@ import { createLibrary } from './library/library.js';
 import { librarySource } from './library/librarySource.js';
 import { createLikes } from './listening/likes.js';
 import { createOutbox } from './listening/outbox.js';
-import { refreshOnDelivery } from './listening/refreshQueries.js';
 import { createPlayer } from './playback/player.js';
 import { createPlaylists } from './playlists/playlists.js';
 import { toastsUntil } from './shell/toasts.js';
@@ -27,7 +26,8 @@ export function createListenerServices(device, signIn) {
   const storage = device.storage.scope(serverId).scope(user.id);
   const tables = openTables({ platform, serverId, user, toasts, signal });
   const connection = openConnection({ platform, signIn, signal });
-  const { server, api, queryClient, reachability, messages } = connection;
+  const { server, api, queryClient, reachability, messages, changes } =
+    connection;
   persistQueries({ queryClient, storage, signal });
 
   const outbox = createOutbox({
@@ -40,7 +40,7 @@ export function createListenerServices(device, signIn) {
     signal,
   });
   const likes = createLikes({ platform, api, tables, outbox });
-  refreshOnDelivery({ outbox, queryClient });
+  outbox.onDelivered(changes.poll);
   const downloads = createDownloads({
     platform,
     api,

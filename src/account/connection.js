@@ -1,10 +1,13 @@
 import once from 'lodash/once.js';
+import { CHANGE_TOPICS } from '../../protocol/changes.js';
 import { isUnreachable } from '../api/ApiError.js';
 import { createApiClient } from '../api/client.js';
 import { createMediaUrls } from '../api/mediaUrls.js';
 import { createQueryClient } from '../api/queryClient.js';
+import { refreshQueries } from '../api/refreshQueries.js';
 import { createStore } from '../storage/store.js';
 import { fetchSession } from './accountApi.js';
+import { watchChanges } from './changes.js';
 import { identifyServer } from './findServer.js';
 import { openMessages } from './messages.js';
 import { createReachability } from './reachability.js';
@@ -60,5 +63,13 @@ export function openConnection({ platform, signIn, signal }) {
     reachability,
     signal,
   });
-  return { server, session, api, queryClient, reachability, messages };
+  const changes = watchChanges({
+    clock: platform.clock,
+    messages,
+    online: reachability.online,
+    signal,
+  });
+  changes.on(CHANGE_TOPICS, topics => refreshQueries(queryClient, topics));
+  changes.on(['account'], refresh);
+  return { server, session, api, queryClient, reachability, messages, changes };
 }

@@ -4,7 +4,7 @@ import { serverPlaylists } from './playlistsApi.js';
 
 export const ENTRIES_PER_PAGE = 100;
 
-/** Under 'library', so that they are fetched again when the music or the downloads change. */
+/** Under 'library', so that they are fetched again when the downloads change. */
 export const playlistsKey = (sourceName, ...rest) => [
   'library',
   sourceName,
@@ -24,8 +24,15 @@ export function createPlaylists({
   toasts,
 }) {
   const server = serverPlaylists(api);
-  const sources = { server, downloads: downloadedPlaylists(downloads) };
   let lastEdit = Promise.resolve();
+  const sources = {
+    server: {
+      ...server,
+      // Or rows that were moved at once would jump back until the server had the edit.
+      entries: (...page) => lastEdit.then(() => server.entries(...page)),
+    },
+    downloads: downloadedPlaylists(downloads),
+  };
 
   /** Sends edits one after another, then refreshes what shows the playlist. `shown` entries need no refetch. */
   function send(playlist, request, { shown = false } = {}) {

@@ -7,7 +7,7 @@ import { createStore } from '../storage/store.js';
 import { createKeepOuts } from './keepOuts.js';
 import { createOfflineWave } from './offlineWave.js';
 import { watchPlayingWave } from './playingWave.js';
-import { markWaveStarted, requestWave } from './waveApi.js';
+import { TASTE_TOPICS, markWaveStarted, requestWave } from './waveApi.js';
 import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
 
 const PREPARED_KEY = ['listening', 'prepared-wave'];
@@ -59,6 +59,7 @@ export function createWave({
     staleTime: ({ state }) =>
       state.data?.tracks.length > 0 ? PREPARED_FRESH_MS : 0,
     gcTime: 0,
+    meta: { changesWith: TASTE_TOPICS },
   });
 
   async function takePrepared(state) {

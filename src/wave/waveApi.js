@@ -18,11 +18,15 @@ export const addKeepOut = (api, { kind, id }) =>
 export const removeKeepOut = (api, { id }) =>
   api.delete(`/wave/keep-outs/${id}`);
 
+/** What a wave's picks and their reasons depend on, apart from plays. */
+export const TASTE_TOPICS = ['library', 'likes', 'keepOuts'];
+
 const listeningQuery = (api, path, query) => ({
   queryKey: ['listening', path, query],
   queryFn: ({ signal }) => api.get(path, { query, signal }),
   // Every play changes these.
   staleTime: 0,
+  meta: { changesWith: [...TASTE_TOPICS, 'plays'] },
 });
 
 export const fitQuery = (api, settings) =>
@@ -39,4 +43,5 @@ export const pickQuery = (api, trackId, waveId) =>
 export const tasteMapQuery = api => ({
   queryKey: ['library', 'taste-map'],
   queryFn: ({ signal }) => api.get('/taste-map', { signal }),
+  meta: { changesWith: ['library'] },
 });

@@ -39,7 +39,7 @@ export const listInvites = db =>
     sql`select ${inviteColumns} from invites where role = 'member' order by created_at desc, code`,
   );
 
-export const revokeInvite = (db, code) =>
+export const markInviteRevoked = (db, code) =>
   db.run(
     sql`update invites set revoked = true where code = ${code} and role = 'member'`,
   );

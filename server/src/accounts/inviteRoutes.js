@@ -1,5 +1,4 @@
-import { INVITE_DAYS, tidyCode } from '../../../protocol/accounts.js';
-import { orNotFound } from '../errors.js';
+import { INVITE_DAYS } from '../../../protocol/accounts.js';
 import {
   array,
   between,
@@ -13,8 +12,8 @@ import {
 } from '../http/schemas.js';
 import { pageOf, shortListQuery } from '../http/shortList.js';
 import { folderIdsSchema, typedField } from './accountSchemas.js';
-import { listInvites, revokeInvite } from './inviteQueries.js';
-import { createInvite } from './invites.js';
+import { listInvites } from './inviteQueries.js';
+import { createInvite, revokeInvite } from './invites.js';
 
 const config = { access: 'owner' };
 const inviteSchema = object({
@@ -62,7 +61,7 @@ export function registerInviteRoutes(api, { db }) {
       response: { 204: nothing },
     },
     async handler({ params }, reply) {
-      orNotFound(await revokeInvite(db, tidyCode(params.code)), 'Invite');
+      await revokeInvite(db, params.code);
       return reply.code(204).send();
     },
   });

@@ -4,13 +4,15 @@ import {
   tidyCode,
   usernameProblem,
 } from '../../../protocol/accounts.js';
-import { Refusal, badRequest, conflict } from '../errors.js';
+import { OWNERS, notifyDevices } from '../database/notifyDevices.js';
+import { Refusal, badRequest, conflict, orNotFound } from '../errors.js';
 import { findFolderId } from '../library/folderQueries.js';
 import { LINK_CODE_LENGTH, createCode } from './codes.js';
 import {
   dropOpenOwnerInvites,
   insertInvite,
   lockOpenInvite,
+  markInviteRevoked,
   markInviteUsed,
 } from './inviteQueries.js';
 import { adoptImportedPlaylists } from './memberQueries.js';
@@ -50,13 +52,20 @@ export async function createInvite(
   const folderIds = chosen.folderIds ?? [await findFolderId(db, 'main')];
   await checkFolders(db, folderIds);
   const code = createCode(LINK_CODE_LENGTH);
-  return insertInvite(db, {
+  const invite = await insertInvite(db, {
     code,
     role: 'member',
     folderIds,
     createdBy: caller.userId,
     days: expiresInDays,
   });
+  await notifyDevices(db, 'invites', OWNERS);
+  return invite;
+}
+
+export async function revokeInvite(db, code) {
+  orNotFound(await markInviteRevoked(db, tidyCode(code)), 'Invite');
+  await notifyDevices(db, 'invites', OWNERS);
 }
 
 export async function acceptInvite(db, { code, username, password, device }) {
@@ -79,6 +88,7 @@ export async function acceptInvite(db, { code, username, password, device }) {
       throw conflict('That username is taken', 'username_taken');
     }
     await markInviteUsed(tx, tidyCode(code), userId);
+    await notifyDevices(tx, 'members', OWNERS);
     if (invite.role === 'owner') {
       await adoptImportedPlaylists(tx, userId);
     }

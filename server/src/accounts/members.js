@@ -1,4 +1,5 @@
 import { FOLDERS_CHANGED, publish } from '../database/bus.js';
+import { HOUSEHOLD, OWNERS, notifyDevices } from '../database/notifyDevices.js';
 import { badRequest, conflict, orNotFound } from '../errors.js';
 import {
   cancelLinksIssuedBy,
@@ -22,6 +23,7 @@ function withMember(db, id, change) {
   return db.transaction(async tx => {
     const otherOwner = (await lockOwners(tx)).find(owner => owner.id !== id);
     orNotFound(await findMember(tx, id), 'Member');
+    await notifyDevices(tx, 'members', OWNERS);
     return change(tx, function requireOtherOwner() {
       if (!otherOwner) {
         throw conflict(
@@ -40,6 +42,7 @@ export const changeMember = (db, id, { folderIds, role }) =>
       await checkFolders(tx, folderIds);
       await setFolders(tx, id, folderIds);
       await publish(tx, FOLDERS_CHANGED, { userId: id });
+      await notifyDevices(tx, 'library', { userId: id });
     }
     if (role === 'member') {
       requireOtherOwner();
@@ -48,6 +51,7 @@ export const changeMember = (db, id, { folderIds, role }) =>
     if (role) {
       await setRole(tx, id, role);
     }
+    await notifyDevices(tx, 'account', { userId: id });
     return findMember(tx, id);
   });
 
@@ -63,4 +67,5 @@ export const removeMember = (db, caller, id, { sharedPlaylists }) =>
       );
     }
     await deleteUser(tx, id);
+    await notifyDevices(tx, 'playlists', HOUSEHOLD);
   });

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { notifyDevices } from '../database/notifyDevices.js';
 import { Refusal } from '../errors.js';
 import { hashSecret } from './codes.js';
 import { createMediaKey, readMediaKey } from './mediaKey.js';
@@ -50,6 +51,7 @@ export async function openSession(
     device,
     sharedScreen,
   });
+  await notifyDevices(db, 'sessions', { userId });
   return { token, ...describeSession(await callerForToken(db, token)) };
 }
 

@@ -1,5 +1,6 @@
 import { registerDeviceRoutes } from './deviceRoutes.js';
 import { trackPresence } from './presence.js';
+import { relayChanges } from './relayChanges.js';
 import { openHub } from './socket/hub.js';
 import { relayTransfers } from './transfers.js';
 import { registerTvRoutes } from './tv/tvRoutes.js';
@@ -7,6 +8,7 @@ import { registerTvRoutes } from './tv/tvRoutes.js';
 export function registerDevices(api, { db, bus, log, settings: { basePath } }) {
   const sockets = openHub(api, { db, bus, log, basePath });
   const presence = trackPresence(api, { db, bus, sockets });
+  relayChanges({ db, bus, sockets });
   relayTransfers({ db, sockets, basePath });
   registerDeviceRoutes(api, { db, presence });
   registerTvRoutes(api, { db });

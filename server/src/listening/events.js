@@ -1,14 +1,26 @@
+import { notifyDevices } from '../database/notifyDevices.js';
 import { countEvents, findEventsPage, insertEvents } from './eventQueries.js';
 
+const TOPICS = {
+  finish: 'plays',
+  skip: 'plays',
+  like: 'likes',
+  unlike: 'likes',
+};
+
 /** Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId? }`. Its id makes it count once. */
-export function recordEvents(db, caller, events) {
+export async function recordEvents(db, caller, events) {
   const now = new Date();
   // Nothing happens after it is reported, whatever a device's clock says. Sorting
   // first keeps the order of the events that this pulls back to the same moment.
   const inOrder = events
     .toSorted((first, second) => first.at - second.at)
     .map(event => (event.at > now ? { ...event, at: now } : event));
-  return insertEvents(db, caller, inOrder);
+  const counts = await insertEvents(db, caller, inOrder);
+  for (const topic of new Set(events.map(({ kind }) => TOPICS[kind]))) {
+    await notifyDevices(db, topic, caller);
+  }
+  return counts;
 }
 
 export async function listEvents(db, { userId }, { cursor, limit }) {

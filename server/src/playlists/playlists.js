@@ -4,6 +4,7 @@ import {
   playlistNameProblem,
   tidyPlaylistName,
 } from '../../../protocol/playlists.js';
+import { HOUSEHOLD, notifyDevices } from '../database/notifyDevices.js';
 import { badRequest, forbidden, orNotFound } from '../errors.js';
 import {
   addEntries,
@@ -39,7 +40,10 @@ function checkFields(caller, { name, shared }) {
 export const getPlaylist = async (db, caller, id, find = findPlaylist) =>
   orNotFound(await find(db, caller, id), 'Playlist');
 
-/** Runs `edit(tx, playlist)` on a playlist of the caller's own. */
+const notifyViewers = (tx, caller, isShared) =>
+  notifyDevices(tx, 'playlists', isShared ? HOUSEHOLD : caller);
+
+/** Runs `edit(tx, playlist)` on a playlist of the caller's own, and tells those who could see it. */
 const withOwnPlaylist = (db, caller, id, edit) =>
   db.transaction(async tx => {
     const playlist = await getPlaylist(tx, caller, id, lockPlaylist);
@@ -48,6 +52,7 @@ const withOwnPlaylist = (db, caller, id, edit) =>
         'Only its owner can change a playlist. Copy it to make your own',
       );
     }
+    await notifyViewers(tx, caller, playlist.shared);
     return edit(tx, playlist);
   });
 
@@ -67,6 +72,7 @@ export async function createPlaylist(
     }
     const { id } = await insertPlaylist(tx, caller, fields);
     await addEntries(tx, caller, id, { trackIds });
+    await notifyViewers(tx, caller, shared);
     return findPlaylist(tx, caller, id);
   });
 }
@@ -85,6 +91,9 @@ export const changePlaylist = (
     const { name, shared } = checkFields(caller, fields);
     if (trackIds) {
       await replaceEntries(tx, caller, id, trackIds);
+    }
+    if (shared) {
+      await notifyViewers(tx, caller, shared);
     }
     await saveEdit(tx, id, { name, shared, edited: Boolean(name || trackIds) });
     return findPlaylist(tx, caller, id);

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BUS_RECONNECTED } from '../database/bus.js';
+import { EVERYONE, notifyDevices } from '../database/notifyDevices.js';
 import { createScanProcess } from './process/scanProcess.js';
 import { REASONS } from './reasons.js';
 import {
@@ -55,6 +56,7 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
         await sleep(LOOK_AGAIN_MS);
       } else if (!closed) {
         await scan(requests);
+        await notifyDevices(db, 'scan', EVERYONE);
       }
     }
   }
@@ -87,6 +89,7 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
       // In one transaction, or a quick scan could be over before its status is read.
       const status = await db.transaction(async tx => {
         await requestScan(tx, folderIds);
+        await notifyDevices(tx, 'scan', EVERYONE);
         return findScanStatus(tx, visibleFolderIds);
       });
       wake();

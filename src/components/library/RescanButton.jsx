@@ -8,7 +8,7 @@ import { useLibrarySummary } from './useLibrary.js';
 
 export function RescanButton({ style }) {
   const { t } = useTranslation('library');
-  const { api, queryClient, toasts } = useListener();
+  const { api, toasts } = useListener();
   const summary = useLibrarySummary();
   const rescan = useMutation({
     mutationFn: () => startScan(api),
@@ -17,7 +17,6 @@ export function RescanButton({ style }) {
     async onSuccess() {
       toasts.show({ text: 'library:server.scanStarted' });
       await summary.refetch();
-      queryClient.invalidateQueries({ queryKey: ['library'] });
     },
   });
   return (

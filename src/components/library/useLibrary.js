@@ -2,9 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { fetchSummary } from '../../library/libraryApi.js';
-import { refreshMusic } from '../../library/refreshMusic.js';
 
-const POLL_MS = { scanning: 1500, waiting: 4000, settled: 30_000 };
+const PROGRESS_EVERY_MS = { scan: 1500, analysis: 4000, waiting: 30_000 };
 
 export const useLibrarySource = () => useStore(useListener().library.source);
 
@@ -15,29 +14,22 @@ export const isUnderWay = (summary, job) =>
   summary?.[job].state === 'running' &&
   (job === 'scan' || summary[job].done > 0);
 
-function pollMs({ state: { data } }) {
-  if (isUnderWay(data, 'scan')) {
-    return POLL_MS.scanning;
-  }
-  return data?.tracks === 0 || isUnderWay(data, 'analysis')
-    ? POLL_MS.waiting
-    : POLL_MS.settled;
+function progressEveryMs({ state: { data } }) {
+  const job = ['scan', 'analysis'].find(each => isUnderWay(data, each));
+  return job
+    ? PROGRESS_EVERY_MS[job]
+    : data?.analysis.state === 'running' && PROGRESS_EVERY_MS.waiting;
 }
 
-/** The server's counts and jobs, kept current, and every query about its music with them. */
+/** The server's counts and jobs. A job's progress is asked for, since sending it would wake every phone for hours. */
 export function useLibrarySummary() {
   const { api } = useListener();
   return useQuery({
     queryKey: ['library-summary'],
-    async queryFn({ client, queryKey, signal }) {
-      const summary = await fetchSummary(api, signal);
-      refreshMusic(client, client.getQueryData(queryKey) ?? summary, summary);
-      return summary;
-    },
-    staleTime: POLL_MS.scanning,
-    refetchInterval: pollMs,
+    queryFn: ({ signal }) => fetchSummary(api, signal),
+    refetchInterval: progressEveryMs,
     enabled: !useOnlyDownloads(),
-    meta: { saved: true },
+    meta: { saved: true, changesWith: ['library', 'scan'] },
   });
 }
 
@@ -47,10 +39,9 @@ export function useLibraryItem(kind, id) {
   return useQuery({
     queryKey: ['library', source.name, kind, id],
     queryFn: ({ signal }) => source.one(kind, id, signal),
+    meta: { changesWith: ['library'] },
   });
 }
-
-const hasTracks = found => found.tracks.length > 0;
 
 /** Each text has a query of its own, so a late answer never replaces a newer one. */
 export function useSearch(query) {
@@ -59,7 +50,7 @@ export function useSearch(query) {
     queryKey: ['library', source.name, 'search', query],
     queryFn: ({ signal }) => source.search(query, signal),
     placeholderData: keepPreviousData,
-    meta: { waitsForScan: hasTracks },
+    meta: { changesWith: ['library'] },
   });
 }
 

@@ -11,7 +11,8 @@ const MIN_INDEXED_ITEMS = 20;
 export const pageOf = position => Math.floor(position / PAGE_ITEMS);
 
 const isPersonal = query => query.liked || query.played;
-const isFull = page => page.total > page.items.length;
+const topicsOf = ({ liked, played }) =>
+  ['library', liked && 'likes', played && 'plays'].filter(Boolean);
 
 function pageQuery(source, kind, query) {
   const personal = isPersonal(query);
@@ -28,7 +29,10 @@ export function useFirstPage(kind, query, { saved } = {}) {
   const source = useLibrarySource();
   return useQuery({
     ...pageQuery(source, kind, query),
-    meta: { saved: saved && source.name === 'server', waitsForScan: isFull },
+    meta: {
+      saved: saved && source.name === 'server',
+      changesWith: topicsOf(query),
+    },
   });
 }
 
@@ -43,8 +47,10 @@ function useIsOutdated(queryKey) {
 }
 
 function listQuery(source, kind, query) {
-  const waitsForListener = data => !isPersonal(query) && data.total !== 0;
-  return { ...pageQuery(source, kind, query), meta: { waitsForListener } };
+  return {
+    ...pageQuery(source, kind, query),
+    meta: { changesWith: topicsOf(query) },
+  };
 }
 
 function indexQuery(source, kind, query) {

@@ -7,20 +7,23 @@ import {
 import { useListener } from '../../hooks/useServices.js';
 import { fetchFolders } from '../../library/libraryApi.js';
 
-const FETCHERS = {
-  members: fetchMembers,
-  invites: fetchInvites,
-  devices: fetchSignedInDevices,
-  folders: async api => (await fetchFolders(api)).items,
+const LISTS = {
+  members: { fetch: fetchMembers, changesWith: ['members', 'playlists'] },
+  invites: { fetch: fetchInvites, changesWith: ['invites', 'members'] },
+  devices: { fetch: fetchSignedInDevices, changesWith: ['sessions'] },
+  folders: {
+    fetch: async api => (await fetchFolders(api)).items,
+    changesWith: ['scan', 'library', 'members', 'account'],
+  },
 };
 
-/** One of FETCHERS, asked for afresh at each visit. */
+/** One of LISTS. */
 export function useHousehold(name, options) {
   const { api } = useListener();
   return useQuery({
     queryKey: ['household', name],
-    queryFn: () => FETCHERS[name](api),
-    staleTime: 0,
+    queryFn: () => LISTS[name].fetch(api),
+    meta: { changesWith: LISTS[name].changesWith },
     ...options,
   });
 }
@@ -31,8 +34,6 @@ export function useHouseholdChange(request, options) {
   return useMutation({
     async mutationFn(variables) {
       const answer = await request(api, variables);
-      // An owner may have changed their own folders.
-      queryClient.invalidateQueries({ queryKey: ['library-summary'] });
       await queryClient.invalidateQueries({ queryKey: ['household'] });
       return answer;
     },

@@ -6,6 +6,7 @@ export function useLyrics(trackId) {
   const { downloads } = useListener();
   return useQuery({
     queryKey: ['lyrics', trackId],
+    meta: { changesWith: ['library'] },
     queryFn: ({ signal }) => downloads.fetchLyrics(trackId, signal),
     select: ({ lines }) => lines,
   });

@@ -7,15 +7,16 @@ import { useListener, useOnline } from '../../hooks/useServices.js';
 import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
 import { useLibrarySource } from '../library/useLibrary.js';
 
+const changesWith = ['playlists', 'library'];
+
 function usePlaylistSource() {
   const { name } = useLibrarySource();
   return {
     name,
     source: useListener().playlists.sources[name],
-    // Other devices and members change playlists, so each visit asks again.
     options: (...key) => ({
       queryKey: playlistsKey(name, ...key),
-      staleTime: 0,
+      meta: { changesWith },
     }),
   };
 }
@@ -26,7 +27,7 @@ export function usePlaylists() {
   return useQuery({
     ...options('all'),
     queryFn: ({ signal }) => source.list(signal),
-    meta: { saved: name === 'server' },
+    meta: { saved: name === 'server', changesWith },
   });
 }
 

@@ -22,9 +22,6 @@ import { Row, RowLink } from '../../components/ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 
-// So that the owner sees someone arrive while they hold out the QR code.
-const WATCHING = { refetchInterval: query => !query.state.error && 5000 };
-
 function MemberRow({ member, folders }) {
   const { t } = useTranslation('members');
   const { sheets, user } = useListener();
@@ -85,8 +82,8 @@ function OpenInvites({ invites }) {
 function Household({ folders }) {
   const { t } = useTranslation('members');
   const { sheets } = useListener();
-  const members = useHousehold('members', WATCHING);
-  const invites = useHousehold('invites', WATCHING);
+  const members = useHousehold('members');
+  const invites = useHousehold('invites');
   return (
     <>
       <RowGroup label={t('people')}>

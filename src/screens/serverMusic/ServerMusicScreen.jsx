@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHousehold } from '../../components/members/useHousehold.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page, PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
@@ -12,7 +13,7 @@ import { Row } from '../../components/ui/Row.jsx';
 import { GroupHeading, Heading } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { fetchFolders, fetchProblems } from '../../library/libraryApi.js';
+import { fetchProblems } from '../../library/libraryApi.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
 import { MusicFolders } from './MusicFolders.jsx';
 import { ServerSummary } from './ServerSummary.jsx';
@@ -26,6 +27,7 @@ function Report({ folders }) {
       fetchProblems(api, { cursor }, signal),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
+    meta: { changesWith: ['scan'] },
   });
   const pages = problems.data?.pages ?? [];
   const total = pages[0]?.total;
@@ -68,17 +70,13 @@ function Report({ folders }) {
 
 export default function ServerMusicScreen() {
   const { t } = useTranslation('library');
-  const { api } = useListener();
-  const folders = useQuery({
-    queryKey: ['library', 'folders'],
-    queryFn: ({ signal }) => fetchFolders(api, signal),
-    staleTime: 0,
-  });
-  return folders.data ? (
-    <Report folders={folders.data.items} />
+  const folders = useHousehold('folders');
+  const isRefused = folders.error?.status === 403;
+  return folders.data && !isRefused ? (
+    <Report folders={folders.data} />
   ) : (
     <Page narrow title={t('server.title')}>
-      {folders.error?.status === 403 ? (
+      {isRefused ? (
         <Notice
           icon={Lock}
           title={t('errors:owner_only')}

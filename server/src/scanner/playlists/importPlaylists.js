@@ -4,6 +4,7 @@ import {
   tidyPlaylistName,
 } from '../../../../protocol/playlists.js';
 import { adoptImportedPlaylists } from '../../accounts/memberQueries.js';
+import { HOUSEHOLD, notifyDevices } from '../../database/notifyDevices.js';
 import { withoutExtension } from '../../files/fileKinds.js';
 import { findDirectoryFiles } from '../save/directoryQueries.js';
 import { childPath, nameOf } from '../storedPaths.js';
@@ -96,5 +97,6 @@ export async function importPlaylists(db, folderId) {
   const owner = await findFirstOwner(db);
   if (owner) {
     await adoptImportedPlaylists(db, owner.id);
+    await notifyDevices(db, 'playlists', HOUSEHOLD);
   }
 }

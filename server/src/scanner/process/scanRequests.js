@@ -1,5 +1,6 @@
 import { LIBRARY_CHANGED, publish } from '../../database/bus.js';
 import { DatabaseOutage, openDatabase } from '../../database/database.js';
+import { notifyDevices } from '../../database/notifyDevices.js';
 import { scanLibrary } from './scanLibrary.js';
 
 // Whatever matters reaches the server's log as a failed scan.
@@ -11,8 +12,10 @@ export function createScanAnswerer(workers) {
 
   return async ({ databaseUrl, ...request }) => {
     db ??= openDatabase(databaseUrl, log);
-    const announceChange = folderId =>
-      publish(db, LIBRARY_CHANGED, { folderId });
+    const announceChange = async folderId => {
+      await publish(db, LIBRARY_CHANGED, { folderId });
+      await notifyDevices(db, 'library', { folderId });
+    };
     try {
       const scan = { db, workers, announceChange, ...request };
       return { savedCount: await scanLibrary(scan) };

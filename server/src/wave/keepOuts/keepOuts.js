@@ -1,3 +1,4 @@
+import { notifyDevices } from '../../database/notifyDevices.js';
 import { notFound } from '../../errors.js';
 import { libraryId } from '../../http/schemas.js';
 import { findAlbums } from '../../library/albumQueries.js';
@@ -34,7 +35,10 @@ export async function keepOut(context, caller, { kind, target }) {
   if (!described) {
     throw notFound(`That ${kind} was`);
   }
-  return insertKeepOut(context.db, caller.userId, { kind, ...described });
+  const { db } = context;
+  const entry = await insertKeepOut(db, caller.userId, { kind, ...described });
+  await notifyDevices(db, 'keepOuts', caller);
+  return entry;
 }
 
 export async function listKeepOuts(db, caller) {
@@ -46,4 +50,5 @@ export async function letBackIn(db, caller, id) {
   if (!(await deleteKeepOut(db, caller.userId, id))) {
     throw notFound('Entry');
   }
+  await notifyDevices(db, 'keepOuts', caller);
 }

@@ -1,0 +1,13 @@
+/** What a `changed` message can be about. docs/internals/socket.md says who hears each. */
+export const CHANGE_TOPICS = [
+  'library',
+  'scan',
+  'playlists',
+  'likes',
+  'plays',
+  'keepOuts',
+  'account',
+  'sessions',
+  'members',
+  'invites',
+];
