@@ -27,5 +27,5 @@ export function registerLibrary(
   registerItemRoutes(api, { db, log, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });
-  return { paging, search, sendCover };
+  return { sendCover };
 }

@@ -1,48 +1,96 @@
-import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
-import { between, object, oneOf, page, pageQuery } from '../http/schemas.js';
-import { BROWSED_KINDS } from './browsedKinds.js';
-import { indexSchema } from './librarySchemas.js';
+import {
+  AFTER_IDS_MAX,
+  ALPHABETICAL_SORTS,
+} from '../../../protocol/browsing.js';
+import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
+import {
+  between,
+  boolean,
+  libraryId,
+  object,
+  oneOf,
+  page,
+  pageQuery,
+  text,
+} from '../http/schemas.js';
+import { ALBUM_ORDERS } from './albumQueries.js';
+import { ARTIST_ORDERS } from './artistQueries.js';
+import { GENRE_ORDERS } from './genreQueries.js';
+import {
+  albumSchema,
+  artistSchema,
+  genreSchema,
+  indexSchema,
+  trackSchema,
+} from './librarySchemas.js';
+import { TRACK_ORDERS } from './trackListQueries.js';
+
+const byTags = { genre: text(1000), artistId: libraryId };
+
+const after = {
+  type: 'string',
+  pattern: `^[0-9]{1,18}(,[0-9]{1,18}){0,${AFTER_IDS_MAX - 1}}$`,
+  description:
+    'Track ids, with commas. The page starts behind the first of them that the list holds, or else at the top',
+};
+
+/** What can be listed. The first sort of each is its default. */
+export const BROWSED_KINDS = [
+  {
+    name: 'tracks',
+    schema: trackSchema,
+    sorts: Object.keys(TRACK_ORDERS),
+    options: {
+      ...byTags,
+      liked: boolean,
+      played: boolean,
+      seed: between({ ...SHUFFLE_SEED, default: 0 }),
+    },
+    pageOptions: { after },
+  },
+  {
+    name: 'albums',
+    schema: albumSchema,
+    sorts: Object.keys(ALBUM_ORDERS),
+    options: byTags,
+  },
+  {
+    name: 'artists',
+    schema: artistSchema,
+    sorts: Object.keys(ARTIST_ORDERS),
+  },
+  {
+    name: 'genres',
+    schema: genreSchema,
+    sorts: Object.keys(GENRE_ORDERS),
+  },
+];
 
 const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
 const sortOf = sorts => ({ ...oneOf(sorts), default: sorts[0] });
 
 export function registerListRoutes(api, { paging }) {
-  for (const kind of BROWSED_KINDS) {
-    const { name, sorts, options, pageOptions } = kind;
-    api.get(
-      `/${name}`,
-      {
-        schema: {
-          summary: `List ${name}`,
-          querystring: object(
-            {},
-            {
-              ...pageQuery,
-              ...options,
-              ...pageOptions,
-              offset,
-              sort: sortOf(sorts),
-            },
-          ),
-          response: { 200: page(kind.schema) },
-        },
+  for (const { name, schema, sorts, options, pageOptions } of BROWSED_KINDS) {
+    const fields = { ...pageQuery, ...options, ...pageOptions, offset };
+    api.get(`/${name}`, {
+      schema: {
+        summary: `List ${name}`,
+        querystring: object({}, { ...fields, sort: sortOf(sorts) }),
+        response: { 200: page(schema) },
       },
-      ({ caller, query }) => paging.page(kind, caller, query),
-    );
+      handler: ({ caller, query }) => paging.page(name, caller, query),
+    });
 
     const sort = sortOf(sorts.filter(one => ALPHABETICAL_SORTS.includes(one)));
-    api.get(
-      `/${name}/index`,
-      {
-        schema: {
-          summary: `Find where each initial begins in a list of ${name}`,
-          querystring: object({}, { ...options, sort }),
-          response: { 200: indexSchema },
-        },
+    api.get(`/${name}/index`, {
+      schema: {
+        summary: `Find where each initial begins in a list of ${name}`,
+        querystring: object({}, { ...options, sort }),
+        response: { 200: indexSchema },
       },
-      async ({ caller, query }) => ({
-        initials: await paging.index(kind, caller, query),
+      handler: async ({ caller, query }) => ({
+        initials: await paging.index(name, caller, query),
       }),
-    );
+    });
   }
 }

@@ -1,6 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { PAGE_SIZE } from '../../../protocol/server.js';
+import { albumList, findAlbums } from './albumQueries.js';
+import { artistList, findArtists } from './artistQueries.js';
 import { readCursor, writeCursor } from './cursors.js';
+import { findGenres, genreList } from './genreQueries.js';
 import {
   countByInitial,
   countRows,
@@ -8,13 +11,22 @@ import {
   findPlaces,
 } from './listQueries.js';
 import { findTotals } from './totalsQueries.js';
+import { trackList } from './trackListQueries.js';
+import { findTracks } from './trackQueries.js';
 
 // One for each page of the usual size, so that such a page skips no rows.
 const MILESTONE_ROWS = PAGE_SIZE.default;
 const REMEMBERED_FACTS = 200;
 const REMEMBERED_ROWS = 30_000;
 
-/** Pages through the lists of browsedKinds.js, as cheaply at their end as at their start. */
+const KINDS = {
+  tracks: { list: trackList, find: findTracks },
+  albums: { list: albumList, find: findAlbums },
+  artists: { list: artistList, find: findArtists },
+  genres: { list: genreList, find: findGenres },
+};
+
+/** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
 export function createPaging(db) {
   const facts = new LRUCache({
     max: REMEMBERED_FACTS,
@@ -25,15 +37,16 @@ export function createPaging(db) {
   });
 
   async function open(kind, caller, choice) {
-    const name = JSON.stringify([kind.name, Object.entries(choice).sort()]);
+    const name = JSON.stringify([kind, Object.entries(choice).sort()]);
     const totals = await findTotals(db, caller);
-    const list = kind.list(caller, choice, totals);
+    const list = KINDS[kind].list(caller, choice, totals);
     // Likes and plays change a personal list without a new revision of the library.
     const remember = (fact, find) =>
       list.personal
         ? find()
         : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
-    const narrowedTo = ids => kind.list(caller, { ...choice, ids }, totals);
+    const narrowedTo = ids =>
+      KINDS[kind].list(caller, { ...choice, ids }, totals);
     return { list, name, totals, remember, narrowedTo };
   }
 
@@ -74,12 +87,12 @@ export function createPaging(db) {
       const [places, total] = await Promise.all([
         findPlaces(db, list, { ...start, limit: limit + 1 }),
         list.whole
-          ? totals[kind.name]
+          ? totals[kind]
           : remember('total', () => countRows(db, list)),
       ]);
       const ids = places.slice(0, limit).map(({ id }) => id);
       return {
-        items: await kind.find(db, caller, ids),
+        items: await KINDS[kind].find(db, caller, ids),
         nextCursor:
           places.length > limit
             ? writeCursor(name, places[limit - 1].place)

@@ -1,9 +1,18 @@
 import { createScanner } from './scanner.js';
 import { registerScanRoutes } from './scanRoutes.js';
 
-export async function registerScanner(api, context) {
-  const { settings, db, log, folders, watchMusic } = context;
-  const scanner = createScanner(context);
+export async function registerScanner(
+  api,
+  { db, bus, log, settings, folders, ffmpegPath, watchMusic },
+) {
+  const scanner = createScanner({
+    db,
+    bus,
+    log,
+    settings,
+    folders,
+    ffmpegPath,
+  });
   const watch = watchMusic({
     folders,
     log,
