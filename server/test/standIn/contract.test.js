@@ -115,6 +115,7 @@ describe('the contract that the stand-in shares with the real server', () => {
       const inputs = {
         'GET /search': { query: '?q=low' },
         'GET /wave/:id/next': { query: `?cursor=${wave.nextCursor}` },
+        'POST /tracks/lookup': { body: { ids: [track.id] } },
         'POST /wave': { body: {} },
         'POST /events': { body: { events: [] } },
       };
