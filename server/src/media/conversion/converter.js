@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '../../errors.js';
-import { cacheName, openCacheFolder } from './cacheFolder.js';
+import { cacheName, openCacheFolder } from '../../files/cacheFolder.js';
 import { createRunner } from './runner.js';
 import { createSharedJobs } from './sharedJobs.js';
 
