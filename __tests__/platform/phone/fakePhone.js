@@ -92,6 +92,7 @@ export function createFakePhone({
     mixer: withMixer ? mixer : undefined,
     files: { uri: name => `file:///downloads/${name}` },
     cacheFiles,
+    network: { get: () => ({ connected: true }) },
     async fetch(url, { method }) {
       requests.push(`${method} ${url}`);
       const { status = 200 } = faults[trackIdOf(url)] ?? {};

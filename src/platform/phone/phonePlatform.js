@@ -22,6 +22,7 @@ export function createPhonePlatform(libraries) {
     `${fileSystem.DocumentDirectoryPath}/downloads`,
   );
   const cacheFiles = createPhoneFiles(parts, fileSystem.CachesDirectoryPath);
+  const network = watchPhoneNetwork(libraries.netInfo);
   return {
     ...basics,
     device: libraries.device,
@@ -35,14 +36,14 @@ export function createPhonePlatform(libraries) {
     ),
     inCharge: createStore(true),
     secrets: createKeychainSecrets(libraries.keychain),
-    network: watchPhoneNetwork(libraries.netInfo),
+    network,
     push: createSocketChannel(basics),
     files,
     sharing: createPhoneSharing(libraries.share, fileSystem),
     discovery: createPhoneDiscovery(libraries.Zeroconf, libraries.appState),
     outputPicker: createPhoneOutputPicker(libraries),
     audioOutputs: null,
-    audio: createPhoneEngine({ ...parts, files, cacheFiles }),
+    audio: createPhoneEngine({ ...parts, files, cacheFiles, network }),
     companions: createPhoneCompanions(parts),
   };
 }

@@ -11,8 +11,8 @@ import { downloadParts } from './streams.js';
 
 /**
  * The audio engine of phones. `platform` is `{ os, trackPlayer, mixer, commands, files,
- * cacheFiles, fetch, clock }`, where our native modules may be absent. Each method only
- * changes its state, and `sync` then catches the native players up with it.
+ * cacheFiles, network, fetch, clock }`, where our native modules may be absent. Each method
+ * only changes its state, and `sync` then catches the native players up with it.
  */
 export function createPhoneEngine(platform) {
   const events = createEvents();

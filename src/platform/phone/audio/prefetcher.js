@@ -12,7 +12,10 @@ const REFUSALS = ['not_found', 'conversion_failed', 'server_failed'];
  * Fetches the coming tracks to files, one at a time, and deletes each once it
  * is no longer near. An entry has `audio` while its file is whole and plays.
  */
-export function createPrefetcher({ os, cacheFiles, clock }, onFetched) {
+export function createPrefetcher(
+  { os, cacheFiles, network, clock },
+  onFetched,
+) {
   const entries = [];
   let fetching = null;
   let fetchCount = 0;
@@ -82,7 +85,7 @@ export function createPrefetcher({ os, cacheFiles, clock }, onFetched) {
         if (!items.some(justifiesFetch) || isStarved(current)) {
           fetching.request.abort();
         }
-      } else if (clock.now() >= retryAt) {
+      } else if (network.get().connected && clock.now() >= retryAt) {
         const item = items.find(
           each =>
             isMissing(each, engineState) &&
