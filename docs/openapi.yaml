@@ -28,6 +28,7 @@ components:
         - trackNumber
         - albumPosition
         - year
+        - originalYear
         - genres
         - durationMs
         - container
@@ -76,6 +77,9 @@ components:
         albumPosition:
           type: integer
         year:
+          type: integer
+          nullable: true
+        originalYear:
           type: integer
           nullable: true
         genres:
@@ -138,6 +142,9 @@ components:
         - artistId
         - artistName
         - year
+        - originalYear
+        - releaseType
+        - edition
         - artworkUrl
       properties:
         id:
@@ -150,6 +157,23 @@ components:
           type: string
         year:
           type: integer
+          nullable: true
+        originalYear:
+          type: integer
+          nullable: true
+        releaseType:
+          type: string
+          enum:
+            - album
+            - ep
+            - single
+            - live
+            - compilation
+            - soundtrack
+            - remix
+            - other
+        edition:
+          type: string
           nullable: true
         artworkUrl:
           type: string
@@ -2060,7 +2084,7 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/tracks/{id}:
     get:
-      summary: Get a track
+      summary: Get a track with its credits
       tags:
         - tracks
       parameters:
@@ -2076,7 +2100,236 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Track"
+                type: object
+                required:
+                  - id
+                  - title
+                  - artistId
+                  - artistName
+                  - albumId
+                  - albumTitle
+                  - albumArtistId
+                  - albumArtistName
+                  - artworkUrl
+                  - discNumber
+                  - trackNumber
+                  - albumPosition
+                  - year
+                  - originalYear
+                  - genres
+                  - durationMs
+                  - container
+                  - codec
+                  - lossless
+                  - sampleRate
+                  - sizeBytes
+                  - trackGain
+                  - albumGain
+                  - bpm
+                  - bpmConfidence
+                  - introEndMs
+                  - outroStartMs
+                  - introBeatMs
+                  - outroBeatMs
+                  - soundAtStart
+                  - soundAtEnd
+                  - hasLyrics
+                  - liked
+                  - sortName
+                  - musicBrainzId
+                  - artists
+                  - date
+                  - originalDate
+                  - labels
+                  - catalogNumbers
+                  - path
+                  - discSubtitle
+                  - composers
+                  - conductors
+                  - performers
+                  - work
+                  - movement
+                  - movementNumber
+                  - moods
+                  - comment
+                  - bitRate
+                  - bitDepth
+                  - channels
+                properties:
+                  id:
+                    type: string
+                  title:
+                    type: string
+                  artistId:
+                    type: string
+                  artistName:
+                    type: string
+                  albumId:
+                    type: string
+                  albumTitle:
+                    type: string
+                  albumArtistId:
+                    type: string
+                  albumArtistName:
+                    type: string
+                  artworkUrl:
+                    type: string
+                    nullable: true
+                  discNumber:
+                    type: integer
+                    nullable: true
+                  trackNumber:
+                    type: integer
+                    nullable: true
+                  albumPosition:
+                    type: integer
+                  year:
+                    type: integer
+                    nullable: true
+                  originalYear:
+                    type: integer
+                    nullable: true
+                  genres:
+                    type: array
+                    items:
+                      type: string
+                  durationMs:
+                    type: integer
+                  container:
+                    type: string
+                  codec:
+                    type: string
+                  lossless:
+                    type: boolean
+                  sampleRate:
+                    type: integer
+                    nullable: true
+                  sizeBytes:
+                    type: integer
+                  trackGain:
+                    type: number
+                    nullable: true
+                  albumGain:
+                    type: number
+                    nullable: true
+                  bpm:
+                    type: number
+                    nullable: true
+                  bpmConfidence:
+                    type: number
+                    nullable: true
+                  introEndMs:
+                    type: integer
+                    nullable: true
+                  outroStartMs:
+                    type: integer
+                    nullable: true
+                  introBeatMs:
+                    type: integer
+                    nullable: true
+                  outroBeatMs:
+                    type: integer
+                    nullable: true
+                  soundAtStart:
+                    type: boolean
+                    nullable: true
+                  soundAtEnd:
+                    type: boolean
+                    nullable: true
+                  hasLyrics:
+                    type: boolean
+                  liked:
+                    type: boolean
+                  sortName:
+                    type: string
+                    nullable: true
+                  musicBrainzId:
+                    type: string
+                    nullable: true
+                  artists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                      additionalProperties: false
+                  date:
+                    type: string
+                    description: "As exact as its tag: 1959, 1959-08 or 1959-08-17"
+                    nullable: true
+                  originalDate:
+                    type: string
+                    description: "As exact as its tag: 1959, 1959-08 or 1959-08-17"
+                    nullable: true
+                  labels:
+                    type: array
+                    items:
+                      type: string
+                  catalogNumbers:
+                    type: array
+                    items:
+                      type: string
+                  path:
+                    type: string
+                    description: Within its music folder
+                  discSubtitle:
+                    type: string
+                    nullable: true
+                  composers:
+                    type: array
+                    items:
+                      type: string
+                  conductors:
+                    type: array
+                    items:
+                      type: string
+                  performers:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - role
+                      properties:
+                        name:
+                          type: string
+                        role:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  work:
+                    type: string
+                    nullable: true
+                  movement:
+                    type: string
+                    nullable: true
+                  movementNumber:
+                    type: integer
+                    nullable: true
+                  moods:
+                    type: array
+                    items:
+                      type: string
+                  comment:
+                    type: string
+                    nullable: true
+                  bitRate:
+                    type: integer
+                    description: In kbit/s
+                    nullable: true
+                  bitDepth:
+                    type: integer
+                    nullable: true
+                  channels:
+                    type: integer
+                    nullable: true
+                additionalProperties: false
         4XX:
           description: Default Response
           content:
@@ -2108,7 +2361,18 @@ paths:
                   - artistId
                   - artistName
                   - year
+                  - originalYear
+                  - releaseType
+                  - edition
                   - artworkUrl
+                  - sortName
+                  - musicBrainzId
+                  - artists
+                  - date
+                  - originalDate
+                  - labels
+                  - catalogNumbers
+                  - discSubtitles
                   - tracks
                 properties:
                   id:
@@ -2122,9 +2386,74 @@ paths:
                   year:
                     type: integer
                     nullable: true
+                  originalYear:
+                    type: integer
+                    nullable: true
+                  releaseType:
+                    type: string
+                    enum:
+                      - album
+                      - ep
+                      - single
+                      - live
+                      - compilation
+                      - soundtrack
+                      - remix
+                      - other
+                  edition:
+                    type: string
+                    nullable: true
                   artworkUrl:
                     type: string
                     nullable: true
+                  sortName:
+                    type: string
+                    nullable: true
+                  musicBrainzId:
+                    type: string
+                    nullable: true
+                  artists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                      additionalProperties: false
+                  date:
+                    type: string
+                    description: "As exact as its tag: 1959, 1959-08 or 1959-08-17"
+                    nullable: true
+                  originalDate:
+                    type: string
+                    description: "As exact as its tag: 1959, 1959-08 or 1959-08-17"
+                    nullable: true
+                  labels:
+                    type: array
+                    items:
+                      type: string
+                  catalogNumbers:
+                    type: array
+                    items:
+                      type: string
+                  discSubtitles:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - number
+                        - subtitle
+                      properties:
+                        number:
+                          type: integer
+                        subtitle:
+                          type: string
+                      additionalProperties: false
                   tracks:
                     type: array
                     items:
@@ -2160,6 +2489,8 @@ paths:
                   - name
                   - trackCount
                   - artworkUrl
+                  - sortName
+                  - musicBrainzId
                   - albums
                 properties:
                   id:
@@ -2171,10 +2502,63 @@ paths:
                   artworkUrl:
                     type: string
                     nullable: true
+                  sortName:
+                    type: string
+                    nullable: true
+                  musicBrainzId:
+                    type: string
+                    nullable: true
                   albums:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Album"
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artistId
+                        - artistName
+                        - year
+                        - originalYear
+                        - releaseType
+                        - edition
+                        - artworkUrl
+                        - own
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistId:
+                          type: string
+                        artistName:
+                          type: string
+                        year:
+                          type: integer
+                          nullable: true
+                        originalYear:
+                          type: integer
+                          nullable: true
+                        releaseType:
+                          type: string
+                          enum:
+                            - album
+                            - ep
+                            - single
+                            - live
+                            - compilation
+                            - soundtrack
+                            - remix
+                            - other
+                        edition:
+                          type: string
+                          nullable: true
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        own:
+                          type: boolean
+                          description: False where they only appear on it
+                      additionalProperties: false
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -3585,6 +3969,7 @@ paths:
                         - trackNumber
                         - albumPosition
                         - year
+                        - originalYear
                         - genres
                         - durationMs
                         - container
@@ -3635,6 +4020,9 @@ paths:
                         albumPosition:
                           type: integer
                         year:
+                          type: integer
+                          nullable: true
+                        originalYear:
                           type: integer
                           nullable: true
                         genres:

@@ -2,3 +2,15 @@
 export const ARTWORK_SIZES = [128, 384, 1024];
 
 export const SEARCH_MIN_CHARS = 2;
+
+/** In the order of an artist's page. */
+export const RELEASE_TYPES = [
+  'album',
+  'ep',
+  'single',
+  'live',
+  'compilation',
+  'soundtrack',
+  'remix',
+  'other',
+];

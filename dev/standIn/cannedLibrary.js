@@ -21,6 +21,9 @@ export const ALBUMS = CHOSEN.map(({ title, artist, year }, index) => ({
   artistId: String(index + 1),
   artistName: artist,
   year,
+  originalYear: null,
+  releaseType: 'album',
+  edition: null,
   artworkUrl: `/api/artwork/${index + 1}?v=1`,
 }));
 
@@ -33,30 +36,73 @@ export const ARTISTS = ALBUMS.map(
   }),
 );
 
-export const TRACKS = ALBUMS.flatMap(({ id, title, ...album }, index) =>
-  CHOSEN[index].pieces.map(piece => ({
-    ...album,
-    ...UNANALYSED,
-    id: `${id}${piece.trackNumber}`,
-    title: piece.title,
-    albumId: id,
-    albumTitle: title,
-    albumArtistId: album.artistId,
-    albumArtistName: album.artistName,
-    discNumber: null,
-    trackNumber: piece.trackNumber,
-    albumPosition: piece.trackNumber,
-    genres: [piece.genre],
-    durationMs: 62_000,
-    container: 'flac',
-    codec: 'flac',
-    lossless: true,
-    sampleRate: 32_000,
-    sizeBytes: 4_000_000,
-    hasLyrics: false,
-    liked: false,
-  })),
+export const TRACKS = ALBUMS.flatMap(
+  ({ id, title, releaseType, edition, ...album }, index) =>
+    CHOSEN[index].pieces.map(piece => ({
+      ...album,
+      ...UNANALYSED,
+      id: `${id}${piece.trackNumber}`,
+      title: piece.title,
+      albumId: id,
+      albumTitle: title,
+      albumArtistId: album.artistId,
+      albumArtistName: album.artistName,
+      discNumber: null,
+      trackNumber: piece.trackNumber,
+      albumPosition: piece.trackNumber,
+      genres: [piece.genre],
+      durationMs: 62_000,
+      container: 'flac',
+      codec: 'flac',
+      lossless: true,
+      sampleRate: 32_000,
+      sizeBytes: 4_000_000,
+      hasLyrics: false,
+      liked: false,
+    })),
 );
+
+const NOT_IN_TAGS = { sortName: null, musicBrainzId: null };
+
+const releaseDetails = ({ artistId, artistName, year }) => ({
+  ...NOT_IN_TAGS,
+  artists: [{ id: artistId, name: artistName }],
+  date: String(year),
+  originalDate: null,
+  labels: [],
+  catalogNumbers: [],
+});
+
+export const TRACK_DETAILS = TRACKS.map(track => ({
+  ...track,
+  ...releaseDetails(track),
+  path: `${track.artistName}/${track.albumTitle}/${track.title}.flac`,
+  discSubtitle: null,
+  composers: [],
+  conductors: [],
+  performers: [],
+  work: null,
+  movement: null,
+  movementNumber: null,
+  moods: [],
+  comment: null,
+  bitRate: 516,
+  bitDepth: 16,
+  channels: 2,
+}));
+
+export const ALBUM_DETAILS = ALBUMS.map(album => ({
+  ...album,
+  ...releaseDetails(album),
+  discSubtitles: [],
+  tracks: TRACKS.filter(({ albumId }) => albumId === album.id),
+}));
+
+export const ARTIST_DETAILS = ARTISTS.map((artist, index) => ({
+  ...artist,
+  ...NOT_IN_TAGS,
+  albums: [{ ...ALBUMS[index], own: true }],
+}));
 
 export const PICK = {
   x: 0.4,

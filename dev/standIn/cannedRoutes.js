@@ -10,10 +10,13 @@ import {
   PLAYLIST,
 } from './cannedHousehold.js';
 import {
+  ALBUM_DETAILS,
   ALBUMS,
+  ARTIST_DETAILS,
   ARTISTS,
   PICK,
   TASTE_MAP,
+  TRACK_DETAILS,
   TRACKS,
   audioPath,
   coverPath,
@@ -23,7 +26,6 @@ const IDLE = { state: 'idle', done: 0, total: 0 };
 
 const page = items => ({ items, nextCursor: null, total: items.length });
 const byId = (items, wanted) => items.find(({ id }) => id === wanted);
-const withFields = (item, fields) => item && { ...item, ...fields };
 
 function waveBatch(batch) {
   const tracks = Array.from(
@@ -82,18 +84,12 @@ export const SIGNED_IN_ROUTES = {
   'GET /albums': () => page(ALBUMS),
   'GET /artists': () => page(ARTISTS),
   'GET /genres': () => page(listOf('genres', TRACKS)),
-  'GET /tracks/:id': ({ id }) => byId(TRACKS, id),
+  'GET /tracks/:id': ({ id }) => byId(TRACK_DETAILS, id),
   'POST /tracks/lookup': ({ body }) => ({
     tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),
   }),
-  'GET /albums/:id': ({ id }) =>
-    withFields(byId(ALBUMS, id), {
-      tracks: TRACKS.filter(({ albumId }) => albumId === id),
-    }),
-  'GET /artists/:id': ({ id }) =>
-    withFields(byId(ARTISTS, id), {
-      albums: ALBUMS.filter(({ artistId }) => artistId === id),
-    }),
+  'GET /albums/:id': ({ id }) => byId(ALBUM_DETAILS, id),
+  'GET /artists/:id': ({ id }) => byId(ARTIST_DETAILS, id),
   'GET /search': search,
   'GET /artwork/:id': ({ id }) =>
     coverPath(id) && { file: coverPath(id), type: 'image/png' },

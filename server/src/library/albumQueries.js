@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import { artworkColumns, trackCredits } from './trackQueries.js';
+import { artistLinks, artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 export const albumIsVisible = caller =>
@@ -12,15 +12,12 @@ const hasTrack = (caller, condition) =>
 
 const byId = numberKey(sql`al.id`);
 const byTitle = textKey(sql`al.sort_title`);
+const firstYear = sql`coalesce(al.original_year, al.year, 0)`;
 
 export const ALBUM_ORDERS = {
   title: [byTitle, byId],
-  artist: [
-    textKey(sql`al.sort_artist`),
-    numberKey(sql`coalesce(al.year, 0)`),
-    byId,
-  ],
-  year: [numberKey(sql`-coalesce(al.year, 0)`), byTitle, byId],
+  artist: [textKey(sql`al.sort_artist`), numberKey(firstYear), byId],
+  year: [numberKey(sql`-${firstYear}`), byTitle, byId],
   added: [numberKey(sql`newest_first(al.added_at)`), byId],
 };
 
@@ -38,7 +35,27 @@ export const albumList = (caller, { sort, genre, artistId }) => ({
 
 const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
+  al.original_year as "originalYear", al.release_type as "releaseType", al.edition,
   ${artworkColumns}`;
+
+/** What a single Album has beyond a list's row. */
+export const albumDetailColumns = sql`
+  ${artistLinks(sql`al.artist_ids`)} as artists, al.sort_tag as "sortName",
+  al.release_date as date, al.original_date as "originalDate",
+  al.labels, al.catalog_numbers as "catalogNumbers", al.mbid as "musicBrainzId",
+  (select coalesce(json_agg(disc order by number), '[]') from (
+    select coalesce(disc_number, 1) as number, mode() within group (order by disc_subtitle) as subtitle
+    from tracks where album_id = al.id and available and disc_subtitle is not null group by 1
+  ) disc) as "discSubtitles"`;
+
+export const findAlbumDetails = (db, caller, id) =>
+  db.row(
+    sql`
+      select ${albumColumns}, ${albumDetailColumns}
+      from albums al left join artworks art on art.id = al.artwork_id
+      where al.id = ${id} and ${albumIsVisible(caller)}`,
+    'album-details',
+  );
 
 /** Albums in the order of `ids`, without those the caller may not see. */
 export const findAlbums = (db, caller, ids) =>
@@ -53,10 +70,15 @@ export const findAlbums = (db, caller, ids) =>
     'albums-by-id',
   );
 
-/** The artist's own albums, then those they appear on, each newest first. */
+// ID3v2.3 keeps only the year of an original date, so a date within that year says more.
+const firstDate = sql`case when starts_with(al.release_date, al.original_date)
+  then al.release_date else coalesce(al.original_date, al.release_date) end`;
+
+/** The artist's own albums, then those they appear on, each newest first by original date. */
 export const findAlbumsOfArtist = (db, caller, artistId) =>
   db.rows(sql`
-    select ${albumColumns}
+    select ${albumColumns}, ${artistId} = any(al.artist_ids) as own
     from albums al left join artworks art on art.id = al.artwork_id
     where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
-    order by al.artist_id <> ${artistId}, al.year desc nulls last, al.sort_title, al.id`);
+    order by own desc, ${firstYear} desc, ${firstDate} desc nulls last,
+      al.release_date desc nulls last, al.sort_title, al.id`);

@@ -40,7 +40,8 @@ const portraitId = caller => sql`coalesce(
 export const findArtists = (db, caller, ids) =>
   db.rows(
     sql`
-      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}
+      select ar.id, ar.name, ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
+        size.tracks as "trackCount", ${artworkColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join artists ar using (id) ${withSize(caller)}
       left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true

@@ -4,7 +4,7 @@ import {
   albumWithTracksSchema,
   artistWithAlbumsSchema,
   lyricsSchema,
-  trackSchema,
+  trackDetailsSchema,
 } from './librarySchemas.js';
 import { readTrackLyrics } from './lyrics.js';
 
@@ -19,7 +19,12 @@ export function registerItemRoutes(api, { db, log, ffmpegPath }) {
       handler: ({ caller, params }) => get(db, caller, params.id),
     });
 
-  route('/tracks/:id', 'Get a track', trackSchema, getTrack);
+  route(
+    '/tracks/:id',
+    'Get a track with its credits',
+    trackDetailsSchema,
+    getTrack,
+  );
   route(
     '/albums/:id',
     'Get an album with its tracks',

@@ -1,15 +1,14 @@
 import { orNotFound } from '../errors.js';
-import { findAlbums, findAlbumsOfArtist } from './albumQueries.js';
+import { findAlbumDetails, findAlbumsOfArtist } from './albumQueries.js';
 import { findArtists } from './artistQueries.js';
-import { findTracks, findTracksOfAlbum } from './trackQueries.js';
+import { findTrackDetails, findTracksOfAlbum } from './trackQueries.js';
 
 export async function getTrack(db, caller, id) {
-  const [track] = await findTracks(db, caller, [id]);
-  return orNotFound(track, 'Track');
+  return orNotFound(await findTrackDetails(db, caller, id), 'Track');
 }
 
 export async function getAlbum(db, caller, id) {
-  const [album] = await findAlbums(db, caller, [id]);
+  const album = await findAlbumDetails(db, caller, id);
   return {
     ...orNotFound(album, 'Album'),
     tracks: await findTracksOfAlbum(db, caller, id),

@@ -1,3 +1,4 @@
+import { RELEASE_TYPES } from '../../../protocol/library.js';
 import {
   array,
   boolean,
@@ -23,6 +24,7 @@ export const trackSchema = object({
   trackNumber: nullable(integer),
   albumPosition: integer,
   year: nullable(integer),
+  originalYear: nullable(integer),
   genres: array(string),
   durationMs: integer,
   container: string,
@@ -44,6 +46,41 @@ export const trackSchema = object({
   liked: boolean,
 });
 
+const date = nullable({
+  ...string,
+  description: 'As exact as its tag: 1959, 1959-08 or 1959-08-17',
+});
+const namedInTags = {
+  sortName: nullable(string),
+  musicBrainzId: nullable(string),
+};
+const releaseDetails = {
+  ...namedInTags,
+  artists: array(object({ id: string, name: string })),
+  date,
+  originalDate: date,
+  labels: array(string),
+  catalogNumbers: array(string),
+};
+
+export const trackDetailsSchema = object({
+  ...trackSchema.properties,
+  ...releaseDetails,
+  path: { ...string, description: 'Within its music folder' },
+  discSubtitle: nullable(string),
+  composers: array(string),
+  conductors: array(string),
+  performers: array(object({ name: string, role: nullable(string) })),
+  work: nullable(string),
+  movement: nullable(string),
+  movementNumber: nullable(integer),
+  moods: array(string),
+  comment: nullable(string),
+  bitRate: nullable({ ...integer, description: 'In kbit/s' }),
+  bitDepth: nullable(integer),
+  channels: nullable(integer),
+});
+
 export const lyricsSchema = object({
   lines: array(object({ timeMs: nullable(integer), text: string })),
 });
@@ -54,11 +91,16 @@ const albumFields = {
   artistId: string,
   artistName: string,
   year: nullable(integer),
+  originalYear: nullable(integer),
+  releaseType: oneOf(RELEASE_TYPES),
+  edition: nullable(string),
   artworkUrl: nullable(string),
 };
 export const albumSchema = object(albumFields);
 export const albumWithTracksSchema = object({
   ...albumFields,
+  ...releaseDetails,
+  discSubtitles: array(object({ number: integer, subtitle: string })),
   tracks: array(trackSchema),
 });
 
@@ -71,7 +113,13 @@ const artistFields = {
 export const artistSchema = object(artistFields);
 export const artistWithAlbumsSchema = object({
   ...artistFields,
-  albums: array(albumSchema),
+  ...namedInTags,
+  albums: array(
+    object({
+      ...albumFields,
+      own: { ...boolean, description: 'False where they only appear on it' },
+    }),
+  ),
 });
 
 export const genreSchema = object({ name: string, trackCount: integer });

@@ -14,7 +14,7 @@ export const trackColumns = sql`
   al.artist_id as "albumArtistId", al.artist_name as "albumArtistName",
   ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
-  t.year, t.genres, t.duration_ms as "durationMs",
+  t.year, t.original_year as "originalYear", t.genres, t.duration_ms as "durationMs",
   t.container, t.codec, t.lossless, t.sample_rate as "sampleRate", t.size_bytes::float8 as "sizeBytes",
   coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
   coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain",
@@ -23,6 +23,22 @@ export const trackColumns = sql`
   an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
   an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",
   t.has_lyrics as "hasLyrics", coalesce(lk.liked, false) as liked`;
+
+/** The `[{ id, name }]` of an array of artist ids. */
+export const artistLinks = ids => sql`(
+  select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
+  from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
+
+/** What a single Track has beyond `trackColumns`. */
+export const trackDetailColumns = sql`
+  ${artistLinks(sql`t.artist_ids[:t.own_artists]`)} as artists, t.sort_tag as "sortName", t.path,
+  t.release_date as date, t.original_date as "originalDate", t.disc_subtitle as "discSubtitle",
+  al.labels, al.catalog_numbers as "catalogNumbers", t.composers, t.conductors,
+  (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')
+    from unnest(t.performers, t.performer_roles) as performer (name, role)) as performers,
+  t.work, t.movement, t.movement_number as "movementNumber", t.tag_moods as moods, t.comment,
+  t.recording_mbid as "musicBrainzId",
+  t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels`;
 
 export const trackJoins = caller => sql`
   join albums al on al.id = t.album_id
@@ -43,6 +59,14 @@ export function findTracks(db, caller, ids) {
     'tracks-by-id',
   );
 }
+
+export const findTrackDetails = (db, caller, id) =>
+  db.row(
+    sql`
+      select ${trackColumns}, ${trackDetailColumns} from tracks t ${trackJoins(caller)}
+      where t.id = ${id} and ${trackIsVisible(caller)}`,
+    'track-details',
+  );
 
 /** In play order. */
 export const findTracksOfAlbum = (db, caller, albumId) =>
