@@ -2958,6 +2958,44 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/likes/recent:
+    get:
+      summary: The last 1000 tracks that you liked or unliked, on any device
+      tags:
+        - likes
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - albumId
+                        - liked
+                      properties:
+                        id:
+                          type: string
+                        albumId:
+                          type: string
+                        liked:
+                          type: boolean
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/wave:
     post:
       summary: Start a wave, or prepare one ahead
@@ -4431,6 +4469,102 @@ paths:
         - socket
       security: []
       responses:
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/withdrawn:
+    get:
+      summary: The ids of the tracks whose folder an owner took away from you
+      tags:
+        - tracks
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - ranges
+                properties:
+                  ranges:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - firstId
+                        - lastId
+                      properties:
+                        firstId:
+                          type: string
+                        lastId:
+                          type: string
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/states:
+    post:
+      summary: Ask whether tracks that you could once see are available, liked, and in
+        a playlist
+      tags:
+        - tracks
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - ids
+              properties:
+                ids:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 1000
+                playlistId:
+                  type: string
+                  pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - states
+                properties:
+                  states:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - available
+                        - liked
+                        - inPlaylist
+                      properties:
+                        id:
+                          type: string
+                        available:
+                          type: boolean
+                        liked:
+                          type: boolean
+                        inPlaylist:
+                          type: boolean
+                      additionalProperties: false
+                additionalProperties: false
         4XX:
           description: Default Response
           content:

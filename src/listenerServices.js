@@ -5,6 +5,7 @@ import { createParty } from './devices/party/party.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
+import { dropWithdrawn } from './library/dropWithdrawn.js';
 import { createLibrary } from './library/library.js';
 import { librarySource } from './library/librarySource.js';
 import { createLikes } from './listening/likes.js';
@@ -39,7 +40,7 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
-  const likes = createLikes({ platform, api, tables, outbox });
+  const likes = createLikes({ platform, api, tables, outbox, changes });
   outbox.onDelivered(changes.poll);
   const downloads = createDownloads({
     platform,
@@ -49,6 +50,7 @@ export function createListenerServices(device, signIn) {
     storage,
     tables,
     reachability,
+    changes,
     outbox,
     likes,
     toasts,
@@ -87,6 +89,7 @@ export function createListenerServices(device, signIn) {
     player,
     toasts,
   });
+  dropWithdrawn({ api, changes, player, downloads, toasts });
 
   return {
     ...device,

@@ -73,6 +73,21 @@ describe('collections', () => {
     expect(phone.soundFiles()).toEqual([]);
   });
 
+  it('deletes nothing on a 404 or an empty list alone', async () => {
+    setPlaylist(['11', '21']);
+    setWave(TRACKS.slice(1, 3));
+    await phone.download({ playlist });
+    await phone.download(WAVE);
+    phone.answer(/^\/(?!auth)/, () => refusal(404, 'not_found'));
+    phone.platform.push.reconnect();
+    await phone.wait(QUARTER_HOUR_MS);
+    setPlaylist([]);
+    setWave([]);
+    await phone.wait(8 * DAY_MS);
+    expect(phone.timesAsked(/tracks\/withdrawn/)).toBe(1);
+    expect(playableIds()).toEqual(['11', '12', '13', '21']);
+  });
+
   it('takes a removed track back into its album', async () => {
     await phone.download({ album });
     await phone.downloads.remove({ track: TRACKS[1] });
@@ -94,7 +109,8 @@ describe('collections', () => {
     await phone.download(LIKED);
     await phone.wait(3000);
     phone.listener.likes.toggle(TRACKS[2]);
-    await phone.wait(3000);
+    phone.platform.push.emit({ type: 'changed', topic: 'likes' });
+    await settle();
     expect(chosenIds()).toEqual([TRACKS[2].id]);
   });
 

@@ -88,6 +88,15 @@ export const SIGNED_IN_ROUTES = {
   'POST /tracks/lookup': ({ body }) => ({
     tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),
   }),
+  'GET /tracks/withdrawn': () => ({ ranges: [] }),
+  'POST /tracks/states': ({ body }) => ({
+    states: body.ids.map(id => ({
+      id,
+      available: true,
+      liked: false,
+      inPlaylist: false,
+    })),
+  }),
   'GET /albums/:id': ({ id }) => byId(ALBUM_DETAILS, id),
   'GET /artists/:id': ({ id }) => byId(ARTIST_DETAILS, id),
   'GET /search': search,
@@ -130,6 +139,7 @@ export const SIGNED_IN_ROUTES = {
   'GET /invites': () => page([INVITE]),
   'POST /invites': () => INVITE,
   'GET /account/sessions': () => page([OTHER_DEVICE]),
+  'GET /likes/recent': () => ({ tracks: [] }),
   'POST /events': recordEvents,
   'GET /events': ({ events }) => page([...events.values()].reverse()),
 };

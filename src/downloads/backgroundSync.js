@@ -1,7 +1,7 @@
 import { isUnreachable } from '../api/ApiError.js';
 import { onAbort } from '../storage/events.js';
 import { isDone } from './manifest.js';
-import { LIKED, identify, subjectOf } from './subjects.js';
+import { subjectOf } from './subjects.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 // Lets the app start, and lets a tab that was in charge finish its last write.
@@ -14,6 +14,7 @@ const WAVE_LASTS_MS = 7 * DAY_MS;
 export function startBackgroundSync({
   platform,
   storage,
+  changes,
   likes,
   manifest,
   covers,
@@ -92,7 +93,7 @@ export function startBackgroundSync({
     });
   }
 
-  /** Stored tracks carry their likes through a restart offline, and Liked follows soon. */
+  /** Stored tracks carry their likes through a restart offline. */
   function followLikes(trackIds) {
     entries.change(
       trackIds
@@ -105,13 +106,10 @@ export function startBackgroundSync({
           { ...entry, track: { ...track, liked: !track.liked } },
         ]),
     );
-    const likedIds = collections.get(identify(LIKED).key)?.trackIds;
-    const differs = id => likedIds.includes(id) !== likes.isLiked({ id });
-    if (likedIds && trackIds.some(differs)) {
-      scheduleSync(SETTLE_MS);
-    }
   }
 
+  changes.on(['likes'], () => refreshAll(({ kind }) => kind === 'liked'));
+  changes.on(['playlists', 'scan', 'account'], () => scheduleSync(SETTLE_MS));
   onAbort(
     signal,
     likes.subscribe(followLikes),

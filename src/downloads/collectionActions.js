@@ -3,17 +3,22 @@ import { deletions } from '../storage/table.js';
 import { lacksSpace } from './downloader.js';
 import { nullIfGone } from './downloadsApi.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
+import { findKeptIds, withKeptIds } from './keptTracks.js';
 import { isDone } from './manifest.js';
 import { WAVE, identify } from './subjects.js';
 
-/** These mirror the server. The others only grow, so a disk that is unplugged there costs no download. */
-const MIRRORED_KINDS = ['playlist', 'liked', 'wave'];
+/** These stay while they are empty, since they can fill again. */
+const LIST_KINDS = ['playlist', 'liked', 'wave'];
+
+const coverOf = tracks =>
+  tracks.find(track => track?.artworkUrl)?.artworkUrl ?? null;
 
 /** Adds, updates and removes collections. */
 export function createCollectionActions({
   clock,
   isGuest,
   fetchers,
+  fetchStates,
   manifest,
   downloader,
   cleanup,
@@ -22,6 +27,7 @@ export function createCollectionActions({
   const { collections, entries } = manifest;
   // An answer counts only if its request is still the latest for its collection.
   const latestRequests = new Map();
+  const storedTracks = ids => ids.map(id => entries.get(id)?.track);
 
   function withinGuestLimit(key, trackIds) {
     const others = collections.rows().filter(other => other.key !== key);
@@ -55,16 +61,19 @@ export function createCollectionActions({
   }
 
   /** Returns how many tracks were `wanted`, and how many of them are `kept`. */
-  function save(identity, { tracks, picks, ...details }, leftOutIds) {
-    const { kind, key } = identity;
+  function save(
+    identity,
+    { tracks, picks, keptIds = [], ...details },
+    leftOutIds,
+  ) {
+    const { key } = identity;
     const before = collections.get(key);
     const givenIds = tracks
       .map(({ id }) => id)
       .filter(id => !leftOutIds.includes(id));
-    const isMirrored = MIRRORED_KINDS.includes(kind);
-    const wantedIds = isMirrored ? givenIds : union(givenIds, before?.trackIds);
+    const wantedIds = withKeptIds(givenIds, keptIds, before?.trackIds);
     const trackIds = isGuest ? withinGuestLimit(key, wantedIds) : wantedIds;
-    const keptIds = new Set(trackIds);
+    const savedIds = new Set(trackIds);
 
     if (before || trackIds.length > 0 || wantedIds.length === 0) {
       const collection = {
@@ -73,16 +82,16 @@ export function createCollectionActions({
         ...identity,
         ...details,
         ...(picks && waveFields(before, trackIds, picks)),
-        artworkUrl: tracks.find(track => track.artworkUrl)?.artworkUrl ?? null,
+        artworkUrl: coverOf([...tracks, ...storedTracks(keptIds)]),
         trackIds,
         leftOutIds,
       };
       manifest.keep(
         collection,
-        tracks.filter(({ id }) => keptIds.has(id)),
+        tracks.filter(({ id }) => savedIds.has(id)),
       );
     }
-    if (before && isMirrored) {
+    if (before) {
       cleanup.deleteUnlisted();
     }
     return { wanted: wantedIds.length, kept: trackIds.length };
@@ -141,6 +150,16 @@ export function createCollectionActions({
     return counts;
   }
 
+  function withoutTracks(collection, isUnwanted) {
+    const wanted = ids => ids?.filter(id => !isUnwanted(id));
+    const trackIds = wanted(collection.trackIds);
+    const spareIds = wanted(collection.spareIds);
+    const artworkUrl = coverOf(storedTracks(trackIds));
+    return trackIds.length > 0 || LIST_KINDS.includes(collection.kind)
+      ? { ...collection, trackIds, spareIds, artworkUrl }
+      : null;
+  }
+
   function releaseSpares() {
     const wave = collections.get(identify(WAVE).key);
     const spareIds = wave && sparesFor(wave.trackIds, wave.spareIds);
@@ -158,6 +177,19 @@ export function createCollectionActions({
       return applyRemoval(deletions(collections.keys()));
     },
 
+    /** Deletes tracks from every collection, the wave included. Resolves with whether there were any. */
+    async dropTracks(isUnwanted) {
+      const holders = collections
+        .rows()
+        .filter(each => union(each.trackIds, each.spareIds).some(isUnwanted));
+      if (holders.length > 0) {
+        await applyRemoval(
+          holders.map(each => [each.key, withoutTracks(each, isUnwanted)]),
+        );
+      }
+      return holders.length > 0;
+    },
+
     /** Resolves with `{ wanted, kept }`, or with null if a later request overtook it. */
     async add(subject) {
       const identity = identify(subject);
@@ -173,16 +205,22 @@ export function createCollectionActions({
     async refresh(subject) {
       const identity = identify(subject);
       const { kind, id, key } = identity;
-      if (!collections.get(key)) {
+      const before = collections.get(key);
+      if (!before) {
         return;
       }
       const isLatest = beginRequest(key);
       const contents = await fetchers[kind](id).catch(nullIfGone);
+      const keptIds = await findKeptIds(before, contents, {
+        entries,
+        fetchStates,
+      });
       if (!isLatest() || !collections.get(key)) {
         return;
       }
-      if (contents) {
-        save(identity, contents, collections.get(key).leftOutIds);
+      if (contents || keptIds.length > 0) {
+        const { leftOutIds } = collections.get(key);
+        save(identity, { tracks: [], ...contents, keptIds }, leftOutIds);
       } else if (kind === 'playlist') {
         await remove(subject);
       }

@@ -5,7 +5,7 @@ import { createCleanup } from './cleanup.js';
 import { createCollectionActions } from './collectionActions.js';
 import { createCovers } from './covers.js';
 import { createDownloader, lacksSpace } from './downloader.js';
-import { collectionFetchers } from './downloadsApi.js';
+import { collectionFetchers, fetchTrackStates } from './downloadsApi.js';
 import {
   GUEST_DOWNLOADS_MAX,
   openDownloadSettings,
@@ -25,6 +25,7 @@ export function createDownloads({
   storage,
   tables,
   reachability,
+  changes,
   outbox,
   likes,
   toasts,
@@ -61,6 +62,7 @@ export function createDownloads({
     clock,
     isGuest: user.role === 'guest',
     fetchers: collectionFetchers({ api, outbox, settings }),
+    fetchStates: (...question) => fetchTrackStates(api, ...question),
     manifest,
     downloader,
     cleanup,
@@ -85,6 +87,7 @@ export function createDownloads({
         startBackgroundSync({
           platform,
           storage,
+          changes,
           likes,
           manifest,
           covers,
@@ -150,6 +153,7 @@ export function createDownloads({
     add: whenReady(add),
     refresh: whenReady(actions.refresh),
     remove: whenReady(actions.remove),
+    dropTracks: whenReady(actions.dropTracks),
     removeAll: whenReady(actions.removeAll),
     retry: trackId => downloader.retry(({ track }) => track.id === trackId),
     retryAll: () => downloader.retry(),

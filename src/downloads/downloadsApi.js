@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk.js';
+import { PAGE_SIZE } from '../../protocol/server.js';
 import { fetchAllPages } from '../api/fetchAllPages.js';
 
 export const nullIfGone = error =>
@@ -5,6 +7,16 @@ export const nullIfGone = error =>
 
 export const fetchLyrics = (api, trackId, signal) =>
   api.get(`/tracks/${trackId}/lyrics`, { signal });
+
+/** `{ id, available, liked, inPlaylist }` for those of the tracks that the server can speak for. */
+export async function fetchTrackStates(api, trackIds, playlistId) {
+  const answers = await Promise.all(
+    chunk(trackIds, PAGE_SIZE.max).map(ids =>
+      api.post('/tracks/states', { ids, playlistId }).catch(nullIfGone),
+    ),
+  );
+  return answers.flatMap(answer => answer?.states ?? []);
+}
 
 /** For each kind of collection: how to ask the server for its `{ name, tracks }` by id. */
 export function collectionFetchers({ api, outbox, settings }) {

@@ -24,3 +24,4 @@ export const fetchFolders = (api, signal) =>
   api.get('/library/folders', { signal });
 export const fetchProblems = (api, query, signal) =>
   api.get('/library/problems', { query, signal });
+export const fetchWithdrawn = api => api.get('/tracks/withdrawn');

@@ -1,6 +1,6 @@
 import { createTrackField } from './trackField.js';
 
-export function createLikes({ platform, api, tables, outbox }) {
+export function createLikes({ platform, api, tables, outbox, changes }) {
   const liked = createTrackField({
     field: 'liked',
     choices: tables.inMemory('likes-1', row => 'liked' in row),
@@ -8,6 +8,8 @@ export function createLikes({ platform, api, tables, outbox }) {
     api,
     outbox,
   });
+  // The field reads every answer, so this one reaches each heart, in the queue and on any screen.
+  changes.on(['likes'], () => api.get('/likes/recent'));
 
   /** `moment` is the `{ positionMs, waveSessionId }` of a track that is playing. */
   const toggleAll = (tracks, moment) =>

@@ -147,6 +147,19 @@ export function createQueueActions({
       }
     },
 
+    /** Removes items for good, with no Undo. Returns whether there were any. */
+    dropItems(isUnwanted) {
+      const unwanted = state.get().items.filter(isUnwanted);
+      if (unwanted.length > 0) {
+        edit(queue => removeItems(queue, unwanted));
+      }
+      if (unwanted.includes(state.get().current)) {
+        moveOff(state.get().current);
+        edit(queue => removeItems(queue, unwanted));
+      }
+      return unwanted.length > 0;
+    },
+
     clearUpcoming() {
       const { queue, context } = state.get();
       const removed = upcoming(queue);

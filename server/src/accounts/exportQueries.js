@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
+import { trackWasVisible } from '../library/visibilityQueries.js';
 
 // Named in words, which outlast this server's ids. A track whose file is gone is still their history.
 const trackInWords = sql`t.id as "trackId", t.title, t.artist_name as artist, al.title as album, t.path`;
 const ownTrack = (caller, trackId) => sql`
-  join tracks t on t.id = ${trackId} and t.folder_id = any(${caller.folderIds}::bigint[])
+  join tracks t on t.id = ${trackId} and ${trackWasVisible(caller)}
   left join albums al on al.id = t.album_id`;
 
 export const exportLikes = (db, caller) =>

@@ -23,11 +23,23 @@ export const findGivableFolders = (db, ids) =>
     sql`select id from music_folders where id = any(${ids}::bigint[]) and kind <> 'demo'`,
   );
 
+/** Also remembers the tracks of each folder that this takes away. */
 export async function setFolders(tx, userId, folderIds) {
-  await tx.run(sql`delete from folder_access where user_id = ${userId}`);
-  await tx.run(
-    sql`insert into folder_access (user_id, folder_id) select ${userId}::uuid, unnest(${folderIds}::bigint[])`,
-  );
+  await tx.run(sql`
+    with withdrawn as (
+      delete from folder_access where user_id = ${userId} and folder_id <> all(${folderIds}::bigint[])
+      returning folder_id
+    )
+    insert into once_visible_tracks (user_id, track_id, withdrawn)
+    select ${userId}::uuid, t.id, true from tracks t join withdrawn using (folder_id)
+    on conflict (user_id, track_id) do update set withdrawn = true`);
+  await tx.run(sql`
+    with given as (
+      insert into folder_access (user_id, folder_id) select ${userId}::uuid, unnest(${folderIds}::bigint[])
+      on conflict do nothing returning folder_id
+    )
+    delete from once_visible_tracks using tracks t join given using (folder_id)
+    where user_id = ${userId} and track_id = t.id`);
 }
 
 export const setRole = (tx, userId, role) =>

@@ -5,6 +5,7 @@ import {
   tidyDeviceName,
 } from '../../../protocol/devices.js';
 import { typedField } from '../accounts/accountSchemas.js';
+import { notifyDevices } from '../database/notifyDevices.js';
 import { Refusal, badRequest, orNotFound } from '../errors.js';
 import {
   array,
@@ -50,6 +51,7 @@ export function registerDeviceRoutes(api, { db, presence }) {
         'Device',
       );
       await presence.announce(userId);
+      await notifyDevices(db, 'sessions', { userId });
       return reply.code(204).send();
     },
   });

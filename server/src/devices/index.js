@@ -1,3 +1,4 @@
+import { registerCopyRoutes } from './copies/copyRoutes.js';
 import { registerDeviceRoutes } from './deviceRoutes.js';
 import { trackPresence } from './presence.js';
 import { relayChanges } from './relayChanges.js';
@@ -11,6 +12,7 @@ export function registerDevices(api, { db, bus, log, settings: { basePath } }) {
   relayChanges({ db, bus, sockets });
   relayTransfers({ db, sockets, basePath });
   registerDeviceRoutes(api, { db, presence });
+  registerCopyRoutes(api, { db });
   registerTvRoutes(api, { db });
   return sockets;
 }

@@ -4,6 +4,15 @@ import sql from 'sql-template-tag';
 export const trackIsVisible = caller =>
   sql`(t.available and t.folder_id = any(${caller.folderIds}::bigint[]))`;
 
+/** True for a track `t` in a folder that the user was given, even while its file or the whole folder is away. */
+export const trackIsGiven = ({ userId }) =>
+  sql`t.folder_id = any(array(select folder_id from folder_access where user_id = ${userId}))`;
+
+/** True for a track `t` that the caller can see or once could, so that their own records of it reveal nothing. */
+export const trackWasVisible = caller => sql`
+  (${trackIsGiven(caller)} or exists (
+    select from once_visible_tracks seen where seen.user_id = ${caller.userId} and seen.track_id = t.id))`;
+
 /** True for the caller's row `me` at a party `p`. A TV has no part in one that its owner only visits. */
 export const isAtParty = ({ userId, sharedScreen }) => sql`
   me.user_id = ${userId} and (p.host_id = me.user_id or not ${sharedScreen})`;

@@ -1,11 +1,15 @@
 import sql, { empty } from 'sql-template-tag';
 import { lockUser } from '../accounts/userQueries.js';
+import {
+  trackIsVisible,
+  trackWasVisible,
+} from '../library/visibilityQueries.js';
 
 /**
- * Stores events in the order given, and counts those that were `known` (their
- * track lies in the caller's folders, even if its file is gone) and `accepted` (new).
+ * Stores events in the order given, and counts those that were `known` (the
+ * caller can see their track, or once could) and `accepted` (new).
  */
-export function insertEvents(db, { userId, folderIds }, events) {
+export function insertEvents(db, { userId }, events) {
   const rows = events.map((event, place) => ({ ...event, place }));
   return db.transaction(async tx => {
     // One batch of a user at a time, so that `arrival` rises in the order of commits.
@@ -17,7 +21,7 @@ export function insertEvents(db, { userId, folderIds }, events) {
           place integer, id text, "trackId" bigint, "waveSessionId" text,
           kind text, "positionMs" integer, at timestamptz, teaches boolean
         )
-        join tracks t on t.id = e."trackId" and t.folder_id = any(${folderIds}::bigint[])
+        join tracks t on t.id = e."trackId" and ${trackWasVisible({ userId })}
       ), stored as (
         insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, teaches)
         select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at,
@@ -55,6 +59,14 @@ export function findEventsPage(db, userId, { cursor, limit }) {
     order by at desc, arrival desc
     limit ${limit}`);
 }
+
+/** The tracks that the caller liked or unliked last, newest first. */
+export const findRecentLikes = (db, caller, limit) =>
+  db.rows(sql`
+    select t.id, t.album_id as "albumId", lk.liked
+    from (select * from likes where user_id = ${caller.userId} order by at desc limit ${limit}) lk
+    join tracks t on t.id = lk.track_id and ${trackIsVisible(caller)}
+    order by lk.at desc`);
 
 export async function countEvents(db, userId) {
   const { total } = await db.row(

@@ -1,5 +1,6 @@
 import Ajv from 'ajv';
 import { EVENT_BATCH_MAX, EVENT_KINDS } from '../../../protocol/events.js';
+import { PAGE_SIZE } from '../../../protocol/server.js';
 import {
   array,
   boolean,
@@ -14,6 +15,7 @@ import {
   string,
   time,
 } from '../http/schemas.js';
+import { findRecentLikes } from './eventQueries.js';
 import { listEvents, recordEvents } from './events.js';
 
 const eventSchema = object({
@@ -83,5 +85,21 @@ export function registerEventRoutes(api, { db }) {
       response: { 200: page(eventSchema) },
     },
     handler: ({ caller, query }) => listEvents(db, caller, query),
+  });
+
+  api.get('/likes/recent', {
+    schema: {
+      summary: `The last ${PAGE_SIZE.max} tracks that you liked or unliked, on any device`,
+      response: {
+        200: object({
+          tracks: array(
+            object({ id: string, albumId: string, liked: boolean }),
+          ),
+        }),
+      },
+    },
+    handler: async ({ caller }) => ({
+      tracks: await findRecentLikes(db, caller, PAGE_SIZE.max),
+    }),
   });
 }

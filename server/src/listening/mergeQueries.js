@@ -30,6 +30,8 @@ export const TRACK_REFERENCES = {
   'play_totals.track_id': NOT_HISTORY,
   // This describes a file's sound.
   'track_analysis.track_id': NOT_HISTORY,
+  // This says who has seen that very id.
+  'once_visible_tracks.track_id': NOT_HISTORY,
   // These name what a device is playing now, by the id that it was given.
   'wave_batches.track_ids': NOT_HISTORY,
   'parties.playing_track_id': NOT_HISTORY,

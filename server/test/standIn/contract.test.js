@@ -116,6 +116,7 @@ describe('the contract that the stand-in shares with the real server', () => {
         'GET /search': { query: '?q=low' },
         'GET /wave/:id/next': { query: `?cursor=${wave.nextCursor}` },
         'POST /tracks/lookup': { body: { ids: [track.id] } },
+        'POST /tracks/states': { body: { ids: [track.id] } },
         'POST /wave': { body: {} },
         'POST /events': { body: { events: [] } },
       };

@@ -24,10 +24,13 @@ export const lockImportedPlaylists = (tx, folderId) =>
     from playlists pl where source_folder_id = ${folderId}
     order by source_path for update`);
 
+/** Its id follows from its path, so that downloads of it carry on when a file that was away returns. */
 export const addImportedPlaylist = (tx, { folderId, path, name }) =>
   tx.row(sql`
-    insert into playlists (name, source_folder_id, source_path, revision)
-    values (${name}, ${folderId}, ${path}, 0) returning id`);
+    with usual as (select left(encode(sha256(convert_to(${`${folderId}/${path}`}, 'utf8')), 'hex'), 32)::uuid as id)
+    insert into playlists (id, name, source_folder_id, source_path, revision)
+    select case when taken.id is null then id else gen_random_uuid() end, ${name}, ${folderId}, ${path}, 0
+    from usual left join playlists taken using (id) returning id`);
 
 export const setPlaylistSource = (tx, id, path) =>
   tx.run(sql`update playlists set source_path = ${path} where id = ${id}`);

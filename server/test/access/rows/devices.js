@@ -19,6 +19,12 @@ export const rows = [
     request: ({ tracks }) => ({ body: { ids: [tracks.main.id] } }),
     answers: forListeners(200),
   },
+  { route: 'GET /api/tracks/withdrawn', answers: forListeners(200) },
+  {
+    route: 'POST /api/tracks/states',
+    request: ({ tracks }) => ({ body: { ids: [tracks.main.id] } }),
+    answers: forListeners(200),
+  },
   {
     route: 'POST /api/auth/tv',
     request: () => ({ body: { name: 'TV' } }),

@@ -12,6 +12,7 @@ const onMembersWave =
 const notOnTv = row => ({ ...row, answers: { ...row.answers, tv: 403 } });
 
 export const rows = [
+  { route: 'GET /api/likes/recent', answers: forListeners(200) },
   notOnTv({ route: 'GET /api/events', answers: forListeners(200) }),
   {
     route: 'POST /api/events',

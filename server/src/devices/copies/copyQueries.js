@@ -1,0 +1,24 @@
+import sql from 'sql-template-tag';
+import {
+  trackIsGiven,
+  trackIsVisible,
+  trackWasVisible,
+} from '../../library/visibilityQueries.js';
+
+/** As runs of ids, since a folder's tracks are numbered mostly in a row. */
+export const findWithdrawnRanges = (db, caller) =>
+  db.rows(sql`
+    select lower(ids) as "firstId", upper(ids) - 1 as "lastId"
+    from unnest((
+      select range_agg(int8range(t.id, t.id + 1))
+      from once_visible_tracks seen join tracks t on t.id = seen.track_id
+      where seen.user_id = ${caller.userId} and seen.withdrawn and not ${trackIsGiven(caller)}
+    )) as ids`);
+
+/** For each track that the caller could ever see: whether they still can, like it, and find it in the playlist. */
+export const findTrackStates = (db, caller, ids, playlistId = null) =>
+  db.rows(sql`
+    select t.id, ${trackIsVisible(caller)} as available, coalesce(lk.liked, false) as liked,
+      t.id in (select track_id from playlist_entries where playlist_id = ${playlistId}) as "inPlaylist"
+    from tracks t left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId}
+    where t.id = any(${ids}::bigint[]) and ${trackWasVisible(caller)}`);

@@ -1,0 +1,43 @@
+import difference from 'lodash/difference.js';
+import { isDone } from './manifest.js';
+
+const HAS_LEFT = {
+  liked: ({ liked }) => !liked,
+  // An imported playlist goes while its files are away, and returns with them.
+  playlist: ({ inPlaylist, available }, isGone) =>
+    isGone ? available : !inPlaylist,
+};
+
+/**
+ * The ids that stay in a collection although the server's `contents`, null if it is gone, lack
+ * them. Lists also lack tracks whose files are away, so only the server's word deletes a download.
+ */
+export async function findKeptIds(
+  { kind, id, trackIds },
+  contents,
+  { entries, fetchStates },
+) {
+  const listedIds = contents?.tracks.map(track => track.id);
+  const unlistedIds = difference(trackIds, listedIds);
+  if (kind === 'wave') {
+    return listedIds?.length > 0 ? [] : unlistedIds;
+  }
+  if (!HAS_LEFT[kind]) {
+    return unlistedIds;
+  }
+  const storedIds = unlistedIds.filter(each => isDone(entries.get(each)));
+  const states = await fetchStates(storedIds, id || undefined);
+  const left = states.filter(state => HAS_LEFT[kind](state, !contents));
+  return difference(
+    storedIds,
+    left.map(state => state.id),
+  );
+}
+
+/** `trackIds`, with each of `keptIds` at the place that it had in `oldIds`. */
+export function withKeptIds(trackIds, keptIds, oldIds = []) {
+  const kept = new Set(keptIds);
+  const all = [...trackIds];
+  oldIds.forEach((id, place) => kept.has(id) && all.splice(place, 0, id));
+  return all;
+}
