@@ -421,6 +421,34 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/auth/invite/check:
+    post:
+      summary: Ask whether an invite can still be accepted
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      security: []
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/auth/invite/accept:
     post:
       summary: Make an account with an invite, and sign in
@@ -465,6 +493,15 @@ paths:
                         - watch
                   additionalProperties: false
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       security: []
       responses:
         "200":
@@ -473,6 +510,44 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/reset/check:
+    post:
+      summary: Ask whose password a reset code sets
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+              properties:
+                code:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - username
+                properties:
+                  username:
+                    type: string
+                additionalProperties: false
         4XX:
           description: Default Response
           content:
@@ -519,6 +594,15 @@ paths:
                         - watch
                   additionalProperties: false
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       security: []
       responses:
         "200":
@@ -670,6 +754,15 @@ paths:
                   type: string
                   maxLength: 1000
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "204":
           description: Default Response
@@ -1002,6 +1095,15 @@ paths:
                   maxItems: 1000
               additionalProperties: false
               nullable: true
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response
@@ -1145,7 +1247,8 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/members/{id}:
     patch:
-      summary: Change a member's music folders or role
+      summary: Change a member's role, set all their music folders, or give and
+        withdraw some
       tags:
         - members
       description: Owners only.
@@ -1157,6 +1260,11 @@ paths:
               type: object
               required: []
               properties:
+                role:
+                  type: string
+                  enum:
+                    - owner
+                    - member
                 folderIds:
                   type: array
                   items:
@@ -1164,11 +1272,20 @@ paths:
                     pattern: ^[1-9][0-9]{0,17}$
                   uniqueItems: true
                   maxItems: 1000
-                role:
-                  type: string
-                  enum:
-                    - owner
-                    - member
+                giveFolderIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  uniqueItems: true
+                  maxItems: 1000
+                withdrawFolderIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  uniqueItems: true
+                  maxItems: 1000
               additionalProperties: false
       parameters:
         - schema:
@@ -1261,6 +1378,14 @@ paths:
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response
@@ -3772,6 +3897,15 @@ paths:
                 shared:
                   type: boolean
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response
@@ -3897,6 +4031,14 @@ paths:
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response
@@ -4160,6 +4302,14 @@ paths:
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response
@@ -4636,6 +4786,15 @@ paths:
                   type: string
                   maxLength: 1000
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "204":
           description: Default Response
@@ -5501,6 +5660,15 @@ paths:
                   type: string
                   pattern: ^[1-9][0-9]{0,17}$
               additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
       responses:
         "200":
           description: Default Response

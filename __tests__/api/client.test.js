@@ -78,3 +78,40 @@ describe('the API client', () => {
     ).toEqual([['q', 'R&B #1 + 100%?']]);
   });
 });
+
+describe('a request that creates something', () => {
+  function creator() {
+    const keys = [];
+    const link = { losesAnswers: true };
+    const { api, clock } = clientWith(async (_, { method, headers }) => {
+      if (method === 'POST') {
+        keys.push(headers['Idempotency-Key']);
+      }
+      return new Response('{}', { status: link.losesAnswers ? 504 : 200 });
+    });
+    const create = (name = 'Mix') =>
+      api.postOnce('/playlists', { name }).catch(() => undefined);
+    return { api, clock, link, create, keyCount: () => new Set(keys).size };
+  }
+
+  it('keeps its key while it is under way or unanswered, and no longer', async () => {
+    const { link, create, keyCount } = creator();
+    await Promise.all([create(), create()]);
+    link.losesAnswers = false;
+    await create();
+    expect(keyCount()).toBe(1);
+    await create();
+    expect(keyCount()).toBe(2);
+  });
+
+  it('gets a new key for another body, after a removal, and much later', async () => {
+    const { api, clock, create, keyCount } = creator();
+    await create();
+    await create('Other mix');
+    await api.delete('/playlists/1').catch(() => undefined);
+    await create();
+    clock.advance(10 * 60 * 1000);
+    await create();
+    expect(keyCount()).toBe(4);
+  });
+});

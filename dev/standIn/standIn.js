@@ -32,8 +32,14 @@ const grant = role => succeed({ token: role, ...sessionOf(role) });
 const PUBLIC_ROUTES = {
   'GET /ping': () => succeed(PING),
   'POST /auth/demo': () => grant('guest'),
+  'POST /auth/invite/check': ({ code }) =>
+    code === INVITE_CODE ? succeed(null) : refuse(410, 'invite_invalid'),
   'POST /auth/invite/accept': ({ code }) =>
     code === INVITE_CODE ? grant('member') : refuse(410, 'invite_invalid'),
+  'POST /auth/reset/check': ({ code }) =>
+    code === INVITE_CODE
+      ? succeed({ username: 'member' })
+      : refuse(410, 'reset_invalid'),
   'POST /auth/reset': ({ code }) =>
     code === INVITE_CODE ? grant('member') : refuse(410, 'reset_invalid'),
   'POST /auth/login'({ username, password }) {

@@ -10,6 +10,7 @@ import { registerDiscovery } from './discovery/index.js';
 import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers, createHttpServer } from './http/httpServer.js';
+import { sweepStoredAnswers } from './http/idempotency.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
@@ -121,6 +122,7 @@ export async function startServer({
         addArtworkUrls(answer, settings.basePath),
       );
       guardRoutes(api, { db });
+      sweepStoredAnswers(api, { db });
       await compressAnswers(api);
       areas = await registerAreas(api, resources);
     },

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { createApiClient } from '../api/client.js';
 import { eraseSavedMusic } from '../downloads/folders.js';
 import { createStore } from '../storage/store.js';
@@ -18,6 +19,10 @@ export function createAccount({ platform, storage, toasts, createListener }) {
   // Set from the moment that a session runs out until someone is signed in again.
   const expiredServerId = createStore(null);
   listener.subscribe(current => current && expiredServerId.set(null));
+  // One client for each address, so that it knows a retry when it sees one.
+  const signedOutApi = memoize(serverUrl =>
+    createApiClient({ platform, serverUrl }),
+  );
   let openToken;
 
   async function openActiveServer() {
@@ -95,10 +100,10 @@ export function createAccount({ platform, storage, toasts, createListener }) {
   /** Signs in through any of the server's ways: `request(api, fields)` gives the new session. */
   async function signIn(url, request, fields) {
     const server = await identifyServer(platform, url);
-    const granted = await request(
-      createApiClient({ platform, serverUrl: url }),
-      { device: platform.device, ...fields },
-    );
+    const granted = await request(signedOutApi(url), {
+      device: platform.device,
+      ...fields,
+    });
     const isDemo =
       granted.user.role === 'guest' &&
       (servers.find(server.id)?.isDemo ?? true);

@@ -8,14 +8,14 @@ export const changeMember = (api, id, fields) =>
   api.patch(`/members/${id}`, fields);
 export const removeMember = (api, id, query) =>
   api.delete(`/members/${id}`, { query });
-export const issueReset = (api, id) => api.post(`/members/${id}/reset`);
+export const issueReset = (api, id) => api.postOnce(`/members/${id}/reset`);
 
 export const fetchInvites = itemsAt('/invites');
-export const createInvite = (api, fields) => api.post('/invites', fields);
+export const createInvite = (api, fields) => api.postOnce('/invites', fields);
 export const revokeInvite = (api, code) => api.delete(`/invites/${code}`);
 
 export const fetchSignedInDevices = itemsAt('/account/sessions');
 export const signDeviceOut = (api, id) => api.delete(`/account/sessions/${id}`);
 export const changePassword = (api, fields) =>
-  api.post('/account/password', fields);
+  api.postOnce('/account/password', fields);
 export const fetchExport = api => api.get('/account/export');

@@ -1,6 +1,7 @@
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import { ApiError } from './ApiError.js';
+import { createIdempotencyKeys } from './idempotencyKeys.js';
 import { readRefusal } from './refusal.js';
 
 const DEADLINE_MS = 15_000;
@@ -28,8 +29,9 @@ function readAnswer(status, text) {
  */
 export function createApiClient({ platform, serverUrl, token, onOutcome }) {
   const observers = [];
+  const keys = createIdempotencyKeys(platform);
 
-  async function exchange(method, path, { query, body, signal }) {
+  async function exchange(method, path, { query, body, signal, key, mode }) {
     const request = new AbortController();
     const abort = () => request.abort();
     const cancelDeadline = platform.clock.after(DEADLINE_MS, abort);
@@ -40,9 +42,11 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
     try {
       const response = await platform.fetch(apiUrl(serverUrl, path, query), {
         method,
+        mode,
         signal: request.signal,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...(key && { 'Idempotency-Key': key }),
           ...(body && { 'Content-Type': 'application/json' }),
         },
         body: body && JSON.stringify(body),
@@ -80,8 +84,15 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
     send(method, path, { ...options, body });
   return {
     get: (path, options) => send('GET', path, options),
-    delete: (path, options) => send('DELETE', path, options),
+    delete(path, options) {
+      // This may take back what an unanswered request made, and asking again must then make it anew.
+      keys.forget();
+      return send('DELETE', path, options);
+    },
     post: withBody('POST'),
+    /** For a request that creates, adds or spends something: a retry of it does that only once. */
+    postOnce: (path, body) =>
+      keys.withKey([path, body], key => send('POST', path, { body, key })),
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     /** `observer` is called as each request starts, and returns the handler of its answer. */

@@ -3,12 +3,10 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { changeMember, issueReset } from '../account/householdApi.js';
+import { issueReset } from '../account/householdApi.js';
 import { FolderSwitches } from '../components/members/FolderSwitches.jsx';
-import {
-  useHousehold,
-  useHouseholdChange,
-} from '../components/members/useHousehold.js';
+import { useHouseholdChange } from '../components/members/useHousehold.js';
+import { useMember } from '../components/members/useMember.js';
 import { Row } from '../components/ui/Row.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { SwitchRow } from '../components/ui/SwitchRow.jsx';
@@ -19,13 +17,7 @@ export function MemberSheet({ member: opened, folders }) {
   const { t } = useTranslation('members');
   const { sheets, user } = useListener();
   const { id, username } = opened;
-  const saved =
-    useHousehold('members').data?.find(each => each.id === id) ?? opened;
-  const change = useHouseholdChange(
-    (api, fields) => changeMember(api, id, fields),
-    { scope: { id } },
-  );
-  const member = { ...saved, ...(change.isPending && change.variables) };
+  const { member, change, failure } = useMember(opened);
   const reset = useHouseholdChange(issueReset, {
     onSuccess: ({ code }) =>
       sheets.open('secretLink', {
@@ -44,7 +36,9 @@ export function MemberSheet({ member: opened, folders }) {
       <FolderSwitches
         folders={folders}
         chosenIds={member.folderIds}
-        onChange={folderIds => change.mutate({ folderIds })}
+        onSwitch={(folderId, isOn) =>
+          change({ [isOn ? 'giveFolderIds' : 'withdrawFolderIds']: [folderId] })
+        }
       />
       {id !== user.id && (
         <View>
@@ -53,9 +47,7 @@ export function MemberSheet({ member: opened, folders }) {
             title={t('isOwner')}
             caption={t('isOwnerHint')}
             value={member.role === 'owner'}
-            onChange={isOwner =>
-              change.mutate({ role: isOwner ? 'owner' : 'member' })
-            }
+            onChange={isOwner => change({ role: isOwner ? 'owner' : 'member' })}
           />
           <Row
             icon={KeyRound}
@@ -71,7 +63,7 @@ export function MemberSheet({ member: opened, folders }) {
           />
         </View>
       )}
-      <FailureNote error={change.error ?? reset.error} />
+      <FailureNote error={failure ?? reset.error} />
     </>
   );
 }

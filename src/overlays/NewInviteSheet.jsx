@@ -1,3 +1,4 @@
+import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +48,7 @@ export function NewInviteSheet({ folders }) {
         <FolderSwitches
           folders={folders}
           chosenIds={folderIds ?? mainIds}
-          onChange={setFolderIds}
+          onSwitch={id => setFolderIds(xor(folderIds ?? mainIds, [id]))}
         />
       )}
       <FailureNote error={create.error} />

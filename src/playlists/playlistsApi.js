@@ -16,11 +16,11 @@ export const serverPlaylists = api => ({
   entries: (id, query, signal) =>
     api.get(`${pathOf(id)}/entries`, { query, signal }),
   asM3u8: id => api.get(`${pathOf(id)}/m3u8`, { asText: true }),
-  create: fields => api.post('/playlists', fields),
-  copy: id => api.post(`${pathOf(id)}/copy`),
+  create: fields => api.postOnce('/playlists', fields),
+  copy: id => api.postOnce(`${pathOf(id)}/copy`),
   change: (id, fields) => api.patch(pathOf(id), fields),
   remove: id => api.delete(pathOf(id)),
-  addEntries: (id, fields) => api.post(`${pathOf(id)}/entries`, fields),
+  addEntries: (id, fields) => api.postOnce(`${pathOf(id)}/entries`, fields),
   moveEntry: (id, entryId, afterEntryId) =>
     api.patch(`${pathOf(id)}/entries/${entryId}`, { afterEntryId }),
   removeEntry: (id, entryId) => api.delete(`${pathOf(id)}/entries/${entryId}`),

@@ -1,4 +1,5 @@
 import { orNotFound } from '../errors.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   array,
   boolean,
@@ -18,7 +19,7 @@ import {
   exportLikes,
   exportPlaylists,
 } from './exportQueries.js';
-import { changePassword, checkOwnPassword } from './passwordChanges.js';
+import { changePassword } from './passwordChanges.js';
 import { deleteSession, listSessions } from './sessionQueries.js';
 import { createThrottle } from './throttle.js';
 
@@ -59,14 +60,15 @@ export function registerAccountRoutes(api, { db }) {
     config,
     schema: {
       summary: 'Change your password, which signs your other devices out',
+      headers: idempotencyHeaders,
       body: object({ currentPassword: typedField, password: typedField }),
       response: { 204: nothing },
     },
-    async handler({ caller, body }, reply) {
+    async handler(request, reply) {
+      const { caller, body } = request;
       await guesses.countFailure(caller.userId, () =>
-        checkOwnPassword(db, caller, body.currentPassword),
+        runOnce(db, request, tx => changePassword(tx, caller, body)),
       );
-      await changePassword(db, caller, body.password);
       return reply.code(204).send();
     },
   });

@@ -1,4 +1,5 @@
 import { INVITE_DAYS } from '../../../protocol/accounts.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   array,
   between,
@@ -42,6 +43,7 @@ export function registerInviteRoutes(api, { db }) {
     schema: {
       summary:
         'Make a single-use invite, to the main music folder unless others are named',
+      headers: idempotencyHeaders,
       body: nullable(
         object(
           {},
@@ -50,7 +52,10 @@ export function registerInviteRoutes(api, { db }) {
       ),
       response: { 200: inviteSchema },
     },
-    handler: ({ caller, body }) => createInvite(db, caller, body ?? {}),
+    handler: request =>
+      runOnce(db, request, tx =>
+        createInvite(tx, request.caller, request.body ?? {}),
+      ),
   });
 
   api.delete('/invites/:code', {

@@ -21,9 +21,14 @@ import { hashNewPassword } from './passwords.js';
 import { openSession } from './sessions.js';
 import { insertUser, ownerExists } from './userQueries.js';
 
-// One answer for used, expired, revoked and unknown, so that a guess learns nothing.
-const inviteInvalid = () =>
-  new Refusal(410, 'invite_invalid', 'Invite no longer valid');
+/** One refusal for used, expired, revoked and unknown, so that a guess learns nothing. */
+export async function getOpenInvite(db, code) {
+  const invite = await lockOpenInvite(db, tidyCode(code));
+  if (!invite) {
+    throw new Refusal(410, 'invite_invalid', 'Invite no longer valid');
+  }
+  return invite;
+}
 
 /** While there is no owner, replaces the owner's invite and returns its code. */
 export function renewOwnerInvite(db) {
@@ -79,10 +84,7 @@ export async function acceptInvite(db, { code, username, password, device }) {
   const passwordHash = await hashNewPassword(password);
 
   return db.transaction(async tx => {
-    const invite = await lockOpenInvite(tx, tidyCode(code));
-    if (!invite) {
-      throw inviteInvalid();
-    }
+    const invite = await getOpenInvite(tx, code);
     const userId = await insertUser(tx, { username, passwordHash, ...invite });
     if (!userId) {
       throw conflict('That username is taken', 'username_taken');

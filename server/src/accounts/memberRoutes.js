@@ -1,4 +1,5 @@
 import { orNotFound } from '../errors.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   array,
   integer,
@@ -42,9 +43,18 @@ export function registerMemberRoutes(api, { db }) {
   api.patch('/members/:id', {
     config,
     schema: {
-      summary: "Change a member's music folders or role",
+      summary:
+        "Change a member's role, set all their music folders, or give and withdraw some",
       params,
-      body: object({}, { folderIds: folderIdsSchema, role }),
+      body: object(
+        {},
+        {
+          role,
+          folderIds: folderIdsSchema,
+          giveFolderIds: folderIdsSchema,
+          withdrawFolderIds: folderIdsSchema,
+        },
+      ),
       response: { 200: memberSchema },
     },
     handler: request => changeMember(db, request.params.id, request.body),
@@ -73,12 +83,15 @@ export function registerMemberRoutes(api, { db }) {
     schema: {
       summary:
         'Make a single-use code with which a member chooses a new password',
+      headers: idempotencyHeaders,
       params,
       response: { 200: object({ code: string, expiresAt: time }) },
     },
     async handler(request) {
       orNotFound(await findMember(db, request.params.id), 'Member');
-      return issueReset(db, request.params.id, request.caller.userId);
+      return runOnce(db, request, tx =>
+        issueReset(tx, request.params.id, request.caller.userId),
+      );
     },
   });
 }

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference.js';
+import union from 'lodash/union.js';
 import { FOLDERS_CHANGED, publish } from '../database/bus.js';
 import { HOUSEHOLD, OWNERS, notifyDevices } from '../database/notifyDevices.js';
 import { badRequest, conflict, orNotFound } from '../errors.js';
@@ -36,13 +38,23 @@ function withMember(db, id, change) {
   });
 }
 
-export const changeMember = (db, id, { folderIds, role }) =>
+async function changeFolders(
+  tx,
+  id,
+  { folderIds, giveFolderIds, withdrawFolderIds },
+) {
+  const kept = folderIds ?? (await findMember(tx, id)).folderIds;
+  const wanted = difference(union(kept, giveFolderIds), withdrawFolderIds);
+  await checkFolders(tx, wanted);
+  await setFolders(tx, id, wanted);
+  await publish(tx, FOLDERS_CHANGED, { userId: id });
+  await notifyDevices(tx, 'library', { userId: id });
+}
+
+export const changeMember = (db, id, { role, ...folders }) =>
   withMember(db, id, async (tx, requireOtherOwner) => {
-    if (folderIds) {
-      await checkFolders(tx, folderIds);
-      await setFolders(tx, id, folderIds);
-      await publish(tx, FOLDERS_CHANGED, { userId: id });
-      await notifyDevices(tx, 'library', { userId: id });
+    if (Object.keys(folders).length > 0) {
+      await changeFolders(tx, id, folders);
     }
     if (role === 'member') {
       requireOtherOwner();

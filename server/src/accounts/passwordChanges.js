@@ -6,6 +6,7 @@ import { deleteOtherSessions } from './sessionQueries.js';
 import { openSession } from './sessions.js';
 import {
   cancelReset,
+  findReset,
   findUserByName,
   saveReset,
   setPasswordHash,
@@ -19,15 +20,16 @@ async function replacePassword(tx, { userId, sessionId }, passwordHash) {
   await deleteOtherSessions(tx, userId, sessionId);
 }
 
-export async function checkOwnPassword(db, caller, password) {
+export async function changePassword(
+  db,
+  caller,
+  { currentPassword, password },
+) {
   const user = await findUserByName(db, caller.username);
-  if (!(await passwordMatches(user?.passwordHash, password))) {
+  if (!(await passwordMatches(user?.passwordHash, currentPassword))) {
     // Not a 401, which would sign the device out.
     throw forbidden('That is not your current password', 'wrong_password');
   }
-}
-
-export async function changePassword(db, caller, password) {
   const passwordHash = await hashNewPassword(password);
   await db.transaction(tx => replacePassword(tx, caller, passwordHash));
 }
@@ -40,16 +42,24 @@ export async function issueReset(db, userId, issuedBy = null) {
   };
 }
 
+const resetInvalid = () =>
+  new Refusal(410, 'reset_invalid', 'This reset link is no longer valid');
+
+/** Whose password the code sets, as `{ username }`. */
+export async function checkReset(db, code) {
+  const reset = await findReset(db, hashSecret(tidyCode(code)));
+  if (!reset) {
+    throw resetInvalid();
+  }
+  return reset;
+}
+
 export async function resetPassword(db, { code, password, device }) {
   const passwordHash = await hashNewPassword(password);
   return db.transaction(async tx => {
     const { userId } = (await spendReset(tx, hashSecret(tidyCode(code)))) ?? {};
     if (!userId) {
-      throw new Refusal(
-        410,
-        'reset_invalid',
-        'This reset link is no longer valid',
-      );
+      throw resetInvalid();
     }
     const session = await openSession(tx, { userId, device });
     await replacePassword(

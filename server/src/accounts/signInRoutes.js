@@ -1,6 +1,7 @@
 import { usernameKey } from '../../../protocol/accounts.js';
 import { notFound } from '../errors.js';
-import { nothing, nullable, object } from '../http/schemas.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
+import { nothing, nullable, object, string } from '../http/schemas.js';
 import {
   deviceSchema,
   newSessionSchema,
@@ -8,8 +9,8 @@ import {
   typedField,
 } from './accountSchemas.js';
 import { signInAsGuest } from './guests.js';
-import { acceptInvite } from './invites.js';
-import { resetPassword } from './passwordChanges.js';
+import { acceptInvite, getOpenInvite } from './invites.js';
+import { checkReset, resetPassword } from './passwordChanges.js';
 import { deleteSession } from './sessionQueries.js';
 import { describeSession, signInWithPassword } from './sessions.js';
 import { createThrottle } from './throttle.js';
@@ -25,6 +26,11 @@ export function registerSignInRoutes(api, { db, settings }) {
   const loginsByAccount = throttle('login-account', 10, 15);
   const codes = throttle('code', 20, 15);
   const guests = throttle('guest', 30, 60);
+
+  const spendingCode = spend => request =>
+    codes.countFailure(request.network, () =>
+      runOnce(db, request, tx => spend(tx, request.body)),
+    );
 
   api.post('/auth/login', {
     config: { access: 'public' },
@@ -43,26 +49,50 @@ export function registerSignInRoutes(api, { db, settings }) {
       ),
   });
 
+  api.post('/auth/invite/check', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Ask whether an invite can still be accepted',
+      body: object({ code: typedField }),
+      response: { 204: nothing },
+    },
+    async handler({ network, body }, reply) {
+      await codes.countFailure(network, () => getOpenInvite(db, body.code));
+      return reply.code(204).send();
+    },
+  });
+
   api.post('/auth/invite/accept', {
     config: { access: 'public' },
     schema: {
       summary: 'Make an account with an invite, and sign in',
+      headers: idempotencyHeaders,
       body: object({ code: typedField, ...login }, device),
       response: { 200: newSessionSchema },
     },
+    handler: spendingCode(acceptInvite),
+  });
+
+  api.post('/auth/reset/check', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Ask whose password a reset code sets',
+      body: object({ code: typedField }),
+      response: { 200: object({ username: string }) },
+    },
     handler: ({ network, body }) =>
-      codes.countFailure(network, () => acceptInvite(db, body)),
+      codes.countFailure(network, () => checkReset(db, body.code)),
   });
 
   api.post('/auth/reset', {
     config: { access: 'public' },
     schema: {
       summary: 'Choose a new password with a reset code, and sign in',
+      headers: idempotencyHeaders,
       body: object({ code: typedField, password: typedField }, device),
       response: { 200: newSessionSchema },
     },
-    handler: ({ network, body }) =>
-      codes.countFailure(network, () => resetPassword(db, body)),
+    handler: spendingCode(resetPassword),
   });
 
   api.post('/auth/demo', {

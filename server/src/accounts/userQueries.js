@@ -63,6 +63,11 @@ export const saveReset = (db, { userId, codeHash, issuedBy }) =>
     set code_hash = excluded.code_hash, issued_by = excluded.issued_by, expires_at = excluded.expires_at
     returning expires_at as "expiresAt"`);
 
+export const findReset = (db, codeHash) =>
+  db.row(sql`
+    select u.username from password_resets r join users u on u.id = r.user_id
+    where r.code_hash = ${codeHash} and r.expires_at > now()`);
+
 export const spendReset = (tx, codeHash) =>
   tx.row(
     sql`delete from password_resets where code_hash = ${codeHash} and expires_at > now() returning user_id as "userId"`,

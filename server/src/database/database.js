@@ -93,9 +93,11 @@ export function openDatabase(connectionString, log) {
 }
 
 async function inTransaction(connection, steps) {
+  // A rule that is handed a transaction joins it.
+  const tx = { ...connection, transaction: inner => inner(tx) };
   await connection.run({ text: 'begin' });
   try {
-    const result = await steps(connection);
+    const result = await steps(tx);
     await connection.run({ text: 'commit' });
     return result;
   } catch (error) {

@@ -12,7 +12,7 @@ export function registerParty(
   { db, bus, settings: { basePath }, sockets },
 ) {
   const parties = createParties({ db, basePath });
-  const queue = createPartyQueue({ parties, sockets });
+  const queue = createPartyQueue({ db, sockets });
   registerPartyRoutes(api, { db, parties, queue });
   sendPartyUpdates({ db, bus, sockets, basePath });
   runPeriodically(api, SWEEP_MS, () => deleteIdleParties(db));

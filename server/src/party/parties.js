@@ -21,19 +21,19 @@ export const hostOnly = () =>
 const stillHosting = () =>
   conflict('End the party that you are hosting first', 'still_hosting');
 
+/** Runs `steps` on the caller's party, and tells its people. */
+export const changeParty = (db, caller, steps) =>
+  db.transaction(async tx => {
+    const party = await touchPartyOf(tx, caller);
+    if (!party) {
+      throw new Refusal(404, 'party_over', 'The party is over');
+    }
+    await steps(tx, party);
+    await publish(tx, PARTY_CHANGED, { partyId: party.id });
+  });
+
 /** Starting, joining, leaving and ending. */
 export function createParties({ db, basePath }) {
-  /** Runs `steps` on the caller's party, and tells its people. */
-  const change = (caller, steps) =>
-    db.transaction(async tx => {
-      const party = await touchPartyOf(tx, caller);
-      if (!party) {
-        throw new Refusal(404, 'party_over', 'The party is over');
-      }
-      await steps(tx, party);
-      await publish(tx, PARTY_CHANGED, { partyId: party.id });
-    });
-
   const enter = (caller, findParty) =>
     db.transaction(async tx => {
       await lockUser(tx, caller.userId);
@@ -43,8 +43,6 @@ export function createParties({ db, basePath }) {
     });
 
   return {
-    change,
-
     async describe(caller) {
       const party = await findPartyOf(db, caller);
       const views = party && (await readParty(db, party.id, basePath));
@@ -78,7 +76,7 @@ export function createParties({ db, basePath }) {
       }),
 
     leave: caller =>
-      change(caller, (tx, party) => {
+      changeParty(db, caller, (tx, party) => {
         if (party.hostId === caller.userId) {
           throw stillHosting();
         }
@@ -86,7 +84,7 @@ export function createParties({ db, basePath }) {
       }),
 
     end: caller =>
-      change(caller, (tx, party) => {
+      changeParty(db, caller, (tx, party) => {
         if (party.hostId !== caller.userId) {
           throw hostOnly();
         }

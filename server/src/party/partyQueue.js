@@ -1,7 +1,7 @@
 import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
 import { conflict, orNotFound } from '../errors.js';
 import { getTrack } from '../library/items.js';
-import { hostOnly } from './parties.js';
+import { changeParty, hostOnly } from './parties.js';
 import {
   countWaiting,
   deleteWaitingEntry,
@@ -28,19 +28,19 @@ function checkRoom({ hasTrack, own, all }) {
   }
 }
 
-/** What people can do to their party's queue. */
-export const createPartyQueue = ({ parties: { change }, sockets }) => ({
-  add: (caller, trackId) =>
-    change(caller, async (tx, party) => {
-      await getTrack(tx, caller, trackId);
-      const entry = { userId: caller.userId, trackId };
-      checkRoom(await countWaiting(tx, party.id, entry));
-      await insertEntry(tx, party.id, entry);
-    }),
+export const addToParty = (db, caller, trackId) =>
+  changeParty(db, caller, async (tx, party) => {
+    await getTrack(tx, caller, trackId);
+    const entry = { userId: caller.userId, trackId };
+    checkRoom(await countWaiting(tx, party.id, entry));
+    await insertEntry(tx, party.id, entry);
+  });
 
+/** What people can do to the tracks in their party's queue. */
+export const createPartyQueue = ({ db, sockets }) => ({
   /** The host removes any entry, and others their own. */
   remove: (caller, entryId) =>
-    change(caller, async (tx, party) => {
+    changeParty(db, caller, async (tx, party) => {
       const entry = orNotFound(
         await deleteWaitingEntry(tx, party.id, entryId),
         'Waiting track',
@@ -51,7 +51,7 @@ export const createPartyQueue = ({ parties: { change }, sockets }) => ({
     }),
 
   notePlaying: (caller, { playedEntryIds, ...playing }) =>
-    change(caller, async (tx, party) => {
+    changeParty(db, caller, async (tx, party) => {
       if (party.hostDeviceId !== caller.sessionId) {
         throw hostOnly();
       }
@@ -61,7 +61,7 @@ export const createPartyQueue = ({ parties: { change }, sockets }) => ({
 
   /** Names the track, so that a press that comes too late does not skip the next one. */
   skip: (caller, trackId) =>
-    change(caller, (tx, { hostId, hostDeviceId }) => {
+    changeParty(db, caller, (tx, { hostId, hostDeviceId }) => {
       if (hostId !== caller.userId) {
         throw hostOnly();
       }

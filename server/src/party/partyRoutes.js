@@ -1,5 +1,6 @@
 import { typedField } from '../accounts/accountSchemas.js';
 import { createGuessLimit } from '../devices/screenCodes.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   array,
   boolean,
@@ -10,6 +11,7 @@ import {
   string,
 } from '../http/schemas.js';
 import { trackSchema } from '../library/librarySchemas.js';
+import { addToParty } from './partyQueue.js';
 
 const person = object({ id: string, username: string });
 
@@ -85,8 +87,12 @@ export function registerPartyRoutes(api, { db, parties, queue }) {
   route('post', '/party/queue', {
     summary: 'Add a track',
     access: 'ownDevice',
+    headers: idempotencyHeaders,
     body: oneTrack,
-    act: ({ caller, body }) => queue.add(caller, body.trackId),
+    act: request =>
+      runOnce(db, request, tx =>
+        addToParty(tx, request.caller, request.body.trackId),
+      ),
   });
 
   route('delete', '/party/queue/:id', {

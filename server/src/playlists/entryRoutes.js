@@ -1,4 +1,5 @@
 import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   array,
   between,
@@ -66,12 +67,15 @@ export function registerEntryRoutes(api, { db, viewFor }) {
     config: { access: 'ownDevice' },
     schema: {
       summary: 'Add tracks to a playlist, at its end or after an entry',
+      headers: idempotencyHeaders,
       params: object({ id: uuid }),
       body: object({ trackIds: trackIdsSchema }, { afterEntryId }),
       response: edited,
     },
-    handler: ({ caller, params, body }) =>
-      addToPlaylist(db, caller, params.id, body),
+    handler: request =>
+      runOnce(db, request, tx =>
+        addToPlaylist(tx, request.caller, request.params.id, request.body),
+      ),
   });
 
   api.patch('/playlists/:id/entries/:entryId', {

@@ -1,3 +1,4 @@
+import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
   boolean,
   integer,
@@ -63,10 +64,15 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
     config: { access: 'ownDevice' },
     schema: {
       summary: 'Make a playlist',
+      headers: idempotencyHeaders,
       body: object({ name }, contents),
       response: onePlaylist.response,
     },
-    handler: describing(({ caller, body }) => createPlaylist(db, caller, body)),
+    handler: describing(request =>
+      runOnce(db, request, tx =>
+        createPlaylist(tx, request.caller, request.body),
+      ),
+    ),
   });
 
   api.get('/playlists/:id', {
@@ -97,10 +103,13 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
     config: { access: 'ownDevice' },
     schema: {
       summary: 'Copy a playlist to a private one of your own',
+      headers: idempotencyHeaders,
       ...onePlaylist,
     },
-    handler: describing(({ caller, params }) =>
-      copyPlaylist(db, caller, params.id),
+    handler: describing(request =>
+      runOnce(db, request, tx =>
+        copyPlaylist(tx, request.caller, request.params.id),
+      ),
     ),
   });
 

@@ -111,6 +111,10 @@ describe('an account', () => {
     const reset = async (code, password) =>
       (await server.nobody.post('/api/auth/reset', { code, password })).status;
     const [older, code] = [await issue(), await issue()];
+    const check = typed =>
+      server.nobody.post('/api/auth/reset/check', { code: typed });
+    assert.equal((await check(older)).status, 410);
+    assert.equal((await check(code)).body.username, member.user.username);
     assert.equal(await reset(older, 'a new password'), 410);
     assert.equal(await reset(code, 'short'), 400);
     assert.equal(await reset(code, 'a new password'), 200);

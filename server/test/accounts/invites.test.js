@@ -23,6 +23,7 @@ const accept = (code, username) =>
     username,
     password: TEST_PASSWORD,
   });
+const check = code => server.nobody.post('/api/auth/invite/check', { code });
 const join = async (code, username) =>
   createApiCaller(server.url, (await accept(code, username)).body.token);
 
@@ -78,6 +79,7 @@ describe('invites', () => {
         [status, body.error.message],
         [410, 'Invite no longer valid'],
       );
+      assert.deepEqual((await check(code)).body, body);
     }
   });
 
@@ -102,8 +104,9 @@ describe('invites', () => {
     );
   });
 
-  it('are not used up by a taken username', async () => {
+  it('are not used up by a check or a taken username', async () => {
     const code = await invite();
+    assert.equal((await check(code.toLowerCase())).status, 204);
     assert.equal(
       (await accept(code, ` ${owner.user.username.toUpperCase()}`)).status,
       409,

@@ -36,6 +36,19 @@ describe('members', () => {
     assert.equal((await member.get('/api/tracks?liked=true')).body.total, 1);
   });
 
+  it('keep every one of several folder switches that are sent at once', async () => {
+    const [main, extra] = ['main', 'extra'].map(
+      kind => server.context.folders.find(folder => folder.kind === kind).id,
+    );
+    const path = `/api/members/${(await server.addUser()).user.id}`;
+    await Promise.all([
+      owner.patch(path, { withdrawFolderIds: [main] }),
+      owner.patch(path, { giveFolderIds: [extra] }),
+      owner.patch(path, { giveFolderIds: [extra] }),
+    ]);
+    assert.deepEqual((await owner.patch(path, {})).body.folderIds, [extra]);
+  });
+
   it('find no trace of a folder that is not theirs', async () => {
     const { member, otherMember } = household;
     const { id } = (

@@ -1,12 +1,11 @@
-import xor from 'lodash/xor.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { SwitchRow } from '../ui/SwitchRow.jsx';
 import { Text } from '../ui/Text.jsx';
 
-/** Which of the server's music folders someone has. */
-export function FolderSwitches({ folders, chosenIds, onChange }) {
+/** Which of the server's music folders someone has. It calls `onSwitch(folderId, isOn)`. */
+export function FolderSwitches({ folders, chosenIds, onSwitch }) {
   const { t } = useTranslation('members');
   return (
     folders.length > 0 && (
@@ -24,7 +23,7 @@ export function FolderSwitches({ folders, chosenIds, onChange }) {
             )}
             lines={1}
             value={chosenIds.includes(id)}
-            onChange={() => onChange(xor(chosenIds, [id]))}
+            onChange={isOn => onSwitch(id, isOn)}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ export const endParty = api => api.delete('/party');
 export const joinParty = (api, code) => api.post('/party/join', { code });
 export const leaveParty = api => api.post('/party/leave');
 export const addToParty = (api, trackId) =>
-  api.post('/party/queue', { trackId });
+  api.postOnce('/party/queue', { trackId });
 export const removeFromParty = (api, entryId) =>
   api.delete(`/party/queue/${entryId}`);
 export const skipAtParty = (api, trackId) =>

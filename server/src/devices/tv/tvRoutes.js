@@ -1,6 +1,7 @@
 import { DEVICE_NAME_MAX } from '../../../../protocol/accounts.js';
 import { newSessionSchema, typedField } from '../../accounts/accountSchemas.js';
 import { createThrottle } from '../../accounts/throttle.js';
+import { idempotencyHeaders, runOnce } from '../../http/idempotency.js';
 import {
   nothing,
   object,
@@ -39,12 +40,15 @@ export function registerTvRoutes(api, { db }) {
     config: { access: 'ownDevice' },
     schema: {
       summary: 'Let the TV that shows this code play your music',
+      headers: idempotencyHeaders,
       body: object({ code: typedField }),
       response: { 204: nothing },
     },
     async handler(request, reply) {
       const { caller, body } = request;
-      await limitGuesses(request, () => approveTvCode(db, caller, body.code));
+      await limitGuesses(request, () =>
+        runOnce(db, request, tx => approveTvCode(tx, caller, body.code)),
+      );
       return reply.code(204).send();
     },
   });
