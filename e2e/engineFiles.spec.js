@@ -43,10 +43,10 @@ test('downloads that are browsed and played hold under 60 MB of decoded sound', 
   await studioPage.exposeFunction('decodedMegabytes', decodedMegabytes);
   const { result, events } = await record(
     async ({ engine, item, download, play, advance }) => {
-      for (const name of ['long.flac', 'stereo.flac']) {
-        await download(name);
-        engine.prepare(item(name));
-      }
+      await download('stereo.flac');
+      // As 0.1.0 named a track that the server had converted.
+      await download('long.flac', { quality: 'normal', storedAs: 'converted' });
+      engine.prepare(item('stereo.flac'));
       play('long.flac');
       await advance(30_000);
       return window.decodedMegabytes();

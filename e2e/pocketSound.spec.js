@@ -49,6 +49,12 @@ test('the music plays through a lock, waits out a call, and pauses for unplugged
 
   await phone('unplugIos');
   await expectPaused(page, sound);
+  await phone('startIosCall');
+  await phone('endIosCall');
+  await page.waitForFunction(
+    () => window.phone.contexts.at(-1).state === 'running',
+  );
+  await expectPaused(page, sound);
   await phone('press', 'play');
   await expectPlayingOn(page, sound);
 
@@ -68,16 +74,25 @@ test('an audio clock that stands still is replaced, and the lock screen keeps th
   sound,
   playAlbum,
 }) => {
+  const expectContexts = count =>
+    expect
+      .poll(async () => {
+        await page.clock.fastForward(10_000);
+        return page.evaluate(() => window.phone.contexts.length);
+      })
+      .toBe(count);
+  await page.clock.install();
   await playAlbum('Trees');
   await page.evaluate(() => window.phone.keys.seekto({ seekTime: 30 }));
   await sound.expectSound();
   await phone('freezeClock', 'running');
-  await page.waitForFunction(() => window.phone.contexts[1]?.currentTime > 1);
+  await expectContexts(2);
+  await page.waitForFunction(() => window.phone.contexts[1].currentTime > 1);
   await expect.poll(() => positionSec(page)).toBeGreaterThan(30);
 
   await phone('freezeClock', 'interrupted');
   await button(page, 'Play').click();
-  await page.waitForFunction(() => window.phone.contexts[2]?.currentTime > 0);
+  await expectContexts(3);
   await expectPlayingOn(page, sound);
 
   const shown = await page.evaluate(async () => {

@@ -6,7 +6,7 @@ function installPhone() {
   const context = () => phone.contexts.at(-1);
   const claimState = value =>
     Object.defineProperty(context(), 'state', { value, configurable: true });
-  const stoppedByPage = new Set();
+  const notToResume = new Set();
 
   navigator.audioSession = { type: 'auto' };
   Object.assign(navigator.mediaSession, {
@@ -19,8 +19,12 @@ function installPhone() {
       phone.contexts.push(this);
     }
     suspend() {
-      stoppedByPage.add(this);
+      notToResume.add(this);
       return super.suspend();
+    }
+    close() {
+      delete this.state;
+      return super.close();
     }
   };
   Object.assign(HTMLMediaElement.prototype, {
@@ -29,7 +33,7 @@ function installPhone() {
       return play.call(this);
     },
     pause() {
-      stoppedByPage.add(this);
+      notToResume.add(this);
       pause.call(this);
     },
   });
@@ -39,10 +43,14 @@ function installPhone() {
     return suspend.call(context());
   }
 
-  function interrupt() {
-    stoppedByPage.clear();
+  async function interrupt() {
+    notToResume.clear();
+    if (phone.element.paused) {
+      notToResume.add(phone.element);
+    }
     claimState('interrupted');
-    return stopAll();
+    await stopAll();
+    context().dispatchEvent(new Event('statechange'));
   }
 
   window.phone = Object.assign(phone, {
@@ -51,10 +59,10 @@ function installPhone() {
     startIosCall: interrupt,
     endIosCall() {
       delete context().state;
-      if (!stoppedByPage.has(context())) {
+      if (!notToResume.has(context())) {
         resume.call(context());
       }
-      if (!stoppedByPage.has(phone.element)) {
+      if (!notToResume.has(phone.element)) {
         play.call(phone.element).catch(() => {});
       }
     },

@@ -66,12 +66,15 @@ window.openStudio = ({ tracks, mediaKey, live, ...recording }) => {
     };
   }
 
-  async function download(name, options) {
+  async function download(name, { storedAs, ...options } = {}) {
     const { source } = item(name, options);
     const parts = engine.downloadParts(tracks[name], source);
     for (const [index, { subPath, query, extension }] of parts.entries()) {
       const response = await fetch(source.url(subPath, query));
-      stored.set(`${name}/${index}.${extension}`, await response.blob());
+      stored.set(
+        `${name}/${index}.${storedAs ?? extension}`,
+        await response.blob(),
+      );
     }
   }
 

@@ -160,7 +160,7 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
       nextItem: next?.item,
       fading: fading?.voice.isStopped() ? null : fading,
       wantsSound,
-      isSounding: state === 'playing',
+      state,
       positionMs: framesToMs(positionFrame()),
     }),
     setGainDb(decibels) {

@@ -28,7 +28,7 @@ export function createMediaControls(onCommand) {
     return new MediaMetadata({ title, artist, album, artwork: pictures });
   }
 
-  function show({ item, isPlaying, isSounding, positionMs }) {
+  function show({ item, isPlaying, state, positionMs }) {
     if (item !== shownItem) {
       shownItem = item;
       session.metadata = item && describe(item);
@@ -38,7 +38,7 @@ export function createMediaControls(onCommand) {
       session.setPositionState({
         duration: item.durationMs / 1000,
         position: Math.min(positionMs, item.durationMs) / 1000,
-        playbackRate: isPlaying && !isSounding ? WAITING_RATE : 1,
+        playbackRate: isPlaying && state !== 'playing' ? WAITING_RATE : 1,
       });
     }
   }

@@ -19,18 +19,21 @@ export function createSystemSession({ deck, output, onCommand }) {
   let isAwake = false;
   let isInterrupted = false;
 
-  const isPlaying = () => isAwake || deck.status().wantsSound;
+  const wantsSound = () => isAwake || deck.status().wantsSound;
 
   function refresh() {
-    element().setPlaying(isPlaying());
-    controls.show({ ...deck.status(), isPlaying: isPlaying() });
-    if (!isPlaying()) {
+    const status = deck.status();
+    // Where sound waits for a tap, the lock screen's Play button can give it.
+    const isPlaying = wantsSound() && status.state !== 'blocked';
+    element().setPlaying(isPlaying);
+    controls.show({ ...status, isPlaying });
+    if (!wantsSound()) {
       output.rest();
     }
   }
 
   function onStopped() {
-    if (isPlaying()) {
+    if (wantsSound()) {
       onCommand({ name: 'pause' });
       isInterrupted = true;
     }
@@ -53,7 +56,7 @@ export function createSystemSession({ deck, output, onCommand }) {
       isAwake = isNeeded;
       // The player says so at start too, when there is nothing to show.
       if (isAwake || deck.status().item) {
-        refresh();
+        queueMicrotask(refresh);
       }
     },
     /** What the listener stops during a call stays stopped after it. */
@@ -62,6 +65,7 @@ export function createSystemSession({ deck, output, onCommand }) {
     },
     /** Started once inside a tap, the device and the element may later start without one. */
     unlock() {
+      isInterrupted = false;
       output.wake();
       element().setPlaying(true);
       refresh();

@@ -34,14 +34,18 @@ export function createAudioOutput({ createContext, clock }) {
       sampleRate: FRAMES_PER_SECOND,
       latencyHint: 'balanced',
     });
-    let wasInterrupted = false;
+    let wasSuspended = false;
+    let isInterrupted = false;
     context.onstatechange = () => {
-      if (context.state === 'running' && wasInterrupted) {
+      const { state } = context;
+      if (state === 'running' && isInterrupted) {
         events.emit('resumed');
-      } else if (context.state !== 'running' && !isResting) {
+      } else if (state !== 'running' && !isResting) {
         events.emit('stopped');
       }
-      wasInterrupted = context.state === 'interrupted';
+      // The end of a call must not start what unplugged headphones had stopped before it.
+      isInterrupted = state === 'interrupted' && !wasSuspended;
+      wasSuspended = state === 'suspended';
     };
     return createMixer(context, settings);
   }
@@ -52,6 +56,12 @@ export function createAudioOutput({ createContext, clock }) {
     cancelTimer = clock.after(delayMs, callback);
   }
 
+  function restart(context) {
+    isResting = true;
+    context.suspend().catch(() => {});
+    wake();
+  }
+
   function discard(context) {
     context.onstatechange = null;
     mixer = null;
@@ -60,17 +70,21 @@ export function createAudioOutput({ createContext, clock }) {
     context.close();
   }
 
-  /** After an interruption, WebKit's context can stand still for good, whatever its state says. */
+  /**
+   * After an interruption, WebKit's context can stand still for good, whatever its
+   * state says. A restart is tried first, since a new context may need a tap.
+   */
   function watchForStall(context) {
     const { currentTime } = context;
     // The wait grows, so that a device that is only slow to start gets its time.
     setTimer(STALLED_AFTER_MS * 2 ** stallsInRow, () => {
-      if (context.currentTime > currentTime || context.state === 'suspended') {
+      const awaitsTap = context.state === 'suspended' && currentTime === 0;
+      if (context.currentTime > currentTime || awaitsTap) {
         stallsInRow = 0;
         watchForStall(context);
       } else {
         stallsInRow += 1;
-        discard(context);
+        (stallsInRow === 1 ? restart : discard)(context);
       }
     });
   }
