@@ -18,4 +18,8 @@ export const fetchSignedInDevices = itemsAt('/account/sessions');
 export const signDeviceOut = (api, id) => api.delete(`/account/sessions/${id}`);
 export const changePassword = (api, fields) =>
   api.postOnce('/account/password', fields);
-export const fetchExport = api => api.get('/account/export');
+
+// Years of listening take a small server minutes to send.
+const EXPORT_DEADLINE_MS = 10 * 60_000;
+export const fetchExport = api =>
+  api.get('/account/export', { asText: true, deadlineMs: EXPORT_DEADLINE_MS });

@@ -31,10 +31,14 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
   const observers = [];
   const keys = createIdempotencyKeys(platform);
 
-  async function exchange(method, path, { query, body, signal, key, mode }) {
+  async function exchange(
+    method,
+    path,
+    { query, body, signal, key, mode, deadlineMs = DEADLINE_MS },
+  ) {
     const request = new AbortController();
     const abort = () => request.abort();
-    const cancelDeadline = platform.clock.after(DEADLINE_MS, abort);
+    const cancelDeadline = platform.clock.after(deadlineMs, abort);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) {
       abort();

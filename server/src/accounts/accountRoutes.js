@@ -1,24 +1,8 @@
 import { orNotFound } from '../errors.js';
 import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
-import {
-  array,
-  boolean,
-  integer,
-  nothing,
-  nullable,
-  object,
-  page,
-  string,
-  time,
-  uuid,
-} from '../http/schemas.js';
+import { nothing, object, page, string, time, uuid } from '../http/schemas.js';
 import { pageOf, shortListQuery } from '../http/shortList.js';
 import { typedField } from './accountSchemas.js';
-import {
-  exportHistory,
-  exportLikes,
-  exportPlaylists,
-} from './exportQueries.js';
 import { changePassword } from './passwordChanges.js';
 import { deleteSession, listSessions } from './sessionQueries.js';
 import { createThrottle } from './throttle.js';
@@ -30,23 +14,6 @@ const signedInDevice = object({
   kind: string,
   createdAt: time,
   lastUsedAt: time,
-});
-const track = {
-  trackId: string,
-  title: string,
-  artist: string,
-  album: nullable(string),
-  path: string,
-};
-const exportSchema = object({
-  username: string,
-  likes: array(object({ at: time, ...track })),
-  history: array(
-    object({ at: time, kind: string, positionMs: integer, ...track }),
-  ),
-  playlists: array(
-    object({ name: string, shared: boolean, tracks: array(object(track)) }),
-  ),
 });
 
 export function registerAccountRoutes(api, { db }) {
@@ -95,19 +62,5 @@ export function registerAccountRoutes(api, { db }) {
       orNotFound(await deleteSession(db, caller.userId, params.id), 'Device');
       return reply.code(204).send();
     },
-  });
-
-  api.get('/account/export', {
-    config,
-    schema: {
-      summary: 'Export your likes, history and playlists',
-      response: { 200: exportSchema },
-    },
-    handler: async ({ caller }) => ({
-      username: caller.username,
-      likes: await exportLikes(db, caller),
-      history: await exportHistory(db, caller),
-      playlists: await exportPlaylists(db, caller),
-    }),
   });
 }

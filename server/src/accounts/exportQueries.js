@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { pagesOf } from '../database/pageQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 
 // Named in words, which outlast this server's ids. A track whose file is gone is still their history.
@@ -8,23 +9,34 @@ const ownTrack = (caller, trackId) => sql`
   left join albums al on al.id = t.album_id`;
 
 export const exportLikes = (db, caller) =>
-  db.rows(sql`
-    select lk.at, ${trackInWords} from likes lk ${ownTrack(caller, sql`lk.track_id`)}
-    where lk.user_id = ${caller.userId} and lk.liked order by lk.at`);
+  pagesOf(db, {
+    select: sql`lk.at, ${trackInWords}`,
+    from: sql`likes lk ${ownTrack(caller, sql`lk.track_id`)}`,
+    where: sql`lk.user_id = ${caller.userId} and lk.liked`,
+    keys: [sql`lk.at`, sql`lk.track_id`],
+  });
 
 export const exportHistory = (db, caller) =>
-  db.rows(sql`
-    select e.at, e.kind, e.position_ms as "positionMs", ${trackInWords}
-    from play_events e ${ownTrack(caller, sql`e.track_id`)}
-    where e.user_id = ${caller.userId} order by e.at, e.arrival`);
+  pagesOf(db, {
+    select: sql`e.at, e.kind, e.position_ms as "positionMs", ${trackInWords}`,
+    from: sql`play_events e ${ownTrack(caller, sql`e.track_id`)}`,
+    where: sql`e.user_id = ${caller.userId}`,
+    keys: [sql`e.at`, sql`e.arrival`],
+  });
 
-export async function exportPlaylists(db, caller) {
+const exportEntries = (db, caller, playlistId) =>
+  pagesOf(db, {
+    select: trackInWords,
+    from: sql`playlist_entries e ${ownTrack(caller, sql`e.track_id`)}`,
+    where: sql`e.playlist_id = ${playlistId}`,
+    keys: [sql`e.position`, sql`e.id`],
+  });
+
+export async function* exportPlaylists(db, caller) {
   const playlists = await db.rows(sql`
     select id, name, shared from playlists where owner_id = ${caller.userId} and not deleted order by name`);
-  for (const playlist of playlists) {
-    playlist.tracks = await db.rows(sql`
-      select ${trackInWords} from playlist_entries e ${ownTrack(caller, sql`e.track_id`)}
-      where e.playlist_id = ${playlist.id} order by e.position`);
-  }
-  return playlists;
+  yield playlists.map(({ id, ...playlist }) => ({
+    ...playlist,
+    tracks: exportEntries(db, caller, id),
+  }));
 }

@@ -1,5 +1,6 @@
 import { runPeriodically } from '../http/runPeriodically.js';
 import { registerAccountRoutes } from './accountRoutes.js';
+import { registerExportRoutes } from './exportRoutes.js';
 import { limitGuests } from './guests.js';
 import { registerInviteRoutes } from './inviteRoutes.js';
 import { registerMemberRoutes } from './memberRoutes.js';
@@ -12,6 +13,7 @@ export function registerAccounts(api, { db, settings }) {
   limitGuests(api, { db });
   registerSignInRoutes(api, { db, settings });
   registerAccountRoutes(api, { db });
+  registerExportRoutes(api, { db });
   registerInviteRoutes(api, { db });
   registerMemberRoutes(api, { db });
 

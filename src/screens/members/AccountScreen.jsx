@@ -53,7 +53,7 @@ export default function AccountScreen() {
   const exporting = useMutation({
     async mutationFn() {
       await outbox.flush();
-      const text = JSON.stringify(await fetchExport(api), null, 2);
+      const text = await fetchExport(api);
       await platform.sharing.saveFile({
         name: 'woodnote-export.json',
         type: 'application/json',
