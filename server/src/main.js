@@ -1,3 +1,4 @@
+import { warnIfCoversCannotBeScaled } from './library/artwork/loadScaler.js';
 import { startServer } from './server.js';
 import { createLog } from './startup/log.js';
 import { runCommand, stopOnSignal } from './startup/runCommand.js';
@@ -10,4 +11,5 @@ await runCommand(async () => {
   // Before it says that it is running, or a prompt signal would kill it uncleanly.
   stopOnSignal(starting, log);
   await starting;
+  await warnIfCoversCannotBeScaled(log);
 });

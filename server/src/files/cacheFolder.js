@@ -1,20 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import {
+  mkdir,
+  open,
+  readFile,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 
-const FILES_MAX = 20_000;
+const FILES_MAX = 50_000;
+const COMPLETE = '.cached';
 const PARTIAL = '.partial';
 
 /**
- * A conversion's file name: whose it is, of which version of the file, made how.
- * Its ending is no audio file's, since DATA_DIR may lie inside a music folder.
+ * A cached file's name: of which track or cover, of which version of it, made how.
+ * Its ending is no audio file's or picture's, since DATA_DIR may lie inside a music folder.
  */
-export const cacheName = (track, recipe) =>
-  `${track.id}_${track.version}_${recipe}.cached`;
+export const cacheName = ({ id, version }, recipe) =>
+  `${id}_${version}_${recipe}${COMPLETE}`;
 
-/** A folder of converted files that sheds the least recently used beyond `maxBytes`. */
+/** A folder of files that can be made again. It sheds older versions, and the least recently used beyond `maxBytes`. */
 export function openCacheFolder(directory, maxBytes) {
   const pathOf = name => path.join(directory, name);
   const remove = name => rm(pathOf(name), { force: true }).catch(() => {});
@@ -28,14 +37,14 @@ export function openCacheFolder(directory, maxBytes) {
   });
 
   function note(name, size) {
-    const [trackId, version] = name.split('_');
-    const lastVersion = versions.get(trackId);
+    const [id, version] = name.split('_');
+    const lastVersion = versions.get(id);
     if (lastVersion && lastVersion !== version) {
       [...sizes.keys()]
-        .filter(other => other.startsWith(`${trackId}_${lastVersion}_`))
+        .filter(other => other.startsWith(`${id}_${lastVersion}_`))
         .forEach(stale => sizes.delete(stale));
     }
-    versions.set(trackId, version);
+    versions.set(id, version);
     sizes.set(name, size);
   }
 
@@ -45,7 +54,7 @@ export function openCacheFolder(directory, maxBytes) {
       const stats = await stat(pathOf(name)).catch(() => null);
       if (name.endsWith(PARTIAL)) {
         await remove(name);
-      } else if (stats) {
+      } else if (stats && name.endsWith(COMPLETE)) {
         files.push({ name, size: stats.size, mtimeMs: stats.mtimeMs });
       }
     }
@@ -77,6 +86,14 @@ export function openCacheFolder(directory, maxBytes) {
     async open(name) {
       sizes.get(name);
       return open(pathOf(name)).catch(() => null);
+    },
+
+    /** A small file's bytes; null for a miss. */
+    async read(name) {
+      sizes.get(name);
+      const bytes = await readFile(pathOf(name)).catch(() => null);
+      // A power cut can leave a file that has its name but not its content.
+      return bytes?.length > 0 ? bytes : null;
     },
 
     /** `write(path)` makes the file, which gets its name only once it is complete. */

@@ -1,5 +1,5 @@
 import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
-import { createCoverSender } from './artwork/covers.js';
+import { createCovers } from './artwork/covers.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
 import { createPaging } from './paging.js';
@@ -15,7 +15,12 @@ export function registerLibrary(
   const paging = createPaging(db);
   const vocabularies = createVocabularies({ db, log, scanStatus });
   const search = createSearch({ db, vocabularies });
-  const sendCover = createCoverSender({ db, log, dataDir: settings.dataDir });
+  const { sendCover, close } = createCovers({
+    db,
+    log,
+    dataDir: settings.dataDir,
+  });
+  api.addHook('onClose', close);
   registerSummaryRoutes(api, {
     db,
     ffmpegPath,

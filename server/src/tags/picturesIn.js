@@ -1,8 +1,19 @@
-const PICTURE_MAGIC = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP)/;
+import findKey from 'lodash/findKey.js';
 
-/** Whether these bytes begin a picture that can be drawn. */
-export const isPicture = bytes =>
-  PICTURE_MAGIC.test(String.fromCharCode(...bytes.subarray(0, 12)));
+const PICTURE_MAGIC = {
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/png': /^\x89PNG/,
+  'image/gif': /^GIF8/,
+  'image/webp': /^RIFF[^]{4}WEBP/,
+};
+
+/** The content type of the picture that these bytes begin, if it is one that can be drawn. */
+export function pictureType(bytes) {
+  const start = String.fromCharCode(...bytes.subarray(0, 12));
+  return findKey(PICTURE_MAGIC, magic => magic.test(start));
+}
+
+export const isPicture = bytes => Boolean(pictureType(bytes));
 
 const valuesOf = (tags = [], name) =>
   tags.filter(({ id }) => id.toUpperCase() === name).map(({ value }) => value);

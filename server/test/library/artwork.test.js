@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
-import { rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { rescan, writeInto } from '../support/music.js';
+import { spawnServer } from '../support/serverProcess.js';
+import { waitFor } from '../support/waitFor.js';
 import { read, startLibraryServer } from './libraryServer.js';
 import { describePicture, plainPicture } from './pictures.js';
 
@@ -91,8 +94,38 @@ test('a file that is no longer a plain picture is not found', async () => {
   }
 });
 
-test('a replaced cover gets a new address and a new picture', async () => {
+/** A small JPEG whose header claims a huge size. Decoders make room for all of it, and fill the rest with grey. */
+async function jpegClaiming(side, { progressive }) {
+  const bytes = await sharp(await plainPicture('red', { width: 16 }))
+    .jpeg({ progressive })
+    .toBuffer();
+  const frame = bytes.indexOf(progressive ? 'ffc2' : 'ffc0', 'hex');
+  [5, 7].forEach(field => bytes.writeUInt16BE(side, frame + field));
+  return bytes;
+}
+
+test('a huge cover is drawn only if it can be read a few lines at a time', async () => {
+  const url = await coverUrl('Spoilt');
+  const statuses = [];
+  for (const progressive of [true, false]) {
+    const huge = await jpegClaiming(7000, { progressive });
+    await writeInto(MUSIC_DIR, 'Spoilt/cover.png', huge);
+    statuses.push((await member.get(`${url}&size=128`)).status);
+  }
+  assert.deepEqual(statuses, [404, 200]);
+});
+
+test('a replaced cover gets a new address and a new picture, and its old drawings go', async () => {
   const before = await coverUrl('Beside');
+  const [, id] = /artwork\/(\d+)/.exec(before);
+  const whenDrawingsAre = count =>
+    waitFor(async () => {
+      const names = await readdir(`${DATA_DIR}/covers`);
+      return names.filter(name => name.startsWith(`${id}_`)).length === count;
+    });
+  await Promise.all([cover('Beside', '&size=128'), cover('Beside')]);
+  await whenDrawingsAre(2);
+
   await writeInto(
     MUSIC_DIR,
     'Beside/cover.png',
@@ -101,4 +134,23 @@ test('a replaced cover gets a new address and a new picture', async () => {
   await rescan(server);
   assert.notEqual(await coverUrl('Beside'), before);
   assert.equal(await cover('Beside', '&size=128'), 'jpeg 128x128 blue');
+  await whenDrawingsAre(1);
+});
+
+test('where sharp does not run, the start says so and covers come as they are', async t => {
+  const onOldProcessor = spawnServer({
+    ...server.variables,
+    NODE_OPTIONS: `--import ${new URL('./withoutSharp.js', import.meta.url)}`,
+  });
+  t.after(() => onOldProcessor.stop());
+  await onOldProcessor.printed(/sharp does not run here/);
+  const address = (await onOldProcessor.url()) + (await coverUrl('Inside'));
+  const answer = await fetch(`${address}&size=384`, {
+    headers: { authorization: `Bearer ${member.token}` },
+  });
+  assert.equal(answer.headers.get('content-type'), 'image/png');
+  assert.equal(
+    await describePicture(await answer.arrayBuffer()),
+    'png 300x150 blue',
+  );
 });

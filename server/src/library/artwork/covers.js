@@ -1,78 +1,89 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import fresh from 'fresh';
+import memoize from 'lodash/memoize.js';
 import PQueue from 'p-queue';
 import { ARTWORK_SIZES } from '../../../../protocol/library.js';
 import { notFound, orNotFound } from '../../errors.js';
+import { cacheName, openCacheFolder } from '../../files/cacheFolder.js';
+import { pictureType } from '../../tags/picturesIn.js';
 import { findArtwork } from './artworkQueries.js';
+import { CoverTooLarge } from './CoverTooLarge.js';
+import { loadScaler } from './loadScaler.js';
+import { readCover } from './readCover.js';
 
 // Drawing shares Node's four file threads with the streams, which must not wait.
 const DRAWN_AT_ONCE = 2;
+const CACHE_BYTES = 1024 ** 3;
 const FOR_GOOD = 'private, max-age=31536000, immutable';
 
-async function keep(file, picture) {
-  const draft = `${file}.${randomUUID()}`;
-  await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(draft, picture);
-  await rename(draft, file);
-}
-
 /** Sends covers at the served sizes, drawn on first use and kept in the data folder. */
-export function createCoverSender({ db, log, dataDir }) {
+export function createCovers({ db, log, dataDir }) {
+  const cache = openCacheFolder(path.join(dataDir, 'covers'), CACHE_BYTES);
   const queue = new PQueue({ concurrency: DRAWN_AT_ONCE });
   const beingDrawn = new Map();
+  const warnOnce = memoize(message => log.warn(message));
 
-  async function draw(artwork, size, file) {
-    const { drawCover } = await import('./drawCover.js');
-    const picture = await drawCover(artwork, size).catch(error => {
-      log.debug(`Cannot read the cover in ${artwork.path}: ${error.message}`);
-      throw notFound('Cover');
-    });
-    await keep(file, picture).catch(error =>
-      log.warn(`Cannot keep covers in DATA_DIR: ${error.message}`),
-    );
+  function explainFailure(artwork, error) {
+    const message = `Cannot show the cover in ${artwork.path}: ${error.message}.`;
+    if (error instanceof CoverTooLarge) {
+      warnOnce(`${message} Save it smaller.`);
+    } else {
+      log.debug(message);
+    }
+    throw notFound('Cover');
+  }
+
+  async function draw(artwork, size, name) {
+    const scaleCover = await loadScaler();
+    const original = await readCover(artwork);
+    if (!scaleCover) {
+      return original;
+    }
+    const picture = await scaleCover(original, size);
+    cache
+      .add(name, file => writeFile(file, picture))
+      .catch(({ code }) =>
+        warnOnce(`Cannot keep covers in DATA_DIR (${code}).`),
+      );
     return picture;
   }
 
-  function drawOnce(artwork, size, file) {
-    if (!beingDrawn.has(file)) {
-      const drawing = queue.add(() => draw(artwork, size, file));
-      beingDrawn.set(
-        file,
-        drawing.finally(() => beingDrawn.delete(file)),
-      );
+  function drawOnce(artwork, size, name) {
+    if (!beingDrawn.has(name)) {
+      const drawing = queue
+        .add(() => draw(artwork, size, name))
+        .catch(error => explainFailure(artwork, error))
+        .finally(() => beingDrawn.delete(name));
+      beingDrawn.set(name, drawing);
     }
-    return beingDrawn.get(file);
+    return beingDrawn.get(name);
   }
 
   /** A URL that names the cover's current `revision` may be cached for good. */
-  return async function sendCover(
-    reply,
-    { caller, artworkId, minSize, revision },
-  ) {
+  async function sendCover(reply, { caller, artworkId, minSize, revision }) {
     const artwork = orNotFound(
       await findArtwork(db, caller, artworkId),
       'Cover',
     );
     const size =
       ARTWORK_SIZES.find(one => one >= minSize) ?? ARTWORK_SIZES.at(-1);
-    const name = createHash('sha1')
-      .update(JSON.stringify([artwork, size]))
-      .digest('hex');
-    const file = path.join(dataDir, 'covers', name.slice(0, 2), `${name}.jpg`);
-    const etag = `"${name}"`;
+    const version = hash('sha1', JSON.stringify(artwork)).slice(0, 16);
+    const name = cacheName({ id: artworkId, version }, size);
+    const etag = `"${version}-${size}"`;
     const picture = fresh(reply.request.headers, { etag })
-      ? undefined
-      : await readFile(file).catch(() => drawOnce(artwork, size, file));
-    return reply
-      .code(picture ? 200 : 304)
-      .type('image/jpeg')
-      .headers({
-        etag,
-        'cache-control':
-          revision === artwork.revision ? FOR_GOOD : 'private, no-cache',
-      })
-      .send(picture);
-  };
+      ? null
+      : ((await cache.read(name)) ?? (await drawOnce(artwork, size, name)));
+    reply.headers({
+      etag,
+      'cache-control':
+        revision === artwork.revision ? FOR_GOOD : 'private, no-cache',
+    });
+    return picture
+      ? reply.type(pictureType(picture)).send(picture)
+      : reply.code(304).send();
+  }
+
+  return { sendCover, close: cache.whenWritten };
 }

@@ -36,10 +36,8 @@ export function createConverter({ ffmpegPath, settings, log }) {
   /** A small conversion, as a Buffer. It plays even where it cannot be stored. */
   async function bytesOf(track, recipe, demand, make) {
     const name = cacheName(track, recipe);
-    const handle = await cache.open(name);
-    const stored = await handle?.readFile().finally(() => handle.close());
-    // A power cut can leave a file that has its name but not its content.
-    if (stored?.length > 0) {
+    const stored = await cache.read(name);
+    if (stored) {
       return stored;
     }
     return jobs.share(name, demand, async job => {

@@ -1,0 +1,24 @@
+import { readFile, stat } from 'node:fs/promises';
+import { musicFilePath } from '../../files/musicFiles.js';
+import { isPicture, picturesIn } from '../../tags/picturesIn.js';
+import { readRawTags } from '../../tags/readRawTags.js';
+import { CoverTooLarge } from './CoverTooLarge.js';
+
+const MAX_FILE_MB = 100;
+
+/** The bytes of a cover, from a picture file or from a track's tags. */
+export async function readCover({ folderPath, path, embedded }) {
+  const file = await musicFilePath(folderPath, path);
+  if (embedded) {
+    const [front] = picturesIn(await readRawTags(file));
+    return front.data;
+  }
+  if ((await stat(file)).size > MAX_FILE_MB * 1e6) {
+    throw new CoverTooLarge(`it is over ${MAX_FILE_MB} MB`);
+  }
+  const bytes = await readFile(file);
+  if (!isPicture(bytes)) {
+    throw new Error('it is not a picture');
+  }
+  return bytes;
+}

@@ -1,0 +1,52 @@
+import PQueue from 'p-queue';
+import sharp from 'sharp';
+import { CoverTooLarge } from './CoverTooLarge.js';
+
+const MAX_PIXELS = 10_000 * 10_000;
+// Room for a progressive JPEG of 6,000 pixels a side.
+const MAX_BYTES_HELD = 220e6;
+const ALONE_FROM_PIXELS = 3000 * 3000;
+const JPEG_QUALITY = 82;
+
+// Each picture is read once, and one that is really a document, such as SVG, not at all.
+sharp.cache(false);
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map(
+    format => `VipsForeignLoad${format}`,
+  ),
+});
+
+const largePictures = new PQueue({ concurrency: 1 });
+
+/** A plain JPEG or PNG is decoded a few lines at a time. Any other picture is held whole. */
+function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
+  if (format === 'webp' || format === 'gif') {
+    return 4;
+  }
+  const bytesPerSample = format === 'png' && depth === 'uchar' ? 1 : 2;
+  return isProgressive ? channels * bytesPerSample : 0;
+}
+
+/** A picture as a JPEG that fits a square of `size` pixels. Rejects if it cannot be read. */
+export async function scaleCover(bytes, size) {
+  const picture = sharp(bytes, {
+    failOn: 'none',
+    autoOrient: true,
+    limitInputPixels: false,
+  });
+  const { width, height, ...coding } = await picture.metadata();
+  const pixels = width * height;
+  if (
+    pixels > Math.min(MAX_PIXELS, MAX_BYTES_HELD / bytesHeldPerPixel(coding))
+  ) {
+    throw new CoverTooLarge(`it has ${width} by ${height} pixels`);
+  }
+  const scale = () =>
+    picture
+      .resize(size, size, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: JPEG_QUALITY })
+      .toBuffer();
+  return pixels > ALONE_FROM_PIXELS ? largePictures.add(scale) : scale();
+}
