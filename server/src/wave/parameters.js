@@ -111,6 +111,13 @@ export const INTENT = {
   eventsReplayed: 1000,
 };
 
+export const TRAINING = {
+  // A year of heavy listening. Of what came before, only each track's totals count.
+  eventsReplayed: 20_000,
+  // One late event is taken out of order for every so many tracks with such totals.
+  tracksPerLateEvent: 1000,
+};
+
 const LIFE_DAYS = { hours: 0.06, week: 5, weeks: 14, season: 200, years: 3000 };
 const term = (variance, life) => ({ variance, lifeDays: LIFE_DAYS[life] });
 
@@ -125,6 +132,8 @@ export const AFFINITY = {
     streak: [term(0.3, 'years')],
     listener: [term(0.3, 'years'), term(0.5, 'hours')],
   },
+  // Totals have no order, so they teach only the terms that last this long.
+  lastingDays: LIFE_DAYS.years,
   cohortDays: 200,
   // p × (1 − p), at a typical probability of a finish.
   informationPerPlay: 0.15,

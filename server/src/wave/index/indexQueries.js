@@ -38,7 +38,7 @@ export function forEachChangedPage(db, folderIds, snapshot, onRows) {
     from tracks t
     left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
     where ${snapshot ? sql`t.id in (${changedIds(snapshot)})` : isInside}`;
-  return forEachPage(db, query, onRows);
+  return db.transaction(tx => forEachPage(tx, query, onRows));
 }
 
 /** Each `{ folderIds }` that a signed-in user sees, the most shared first. */

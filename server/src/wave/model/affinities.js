@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import { createTable } from '../index/table.js';
 import { AFFINITY, DAY_MS } from '../parameters.js';
+import { sigmoid } from '../probability.js';
 
 const { informationPerPlay, likeBonus, cohortDays } = AFFINITY;
 
@@ -18,6 +19,8 @@ function createTerm(keyOf, { variance, lifeDays }) {
     Math.exp(Math.min(table.day[entry] - day, 0) / lifeDays);
 
   return {
+    isLasting: lifeDays >= AFFINITY.lastingDays,
+
     weightOf(row, day) {
       const entry = table.rowOf(keyOf(row, day));
       return entry < 0 ? 0 : table.mean[entry] * decay(entry, day);
@@ -28,7 +31,7 @@ function createTerm(keyOf, { variance, lifeDays }) {
       const kept = decay(entry, day);
       table.mean[entry] *= kept;
       table.varianceLost[entry] *= kept ** 2;
-      table.day[entry] = day;
+      table.day[entry] = Math.max(table.day[entry], day);
       return { table, entry, variance: variance - table.varianceLost[entry] };
     },
   };
@@ -40,6 +43,18 @@ function sumOf(terms, row, at) {
     sum += term.weightOf(row, at / DAY_MS);
   }
   return sum;
+}
+
+/** One step of a Kalman filter: the least certain weights take most of the `error` made over some `plays`. */
+function correct(terms, row, at, { error, plays }) {
+  const information = informationPerPlay * plays;
+  const weights = terms.map(term => term.decayTo(row, at / DAY_MS));
+  const total = weights.reduce((sum, { variance }) => sum + variance, 0);
+  for (const { table, entry, variance } of weights) {
+    const gain = variance / (1 + information * total);
+    table.mean[entry] += gain * error;
+    table.varianceLost[entry] += gain * variance * information;
+  }
 }
 
 /** Online Bayesian logistic regression of finish against skip. `streak` is the listener's current run of either. */
@@ -68,6 +83,9 @@ export function createAffinities({ tracks }, history, streak) {
   const all = Object.values(terms).flat();
   const ofContext = [...terms.streak, ...terms.listener];
   const ofTrack = all.filter(term => !ofContext.includes(term));
+  const ofTotals = [...ofTrack, ...terms.listener].filter(
+    term => term.isLasting,
+  );
 
   // Counted and not learnt, so that an unlike undoes it at once.
   const fromLikes = row =>
@@ -83,15 +101,14 @@ export function createAffinities({ tracks }, history, streak) {
     /** Takes the blame for runs of skips and restless days, and never ranks a track. */
     contextBias: (row, at) => sumOf(ofContext, row, at),
 
-    /** One step of a Kalman filter: the least certain weights take most of the prediction's `error`. */
-    learn(row, at, error) {
-      const weights = all.map(term => term.decayTo(row, at / DAY_MS));
-      const total = weights.reduce((sum, { variance }) => sum + variance, 0);
-      for (const { table, entry, variance } of weights) {
-        const gain = variance / (1 + informationPerPlay * total);
-        table.mean[entry] += gain * error;
-        table.varianceLost[entry] += gain * variance * informationPerPlay;
-      }
+    /** `error` is one play's outcome, 1 for a finish, less its predicted probability. */
+    learn: (row, at, error) => correct(all, row, at, { error, plays: 1 }),
+
+    learnTotals({ row, playedAt, teachingFinishes, teachingSkips }) {
+      const plays = teachingFinishes + teachingSkips;
+      const expected = plays * sigmoid(sumOf(ofTotals, row, playedAt));
+      const error = teachingFinishes - expected;
+      correct(ofTotals, row, playedAt, { error, plays });
     },
   };
 }

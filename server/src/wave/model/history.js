@@ -37,20 +37,29 @@ export function createHistory({ tracks, genresOf }) {
     isPlayed: row => records.rowOf(row) >= 0,
     isKnown: row => history.finishesOf(row) > 0 || likedAt.has(row),
     isNew: row => !history.isPlayed(row) && !likedAt.has(row),
+    notePlays,
 
-    note(event) {
-      const { row, kind } = event;
-      const wasKnown = history.isKnown(row);
-      (kind === 'like' || kind === 'unlike' ? noteLike : notePlay)(event);
-      if (!wasKnown && history.isKnown(row)) {
-        knownRows.push(row);
-      } else if (wasKnown && !history.isKnown(row)) {
-        knownRows.splice(knownRows.lastIndexOf(row), 1);
+    note({ row, kind, at }) {
+      if (kind === 'like' || kind === 'unlike') {
+        noteLike({ row, kind, at });
+        return;
       }
+      const finishes = Number(kind === 'finish');
+      const finishedAt = finishes ? at : 0;
+      notePlays({ row, finishes, finishedAt, playedAt: at, firstPlayedAt: at });
     },
   };
 
+  function updateKnownRows(row, wasKnown) {
+    if (!wasKnown && history.isKnown(row)) {
+      knownRows.push(row);
+    } else if (wasKnown && !history.isKnown(row)) {
+      knownRows.splice(knownRows.lastIndexOf(row), 1);
+    }
+  }
+
   function noteLike({ row, kind, at }) {
+    const wasKnown = history.isKnown(row);
     const change = Number(kind === 'like') - Number(likedAt.has(row));
     history.albumLikes.add(tracks.albumId[row], change);
     history.artistLikes.add(tracks.artistId[row], change);
@@ -59,19 +68,26 @@ export function createHistory({ tracks, genresOf }) {
     } else {
       likedAt.delete(row);
     }
+    updateKnownRows(row, wasKnown);
   }
 
-  function notePlay({ row, kind, at }) {
+  /** Adds some plays of one track, in any order. A time of 0 means never, or not known. */
+  function notePlays({ row, finishes, finishedAt, playedAt, firstPlayedAt }) {
+    const wasKnown = history.isKnown(row);
     const record = records.ensureRow(row);
-    records.firstPlayedAt[record] ||= at;
-    records.playedAt[record] = at;
-    if (kind === 'finish') {
-      records.finishedAt[record] = at;
-      records.finishes[record] += 1;
-      history.albumFinishes.add(tracks.albumId[row]);
-      history.artistFinishes.add(tracks.artistId[row]);
-      genresOf(row).forEach(code => history.genreFinishes.add(code));
+    records.firstPlayedAt[record] ||= firstPlayedAt;
+    records.playedAt[record] = Math.max(records.playedAt[record], playedAt);
+    if (finishes > 0) {
+      records.finishedAt[record] = Math.max(
+        records.finishedAt[record],
+        finishedAt,
+      );
+      records.finishes[record] += finishes;
+      history.albumFinishes.add(tracks.albumId[row], finishes);
+      history.artistFinishes.add(tracks.artistId[row], finishes);
+      genresOf(row).forEach(code => history.genreFinishes.add(code, finishes));
     }
+    updateKnownRows(row, wasKnown);
   }
 
   return history;

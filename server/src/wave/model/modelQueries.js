@@ -1,29 +1,62 @@
 import sql from 'sql-template-tag';
 import { forEachPage } from '../cursorQueries.js';
 
-const inOrder = events => sql`
-  select track_id::integer as "trackId", kind, teaches, arrival::float8,
-    round(date_part('epoch', at) * 1000) as at
-  from (${events}) e order by e.at, e.arrival`;
+const inMs = time =>
+  sql`coalesce(round(date_part('epoch', ${time}) * 1000), 0)`;
+const eventColumns = sql`e.track_id::integer as "trackId", e.kind, e.teaches, ${inMs(sql`e.at`)} as at`;
 
-const eventsOf = userId =>
-  sql`select * from play_events where user_id = ${userId}`;
-
-/** The first `most` events to arrive `after` an arrival, in the order they happened. */
+/** The first `most` events to arrive `after` an arrival, in the order they happened, and whether each track `isLiked` now. */
 export const findEventsAfter = (db, userId, { after, most }) =>
-  db.rows(
-    inOrder(
-      sql`${eventsOf(userId)} and arrival > ${after} order by arrival limit ${most}`,
-    ),
-  );
+  db.rows(sql`
+    select ${eventColumns}, e.arrival::float8, lk.liked as "isLiked"
+    from (
+      select * from play_events where user_id = ${userId} and arrival > ${after} order by arrival limit ${most}
+    ) e left join likes lk using (user_id, track_id)
+    order by e.at, e.arrival`);
 
-/** All of the user's events, in the order they happened. */
-export const forEachEventPage = (db, userId, onRows) =>
-  forEachPage(db, inOrder(eventsOf(userId)), onRows);
+const latestEvents = (userId, count) => sql`
+  select track_id, kind, teaches, at, row_number() over (order by at desc, arrival desc)::integer as age
+  from play_events where user_id = ${userId} order by at desc, arrival desc limit ${count}`;
 
-/** The time of the user's `count`th latest event, in milliseconds, or 0 if there are fewer. */
-export async function findTimeOfLatest(db, userId, count) {
-  const event = await db.row(sql`
-    select at from play_events where user_id = ${userId} order by at desc offset ${count} limit 1`);
-  return event?.at.getTime() ?? 0;
-}
+// When a track was heard before the `latest` events is not kept, so its first time stands in until they are replayed.
+const totalsWithout = (userId, latest) => sql`
+  select track_id::integer as "trackId", plays - coalesce(since.finishes, 0) as finishes,
+    teaching_plays - coalesce(since.teaching_finishes, 0) as "teachingFinishes",
+    pt.teaching_skips - coalesce(since.teaching_skips, 0) as "teachingSkips",
+    ${inMs(sql`first_heard_at`)} as "firstPlayedAt",
+    ${inMs(sql`case when since.heard > 0 then first_heard_at else greatest(last_played_at, last_skipped_at) end`)} as "playedAt",
+    ${inMs(sql`case when since.finishes = plays then null when since.finishes > 0 then first_heard_at else last_played_at end`)} as "finishedAt"
+  from play_totals pt left join (
+    select track_id, count(*) as heard,
+      count(*) filter (where kind = 'finish')::integer as finishes,
+      count(*) filter (where kind = 'finish' and teaches)::integer as teaching_finishes,
+      count(*) filter (where kind = 'skip' and teaches)::integer as teaching_skips
+    from (${latest}) e where kind in ('finish', 'skip') group by track_id
+  ) since using (track_id)
+  where user_id = ${userId} and plays + skips > coalesce(since.heard, 0)
+  order by track_id`;
+
+const likesWithout = (userId, latest) => sql`
+  select track_id::integer as "trackId", 'like' as kind, false as teaches, ${inMs(sql`at`)} as at from likes
+  where user_id = ${userId} and liked and track_id not in (select track_id from (${latest}) e where kind = 'like')
+  order by likes.at`;
+
+/**
+ * Hands over the user's whole history as of one moment: totals and standing likes from before their last
+ * `count` events, then those events in order, each with its `age` in events. Returns the last arrival.
+ */
+export const readHistory = (db, userId, count, { onTotals, onEvents }) =>
+  db.transaction(async tx => {
+    await tx.run(sql`set transaction isolation level repeatable read`);
+    const latest = latestEvents(userId, count);
+    await forEachPage(tx, totalsWithout(userId, latest), onTotals);
+    await forEachPage(tx, likesWithout(userId, latest), onEvents);
+    await forEachPage(
+      tx,
+      sql`select ${eventColumns}, age from (${latest}) e order by age desc`,
+      onEvents,
+    );
+    const { arrival } = await tx.row(sql`
+      select coalesce(max(arrival), 0)::float8 as arrival from play_events where user_id = ${userId}`);
+    return arrival;
+  });

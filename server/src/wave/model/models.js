@@ -1,34 +1,46 @@
+import difference from 'lodash/difference.js';
+import maxBy from 'lodash/maxBy.js';
 import PQueue from 'p-queue';
 import { forEachYielding } from '../forEachYielding.js';
 import { keepWhileUsed } from '../keepWhileUsed.js';
-import { INTENT } from '../parameters.js';
-import {
-  findEventsAfter,
-  findTimeOfLatest,
-  forEachEventPage,
-} from './modelQueries.js';
+import { INTENT, TRAINING } from '../parameters.js';
+import { findEventsAfter, readHistory } from './modelQueries.js';
 import { createTasteModel } from './tasteModel.js';
 
 const MODELS_KEPT = 500;
 
-const train = (state, events, recentFrom = 0) =>
-  forEachYielding(events, ({ trackId, kind, at, teaches, arrival }) => {
-    const row = state.index.rowOf(trackId);
-    if (row >= 0) {
-      state.model.learn({ row, kind, at, teaches }, at >= recentFrom);
+/** Gives each record its track's `row`, and passes over tracks outside the index. */
+const forEachInIndex = (index, records, work) =>
+  forEachYielding(records, record => {
+    record.row = index.rowOf(record.trackId);
+    if (record.row >= 0) {
+      work(record);
     }
-    state.lastAt = at;
-    state.arrival = Math.max(state.arrival, arrival);
   });
 
-/** Trains a new model on the user's whole event log. */
+const train = (state, events) =>
+  forEachInIndex(state.index, events, ({ row, kind, at, teaches, age = 0 }) => {
+    state.model.learn({ row, kind, at, teaches }, age <= INTENT.eventsReplayed);
+    state.lastAt = Math.max(state.lastAt, at);
+  });
+
+/** Trains a new model on the user's totals and latest events, so the cost is bounded however long the log is. */
 async function retrain(db, userId, index) {
   const model = createTasteModel(index);
-  const state = { model, index, version: index.version, arrival: 0, lastAt: 0 };
-  const recentFrom = await findTimeOfLatest(db, userId, INTENT.eventsReplayed);
-  await forEachEventPage(db, userId, page => train(state, page, recentFrom));
+  const { version } = index;
+  const state = { model, index, version, lastAt: 0, lateAllowed: 0 };
+  state.arrival = await readHistory(db, userId, TRAINING.eventsReplayed, {
+    onTotals(totals) {
+      state.lateAllowed += totals.length / TRAINING.tracksPerLateEvent;
+      return forEachInIndex(index, totals, model.learnTotals);
+    },
+    onEvents: events => train(state, events),
+  });
   return state;
 }
+
+const isOverruled = ({ kind, isLiked }) =>
+  kind === (isLiked ? 'unlike' : 'like');
 
 async function catchUp(db, userId, index, state) {
   if (state?.index !== index || state.version !== index.version) {
@@ -36,11 +48,14 @@ async function catchUp(db, userId, index, state) {
   }
   const page = { after: state.arrival, most: INTENT.eventsReplayed };
   const events = await findEventsAfter(db, userId, page);
-  // A model learns in order of time, so it cannot take in a late event.
-  if (events.length === page.most || events[0]?.at < state.lastAt) {
+  // A model learns in order of time. The more it knows, the less a few events out of order matter.
+  const late = events.filter(({ at }) => at < state.lastAt);
+  if (events.length === page.most || late.length > state.lateAllowed) {
     return retrain(db, userId, index);
   }
-  await train(state, events);
+  await train(state, difference(events, late.filter(isOverruled)));
+  state.lateAllowed -= late.length;
+  state.arrival = maxBy(events, 'arrival')?.arrival ?? state.arrival;
   return state;
 }
 

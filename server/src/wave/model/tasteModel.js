@@ -7,8 +7,8 @@ import { createIntent } from './intent.js';
 import { createSession } from './session.js';
 
 /**
- * All that the wave knows of one listener. It learns from events
- * `{ row, kind, at, teaches }` in the order they happened, and nothing else.
+ * All that the wave knows of one listener. It learns from each track's totals of
+ * long ago, then from events `{ row, kind, at, teaches }` in the order they happened.
  */
 export function createTasteModel(index) {
   const history = createHistory(index);
@@ -29,7 +29,7 @@ export function createTasteModel(index) {
         intent.startSession();
       }
     }
-    lastEventAt = at;
+    lastEventAt = Math.max(lastEventAt, at);
     const affinity = affinities.total(row, at) + calibration.bias();
     const relevance =
       isRecent && index.has(row)
@@ -64,12 +64,21 @@ export function createTasteModel(index) {
     posteriorAt: now => (isInSession(now) ? intent.posterior : intent.prior)(),
     sessionAt: now => (isInSession(now) ? session : createSession()),
 
+    /** Takes what `history.notePlays` and `affinities.learnTotals` do. */
+    learnTotals(totals) {
+      history.notePlays(totals);
+      affinities.learnTotals(totals);
+    },
+
     /** Intent costs a hundred times the rest, so retraining marks only the last events `isRecent`. */
     learn(event, isRecent = true) {
-      const { row, kind, teaches } = event;
+      const { row, kind, at, teaches } = event;
+      const isRepeatedLike = kind === 'like' && history.likedAt.has(row);
+      // A late event from an earlier session must not steer this one.
+      const isStale = lastEventAt - at > SESSION.gapMs;
       if (kind === 'unlike') {
         intent.undoLike(row);
-      } else if (teaches && !(kind === 'like' && history.likedAt.has(row))) {
+      } else if (teaches && !isRepeatedLike && !isStale) {
         train(event, isRecent);
       }
       history.note(event);

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { POPULAR } from '../parameters.js';
 import { findFinishCounts } from './rankQueries.js';
 
-// Counting a long history takes a while, and one more play barely changes it.
+// Adding up many tracks takes a while, and one more play barely changes the result.
 const CACHE_FROM_TRACKS = 1000;
 const CACHE_MS = 10 * 60_000;
 
