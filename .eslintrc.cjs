@@ -34,8 +34,8 @@ const SERVER_BASICS = [
 const SERVER_AREAS = [
   'text',
   'startup',
-  'ffmpeg',
   'files',
+  'ffmpeg',
   'tags',
   'database',
   'http',

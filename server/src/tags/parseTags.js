@@ -1,5 +1,5 @@
 import { parseBuffer, parseFromTokenizer } from 'music-metadata';
-import { findOuterTags } from './outerTags.js';
+import { findOuterTags } from '../files/outerTags.js';
 
 // The standard parts artists at slashes, and so cuts "HI/LO" in two.
 const WHOLE_NAMES = { id3v23Separator: '' };
