@@ -1679,6 +1679,18 @@ paths:
           name: artistId
           required: false
         - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: work
+          required: false
+        - schema:
             type: boolean
           in: query
           name: liked
@@ -1775,6 +1787,18 @@ paths:
           name: artistId
           required: false
         - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: work
+          required: false
+        - schema:
             type: boolean
           in: query
           name: liked
@@ -1868,6 +1892,12 @@ paths:
           name: artistId
           required: false
         - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: label
+          required: false
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -1931,6 +1961,12 @@ paths:
             pattern: ^[1-9][0-9]{0,17}$
           in: query
           name: artistId
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: label
           required: false
         - schema:
             type: string
@@ -2616,6 +2652,7 @@ paths:
                   - artworkUrl
                   - sortName
                   - musicBrainzId
+                  - biography
                   - albums
                 properties:
                   id:
@@ -2631,6 +2668,9 @@ paths:
                     type: string
                     nullable: true
                   musicBrainzId:
+                    type: string
+                    nullable: true
+                  biography:
                     type: string
                     nullable: true
                   albums:
@@ -2691,6 +2731,39 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/artists/{id}/successors:
+    get:
+      summary: Find the artists that one was split into or renamed to
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - artists
+                properties:
+                  artists:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Artist"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/tracks/{id}/lyrics:
     get:
       summary: A track’s lyrics, with times where it has them
@@ -2736,7 +2809,7 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/search:
     get:
-      summary: Find tracks, albums and artists, best first
+      summary: Find music and playlists by any of their names, best first
       tags:
         - search
       parameters:
@@ -2765,6 +2838,11 @@ paths:
                   - tracks
                   - albums
                   - artists
+                  - composers
+                  - works
+                  - labels
+                  - genres
+                  - playlists
                   - corrected
                 properties:
                   tracks:
@@ -2779,6 +2857,78 @@ paths:
                     type: array
                     items:
                       $ref: "#/components/schemas/Artist"
+                  composers:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                      additionalProperties: false
+                  works:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                        - composer
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                        composer:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  labels:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                      additionalProperties: false
+                  genres:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                      additionalProperties: false
+                  playlists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - ownerName
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        ownerName:
+                          type: string
+                      additionalProperties: false
                   corrected:
                     type: boolean
                 additionalProperties: false

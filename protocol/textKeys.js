@@ -15,6 +15,10 @@ const LETTER_RUNS = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;
 
+// A Japanese keyboard types hiragana first.
+const KATAKANA = /[ァ-ヶヽヾ]/g;
+const asHiragana = kana => String.fromCharCode(kana.charCodeAt(0) - 0x60);
+
 const firstChars = (text, count) =>
   text.length > count ? [...text].slice(0, count).join('') : text;
 
@@ -27,7 +31,9 @@ function fold(text) {
     .normalize('NFKD')
     .replace(ACCENTS, '')
     .normalize('NFC');
-  return deburr(bare.toLowerCase()).replaceAll('ς', 'σ');
+  return deburr(bare.toLowerCase())
+    .replaceAll('ς', 'σ')
+    .replace(KATAKANA, asHiragana);
 }
 
 // Scripts without spaces become overlapping pairs, so any part of a title is a word beginning.
@@ -60,6 +66,10 @@ export function searchTerms(text) {
     : chunks.map(chunk => ({ words: [shorten(chunk)], joined: null }));
 }
 
+/** "The Beatles" also finds "Beatles". */
+export const withoutArticle = terms =>
+  terms.length > 1 && `${terms[0].words}` === 'the' ? terms.slice(1) : terms;
+
 /** The pairs that arise when the parts of a Korean or Japanese name are run together. */
 function pairsAcrossGaps(terms) {
   const words = terms.flatMap(term => term.words);
@@ -78,16 +88,26 @@ const otherSpellings = (field, terms) => [
   ...(field.includes('&') ? ['and'] : []),
 ];
 
+function spellingsOf(field) {
+  // Most names are plain words, and a scan comes here for each of them.
+  if (/^[a-z\d]+( [a-z\d]+)*$/i.test(field)) {
+    return { words: field.toLowerCase(), others: [] };
+  }
+  const terms = searchTerms(field);
+  return {
+    words: terms.flatMap(term => term.words).join(' '),
+    others: otherSpellings(field, terms),
+  };
+}
+
 /** What a row is found by. Give its own name first, then its artists, then its album. */
 export function searchText(...given) {
-  const fields = [...new Set(given)].filter(Boolean);
-  const terms = fields.map(searchTerms);
+  const fields = [...new Set(given)].filter(Boolean).map(spellingsOf);
   return [
-    ...terms.map(field => field.flatMap(term => term.words)),
-    fields.flatMap((field, at) => otherSpellings(field, terms[at])),
+    ...fields.map(({ words }) => words),
+    fields.flatMap(({ others }) => others).join(' '),
   ]
-    .filter(words => words.length > 0)
-    .map(words => words.join(' '))
+    .filter(Boolean)
     .join(FIELD_BREAK);
 }
 

@@ -101,6 +101,7 @@ export const ALBUM_DETAILS = ALBUMS.map(album => ({
 export const ARTIST_DETAILS = ARTISTS.map((artist, index) => ({
   ...artist,
   ...NOT_IN_TAGS,
+  biography: null,
   albums: [{ ...ALBUMS[index], own: true }],
 }));
 

@@ -48,6 +48,15 @@ function search({ query }) {
     tracks: matching(TRACKS),
     albums: matching(ALBUMS),
     artists: matching(ARTISTS),
+    composers: [],
+    works: [],
+    labels: [],
+    genres: matching(listOf('genres', TRACKS)),
+    playlists: matching([PLAYLIST]).map(({ id, name, ownerName }) => ({
+      id,
+      name,
+      ownerName,
+    })),
     corrected: false,
   };
 }

@@ -18,6 +18,7 @@ import { registerEventRoutes } from './listening/eventRoutes.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
 import { registerPlaylists } from './playlists/index.js';
+import { searchPlaylists } from './playlists/searchPlaylists.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
@@ -56,6 +57,7 @@ async function registerAreas(
     ffmpegPath,
     scanStatus: scanner.status,
     analysisStatus: analysis.status,
+    searchPlaylists,
   });
   const { sendStream } = registerMedia(api, {
     db,

@@ -17,7 +17,15 @@ export const extensionOf = name =>
 
 export const withoutExtension = name => name.slice(0, name.lastIndexOf('.'));
 
-/** `audio`, `image`, `lyrics` or `playlist`; undefined for any other file. */
-export const kindOfFile = name => KINDS.get(extensionOf(name));
+/** `audio`, `image`, `lyrics`, `playlist` or `biography`; undefined for any other file. */
+export const kindOfFile = name =>
+  KINDS.get(extensionOf(name)) ??
+  (/(^|\/)artist\.nfo$/i.test(name) ? 'biography' : undefined);
 
-export const MAX_BYTES = { lyrics: 128 * 1024, playlist: 4 * 1024 * 1024 };
+export const isAboutArtist = name => /^artist\.\w+$/i.test(name);
+
+export const MAX_BYTES = {
+  lyrics: 128 * 1024,
+  biography: 1024 * 1024,
+  playlist: 4 * 1024 * 1024,
+};

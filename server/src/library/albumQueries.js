@@ -21,16 +21,17 @@ export const ALBUM_ORDERS = {
   added: [numberKey(sql`newest_first(al.added_at)`), byId],
 };
 
-export const albumList = (caller, { sort, genre, artistId }) => ({
+export const albumList = (caller, { sort, genre, artistId, label }) => ({
   id: sql`al.id`,
   from: sql`albums al`,
   conditions: [
     albumIsVisible(caller),
     genre && hasTrack(caller, trackHasGenre(genre)),
     artistId && hasTrack(caller, trackCredits(artistId)),
+    label && sql`${label} = any(al.labels)`,
   ],
   keys: ALBUM_ORDERS[sort],
-  whole: !genre && !artistId,
+  whole: !genre && !artistId && !label,
 });
 
 const albumColumns = sql`

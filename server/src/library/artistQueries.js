@@ -28,8 +28,13 @@ export const artistList = (caller, { sort }) => ({
   keys: ARTIST_ORDERS[sort],
 });
 
-// The cover of their newest album, or else of one that they appear on.
+const fromOwnFolder = (caller, column) => sql`(
+  select ${column} from artist_folders
+  where artist_id = ar.id and ${column} is not null and ${inOwnFolders(caller)} order by id limit 1)`;
+
+// Their own picture, or the cover of their newest album, or else of one that they appear on.
 const portraitId = caller => sql`coalesce(
+  ${fromOwnFolder(caller, sql`artwork_id`)},
   (select al.artwork_id from albums al
     where al.artist_id = ar.id and al.artwork_id is not null and ${albumIsVisible(caller)}
     order by al.year desc nulls last, al.id limit 1),
@@ -40,8 +45,7 @@ const portraitId = caller => sql`coalesce(
 export const findArtists = (db, caller, ids) =>
   db.rows(
     sql`
-      select ar.id, ar.name, ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
-        size.tracks as "trackCount", ${artworkColumns}
+      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join artists ar using (id) ${withSize(caller)}
       left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true
@@ -49,3 +53,23 @@ export const findArtists = (db, caller, ids) =>
       order by wanted.place`,
     'artists-by-id',
   );
+
+/** What a single Artist has beyond a list's row. */
+export const findArtistDetails = (db, caller, id) =>
+  db.row(
+    sql`
+      select ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
+        ${fromOwnFolder(caller, sql`biography`)} as biography
+      from artists ar where ar.id = ${id}`,
+    'artist-details',
+  );
+
+/** The artists that this one was split into or renamed to, and theirs in turn. */
+export async function findSuccessorIds(db, id) {
+  const rows = await db.rows(sql`
+    with recursive line (id) as (
+      select ${id}::bigint
+      union select successor_id from artist_successors join line on artist_id = id)
+    select id from line where id <> ${id} order by id`);
+  return rows.map(row => row.id);
+}

@@ -10,11 +10,19 @@ import { registerSummaryRoutes } from './summaryRoutes.js';
 
 export function registerLibrary(
   api,
-  { db, log, settings, ffmpegPath, scanStatus, analysisStatus },
+  {
+    db,
+    log,
+    settings,
+    ffmpegPath,
+    scanStatus,
+    analysisStatus,
+    searchPlaylists,
+  },
 ) {
   const paging = createPaging(db);
   const vocabularies = createVocabularies({ db, log, scanStatus });
-  const search = createSearch({ db, vocabularies });
+  const search = createSearch({ db, vocabularies, searchPlaylists });
   const { sendCover, close } = createCovers({
     db,
     log,

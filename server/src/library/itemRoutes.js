@@ -1,7 +1,8 @@
-import { libraryId, object } from '../http/schemas.js';
-import { getAlbum, getArtist, getTrack } from './items.js';
+import { array, libraryId, object } from '../http/schemas.js';
+import { getAlbum, getArtist, getArtistSuccessors, getTrack } from './items.js';
 import {
   albumWithTracksSchema,
+  artistSchema,
   artistWithAlbumsSchema,
   lyricsSchema,
   trackDetailsSchema,
@@ -36,6 +37,12 @@ export function registerItemRoutes(api, { db, log, ffmpegPath }) {
     'Get an artist with their albums',
     artistWithAlbumsSchema,
     getArtist,
+  );
+  route(
+    '/artists/:id/successors',
+    'Find the artists that one was split into or renamed to',
+    object({ artists: array(artistSchema) }),
+    getArtistSuccessors,
   );
   route(
     '/tracks/:id/lyrics',

@@ -1,6 +1,10 @@
 import { orNotFound } from '../errors.js';
 import { findAlbumDetails, findAlbumsOfArtist } from './albumQueries.js';
-import { findArtists } from './artistQueries.js';
+import {
+  findArtistDetails,
+  findArtists,
+  findSuccessorIds,
+} from './artistQueries.js';
 import { findTrackDetails, findTracksOfAlbum } from './trackQueries.js';
 
 export async function getTrack(db, caller, id) {
@@ -19,6 +23,11 @@ export async function getArtist(db, caller, id) {
   const [artist] = await findArtists(db, caller, [id]);
   return {
     ...orNotFound(artist, 'Artist'),
+    ...(await findArtistDetails(db, caller, id)),
     albums: await findAlbumsOfArtist(db, caller, id),
   };
 }
+
+export const getArtistSuccessors = async (db, caller, id) => ({
+  artists: await findArtists(db, caller, await findSuccessorIds(db, id)),
+});

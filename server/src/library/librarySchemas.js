@@ -114,6 +114,7 @@ export const artistSchema = object(artistFields);
 export const artistWithAlbumsSchema = object({
   ...artistFields,
   ...namedInTags,
+  biography: nullable(string),
   albums: array(
     object({
       ...albumFields,

@@ -25,7 +25,8 @@ import {
 } from './librarySchemas.js';
 import { TRACK_ORDERS } from './trackListQueries.js';
 
-const byTags = { genre: text(1000), artistId: libraryId };
+const tag = text(1000);
+const byTags = { genre: tag, artistId: libraryId };
 
 const after = {
   type: 'string',
@@ -42,6 +43,8 @@ export const BROWSED_KINDS = [
     sorts: Object.keys(TRACK_ORDERS),
     options: {
       ...byTags,
+      composer: tag,
+      work: tag,
       liked: boolean,
       played: boolean,
       seed: between({ ...SHUFFLE_SEED, default: 0 }),
@@ -52,7 +55,7 @@ export const BROWSED_KINDS = [
     name: 'albums',
     schema: albumSchema,
     sorts: Object.keys(ALBUM_ORDERS),
-    options: byTags,
+    options: { ...byTags, label: tag },
   },
   {
     name: 'artists',

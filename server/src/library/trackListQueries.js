@@ -46,7 +46,7 @@ const joinPlays = caller =>
 
 export function trackList(
   caller,
-  { sort, seed, liked, played, genre, artistId, ids },
+  { sort, seed, liked, played, genre, artistId, composer, work, ids },
   totals,
 ) {
   const filters = [
@@ -54,6 +54,10 @@ export function trackList(
     played && sql`pt.plays > 0`,
     genre && trackHasGenre(genre),
     artistId && trackCredits(artistId),
+    // The first condition lets the planner use the index, which leaves other tracks out.
+    composer &&
+      sql`t.composers <> '{}' and t.composers @> array[${composer}::text]`,
+    work && sql`t.work = ${work}`,
     ids && sql`t.id = any(${ids})`,
   ];
   const whole = !filters.some(Boolean);

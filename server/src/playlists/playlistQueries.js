@@ -17,6 +17,12 @@ export const listPlaylists = (db, caller) =>
     sql`${visiblePlaylists(caller, sql`true`)} order by p.owner_id <> ${caller.userId}, p.updated_at desc, p.id`,
   );
 
+export const listPlaylistNames = (db, caller) =>
+  db.rows(
+    sql`select id, name, "ownerName" from (${visiblePlaylists(caller, sql`true`)}) visible order by "updatedAt" desc`,
+    'playlist-names',
+  );
+
 export const findPlaylist = (db, caller, id) =>
   db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');
 

@@ -11,14 +11,24 @@ const tagsIn = ffmetadata =>
     ([, id, value]) => ({ id, value: value.replace(/\\([^])/g, '$1') }),
   );
 
+// A layout is a word, "5.1(side)" or "3 channels".
+function channelsIn(layout) {
+  const [, main, bass = 0] = /^(\d+)(?:\.(\d))?/.exec(layout) ?? [];
+  return { mono: 1, stereo: 2, quad: 4 }[layout] ?? Number(main) + Number(bass);
+}
+
 function formatIn(log) {
-  const stream = /^ +Stream #0:.*: Audio: (\w+).*?, (\d+) Hz/m.exec(log);
+  const stream = /^ +Stream #0:.*: Audio: (\w+).*?, (\d+) Hz, (.*)/m.exec(log);
+  const [layout = '', samples = ''] = stream?.[3].split(', ') ?? [];
   const [, hours, minutes, seconds] =
     [...log.matchAll(/ time=(\d+):(\d+):([\d.]+)/g)].at(-1) ?? [];
   return {
     container: /^Input #0, (\S+), from/m.exec(log)?.[1],
     codec: stream?.[1],
     sampleRate: Number(stream?.[2]),
+    numberOfChannels: channelsIn(layout),
+    // As in "s16p" or "s32 (24 bit)".
+    bitsPerSample: Number(samples.match(/\d+/g)?.at(-1)),
     duration: hours * 3600 + minutes * 60 + Number(seconds),
   };
 }

@@ -52,12 +52,16 @@ const wholeNumber = value =>
 export function describeFormat(found) {
   const container = ourName(CONTAINERS, found.container);
   const codec = ONLY_CODEC[container] ?? ourName(CODECS, found.codec);
+  const lossless = LOSSLESS.has(codec) || /lossless/i.test(found.codec);
   return {
     container,
     codec,
-    lossless: LOSSLESS.has(codec) || /lossless/i.test(found.codec),
+    lossless,
     bitrate: wholeNumber(found.bitrate),
     sampleRate: wholeNumber(found.sampleRate),
+    // A lossy file has no depth, whatever its header says.
+    bitDepth: lossless ? wholeNumber(found.bitsPerSample) : undefined,
+    channels: wholeNumber(found.numberOfChannels),
     seconds: found.duration,
   };
 }

@@ -2,6 +2,9 @@ const GENRES_PER_TRACK = 10;
 const GENRE_MAX_CHARS = 60;
 const MEANINGLESS =
   /^(other|unknown( genre)?|none|misc|genre|default|\P{L}*)$/iu;
+// Two well-known names have a separator in them.
+const LISTED_GENRE =
+  /(?:folk, ?world,? (?:&|and) country|singer\/|[^;,|\\/；，、､／])+/gi;
 
 /** Equal for "Hip-Hop" and "hip hop", or "Drum & Bass" and "Drum'n'Bass". */
 export const genreKey = genre =>
@@ -19,8 +22,8 @@ const capitalised = genre =>
 /** The separate, meaningful genres in a track's genre tags. */
 export function tidyGenres(values) {
   const genres = values
-    .flatMap(value => value.split(/[;,|\\]|(?<!singer)\//i))
-    .map(genre => capitalised(genre.trim()))
+    .flatMap(value => value.match(LISTED_GENRE) ?? [])
+    .map(genre => capitalised(genre.trim().replace(/^(&|and) /i, '')))
     .filter(
       genre => genre.length <= GENRE_MAX_CHARS && !MEANINGLESS.test(genre),
     );

@@ -13,7 +13,7 @@ const UNKNOWN = new RegExp(
   'i',
 );
 // With capitals, these are real names.
-const NO_NAME = /^no (artist|title)$/;
+const NO_NAME = /^(no (artist|title)|\[(no label|none)\])$/;
 
 export const isPlaceholder = text => UNKNOWN.test(text) || NO_NAME.test(text);
 

@@ -1,22 +1,14 @@
-import { decodeText } from '../text/decodeText.js';
-
 const TEXT_MAX_CHARS = 500;
 const HIGHEST_NUMBER = 9999;
 const REPLAY_GAIN_REFERENCE_LUFS = -18;
 const R128_REFERENCE_LUFS = -23;
-
-// Tags that declare Latin-1 often hold UTF-8 or Windows punctuation, where it has no letters.
-const repairLatin1 = text =>
-  /[\x80-\xbf]/.test(text) && !/[\u0100-\uffff]/.test(text)
-    ? decodeText(Buffer.from(text, 'latin1'), ['windows-1252', 'utf-8'])
-    : text;
 
 /** One line of composed text that PostgreSQL can store and index. */
 export function cleanText(value) {
   const text = String(value).slice(0, TEXT_MAX_CHARS);
   const composed = /^[ -~]*$/.test(text)
     ? text
-    : repairLatin1(text).toWellFormed().normalize('NFC');
+    : text.toWellFormed().normalize('NFC');
   // UTF-16 that a tagger ended with a single zero byte comes with U+FFFD for it.
   return composed.replace(/[ \u00a0\ufeff\p{Cc}]+|\ufffd$/gu, ' ').trim();
 }
@@ -55,17 +47,16 @@ export function parsePlace(text) {
   return number && { number, letter: /^\d\d?([A-H])$/.exec(text)?.[1] };
 }
 
-const YEAR = String.raw`(1\d{3}|20\d\d)`;
-const YEAR_PATTERNS = [
-  String.raw`${YEAR}`,
-  String.raw`${YEAR}(?:0\d|1[0-2])(?:[0-3]\d(?:\d{4,6})?)?`,
-  String.raw`\d{4}${YEAR}`,
-].map(pattern => new RegExp(String.raw`(?<!\d)${pattern}(?!\d)`));
+export const mbidsIn = text =>
+  text.toLowerCase().match(/(?!0{8})[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g) ??
+  [];
 
-export function parseYear(text) {
-  const date = text.normalize('NFKC');
-  const pattern = YEAR_PATTERNS.find(each => each.test(date));
-  return pattern && Number(pattern.exec(date)[1]);
+export const parseMbid = text => mbidsIn(text)[0];
+
+/** The `name` and the `role` in "Ash (double bass)". */
+export function parsePerformer(text) {
+  const [, name = text, role = ''] = /^(.+?) \((.*)\)$/.exec(text) ?? [];
+  return { name, role };
 }
 
 export const parseBpm = text => within(decimal(text), 20, 500);

@@ -1,95 +1,150 @@
+import { codePageClues } from './codePages.js';
+import { parseDate, yearOf } from './dates.js';
 import { tidyGenres } from './genres.js';
 import { lyricsInTags } from './lyricsInTags.js';
-import { isPlaceholder } from './placeholders.js';
+import { ratingAndPlays } from './ratings.js';
 import { knownTags } from './tagFields.js';
+import { createTagLookup } from './tagLookup.js';
 import {
-  cleanText,
   lufsFromR128,
   lufsFromReplayGain,
+  mbidsIn,
   parseBpm,
   parseCount,
+  parseMbid,
+  parsePerformer,
   parsePlace,
-  parseYear,
 } from './tagValues.js';
 
-function createLookup(tags) {
-  const byField = {};
-  for (const { field, rank, value = '' } of tags) {
-    // A zero byte ends a value. Another may follow, or what an earlier one left.
-    for (const piece of typeof value === 'object'
-      ? []
-      : `${value}`.split('\0')) {
-      const text = cleanText(piece);
-      if (text !== '' && !isPlaceholder(text)) {
-        (byField[field] ??= []).push({ rank, text });
-      }
-    }
-  }
+const VALUES_PER_TAG = 40;
+
+const distinct = list =>
+  list?.length > 0 ? [...new Set(list)].slice(0, VALUES_PER_TAG) : undefined;
+
+function artistFields({ all, list, first }) {
+  const [artist, albumArtist] = [all('artist'), all('albumArtist')];
   return {
-    /** The values of the most trusted tag. */
-    all: field =>
-      (byField[field] ?? [])
-        .filter(({ rank }, _, [best]) => rank === best.rank)
-        .map(({ text }) => text),
-    /** The most trusted value that `parse` makes sense of. */
-    first(field, parse = text => text) {
-      for (const { text } of byField[field] ?? []) {
-        const parsed = parse(text);
-        if (parsed !== undefined) {
-          return parsed;
-        }
-      }
-    },
+    artist: distinct(artist),
+    artists: distinct(list('artists', artist?.join())),
+    artistSort: distinct(all('artistSort')),
+    artistMbids: distinct(all('artistMbids')?.flatMap(mbidsIn)),
+    albumArtist: distinct(albumArtist),
+    albumArtists: distinct(list('albumArtists', albumArtist?.join())),
+    albumArtistSort: distinct(all('albumArtistSort')),
+    albumArtistMbids: distinct(all('albumArtistMbids')?.flatMap(mbidsIn)),
+    compilation: /^(1|true|yes)$/i.test(first('compilation')) || undefined,
   };
 }
 
-// Before ID3v2.4, a slash parts the list of artists, unless the credit has it too.
-function splitAtSlashes(list, credit) {
-  const names = [];
-  for (const piece of list.split('/')) {
-    const isJoined =
-      names.length > 0 && credit.includes(`${names.at(-1)}/${piece}`);
-    names.push(isJoined ? `${names.pop()}/${piece}` : piece.trim());
-  }
-  return names.filter(Boolean);
-}
-
-const isSlashedList = ({ field, type }) =>
-  field === 'artists' && /^ID3v2.[23]/.test(type);
-
-const unlessEmpty = list => (list.length > 0 ? [...new Set(list)] : undefined);
-
-/** What the library keeps of a file's tags. Whatever is missing or senseless is undefined. */
-export function tidyTags(native) {
-  const tags = knownTags(native);
-  const { all, first } = createLookup(tags);
+function placeFields({ first }) {
   const place = first('number', parsePlace);
-  const artists = tags.some(isSlashedList)
-    ? all('artists').flatMap(list => splitAtSlashes(list, all('artist').join()))
-    : all('artists');
   return {
-    title: first('title'),
-    artist: unlessEmpty(all('artist')),
-    artists: unlessEmpty(artists),
-    album: first('album'),
-    albumArtist: unlessEmpty(all('albumArtist')),
-    compilation: /^(1|true|yes)$/i.test(first('compilation')) || undefined,
     disc: first('disc', parseCount) ?? place?.disc,
+    discSubtitle: first('discSubtitle'),
     side: place?.side,
     letter: place?.letter,
     number:
       place?.number ??
       first('numberFromZero', text => parseCount(`${Number(text) + 1}`)),
-    year: first('date', parseYear),
-    genres: tidyGenres(all('genre')),
-    bpm: first('bpm', parseBpm),
-    trackLufs:
-      first('trackR128', lufsFromR128) ??
-      first('trackGain', lufsFromReplayGain),
-    albumLufs:
-      first('albumR128', lufsFromR128) ??
-      first('albumGain', lufsFromReplayGain),
-    mayBeCut: tags[0]?.type === 'ID3v1' || undefined,
-    hasLyrics: lyricsInTags(tags).length > 0 || undefined,
   };
+}
+
+function dateFields({ first }) {
+  const originalDate = first('originalDate', parseDate);
+  const tagged = first('date', parseDate) ?? originalDate;
+  // ID3v2.3 keeps the rest of a date in a frame of its own, as DDMM.
+  const completed =
+    tagged?.length === 4 &&
+    first('dayAndMonth', text =>
+      parseDate(`${tagged}-${text.slice(2, 4)}-${text.slice(0, 2)}`),
+    );
+  return { year: yearOf(tagged), date: completed || tagged, originalDate };
+}
+
+function releaseFields({ all, list, first }) {
+  const labels = distinct(list('labels'));
+  return {
+    album: first('album'),
+    albumSort: first('albumSort'),
+    releaseTypes: distinct(
+      all('releaseTypes')
+        ?.join()
+        .toLowerCase()
+        .match(/\p{L}+([ -]\p{L}+)*/gu),
+    ),
+    edition: first('edition'),
+    labels,
+    // One label's number may well have a slash in it.
+    catalogNumbers: distinct(
+      (labels?.length > 1 ? list : all)('catalogNumbers'),
+    ),
+    albumMbid: first('albumMbid', parseMbid),
+    releaseGroupMbid: first('releaseGroupMbid', parseMbid),
+  };
+}
+
+function workFields({ all, list, first }) {
+  const movement = first('movement');
+  const workMbid = first('workMbid', parseMbid);
+  return {
+    composers: distinct(list('composers', first('artist'))),
+    composerSorts: distinct(list('composerSorts', first('artist'))),
+    conductors: distinct(list('conductors')),
+    performers: distinct(all('performers'))?.map(parsePerformer),
+    // iTunes keeps the work in the frame where others keep any grouping.
+    work: first('work') ?? ((movement ?? workMbid) && first('grouping')),
+    workMbid,
+    movement,
+    movementNumber: first('movementNumber', parseCount),
+  };
+}
+
+const recordingFields = ({ all, list, first }) => ({
+  title: first('title'),
+  titleSort: first('titleSort'),
+  genres: tidyGenres(all('genre') ?? []),
+  moods: distinct(list('moods')),
+  comment: first('comment'),
+  recordingMbid: first('recordingMbid', parseMbid),
+  releaseTrackMbid: first('releaseTrackMbid', parseMbid),
+  bpm: first('bpm', parseBpm),
+  trackLufs:
+    first('trackR128', lufsFromR128) ?? first('trackGain', lufsFromReplayGain),
+  albumLufs:
+    first('albumR128', lufsFromR128) ?? first('albumGain', lufsFromReplayGain),
+});
+
+// Most files have few of the fields, and each one is copied between threads.
+function mergeDefined(groups) {
+  const merged = {};
+  for (const group of groups) {
+    for (const field in group) {
+      if (group[field] !== undefined) {
+        merged[field] = group[field];
+      }
+    }
+  }
+  return merged;
+}
+
+/** What the library keeps of a file's tags. Whatever is missing or senseless is left out. */
+export function tidyTags(native, codePage) {
+  const tags = knownTags(native);
+  const lookup = createTagLookup(tags, codePage);
+  const mayBeCut = tags[0]?.type === 'ID3v1' || undefined;
+  const album = tags.find(({ field }) => field === 'album')?.value;
+  return mergeDefined([
+    recordingFields(lookup),
+    artistFields(lookup),
+    placeFields(lookup),
+    dateFields(lookup),
+    releaseFields(lookup),
+    workFields(lookup),
+    ratingAndPlays(tags, lookup),
+    {
+      mayBeCut,
+      hasLyrics: lyricsInTags(tags).length > 0 || undefined,
+      codePageClues: codePageClues(lookup.eightBitTexts, { album, mayBeCut }),
+    },
+  ]);
 }

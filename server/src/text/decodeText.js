@@ -9,11 +9,12 @@ const ENCODINGS_IN_USE = `
   windows-1253 windows-1254 windows-1255 windows-1256 windows-1257 iso-8859-2
   koi8-r cp874 gb18030 big5 cp932 euc-jp cp949`.match(/\S+/g);
 
-/** Text that a person saved in one of these encodings. Bytes that look binary count as the first. */
-export const decodeText = (bytes, detectEncodings = ENCODINGS_IN_USE) =>
+/** The likeliest of these encodings. Bytes that look binary count as the first. */
+export const detectEncoding = (bytes, detectEncodings = ENCODINGS_IN_USE) =>
+  require('jschardet').detect(bytes, { detectEncodings }).encoding ??
+  detectEncodings[0];
+
+/** Text as a person saved it. */
+export const decodeText = (bytes, encoding = detectEncoding(bytes)) =>
   // From version 1.0, iconv-lite ignores the byte-order mark of UTF-16.
-  require('iconv-lite').decode(
-    bytes,
-    require('jschardet').detect(bytes, { detectEncodings }).encoding ??
-      detectEncodings[0],
-  );
+  require('iconv-lite').decode(bytes, encoding);

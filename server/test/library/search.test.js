@@ -146,7 +146,17 @@ test('guesses nothing while something matches, or past one slip', async () => {
   ]) {
     assert.deepEqual(
       await search(query),
-      { tracks: [], albums: [], artists: [], corrected: false },
+      {
+        tracks: [],
+        albums: [],
+        artists: [],
+        composers: [],
+        works: [],
+        labels: [],
+        genres: [],
+        playlists: [],
+        corrected: false,
+      },
       query,
     );
   }

@@ -1,6 +1,7 @@
 import { describe } from 'node:test';
 import { setUpLibrary } from './scannedLibrary.js';
 import { describeAlbums } from './suites/albums.js';
+import { describeArtists } from './suites/artists.js';
 import { describeAwkwardLibraries } from './suites/awkwardLibraries.js';
 import { describeDiscFolders } from './suites/discFolders.js';
 import { describeKeepingHistory } from './suites/keepingHistory.js';
@@ -13,6 +14,7 @@ describe('scanned libraries', () => {
   const library = setUpLibrary();
   describeAwkwardLibraries(library);
   describeAlbums(library);
+  describeArtists(library);
   describeDiscFolders(library);
   describeNaming(library);
   describeSideFiles(library);

@@ -56,6 +56,36 @@ const SPELLINGS = [
       12: undefined,
     },
   ],
+  [
+    'DATE',
+    'date',
+    {
+      '1966-3-7': '1966-03-07',
+      '1966-11-20T08:00:00Z': '1966-11-20',
+      1966.11: '1966-11',
+      '20/11/1966': '1966-11-20',
+      '11/20/1966': '1966-11-20',
+      19661120: '1966-11-20',
+      'March 7, 1966': '1966-03-07',
+      '7 Mar 1966': '1966-03-07',
+      '1966年3月7日': '1966-03-07',
+      '1966-00-00': '1966',
+      '1966-02-31': '1966-02',
+      '1966-67': '1966',
+    },
+  ],
+  [
+    'RATING',
+    'rating',
+    { 4: 80, 80: 80, 3.5: 70, 1: 20, 0: undefined, 999: undefined },
+  ],
+  ['FMPS_RATING', 'rating', { 0.7: 70, 1: 100, '-1': undefined }],
+  ['RATING:someone@example.com', 'rating', { 0.2: 20 }],
+  [
+    'WM/SharedUserRating',
+    'rating',
+    { 1: 20, 19: 20, 25: 40, 59: 60, 75: 80, 99: 100 },
+  ],
   ['ALBUMARTIST', 'albumArtist', { 'Ash\0Elm': ['Ash', 'Elm'] }],
   ['WM/Track', 'number', { 0: 1, 11: 12 }],
   ['DISCNUMBER', 'disc', { CD2: 2, 'Disc 1': 1, '02/03': 2 }],
@@ -70,7 +100,6 @@ const SPELLINGS = [
     'TITLE',
     'title',
     {
-      'CafÃ©': 'Café',
       'Don\x92t': 'Don’t',
       Été: 'Été',
       'Odd byte\ufffd': 'Odd byte',
@@ -90,6 +119,9 @@ const SPELLINGS = [
     {
       'rock; Pop/ROCK': ['Rock', 'Pop'],
       'Singer/Songwriter': ['Singer/Songwriter'],
+      'Rock, Folk, World, & Country': ['Rock', 'Folk, World, & Country'],
+      'Jazz, Funk, and Soul': ['Jazz', 'Funk', 'Soul'],
+      '民谣、摇滚，流行；爵士': ['民谣', '摇滚', '流行', '爵士'],
       'r&b': ['R&B'],
       Other: [],
       '(255)': [],
@@ -116,12 +148,15 @@ describe('tidying tags', () => {
   });
 
   it('finds the artists in a credit, and keeps band names whole', () => {
-    const names = credit => creditOf([credit]).names;
+    const names = credit => creditOf([credit]).artists.map(({ name }) => name);
     for (const credit of [
       'Ash feat. Birch',
       'Ash (Ft. Birch)',
       'Ash [featuring Birch]',
       'Ash;Birch',
+      'Ash、Birch',
+      'Ash，Birch',
+      'Ash／Birch',
       'Ash Ft. Birch',
       'Ash feat Birch',
     ]) {
@@ -133,10 +168,13 @@ describe('tidying tags', () => {
       'The Ft. Alder Symphony',
       'Ash & Ft. Alder Brass',
       '50 Ft. Fern',
+      '森の音、',
+      'アッシュ・バーチ',
       ';',
     ]) {
       assert.deepEqual(names(credit), [credit]);
     }
+    assert.deepEqual(names('白桦/青松'), ['白桦', '青松']);
     assert.deepEqual(names('Ash; Ft. Alder Brass'), ['Ash', 'Ft. Alder Brass']);
   });
 

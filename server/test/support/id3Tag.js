@@ -30,13 +30,21 @@ function encodeText(version, text) {
     : bytes([LATIN_1], Buffer.from(text, 'latin1'));
 }
 
-/** An ID3v2.3 or v2.4 block. Tags go by their Vorbis comment names; a list is several values. */
+/**
+ * An ID3v2.3 or v2.4 block. Tags go by their Vorbis comment or frame names.
+ * A list is several values, and a Buffer the whole body of a frame.
+ */
 export function id3Tag(tags, { version = 4, cover } = {}) {
   const size = version === 4 ? syncsafe : bigEndian;
   const frame = (id, body) => bytes(id, size(body.length), [0, 0], body);
   const frames = Object.entries(tags).map(([name, value]) => {
     const text = [value].flat().join('\0');
-    const id = name === 'DATE' && version === 3 ? 'TYER' : FRAMES[name];
+    const [ownId] = /^(T|MV|IP)\w{2,3}$/.exec(name) ?? [];
+    const id =
+      ownId ?? (name === 'DATE' && version === 3 ? 'TYER' : FRAMES[name]);
+    if (Buffer.isBuffer(value)) {
+      return frame(name, value);
+    }
     if (name === 'LYRICS') {
       return frame('USLT', bytes([UTF_8], 'eng\0', text));
     }

@@ -53,7 +53,7 @@ export async function writeInto(directory, storedPath, content) {
 /**
  * Writes each track as a tagged WAV tone. Only `path` is needed. The rest:
  * the fields of TAG_NAMES, `tags` (any others, by name), `cover` (a picture's
- * bytes), `seconds`, `sampleRate` and `frequency` (else a pitch of its own).
+ * bytes), `id3Version`, `seconds`, `sampleRate` and `frequency` (else a pitch of its own).
  */
 export async function writeMusic(directory, tracks) {
   for (const track of tracks) {
@@ -61,7 +61,13 @@ export async function writeMusic(directory, tracks) {
     const wave = bytes(
       'WAVE',
       ...toneChunks({ frequency, ...track }),
-      chunk('id3 ', id3Tag(tagsOf(track), { cover: track.cover })),
+      chunk(
+        'id3 ',
+        id3Tag(tagsOf(track), {
+          cover: track.cover,
+          version: track.id3Version,
+        }),
+      ),
     );
     await writeInto(directory, track.path, chunk('RIFF', wave));
   }

@@ -1,4 +1,4 @@
-import { sortKey } from '../../../../protocol/textKeys.js';
+import { sortKey, withoutArticle } from '../../../../protocol/textKeys.js';
 import { findAlbums } from '../albumQueries.js';
 import { findArtists } from '../artistQueries.js';
 import { findTracks } from '../trackQueries.js';
@@ -6,13 +6,16 @@ import { findMatches } from './searchQueries.js';
 import { fuzzyQuery, mayHoldTypo } from './typos.js';
 import { queryTerms, wordQuery } from './wordQuery.js';
 
-const NOTHING = { tracks: [], albums: [], artists: [] };
+const NOTHING = { tracks: [], albums: [], artists: [], tags: [] };
 
 const isEmpty = found => Object.values(found).every(ids => ids.length === 0);
 
-export function createSearch({ db, vocabularies }) {
+export function createSearch({ db, vocabularies, searchPlaylists }) {
   async function findDespiteTypo(caller, terms, limit) {
-    const words = fuzzyQuery(terms, await vocabularies.wordsFor(caller));
+    const words = fuzzyQuery(
+      withoutArticle(terms),
+      await vocabularies.wordsFor(caller),
+    );
     return words
       ? findMatches(db, caller, { words, start: null, limit })
       : NOTHING;
@@ -20,15 +23,17 @@ export function createSearch({ db, vocabularies }) {
 
   return async function search(caller, { q: query, limit }) {
     const terms = queryTerms(query);
-    const exact =
+    const [exact, playlists] = await Promise.all([
       terms.length > 0
-        ? await findMatches(db, caller, {
+        ? findMatches(db, caller, {
             words: wordQuery(terms),
             start: sortKey(query),
             limit,
           })
-        : NOTHING;
-    const isFuzzy = isEmpty(exact) && mayHoldTypo(terms);
+        : NOTHING,
+      searchPlaylists(db, caller, { query, limit }),
+    ]);
+    const isFuzzy = isEmpty({ ...exact, playlists }) && mayHoldTypo(terms);
     const found = isFuzzy ? await findDespiteTypo(caller, terms, limit) : exact;
     const load = (find, ids) => (ids.length > 0 ? find(db, caller, ids) : []);
     const [tracks, albums, artists] = await Promise.all([
@@ -36,6 +41,17 @@ export function createSearch({ db, vocabularies }) {
       load(findAlbums, found.albums),
       load(findArtists, found.artists),
     ]);
-    return { tracks, albums, artists, corrected: isFuzzy && !isEmpty(found) };
+    const tags = kind => found.tags.filter(tag => tag.kind === kind);
+    return {
+      tracks,
+      albums,
+      artists,
+      composers: tags('composers'),
+      works: tags('works'),
+      labels: tags('labels'),
+      genres: tags('genres'),
+      playlists,
+      corrected: isFuzzy && !isEmpty(found),
+    };
   };
 }

@@ -2,44 +2,67 @@ import sql, { raw } from 'sql-template-tag';
 import { FIELD_BREAK } from '../../../../protocol/textKeys.js';
 import { albumIsVisible } from '../albumQueries.js';
 import { artistIsVisible } from '../artistQueries.js';
+import { inOwnFolders } from '../totalsQueries.js';
 import { trackIsVisible } from '../visibilityQueries.js';
 
 // Bounds the work for a query that matches much of a huge library.
 const MAX_RANKED_ROWS = sql`5000`;
 
+const allWords = sql`search_words(search_text)`;
+const nameWords = sql`search_words(split_part(search_text, ${FIELD_BREAK}, 1))`;
+// Behind a subquery the words cannot sway the planner, which then plans only once.
+const tsquery = query => sql`(select ${query}::tsquery)`;
+
 /**
- * Names that begin with the query come first, straight from the sort index.
- * Only if they leave room are the other matches found and ranked.
+ * Names and sort names that begin with the query come first, straight from the sort
+ * indexes. Only if they leave room are the other matches found and ranked.
  */
 function bestIds({ table, sortColumn, isVisible }, { words, start, limit }) {
-  const name = raw(sortColumn);
-  const allWords = sql`search_words(search_text)`;
-  const nameWords = sql`search_words(split_part(search_text, ${FIELD_BREAK}, 1))`;
-  // Behind a subquery the words cannot sway the planner, which then plans only once.
-  const [must, wholly, partly] = [words.must, words.wholly, words.partly].map(
-    query => sql`(select ${query}::tsquery)`,
-  );
-  const rows = sql`select id, search_text, ${name} from ${raw(table)} where ${isVisible}`;
+  const [must, typed, wholly, partly] = [
+    words.must,
+    words.typed,
+    words.wholly,
+    words.partly,
+  ].map(tsquery);
+  const rows = column =>
+    sql`select id, search_text, ${raw(column)} as key from ${raw(table)} where ${isVisible}`;
   const most = sql`(select ${limit}::integer)`;
+  const following = column =>
+    sql`(${rows(column)} and ${raw(column)} >= (select ${start}::text) order by key, id limit ${most})`;
   return sql`array(
     with beginning as (
-      select id from (${rows} and ${name} >= (select ${start}::text) order by ${name}, id limit ${most}) following
-      where starts_with(${name}, ${start}) and ${allWords} @@ ${must})
+      select id, min(key) as key from (${following(sortColumn)} union all ${following('plain_sort')}) following
+      where starts_with(key, ${start}) and ${allWords} @@ case when key = ${start} then ${must} else ${typed} end
+      group by id order by key, id)
     select id from beginning
     union all
-    (select id from (${rows} and ${allWords} @@ ${must} limit ${MAX_RANKED_ROWS}) found
+    (select id from (${rows(sortColumn)} and ${allWords} @@ ${must} limit ${MAX_RANKED_ROWS}) found,
+        -- The offset has the name's words worked out only once.
+        lateral (select ${nameWords} as name offset 0) words
       where id not in (select id from beginning)
       order by
-        case when ${nameWords} @@ ${wholly} then 0 when ${nameWords} @@ ${must} then 1
+        case when name @@ ${wholly} then 0 when name @@ ${typed} then 1
           when ${allWords} @@ ${wholly} then 2 else 3 end,
-        ${nameWords} @@ ${partly} desc, length(${name}), id
+        name @@ ${partly} desc, length(key), id
       limit ${most})
     limit ${most})`;
 }
 
+const bestTags = (caller, { words, limit }) => sql`(
+  select coalesce(json_agg(ranked order by place), '[]') from (
+    select kind, name, composer, sum(tracks) as "trackCount", row_number() over (
+      partition by kind order by bool_or(${nameWords} @@ ${tsquery(words.wholly)}) desc, sum(tracks) desc, name
+    ) as place
+    from (
+      select * from tag_totals where ${inOwnFolders(caller)} and ${allWords} @@ ${tsquery(words.must)}
+      limit ${MAX_RANKED_ROWS}
+    ) found
+    group by kind, name, composer
+  ) ranked where place <= ${limit})`;
+
 /**
- * The ids of the best `tracks`, `albums` and `artists`. `words` is a word query,
- * and `start` a sort key that the best names begin with, or null.
+ * The ids of the best `tracks`, `albums` and `artists`, and the best `tags` of each kind.
+ * `words` is a word query, and `start` a sort key that the best names begin with, or null.
  */
 export function findMatches(db, caller, wanted) {
   const best = (table, sortColumn, isVisible) =>
@@ -48,7 +71,8 @@ export function findMatches(db, caller, wanted) {
     sql`
     select ${best('tracks t', 'sort_title', trackIsVisible)} as tracks,
       ${best('albums al', 'sort_title', albumIsVisible)} as albums,
-      ${best('artists ar', 'sort_name', artistIsVisible)} as artists`,
+      ${best('artists ar', 'sort_name', artistIsVisible)} as artists,
+      ${bestTags(caller, wanted)} as tags`,
     'search-matches',
   );
 }

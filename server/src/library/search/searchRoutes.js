@@ -2,13 +2,28 @@ import {
   SEARCH_MAX_CHARS,
   SEARCH_RESULTS,
 } from '../../../../protocol/browsing.js';
-import { array, between, boolean, object, text } from '../../http/schemas.js';
-import { albumSchema, artistSchema, trackSchema } from '../librarySchemas.js';
+import {
+  array,
+  between,
+  boolean,
+  nullable,
+  object,
+  string,
+  text,
+} from '../../http/schemas.js';
+import {
+  albumSchema,
+  artistSchema,
+  genreSchema,
+  trackSchema,
+} from '../librarySchemas.js';
+
+const counted = genreSchema.properties;
 
 export function registerSearchRoutes(api, { search }) {
   api.get('/search', {
     schema: {
-      summary: 'Find tracks, albums and artists, best first',
+      summary: 'Find music and playlists by any of their names, best first',
       querystring: object(
         { q: text(SEARCH_MAX_CHARS) },
         { limit: between({ min: 1, ...SEARCH_RESULTS }) },
@@ -18,6 +33,13 @@ export function registerSearchRoutes(api, { search }) {
           tracks: array(trackSchema),
           albums: array(albumSchema),
           artists: array(artistSchema),
+          composers: array(object(counted)),
+          works: array(object({ ...counted, composer: nullable(string) })),
+          labels: array(object(counted)),
+          genres: array(genreSchema),
+          playlists: array(
+            object({ id: string, name: string, ownerName: string }),
+          ),
           corrected: boolean,
         }),
       },

@@ -18,13 +18,25 @@ function oneSlipFrom(word) {
     .join('|');
 }
 
+const numbersIn = words =>
+  words
+    .join(' ')
+    .match(/\p{N}+/gu)
+    ?.join();
+
+// Whoever types 1975 does not mean 1972.
+const keepsNumbers = (typed, mended) =>
+  [undefined, numbersIn(mended)].includes(numbersIn(typed));
+
 /** The words that may have been meant: whole ones, then the shortest that only begin so. */
 function respell(word, vocabulary) {
   if (word.length < MIN_WORD_CHARS) {
     return { whole: [], all: [] };
   }
   const slip = oneSlipFrom(word);
-  const found = vocabulary.match(new RegExp(`^(?:${slip}).*`, 'gmu')) ?? [];
+  const found = (
+    vocabulary.match(new RegExp(`^(?:${slip}).*`, 'gmu')) ?? []
+  ).filter(one => keepsNumbers([word], [one]));
   const wholeSlip = new RegExp(`^(?:${slip})$`, 'u');
   const whole = found.filter(one => wholeSlip.test(one));
   const shortestFirst = found.sort((a, b) => a.length - b.length);
@@ -53,14 +65,18 @@ function mendings(terms, at, vocabulary) {
     must: anyOf(all.map(wholeWord)),
     wholly: anyOf([word, ...whole].map(wholeWord)),
   };
-  const withNext = terms[at + 1] && word + spelling(terms[at + 1]);
+  const pair = terms.slice(at, at + 2).map(spelling);
+  const withNext = pair.length > 1 && pair.join('');
   const parted = Array.from(word, (_, cut) => [
     word.slice(0, cut),
     word.slice(cut),
-  ]).filter(halves => halves.every(isWord));
+  ]).filter(halves => keepsNumbers([word], halves) && halves.every(isWord));
   return [
     respelled,
-    withNext && isWord(withNext) && asWords(2, [withNext]),
+    withNext &&
+      keepsNumbers(pair, [withNext]) &&
+      isWord(withNext) &&
+      asWords(2, [withNext]),
     ...parted.map(halves => asWords(1, halves)),
   ].filter(Boolean);
 }
@@ -88,8 +104,10 @@ export function fuzzyQuery(terms, vocabulary) {
     return ways.map(way => typed.toSpliced(way.at, way.span, way[part]));
   };
   const starts = mended('must', wordStart);
+  const must = anyOf(starts.map(allOf));
   return {
-    must: anyOf(starts.map(allOf)),
+    must,
+    typed: must,
     wholly: anyOf(mended('wholly', wholeWord).map(allOf)),
     partly: anyOf([...new Set(starts.flat())]),
   };

@@ -1,4 +1,4 @@
-import { searchTerms } from '../../../../protocol/textKeys.js';
+import { searchTerms, withoutArticle } from '../../../../protocol/textKeys.js';
 
 // More words cannot narrow a result much further, and each costs an index look-up.
 const MAX_TERMS = 12;
@@ -17,11 +17,12 @@ export function matchTerm({ words, joined }, match) {
   return joined ? anyOf([apart, match(joined)]) : apart;
 }
 
-/** What a row `must` match to be found, and what ranks it: matching `wholly`, or its name `partly`. */
+/** What a row `must` match to be found, and what ranks it: matching all that was `typed`, `wholly`, or its name `partly`. */
 export function wordQuery(terms) {
   const starts = terms.map(term => matchTerm(term, wordStart));
   return {
-    must: allOf(starts),
+    must: allOf(starts.slice(-withoutArticle(terms).length)),
+    typed: allOf(starts),
     wholly: allOf(terms.map(term => matchTerm(term, wholeWord))),
     partly: anyOf(starts),
   };

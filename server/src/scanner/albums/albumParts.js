@@ -3,7 +3,12 @@ import { groupBy } from '../../groupBy.js';
 import { countEach, nameKey, usual } from '../names.js';
 import { parentOf } from '../storedPaths.js';
 import { chooseCover } from './chooseCover.js';
-import { UNKNOWN_ARTIST, VARIOUS_ARTISTS, wholeCredit } from './credits.js';
+import {
+  soloCredit,
+  UNKNOWN_ARTIST,
+  VARIOUS_ARTISTS,
+  wholeCredit,
+} from './credits.js';
 import { describeTracks } from './describeTracks.js';
 import { formOneRun, haveOwnSlots } from './playOrder.js';
 
@@ -58,9 +63,14 @@ function byRelease(tracks) {
     : [tracks];
 }
 
+// Some tracks may list a credit's artists, or have their ids, and others not.
+const detailOf = ({ artists }) => artists.length + (artists[0].mbid ? 0.5 : 0);
+
 function usualCredit(credits) {
   const text = usual(credits.map(credit => credit?.text));
-  return credits.find(credit => credit?.text === text);
+  return credits
+    .filter(credit => credit?.text === text)
+    .sort((one, other) => detailOf(other) - detailOf(one))[0];
 }
 
 function albumArtistOf(tracks) {
@@ -83,9 +93,9 @@ function albumArtistOf(tracks) {
   const isTheirs = tracks.some(({ compilation }) => compilation)
     ? lead.length === credits.length && lead.length > 1
     : lead.length > credits.length / 2;
-  return wholeCredit(
-    isTheirs ? usual(alone.map(({ names }) => names[0])) : VARIOUS_ARTISTS,
-  );
+  return isTheirs
+    ? usualCredit(alone.map(({ artists }) => soloCredit(artists[0])))
+    : wholeCredit(VARIOUS_ARTISTS);
 }
 
 function withSettledPlaces(tracks) {

@@ -49,6 +49,12 @@ function likeliest(pictures, { title, fillsFolder }) {
     : namesake;
 }
 
+export const pictureFile = (directory, { name, stamp }) => ({
+  path: childPath(directory.path, name),
+  embedded: false,
+  revision: crc32(name + stamp).toString(36),
+});
+
 /**
  * An album's `{ path, embedded, revision }`: a picture with a usual name, the
  * one inside a track, or the likeliest other. "cover.jpg" in a folder of
@@ -63,11 +69,5 @@ export function chooseCover(directory, album) {
     return { path: holder.path, embedded: true, revision };
   }
   const file = (named || likeliest(pictures, album))?.file;
-  return (
-    file && {
-      path: childPath(directory.path, file.name),
-      embedded: false,
-      revision: crc32(file.name + file.stamp).toString(36),
-    }
-  );
+  return file && pictureFile(directory, file);
 }

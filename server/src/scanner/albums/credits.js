@@ -1,16 +1,31 @@
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import { nameKey } from '../names.js';
 
 const ARTISTS_PER_CREDIT = 20;
 const CREDIT_MAX_CHARS = 500;
 // "Ft." is a fort after an article or a linking word, and feet after a round number.
 const FORT_OR_FEET = String.raw`(?<=(?:^| )(?:the|of|at|and|with|[&+]|\d+0)|,) ft\.`;
-// Slashes, commas and ampersands are parts of too many real names to split at.
+// Chinese, Japanese and Korean list names with these marks, and hardly spell one with them.
+const EAST_ASIAN_NAME = String.raw`[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]{2}`;
+const LISTING_MARK = `[、､，／](?=.)|(?<=${EAST_ASIAN_NAME}) ?[,/] ?(?=${EAST_ASIAN_NAME})`;
+// Elsewhere slashes, commas and ampersands are parts of too many real names to split at.
 const SEPARATOR = new RegExp(
-  String.raw`[;；] ?|\\\\|(?!${FORT_OR_FEET}) [([]?(?:feat\.|ft\.|featuring )| [([](?:feat|ft) `,
+  String.raw`[;；؛] ?|${LISTING_MARK}|\\\\|(?!${FORT_OR_FEET}) [([]?(?:feat\.|ft\.|featuring )| [([](?:feat|ft) `,
   'i',
 );
 // With a capital and no full stop, the word may well be part of a name.
 const BARE_FEATURING = / (?:feat|ft) /;
+// These part a credit only into as many names as it has MusicBrainz ids.
+const JOINERS = [
+  /, | ?\/ ?/,
+  / (?:with|meets|vs\.?|[x×+]) /i,
+  /,? (?:[&+x×]|and|with|meets|vs\.?|und|et|y|e|и) |, | ?[/＆×・] ?/i,
+];
+// MusicBrainz's "Various Artists" and "[unknown]" stand for anyone.
+const NOBODY = [
+  '89ad4ac3-39f7-470e-963a-56509c546377',
+  '125ec42a-7229-4250-afc5-e057484327fe',
+];
 
 export const VARIOUS_ARTISTS = 'Various Artists';
 export const UNKNOWN_ARTIST = 'Unknown Artist';
@@ -24,27 +39,100 @@ function splitCredit(credit) {
     : names.map(name => name.replace(/^([^([]*)[)\]]$/, '$1').trim());
 }
 
+function namesIn(values, { listed, mbids }) {
+  if (listed && listed.length === mbids.length) {
+    return listed;
+  }
+  const names = (listed ?? values).flatMap(splitCredit).filter(Boolean);
+  const oneForEachId =
+    names.length < mbids.length &&
+    JOINERS.map(joiner =>
+      names.flatMap(name => name.split(joiner)).filter(Boolean),
+    ).find(parted => parted.length === mbids.length);
+  return oneForEachId || names;
+}
+
+// "Ash, Ada & Elm, Eli" is joined by the same words as "Ada Ash & Eli Elm".
+function sortTagsOf(names, text, sorts) {
+  if (sorts.length === 0 || sorts.length === names.length) {
+    return sorts;
+  }
+  const anyOf = texts => new RegExp(texts.map(escapeRegExp).join('|'));
+  const joiners = text.split(anyOf(names)).filter(Boolean);
+  const parted = sorts[0].split(anyOf(joiners));
+  return joiners.length > 0 && parted.length === names.length ? parted : [];
+}
+
 /**
- * The `text` to show for an artist tag's values, the `names` of the artists in
- * it, and the `key` of the first. `listed` is a tag that names them one by one.
+ * The `text` to show for an artist tag's values, its `sortTag`, its `artists` as
+ * `{ name, mbid, sortTag }`, and the `key` of the first. `listed` names them one by one.
  */
-export function creditOf(values, listed = values) {
+export function creditOf(values, { listed, mbids = [], sorts = [] } = {}) {
   const text = values.join(', ').slice(0, CREDIT_MAX_CHARS).toWellFormed();
-  const names = listed.flatMap(splitCredit).filter(Boolean);
   if (/^(various( artists?)?|v[./]?a\.?)$/i.test(text)) {
     return wholeCredit(VARIOUS_ARTISTS);
   }
-  return names.length > 0
-    ? {
-        text,
-        names: names.slice(0, ARTISTS_PER_CREDIT),
-        key: nameKey(names[0]),
-      }
-    : wholeCredit(text);
+  const names = namesIn(values, { listed, mbids });
+  if (names.length === 0) {
+    return wholeCredit(text);
+  }
+  const ids = names.length === mbids.length ? mbids : [];
+  const sortTags = sortTagsOf(names, text, sorts);
+  const artists = names.slice(0, ARTISTS_PER_CREDIT).map((name, at) => ({
+    name,
+    mbid: NOBODY.includes(ids[at]) ? undefined : ids[at],
+    sortTag: sortTags[at],
+  }));
+  return { text, sortTag: sorts[0], artists, key: nameKey(names[0]) };
 }
 
-export const wholeCredit = name => ({
-  text: name,
-  names: [name],
-  key: nameKey(name),
+export const soloCredit = artist => ({
+  text: artist.name,
+  sortTag: artist.sortTag,
+  artists: [artist],
+  key: nameKey(artist.name),
 });
+
+export const wholeCredit = name => soloCredit({ name });
+
+export function trackCreditIn(tags) {
+  const values = tags.artist ?? tags.artists;
+  // What the tags say of the album's credit holds for the same words on a track.
+  const album = `${values}` === `${tags.albumArtist}` ? tags : {};
+  return (
+    values &&
+    creditOf(values, {
+      listed: tags.artists ?? album.albumArtists,
+      mbids: tags.artistMbids ?? album.albumArtistMbids,
+      sorts: tags.artistSort,
+    })
+  );
+}
+
+// Picard lists only a track's artists by name. The album's are among them, by id or by the same credit.
+function listedAmongTrackArtists(tags) {
+  const { artists, artistMbids, albumArtistMbids } = tags;
+  if (albumArtistMbids && artists?.length === artistMbids?.length) {
+    const names = albumArtistMbids.map(
+      id => artists?.[artistMbids.indexOf(id)],
+    );
+    return names.length > 1 && names.every(Boolean) ? names : undefined;
+  }
+  return `${tags.albumArtist}` === `${tags.artist}` ? artists : undefined;
+}
+
+export function albumCreditIn(tags) {
+  const values = tags.albumArtist ?? tags.albumArtists;
+  if (!values) {
+    return undefined;
+  }
+  const credit = creditOf(values, {
+    listed: tags.albumArtists ?? listedAmongTrackArtists(tags),
+    mbids: tags.albumArtistMbids,
+    sorts: tags.albumArtistSort,
+  });
+  // Tracks with one credit are on one album, whichever of them list its artists.
+  return credit.artists[0].name === credit.text
+    ? credit
+    : { ...credit, key: creditOf(values).key };
+}

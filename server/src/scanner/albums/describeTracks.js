@@ -5,7 +5,7 @@ import { isCountingTitle } from '../../tags/placeholders.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
 import { splitDisc } from '../walk/discNames.js';
 import { albumHomes } from './albumHomes.js';
-import { creditOf } from './credits.js';
+import { albumCreditIn, trackCreditIn } from './credits.js';
 import { namesInFolders } from './namesInFolders.js';
 import { namesInFile, numberingOf } from './pathNames.js';
 import { withArtistsFromTitles, withWholeAlbumTitles } from './neighbours.js';
@@ -57,8 +57,7 @@ function titleOf({ title }, named) {
 function describeTrack(file, path, surroundings) {
   const { tags } = file.reading;
   const { home, folderDisc, folderNames, numbering } = surroundings;
-  const credited = tags.artist ?? tags.artists;
-  const artist = credited && creditOf(credited, tags.artists);
+  const artist = trackCreditIn(tags);
   const album = splitDisc(tags.album ?? '');
   const named = namesInFile(path, {
     numbering,
@@ -73,7 +72,7 @@ function describeTrack(file, path, surroundings) {
     folderNames,
     title: titleOf(tags, named),
     artist,
-    albumArtist: tags.albumArtist && creditOf(tags.albumArtist),
+    albumArtist: albumCreditIn(tags),
     albumTitle: album.title || tags.album,
     compilation: tags.compilation,
     year: tags.year ?? folderNames.year,

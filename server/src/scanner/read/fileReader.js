@@ -14,6 +14,12 @@ async function readPlaylist(file) {
     : { lines };
 }
 
+async function readBiography(file) {
+  const { parseArtistNfo } = await import('../artistFolders/artistNfo.js');
+  const artist = parseArtistNfo(file.bytesAt(0, file.fileInfo.size));
+  return artist ? { artist } : { problem: REASONS.badBiography };
+}
+
 // The file may be fine where the disk or ffmpeg failed, so the next scan tries again.
 function readingOfFailure(error) {
   if (error.hung || error.crashed) {
@@ -31,11 +37,11 @@ function readingOfFailure(error) {
 export function createFileReader() {
   let pictured = {};
 
-  async function readAudio(file, ffmpegPath) {
+  async function readAudio(file, options) {
     if (file.fileInfo.size === 0) {
       return { problem: REASONS.empty };
     }
-    const read = skipCovers => readAudioFile(file, { ffmpegPath, skipCovers });
+    const read = skipCovers => readAudioFile(file, { ...options, skipCovers });
     const albumOf = ({ tags }) =>
       `${tags?.album}/${tags?.albumArtist ?? tags?.artist}`;
     const directory = parentOf(file.fileInfo.path);
@@ -53,10 +59,15 @@ export function createFileReader() {
   const readers = {
     audio: readAudio,
     playlist: readPlaylist,
+    biography: readBiography,
     image: file => ({ isPicture: isPicture(file.bytesAt(0, 12)) }),
   };
 
-  return async ({ path, kind, size }, { realRoot, ffmpegPath }, heartbeat) => {
+  return async (
+    { path, kind, size, codePage },
+    { realRoot, ffmpegPath },
+    heartbeat,
+  ) => {
     const onDisk = `${realRoot}/${path}`;
     let descriptor;
     try {
@@ -66,7 +77,7 @@ export function createFileReader() {
         { size, path: onDisk },
         heartbeat,
       );
-      return await readers[kind](file, ffmpegPath);
+      return await readers[kind](file, { ffmpegPath, codePage });
     } catch (error) {
       return readingOfFailure(error);
     } finally {

@@ -15,6 +15,11 @@ const pictureRevision = pictures =>
     ? pictures.reduce((sum, { data }) => crc32(data, sum), 0).toString(36)
     : null;
 
+const bitRateKbps = ({ bitrate }, { start, end }, durationMs) =>
+  Math.round(
+    bitrate / 1000 || Math.min((8 * (end - start)) / durationMs, 2 ** 30),
+  );
+
 // music-metadata misses Matroska's album tags, and reads AIFF's own as ASCII.
 const mayHideTags = ({ container }, native) =>
   container === 'matroska' || Object.keys(native).join() === 'AIFF';
@@ -45,7 +50,10 @@ async function confirm(file, parsed, ffmpegPath) {
 }
 
 /** A file's format, length, fingerprint and tidied tags, or a `problem`. */
-export async function readAudioFile(file, { ffmpegPath, skipCovers }) {
+export async function readAudioFile(
+  file,
+  { ffmpegPath, skipCovers, codePage },
+) {
   file.setPosition(0);
   const parsed = await parseTags(
     { tokenizer: file, bytesAt: file.bytesAt.bind(file) },
@@ -66,10 +74,14 @@ export async function readAudioFile(file, { ffmpegPath, skipCovers }) {
     codec: format.codec,
     lossless: format.lossless,
     sampleRate: format.sampleRate,
+    bitDepth: format.bitDepth,
+    channels: format.channels,
+    bitRateKbps: bitRateKbps(format, span, durationMs),
     durationMs,
     fingerprint: fingerprintSound(file, span, format),
     picture: skipCovers ? undefined : pictureRevision(picturesIn(parsed)),
-    tags: tidyTags(native),
+    tags: tidyTags(native, codePage),
+    codePage,
     awaitsFfmpeg,
   };
 }

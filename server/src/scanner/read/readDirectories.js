@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import { REASONS } from '../reasons.js';
 import { childPath } from '../storedPaths.js';
+import { misreadFiles } from './misreadFiles.js';
 
 const FILES_PER_TASK = 100;
 
@@ -58,10 +59,11 @@ export async function readDirectories({
   async function readSome(some) {
     const readings = await workers.map('readFile', {
       folder,
-      items: some.map(({ path, file: { kind, size } }) => ({
+      items: some.map(({ path, codePage, file: { kind, size } }) => ({
         path,
         kind,
         size,
+        codePage,
       })),
       whenStalled,
     });
@@ -71,5 +73,7 @@ export async function readDirectories({
     );
   }
 
-  await Promise.all(chunk(unread, FILES_PER_TASK).map(readSome));
+  const read = files => Promise.all(chunk(files, FILES_PER_TASK).map(readSome));
+  await read(unread);
+  await read(directories.flatMap(misreadFiles));
 }

@@ -13,9 +13,10 @@ function copyField(value) {
   if (typeof value === 'string') {
     return value.replace(/[\\\t\n\r]/g, char => COPY_ESCAPES[char]);
   }
-  return Array.isArray(value)
-    ? copyField(arrayLiteral(value))
-    : (value ?? '\\N');
+  if (Array.isArray(value)) {
+    return value.length > 0 ? copyField(arrayLiteral(value)) : '{}';
+  }
+  return value ?? '\\N';
 }
 
 export async function insertRows(tx, table, rows) {

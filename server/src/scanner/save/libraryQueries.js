@@ -32,7 +32,7 @@ export const updateTracks = (tx, rows) =>
     sql`, former_paths = array_remove(old.former_paths || old.path, given.path)`,
   );
 
-export const findArtists = (tx, keys) =>
-  tx.rows(
-    sql`select id, name_key as key from artists where name_key = any(${keys}::text[])`,
-  );
+export const findArtists = (tx, { keys, mbids }) =>
+  tx.rows(sql`
+    select id, name, name_key as key, mbid, sort_tag as "sortTag", search_text as "searchText"
+    from artists where name_key = any(${keys}::text[]) or mbid = any(${mbids}::uuid[]) order by id`);

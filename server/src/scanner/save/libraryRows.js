@@ -1,5 +1,8 @@
 import { searchText, sortKey } from '../../../../protocol/textKeys.js';
+import { yearOf } from '../../tags/dates.js';
+import { releaseFacts } from '../albums/releaseFacts.js';
 import { audioKeyOf } from '../identity/recogniser.js';
+import { nameKey } from '../names.js';
 import { READER_VERSION } from '../readerVersion.js';
 import { childPath } from '../storedPaths.js';
 
@@ -16,34 +19,86 @@ const shownNumber = (track, index, tracks) =>
     ? index + 1 - tracks.findIndex(({ disc }) => disc === track.disc)
     : track.number;
 
-export const artistRow = ({ id, key, name }) => ({
-  id,
-  name,
-  name_key: key,
-  sort_name: sortKey(name),
-  search_text: searchText(name),
-});
+/** One field of each item, or nothing where none has it. */
+const column = (items, field) =>
+  items.some(item => item[field]) ? items.map(item => item[field] ?? '') : [];
 
-export const albumRow = (album, { artistId, nowMs }) => ({
-  id: album.id,
-  folder_id: album.tracks[0].directory.folder.id,
-  group_key: album.key,
-  title: album.title,
-  artist_id: artistId(album.artist.names[0]),
-  artist_name: album.artist.text,
-  year: album.year,
-  artwork_id: album.cover && album.id,
-  sort_title: sortKey(album.title),
-  sort_artist: sortKey(album.artist.text),
-  search_text: searchText(album.title, album.artist.text),
-  added_at: new Date(
-    album.tracks.reduce(
-      (earliest, track) => Math.min(earliest, addedMsOf(track, nowMs)),
-      Infinity,
+const wordsOfCredit = ({ text, artists }) => [
+  text,
+  ...column(artists, 'name').filter(name => !text.includes(name)),
+];
+
+// Unicode folding can swell a name beyond what PostgreSQL will index.
+export const artistKey = name => nameKey(name).slice(0, 600).toWellFormed();
+
+/** The `key` to sort by, and the `plain` one of the name itself where a sort tag overrules it. */
+function sortKeys(name, sortTag) {
+  const plain = sortKey(name);
+  const key = sortTag ? sortKey(sortTag) : plain;
+  return { key, plain: key === plain ? undefined : plain };
+}
+
+export function artistRow({ id, name, mbid, sortTag }) {
+  const { key, plain } = sortKeys(name, sortTag);
+  return {
+    id,
+    name,
+    name_key: artistKey(name),
+    mbid,
+    sort_tag: sortTag,
+    sort_name: key,
+    plain_sort: plain,
+    // A sort name is often the name in Latin letters, or its reading.
+    search_text: searchText(name, sortTag),
+  };
+}
+
+export function albumRow(album, { artistId, nowMs }) {
+  const { title, artist, tracks } = album;
+  const release = releaseFacts(album);
+  const { key, plain } = sortKeys(title, release.sortTag);
+  const artistIds = [...new Set(artist.artists.map(artistId))];
+  const addedMs = tracks.reduce(
+    (earliest, track) => Math.min(earliest, addedMsOf(track, nowMs)),
+    Infinity,
+  );
+  return {
+    id: album.id,
+    folder_id: tracks[0].directory.folder.id,
+    group_key: album.key,
+    title,
+    artist_id: artistIds[0],
+    artist_ids: artistIds,
+    artist_name: artist.text,
+    year: album.year,
+    release_date: release.date,
+    original_date: release.originalDate,
+    original_year: yearOf(release.originalDate),
+    release_type: release.type,
+    tag_release_types: release.taggedTypes,
+    edition: release.edition,
+    labels: release.labels,
+    catalog_numbers: release.catalogNumbers,
+    mbid: release.mbid,
+    release_group_mbid: release.releaseGroupMbid,
+    artwork_id: album.cover && album.id,
+    sort_tag: release.sortTag,
+    sort_title: key,
+    plain_sort: plain,
+    sort_artist: sortKey(artist.sortTag ?? artist.text),
+    search_text: searchText(
+      title,
+      ...wordsOfCredit(artist),
+      release.sortTag,
+      release.edition,
+      ...release.labels,
+      ...release.catalogNumbers,
+      ...release.composers,
     ),
-  ).toISOString(),
-  available: true,
-});
+    added_at: new Date(addedMs).toISOString(),
+    available: true,
+  };
+}
 
 export const artworkRow = ({ id, cover, tracks }) => ({
   id,
@@ -56,12 +111,24 @@ export const artworkRow = ({ id, cover, tracks }) => ({
 export function trackRow({ track, album, index }, { artistId, nowMs }) {
   const { file, artist } = track;
   const { reading } = file;
-  const credited = new Map(
-    [...artist.names, ...album.artist.names].map(name => [
-      artistId(name),
-      name,
-    ]),
-  );
+  const { tags } = reading;
+  const { key, plain } = sortKeys(track.title, tags.titleSort);
+  const credited = new Map();
+  for (const one of [...artist.artists, ...album.artist.artists]) {
+    const earlier = credited.get(artistId(one));
+    credited.set(artistId(one), {
+      name: one.name,
+      mbid: one.mbid ?? earlier?.mbid,
+      sortTag: one.sortTag ?? earlier?.sortTag,
+    });
+  }
+  const artists = [...credited.values()];
+  const {
+    composers = [],
+    conductors = [],
+    performers = [],
+    labels = [],
+  } = tags;
   return {
     id: track.id,
     folder_id: track.directory.folder.id,
@@ -74,31 +141,66 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     codec: reading.codec,
     lossless: reading.lossless,
     sample_rate: reading.sampleRate,
+    bit_rate_kbps: reading.bitRateKbps,
+    bit_depth: reading.bitDepth,
+    channels: reading.channels,
     duration_ms: reading.durationMs,
     title: track.title,
-    artist_id: artistId(artist.names[0]),
+    artist_id: artistId(artist.artists[0]),
     artist_name: artist.text,
     artist_ids: [...credited.keys()],
-    artist_spellings: [...credited.values()],
+    own_artists: new Set(artist.artists.map(artistId)).size,
+    artist_spellings: column(artists, 'name'),
+    artist_mbids: column(artists, 'mbid'),
+    artist_sort_tags: column(artists, 'sortTag'),
     album_id: album.id,
     disc_number: track.disc,
     track_number: shownNumber(track, index, album.tracks),
     position: index + 1,
     year: track.year,
-    genres: reading.tags.genres,
-    tag_track_lufs: reading.tags.trackLufs,
-    tag_album_lufs: reading.tags.albumLufs,
-    tag_bpm: reading.tags.bpm,
-    has_lyrics: Boolean(reading.tags.hasLyrics || track.lyricsPath),
+    genres: tags.genres,
+    tag_track_lufs: tags.trackLufs,
+    tag_album_lufs: tags.albumLufs,
+    tag_bpm: tags.bpm,
+    has_lyrics: Boolean(tags.hasLyrics || track.lyricsPath),
     lyrics_path: track.lyricsPath,
-    untagged: !reading.tags.title,
-    sort_title: sortKey(track.title),
+    untagged: !tags.title,
+    release_date: tags.date,
+    original_date: tags.originalDate,
+    original_year: yearOf(tags.originalDate),
+    disc_subtitle: tags.discSubtitle,
+    composers,
+    composer_sort_tags:
+      tags.composerSorts?.length === composers.length ? tags.composerSorts : [],
+    conductors,
+    performers: column(performers, 'name'),
+    performer_roles: performers.map(({ role }) => role),
+    work: tags.work,
+    movement: tags.movement,
+    movement_number: tags.movementNumber,
+    tag_moods: tags.moods ?? [],
+    comment: tags.comment,
+    recording_mbid: tags.recordingMbid,
+    release_track_mbid: tags.releaseTrackMbid,
+    work_mbid: tags.workMbid,
+    tag_rating: tags.rating,
+    tag_play_count: tags.playCount,
+    sort_tag: tags.titleSort,
+    sort_title: key,
+    plain_sort: plain,
     search_text: searchText(
       track.title,
-      artist.text,
-      ...artist.names.filter(name => !artist.text.includes(name)),
+      ...wordsOfCredit(artist),
       album.title,
       album.artist.text,
+      tags.titleSort,
+      tags.work,
+      tags.movement,
+      ...composers,
+      ...conductors,
+      ...column(performers, 'name'),
+      ...labels,
+      ...tags.genres,
     ),
     added_at: new Date(addedMsOf(track, nowMs)).toISOString(),
     available: true,

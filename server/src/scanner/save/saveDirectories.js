@@ -1,8 +1,7 @@
-import { nameKey } from '../names.js';
+import { saveArtistFolders } from '../artistFolders/saveArtistFolders.js';
 import { assignIds, insertRows, updateRows } from './bulkQueries.js';
 import { forgetDirectories } from './directoryQueries.js';
 import {
-  findArtists,
   removeArtworks,
   retireAlbums,
   retireTracksExcept,
@@ -10,40 +9,15 @@ import {
 } from './libraryQueries.js';
 import {
   albumRow,
-  artistRow,
   artworkRow,
   directoryRow,
   problemRows,
   trackRow,
 } from './libraryRows.js';
 import { regroupAlbums } from './regroupAlbums.js';
+import { saveArtists } from './saveArtists.js';
 
 export const tracksIn = ({ parts }) => parts.flatMap(({ tracks }) => tracks);
-
-// Unicode folding can swell a name beyond what PostgreSQL will index.
-const artistKey = name => nameKey(name).slice(0, 600).toWellFormed();
-
-/** Adds the artists that are new, and returns a function from any credited name to its id. */
-async function saveArtists(tx, albums) {
-  const names = new Set();
-  for (const album of albums) {
-    for (const { artist } of [album, ...album.tracks]) {
-      artist.names.forEach(name => names.add(name));
-    }
-  }
-  const spellings = [...names].map(name => ({ name, key: artistKey(name) }));
-  const artists = new Map(spellings.map(artist => [artist.key, artist]));
-  for (const { id, key } of await findArtists(tx, [...artists.keys()])) {
-    artists.get(key).id = id;
-  }
-  const added = [...artists.values()].filter(({ id }) => !id);
-  await assignIds(tx, 'artists', added);
-  await insertRows(tx, 'artists', added.map(artistRow));
-  const ids = new Map(
-    spellings.map(({ name, key }) => [name, artists.get(key).id]),
-  );
-  return name => ids.get(name);
-}
 
 async function saveAlbums(tx, { albums, earlierIds, emptiedIds }, lookups) {
   await assignIds(tx, 'albums', albums);
@@ -99,6 +73,7 @@ export async function saveDirectories(tx, directories, nowMs) {
   await assignIds(tx, 'scanned_directories', present);
   await insertRows(tx, 'scanned_directories', present.map(directoryRow));
   await insertRows(tx, 'scan_problems', present.flatMap(problemRows));
+  await saveArtistFolders(tx, directories);
 
   const parts = present.flatMap(directory => directory.parts);
   const grouping = await regroupAlbums(tx, parts, thinnedAlbumIds);

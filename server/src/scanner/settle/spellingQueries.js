@@ -1,18 +1,21 @@
 import sql from 'sql-template-tag';
 
-/** How often each spelling is used, for the artists that any track spells another way. */
+/** How often each spelling and sort name is used, for the artists whose tracks do not all agree with their row. */
 export const findDisputedArtists = db =>
   db.rows(sql`
     with credits as (
-      select artist_ids, artist_spellings, count(*) as uses from tracks where available group by 1, 2
+      select artist_ids, artist_spellings, artist_sort_tags, count(*) as uses
+      from tracks where available group by 1, 2, 3
     ), spellings as (
-      select id, spelling, sum(uses) as uses
-      from credits, unnest(artist_ids, artist_spellings) as credit (id, spelling)
-      where spelling is not null group by 1, 2
+      select id, spelling, nullif(sort_tag, '') as sort_tag, sum(uses) as uses
+      from credits, unnest(artist_ids, artist_spellings, artist_sort_tags) as credit (id, spelling, sort_tag)
+      where spelling is not null group by 1, 2, 3
     )
-    select a.id, a.name_key as key, json_agg(json_build_array(spelling, uses)) as spellings
-    from spellings join artists a using (id)
-    group by a.id having bool_or(spelling <> a.name)`);
+    select a.id, a.mbid,
+      json_agg(json_build_object('name', spelling, 'sortTag', s.sort_tag, 'uses', uses)) as spellings
+    from spellings s join artists a using (id)
+    group by a.id
+    having bool_or(spelling <> a.name or s.sort_tag <> a.sort_tag) or max(s.sort_tag) is distinct from a.sort_tag`);
 
 export const countGenreSpellings = db =>
   db.rows(sql`

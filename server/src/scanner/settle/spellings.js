@@ -9,11 +9,26 @@ import {
   respellGenres,
 } from './spellingQueries.js';
 
-/** Gives each artist the spelling that most of their tracks use. */
+function mostUsedAs(field, spellings) {
+  const counts = new Map();
+  for (const { [field]: value, uses } of spellings.filter(
+    each => each[field],
+  )) {
+    counts.set(value, (counts.get(value) ?? 0) + uses);
+  }
+  return mostUsed(counts);
+}
+
+/** Gives each artist the spelling and the sort name that most of their tracks use. */
 export async function settleArtistNames(db) {
   const disputed = await findDisputedArtists(db);
-  const rows = disputed.map(({ id, key, spellings }) =>
-    artistRow({ id, key, name: mostUsed(spellings) }),
+  const rows = disputed.map(({ id, mbid, spellings }) =>
+    artistRow({
+      id,
+      mbid,
+      name: mostUsedAs('name', spellings),
+      sortTag: mostUsedAs('sortTag', spellings),
+    }),
   );
   await updateRows(db, 'artists', rows);
 }

@@ -1,12 +1,23 @@
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { extensionOf, kindOfFile, MAX_BYTES } from '../../files/fileKinds.js';
+import {
+  extensionOf,
+  isAboutArtist,
+  kindOfFile,
+  MAX_BYTES,
+} from '../../files/fileKinds.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { childPath, nameOf } from '../storedPaths.js';
 import { possibleDiscs, splitDisc } from './discNames.js';
 import { isClutter, isCoverFolder } from './folderNames.js';
 import { judgeLink } from './links.js';
 import { subtitledAlbums } from './subtitledAlbums.js';
+
+const TOO_LARGE = {
+  lyrics: REASONS.hugeLyrics,
+  playlist: REASONS.hugePlaylist,
+  biography: REASONS.badBiography,
+};
 
 const belongsToParent = (name, parent) =>
   isCoverFolder(name) || (!parent && splitDisc(name).disc);
@@ -27,10 +38,7 @@ function gather(directoryPath, folder, heartbeat) {
   function refuseHuge(name, kind) {
     // A long .txt is a booklet or a ripper's log, and no problem.
     if (extensionOf(name) !== 'txt') {
-      refuse(
-        name,
-        kind === 'lyrics' ? REASONS.hugeLyrics : REASONS.hugePlaylist,
-      );
+      refuse(name, TOO_LARGE[kind]);
     }
   }
 
@@ -136,7 +144,7 @@ function gather(directoryPath, folder, heartbeat) {
 
 /**
  * Lists a directory together with its disc and cover folders. It has no
- * `signature` without music or playlists, and no `files` if it is as known.
+ * `signature` without music, playlists or an artist's files, and no `files` if it is as known.
  */
 export function listDirectory(
   { path, isSubtitled, knownSignature },
@@ -145,7 +153,10 @@ export function listDirectory(
 ) {
   const { files, ...rest } = gather(path, folder, heartbeat);
   const audioCount = files.filter(({ kind }) => kind === 'audio').length;
-  if (audioCount === 0 && !files.some(({ kind }) => kind === 'playlist')) {
+  if (
+    audioCount === 0 &&
+    !files.some(({ kind, name }) => kind === 'playlist' || isAboutArtist(name))
+  ) {
     return { ...rest, audioCount };
   }
   files.sort((one, other) => (one.name < other.name ? -1 : 1));

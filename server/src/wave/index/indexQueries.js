@@ -32,7 +32,7 @@ export function forEachChangedPage(db, folderIds, snapshot, onRows) {
   const query = sql`
     select t.id::integer, ${isInside} as "isInside", t.available and ${isInside} as available,
       t.album_id::integer as "albumId", t.artist_id::integer as "artistId",
-      hashtext(t.artist_id || ' ' || t.sort_title) as song,
+      hashtext(t.artist_id || ' ' || coalesce(t.plain_sort, t.sort_title)) as song,
       case when ${isInside} then to_json(t.genres) else '[]' end as genres,
       t.duration_ms as "durationMs", coalesce(an.bpm, t.tag_bpm) as bpm, an.features
     from tracks t

@@ -17,6 +17,11 @@ export const rows = [
     request: () => ({ path: '/api/search?q=track' }),
     answers: forListeners(200),
   },
+  {
+    route: 'GET /api/artists/:id/successors',
+    request: () => ({ path: '/api/artists/1/successors' }),
+    answers: forListeners(200),
+  },
   ...oneOf('tracks', 'id'),
   ...oneOf('albums', 'albumId'),
   ...oneOf('artists', 'artistId'),
