@@ -85,6 +85,7 @@ export function createListenerServices(device, signIn) {
     storage,
     reachability,
     source: librarySource({ api, queryClient, reachability, likes, downloads }),
+    downloads,
     likes,
     player,
     toasts,

@@ -64,6 +64,33 @@ describe.each(Object.entries(LISTS))('a long %s', (name, list) => {
     expect(await rig.skipIds(2)).toEqual(['121', '122']);
   });
 
+  it('keeps its queue through a shuffle with nothing to draw on, and mixes once the server is back', async () => {
+    const rig = startLists(TRACKS, { downloaded: [] });
+    rig.tap(list, 0);
+    rig.online.set(false);
+    rig.player.setShuffle(true);
+    await rig.pass();
+    expect(rig.queuedIds()).toEqual(IDS.slice(0, 100));
+    rig.online.set(true);
+    const heard = await rig.skipIds();
+    expect(heard).not.toEqual(IDS.slice(1));
+    expect(sorted(heard)).toEqual(IDS.slice(1));
+  });
+
+  it('brings back no removed or moved track with a shuffle, unless that was undone', async () => {
+    const { player, tap, toasts, restart } = startLists(TRACKS);
+    tap(list, 0);
+    const [, second, third, fourth, fifth] = player.state.get().items;
+    player.remove(second.id);
+    player.remove(third.id);
+    toasts.undo();
+    player.move(fifth.id, 1);
+    const rig = restart();
+    rig.player.setShuffle(true);
+    expect(rig.queuedIds()).not.toContain(fourth.track.id);
+    expect(sorted(await rig.skipIds())).toEqual(IDS.slice(2));
+  });
+
   it('waits for the server where nothing is downloaded', async () => {
     const rig = startLists(TRACKS, { downloaded: [] });
     rig.tap(list, 0);

@@ -21,6 +21,7 @@ export function createLibrary({
   storage,
   reachability,
   source,
+  downloads,
   likes,
   player,
   toasts,
@@ -30,6 +31,7 @@ export function createLibrary({
     player,
     readPage: (list, options) => readPage(source.get(), list, options),
     online: reachability.online,
+    isDownloaded: trackId => Boolean(downloads.localFiles(trackId)),
     toasts,
   });
   const showingFailure =

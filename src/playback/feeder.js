@@ -61,7 +61,7 @@ export function createFeeder({
   }
 
   async function fetchBatch(replacement) {
-    const { feed, queue, items: queued, shuffle, repeat } = state.get();
+    const { feed, queue, items: queued, repeat } = state.get();
     const replacing = replacement
       ? replaceable(queue, replacement).filter(
           item => !(replacement.keepPrefetched && driver.hasPrefetched(item)),
@@ -69,7 +69,7 @@ export function createFeeder({
       : [];
     const own = new AbortController();
     request = own;
-    const options = { signal: own.signal, replacing, queued, shuffle, repeat };
+    const options = { signal: own.signal, replacing, queued, repeat };
     const { more } = feeds.get(feed.kind);
     const batch = await more(feed.state, options).catch(() => null);
     if (request !== own) {

@@ -1,8 +1,10 @@
+import differenceBy from 'lodash/differenceBy.js';
 import findLast from 'lodash/findLast.js';
+import isMatch from 'lodash/isMatch.js';
 import pickBy from 'lodash/pickBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { SHUFFLE_SEED } from '../../protocol/shuffle.js';
-import { upcoming } from './queue.js';
+import { indexOfItem, upcoming } from './queue.js';
 
 const KIND = 'paged';
 const KINDS_OF_0_1_0 = ['track-list', 'playlist'];
@@ -13,16 +15,40 @@ const keyOf = item => item?.key ?? item?.track.id ?? null;
 const placeOf = item => ({ round: item?.round ?? 0, after: keyOf(item) });
 const endOf = round => ({ round: round + 1, after: null, isAtEnd: true });
 
+/** What the listener has taken out of the list: for good by removing it, for one round by moving it. */
+function omittedAfterEdit(omitted, now, before) {
+  const [listed, earlier] = [now, before].map(({ items }) =>
+    items.filter(isFromList),
+  );
+  const restored = differenceBy(listed, earlier, 'id').map(keyOf);
+  const takenOut = differenceBy(earlier, listed, 'id').map(item => ({
+    key: keyOf(item),
+    ...(indexOfItem(now, item.id) >= 0 && { round: placeOf(item).round }),
+  }));
+  return [...omitted.filter(({ key }) => !restored.includes(key)), ...takenOut];
+}
+
 /**
  * Plays a list of any length, a page at a time, in its own order or shuffled by `seed`. Its place
  * is a `round` of the list and the entry that it goes on `after`, which hold in either order,
  * on any device and offline. `first` is the place that was playing when shuffle came on.
  */
-export function createPagedFeed({ random, player, readPage, online, toasts }) {
-  const newSeed = () => Math.floor(random() * SHUFFLE_SEED.max);
+export function createPagedFeed({
+  random,
+  player,
+  readPage,
+  online,
+  isDownloaded,
+  toasts,
+}) {
+  const seedFor = shuffle =>
+    shuffle ? Math.floor(random() * SHUFFLE_SEED.max) : null;
 
   function toBatch(state, { entries, total, isLast }, { isOnline, repeat }) {
-    const { round } = state;
+    const { round, omitted } = state;
+    const wanted = entries.filter(
+      ({ key }) => !omitted.some(entry => isMatch({ key, round }, entry)),
+    );
     // Where the downloads hold only a part of the list, their end is not its end.
     const isPartial = !isOnline && total < state.total;
     const endsRound = isLast && (!isPartial || repeat === 'all');
@@ -30,16 +56,16 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
     const place = endsRound ? endOf(round) : { after, isAtEnd: false };
     const known = { isPartial, total: isPartial ? state.total : total };
     return {
-      tracks: entries.map(entry => entry.track),
-      itemFields: entries.map(({ key, track }) =>
+      tracks: wanted.map(entry => entry.track),
+      itemFields: wanted.map(({ key, track }) =>
         pickBy({ round, isPartial, key: key !== track.id && key }),
       ),
       state: known.total > 0 ? { ...state, ...place, ...known } : null,
     };
   }
 
-  async function more(state, { signal, shuffle, repeat, queued }) {
-    const { list, round, first } = state;
+  async function more(state, { signal, repeat, queued }) {
+    const { list, seed, round, first } = state;
     const isNew = key => first?.round !== round || first.after !== key;
     // Should the last entry have left the list, an earlier one gives the place.
     const earlier = queued
@@ -47,7 +73,6 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
       .map(keyOf);
     const keys = state.after ? [state.after, ...earlier.reverse()] : [];
     const after = takeWhile(keys, isNew);
-    const seed = shuffle ? state.seed : null;
     const isOnline = online.get();
     const page = await readPage(list, { seed, after, signal });
     const entries = page.entries.filter(({ key }) => isNew(key));
@@ -66,19 +91,28 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
   function migrate({ feed, shuffle }) {
     const { id: playlistId, query: list = { playlistId }, seed } = feed.state;
     const place = (shuffle || seed) && placeOf();
-    rewind({ list, seed: newSeed(), total: UNKNOWN_TOTAL }, [], place);
+    const state = { list, seed: seedFor(shuffle), total: UNKNOWN_TOTAL };
+    rewind({ ...state, omitted: [] }, [], place);
   }
 
+  const isInWantedOrder = ({ shuffle, feed }) =>
+    shuffle === (feed.state.seed !== null);
+
   /** Keeps what is upcoming true to shuffle, repeat and the server's reach. */
-  function reviseUpcoming(now, before) {
+  function reviseUpcoming(now) {
     const { state } = now.feed;
     const coming = upcoming(now).filter(isFromList);
     const playing = findLast(now.items, isFromList, now.index);
     const { round } = placeOf(playing ?? coming[0]);
     const nextRounds = coming.filter(item => item.round > round);
-    if (now.queueId === before.queueId && now.shuffle !== before.shuffle) {
+    // Without the server or downloads, nothing would take the place of what is queued.
+    const canReorder =
+      online.get() ||
+      coming.length === 0 ||
+      coming.some(({ track }) => isDownloaded(track.id));
+    if (!isInWantedOrder(now) && canReorder) {
       const first = now.shuffle ? placeOf(playing) : null;
-      rewind(state, coming, { seed: newSeed(), first });
+      rewind(state, coming, { seed: seedFor(now.shuffle), first });
     } else if (state.isPartial && online.get()) {
       const withGaps = coming.filter(item => item.isPartial);
       rewind({ ...state, isPartial: false }, withGaps);
@@ -88,8 +122,8 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
   }
 
   /** A list that fits its first page needs no feed. */
-  function playFrom(list, page, { context, shuffle, seed = 0 }) {
-    const start = { list, seed, total: page.total, round: 0 };
+  function playFrom(list, page, { context, shuffle, seed = null }) {
+    const start = { list, seed, total: page.total, round: 0, omitted: [] };
     const { tracks, state, itemFields } = toBatch(start, page, {});
     const feed = tracks.length < page.total ? { kind: KIND, state } : null;
     const { index } = page;
@@ -98,7 +132,7 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
 
   async function playAll(list, { context, shuffle }) {
     const isWanted = player.expectMusic();
-    const seed = newSeed();
+    const seed = seedFor(shuffle);
     const [inOrder, mixed] = await Promise.all([
       readPage(list, { seed: null }),
       shuffle && readPage(list, { seed }),
@@ -111,9 +145,27 @@ export function createPagedFeed({ random, player, readPage, online, toasts }) {
     }
   }
 
+  function noteEdits(now, before) {
+    const { state } = now.feed;
+    const omitted = omittedAfterEdit(state.omitted, now, before);
+    if (omitted.length !== state.omitted.length) {
+      player.resetFeed({ kind: KIND, state: { ...state, omitted } }, []);
+    }
+  }
+
   function followPlayer(now, before = now) {
     if (now.feed?.kind === KIND) {
-      reviseUpcoming(now, before);
+      // The feed's own changes to the queue come with a new state.
+      if (now.feed === before.feed && now.items !== before.items) {
+        noteEdits(now, before);
+      }
+      reviseUpcoming(player.state.get());
+      if (
+        now.shuffle !== before.shuffle &&
+        !isInWantedOrder(player.state.get())
+      ) {
+        toasts.show({ text: 'player:orderWaitsForServer' });
+      }
     } else if (KINDS_OF_0_1_0.includes(now.feed?.kind)) {
       migrate(now);
     }

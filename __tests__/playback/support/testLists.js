@@ -29,6 +29,7 @@ export function startLists(tracks, { downloaded = tracks, ...parts } = {}) {
     random: rig.platform.random,
     player,
     online,
+    isDownloaded: trackId => downloadedIds.includes(trackId),
     toasts,
     readPage: (list, options) =>
       readPage(sourceOf(online.get() ? tracks : downloaded), list, options),
