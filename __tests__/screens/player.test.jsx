@@ -19,10 +19,10 @@ async function playOnHome() {
   const { platform, services, standIn } = await renderApp({
     username: 'member',
   });
-  const { player } = services.account.listener.get();
+  const { player, server, soundSettings } = services.account.listener.get();
   await act(async () => player.playTracks(someTracks(3), { context: ALBUM }));
   const pass = lengthMs => act(async () => platform.clock.advance(lengthMs));
-  return { engine: platform.audio, pass, standIn };
+  return { engine: platform.audio, pass, server, soundSettings, standIn };
 }
 
 async function openNowPlaying() {
@@ -126,6 +126,20 @@ describe('the player, on a phone', () => {
     expect(engine.inspect().next.item.trackId).toBe('3');
     speak(await findButton('Reorder Track 3'), 'remove');
     expect(engine.inspect().next.item.trackId).toBe('2');
+  });
+
+  it('shows the quality that mobile data really gets', async () => {
+    const { server, soundSettings } = await openNowPlaying();
+    await press('Sound');
+    act(() => {
+      server.merge({ converts: true });
+      soundSettings.merge({ quality: 'high', meteredQuality: 'original' });
+    });
+    await findText('Between tracks');
+    await userEvent.press(
+      screen.getByRole('button', { name: /^On mobile data.*High/ }),
+    );
+    expect(await screen.findAllByRole('radio')).toHaveLength(2);
   });
 
   it('passes sound settings to the engine', async () => {

@@ -51,4 +51,14 @@ describe('the wave on a phone', () => {
     await act(async () => platform.network.merge({ connected: false }));
     await findText('Explanations need the server');
   });
+
+  it('is named on Home as it plays, whatever is chosen for the next', async () => {
+    const { services } = await renderApp({ username: 'member' });
+    const { wave } = services.account.listener.get();
+    act(() => wave.settings.merge({ mood: 'calm' }));
+    await act(() => wave.start());
+    act(() => wave.settings.merge({ mood: 'energetic' }));
+    expect(await findText('Playing now · Calm')).toBeOnTheScreen();
+    expect(await findText('Next wave: Energetic')).toBeOnTheScreen();
+  });
 });

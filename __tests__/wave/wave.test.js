@@ -196,3 +196,10 @@ describe('a playing wave', () => {
     expect(phone.toast()).toBeUndefined();
   });
 });
+
+test('starting a wave turns repeat off', async () => {
+  const phone = await createListener();
+  await phone.act(({ player }) => player.setRepeat('one'));
+  await phone.act(({ wave }) => wave.start());
+  expect(phone.listener.player.state.get().repeat).toBe('off');
+});

@@ -40,7 +40,10 @@ export function createQueueActions({
     };
     const queue = withShuffle(inOrder, isOn, { random, feed });
     const queueId = state.get().queueId + 1;
-    transport.leave(() => transport.open({ queue, queueId, context, feed }));
+    const repeat = isEndless(context) ? 'off' : state.get().repeat;
+    transport.leave(() =>
+      transport.open({ queue, queueId, context, feed, repeat }),
+    );
   }
 
   function insert(tracks, itemFields, at, text) {

@@ -49,14 +49,14 @@ export function setEqualizer(soundSettings, eqBands) {
 }
 
 /** Mobile data never streams at a higher quality than Wi-Fi does. */
-export function streamingQuality(
-  { quality, meteredQuality },
-  { metered, savesData },
-) {
+export const meteredQualities = ({ quality }) =>
+  QUALITIES.slice(QUALITIES.indexOf(quality));
+
+export function streamingQuality(settings, { metered, savesData }) {
   if (savesData) {
     return QUALITIES.at(-1);
   }
-  const isLower =
-    QUALITIES.indexOf(meteredQuality) > QUALITIES.indexOf(quality);
+  const { quality, meteredQuality } = settings;
+  const isLower = meteredQualities(settings).includes(meteredQuality);
   return metered && isLower ? meteredQuality : quality;
 }

@@ -16,6 +16,7 @@ import { BRAND, withAlpha } from '../../theme/palettes.js';
 import { playingWave } from '../../wave/playingWave.js';
 import { settingsKeys } from '../../wave/waveLabels.js';
 import { useLibrarySummary } from '../library/useLibrary.js';
+import { useContextLabel } from '../player/useContextLabel.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Heading, Text } from '../ui/Text.jsx';
@@ -26,7 +27,7 @@ const BUTTON_SIZE = 72;
 
 const isSounding = state => state.wantsSound && playingWave(state) !== null;
 
-/** Home's one button, with the chip that opens Wave Setup. */
+/** Home's one button, with the chip that shapes the wave which it will start. */
 export function WaveCard({ disabled = false }) {
   const { t } = useTranslation('wave');
   const { wave, sheets } = useListener();
@@ -42,14 +43,17 @@ export function WaveCard({ disabled = false }) {
     ...wave.preparedQuery(settings),
     enabled: useIsShown() && online && isSettled && !disabled && !sounding,
   });
-  const summary = joinFacts(...settingsKeys(settings).map(key => t(key)));
+  const chosen = joinFacts(...settingsKeys(settings).map(key => t(key)));
+  const playing = useContextLabel().name;
+  const isOtherWave = sounding && playing !== chosen;
+  const restarts = sounding && !isOtherWave;
 
   return (
     <View style={[styles.card, wide && styles.wideCard]}>
       <WaveLines style={styles.lines} />
       <View>
-        <Text variant="label" tone={BRAND.cream}>
-          {t(sounding ? 'playingNow' : 'fromLibrary')}
+        <Text variant="label" tone={BRAND.cream} lines={2}>
+          {sounding ? joinFacts(t('playingNow'), playing) : t('fromLibrary')}
         </Text>
         <Heading level={2} tone={BRAND.cream}>
           {t('title')}
@@ -57,7 +61,7 @@ export function WaveCard({ disabled = false }) {
       </View>
       <View style={styles.controls}>
         <Tappable
-          label={t('shapeWith', { summary })}
+          label={t('shapeWith', { summary: chosen })}
           feedback="shrink"
           disabled={disabled}
           onPress={() => sheets.open('waveSetup')}
@@ -65,7 +69,7 @@ export function WaveCard({ disabled = false }) {
         >
           <Icon glyph={SlidersHorizontal} size={16} tone={BRAND.cream} />
           <Text variant="row" tone={BRAND.cream} style={styles.summary}>
-            {summary}
+            {isOtherWave ? t('nextWave', { summary: chosen }) : chosen}
           </Text>
         </Tappable>
         <Tappable
@@ -80,10 +84,10 @@ export function WaveCard({ disabled = false }) {
             <ActivityIndicator aria-hidden color={BRAND.bark} />
           ) : (
             <Icon
-              glyph={sounding ? RefreshCw : Play}
+              glyph={restarts ? RefreshCw : Play}
               size={28}
               tone={BRAND.bark}
-              filled={!sounding}
+              filled={!restarts}
             />
           )}
         </Tappable>

@@ -120,7 +120,6 @@ export function createHosting({
     const [{ track, ...itemFields } = {}] = itemsToLineUp(state.get());
     const tracks = track ? [track] : batch.tracks;
     idleQueueId = player.state.get().queueId;
-    player.setRepeat('off');
     player.playTracks(tracks, {
       itemFields,
       context: { kind: 'party', id },

@@ -12,14 +12,17 @@ import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { NORMALIZATIONS } from '../../playback/loudness.js';
+import {
+  meteredQualities,
+  streamingQuality,
+} from '../../playback/soundSettings.js';
 import { EqualizerSection } from './EqualizerSection.jsx';
 import { TransitionSection } from './TransitionSection.jsx';
 
-/** Shows one setting, and opens its `values` as a sheet. `words` holds a title and caption for each. */
-function ChoiceRow({ title, setting, values, words = setting }) {
+/** Shows the `value` in force for one setting, and opens its `values` as a sheet. `words` holds a title and caption for each. */
+function ChoiceRow({ title, hint, setting, value, values, words = setting }) {
   const { t } = useTranslation('player', { keyPrefix: `sound.${words}` });
   const { soundSettings, sheets } = useListener();
-  const value = useStore(soundSettings, settings => settings[setting]);
   const options = values.map(each => ({
     value: each,
     title: t(`${each}.title`),
@@ -31,7 +34,15 @@ function ChoiceRow({ title, setting, values, words = setting }) {
       chevron
       title={title}
       caption={joinFacts(t(`${value}.title`), t(`${value}.caption`))}
-      onPress={() => sheets.open('choice', { title, options, value, onChoose })}
+      onPress={() =>
+        sheets.open('choice', {
+          title,
+          caption: hint,
+          options,
+          value,
+          onChoose,
+        })
+      }
     />
   );
 }
@@ -39,7 +50,8 @@ function ChoiceRow({ title, setting, values, words = setting }) {
 export default function SoundScreen() {
   const { t } = useTranslation('player');
   const { platform, player, server, sheets, soundSettings } = useListener();
-  const spatial = useStore(soundSettings, settings => settings.spatial);
+  const settings = useStore(soundSettings);
+  const { savesData } = useStore(platform.network);
   const converts = useStore(server, details => details.converts);
   const speaker = useSpeaker();
   const can = player.capabilities();
@@ -57,30 +69,36 @@ export default function SoundScreen() {
         <ChoiceRow
           title={t('sound.normalization.label')}
           setting="normalization"
+          value={settings.normalization}
           values={NORMALIZATIONS}
         />
         {can.spatial && (
           <SwitchRow
             title={t('sound.spatial.title')}
             caption={t('sound.spatial.caption')}
-            value={spatial}
+            value={settings.spatial}
             onChange={isOn => soundSettings.merge({ spatial: isOn })}
           />
         )}
       </RowGroup>
       {converts && (
         <RowGroup label={t('sound.streaming')}>
-          <ChoiceRow
-            title={t('sound.quality.label')}
-            setting="quality"
-            values={QUALITIES}
-          />
+          {!savesData && (
+            <ChoiceRow
+              title={t('sound.quality.label')}
+              setting="quality"
+              value={settings.quality}
+              values={QUALITIES}
+            />
+          )}
           <SaveDataRow>
             <ChoiceRow
               title={t('sound.quality.meteredLabel')}
+              hint={t('sound.quality.meteredHint')}
               setting="meteredQuality"
               words="quality"
-              values={QUALITIES}
+              value={streamingQuality(settings, { metered: true })}
+              values={meteredQualities(settings)}
             />
           </SaveDataRow>
         </RowGroup>

@@ -17,6 +17,8 @@ export function TransitionSection() {
   const { soundSettings } = useServices();
   const { transition, crossfadeSec } = useStore(soundSettings);
   const overlaps = transition !== 'gapless';
+  // The others fit each blend to its two tracks.
+  const meaning = transition === 'crossfade' ? 'length' : 'aim';
   const lengthText = t('seconds', { seconds: crossfadeSec });
   return (
     <View style={styles.section}>
@@ -34,9 +36,9 @@ export function TransitionSection() {
         <TransitionSketch overlapSec={overlaps ? crossfadeSec : 0} />
         {overlaps && (
           <View style={styles.length}>
-            <Text tone="secondary">{t('length')}</Text>
+            <Text tone="secondary">{t(meaning)}</Text>
             <Slider
-              label={t('lengthLabel')}
+              label={t(`${meaning}Label`)}
               value={crossfadeSec}
               valueText={lengthText}
               max={MAX_CROSSFADE_SEC}
