@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gradient } from '../../theme/gradient.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
+import { withAlpha } from '../../theme/palettes.js';
 import { themedStyles } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
@@ -16,6 +18,7 @@ export function TabDock({ destinations, currentName, onOpen, leading }) {
   const bottom = useSafeAreaInsets().bottom + BAR.bottomGap;
   return (
     <View style={[styles.dock, { bottom }]}>
+      <View style={[styles.fade, { bottom: -bottom }]} />
       {leading}
       <FrostedPanel
         role="navigation"
@@ -58,6 +61,17 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+  },
+  // The page fades out behind the dock, so that no scraps of it show round the edges.
+  fade: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    top: -BAR.inset,
+    left: -BAR.inset,
+    right: -BAR.inset,
+    ...gradient(
+      `linear-gradient(180deg, ${withAlpha(colors.background, 0)}, ${colors.background} 45%)`,
+    ),
   },
   capsule: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { gradient } from '../../theme/gradient.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { withAlpha } from '../../theme/palettes.js';
@@ -13,14 +13,8 @@ export function FrostedPanel({ style, ...rest }) {
 
 const useStyles = themedStyles((colors, { dark }) => ({
   frost: {
-    // Phones cannot blur what lies behind a view, so there it lets less through.
-    ...Platform.select({
-      web: {
-        backgroundColor: withAlpha(colors.surface, 0.88),
-        backdropFilter: 'blur(16px)',
-      },
-      default: { backgroundColor: withAlpha(colors.surface, 0.96) },
-    }),
+    // Opaque: phones and some browsers cannot blur what lies behind, and its words would show.
+    backgroundColor: colors.surface,
     ...gradient(
       `linear-gradient(135deg, ${white(dark ? 0.08 : 0.14)}, ${white(0.03)})`,
     ),
