@@ -158,6 +158,59 @@ test('lyrics follow the position, a line seeks, and a track without any says so'
   await expect(shownText(page, 'No lyrics')).toBeVisible();
 });
 
+test('lyrics light lines with one stamp together, and follow a rewind to before the first', async ({
+  page,
+  playAlbum,
+}) => {
+  const lines = [
+    ...Array.from({ length: 30 }, (_, at) => ({
+      timeMs: 10_000 + at * 1000,
+      text: `Line ${at + 1}`,
+    })),
+    { timeMs: 39_000, text: 'Its translation' },
+    { timeMs: 500_000, text: 'Past the end' },
+  ];
+  await page.route('**/api/tracks/*/lyrics', route =>
+    route.fulfill({ json: { lines } }),
+  );
+  await playAlbum('Trees');
+  await button(page, 'Pause').click();
+  await button(page, 'Lyrics').click();
+  await button(page, 'Line 30').click();
+  await expect(page.locator('main [aria-current=true]:visible')).toHaveText([
+    'Line 30',
+    'Its translation',
+  ]);
+  await shownText(page, 'Past the end').click();
+  expect(await positionSec(page)).toBe(39);
+  await slider(page, 'Position').press('Home');
+  await expect(button(page, 'Line 1')).toBeInViewport();
+});
+
+test('a drag of the position belongs to the track that it began on', async ({
+  page,
+  member,
+  playAlbum,
+}) => {
+  await page.goto('/settings/sound');
+  await radio(page, 'Crossfade').click();
+  await playAlbum('Trees');
+  await slider(page, 'Position').waitFor();
+  await button(page, 'Pause').click();
+  await slider(page, 'Position').press('End');
+  const { x, y, width } = await slider(page, 'Position').boundingBox();
+  await page.mouse.move(x + width - 12, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + 20, { steps: 5 });
+  await page.keyboard.press('Space');
+  await expectPlaying(page, 'Birch');
+  await page.keyboard.press('Space');
+  await page.mouse.up();
+  await expectPlaying(page, 'Alder');
+  expect(await positionSec(page)).toBe(60);
+  expect(await eventsOf(member)).toEqual([]);
+});
+
 test('on Now Playing a swipe skips, a double tap likes and a pull closes', async ({
   page,
   playAlbum,

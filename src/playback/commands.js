@@ -1,5 +1,5 @@
 import { setVolume, VOLUME_STEP } from './soundSettings.js';
-import { SEEK_STEP_MS } from './transport.js';
+import { SEEK_STEP_MS } from './winding.js';
 
 const stepVolume = (volume, direction) =>
   setVolume(volume, volume.get().volume + direction * VOLUME_STEP);

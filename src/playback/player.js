@@ -16,6 +16,7 @@ import { recoverFromErrors } from './recovery.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createSnapshots } from './snapshot.js';
 import { createTransport } from './transport.js';
+import { createWinding } from './winding.js';
 
 /** The player of one sign-in. It decides everything, and the engine only executes. */
 export function createPlayer({
@@ -51,7 +52,7 @@ export function createPlayer({
   });
   const volume = createOutputVolume({ soundSettings, signal });
   const transport = createTransport({ state, driver, playhead, report });
-  const { play, pause } = transport.controls;
+  const { play, pause, seek } = transport.controls;
   const sleep = createSleepTimer({
     clock,
     storage,
@@ -143,6 +144,7 @@ export function createPlayer({
     sleep,
     volume,
     toggleLike,
+    seekBy: createWinding({ clock, state, driver, playhead, seek }),
     toggle: () => (state.get().wantsSound ? pause() : play()),
     unlock: driver.unlock,
     prepare: driver.prepare,

@@ -1,14 +1,11 @@
 import clamp from 'lodash/clamp.js';
+import find from 'lodash/find.js';
 import merge from 'lodash/merge.js';
 import { classifyPlay } from './listening.js';
 import { NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem } from './queue.js';
 import { plannedEndMs } from './transitionPlan.js';
 
-export const SEEK_STEP_MS = 10_000;
-
-/** Winding forward stops this short of the end, so that it never runs into the next track. */
-const WIND_MARGIN_MS = 1000;
 /** Later in a track than this, Previous goes back to its start. */
 const RESTART_AFTER_MS = 3000;
 
@@ -150,14 +147,17 @@ export function createTransport({ state, driver, playhead, report }) {
     }
   }
 
-  function seek(wantedMs) {
-    const { current, wantsSound } = state.get();
-    if (!current || !Number.isFinite(wantedMs)) {
+  /** Where `item` has given way to another since a drag on it began, it comes back. */
+  function seek(wantedMs, item = state.get().current) {
+    const { current, items, wantsSound } = state.get();
+    const sought =
+      item && find(items, { id: item.id, track: { id: item.track.id } });
+    if (!sought || !Number.isFinite(wantedMs)) {
       return;
     }
-    const positionMs = clamp(wantedMs, 0, current.track.durationMs);
-    if (isAwaitingFeed()) {
-      open({}, { play: wantsSound, positionMs });
+    const positionMs = clamp(wantedMs, 0, sought.track.durationMs);
+    if (sought !== current || isAwaitingFeed()) {
+      open(at(sought), { play: wantsSound, positionMs });
       return;
     }
     playhead.jumpTo(positionMs);
@@ -171,11 +171,6 @@ export function createTransport({ state, driver, playhead, report }) {
     pause,
     seek,
     stop: () => leave(() => open(NOTHING_QUEUED, { play: false })),
-
-    seekBy(offsetMs) {
-      const lastMs = state.get().current?.track.durationMs - WIND_MARGIN_MS;
-      seek(Math.min(playhead.positionMs() + offsetMs, lastMs));
-    },
 
     next() {
       if (state.get().next || state.get().hasMore) {

@@ -1,10 +1,9 @@
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import { memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { usePosition } from '../../hooks/usePlayer.js';
+import { useCurrentTrack, usePosition } from '../../hooks/usePlayer.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSize } from '../../hooks/useSize.js';
 import { GUTTER, RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
@@ -19,6 +18,7 @@ const BLEED = 10;
 const SUNG_LINE_SHARE = 0.4;
 /** Someone who scrolls ahead to read is left there this long. */
 const READING_MS = 4000;
+const TOP = { y: 0, height: 0 };
 
 const serif = fontSize => ({
   fontFamily: FONTS.serif,
@@ -70,9 +70,11 @@ function TimedLines({ lines, scale, onSeek }) {
   const readingUntil = useRef(0);
   const isReduced = useReducedMotion();
   const [{ height }, onLayout] = useSize();
-  const sungIndex = usePosition(
+  const { durationMs } = useCurrentTrack();
+  // Lines with one stamp, such as a verse and its translation, are sung together.
+  const sungMs = usePosition(
     ({ positionMs }) =>
-      sortedLastIndexBy(lines, { timeMs: Math.ceil(positionMs) }, 'timeMs') - 1,
+      lines.findLast(line => line.timeMs <= Math.ceil(positionMs))?.timeMs,
   );
 
   const follow = useCallback(
@@ -87,6 +89,11 @@ function TimedLines({ lines, scale, onSeek }) {
     },
     [clock, height, isReduced],
   );
+  useEffect(() => {
+    if (sungMs === undefined) {
+      follow(TOP);
+    }
+  }, [sungMs, follow]);
   const seek = useCallback(
     timeMs => {
       readingUntil.current = 0;
@@ -115,9 +122,9 @@ function TimedLines({ lines, scale, onSeek }) {
           <TimedLine
             key={index}
             line={line}
-            isSung={index === sungIndex}
+            isSung={line.timeMs === sungMs}
             scale={scale}
-            onSeek={onSeek && seek}
+            onSeek={onSeek && line.timeMs < durationMs && seek}
             onSungLayout={follow}
           />
         ))}

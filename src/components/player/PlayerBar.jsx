@@ -49,11 +49,7 @@ export function PlayerBar() {
       </TappableOver>
       <LikeButton track={track} />
       <TransportButtons withModes={roomy} />
-      <Scrubber
-        track={track}
-        times={roomy ? 'beside' : undefined}
-        style={styles.scrubber}
-      />
+      <Scrubber times={roomy ? 'beside' : undefined} style={styles.scrubber} />
       <View style={styles.tools}>
         <HowPickedButton />
         {roomy && <LyricsButton />}

@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { usePlayer, usePosition } from '../../hooks/usePlayer.js';
+import {
+  usePlayer,
+  usePlayerState,
+  usePosition,
+} from '../../hooks/usePlayer.js';
 import { clockTime } from '../../i18n/durations.js';
 import { shareOf } from '../../playback/playhead.js';
-import { SEEK_STEP_MS } from '../../playback/transport.js';
+import { SEEK_STEP_MS } from '../../playback/winding.js';
 import { TOUCH_SIZE } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/theme.js';
 import { SLIDE_INSET, SlideArea } from '../ui/SlideArea.jsx';
@@ -58,13 +62,17 @@ function Line({ track, length, positionMs, bufferedMs, drift }) {
 }
 
 /** The wavy position slider. `times` puts the elapsed and remaining time `below` or `beside` it. */
-export function Scrubber({ track, times, style }) {
+export function Scrubber({ times, style }) {
   const { t } = useTranslation('player');
   const player = usePlayer();
   const { positionMs, bufferedMs } = usePosition(identity);
-  const [draggedMs, setDraggedMs] = useState(null);
+  const current = usePlayerState(state => state.current);
+  // Under a finger it stays with its track, though the next may have begun.
+  const [held, setHeld] = useState(null);
+  const item = held?.item ?? current;
+  const { track } = item;
   const drift = useReducedMotion() ? 0 : positionMs / DRIFT_CYCLE_MS;
-  const shownMs = Math.min(draggedMs ?? positionMs, track.durationMs);
+  const shownMs = Math.min(held?.positionMs ?? positionMs, track.durationMs);
   // Both times turn over at the same instant.
   const elapsedMs = shownMs - (shownMs % 1000);
 
@@ -90,9 +98,11 @@ export function Scrubber({ track, times, style }) {
           max={track.durationMs / 1000}
           step={0.1}
           nudge={SEEK_STEP_MS / 1000}
-          onSlide={seconds => setDraggedMs(seconds * 1000)}
-          onSlideEnd={() => setDraggedMs(null)}
-          onChange={seconds => player.seek(Math.round(seconds * 1000))}
+          onNudge={seconds => player.seekBy(seconds * 1000)}
+          onGrab={() => setHeld({ item, positionMs })}
+          onSlide={seconds => setHeld({ item, positionMs: seconds * 1000 })}
+          onChange={seconds => player.seek(Math.round(seconds * 1000), item)}
+          onRelease={() => setHeld(null)}
           style={styles.area}
         >
           {length => (

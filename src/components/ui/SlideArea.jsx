@@ -27,7 +27,8 @@ const KEY_STEPS = {
 /**
  * What makes a slider work by touch, keys and screen reader. `children` draws
  * it, given the length of its range in points. While a drag lasts its values go
- * to `onSlide`, and the last one to `onChange`. A key press moves it by `nudge`.
+ * to `onSlide`, and the last one to `onChange`. A key press asks `onNudge` to move
+ * it by `nudge`. `onGrab` and `onRelease` enclose every touch.
  */
 export function SlideArea({
   label,
@@ -40,7 +41,9 @@ export function SlideArea({
   vertical = false,
   onChange,
   onSlide = onChange,
-  onSlideEnd,
+  onNudge = change => onChange(clamp(value + change, min, max)),
+  onGrab,
+  onRelease,
   style,
   children,
 }) {
@@ -56,7 +59,7 @@ export function SlideArea({
       max,
     );
   }
-  const moveBy = nudges => onChange(clamp(value + nudges * nudge, min, max));
+  const moveBy = nudges => onNudge(nudges * nudge);
 
   function handleKey(event) {
     if (event.key in KEY_STEPS && !event.shiftKey && !event.altKey) {
@@ -67,13 +70,10 @@ export function SlideArea({
 
   const drag = Gesture.Pan()
     .runOnJS(true)
+    .onBegin(() => onGrab?.())
     .onUpdate(point => onSlide(valueAt(point)))
-    .onEnd((point, isComplete) => {
-      if (isComplete) {
-        onChange(valueAt(point));
-      }
-      onSlideEnd?.();
-    });
+    .onEnd((point, isComplete) => isComplete && onChange(valueAt(point)))
+    .onFinalize(() => onRelease?.());
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(point => onChange(valueAt(point)));

@@ -10,13 +10,13 @@ import { BAR, RADIUS } from '../../theme/metrics.js';
 import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 
 /** Keeps the music within reach under the queue and the lyrics. */
-function PlayerFooter({ track }) {
+function PlayerFooter() {
   if (useLayout().wide) {
     return <PlayerBar />;
   }
   return (
     <FrostedPanel style={styles.strip}>
-      <Scrubber track={track} style={styles.scrubber} />
+      <Scrubber style={styles.scrubber} />
       <PlayButton size={48} />
     </FrostedPanel>
   );
@@ -36,7 +36,7 @@ export const PlayerPage = ({ plain, label, headerActions, children }) => (
           action={headerActions ?? <ActionsButton subject={{ track }} />}
         />
         {children(track)}
-        <PlayerFooter track={track} />
+        <PlayerFooter />
       </>
     )}
   </PlayerScreenFrame>

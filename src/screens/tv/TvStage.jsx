@@ -37,7 +37,7 @@ export function TvStage({ track, source, withPrevious, children }) {
         {track.title}
       </Heading>
       <ArtistOrStatus track={track} style={styles.artist} />
-      <Scrubber track={track} times="beside" style={styles.forKeys} />
+      <Scrubber times="beside" style={styles.forKeys} />
       <View style={styles.buttons}>
         {withPrevious && skip('previous', SkipBack)}
         <View {...FIRST_FOCUS}>
