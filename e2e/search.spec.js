@@ -33,10 +33,31 @@ test('search finds, plays, forgives a typo and remembers', async ({ page }) => {
   await button(page, 'Clear search').click();
   await button(page, 'ferry meridain').click();
   await expectTitles(page).toEqual(['Night Ferry']);
+});
 
+test('opening Search again takes the typing, and its tab outlasts a reload', async ({
+  page,
+}) => {
   await page.setViewportSize(COMPUTER.viewport);
-  await button(page, 'Search').click();
-  await expect(field(page, 'Search')).toHaveValue('');
+  const pressSlash = () => page.keyboard.press('/');
+  async function fromAnAlbum() {
+    await item(page, 'Crossings').click();
+    await button(page, 'Play album').waitFor();
+    await pressSlash();
+  }
+  for (const open of [
+    () => button(page, 'Search').click(),
+    pressSlash,
+    fromAnAlbum,
+  ]) {
+    await open();
+    await page.keyboard.type('merid\nian');
+    await expect(field(page, 'Search')).toHaveValue('meridian');
+    await tab(page, 'Albums').click();
+    await expect(page).toHaveURL('/search?q=meridian&tab=albums');
+  }
+  await page.reload();
+  await expectTitles(page).toEqual(['Crossings']);
 });
 
 test('search waits for two characters and 300 ms, and ignores a late answer', async ({

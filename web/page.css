@@ -38,6 +38,11 @@ body {
   scrollbar-color: #8a766566 transparent;
 }
 
+/* A long press on a link opens the app's own actions. */
+a {
+  -webkit-touch-callout: none;
+}
+
 /* Each control sets the ring's colour from the theme. */
 :focus-visible {
   outline-style: solid;

@@ -135,10 +135,8 @@ describe('the player, on a phone', () => {
       server.merge({ converts: true });
       soundSettings.merge({ quality: 'high', meteredQuality: 'original' });
     });
-    await findText('Between tracks');
-    await userEvent.press(
-      screen.getByRole('button', { name: /^On mobile data.*High/ }),
-    );
+    expect(await findButton('On mobile data')).toHaveTextContent(/High/);
+    await press('On mobile data');
     expect(await screen.findAllByRole('radio')).toHaveLength(2);
   });
 

@@ -45,6 +45,11 @@ export const test = base.extend({
         faults.push(`Request to ${address}`);
       }
     }
+    // A link's new tab has no frame to ask yet.
+    const opensAnotherHost = request =>
+      !chosenHosts.has(new URL(request.url()).host) &&
+      request.isNavigationRequest() &&
+      request.frame().url() === 'about:blank';
     await use(context => {
       context.on('weberror', failure => faults.push(failure.error().stack));
       context.on(
@@ -54,7 +59,7 @@ export const test = base.extend({
           faults.push(message.text()),
       );
       context.on('request', request =>
-        request.isNavigationRequest() && request.frame().url() === 'about:blank'
+        opensAnotherHost(request)
           ? chosenHosts.add(new URL(request.url()).host)
           : checkAddress(request.url()),
       );

@@ -1,15 +1,16 @@
 import { expect } from '@playwright/test';
-import { button } from './steps.js';
+import { button, buttonOrLink } from './steps.js';
 
 const MENU_PREFIX = 'More for ';
 
 /** A row or tile, whose name runs on with its caption. */
-export const item = (page, title) => button(page, new RegExp(`^${title}( |$)`));
+export const item = (page, title) =>
+  buttonOrLink(page, new RegExp(`^${title}( |$)`));
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 export async function chooseAction(page, title, action) {
   await button(page, MENU_PREFIX + title).click();
-  await button(page.getByRole('dialog'), action).click();
+  await buttonOrLink(page.getByRole('dialog'), action).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

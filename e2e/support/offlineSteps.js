@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { button, shownText } from './steps.js';
+import { button, link, shownText } from './steps.js';
 
 export const offlineBanner = page =>
   shownText(page, 'Offline — playing downloads');
-export const albumTile = (page, title) =>
-  page.getByRole('button', { name: new RegExp(`^${title}`) });
+export const albumTile = (page, title) => link(page, new RegExp(`^${title}`));
 export const downloadedMarks = page =>
   page.getByRole('img', { name: 'Downloaded' });
 

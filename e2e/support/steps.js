@@ -8,7 +8,10 @@ const byRole = role => (scope, name) =>
 export const button = byRole('button');
 export const field = byRole('textbox');
 export const heading = byRole('heading');
+export const link = byRole('link');
 export const radio = byRole('radio');
+export const buttonOrLink = (scope, name) =>
+  button(scope, name).or(link(scope, name));
 
 /** Text that can be seen. Screens beneath the top one, and a sheet that is leaving, keep theirs in the page. */
 export const shownText = (scope, text) =>

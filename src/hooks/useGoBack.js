@@ -10,3 +10,9 @@ export function useGoBack() {
           routes: [{ name: navigation.getState().routeNames[0] }],
         });
 }
+
+/** Uncovers the screen beneath, however often the listener went to and fro above it. */
+export function useClose() {
+  const navigation = useNavigation();
+  return () => navigation.pop();
+}

@@ -22,6 +22,7 @@ import { themedStyles } from '../theme/theme.js';
 import { BrowserPageSync } from './BrowserPageSync.jsx';
 import { RAIL_DESTINATIONS, TABS } from './destinations.js';
 import { LISTENER_SCREENS } from './screenList.js';
+import { currentTab } from './visitHistory.js';
 
 const EDGES = {
   none: [],
@@ -35,11 +36,9 @@ const showsBars = name =>
 
 /** The destination to highlight: the topmost open screen that is one, else the tab beneath. */
 function currentDestination({ routes }, destinations) {
-  const tabs = routes[0].state;
-  const tab = tabs?.routes[tabs.index ?? 0].name ?? TABS[0].name;
   const isDestination = route =>
     destinations.some(({ name }) => name === route.name);
-  return routes.findLast(isDestination)?.name ?? tab;
+  return routes.findLast(isDestination)?.name ?? currentTab(routes);
 }
 
 /** The bars around the screens. `children` keeps its place in the tree as they come and go. */
@@ -53,7 +52,7 @@ export function AppFrame({ state, navigation, children }) {
   const size = wide ? 'wide' : 'phone';
   const bars = listener && showsBars(topName) ? size : 'none';
 
-  const screenKey = `${state.routes.at(-1).key} ${currentDestination(state, TABS)}`;
+  const screenKey = `${state.routes.at(-1).key} ${currentTab(state.routes)}`;
 
   const search = () => navigation.navigate('Search');
   const menuOf = destinations => ({

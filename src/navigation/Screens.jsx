@@ -20,6 +20,7 @@ import {
 } from './screenList.js';
 import { Sheets } from './Sheets.jsx';
 import { useLinking } from './useLinking.js';
+import { withVisitHistory } from './visitHistory.js';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -53,10 +54,11 @@ function ScreenGuard({ children }) {
   );
 }
 
+/** The stack keeps the history, so a tab is opened through it: `navigate('Tabs', { screen })`. */
 function Tabs() {
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
+      backBehavior="none"
       tabBar={noTabBar}
       screenOptions={NO_HEADER}
       screenLayout={withGuard}
@@ -104,6 +106,7 @@ export function Screens() {
     >
       <View aria-hidden={sheetIsOpen} inert={sheetIsOpen} style={styles.fill}>
         <Stack.Navigator
+          UNSTABLE_router={withVisitHistory}
           screenOptions={STACKED}
           layout={withFrame}
           screenLayout={withGuard}

@@ -2,6 +2,7 @@ import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
 import AlbumScreen from '../screens/library/AlbumScreen.jsx';
 import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
+import SearchScreen from '../screens/search/SearchScreen.jsx';
 import { lazyLoad } from './lazyLoad.jsx';
 
 /** Open with or without a sign-in, since a listener can add another server. */
@@ -88,10 +89,8 @@ export const LISTENER_SCREENS = {
     path: 'party/add',
     component: lazyLoad(() => import('../screens/party/PartyAddScreen.jsx')),
   },
-  Search: {
-    path: 'search',
-    component: lazyLoad(() => import('../screens/search/SearchScreen.jsx')),
-  },
+  // Not lazy: what is typed before its field is there would run as shortcuts.
+  Search: { path: 'search', component: SearchScreen },
   Album: { path: 'albums/:id', component: AlbumScreen },
   Artist: {
     path: 'artists/:id',

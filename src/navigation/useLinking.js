@@ -1,10 +1,15 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import isMatch from 'lodash/isMatch.js';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useListener, useServices } from '../hooks/useServices.js';
+import { createStore } from '../storage/store.js';
 import { createLinking } from './linking.js';
 import { AUTH_SCREENS } from './screenList.js';
 
-const accountOf = ({ server, user }) => `${server.get().id} ${user.id}`;
+const whoIs = ({ server, user }) => ({
+  serverUrl: server.get().url,
+  account: `${server.get().id} ${user.id}`,
+});
 const withoutAuthScreens = ({ routes }) => ({
   routes: routes.filter(({ name }) => !(name in AUTH_SCREENS)),
 });
@@ -18,25 +23,28 @@ export function useLinking() {
   const listener = useListener();
   const ref = useNavigationContainerRef();
   const lastSignedIn = useRef(null);
-  const waiting = useRef(null);
+  const [waiting] = useState(
+    () => platform.page?.keptOnReload('waiting-screens') ?? createStore(null),
+  );
 
   useEffect(() => {
     if (!listener) {
       return undefined;
     }
-    if (waiting.current?.isFor(listener)) {
-      ref.resetRoot(waiting.current.state);
+    const { state, ...wanted } = waiting.get() ?? {};
+    if (state && isMatch(whoIs(listener), wanted)) {
+      ref.resetRoot(state);
     }
-    waiting.current = null;
+    waiting.set(null);
     return () => {
       if (account.expiredServerId.get() && lastSignedIn.current) {
-        waiting.current = {
+        waiting.set({
           state: withoutAuthScreens(lastSignedIn.current),
-          isFor: next => accountOf(next) === accountOf(listener),
-        };
+          account: whoIs(listener).account,
+        });
       }
     };
-  }, [listener, account, ref]);
+  }, [listener, account, ref, waiting]);
 
   return useMemo(() => {
     function onStateChange(state) {
@@ -44,19 +52,19 @@ export function useLinking() {
         lastSignedIn.current = state;
       }
     }
-    function onSignInNeeded(state) {
-      // Its ids mean nothing on another server.
-      const isFor = ({ server }) => server.get().url === platform.ownServerUrl;
-      waiting.current = { state, isFor };
-    }
     const linking =
       platform.basePath === null
         ? undefined
         : createLinking(platform.basePath, {
             isSignedIn: account.listener.get,
-            onOpened: onStateChange,
-            onSignInNeeded,
+            onOpened(state) {
+              waiting.set(null);
+              onStateChange(state);
+            },
+            // Its ids mean nothing on another server.
+            onSignInNeeded: state =>
+              waiting.set({ state, serverUrl: platform.ownServerUrl }),
           });
     return { ref, linking, onStateChange };
-  }, [platform, account, ref]);
+  }, [platform, account, ref, waiting]);
 }

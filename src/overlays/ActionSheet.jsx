@@ -46,9 +46,9 @@ export function ActionSheet({ extraActions = [], close, ...subject }) {
             <Row
               key={key}
               {...row}
-              onPress={() => {
+              onPress={event => {
                 close();
-                onPress();
+                onPress?.(event);
               }}
             />
           ),

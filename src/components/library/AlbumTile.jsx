@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLink } from '../../hooks/useLink.js';
 import { useServices } from '../../hooks/useServices.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { Cover } from '../ui/Cover.jsx';
@@ -38,12 +38,11 @@ export const AlbumTile = memo(function AlbumTile({
   size,
   caption = album.artistName,
 }) {
-  const navigation = useNavigation();
   const { sheets } = useServices();
   return (
     <Tappable
       feedback="shrink"
-      onPress={() => navigation.navigate('Album', { id: album.id })}
+      {...useLink('Album', { id: album.id })}
       onLongPress={() => sheets.open('actions', { album })}
       style={[styles.tile, { width: size }]}
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { IconButton } from '../ui/IconButton.jsx';
 import { Blank } from '../ui/Loading.jsx';
 import { Row } from '../ui/Row.jsx';
 import { describeSubject } from './facts.js';
+import { usePageLink } from './libraryActions.js';
 
 const COVER_SIZE = 48;
 
@@ -54,14 +54,13 @@ export function SubjectRow({ subject, extraActions, ...row }) {
 
 /** A row for an `album` or an `artist`, which leads to its page. */
 export const PageRow = memo(function PageRow({ album, artist, onOpen }) {
-  const navigation = useNavigation();
-  function open() {
+  const subject = album ? { album } : { artist };
+  const link = usePageLink(subject);
+  function open(event) {
     onOpen?.();
-    navigation.navigate(album ? 'Album' : 'Artist', {
-      id: (album ?? artist).id,
-    });
+    link.onPress(event);
   }
-  return <SubjectRow subject={album ? { album } : { artist }} onPress={open} />;
+  return <SubjectRow subject={subject} {...link} onPress={open} />;
 });
 
 /** As high as a SubjectRow at any text size, so that a list keeps its place when rows arrive. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Disc from 'lucide-react-native/icons/disc-3';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import ListEnd from 'lucide-react-native/icons/list-end';
@@ -8,6 +9,7 @@ import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import User from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
 
 function useAction() {
@@ -49,16 +51,26 @@ export function useLikeActions(subject) {
   ];
 }
 
-export function useGoToActions({ track, album }) {
+/** The link to the page of an `{ album }` or an `{ artist }`. */
+export const usePageLink = ({ album, artist }) =>
+  useLink(album ? 'Album' : 'Artist', { id: (album ?? artist)?.id });
+
+function useGoToAction(screen, id, icon) {
   const action = useAction();
-  const navigation = useNavigation();
-  const here = navigation.getState().routes.at(-1);
-  const goTo = (screen, id, icon) =>
-    id &&
-    !(here.name === screen && here.params.id === id) &&
-    action(`goTo${screen}`, icon, () => navigation.navigate(screen, { id }));
+  const link = useLink(screen, { id });
+  const here = useNavigation().getState().routes.at(-1);
+  const isHere = here.name === screen && here.params.id === id;
+  return id && !isHere && { ...action(`goTo${screen}`, icon), ...link };
+}
+
+export function useGoToActions({ track, album, artist }) {
+  const action = useAction();
+  const { href, role } = usePageLink({ album, artist });
+  // A right click on the link opens these actions in place of the browser's own.
+  const inNewTab = { href, role, hrefAttrs: { target: '_blank' } };
   return [
-    goTo('Album', track?.albumId, Disc),
-    goTo('Artist', (track ?? album)?.artistId, User),
+    useGoToAction('Album', track?.albumId, Disc),
+    useGoToAction('Artist', (track ?? album)?.artistId, User),
+    !track && href && { ...action('openInNewTab', ExternalLink), ...inNewTab },
   ];
 }

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useGoBack } from '../../hooks/useGoBack.js';
+import { useClose } from '../../hooks/useGoBack.js';
 import { useKeys } from '../../hooks/useKeys.js';
 import { BAR, TOUCH_SIZE } from '../../theme/metrics.js';
 import { IconButton } from '../ui/IconButton.jsx';
@@ -10,7 +10,7 @@ import { Text } from '../ui/Text.jsx';
 /** The top of a screen that slides up: Close, a small `label` over a `title`, and one `action`. */
 export function PlayerHeader({ label, title, action }) {
   const { t } = useTranslation();
-  const close = useGoBack();
+  const close = useClose();
   useKeys({ Escape: close });
   return (
     <View style={styles.header}>

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { Row } from '../ui/Row.jsx';
@@ -16,9 +16,9 @@ export function useSharingLabel({ shared, ownerId, ownerName }) {
 }
 
 /** Opens the playlist, unless given another `onPress`. */
-export function PlaylistRow({ playlist, coverSize = 50, ...row }) {
+export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
   const { t } = useTranslation('library');
-  const navigation = useNavigation();
+  const link = useLink('Playlist', { id: playlist.id });
   return (
     <Row
       lines={1}
@@ -28,7 +28,7 @@ export function PlaylistRow({ playlist, coverSize = 50, ...row }) {
         t('count.tracks', { count: playlist.trackCount }),
       )}
       leading={<PlaylistCover playlist={playlist} size={coverSize} />}
-      onPress={() => navigation.navigate('Playlist', { id: playlist.id })}
+      {...(onPress ? { onPress } : link)}
       {...row}
     />
   );

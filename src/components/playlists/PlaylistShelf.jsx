@@ -22,7 +22,11 @@ export function PlaylistShelf() {
   const [{ width }, onLayout] = useSize();
   const { columns, size } =
     wide && width > 0 ? fitTiles(width - 2 * gutter, MIN_CARD_WIDTH) : SWIPED;
-  const seeAll = () => navigation.navigate('Library', { tab: 'playlists' });
+  const seeAll = () =>
+    navigation.navigate('Tabs', {
+      screen: 'Library',
+      params: { tab: 'playlists' },
+    });
   return (
     playlists.length > 0 && (
       <Section title={t('title')} onSeeAll={seeAll}>

@@ -1,3 +1,4 @@
+import { keptOnReload } from './browserStorage.js';
 import { placeTabStops } from './choiceGroups.js';
 import { isShown, openSheet } from './pageLayers.js';
 import { putRowsInOrder } from './rowOrder.js';
@@ -50,6 +51,7 @@ export function createBrowserPage() {
   }
 
   return {
+    keptOnReload,
     setTitle(title) {
       document.title = title;
     },

@@ -1,3 +1,6 @@
+import { parseJson } from '../../storage/parseJson.js';
+import { createStore } from '../../storage/store.js';
+
 export const keyValue = {
   get: key => localStorage.getItem(key),
   set: (key, text) => localStorage.setItem(key, text),
@@ -15,3 +18,11 @@ export const secrets = {
   set: async (name, text) => keyValue.set(secretKey(name), text),
   remove: async name => keyValue.remove(secretKey(name)),
 };
+
+/** A store of this tab alone, which outlasts a reload. */
+export function keptOnReload(name) {
+  const key = `woodnote/${name}`;
+  const store = createStore(parseJson(sessionStorage.getItem(key)));
+  store.subscribe(value => sessionStorage.setItem(key, JSON.stringify(value)));
+  return store;
+}

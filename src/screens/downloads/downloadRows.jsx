@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import {
   useDownloadState,
   useDownloads,
 } from '../../components/downloads/useDownloads.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
 import { fileSize } from '../../i18n/fileSize.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
@@ -45,8 +45,8 @@ export function RemoveButton({ subject, label }) {
 /** A downloaded album, artist, playlist or Liked, which leads to its page. */
 export function CollectionRow({ collection }) {
   const { t } = useTranslation('downloads');
-  const navigation = useNavigation();
   const { kind, id, artistName, artworkUrl } = collection;
+  const link = useLink(SCREENS[kind], id ? { id } : undefined);
   const subject = subjectOf(collection);
   const counts = useDownloads().countsOf(subject);
   const name = nameOf(t, collection);
@@ -71,9 +71,7 @@ export function CollectionRow({ collection }) {
         action={
           <RemoveButton subject={subject} label={t('removal.of', { name })} />
         }
-        onPress={() =>
-          navigation.navigate(SCREENS[kind], id ? { id } : undefined)
-        }
+        {...link}
       />
     )
   );

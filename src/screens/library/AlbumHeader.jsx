@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
+import { ArtistLink } from '../../components/library/ArtistLink.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import {
   describeSubject,
@@ -13,11 +12,9 @@ import {
   PlayButtons,
   RingButton,
 } from '../../components/library/PlayButtons.jsx';
-import { Tappable } from '../../components/ui/Tappable.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { TOUCH_SIZE } from '../../theme/metrics.js';
 
 function LikeAlbumButton({ album }) {
   const { t } = useTranslation('library');
@@ -38,7 +35,6 @@ function LikeAlbumButton({ album }) {
 
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');
-  const navigation = useNavigation();
   const { library } = useListener();
   return (
     <DetailHeader
@@ -46,15 +42,11 @@ export function AlbumHeader({ album }) {
       label={joinFacts(t('album'), album.year, album.tracks[0]?.genres[0])}
       title={album.title}
     >
-      <Tappable
-        feedback="shrink"
-        onPress={() => navigation.navigate('Artist', { id: album.artistId })}
-        style={styles.artist}
-      >
+      <ArtistLink artistId={album.artistId}>
         <Text variant="block" tone="accent">
           {album.artistName}
         </Text>
-      </Tappable>
+      </ArtistLink>
       <Text variant="caption" tone="secondary">
         {describeTracks(t, album.tracks)}
       </Text>
@@ -69,15 +61,3 @@ export function AlbumHeader({ album }) {
     </DetailHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  // A thumb's height, reaching over the lines round it.
-  artist: {
-    zIndex: 1,
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    minWidth: TOUCH_SIZE,
-    paddingVertical: 11,
-    marginVertical: -11,
-  },
-});

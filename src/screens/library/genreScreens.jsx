@@ -12,29 +12,34 @@ import { Cover } from '../../components/ui/Cover.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
+import { useLink } from '../../hooks/useLink.js';
 import { GoneNotice } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 
-export function GenresScreen({ navigation }) {
+function GenreRow({ genre: { name, trackCount } }) {
   const { t } = useTranslation('library');
-  const header = () => <DetailHeader title={t('genres.title')} />;
-  const renderGenre = ({ name, trackCount }) => (
+  return (
     <Row
       chevron
       lines={1}
       title={name}
       caption={t('count.tracks', { count: trackCount })}
       leading={<Cover name={name} size={48} />}
-      onPress={() => navigation.navigate('Genre', { genre: name })}
+      {...useLink('Genre', { genre: name })}
     />
   );
+}
+
+export function GenresScreen() {
+  const { t } = useTranslation('library');
+  const header = () => <DetailHeader title={t('genres.title')} />;
   return (
     <PageFrame>
       <PagedList
         kind="genres"
         sorting={useSorting('genres', ['name', 'size'])}
         header={header}
-        renderItem={renderGenre}
+        renderItem={genre => <GenreRow genre={genre} />}
         empty={
           <Notice
             icon={Tags}

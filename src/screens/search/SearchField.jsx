@@ -7,6 +7,7 @@ import { SEARCH_MAX_CHARS } from '../../../protocol/browsing.js';
 import { Icon } from '../../components/ui/Icon.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { VERBATIM } from '../../components/ui/TextField.jsx';
+import { useServices } from '../../hooks/useServices.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles, useTheme } from '../../theme/theme.js';
 import { FONTS, TEXT_SCALE_MAX } from '../../theme/typography.js';
@@ -17,6 +18,7 @@ export function SearchField({ value, onChange, onSubmit }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('library');
+  const { device } = useServices().platform;
   const input = useRef(null);
   return (
     <View style={styles.field}>
@@ -34,6 +36,8 @@ export function SearchField({ value, onChange, onSubmit }) {
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        // With no keyboard to put away, a blur would only turn further typing into shortcuts.
+        blurOnSubmit={device.kind !== 'computer'}
         style={[styles.input, value !== '' && styles.beforeClear]}
         {...VERBATIM}
       />

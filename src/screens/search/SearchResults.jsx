@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
@@ -40,12 +40,12 @@ function resultRows(found, shownKind) {
   ]);
 }
 
-export function SearchResults({ text, onChoose }) {
+export function SearchResults({ text, tab, onTabChange, onChoose }) {
   const { t } = useTranslation('library');
   const player = usePlayer();
   const { gutter } = useLayout();
   const list = useRef(null);
-  const [kind, setKind] = useState('all');
+  const kind = RESULT_KINDS.includes(tab) ? tab : 'all';
   const search = useSearch({
     q: text,
     limit: SEARCH_RESULTS[kind === 'all' ? 'default' : 'max'],
@@ -69,7 +69,7 @@ export function SearchResults({ text, onChoose }) {
         <View style={styles.heading}>
           <Section
             title={t(`tabs.${row.kind}`)}
-            onSeeAll={row.hasMore && (() => setKind(row.kind))}
+            onSeeAll={row.hasMore && (() => onTabChange(row.kind))}
           />
         </View>
       );
@@ -91,7 +91,7 @@ export function SearchResults({ text, onChoose }) {
             title: t(`tabs.${value}`),
           }))}
           value={kind}
-          onChange={setKind}
+          onChange={onTabChange}
         />
         {found?.corrected && (
           <Text role="status" variant="caption" tone="secondary">

@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce.js';
 import union from 'lodash/union.js';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
@@ -11,28 +11,20 @@ import { SearchResults } from './SearchResults.jsx';
 
 const RECENT_SEARCHES_KEPT = 8;
 
-/** What is searched for lives in the route, so a reload or a shared link shows the same results. */
+/** The text and the tab live in the route, so a reload or a shared link shows the same results. */
 export default function SearchScreen({ navigation, route }) {
   const { recentSearches } = useListener().library;
   const searched = String(route.params?.q ?? '');
   const [typed, setTyped] = useState(searched);
-  const lastSent = useRef(searched);
   const searchSoon = useMemo(
     () =>
-      debounce(text => {
-        lastSent.current = text.trim();
-        navigation.setParams({ q: lastSent.current || undefined });
-      }, TYPING_PAUSE_MS),
+      debounce(
+        text => navigation.setParams({ q: text.trim() || undefined }),
+        TYPING_PAUSE_MS,
+      ),
     [navigation],
   );
   useEffect(() => searchSoon.cancel, [searchSoon]);
-  // Opening Search again while it shows changes the route from outside.
-  useEffect(() => {
-    if (searched !== lastSent.current) {
-      lastSent.current = searched;
-      setTyped(searched);
-    }
-  }, [searched]);
 
   function type(text) {
     setTyped(text);
@@ -60,7 +52,12 @@ export default function SearchScreen({ navigation, route }) {
       }
     >
       {searched.length >= SEARCH_MIN_CHARS ? (
-        <SearchResults text={searched} onChoose={remember} />
+        <SearchResults
+          text={searched}
+          tab={route.params.tab}
+          onTabChange={tab => navigation.setParams({ tab })}
+          onChoose={remember}
+        />
       ) : (
         <RecentSearches onChoose={searchAgain} />
       )}

@@ -20,7 +20,15 @@ import { EqualizerSection } from './EqualizerSection.jsx';
 import { TransitionSection } from './TransitionSection.jsx';
 
 /** Shows the `value` in force for one setting, and opens its `values` as a sheet. `words` holds a title and caption for each. */
-function ChoiceRow({ title, hint, setting, value, values, words = setting }) {
+function ChoiceRow({
+  title,
+  hint,
+  setting,
+  value,
+  values,
+  words = setting,
+  disabled,
+}) {
   const { t } = useTranslation('player', { keyPrefix: `sound.${words}` });
   const { soundSettings, sheets } = useListener();
   const options = values.map(each => ({
@@ -32,6 +40,7 @@ function ChoiceRow({ title, hint, setting, value, values, words = setting }) {
   return (
     <Row
       chevron
+      disabled={disabled}
       title={title}
       caption={joinFacts(t(`${value}.title`), t(`${value}.caption`))}
       onPress={() =>
@@ -83,14 +92,13 @@ export default function SoundScreen() {
       </RowGroup>
       {converts && (
         <RowGroup label={t('sound.streaming')}>
-          {!savesData && (
-            <ChoiceRow
-              title={t('sound.quality.label')}
-              setting="quality"
-              value={settings.quality}
-              values={QUALITIES}
-            />
-          )}
+          <ChoiceRow
+            title={t('sound.quality.label')}
+            setting="quality"
+            value={streamingQuality(settings, { savesData })}
+            values={QUALITIES}
+            disabled={savesData}
+          />
           <SaveDataRow>
             <ChoiceRow
               title={t('sound.quality.meteredLabel')}

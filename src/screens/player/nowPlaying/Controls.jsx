@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Disc from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
+import { ArtistLink } from '../../../components/library/ArtistLink.jsx';
 import { LikeButton } from '../../../components/listening/LikeButton.jsx';
 import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
 import { Scrubber } from '../../../components/player/Scrubber.jsx';
@@ -20,6 +20,7 @@ import { Button } from '../../../components/ui/Button.jsx';
 import { Heading } from '../../../components/ui/Text.jsx';
 import { HowPickedButton } from '../../../components/wave/HowPickedButton.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useLink } from '../../../hooks/useLink.js';
 import { usePlayerState } from '../../../hooks/usePlayer.js';
 import { NextPill } from './NextPill.jsx';
 
@@ -29,7 +30,7 @@ const TALL_FROM = 700;
 /** Leads to the track's album. In the wave, "How it was picked" has its place. */
 function AlbumPill({ track, style }) {
   const { t } = useTranslation('player');
-  const navigation = useNavigation();
+  const link = useLink('Album', { id: track.albumId });
   const isFromWave = usePlayerState(state => state.current?.source === 'wave');
   if (isFromWave) {
     return null;
@@ -40,7 +41,7 @@ function AlbumPill({ track, style }) {
       kind="quiet"
       icon={Disc}
       title={t('showAlbum')}
-      onPress={() => navigation.navigate('Album', { id: track.albumId })}
+      {...link}
       style={style}
     />
   );
@@ -57,11 +58,13 @@ export function Controls({ track, style }) {
         <Heading variant="title" lines={2} style={styles.title}>
           {track.title}
         </Heading>
-        <ArtistOrStatus track={track} style={styles.artist} />
+        <ArtistLink artistId={track.artistId} style={styles.centred}>
+          <ArtistOrStatus track={track} style={styles.artist} />
+        </ArtistLink>
         <SpeakerLine />
       </View>
       <View>
-        <Scrubber track={track} times="below" />
+        <Scrubber times="below" />
         <TransportButtons large withModes />
       </View>
       <View style={styles.pills}>
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
   airy: { gap: 16 },
   words: { gap: 2 },
   title: { textAlign: 'center' },
+  centred: { alignSelf: 'center' },
   artist: { textAlign: 'center', fontSize: 16, lineHeight: 22 },
   pills: {
     marginTop: 8,

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useGoBack } from '../../../hooks/useGoBack.js';
+import { useClose } from '../../../hooks/useGoBack.js';
 import { useOpenScreen } from '../../../hooks/useOpenScreen.js';
 import { useSize } from '../../../hooks/useSize.js';
 import { TIMING } from '../../../theme/motion.js';
@@ -22,7 +22,7 @@ const FADE_DISTANCE = 700;
  */
 export function PullSheet({ children }) {
   const open = useOpenScreen();
-  const close = useGoBack();
+  const close = useClose();
   const [{ height }, onLayout] = useSize();
   const [contentHeight, setContentHeight] = useState(0);
   const overflows = contentHeight > height + 1;
