@@ -49,6 +49,7 @@ await runCommand(async () => {
     DATABASE_URL: await ensureDevDatabase(),
     // Apart from a real server's caches, whose ids mean other tracks.
     DATA_DIR: fileURLToPath(new URL('.cache/data', import.meta.url)),
+    KEY_FILE: fileURLToPath(new URL('.cache/key', import.meta.url)),
     MUSIC_DIR: given.MUSIC_DIR || SAMPLE_MUSIC_DIR,
     DEMO_MUSIC_DIR,
     // The test logins are public knowledge, so nothing listens beyond this machine.

@@ -1,6 +1,7 @@
 import { guardRoutes } from './accounts/access.js';
 import { registerAccounts } from './accounts/index.js';
 import { renewOwnerInvite } from './accounts/invites.js';
+import { createMediaKeys } from './accounts/mediaKeys.js';
 import { registerAnalysis } from './analysis/index.js';
 import { openBus } from './database/bus.js';
 import { openDatabase } from './database/database.js';
@@ -23,6 +24,7 @@ import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
 import { ownAddress } from './startup/ownAddress.js';
+import { openServerKey } from './startup/serverKey.js';
 import { StartupError } from './startup/StartupError.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';
 import { registerWave } from './wave/index.js';
@@ -30,10 +32,12 @@ import { registerWave } from './wave/index.js';
 /** Each area adds its routes, stops its own work as the server closes, and returns what others may call. */
 async function registerAreas(
   api,
-  { settings, log, db, bus, folders, ffmpegPath, watchMusic },
+  { settings, log, db, bus, folders, ffmpegPath, serverKey, watchMusic },
 ) {
+  const mediaKeys = createMediaKeys(serverKey);
+  guardRoutes(api, { db, mediaKeys });
   await registerStatusRoutes(api, { db, settings, ffmpegPath });
-  registerAccounts(api, { db, settings });
+  registerAccounts(api, { db, settings, mediaKeys });
   const { scanner } = await registerScanner(api, {
     db,
     bus,
@@ -69,7 +73,7 @@ async function registerAreas(
   registerEventRoutes(api, { db });
   registerWave(api, { db, bus, log });
   registerPlaylists(api, { db });
-  const sockets = registerDevices(api, { db, bus, log, settings });
+  const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });
   registerParty(api, { db, bus, settings, sockets });
   registerSpeakers(api, {
     db,
@@ -108,10 +112,20 @@ export async function startServer({
     findFfmpeg(settings, log),
     migrate(settings.databaseUrl, log),
   ]);
+  const serverKey = await openServerKey(settings, log);
   const db = openDatabase(settings.databaseUrl, log);
   const bus = await openBus(settings.databaseUrl, log);
   const folders = await openMusicFolders(db, settings);
-  const resources = { settings, log, db, bus, folders, ffmpegPath, watchMusic };
+  const resources = {
+    settings,
+    log,
+    db,
+    bus,
+    folders,
+    ffmpegPath,
+    serverKey,
+    watchMusic,
+  };
 
   const app = await createHttpServer({ settings, log });
   const routes = [];
@@ -123,7 +137,6 @@ export async function startServer({
       api.addHook('preSerialization', async (request, reply, answer) =>
         addArtworkUrls(answer, settings.basePath),
       );
-      guardRoutes(api, { db });
       sweepStoredAnswers(api, { db });
       await compressAnswers(api);
       areas = await registerAreas(api, resources);

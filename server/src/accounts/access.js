@@ -1,5 +1,6 @@
-import { callerForMediaKey, callerForToken } from './sessions.js';
 import { forbidden, signInNeeded } from '../errors.js';
+import { findCallerBySessionId } from './sessionQueries.js';
+import { callerForToken } from './sessions.js';
 
 const ownerOnly = () => forbidden('Owner only', 'owner_only');
 const membersOnly = () => forbidden('Guests cannot do this', 'members_only');
@@ -20,7 +21,7 @@ const LEVELS = {
   owner: ({ role }) => (role === 'owner' ? null : ownerOnly()),
 };
 
-function identify(db, request, access) {
+function identify({ db, mediaKeys }, request, access) {
   const token = /^Bearer (\S+)$/i.exec(
     request.headers.authorization ?? '',
   )?.[1];
@@ -28,13 +29,13 @@ function identify(db, request, access) {
     return callerForToken(db, token);
   }
   const { key } = request.query;
-  return access === 'media' && typeof key === 'string'
-    ? callerForMediaKey(db, key)
-    : null;
+  const sessionId =
+    access === 'media' && typeof key === 'string' && mediaKeys.sessionIdOf(key);
+  return sessionId && findCallerBySessionId(db, sessionId);
 }
 
 /** Closes every route that is not marked `access: 'public'`, and sets `request.caller`. */
-export function guardRoutes(api, { db }) {
+export function guardRoutes(api, { db, mediaKeys }) {
   api.decorateRequest('caller', null);
 
   api.addHook('onRoute', ({ method, url, schema, config }) => {
@@ -51,7 +52,7 @@ export function guardRoutes(api, { db }) {
     if (access === 'public') {
       return;
     }
-    const caller = await identify(db, request, access);
+    const caller = await identify({ db, mediaKeys }, request, access);
     const refusal = caller ? LEVELS[access](caller) : signInNeeded();
     if (refusal) {
       throw refusal;

@@ -9,9 +9,9 @@ import { deleteExpired } from './userQueries.js';
 
 const SWEEP_EVERY_MS = 10 * 60 * 1000;
 
-export function registerAccounts(api, { db, settings }) {
+export function registerAccounts(api, { db, settings, mediaKeys }) {
   limitGuests(api, { db });
-  registerSignInRoutes(api, { db, settings });
+  registerSignInRoutes(api, { db, settings, mediaKeys });
   registerAccountRoutes(api, { db });
   registerExportRoutes(api, { db });
   registerInviteRoutes(api, { db });

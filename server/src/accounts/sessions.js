@@ -2,10 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { notifyDevices } from '../database/notifyDevices.js';
 import { Refusal } from '../errors.js';
 import { hashSecret } from './codes.js';
-import { createMediaKey, readMediaKey } from './mediaKey.js';
 import { passwordMatches } from './passwords.js';
 import {
-  findCallerBySessionId,
   findCallerByTokenHash,
   insertSession,
   renewSession,
@@ -25,15 +23,8 @@ export async function callerForToken(db, token) {
     : caller;
 }
 
-export async function callerForMediaKey(db, text) {
-  const key = readMediaKey(text, Date.now());
-  const caller = key && (await findCallerBySessionId(db, key.sessionId));
-  return caller && key.isSignedWith(caller.tokenHash) ? caller : undefined;
-}
-
 export const describeSession = caller => ({
   expiresAt: caller.expiresAt,
-  mediaKey: createMediaKey(caller, Date.now()),
   deviceId: caller.sessionId,
   sharedScreen: caller.sharedScreen,
   user: { id: caller.userId, username: caller.username, role: caller.role },

@@ -18,7 +18,7 @@ import { createThrottle } from './throttle.js';
 const login = { username: typedField, password: typedField };
 const device = { device: deviceSchema };
 
-export function registerSignInRoutes(api, { db, settings }) {
+export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
   const throttle = (name, attempts, minutes) =>
     createThrottle(db, { name, attempts, minutes });
   // Counted by address, so that a stranger cannot lock a member out.
@@ -28,9 +28,11 @@ export function registerSignInRoutes(api, { db, settings }) {
   const guests = throttle('guest', 30, 60);
 
   const spendingCode = spend => request =>
-    codes.countFailure(request.network, () =>
-      runOnce(db, request, tx => spend(tx, request.body)),
-    );
+    codes
+      .countFailure(request.network, () =>
+        runOnce(db, request, tx => spend(tx, request.body)),
+      )
+      .then(mediaKeys.addTo);
 
   api.post('/auth/login', {
     config: { access: 'public' },
@@ -40,13 +42,13 @@ export function registerSignInRoutes(api, { db, settings }) {
       response: { 200: newSessionSchema },
     },
     handler: ({ network, body }) =>
-      loginsByAccount.countFailure(
-        `${network} ${usernameKey(body.username)}`,
-        () =>
+      loginsByAccount
+        .countFailure(`${network} ${usernameKey(body.username)}`, () =>
           loginsByAddress.countFailure(network, () =>
             signInWithPassword(db, body),
           ),
-      ),
+        )
+        .then(mediaKeys.addTo),
   });
 
   api.post('/auth/invite/check', {
@@ -107,7 +109,7 @@ export function registerSignInRoutes(api, { db, settings }) {
         throw notFound('Demo');
       }
       await guests.count(network);
-      return signInAsGuest(db, body ?? {});
+      return mediaKeys.addTo(await signInAsGuest(db, body ?? {}));
     },
   });
 
@@ -116,7 +118,7 @@ export function registerSignInRoutes(api, { db, settings }) {
       summary: 'Describe this session, with a current media key',
       response: { 200: sessionSchema },
     },
-    handler: ({ caller }) => describeSession(caller),
+    handler: ({ caller }) => mediaKeys.addTo(describeSession(caller)),
   });
 
   api.post('/auth/logout', {

@@ -6,13 +6,16 @@ import { openHub } from './socket/hub.js';
 import { relayTransfers } from './transfers.js';
 import { registerTvRoutes } from './tv/tvRoutes.js';
 
-export function registerDevices(api, { db, bus, log, settings: { basePath } }) {
+export function registerDevices(
+  api,
+  { db, bus, log, settings: { basePath }, mediaKeys },
+) {
   const sockets = openHub(api, { db, bus, log, basePath });
   const presence = trackPresence(api, { db, bus, sockets });
   relayChanges({ db, bus, sockets });
   relayTransfers({ db, sockets, basePath });
   registerDeviceRoutes(api, { db, presence });
   registerCopyRoutes(api, { db });
-  registerTvRoutes(api, { db });
+  registerTvRoutes(api, { db, mediaKeys });
   return sockets;
 }

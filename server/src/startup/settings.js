@@ -66,12 +66,12 @@ function trustedProxies(value) {
   return entries;
 }
 
-const folder = value => value && path.resolve(untildify(value));
+const fullPath = value => value && path.resolve(untildify(value));
 
 const folderList = value =>
   value
     .split(path.delimiter)
-    .map(entry => folder(entry.trim()))
+    .map(entry => fullPath(entry.trim()))
     .filter(Boolean);
 
 // A folder inside another would show its tracks to the members of both.
@@ -99,10 +99,11 @@ export function readSettings(environment) {
   const settings = {
     databaseUrl: databaseUrl(read('DATABASE_URL')),
     serverName: read('SERVER_NAME', 'Woodnote'),
-    musicDir: folder(read('MUSIC_DIR')),
+    musicDir: fullPath(read('MUSIC_DIR')),
     extraMusicDirs: folderList(read('EXTRA_MUSIC_DIRS', '')),
-    demoMusicDir: folder(read('DEMO_MUSIC_DIR')),
-    dataDir: folder(read('DATA_DIR', './data')),
+    demoMusicDir: fullPath(read('DEMO_MUSIC_DIR')),
+    dataDir: fullPath(read('DATA_DIR', './data')),
+    keyFile: fullPath(read('KEY_FILE', '~/.local/state/woodnote/key')),
     basePath: basePath(read('BASE_PATH', '/')),
     host: read('HOST', '0.0.0.0'),
     port: readNumber('PORT', DEFAULT_PORT, { max: 65535 }),

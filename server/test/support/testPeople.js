@@ -8,7 +8,9 @@ export function createTestPeople(url, getDatabase) {
   /** Signs another device in. */
   async function addSession(userId, options) {
     const session = await openSession(getDatabase(), { userId, ...options });
-    return { ...session, ...createApiCaller(url, session.token) };
+    const caller = createApiCaller(url, session.token);
+    const { mediaKey } = (await caller.get('/api/auth/session')).body;
+    return { ...session, mediaKey, ...caller };
   }
 
   /** A signed-in user with the main folder, or the demo folder for a guest. */

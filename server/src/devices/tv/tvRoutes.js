@@ -13,7 +13,7 @@ import {
 import { createGuessLimit } from '../screenCodes.js';
 import { approveTvCode, collectTvSession, issueTvCode } from './tvSignIn.js';
 
-export function registerTvRoutes(api, { db }) {
+export function registerTvRoutes(api, { db, mediaKeys }) {
   const newCodes = createThrottle(db, {
     name: 'tv-code',
     attempts: 60,
@@ -65,6 +65,9 @@ export function registerTvRoutes(api, { db }) {
         ),
       },
     },
-    handler: ({ body }) => collectTvSession(db, body.secret),
+    async handler({ body }) {
+      const { state, session } = await collectTvSession(db, body.secret);
+      return { state, session: session && mediaKeys.addTo(session) };
+    },
   });
 }
