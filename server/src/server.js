@@ -9,6 +9,8 @@ import { migrate } from './database/migrate.js';
 import { registerDevices } from './devices/index.js';
 import { registerDiscovery } from './discovery/index.js';
 import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
+import { openMusicDisks } from './files/disks/musicDisks.js';
+import { refuseOverlap } from './files/refuseOverlap.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers, createHttpServer } from './http/httpServer.js';
 import { sweepStoredAnswers } from './http/idempotency.js';
@@ -23,16 +25,16 @@ import { searchPlaylists } from './playlists/searchPlaylists.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
+import { listen, requireFreePort } from './startup/listen.js';
 import { ownAddress } from './startup/ownAddress.js';
 import { openServerKey } from './startup/serverKey.js';
-import { StartupError } from './startup/StartupError.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';
 import { registerWave } from './wave/index.js';
 
 /** Each area adds its routes, stops its own work as the server closes, and returns what others may call. */
 async function registerAreas(
   api,
-  { settings, log, db, bus, folders, ffmpegPath, serverKey, watchMusic },
+  { settings, log, db, bus, disks, folders, ffmpegPath, serverKey, watchMusic },
 ) {
   const mediaKeys = createMediaKeys(serverKey);
   guardRoutes(api, { db, mediaKeys });
@@ -52,12 +54,14 @@ async function registerAreas(
     bus,
     log,
     settings,
+    disks,
     ffmpegPath,
   });
   const { sendCover } = registerLibrary(api, {
     db,
     log,
     settings,
+    disks,
     ffmpegPath,
     scanStatus: scanner.status,
     analysisStatus: analysis.status,
@@ -68,6 +72,7 @@ async function registerAreas(
     bus,
     log,
     settings,
+    disks,
     ffmpegPath,
   });
   registerEventRoutes(api, { db });
@@ -88,19 +93,6 @@ async function registerAreas(
   return { scanner, analysis, sockets };
 }
 
-async function listen(app, { host, port }) {
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
-    await app.close();
-    throw ['listen', 'getaddrinfo'].includes(error.syscall)
-      ? new StartupError(
-          `Cannot listen on ${host}:${port} (${error.code}). Stop what is using that port, or set HOST and PORT.`,
-        )
-      : error;
-  }
-}
-
 /** Wires the whole server and starts it. */
 export async function startServer({
   settings,
@@ -108,14 +100,17 @@ export async function startServer({
   serveApp = serveBuiltApp,
   watchMusic = watchFolders,
 }) {
+  // Whatever can refuse the start comes before the first change to the database.
+  await Promise.all([requireFreePort(settings), refuseOverlap(settings, log)]);
+  const serverKey = await openServerKey(settings, log);
   const [ffmpegPath] = await Promise.all([
     findFfmpeg(settings, log),
     migrate(settings.databaseUrl, log),
   ]);
-  const serverKey = await openServerKey(settings, log);
   const db = openDatabase(settings.databaseUrl, log);
   const bus = await openBus(settings.databaseUrl, log);
-  const folders = await openMusicFolders(db, settings);
+  const disks = openMusicDisks(log);
+  const folders = await openMusicFolders({ db, disks, settings });
   const resources = {
     settings,
     log,
@@ -123,6 +118,7 @@ export async function startServer({
     bus,
     folders,
     ffmpegPath,
+    disks,
     serverKey,
     watchMusic,
   };
@@ -130,7 +126,9 @@ export async function startServer({
   const app = await createHttpServer({ settings, log });
   const routes = [];
   let areas;
-  app.addHook('onClose', () => Promise.all([bus.close(), db.close()]));
+  app.addHook('onClose', () =>
+    Promise.all([disks.close(), bus.close(), db.close()]),
+  );
   await app.register(
     async api => {
       api.addHook('onRoute', route => routes.push(route));

@@ -4,6 +4,7 @@ import { openBus } from './database/bus.js';
 import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
 import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
+import { openMusicDisks } from './files/disks/musicDisks.js';
 import { createLog } from './startup/log.js';
 import { runCommand, stopOnSignal } from './startup/runCommand.js';
 import { readEnvironment, readSettings } from './startup/settings.js';
@@ -26,17 +27,20 @@ async function startWorker(settings, log) {
   await migrate(databaseUrl, log);
   const db = openDatabase(databaseUrl, log);
   const bus = await openBus(databaseUrl, log);
+  const disks = openMusicDisks(log);
   const worker = startAnalysisWorker({
     db,
     bus,
     log,
     settings,
+    disks,
     ffmpegPath,
     progress: createProgress(db),
   });
   return {
     async close() {
       await worker.close();
+      disks.close();
       await Promise.all([bus.close(), db.close()]);
     },
   };

@@ -1,7 +1,10 @@
 import { createProgress } from './progress.js';
 import { startAnalysisWorker } from './queue/analysisWorker.js';
 
-export function registerAnalysis(api, { db, bus, log, settings, ffmpegPath }) {
+export function registerAnalysis(
+  api,
+  { db, bus, log, settings, disks, ffmpegPath },
+) {
   const progress = createProgress(db);
   if (settings.analysis && ffmpegPath) {
     const worker = startAnalysisWorker({
@@ -9,6 +12,7 @@ export function registerAnalysis(api, { db, bus, log, settings, ffmpegPath }) {
       bus,
       log,
       settings,
+      disks,
       ffmpegPath,
       progress,
     });

@@ -5,6 +5,7 @@ import ipaddr from 'ipaddr.js';
 import { badRequest, notFound } from '../errors.js';
 import { replyWithError } from './errorReplies.js';
 import { TOO_DEEP, isTooDeep } from './nesting.js';
+import { waitForConnection } from './pipelining.js';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 const ARRIVES_WITHIN_MS = 120_000;
@@ -65,6 +66,7 @@ export async function createHttpServer({ settings, log }) {
       return clientNetwork(this.ip);
     },
   });
+  app.addHook('onRequest', waitForConnection);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw notFound();

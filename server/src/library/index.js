@@ -14,6 +14,7 @@ export function registerLibrary(
     db,
     log,
     settings,
+    disks,
     ffmpegPath,
     scanStatus,
     analysisStatus,
@@ -26,6 +27,7 @@ export function registerLibrary(
   const { sendCover, close } = createCovers({
     db,
     log,
+    disks,
     dataDir: settings.dataDir,
   });
   api.addHook('onClose', close);
@@ -37,7 +39,7 @@ export function registerLibrary(
     vocabularies,
   });
   registerListRoutes(api, { paging });
-  registerItemRoutes(api, { db, log, ffmpegPath });
+  registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });
   return { sendCover };

@@ -9,7 +9,7 @@ import {
 } from './librarySchemas.js';
 import { readTrackLyrics } from './lyrics.js';
 
-export function registerItemRoutes(api, { db, log, ffmpegPath }) {
+export function registerItemRoutes(api, { db, log, disks, ffmpegPath }) {
   const route = (url, summary, answer, get) =>
     api.get(url, {
       schema: {
@@ -49,7 +49,7 @@ export function registerItemRoutes(api, { db, log, ffmpegPath }) {
     'A track’s lyrics, with times where it has them',
     lyricsSchema,
     async (_db, caller, id) => ({
-      lines: await readTrackLyrics({ db, log, ffmpegPath }, caller, id),
+      lines: await readTrackLyrics({ db, log, disks, ffmpegPath }, caller, id),
     }),
   );
 }

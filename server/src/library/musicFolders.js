@@ -1,5 +1,5 @@
-import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { SIZES_OF } from '../files/disks/fileFacts.js';
 import {
   listExtraFolders,
   moveFolder,
@@ -8,22 +8,19 @@ import {
 } from './folderQueries.js';
 
 /** How much of a music folder lies in `directory`, from 0 to 1, going by a sample of its files. */
-async function shareOfFiles(db, folderId, directory) {
+async function shareOfFiles({ db, disks }, folderId, directory) {
   const files = await sampleFiles(db, folderId);
-  let found = 0;
-  // One by one, so that a disk that hangs cannot hold every file thread.
-  for (const file of files) {
-    const stats = await stat(path.join(directory, file.path)).catch(() => null);
-    found += Number(stats?.size === file.sizeBytes);
-  }
-  return found / Math.max(1, files.length);
+  const paths = files.map(file => path.join(directory, file.path));
+  const sizes = await disks.run(directory, SIZES_OF, paths).catch(() => []);
+  const found = files.filter((file, index) => file.sizeBytes === sizes[index]);
+  return found.length / Math.max(1, files.length);
 }
 
 /**
  * Returns the folders that the settings name, as `{ id, kind, path }`. An extra folder
  * at a new path is known by its files, never by its name, since its members come with it.
  */
-export async function openMusicFolders(db, settings) {
+export async function openMusicFolders({ db, disks, settings }) {
   const known = await listExtraFolders(db);
   const newDirs = new Set(
     settings.extraMusicDirs.filter(
@@ -34,7 +31,7 @@ export async function openMusicFolders(db, settings) {
     folder => !settings.extraMusicDirs.includes(folder.path),
   )) {
     for (const dir of newDirs) {
-      if ((await shareOfFiles(db, departed.id, dir)) > 0.5) {
+      if ((await shareOfFiles({ db, disks }, departed.id, dir)) > 0.5) {
         await moveFolder(db, departed.id, dir);
         newDirs.delete(dir);
         break;
@@ -53,10 +50,10 @@ const candidatesFor = ({ kind }, { musicDir, demoMusicDir, extraMusicDirs }) =>
  * Where this machine has a music folder, or null. It is known by its files, since
  * a second machine may mount it anywhere, and a share that is down looks empty.
  */
-export async function locateFolder(db, settings, folder) {
+export async function locateFolder({ db, disks, settings }, folder) {
   let found = { directory: null, share: 0 };
   for (const directory of candidatesFor(folder, settings)) {
-    const share = await shareOfFiles(db, folder.id, directory);
+    const share = await shareOfFiles({ db, disks }, folder.id, directory);
     found = share > found.share ? { directory, share } : found;
   }
   return found.directory;

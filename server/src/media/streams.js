@@ -1,4 +1,5 @@
 import { conversionFor, streamExtension } from '../../../protocol/media.js';
+import { readAt } from '../files/disks/openFiles.js';
 import { contentTypeOf } from './contentTypes.js';
 import { openMp3Stream } from './conversion/mp3Stream.js';
 import { openWholeFile } from './conversion/wholeFile.js';
@@ -30,7 +31,8 @@ export async function withStream(converter, track, query, demand, send) {
   const { handle } = await openWholeFile(converter, track, conversion, demand);
   try {
     const { size } = await handle.stat();
-    return await send({ ...described, ...fromFile(handle, size) });
+    const read = (position, length) => readAt(handle, position, length);
+    return await send({ ...described, ...fromFile({ read }, size) });
   } finally {
     await handle.close();
   }

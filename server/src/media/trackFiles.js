@@ -1,24 +1,30 @@
-import { fstatSync } from 'node:fs';
-import { open } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../database/bus.js';
 import { notFound, orNotFound } from '../errors.js';
-import { musicFilePath } from '../files/musicFiles.js';
+import { isSilentDisk } from '../files/disks/musicDisks.js';
+import { openMusicFile } from '../files/disks/openFiles.js';
 import { findTrackFile } from './trackFileQueries.js';
 
 const REMEMBERED = { max: 500, ttl: 30_000 };
 
+function nullUnlessSilent(error) {
+  if (isSilentDisk(error)) {
+    throw error;
+  }
+  return null;
+}
+
 /** `version` comes from the disk, so it changes with the file even before the next scan. */
-async function openOnDisk(track) {
-  const handle = await open(track.file);
-  // Opening has just fetched these, so this does not wait for the disk.
-  const { size, mtime, mtimeMs, ctimeMs, ino } = fstatSync(handle.fd);
+async function openOnDisk(disks, track) {
+  const { file, stats, ...handle } = await openMusicFile(disks, track);
+  const { size, mtime, mtimeMs, ctimeMs, ino } = stats;
   const version = `${size.toString(36)}-${Math.round(mtimeMs).toString(36)}`;
   const isAsScanned =
     size === track.sizeBytes && Math.round(mtimeMs) === track.modifiedMs;
   return {
     ...track,
     analysedSeconds: isAsScanned ? track.analysedSeconds : null,
+    file,
     handle,
     size,
     mtime,
@@ -31,34 +37,33 @@ async function openOnDisk(track) {
  * Opens the files of tracks. Playing one takes dozens of requests, so where it
  * lies is remembered for a moment, for as long as the very same file is there.
  */
-export function createTrackFiles({ db, bus }) {
+export function createTrackFiles({ db, bus, disks }) {
   const remembered = new LRUCache(REMEMBERED);
   bus.subscribe(LIBRARY_CHANGED, () => remembered.clear());
   bus.subscribe(BUS_RECONNECTED, () => remembered.clear());
+  const tryToOpen = row => openOnDisk(disks, row).catch(nullUnlessSilent);
 
   async function reopen(caller, trackId) {
     const known = remembered.get(trackId);
     if (!caller.folderIds.includes(known?.folderId)) {
       return null;
     }
-    const track = await openOnDisk(known).catch(() => null);
+    const track = await tryToOpen(known);
     if (track?.identity === known.identity) {
       return track;
     }
-    await track?.handle.close();
+    track?.handle.close();
     return null;
   }
 
   async function lookUp(caller, trackId) {
     const row = orNotFound(await findTrackFile(db, caller, trackId), 'Track');
-    try {
-      const file = await musicFilePath(row.folderPath, row.path);
-      const track = await openOnDisk({ ...row, file });
-      remembered.set(trackId, { ...row, file, identity: track.identity });
-      return track;
-    } catch {
+    const track = await tryToOpen(row);
+    if (!track) {
       throw notFound("The track's file was");
     }
+    remembered.set(trackId, { ...row, identity: track.identity });
+    return track;
   }
 
   /** Calls `work` with a track that the caller may hear, its file open. */
@@ -68,7 +73,7 @@ export function createTrackFiles({ db, bus }) {
     try {
       return await work(track);
     } finally {
-      await track.handle.close();
+      track.handle.close();
     }
   };
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { Refusal, unavailable } from '../errors.js';
 import { segmentOf } from './conversion/segments.js';
 import { FfmpegFailure } from '../ffmpeg/runFfmpeg.js';
 import { watchOpenStreams } from './openStreams.js';
@@ -6,14 +6,24 @@ import { sendAudio } from './sendAudio.js';
 import { withStream } from './streams.js';
 import { createTrackFiles } from './trackFiles.js';
 
-const conversionFailed = () =>
-  new Refusal(422, 'conversion_failed', 'This track could not be converted');
+// A stall says nothing about the file, so apps should try again.
+const conversionFailed = ({ hung }) =>
+  hung
+    ? unavailable(
+        'The conversion stalled, as when its disk does not answer',
+        'conversion_stalled',
+      )
+    : new Refusal(
+        422,
+        'conversion_failed',
+        'This track could not be converted',
+      );
 const noFfmpeg = () =>
   new Refusal(409, 'no_ffmpeg', 'This server has no ffmpeg to cut segments');
 
 /** Answers requests for sound. What is `wanted` is `{ caller, trackId, query }`. */
-export function createTrackSender({ db, bus, log, converter }) {
-  const withTrackFile = createTrackFiles({ db, bus });
+export function createTrackSender({ db, bus, log, disks, converter }) {
+  const withTrackFile = createTrackFiles({ db, bus, disks });
   const watchStream = watchOpenStreams({ db, bus });
 
   /** Runs `work` on the wanted track, with a demand that ends when the listener leaves. */
@@ -21,7 +31,12 @@ export function createTrackSender({ db, bus, log, converter }) {
     watchStream(reply.raw, { caller, trackId });
     return withTrackFile(caller, trackId, async track => {
       const listener = new AbortController();
-      const demand = { purpose: query.purpose, signal: listener.signal };
+      const demand = {
+        userId: caller.userId,
+        folderPath: track.folderPath,
+        purpose: query.purpose,
+        signal: listener.signal,
+      };
       const leave = () => reply.raw.writableEnded || listener.abort();
       if (reply.raw.once('close', leave).destroyed) {
         leave();
@@ -34,7 +49,7 @@ export function createTrackSender({ db, bus, log, converter }) {
           log.warn(`Could not convert ${track.path}: ${error.message}`);
         }
         if (error.name !== 'AbortError' && !reply.raw.headersSent) {
-          throw isConversion ? conversionFailed() : error;
+          throw isConversion ? conversionFailed(error) : error;
         }
         reply.hijack().raw.destroy();
       }

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, realpathSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
 import dotenv from 'dotenv';
@@ -74,29 +74,12 @@ const folderList = value =>
     .map(entry => fullPath(entry.trim()))
     .filter(Boolean);
 
-// A folder inside another would show its tracks to the members of both.
-function refuseOverlap(folders) {
-  const real = folders.map(each =>
-    path.join(existsSync(each) ? realpathSync(each) : each, path.sep),
-  );
-  real.forEach((outer, outerIndex) => {
-    const innerIndex = real.findIndex(
-      (inner, index) => index !== outerIndex && inner.startsWith(outer),
-    );
-    if (innerIndex >= 0) {
-      throw new StartupError(
-        `Music folders may not overlap, but ${folders[innerIndex]} is, or lies inside, ${folders[outerIndex]}. Check MUSIC_DIR, EXTRA_MUSIC_DIRS and DEMO_MUSIC_DIR.`,
-      );
-    }
-  });
-}
-
 /** Checks the server's variables. A blank one counts as not set. */
 export function readSettings(environment) {
   const read = (name, fallback = null) => environment[name]?.trim() || fallback;
   const readNumber = (name, fallback, limits) =>
     wholeNumber(name, read(name, fallback), limits);
-  const settings = {
+  return {
     databaseUrl: databaseUrl(read('DATABASE_URL')),
     serverName: read('SERVER_NAME', 'Woodnote'),
     musicDir: fullPath(read('MUSIC_DIR')),
@@ -117,14 +100,6 @@ export function readSettings(environment) {
     }),
     ffmpegPath: read('FFMPEG_PATH', 'ffmpeg'),
   };
-  refuseOverlap(
-    [
-      settings.musicDir,
-      ...settings.extraMusicDirs,
-      settings.demoMusicDir,
-    ].filter(Boolean),
-  );
-  return settings;
 }
 
 /** The process's variables, over those in a `.env` file. */

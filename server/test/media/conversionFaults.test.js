@@ -8,13 +8,10 @@ import { after, before, describe, test } from 'node:test';
 import sumBy from 'lodash/sumBy.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { scanned, writeMusic } from '../support/music.js';
+import { isRunning } from '../support/processes.js';
 import { spawnServer } from '../support/serverProcess.js';
 import { waitFor } from '../support/waitFor.js';
-import {
-  isRunning,
-  writeFfmpegWithFullDisk,
-  writeHangingFfmpeg,
-} from './faultyFfmpeg.js';
+import { writeFfmpegWithFullDisk, writeHangingFfmpeg } from './faultyFfmpeg.js';
 import { startMediaServer } from './mediaServer.js';
 import { encode } from './testSignals.js';
 
@@ -94,14 +91,14 @@ describe('conversion under strain', needsFfmpeg, () => {
     hangUps.forEach(hangUp => hangUp());
   });
 
-  test('a server killed in mid-conversion leaves nothing half made', async () => {
+  test('a server killed in mid-conversion leaves no ffmpeg, and nothing half made', async () => {
     const { FFMPEG_PATH, started } = await hangingFfmpeg();
     await restartEmpty();
     const doomed = spawnServer({ ...media.server.variables, FFMPEG_PATH });
     startAsking(WHOLE, await doomed.url());
-    const [orphan] = await started(1);
+    const [pid] = await started(1);
     await doomed.stop('SIGKILL');
-    process.kill(orphan);
+    await waitFor(() => !isRunning(pid));
     assert.match((await media.cached())[0], /partial$/);
 
     await media.server.restart();

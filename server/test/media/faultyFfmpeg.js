@@ -34,11 +34,3 @@ export const writeFfmpegWithFullDisk = folder =>
     'full-disk-ffmpeg',
     '[ "$target" ] || exec ffmpeg "$@"; echo "No space left on device" >&2; exit 1',
   );
-
-export function isRunning(pid) {
-  try {
-    return process.kill(pid, 0);
-  } catch {
-    return false;
-  }
-}

@@ -6,8 +6,9 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { FfmpegFailure, runFfmpeg } from '../../src/ffmpeg/runFfmpeg.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
+import { isRunning } from '../support/processes.js';
 import { waitFor } from '../support/waitFor.js';
-import { isRunning, writeHangingFfmpeg } from './faultyFfmpeg.js';
+import { writeHangingFfmpeg } from './faultyFfmpeg.js';
 
 const AS_PCM = ['-f', 's16le', 'pipe:1'];
 const TONE_BYTES = 44_100 * 2;

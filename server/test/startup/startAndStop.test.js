@@ -41,6 +41,23 @@ describe('starting and stopping', () => {
     assert.doesNotMatch(server.output(), /\n\s+at /);
   }
 
+  it('says what to do where its port is taken, and changes nothing for the server that has it', async t => {
+    const running = start(t, { MUSIC_DIR: environment.variables.DATA_DIR });
+    const [, url, code] = await running.printed(INVITE_LINK);
+    await assertRefusesToStart(
+      start(t, { PORT: new URL(url).port }),
+      /Cannot listen.*PORT/,
+    );
+    const { rows } = await connectOrExplain(
+      environment.variables.DATABASE_URL,
+      client =>
+        client.query(
+          'select kind, code from music_folders, invites where in_use',
+        ),
+    );
+    assert.deepEqual(rows, [{ kind: 'main', code }]);
+  });
+
   it('prints a single-use owner invite at each start, until there is an owner', async t => {
     const first = start(t);
     const [, , staleCode] = await first.printed(INVITE_LINK);
@@ -98,12 +115,6 @@ describe('starting and stopping', () => {
     );
     assert.doesNotMatch(server.output(), /hush/);
   });
-
-  it('says what to do where its port is taken', t =>
-    assertRefusesToStart(
-      start(t, { PORT: String(otherProgram.address().port) }),
-      /Cannot listen.*PORT/,
-    ));
 
   it('refuses a database that is not UTF-8', async t => {
     const latin = await createThrowAwayDatabase("encoding 'LATIN1' locale 'C'");

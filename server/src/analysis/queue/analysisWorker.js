@@ -34,6 +34,7 @@ export function startAnalysisWorker({
   bus,
   log,
   settings,
+  disks,
   ffmpegPath,
   progress,
 }) {
@@ -43,7 +44,7 @@ export function startAnalysisWorker({
   let resting;
 
   async function locate(folder) {
-    const path = await locateFolder(db, settings, folder);
+    const path = await locateFolder({ db, disks, settings }, folder);
     if (path) {
       missingFolderIds.delete(folder.id);
     } else if (!missingFolderIds.has(folder.id)) {

@@ -7,11 +7,12 @@ import PQueue from 'p-queue';
 import { ARTWORK_SIZES } from '../../../../protocol/library.js';
 import { notFound, orNotFound } from '../../errors.js';
 import { cacheName, openCacheFolder } from '../../files/cacheFolder.js';
+import { isSilentDisk } from '../../files/disks/musicDisks.js';
 import { pictureType } from '../../tags/picturesIn.js';
 import { findArtwork } from './artworkQueries.js';
 import { CoverTooLarge } from './CoverTooLarge.js';
 import { loadScaler } from './loadScaler.js';
-import { readCover } from './readCover.js';
+import { READ_COVER } from './readCover.js';
 
 // Drawing shares Node's four file threads with the streams, which must not wait.
 const DRAWN_AT_ONCE = 2;
@@ -19,13 +20,19 @@ const CACHE_BYTES = 1024 ** 3;
 const FOR_GOOD = 'private, max-age=31536000, immutable';
 
 /** Sends covers at the served sizes, drawn on first use and kept in the data folder. */
-export function createCovers({ db, log, dataDir }) {
+export function createCovers({ db, log, disks, dataDir }) {
   const cache = openCacheFolder(path.join(dataDir, 'covers'), CACHE_BYTES);
-  const queue = new PQueue({ concurrency: DRAWN_AT_ONCE });
+  const createQueue = () => new PQueue({ concurrency: DRAWN_AT_ONCE });
+  // Each folder's covers queue apart, so that a silent disk holds up only its own.
+  const queueOf = memoize(createQueue);
+  const scaling = createQueue();
   const beingDrawn = new Map();
   const warnOnce = memoize(message => log.warn(message));
 
   function explainFailure(artwork, error) {
+    if (isSilentDisk(error)) {
+      throw error;
+    }
     const message = `Cannot show the cover in ${artwork.path}: ${error.message}.`;
     if (error instanceof CoverTooLarge) {
       warnOnce(`${message} Save it smaller.`);
@@ -37,11 +44,11 @@ export function createCovers({ db, log, dataDir }) {
 
   async function draw(artwork, size, name) {
     const scaleCover = await loadScaler();
-    const original = await readCover(artwork);
+    const original = await disks.run(artwork.folderPath, READ_COVER, artwork);
     if (!scaleCover) {
       return original;
     }
-    const picture = await scaleCover(original, size);
+    const picture = await scaling.add(() => scaleCover(original, size));
     cache
       .add(name, file => writeFile(file, picture))
       .catch(({ code }) =>
@@ -52,7 +59,7 @@ export function createCovers({ db, log, dataDir }) {
 
   function drawOnce(artwork, size, name) {
     if (!beingDrawn.has(name)) {
-      const drawing = queue
+      const drawing = queueOf(artwork.folderPath)
         .add(() => draw(artwork, size, name))
         .catch(error => explainFailure(artwork, error))
         .finally(() => beingDrawn.delete(name));

@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { diskTask } from '../../files/disks/diskTask.js';
 import { musicFilePath } from '../../files/musicFiles.js';
 import { isPicture, picturesIn } from '../../tags/picturesIn.js';
 import { readRawTags } from '../../tags/readRawTags.js';
@@ -22,3 +23,7 @@ export async function readCover({ folderPath, path, embedded }) {
   }
   return bytes;
 }
+
+export const READ_COVER = diskTask(import.meta.url, readCover, {
+  errorTypes: [CoverTooLarge],
+});

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '../../errors.js';
 import { cacheName, openCacheFolder } from '../../files/cacheFolder.js';
+import { COUNT_MP4_FRAMES } from './diskTasks.js';
 import { createRunner } from './runner.js';
 import { createSharedJobs } from './sharedJobs.js';
 
@@ -16,7 +17,7 @@ const noRoom = () =>
   new Refusal(507, 'no_room', 'The server has no room to convert this track');
 
 /** The runner and the cache behind every conversion. `make` is handed the job's own demand. */
-export function createConverter({ ffmpegPath, settings, log }) {
+export function createConverter({ disks, ffmpegPath, settings, log }) {
   const jobs = createSharedJobs();
   const cache = openCacheFolder(
     path.join(settings.dataDir, 'conversions'),
@@ -85,9 +86,10 @@ export function createConverter({ ffmpegPath, settings, log }) {
     return { file: cache.pathOf(name), handle };
   }
 
-  const run = createRunner(ffmpegPath);
   return {
-    run,
+    run: createRunner({ disks, ffmpegPath }),
+    countMp4Frames: ({ folderPath, file }, decoded) =>
+      disks.run(folderPath, COUNT_MP4_FRAMES, { file, decoded }),
     bytesOf,
     openFile,
     close() {

@@ -5,21 +5,21 @@
 export function createSharedJobs() {
   const jobs = new Map();
 
-  function start(key, purpose, work) {
+  function start(key, demand, work) {
     const stop = new AbortController();
     const job = { stop, waiting: 0 };
     const forget = () => jobs.get(key) === job && jobs.delete(key);
     stop.signal.addEventListener('abort', forget);
-    job.result = work({ purpose, signal: stop.signal }).finally(forget);
+    job.result = work({ ...demand, signal: stop.signal }).finally(forget);
     jobs.set(key, job);
     return job;
   }
 
-  async function share(name, { purpose, signal }, work, graceMs = 0) {
+  async function share(name, { signal, ...demand }, work, graceMs = 0) {
     signal.throwIfAborted();
     // A listener does not join a download, which may be far back in its queue.
-    const key = `${purpose === 'download'} ${name}`;
-    const job = jobs.get(key) ?? start(key, purpose, work);
+    const key = `${demand.purpose === 'download'} ${name}`;
+    const job = jobs.get(key) ?? start(key, demand, work);
     job.waiting++;
     clearTimeout(job.abandonTimer);
 

@@ -1,4 +1,3 @@
-import { withoutMp4Padding } from '../../ffmpeg/mp4Padding.js';
 import { SOUND_ONLY, seekTo, seeksExactly } from './ffmpegOptions.js';
 import { readPacketList } from './packetList.js';
 
@@ -29,7 +28,7 @@ async function measure(converter, track, demand) {
   const decoded = await decodeEnding(converter, track.file, second, demand);
   const frames =
     track.container === 'mp4'
-      ? await withoutMp4Padding(track.file, decoded)
+      ? await converter.countMp4Frames(track, decoded)
       : decoded.frames;
   return frames / decoded.sampleRate;
 }

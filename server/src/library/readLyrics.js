@@ -1,0 +1,35 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { decodeText } from '../text/decodeText.js';
+import { diskTask } from '../files/disks/diskTask.js';
+import { MAX_BYTES } from '../files/fileKinds.js';
+import { musicFilePath } from '../files/musicFiles.js';
+import { askFfmpeg } from '../tags/askFfmpeg.js';
+import { knownTags } from '../tags/tagFields.js';
+import { lyricsInTags } from '../tags/lyricsInTags.js';
+import { parseLyrics } from '../tags/parseLyrics.js';
+
+async function fromSideFile(file) {
+  const bytes = await buffer(
+    createReadStream(file, { end: MAX_BYTES.lyrics - 1 }),
+  );
+  return parseLyrics(decodeText(bytes));
+}
+
+async function fromTags(file, ffmpegPath) {
+  const { readRawTags } = await import('../tags/readRawTags.js');
+  const linesIn = ({ native, format }) =>
+    lyricsInTags(knownTags(native), format.sampleRate);
+  const lines = linesIn(await readRawTags(file, { skipCovers: true }));
+  return lines.length > 0 || !ffmpegPath
+    ? lines
+    : linesIn(await askFfmpeg(ffmpegPath, file, { decode: false }));
+}
+
+/** The lines in a lyrics file, or in a track's tags. */
+export async function readLyrics({ folderPath, path, embedded, ffmpegPath }) {
+  const file = await musicFilePath(folderPath, path);
+  return embedded ? fromTags(file, ffmpegPath) : fromSideFile(file);
+}
+
+export const READ_LYRICS = diskTask(import.meta.url, readLyrics);
