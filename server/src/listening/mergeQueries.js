@@ -1,48 +1,130 @@
-import sql from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
+import { REFERENCES } from './references.js';
 
-const NOT_HISTORY = null;
+const columnsOf = (alias, names) =>
+  raw(names.map(name => `${alias}.${name}`).join());
 
-/** Every column that names a track, with the statement that moves its rows from `from_id` to `to_id`. */
-export const TRACK_REFERENCES = {
-  'play_events.track_id': merges => sql`
-    update play_events set track_id = to_id from ${merges} where track_id = from_id`,
-  'playlist_entries.track_id': merges => sql`
-    with changed as (
-      update playlists set revision = revision + 1
-      where id in (select playlist_id from playlist_entries join ${merges} on track_id = from_id)
-      returning id)
-    update playlist_entries set track_id = to_id from ${merges}, changed
-    where track_id = from_id and playlist_id = changed.id`,
-  // Of two likes or unlikes, the later one holds.
-  'likes.track_id': merges => sql`
-    with moved as (
-      delete from likes using ${merges} where track_id = from_id returning user_id, to_id, liked, at)
-    insert into likes (user_id, track_id, liked, at) select * from moved
-    on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at
-    where excluded.at > likes.at`,
-  'wave_keep_outs.target': merges => sql`
-    with moved as (
-      delete from wave_keep_outs using ${merges} where kind = 'track' and target = from_id::text
-      returning user_id, kind, to_id::text, name, detail)
-    insert into wave_keep_outs (user_id, kind, target, name, detail) select * from moved
-    on conflict do nothing`,
-  // This follows play_events, by its triggers.
-  'play_totals.track_id': NOT_HISTORY,
-  // This describes a file's sound.
-  'track_analysis.track_id': NOT_HISTORY,
-  // This says who has seen that very id.
-  'once_visible_tracks.track_id': NOT_HISTORY,
-  // These name what a device is playing now, by the id that it was given.
-  'wave_batches.track_ids': NOT_HISTORY,
-  'parties.playing_track_id': NOT_HISTORY,
-  'party_entries.track_id': NOT_HISTORY,
-  'speaker_links.track_id': NOT_HISTORY,
-};
+/** The columns that hold the history of tracks, or of albums. */
+const historyOf = kind =>
+  Object.entries(REFERENCES[kind])
+    .filter(([, reference]) => reference)
+    .map(([name, { idType = 'bigint', only = {}, ...reference }]) => {
+      const [table, column] = name.split('.');
+      const names = (alias, id) =>
+        join(
+          Object.entries({ ...only, [column]: raw(`${id}::${idType}`) }).map(
+            ([field, value]) => sql`${columnsOf(alias, [field])} = ${value}`,
+          ),
+          ' and ',
+        );
+      return { ...reference, name, table: raw(table), column, names };
+    });
 
-/** Hands the history of each track in `fromIds` to the one at its place in `toIds`. No id may come twice. */
-export async function mergeHistory(tx, { fromIds, toIds }) {
-  const merges = sql`unnest(${fromIds}::bigint[], ${toIds}::bigint[]) as merges (from_id, to_id)`;
-  for (const statementFor of Object.values(TRACK_REFERENCES).filter(Boolean)) {
-    await tx.run(statementFor(merges));
+const moveEveryRow = ({ name, table, column, names, key }, mergeIds) => sql`
+  with moved as (
+    update ${table} r set ${raw(column)} = m.to_id from merges m
+    where m.id = any(${mergeIds}::bigint[]) and ${names('r', 'm.from_id')}
+    returning m.id, (select to_jsonb(k) from (select ${columnsOf('r', key)}) k) as result)
+  insert into merged_rows (merge_id, reference, result) select id, ${name}, result from moved`;
+
+const returnEveryRow = ({ name, table, column, key }, mergeIds) => sql`
+  update ${table} r set ${raw(column)} = m.from_id
+  from merges m join merged_rows j on j.merge_id = m.id, jsonb_populate_record(null::${table}, j.result) k
+  where m.id = any(${mergeIds}::bigint[]) and j.reference = ${name}
+    and (${columnsOf('r', key)}) = (${columnsOf('k', key)})`;
+
+const keepOneRow = ({ name, table, column, names, latest }, mergeIds) => sql`
+  with taken as (
+    delete from ${table} r using merges m, ${table} lost, unnest(array[m.from_id, m.to_id]) side
+    where m.id = any(${mergeIds}::bigint[]) and ${names('lost', 'm.from_id')}
+      and r.user_id = lost.user_id and ${names('r', 'side')}
+    returning m.id, m.to_id, side, r.user_id, to_jsonb(r) as original,
+      ${latest ? columnsOf('r', [latest]) : raw('0')} as latest
+  ), ranked as (
+    select id, to_id, jsonb_agg(original order by latest desc, side = to_id desc) as originals
+    from taken group by id, to_id, user_id
+  ), noted as (
+    insert into merged_rows (merge_id, reference, result, originals)
+    select id, ${name}, originals -> 0 || jsonb_build_object(${column}::text, to_id), originals from ranked
+    returning result)
+  insert into ${table} overriding system value
+  select r.* from noted, jsonb_populate_record(null::${table}, result) r
+  on conflict do nothing`;
+
+// What the listener has said since, such as an unlike, holds for each row that it stood for.
+const restoreBothRows = ({ name, table, column, names }, mergeIds) => sql`
+  with taken as (
+    delete from ${table} r using merges m join merged_rows j on j.merge_id = m.id
+    where m.id = any(${mergeIds}::bigint[]) and j.reference = ${name}
+      and r.user_id = j.user_id and ${names('r', 'm.to_id')}
+    returning r as held, j.originals, jsonb_populate_record(r, j.result) is distinct from r as is_changed)
+  insert into ${table} overriding system value
+  select r.* from taken, jsonb_array_elements(originals) original, jsonb_populate_record(held,
+    case when is_changed then jsonb_build_object(${column}::text, original -> ${column}::text) else original end) r
+  on conflict do nothing`;
+
+/** Runs a statement on each column of history, and gives the topics of those that changed. */
+async function changeHistory(tx, kind, mergeIds, { everyRow, onePerListener }) {
+  const topics = new Set();
+  for (const reference of historyOf(kind)) {
+    const statementFor = reference.key ? everyRow : onePerListener;
+    if (await tx.run(statementFor(reference, mergeIds))) {
+      topics.add(reference.topic);
+    }
   }
+  await tx.run(sql`
+    update playlists set revision = revision + 1 where id in (
+      select (result ->> 'playlist_id')::uuid from merged_rows where merge_id = any(${mergeIds}::bigint[]))`);
+  return topics;
+}
+
+/**
+ * Hands on the history of tracks or albums, for each of `{ fromId, toId, swapped? }`,
+ * and notes how to undo that. No id may come twice. Gives the topics that changed.
+ */
+export async function mergeHistory(tx, kind, merges) {
+  const rows = await tx.rows(sql`
+    insert into merges (kind, from_id, to_id, swapped)
+    select ${kind}, "fromId", "toId", swapped is true
+    from json_to_recordset(${JSON.stringify(merges)}) as given ("fromId" bigint, "toId" bigint, swapped boolean)
+    returning id`);
+  const mergeIds = rows.map(({ id }) => id);
+  return changeHistory(tx, kind, mergeIds, {
+    everyRow: moveEveryRow,
+    onePerListener: keepOneRow,
+  });
+}
+
+/** Each merge must be the latest of both its sides. Gives the topics that changed. */
+export async function unmergeHistory(tx, kind, merges) {
+  const mergeIds = merges.map(({ id }) => id);
+  const topics = await changeHistory(tx, kind, mergeIds, {
+    everyRow: returnEveryRow,
+    onePerListener: restoreBothRows,
+  });
+  await tx.run(sql`delete from merges where id = any(${mergeIds}::bigint[])`);
+  return topics;
+}
+
+const MERGES_AT_ONCE = 1000;
+
+/** Some merges whose lost side is back, with all that were made on top of them, latest first. */
+export const findMergesToUndo = (db, kind) =>
+  db.rows(sql`
+    with recursive undone as (
+      (select m.* from merges m join ${raw(`${kind}s`)} lost on lost.id = m.from_id
+       where m.kind = ${kind} and lost.available limit ${MERGES_AT_ONCE})
+      union
+      select later.* from undone, unnest(array[undone.from_id, undone.to_id]) side, merges later
+      where side in (later.from_id, later.to_id) and later.kind = undone.kind and later.id > undone.id)
+    select id, from_id as "fromId", to_id as "toId", swapped from undone order by id desc`);
+
+/** Some merges whose lost side has history again, as from a device that was offline. */
+export function findMergesToRepeat(db, kind) {
+  const withHistory = historyOf(kind).map(
+    ({ table, names }) => sql`
+      select from_id as "fromId", to_id as "toId" from merges m
+      where m.kind = ${kind} and exists (select from ${table} r where ${names('r', 'm.from_id')})`,
+  );
+  return db.rows(sql`${join(withHistory, ' union ')} limit ${MERGES_AT_ONCE}`);
 }

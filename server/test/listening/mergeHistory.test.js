@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import {
-  TRACK_REFERENCES,
   mergeHistory,
+  unmergeHistory,
 } from '../../src/listening/mergeQueries.js';
+import { REFERENCES } from '../../src/listening/references.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   addListener,
@@ -21,28 +22,29 @@ describe("merging two tracks' history", () => {
   });
   after(() => server.close());
 
-  /** Columns that refer to tracks, by a foreign key or only by their name, and are not in TRACK_REFERENCES. */
-  async function unknownReferences() {
+  /** Columns that refer to tracks or albums, by a foreign key or only by their name, and are not in REFERENCES. */
+  async function unknownReferences(kind) {
     const columns = await server.db.rows(sql`
       select t.relname || '.' || c.attname as name
       from pg_class t join pg_attribute c on c.attrelid = t.oid
       where t.relkind = 'r' and t.relnamespace = 'public'::regnamespace
-        and (c.attname like '%track_id%' or exists (
+        and (c.attname like ${`%${kind}_id%`} or exists (
           select from pg_constraint
-          where conrelid = t.oid and c.attnum = any(conkey) and confrelid = 'tracks'::regclass))
+          where conrelid = t.oid and c.attnum = any(conkey) and confrelid = ${`${kind}s`}::regclass))
       order by name`);
     return columns
       .map(({ name }) => name)
-      .filter(name => !(name in TRACK_REFERENCES));
+      .filter(name => !(name in REFERENCES[kind]));
   }
 
-  it('knows every column that refers to a track', async () => {
-    assert.deepEqual(await unknownReferences(), []);
+  it('knows every column that refers to a track or an album', async () => {
+    assert.deepEqual(await unknownReferences('track'), []);
+    assert.deepEqual(await unknownReferences('album'), []);
 
     await server.db.run(
       sql`create table remarks (song bigint references tracks, next_track_id bigint)`,
     );
-    assert.deepEqual(await unknownReferences(), [
+    assert.deepEqual(await unknownReferences('track'), [
       'remarks.next_track_id',
       'remarks.song',
     ]);
@@ -70,10 +72,10 @@ describe("merging two tracks' history", () => {
     });
 
     await server.db.transaction(tx =>
-      mergeHistory(tx, {
-        fromIds: [likedLately.id, likedLongAgo.id],
-        toIds: [heir.id, otherHeir.id],
-      }),
+      mergeHistory(tx, 'track', [
+        { fromId: likedLately.id, toId: heir.id },
+        { fromId: likedLongAgo.id, toId: otherHeir.id },
+      ]),
     );
 
     const read = async (path, field) =>
@@ -94,5 +96,42 @@ describe("merging two tracks' history", () => {
       await server.db.rows(sql`select target from wave_keep_outs`),
       [{ target: one }],
     );
+  });
+
+  async function mergeTwoLiked() {
+    const user = await addListener(server);
+    const [lost, heir] = await addTracks(server.db, user.folderId, [{}, {}]);
+    const at = minutesAgo(9);
+    await send(
+      user,
+      ...[lost, heir].map(each => eventOf('like', each, { at })),
+    );
+    await user.post('/api/wave/keep-outs', { kind: 'track', target: lost.id });
+    await mergeHistory(server.db, 'track', [
+      { fromId: lost.id, toId: heir.id },
+    ]);
+    const merges = await server.db.rows(
+      sql`select id from merges where from_id = ${lost.id}`,
+    );
+    return { user, heir, merges };
+  }
+
+  it('brings back no like or keep-out that was taken back while it was merged', async () => {
+    const { user, heir, merges } = await mergeTwoLiked();
+    const list = async path => (await user.get(`/api/${path}`)).body.items;
+    await send(user, eventOf('unlike', heir));
+    const [keepOut] = await list('wave/keep-outs');
+    await user.delete(`/api/wave/keep-outs/${keepOut.id}`);
+    await unmergeHistory(server.db, 'track', merges);
+    assert.deepEqual(await list('tracks?liked=true'), []);
+    assert.deepEqual(await list('wave/keep-outs'), []);
+  });
+
+  it('keeps nothing of a listener who is removed', async () => {
+    const { user, merges } = await mergeTwoLiked();
+    const noted = sql`select from merged_rows where merge_id = ${merges[0].id}`;
+    assert.equal(await server.db.run(noted), 3);
+    await server.db.run(sql`delete from users where id = ${user.user.id}`);
+    assert.equal(await server.db.run(noted), 0);
   });
 });

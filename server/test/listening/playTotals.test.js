@@ -71,7 +71,7 @@ describe('the totals of each user and track', () => {
       ([from, to]) =>
       () =>
         db.transaction(tx =>
-          mergeHistory(tx, { fromIds: [from.id], toIds: [to.id] }),
+          mergeHistory(tx, 'track', [{ fromId: from.id, toId: to.id }]),
         );
     const anyStep = fc.oneof(
       fc.array(anyEvent, { minLength: 1 }).map(add),

@@ -7,6 +7,7 @@ import { describeDiscFolders } from './suites/discFolders.js';
 import { describeKeepingHistory } from './suites/keepingHistory.js';
 import { describeLinks } from './suites/links.js';
 import { describeNaming } from './suites/naming.js';
+import { describeReturningFiles } from './suites/returningFiles.js';
 import { describeSideFiles } from './suites/sideFiles.js';
 
 // They share one server, which costs more to start than any of them does to run.
@@ -20,4 +21,5 @@ describe('scanned libraries', () => {
   describeSideFiles(library);
   describeLinks(library);
   describeKeepingHistory(library);
+  describeReturningFiles(library);
 });

@@ -171,3 +171,6 @@ export function albumParts(directory) {
     .flatMap(byRelease)
     .map(tracks => createPart(place, tracks, fillsFolder(tracks)));
 }
+
+/** The tracks of a directory that has its `parts`. */
+export const tracksIn = ({ parts }) => parts.flatMap(({ tracks }) => tracks);

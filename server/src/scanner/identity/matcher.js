@@ -1,44 +1,110 @@
+import { crc32 } from 'node:zlib';
+import memoize from 'lodash/memoize.js';
 import { groupBy } from '../../groupBy.js';
+import {
+  addCandidates,
+  createCandidates,
+  findCandidates,
+  indexCandidates,
+  removeCandidates,
+} from './candidateQueries.js';
 
-const keyOf = ({ same }, track) => same.map(clue => clue(track)).join('\n');
+// Thousands of tracks can share a clue, as silent ones do their sound.
+const SPARE_CANDIDATES = 50;
 
-/** Pairs files with known tracks by rules. Each track is given out once, the earliest listed first. */
-export function createMatcher(knownTracks) {
-  const free = new Set(knownTracks.toReversed());
-  const indexes = new Map();
+function keysOf(rules, track) {
+  const valueOf = memoize(clue => clue(track));
+  return rules.map(({ same }) => same.map(valueOf).join('\n'));
+}
 
-  function find(rule, file) {
-    if (free.size === 0) {
-      return undefined;
+const keyOf = (rule, track) => keysOf([rule], track)[0];
+
+const unmatched = files => files.filter(({ known }) => !known);
+
+/**
+ * Pairs files with known tracks by any of `allRules`, and sets `file.known`. Each track is
+ * given out once. They wait in the database, since a whole library can move at once.
+ */
+export async function openMatcher(connection, allRules, pagesOfTracks) {
+  let freeCount = 0;
+  for await (const tracks of pagesOfTracks) {
+    if (freeCount === 0) {
+      await createCandidates(connection);
     }
-    if (!indexes.has(rule)) {
-      indexes.set(
-        rule,
-        groupBy(free, known => keyOf(rule, known)),
-      );
+    await addCandidates(connection, tracks, track =>
+      keysOf(allRules, track).map(key => crc32(key)),
+    );
+    freeCount += tracks.length;
+  }
+  const indexOnce = memoize(index => indexCandidates(connection, index));
+
+  /** Each file with the free tracks that have its clues. Files that are alike share one list. */
+  async function withAlike(rule, files) {
+    if (freeCount === 0 || files.length === 0) {
+      return [];
     }
-    const alike = indexes.get(rule).get(keyOf(rule, file)) ?? [];
-    while (alike.length > 0 && !free.has(alike.at(-1))) {
-      alike.pop();
+    const keys = files.map(file => keyOf(rule, file));
+    const wanted = new Map();
+    for (const hash of keys.map(key => crc32(key))) {
+      wanted.set(hash, (wanted.get(hash) ?? SPARE_CANDIDATES) + 1);
     }
-    return alike.findLast(known => free.has(known) && rule.when(known, file));
+    const index = allRules.indexOf(rule);
+    await indexOnce(index);
+    const tracks = await findCandidates(connection, index, wanted);
+    const byKey = groupBy(tracks, known => keyOf(rule, known));
+    return files.map((file, at) => [file, byKey.get(keys[at]) ?? []]);
+  }
+
+  /** Resolves with whether it matched any. */
+  async function match(rules, files) {
+    const freeBefore = freeCount;
+    for (const rule of rules) {
+      const takenIds = [];
+      for (const [file, alike] of await withAlike(rule, unmatched(files))) {
+        const at = alike.findIndex(known => rule.when(known, file));
+        if (at >= 0) {
+          [file.known] = alike.splice(at, 1);
+          takenIds.push(file.known.id);
+        }
+      }
+      if (takenIds.length > 0) {
+        freeCount -= await removeCandidates(connection, takenIds);
+      }
+    }
+    return freeCount < freeBefore;
   }
 
   return {
-    canMatch: (rules, file) => rules.some(rule => find(rule, file)),
-    /** A map from each file that has a match to its track. */
-    match(rules, files) {
-      const matches = new Map();
+    isEmpty: () => freeCount === 0,
+    match,
+    /** The unmatched files that a rule could match. Nothing is given out. */
+    async findMatchable(rules, files) {
+      const matchable = new Set();
       for (const rule of rules) {
-        for (const file of files) {
-          const known = !matches.has(file) && find(rule, file);
-          if (known) {
-            free.delete(known);
-            matches.set(file, known);
+        const others = unmatched(files).filter(file => !matchable.has(file));
+        for (const [file, alike] of await withAlike(rule, others)) {
+          if (alike.some(known => rule.when(known, file))) {
+            matchable.add(file);
           }
         }
       }
-      return matches;
+      return matchable;
+    },
+    /** Matches the files in a spool. Each rule has all of them before the next has any. */
+    async matchSpool(rules, spool, filesOf = item => item) {
+      const unfinished = new Set(spool.pages());
+      for (const rule of rules) {
+        for (const page of freeCount > 0 ? unfinished : []) {
+          const items = await page.read();
+          const files = items.flatMap(filesOf);
+          if (await match([rule], files)) {
+            await page.save(items);
+          }
+          if (unmatched(files).length === 0) {
+            unfinished.delete(page);
+          }
+        }
+      }
     },
   };
 }

@@ -34,10 +34,53 @@ const anyLength = () => true;
 const likeLengthAnd = condition => (known, file) =>
   likeLength(known, file) && condition(known, file);
 
-const rule = (same, when = likeLength) => ({ same, when });
+const agreeOn = (known, file) => clue => clue(known) === clue(file);
+
+// Recognising a merged track takes its history back from its heir, so a new rip
+// or a copy of the heir's file will not do. It has to be the very file that went.
+function mayReturn(known, file) {
+  const same = agreeOn(known, file);
+  return (
+    !known.heirFingerprint ||
+    (same(folder) &&
+      same(sound) &&
+      (same(path) || known.heirFingerprint !== sound(file)))
+  );
+}
+
+// A file that was still being copied may have had neither its tags nor its length.
+const wasUnfinished = (known, file) =>
+  known.untagged &&
+  known.durationMs < file.durationMs &&
+  known.modifiedMs > Date.now() - DAY_MS;
+const haveTitleTags = (known, file) => !known.untagged && !file.untagged;
+
+// Many songs are called "Intro", so a title needs two more things to agree.
+function isSameSong(known, file) {
+  const same = agreeOn(known, file);
+  const votes = [same(artist), same(album), likeLength(known, file)];
+  return haveTitleTags(known, file)
+    ? votes.filter(Boolean).length >= 2
+    : likeLength(known, file);
+}
+
+const rule = (same, when = likeLength) => ({
+  same,
+  when: (known, file) => mayReturn(known, file) && when(known, file),
+});
+
+const endsLike = (one, other) => path(one).endsWith(`/${path(other)}`);
 
 export const CERTAIN = [
   rule([folder, path, sound], anyLength),
+  // Tells exact copies apart when both go into a subfolder, or out of one.
+  rule(
+    [folder, sound, ...tags],
+    likeLengthAnd(
+      (known, file) =>
+        known.isGone && (endsLike(file, known) || endsLike(known, file)),
+    ),
+  ),
   rule(
     [folder, sound, ...tags],
     likeLengthAnd(known => known.isGone),
@@ -50,16 +93,16 @@ export const LIKELY = [
   rule([folder, sound, title]),
   rule([folder, sound, fileName]),
   rule([folder, sound]),
-  rule([folder, stem, title], anyLength),
+  rule([folder, stem, title], isSameSong),
   rule([folder, ...tags]),
   rule([folder, title, artist, album]),
   rule([anyFolder, sound, ...tags]),
   rule([anyFolder, sound]),
-  // A file that was still being copied may have had neither its tags nor its length.
   rule(
     [folder, stem],
     (known, file) =>
-      known.untagged || (file.untagged && likeLength(known, file)),
+      wasUnfinished(known, file) ||
+      (!haveTitleTags(known, file) && likeLength(known, file)),
   ),
   rule([folder, bareTitle, artist, number]),
   rule(
@@ -82,7 +125,10 @@ export const SUCCESSOR = [
   ),
   rule(
     [folder, sound],
-    likeLengthAnd((lost, copy) => cameLater(lost, copy) && copy.isOnlyCopy),
+    likeLengthAnd(
+      (lost, copy) =>
+        cameLater(lost, copy) && !lost.sharesSound && !copy.sharesSound,
+    ),
   ),
   // A move to another disk is a copy, and soon after it a deletion.
   rule(

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { fetchInPages } from '../process/spoolQueries.js';
 
 export async function findDirectoriesWithPlaylists(tx, folderId) {
   const rows = await tx.rows(
@@ -7,15 +8,25 @@ export async function findDirectoriesWithPlaylists(tx, folderId) {
   return rows.map(({ id }) => id);
 }
 
-export const findTrackPaths = (tx, folderId) =>
-  tx.rows(sql`
-    select id, path, former_paths as "formerPaths", available
-    from tracks where folder_id = ${folderId} order by id`);
+/** Pages of the folder's tracks. A merged track's paths lead to whichever now has its history. */
+export const findTrackPaths = (connection, folderId) =>
+  fetchInPages(
+    connection,
+    sql`
+      with recursive heirs as (
+        select from_id, to_id from merges m
+        where kind = 'track' and not exists (select from merges where kind = 'track' and from_id = m.to_id)
+        union
+        select m.from_id, heirs.to_id from heirs join merges m on m.kind = 'track' and m.to_id = heirs.from_id)
+      select coalesce(to_id, t.id) as id, path, former_paths as "formerPaths", available
+      from tracks t left join heirs on from_id = t.id where folder_id = ${folderId} order by t.id`,
+  );
 
 /** Locks them, so that nobody's edit lands between this look and the import. */
 export const lockImportedPlaylists = (tx, folderId) =>
   tx.rows(sql`
-    select id, source_path as path, edited or deleted as "isTakenOver", unmatched_lines as "unmatchedLines",
+    select id, source_path as path, unmatched_lines as "unmatchedLines",
+      deleted_by_scan as "isHidden", edited or (deleted and not deleted_by_scan) as "isTakenOver",
       array(select track_id from playlist_entries where playlist_id = pl.id order by position) as "trackIds",
       exists (
         select from scan_problems p
@@ -24,13 +35,10 @@ export const lockImportedPlaylists = (tx, folderId) =>
     from playlists pl where source_folder_id = ${folderId}
     order by source_path for update`);
 
-/** Its id follows from its path, so that downloads of it carry on when a file that was away returns. */
 export const addImportedPlaylist = (tx, { folderId, path, name }) =>
   tx.row(sql`
-    with usual as (select left(encode(sha256(convert_to(${`${folderId}/${path}`}, 'utf8')), 'hex'), 32)::uuid as id)
-    insert into playlists (id, name, source_folder_id, source_path, revision)
-    select case when taken.id is null then id else gen_random_uuid() end, ${name}, ${folderId}, ${path}, 0
-    from usual left join playlists taken using (id) returning id`);
+    insert into playlists (name, source_folder_id, source_path, revision)
+    values (${name}, ${folderId}, ${path}, 0) returning id`);
 
 export const setPlaylistSource = (tx, id, path) =>
   tx.run(sql`update playlists set source_path = ${path} where id = ${id}`);
@@ -46,8 +54,11 @@ export const fillPlaylist = (tx, id, { trackIds, unmatchedLines }) =>
     update playlists set unmatched_lines = ${unmatchedLines}, revision = revision + 1, updated_at = now()
     where id = ${id}`);
 
-export const removePlaylists = (tx, ids) =>
-  tx.run(sql`delete from playlists where id = any(${ids}::uuid[])`);
+/** A hidden playlist keeps its row, so its id and sharing return with its file. */
+export const setPlaylistsHidden = (tx, ids, isHidden) =>
+  tx.run(sql`
+    update playlists set deleted = ${isHidden}, deleted_by_scan = ${isHidden}
+    where id = any(${ids}::uuid[]) and deleted_by_scan <> ${isHidden}`);
 
 export const findFirstOwner = db =>
   db.row(

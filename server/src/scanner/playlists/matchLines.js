@@ -90,6 +90,17 @@ function createPathIndex(tracks, keyOf) {
   };
 }
 
+const fileNamesOf = file => [loosely, plainPart].map(key => key(nameOf(file)));
+
+/** Returns a test of whether any of these lines could name a track. A matcher needs no other tracks. */
+export function couldBeNamedBy(lines) {
+  const names = new Set(lines.flatMap(pathsIn).flatMap(fileNamesOf));
+  return track =>
+    [track.path, ...track.formerPaths]
+      .flatMap(fileNamesOf)
+      .some(name => names.has(name));
+}
+
 /**
  * Returns a function from a playlist's path and one of its lines to a track id.
  * Lines are only ever compared with the folder's tracks, never opened.

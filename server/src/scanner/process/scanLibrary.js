@@ -12,6 +12,8 @@ import {
 } from '../scanQueries.js';
 import { findChanges } from '../walk/findChanges.js';
 import { createProgress } from './progress.js';
+import { createSpool } from './spool.js';
+import { emptySpools } from './spoolQueries.js';
 
 // Most scans find nothing changed, and loading this would be a tenth of their time.
 const applyChanges = async (scan, changes) =>
@@ -38,19 +40,37 @@ async function fillEmptyLibrary(scan) {
 }
 
 async function updateLibrary(scan, knownDirectories) {
-  const found = [];
+  const found = createSpool(scan.db);
+  const changedFolders = new Set();
   const walks = await findChanges({
     ...scan,
     knownDirectories,
-    onChanged: directory => found.push(directory),
+    onChanged({ folder, ...directory }) {
+      changedFolders.add(folder);
+      const { length } = directory.files;
+      return found.add({ folderId: folder.id, directory }, length);
+    },
   });
   await saveProblems(scan, walks);
-  const isInReach = ({ folder }) => !folder.unavailableReason;
-  const changed = found.filter(isInReach);
-  const gone = walks.filter(isInReach).flatMap(walk => walk.gone);
-  if (changed.length + gone.length > 0) {
-    const revisited = [...changed.filter(({ id }) => id), ...gone];
-    await applyChanges(scan, { changed, gone, revisited });
+  const isInReach = folder => !folder.unavailableReason;
+  const folders = [...changedFolders].filter(isInReach);
+  const gone = walks.flatMap(walk => (isInReach(walk.folder) ? walk.gone : []));
+
+  async function* changedWhere(isWanted) {
+    for await (const { folderId, directory } of found) {
+      const folder = folders.find(({ id }) => id === folderId);
+      if (folder && isWanted(directory)) {
+        yield { ...directory, folder };
+      }
+    }
+  }
+
+  if (folders.length + gone.length > 0) {
+    await applyChanges(scan, {
+      changed: changedWhere(() => true),
+      revisited: changedWhere(({ id }) => id),
+      gone,
+    });
   }
 }
 
@@ -97,11 +117,14 @@ export const scanLibrary = ({
     const progress = createProgress({ db, folders, announceChange });
     const scan = { db, connection, workers, folders, progress };
     try {
+      // A scan that was cut short leaves its pages behind.
+      await emptySpools(connection);
       const known = await findDirectories(connection);
       await (known.length > 0
         ? updateLibrary(scan, known)
         : fillEmptyLibrary(scan));
       await settle(scan);
+      await emptySpools(connection);
     } finally {
       progress.stop();
     }

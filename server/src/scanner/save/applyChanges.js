@@ -1,6 +1,9 @@
 import { Readable } from 'node:stream';
 import { albumParts } from '../albums/albumParts.js';
-import { loadRecogniser } from '../identity/recogniser.js';
+import {
+  openRecogniser,
+  rememberReplacedFiles,
+} from '../identity/recogniser.js';
 import { FolderStalled } from '../process/workers.js';
 import { readDirectories } from '../read/readDirectories.js';
 import { REASONS } from '../reasons.js';
@@ -10,7 +13,7 @@ import {
   sampleVisibility,
 } from '../scanQueries.js';
 import { clearSignatures, findDirectoryFiles } from './directoryQueries.js';
-import { saveDirectories, tracksIn } from './saveDirectories.js';
+import { saveDirectories } from './saveDirectories.js';
 
 // Small at first, so that there is something to play at once.
 const FIRST_BATCH_FILES = 25;
@@ -54,18 +57,29 @@ async function readBatch({ db, workers }, batch) {
   }
 }
 
+// Tracks may now leave these directories, so an interrupted scan must return to all of them.
+async function* markedUnfinished(connection, directories) {
+  for await (const batch of inBatches(directories)) {
+    await clearSignatures(
+      connection,
+      batch.map(({ id }) => id),
+    );
+    yield batch;
+  }
+}
+
 /**
- * Reads and saves the `changed` directories, which may still be arriving, then
- * retires the `gone` ones. `revisited` are those of both that were known before.
+ * Reads and saves the `changed` directories, which may still be arriving, then retires the
+ * `gone` ones. `revisited` are the changed ones that were known before. It holds a few batches at a time.
  */
 export async function applyChanges(scan, { changed, gone, revisited }) {
   const { connection, progress } = scan;
-  // Tracks may now leave these directories, so an interrupted scan must return to all of them.
-  await clearSignatures(
-    connection,
-    revisited.map(({ id }) => id),
-  );
-  const recogniser = await loadRecogniser(connection, revisited);
+  const goneIds = gone.map(({ id }) => id);
+  await clearSignatures(connection, goneIds);
+  const recogniser = await openRecogniser(scan, {
+    revisited: markedUnfinished(connection, revisited),
+    goneIds,
+  });
   const unsettledIds = new Set();
   const nowMs = Date.now();
 
@@ -75,7 +89,10 @@ export async function applyChanges(scan, { changed, gone, revisited }) {
       await markUnsettled(connection, folderId);
       unsettledIds.add(folderId);
     }
-    await connection.transaction(tx => saveDirectories(tx, directories, nowMs));
+    await connection.transaction(async tx => {
+      await rememberReplacedFiles(tx, directories);
+      await saveDirectories(tx, directories, nowMs);
+    });
     const wereFew = progress.savedCount() < MANY_TRACKS;
     directories.forEach(progress.saved);
     if (wereFew && progress.savedCount() >= MANY_TRACKS) {
@@ -83,28 +100,22 @@ export async function applyChanges(scan, { changed, gone, revisited }) {
     }
   }
 
-  // A likely match waits, in case a file that is read later is a certain one.
-  const doubtful = [];
-  const batches = Readable.from(inBatches(changed)).map(
+  const batches = Readable.from(inBatches(changed), { highWaterMark: 1 }).map(
     batch => readBatch(scan, batch),
     { concurrency: BATCHES_READ_AHEAD },
   );
   for await (const batch of batches) {
-    recogniser.recogniseCertain(batch.flatMap(tracksIn));
-    const ready = [];
-    for (const directory of batch) {
-      const isDoubtful = recogniser.hasLikely(tracksIn(directory));
-      (isDoubtful ? doubtful : ready).push(directory);
-    }
+    const ready = await recogniser.recogniseCertain(batch);
     if (ready.length > 0) {
       await save(ready);
     }
   }
-  recogniser.recogniseLikely(doubtful.flatMap(tracksIn));
   const emptied = gone
     .filter(({ folder }) => !folder.unavailableReason)
     .map(directory => ({ ...directory, parts: [] }));
-  for await (const batch of inBatches([...doubtful, ...emptied])) {
-    await save(batch);
+  for (const directories of [recogniser.recogniseLikely(), emptied]) {
+    for await (const batch of inBatches(directories)) {
+      await save(batch);
+    }
   }
 }

@@ -35,6 +35,9 @@ async function partsElsewhere(tx, albums, savedTrackIds) {
     .filter(part => part.tracks.length > 0);
 }
 
+const isReturning = ({ tracks }) =>
+  tracks.some(({ known }) => known?.heirFingerprint);
+
 // An album's id goes with most of its tracks, whatever it is called now.
 function inheritIds(albums, earlierAlbums) {
   const keys = new Map(earlierAlbums.map(({ id, key }) => [id, key]));
@@ -43,7 +46,10 @@ function inheritIds(albums, earlierAlbums) {
       ([id, count]) => ({
         album,
         id,
-        weight: count + (keys.get(id) === album.key ? 0.5 : 0),
+        weight:
+          count +
+          (keys.get(id) === album.key ? 0.5 : 0) +
+          (isReturning(album) ? 0.25 : 0),
       }),
     ),
   );

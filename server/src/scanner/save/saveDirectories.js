@@ -1,3 +1,4 @@
+import { tracksIn } from '../albums/albumParts.js';
 import { saveArtistFolders } from '../artistFolders/saveArtistFolders.js';
 import { assignIds, insertRows, updateRows } from './bulkQueries.js';
 import { forgetDirectories } from './directoryQueries.js';
@@ -16,8 +17,6 @@ import {
 } from './libraryRows.js';
 import { regroupAlbums } from './regroupAlbums.js';
 import { saveArtists } from './saveArtists.js';
-
-export const tracksIn = ({ parts }) => parts.flatMap(({ tracks }) => tracks);
 
 async function saveAlbums(tx, { albums, earlierIds, emptiedIds }, lookups) {
   await assignIds(tx, 'albums', albums);

@@ -1,5 +1,5 @@
 import { settleArtistFolders } from '../artistFolders/settleArtistFolders.js';
-import { mergeWithSuccessors } from '../identity/successors.js';
+import { settleSuccessors } from '../identity/successors.js';
 import { importPlaylists } from '../playlists/importPlaylists.js';
 import { settleNamesakes } from './namesakes.js';
 import { followRegroupings } from './regroupings.js';
@@ -8,7 +8,7 @@ import { settleTagTotals } from './tagTotals.js';
 
 /** The steps that need the whole library in view. Each can safely run twice. */
 export async function settleLibrary(db, changedFolders) {
-  await db.transaction(mergeWithSuccessors);
+  await settleSuccessors(db);
   await db.transaction(settleNamesakes);
   await settleArtistNames(db);
   await settleArtistFolders(db);

@@ -35,9 +35,7 @@ async function compareFolder({ workers, progress, onChanged }, folder, rows) {
       unseen.delete(directory.path);
       audioCount += directory.audioCount;
       progress.found(folder, directory);
-      if (directory.files) {
-        onChanged({ ...directory, id, folder });
-      }
+      return directory.files && onChanged({ ...directory, id, folder });
     },
   }).catch(error => {
     if (error instanceof FolderStalled) {

@@ -1,8 +1,10 @@
 import chunk from 'lodash/chunk.js';
+import PQueue from 'p-queue';
 import { liesWithin } from '../../files/musicFiles.js';
 import { REASONS } from '../reasons.js';
 
 const DIRECTORIES_PER_TASK = 64;
+const TASKS_AT_ONCE = 8;
 
 const stalledListing = ({ path }) => ({
   subdirectories: [],
@@ -13,7 +15,7 @@ const stalledListing = ({ path }) => ({
 
 /**
  * Visits every directory of a music folder, and hands those with music or
- * playlists to `onDirectory`. Resolves with what could not be listed.
+ * playlists to `onDirectory`, which it waits for. Resolves with what could not be listed.
  */
 export async function walkFolder({ workers, folder, signatures, onDirectory }) {
   const problems = [];
@@ -28,20 +30,24 @@ export async function walkFolder({ workers, folder, signatures, onDirectory }) {
       })),
       whenStalled: stalledListing,
     });
-    listings.forEach((listing, index) => {
+    for (const [index, listing] of listings.entries()) {
       const { signature, files, audioCount } = listing;
       problems.push(...listing.problems);
       links.push(...listing.links);
       if (signature) {
-        onDirectory({ path: places[index].path, signature, files, audioCount });
+        const { path } = places[index];
+        await onDirectory({ path, signature, files, audioCount });
       }
-    });
+    }
     return listings.flatMap(listing => listing.subdirectories);
   }
 
+  const tasks = new PQueue({ concurrency: TASKS_AT_ONCE });
   const visit = places =>
     Promise.all(
-      chunk(places, DIRECTORIES_PER_TASK).map(run => listSome(run).then(visit)),
+      chunk(places, DIRECTORIES_PER_TASK).map(run =>
+        tasks.add(() => listSome(run)).then(visit),
+      ),
     );
 
   // Links come last and in a fixed order, so the same one of two wins every time.

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cp, rename } from 'node:fs/promises';
+import { cp, rename, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
@@ -127,6 +127,29 @@ export const describeKeepingHistory = library =>
       const after = Object.values(await library.ids());
       assert.equal(new Set([...before, ...after]).size, 4);
     });
+
+    const inbox = { path: 'Inbox/01.wav' };
+    const intro = { ...inbox, title: 'Intro', artist: 'Ash', album: 'First' };
+    const strangers = {
+      'has the same title': [intro, { artist: 'Birch', album: 'Second' }],
+      'has the same artist and album': [intro, { title: 'Outro' }],
+      'has tags, where it had none': [
+        { ...inbox, seconds: 9 },
+        { ...intro, seconds: 1 },
+      ],
+      'is longer, where neither has tags': [inbox, { seconds: 9 }],
+    };
+    for (const [how, [first, changes]] of Object.entries(strangers)) {
+      it(`nor to one that ${how}`, async () => {
+        await library.add([first]);
+        await utimes(library.file(inbox.path), 1e9, 1e9);
+        await library.scan();
+        const [before] = await library.list('tracks');
+        await library.scan([{ ...first, ...changes, frequency: 150 }]);
+        const [after] = await library.list('tracks');
+        assert.notEqual(after.id, before.id);
+      });
+    }
 
     it('when another rip takes its path, and one of the two has no tags', async () => {
       await library.scan([{ ...EBB, title: 'Low' }, { path: FLOW.path }]);

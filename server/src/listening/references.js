@@ -1,0 +1,38 @@
+/** A track has any number of such rows, told apart by `key`, and all of them move. */
+const everyRow = (topic, key) => ({ topic, key });
+
+/** A listener has one such row. Of two, the one with the greater `latest` holds, or else the heir's. */
+const onePerListener = (topic, options) => ({ topic, ...options });
+
+const NOT_HISTORY = null;
+
+const keepOuts = kind =>
+  onePerListener('keepOuts', { idType: 'text', only: { kind } });
+
+/**
+ * Every column that names a track or an album, with how its rows are merged
+ * and the topic that devices then hear of. Undoing follows from that.
+ */
+export const REFERENCES = {
+  track: {
+    'play_events.track_id': everyRow('plays', ['user_id', 'id']),
+    'playlist_entries.track_id': everyRow('playlists', ['playlist_id', 'id']),
+    'likes.track_id': onePerListener('likes', { latest: 'at' }),
+    'wave_keep_outs.target': keepOuts('track'),
+    // This follows play_events, by its triggers.
+    'play_totals.track_id': NOT_HISTORY,
+    // This describes a file's sound, and stays with the file.
+    'track_analysis.track_id': NOT_HISTORY,
+    // This says who may know of an id.
+    'once_visible_tracks.track_id': NOT_HISTORY,
+    // These name what a device is playing now, by the id that it was given.
+    'wave_batches.track_ids': NOT_HISTORY,
+    'parties.playing_track_id': NOT_HISTORY,
+    'party_entries.track_id': NOT_HISTORY,
+    'speaker_links.track_id': NOT_HISTORY,
+  },
+  album: {
+    'wave_keep_outs.target': keepOuts('album'),
+    'tracks.album_id': NOT_HISTORY,
+  },
+};
