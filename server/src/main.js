@@ -1,3 +1,4 @@
+import { warnOfMissingCodecs } from './ffmpeg/missingCodecs.js';
 import { warnIfCoversCannotBeScaled } from './library/artwork/loadScaler.js';
 import { startServer } from './server.js';
 import { createLog } from './startup/log.js';
@@ -11,5 +12,6 @@ await runCommand(async () => {
   // Before it says that it is running, or a prompt signal would kill it uncleanly.
   stopOnSignal(starting, log);
   await starting;
+  await warnOfMissingCodecs(settings, log);
   await warnIfCoversCannotBeScaled(log);
 });

@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { open } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
+import { findOuterTags } from '../files/outerTags.js';
 
 // Demuxers that read one file. Playlists (hls, concat, dash) would open others.
 const AUDIO_DEMUXERS =
@@ -16,6 +18,10 @@ export class FfmpegFailure extends Error {
     Object.assign(this, { log, hung, crashed });
   }
 }
+
+/** Whether ffmpeg ran to its end and could make nothing of the file. */
+export const isRefusedFile = error =>
+  error instanceof FfmpegFailure && !error.hung && !error.crashed;
 
 /** Calls `onStall` once ffmpeg's progress reports have stood still for `stallMs`. */
 function watchProgress(child, stallMs, onStall) {
@@ -79,12 +85,7 @@ async function superviseChild(child, { onOutput, signal, stallMs, inputUrl }) {
   }
 }
 
-/**
- * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
- * standard output (unless `onOutput` takes the chunks) and standard error.
- * `input` holds the options before `-i`, `output` everything after the file.
- */
-export async function runFfmpeg(
+async function runOnce(
   ffmpegPath,
   {
     file,
@@ -117,4 +118,36 @@ export async function runFfmpeg(
     lowerPriority(child);
   }
   return superviseChild(child, { onOutput, signal, stallMs, inputUrl });
+}
+
+async function leadingTagBytes(file) {
+  const handle = await open(file);
+  const bytesAt = async (position, length) =>
+    (await handle.read(Buffer.alloc(length), { position })).buffer;
+  const { start } = await findOuterTags(bytesAt, 0).finally(() =>
+    handle.close(),
+  );
+  return start;
+}
+
+/**
+ * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
+ * standard output (unless `onOutput` takes the chunks) and standard error.
+ * `input` holds the options before `-i`, `output` everything after the file.
+ */
+export async function runFfmpeg(ffmpegPath, options) {
+  try {
+    return await runOnce(ffmpegPath, options);
+  } catch (error) {
+    // From version 8, ffmpeg refuses WAV, AIFF and WavPack behind an ID3 tag. It is
+    // skipped only then, since in other formats ffmpeg is asked to read it.
+    const tagBytes =
+      error.log?.includes('Error opening input') &&
+      (await leadingTagBytes(options.file).catch(() => 0));
+    if (!tagBytes) {
+      throw error;
+    }
+    const input = ['-skip_initial_bytes', tagBytes, ...(options.input ?? [])];
+    return runOnce(ffmpegPath, { ...options, input });
+  }
 }

@@ -1,4 +1,4 @@
-import { FfmpegFailure, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
+import { isRefusedFile, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
 
 const outputFor = decode => [
   ...['-map', '0:a:0', ...(decode ? [] : ['-c', 'copy']), '-f', 'null', '-'],
@@ -46,7 +46,7 @@ export async function askFfmpeg(ffmpegPath, file, { decode }) {
     });
     return { format: formatIn(log), native: { ffmpeg: tagsIn(`${bytes}`) } };
   } catch (error) {
-    if (!(error instanceof FfmpegFailure) || error.hung || error.crashed) {
+    if (!isRefusedFile(error)) {
       throw error;
     }
     return { format: {}, native: {} };

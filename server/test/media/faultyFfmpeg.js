@@ -3,14 +3,14 @@ import path from 'node:path';
 
 // Leaves the output file's path, if there is one, in $target.
 const PREAMBLE = `#!/bin/sh
-[ "$1" = -version ] && exit
+case "$1" in -version | -decoders | -encoders) exit ;; esac
 for last; do :; done
 case "$last" in file:*) target="\${last#file:}" ;; esac
 `;
 
-async function writeCommand(folder, name, script) {
+async function writeCommand(folder, name, script, preamble = PREAMBLE) {
   const command = path.join(folder, name);
-  await writeFile(command, `${PREAMBLE}${script}\n`, { mode: 0o755 });
+  await writeFile(command, `${preamble}${script}\n`, { mode: 0o755 });
   return command;
 }
 
@@ -33,4 +33,25 @@ export const writeFfmpegWithFullDisk = folder =>
     folder,
     'full-disk-ffmpeg',
     '[ "$target" ] || exec ffmpeg "$@"; echo "No space left on device" >&2; exit 1',
+  );
+
+/** The real ffmpeg, except that like version 8 with a tagged WAV it opens a file only past its tag. */
+export const writeFfmpegThatMindsTags = folder =>
+  writeCommand(
+    folder,
+    'tag-minding-ffmpeg',
+    'case "$*" in *-skip_initial_bytes*) exec ffmpeg "$@" ;; esac; echo "Error opening input" >&2; exit 1',
+  );
+
+/** The real ffmpeg, except that it lists no AAC, and copies packets but decodes none. */
+export const writeFfmpegWithoutAac = folder =>
+  writeCommand(
+    folder,
+    'ffmpeg-without-aac',
+    `case "$*" in
+      -decoders) ffmpeg "$@" | grep -v aac ;;
+      -version | -encoders | *" copy "*) exec ffmpeg "$@" ;;
+      *) echo "Decoder (codec aac) not found" >&2; exit 1 ;;
+    esac`,
+    '#!/bin/sh\n',
   );

@@ -6,9 +6,13 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { FfmpegFailure, runFfmpeg } from '../../src/ffmpeg/runFfmpeg.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
+import { id3Tag } from '../support/id3Tag.js';
 import { isRunning } from '../support/processes.js';
 import { waitFor } from '../support/waitFor.js';
-import { writeHangingFfmpeg } from './faultyFfmpeg.js';
+import {
+  writeFfmpegThatMindsTags,
+  writeHangingFfmpeg,
+} from './faultyFfmpeg.js';
 
 const AS_PCM = ['-f', 's16le', 'pipe:1'];
 const TONE_BYTES = 44_100 * 2;
@@ -30,6 +34,16 @@ describe('running ffmpeg', needsFfmpeg, () => {
     const file = inFolder('-i concat:a|b %03d "x".wav');
     await copyFile(inFolder('tone.wav'), file);
     assert.equal((await decode(file)).bytes.length, TONE_BYTES);
+  });
+
+  test('a WAV behind an ID3 tag is decoded whole, also by versions that refuse the tag', async () => {
+    const file = inFolder('tagged.wav');
+    const tag = id3Tag({ TITLE: 'Sap' });
+    await writeFile(file, [tag, await readFile(inFolder('tone.wav'))]);
+    for (const ffmpeg of ['ffmpeg', await writeFfmpegThatMindsTags(folder)]) {
+      const { bytes } = await runFfmpeg(ffmpeg, { file, output: AS_PCM });
+      assert.equal(bytes.length, TONE_BYTES);
+    }
   });
 
   test('an ffmpeg that has been removed is not blamed on the file', () =>

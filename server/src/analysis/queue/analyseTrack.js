@@ -1,5 +1,5 @@
 import { access, constants } from 'node:fs/promises';
-import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
+import { isRefusedFile } from '../../ffmpeg/runFfmpeg.js';
 import { musicFilePath } from '../../files/musicFiles.js';
 import { analyseFile } from '../analyseFile.js';
 import { saveFailure, saveResult } from '../resultQueries.js';
@@ -8,9 +8,6 @@ const FIRST_RETRY_MS = 60_000;
 const LAST_RETRY_MS = 30 * 24 * 3_600_000;
 const RETRY_GROWTH = 4;
 const LENGTH_TOLERANCE_MS = 500;
-
-const looksDamaged = error =>
-  error instanceof FfmpegFailure && !error.hung && !error.crashed;
 
 // A disk that drops out looks just like a damaged or cut-off file, so damage is
 // believed only the second time.
@@ -30,7 +27,7 @@ export async function analyseTrack({ db, ffmpegPath }, folder, track) {
     await access(file, constants.R_OK);
     result = await analyseFile(ffmpegPath, file);
   } catch (error) {
-    const retryInMs = looksDamaged(error)
+    const retryInMs = isRefusedFile(error)
       ? retryOnce(track)
       : keepRetrying(track);
     await saveFailure(db, track, { reason: error.message, retryInMs });

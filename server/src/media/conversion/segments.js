@@ -1,5 +1,6 @@
 import { fitsQuality, lossyKbps } from '../../../../protocol/media.js';
 import { segmentOfCut } from '../../../../protocol/segments.js';
+import { isRefusedFile } from '../../ffmpeg/runFfmpeg.js';
 import { TAIL_SECONDS, cutEncoded, cutPackets } from './cuts.js';
 import { trueSeconds } from './trackLength.js';
 
@@ -21,11 +22,17 @@ async function lengthFrames(converter, track, span, cut, demand) {
   if (cut.endFrame >= fullSeconds * cut.sampleRate) {
     return Infinity;
   }
-  return cut.isUnpadded
-    ? cut.endFrame
-    : Math.round(
-        (await trueSeconds(converter, track, demand)) * cut.sampleRate,
-      );
+  if (cut.isUnpadded) {
+    return cut.endFrame;
+  }
+  // An ffmpeg that lacks the decoder can still copy packets. Only the join is then less exact.
+  const seconds = await trueSeconds(converter, track, demand).catch(error => {
+    if (!isRefusedFile(error)) {
+      throw error;
+    }
+    return track.durationMs / 1000;
+  });
+  return Math.round(seconds * cut.sampleRate);
 }
 
 async function makeSegment(converter, track, span, { copied, kbps }, demand) {
