@@ -34,6 +34,8 @@ const installable = () =>
   VitePWA({
     injectRegister: false,
     includeManifestIcons: false,
+    // Or the manifest would not pass a proxy's login.
+    useCredentials: true,
     manifest: {
       name: 'Woodnote',
       short_name: 'Woodnote',
@@ -46,11 +48,12 @@ const installable = () =>
         { src: 'icon-maskable.png', sizes: '512x512', purpose: 'maskable' },
       ],
     },
-    workbox: {
+    strategies: 'injectManifest',
+    srcDir: '.',
+    injectManifest: {
       globPatterns: ['**/*.{html,js,css,svg,woff2}'],
       maximumFileSizeToCacheInBytes: 5_000_000,
-      navigateFallbackDenylist: [/\/api\//],
-      clientsClaim: true,
+      rollupFormat: 'iife',
     },
   });
 

@@ -4,3 +4,6 @@ export const DEFAULT_PORT = 4440;
 export const MIN_SERVER_VERSION = '0.1.0';
 
 export const PAGE_SIZE = { default: 100, max: 1000 };
+
+/** Marks the browser app's page, which the service worker must tell from other pages on the host. */
+export const APP_PAGE_HEADER = 'woodnote-page';

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
+import { APP_PAGE_HEADER } from '../../../protocol/server.js';
 import { notFound } from '../errors.js';
 
 const BUILD_DIR = fileURLToPath(new URL('../../../dist', import.meta.url));
@@ -68,7 +69,7 @@ export async function serveBuiltApp(app, { settings, log }) {
     }
     return reply
       .type('text/html; charset=utf-8')
-      .header('cache-control', 'no-cache')
+      .headers({ 'cache-control': 'no-cache', [APP_PAGE_HEADER]: '1' })
       .send(page);
   });
 }
