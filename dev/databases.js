@@ -9,8 +9,11 @@ import {
 import { StartupError } from '../server/src/startup/StartupError.js';
 import { contentKey } from './contentKey.js';
 
-const DEFAULT_DATABASE_URL =
-  'postgres://postgres:postgres@localhost:5432/woodnote';
+const DEFAULT_LOGIN = 'postgres://postgres:postgres@';
+const DEFAULT_DATABASE_URL = `${DEFAULT_LOGIN}localhost:5432/woodnote`;
+const ALLOW_DEFAULT_LOGIN = `Or, on a machine used only for development, allow the default login:
+  Debian, Ubuntu: sudo -u postgres psql -c "alter user postgres password 'postgres'"
+  Homebrew:       createuser --createdb postgres`;
 const ALREADY_EXISTS = '42P04';
 const NO_PERMISSION = '42501';
 const NO_SUCH_DATABASE = '3D000';
@@ -32,8 +35,13 @@ function givenAddress() {
   };
 }
 
-const administer = work =>
-  connectOrExplain(givenAddress().urlOf('postgres'), work);
+function administer(work) {
+  const url = givenAddress().urlOf('postgres');
+  const advice = url.startsWith(DEFAULT_LOGIN)
+    ? ALLOW_DEFAULT_LOGIN
+    : undefined;
+  return connectOrExplain(url, work, advice);
+}
 
 async function createDatabase(name, options = "encoding 'UTF8'") {
   await administer(client =>
@@ -56,7 +64,7 @@ async function createDatabase(name, options = "encoding 'UTF8'") {
 }
 
 // "with (force)" fails for a plain user whenever autovacuum happens to be at work there.
-const dropDatabase = name =>
+export const dropDatabase = name =>
   administer(async client => {
     await client.query(`alter database ${name} allow_connections false`);
     await client.query(

@@ -1,7 +1,9 @@
+import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { openDatabase } from '../server/src/database/database.js';
 import { migrate } from '../server/src/database/migrate.js';
 import { notFound } from '../server/src/errors.js';
+import { warnOfMissingCodecs } from '../server/src/ffmpeg/missingCodecs.js';
 import { startServer } from '../server/src/server.js';
 import { createLog } from '../server/src/startup/log.js';
 import { runCommand, stopOnSignal } from '../server/src/startup/runCommand.js';
@@ -56,6 +58,9 @@ await runCommand(async () => {
     HOST: '127.0.0.1',
     DISCOVERY: 'off',
   });
+  for (const folder of [DEMO_MUSIC_DIR, SAMPLE_MUSIC_DIR]) {
+    await mkdir(folder, { recursive: true });
+  }
   const demo = composeDemoMusic();
   await addTestLogins(settings.databaseUrl, log);
   const server = await startServer({
@@ -65,6 +70,7 @@ await runCommand(async () => {
   });
   stopOnSignal(server, log);
   log.info(TEST_LOGIN_HINT);
+  await warnOfMissingCodecs(settings, log);
 
   for (const stage of [demo.firstAlbum, demo.everything]) {
     await stage;

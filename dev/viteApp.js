@@ -4,15 +4,19 @@ import { createServer } from 'vite';
 
 const beside = file => fileURLToPath(new URL(file, import.meta.url));
 
+export const VITE_OPTIONS = {
+  configFile: beside('../vite.config.js'),
+  root: beside('..'),
+  appType: 'custom',
+  logLevel: 'warn',
+  optimizeDeps: { entries: ['dev/browserEntry.js'] },
+};
+
 /** Serves the browser app from source, with hot reload, starting at dev/browserEntry.js. */
 export async function createViteApp(httpServer, basePath = '', kind = 'real') {
   const vite = await createServer({
-    configFile: beside('../vite.config.js'),
-    root: beside('..'),
+    ...VITE_OPTIONS,
     base: `${basePath}/`,
-    appType: 'custom',
-    logLevel: 'warn',
-    optimizeDeps: { entries: ['dev/browserEntry.js'] },
     server: {
       middlewareMode: true,
       hmr: { server: httpServer },

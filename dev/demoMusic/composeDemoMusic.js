@@ -1,11 +1,13 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { availableParallelism, totalmem } from 'node:os';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import envPaths from 'env-paths';
+import clamp from 'lodash/clamp.js';
 import { Piscina } from 'piscina';
 import writeFileAtomic from 'write-file-atomic';
 import { contentKey } from '../contentKey.js';
+import { MEMORY_GB } from '../machineMemory.js';
 import { DEMO_ALBUMS } from './catalogue.js';
 import { drawCover } from './covers.js';
 
@@ -15,7 +17,7 @@ export const DEMO_MUSIC_DIR = path.join(
   `demo-music-${contentKey(['dev/demoMusic'], { packages: /mediabunny|pure-rand|resvg/ })}`,
 );
 // A thread takes about 300 MB, and a small machine has more cores than gigabytes.
-const MOST_THREADS = Math.min(Math.ceil(totalmem() / 2 ** 30), 4);
+const MOST_THREADS = clamp(Math.round(MEMORY_GB), 1, 4);
 
 /**
  * Writes whatever `dir` lacks of the catalogue. Files appear whole and every

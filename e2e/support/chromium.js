@@ -2,20 +2,16 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** On macOS and Windows Chrome is not on the path, but Playwright knows where it is installed. */
 function findChromium(names) {
-  const found =
+  const executablePath =
     process.env.CHROMIUM_PATH ??
     names.map(name => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!found) {
-    throw new Error(
-      'Chromium was not found. Install it, or set CHROMIUM_PATH to it or to Chrome.',
-    );
-  }
-  return found;
+  return { executablePath, channel: executablePath ? undefined : 'chrome' };
 }
 
 export const launchOptions = {
-  executablePath: findChromium(NAMES),
+  ...findChromium(NAMES),
   // Names under .test lead to this machine, and no other name leads anywhere.
   args: [
     '--host-resolver-rules=MAP *.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
@@ -25,5 +21,5 @@ export const launchOptions = {
 /** For tests. The headless shell builds no window around each page, and needs a quarter less CPU. */
 export const testLaunchOptions = {
   ...launchOptions,
-  executablePath: findChromium(['chromium-headless-shell', ...NAMES]),
+  ...findChromium(['chromium-headless-shell', ...NAMES]),
 };

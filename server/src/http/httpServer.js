@@ -56,6 +56,8 @@ export async function createHttpServer({ settings, log }) {
     trustProxy: settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: ARRIVES_WITHIN_MS,
+    // A slow machine may take its time to start.
+    pluginTimeout: 0,
     // A listener's open stream must not hold up a stop.
     forceCloseConnections: true,
     rewriteUrl: ({ url }) => withoutBasePath(url, settings.basePath),

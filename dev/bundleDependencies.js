@@ -1,0 +1,14 @@
+// Fills Vite's cache of the app's libraries, as the dev server otherwise does when it first starts.
+import { createServer, mergeConfig } from 'vite';
+import { VITE_OPTIONS } from './viteApp.js';
+
+const vite = await createServer(
+  mergeConfig(VITE_OPTIONS, {
+    optimizeDeps: { holdUntilCrawlEnd: false },
+    server: { middlewareMode: true, ws: false },
+  }),
+);
+const optimizer = vite.environments.client.depsOptimizer;
+await optimizer.scanProcessing;
+await Promise.all(optimizer.metadata.depInfoList.map(dep => dep.processing));
+await vite.close();
