@@ -13,10 +13,12 @@ export function createFinder({ db, log, signal }) {
 
   async function search() {
     const { searchNetwork } = await import('./upnp/searchNetwork.js');
-    await searchNetwork(
-      answer => storeSpeaker(db, answer, signal).catch(note),
+    await searchNetwork({
+      onAnswer: answer => storeSpeaker(db, answer, signal).catch(note),
+      onFault: note,
       signal,
-    );
+    });
+    signal.throwIfAborted();
     await deleteLongUnseen(db);
   }
 

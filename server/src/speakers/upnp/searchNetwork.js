@@ -1,12 +1,22 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
 import { BlockList } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import ssdp from '@lvcabral/node-ssdp';
 import { homeInterfaces } from '../../startup/ownAddress.js';
 
-const RENDERER = 'urn:schemas-upnp-org:device:MediaRenderer:1';
+const SSDP_GROUP = { host: '239.255.255.250', port: 1900 };
+// UPnP Device Architecture 1.1, 1.3.2.
+const QUESTION = [
+  'M-SEARCH * HTTP/1.1',
+  `HOST: ${SSDP_GROUP.host}:${SSDP_GROUP.port}`,
+  'MAN: "ssdp:discover"',
+  'MX: 3',
+  'ST: urn:schemas-upnp-org:device:MediaRenderer:1',
+  '\r\n',
+].join('\r\n');
+const HOPS = 2;
 // Wi-Fi loses multicast, so the question is put twice. A device may wait 3 s to answer.
 const LISTEN_AFTER_EACH_MS = [500, 3500];
-const BINDS_WITHIN_MS = 500;
 const ANSWERS_MAX = 64;
 
 function subnetsOf(interfaces) {
@@ -17,16 +27,41 @@ function subnetsOf(interfaces) {
   return subnets;
 }
 
-/** Asks by SSDP who plays music, and calls `onAnswer({ address, location })` once for each neighbour that does. */
-export async function searchNetwork(onAnswer, signal) {
-  const neighbours = subnetsOf(homeInterfaces());
-  const heard = new Set();
-  // Bound to each interface, or every question would leave by the default route.
-  const client = new ssdp.Client({ explicitSocketBind: true, ssdpTtl: 2 });
+// Answers come straight to the asker, so it joins no group, which some interfaces refuse.
+async function askThrough(address, { group, onMessage, signal }) {
+  const socket = createSocket('udp4', onMessage).on('error', () => {});
+  try {
+    await once(socket.bind(0, address), 'listening');
+    socket.setMulticastInterface(address);
+    socket.setMulticastTTL(HOPS);
+    for (const listenMs of LISTEN_AFTER_EACH_MS) {
+      socket.send(QUESTION, group.port, group.host);
+      await sleep(listenMs, undefined, { signal });
+    }
+  } finally {
+    socket.close();
+  }
+}
 
-  client.on('response', ({ LOCATION: location }, status, { address }) => {
+/**
+ * Asks by SSDP who plays music, and calls `onAnswer({ address, location })` once for each
+ * neighbour that does. An interface that fails is told to `onFault`, and the others carry on.
+ */
+export async function searchNetwork({
+  onAnswer,
+  onFault,
+  signal,
+  interfaces = homeInterfaces(),
+  group = SSDP_GROUP,
+}) {
+  const neighbours = subnetsOf(interfaces);
+  const heard = new Set();
+
+  function onMessage(message, { address }) {
+    const location = /^location[ \t]*:[ \t]*(\S+)/im.exec(message)?.[1];
     const answer = `${address} ${location}`;
     if (
+      location &&
       neighbours.check(address) &&
       !heard.has(answer) &&
       heard.size < ANSWERS_MAX
@@ -34,15 +69,11 @@ export async function searchNetwork(onAnswer, signal) {
       heard.add(answer);
       onAnswer({ address, location });
     }
-  });
-  try {
-    // The library never says that an interface could not be bound.
-    await Promise.race([client.start(), sleep(BINDS_WITHIN_MS)]);
-    for (const listenMs of LISTEN_AFTER_EACH_MS) {
-      client.search(RENDERER);
-      await sleep(listenMs, undefined, { signal });
-    }
-  } finally {
-    client.stop();
   }
+
+  await Promise.all(
+    interfaces.map(({ address }) =>
+      askThrough(address, { group, onMessage, signal }).catch(onFault),
+    ),
+  );
 }
