@@ -5,22 +5,29 @@ import {
   trackWasVisible,
 } from '../library/visibilityQueries.js';
 
+// Batches overtake each other, and the clocks of processes differ.
+const CLOCK_SLACK = '5 seconds';
+
 /**
  * Stores events in the order given, and counts those that were `known` (the
  * caller can see their track, or once could) and `accepted` (new).
  */
-export function insertEvents(db, { userId }, events) {
+export function insertEvents(db, { userId }, events, now) {
   const rows = events.map((event, place) => ({ ...event, place }));
   return db.transaction(async tx => {
     // One batch of a user at a time, so that `arrival` rises in the order of commits.
     await lockUser(tx, userId);
     return tx.row(sql`
       with known as (
-        select e.*
+        select e.place, e.id, e."trackId", e."waveSessionId", e.kind, e."positionMs", e.teaches,
+          -- A choice stored as made in the future was made before the clock was set back.
+          case when l.at > ${now}::timestamptz + ${CLOCK_SLACK}::interval or e.at = ${now}
+            then greatest(e.at, l.at) else e.at end as at
         from json_to_recordset(${JSON.stringify(rows)}) as e (
           place integer, id text, "trackId" bigint, "waveSessionId" text,
           kind text, "positionMs" integer, at timestamptz, teaches boolean
         )
+        left join likes l on l.user_id = ${userId} and l.track_id = e."trackId" and e.kind in ('like', 'unlike')
         join tracks t on t.id = e."trackId" and ${trackWasVisible({ userId })}
       ), stored as (
         insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, teaches)

@@ -16,7 +16,7 @@ export async function recordEvents(db, caller, events) {
   const inOrder = events
     .toSorted((first, second) => first.at - second.at)
     .map(event => (event.at > now ? { ...event, at: now } : event));
-  const counts = await insertEvents(db, caller, inOrder);
+  const counts = await insertEvents(db, caller, inOrder, now);
   for (const topic of new Set(events.map(({ kind }) => TOPICS[kind]))) {
     await notifyDevices(db, topic, caller);
   }

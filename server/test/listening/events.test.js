@@ -50,6 +50,18 @@ describe('play events', () => {
     assert.equal((await user.get('/api/events')).body.total, 201);
   });
 
+  it("takes an unlike after the server's clock was set back, whether or not the device's was", async () => {
+    for (const at of [minutesAgo(-61), minutesAgo(1)]) {
+      await send(user, eventOf('like', track));
+      await server.db.run(
+        sql`update likes set at = ${minutesAgo(-60)} where track_id = ${track.id}`,
+      );
+      assert.equal(await isLiked(), true);
+      await send(user, { ...eventOf('unlike', track), at });
+      assert.equal(await isLiked(), false);
+    }
+  });
+
   it('rejects a bad event alone', async () => {
     const stranger = await addListener(server);
     const [unseen] = await addTracks(server.db, stranger.folderId, [{}]);
