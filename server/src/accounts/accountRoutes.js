@@ -3,7 +3,7 @@ import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import { nothing, object, page, string, time, uuid } from '../http/schemas.js';
 import { pageOf, shortListQuery } from '../http/shortList.js';
 import { typedField } from './accountSchemas.js';
-import { changePassword } from './passwordChanges.js';
+import { changePassword, passwordIdOf } from './passwordChanges.js';
 import { deleteSession, listSessions } from './sessionQueries.js';
 import { createThrottle } from './throttle.js';
 
@@ -33,7 +33,8 @@ export function registerAccountRoutes(api, { db }) {
     },
     async handler(request, reply) {
       const { caller, body } = request;
-      await guesses.countFailure(caller.userId, () =>
+      const passwordId = await passwordIdOf(db, caller.username);
+      await guesses.countFailure(passwordId, () =>
         runOnce(db, request, tx => changePassword(tx, caller, body)),
       );
       return reply.code(204).send();

@@ -1,4 +1,4 @@
-import { tidyCode } from '../../../protocol/accounts.js';
+import { tidyCode, usernameKey } from '../../../protocol/accounts.js';
 import { Refusal, forbidden } from '../errors.js';
 import { LINK_CODE_LENGTH, createCode, hashSecret } from './codes.js';
 import { hashNewPassword, passwordMatches } from './passwords.js';
@@ -12,6 +12,12 @@ import {
   setPasswordHash,
   spendReset,
 } from './userQueries.js';
+
+/** What wrong passwords count against. It changes with the password, so a reset lifts every lock-out. */
+export async function passwordIdOf(db, username) {
+  const user = await findUserByName(db, username);
+  return `${usernameKey(username)} ${user?.passwordHash}`;
+}
 
 // Whoever knew the old password is signed out with it.
 async function replacePassword(tx, { userId, sessionId }, passwordHash) {

@@ -1,4 +1,3 @@
-import { usernameKey } from '../../../protocol/accounts.js';
 import { notFound } from '../errors.js';
 import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import { nothing, nullable, object, string } from '../http/schemas.js';
@@ -10,29 +9,30 @@ import {
 } from './accountSchemas.js';
 import { signInAsGuest } from './guests.js';
 import { acceptInvite, getOpenInvite } from './invites.js';
-import { checkReset, resetPassword } from './passwordChanges.js';
+import { checkReset, passwordIdOf, resetPassword } from './passwordChanges.js';
+import { createSenderThrottle, createSlowdown } from './senderLimits.js';
 import { deleteSession } from './sessionQueries.js';
 import { describeSession, signInWithPassword } from './sessions.js';
-import { createThrottle } from './throttle.js';
 
 const login = { username: typedField, password: typedField };
 const device = { device: deviceSchema };
 
 export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
-  const throttle = (name, attempts, minutes) =>
-    createThrottle(db, { name, attempts, minutes });
-  // Counted by address, so that a stranger cannot lock a member out.
-  const loginsByAddress = throttle('login', 50, 15);
-  const loginsByAccount = throttle('login-account', 10, 15);
-  const codes = throttle('code', 20, 15);
-  const guests = throttle('guest', 30, 60);
+  const limits = (name, attempts, minutes = 15) => ({
+    name,
+    attempts,
+    minutes,
+  });
+  // Counted by sender, so that a stranger cannot lock a member out.
+  const passwords = createSenderThrottle(db, limits('login-account', 10));
+  const limitLogins = createSlowdown(db, limits('login', 50));
+  const limitCodes = createSlowdown(db, limits('code', 20));
+  const guests = createSenderThrottle(db, limits('guest', 30, 60));
 
   const spendingCode = spend => request =>
-    codes
-      .countFailure(request.network, () =>
-        runOnce(db, request, tx => spend(tx, request.body)),
-      )
-      .then(mediaKeys.addTo);
+    limitCodes(request.sender, () =>
+      runOnce(db, request, tx => spend(tx, request.body)),
+    ).then(mediaKeys.addTo);
 
   api.post('/auth/login', {
     config: { access: 'public' },
@@ -41,14 +41,14 @@ export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
       body: object(login, device),
       response: { 200: newSessionSchema },
     },
-    handler: ({ network, body }) =>
-      loginsByAccount
-        .countFailure(`${network} ${usernameKey(body.username)}`, () =>
-          loginsByAddress.countFailure(network, () =>
-            signInWithPassword(db, body),
-          ),
-        )
-        .then(mediaKeys.addTo),
+    async handler({ sender, body }) {
+      const session = await passwords.countFailure(
+        sender,
+        () => limitLogins(sender, () => signInWithPassword(db, body)),
+        await passwordIdOf(db, body.username),
+      );
+      return mediaKeys.addTo(session);
+    },
   });
 
   api.post('/auth/invite/check', {
@@ -58,8 +58,8 @@ export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
       body: object({ code: typedField }),
       response: { 204: nothing },
     },
-    async handler({ network, body }, reply) {
-      await codes.countFailure(network, () => getOpenInvite(db, body.code));
+    async handler({ sender, body }, reply) {
+      await limitCodes(sender, () => getOpenInvite(db, body.code));
       return reply.code(204).send();
     },
   });
@@ -82,8 +82,8 @@ export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
       body: object({ code: typedField }),
       response: { 200: object({ username: string }) },
     },
-    handler: ({ network, body }) =>
-      codes.countFailure(network, () => checkReset(db, body.code)),
+    handler: ({ sender, body }) =>
+      limitCodes(sender, () => checkReset(db, body.code)),
   });
 
   api.post('/auth/reset', {
@@ -104,11 +104,11 @@ export function registerSignInRoutes(api, { db, settings, mediaKeys }) {
       body: nullable(object({}, device)),
       response: { 200: newSessionSchema },
     },
-    async handler({ network, body }) {
+    async handler({ sender, body }) {
       if (!settings.demoMusicDir) {
         throw notFound('Demo');
       }
-      await guests.count(network);
+      await guests.count(sender);
       return mediaKeys.addTo(await signInAsGuest(db, body ?? {}));
     },
   });

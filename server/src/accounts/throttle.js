@@ -1,6 +1,5 @@
 import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
-import { DatabaseOutage } from '../database/database.js';
-import { tooManyAttempts } from '../errors.js';
+import { Refusal, tooManyAttempts } from '../errors.js';
 import { hashSecret } from './codes.js';
 
 // People type passwords into the username field, so keys are not stored as given.
@@ -9,7 +8,7 @@ const digest = key => hashSecret(key).toString('base64url');
 /** Allows each key `attempts` in `minutes`, counted across all server processes. */
 export function createThrottle(db, { name, attempts, minutes, advice }) {
   const limiter = new RateLimiterPostgres({
-    storeClient: db.pool,
+    storeClient: { query: statement => db.watch(db.pool.query(statement)) },
     storeType: 'pool',
     tableName: 'attempts',
     tableCreated: true,
@@ -19,7 +18,7 @@ export function createThrottle(db, { name, attempts, minutes, advice }) {
   });
   function refuse(outcome) {
     throw outcome instanceof Error
-      ? new DatabaseOutage(outcome)
+      ? outcome
       : tooManyAttempts(Math.ceil(outcome.msBeforeNext / 1000), advice);
   }
   const count = (key, times = 1) =>
@@ -27,10 +26,18 @@ export function createThrottle(db, { name, attempts, minutes, advice }) {
 
   return {
     count,
-    /** Counts first and refunds a success, so that parallel guesses cannot slip through. */
-    async countFailure(key, attempt) {
-      await count(key);
-      const result = await attempt();
+    /**
+     * Counts first and refunds a success, so that parallel guesses cannot slip through.
+     * Past the allowance it refuses, unless there is a `whenSpent(refusal)` to run instead.
+     */
+    async countFailure(key, attempt, whenSpent) {
+      const result = await count(key).then(
+        () => attempt(),
+        error =>
+          whenSpent && error instanceof Refusal
+            ? whenSpent(error)
+            : Promise.reject(error),
+      );
       await limiter.reward(digest(key)).catch(refuse);
       return result;
     },

@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
-import ipaddr from 'ipaddr.js';
 import { badRequest, notFound } from '../errors.js';
 import { replyWithError } from './errorReplies.js';
 import { TOO_DEEP, isTooDeep } from './nesting.js';
 import { waitForConnection } from './pipelining.js';
+import { senderOf } from './sender.js';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 const ARRIVES_WITHIN_MS = 120_000;
@@ -19,17 +19,6 @@ function withoutBasePath(url, basePath) {
     return url;
   }
   return rest.startsWith('/') ? rest : `/${rest}`;
-}
-
-/** What attempts are counted by: an IPv4 address, or the /64 from which an IPv6 client can take any address. */
-function clientNetwork(ip) {
-  if (!ipaddr.isValid(ip)) {
-    return 'unknown';
-  }
-  const address = ipaddr.process(ip);
-  return address.kind() === 'ipv6'
-    ? address.parts.slice(0, 4).join(':')
-    : address.toString();
 }
 
 function dropUnset(fields, { properties = {}, required = [] } = {}, unset) {
@@ -63,9 +52,9 @@ export async function createHttpServer({ settings, log }) {
     rewriteUrl: ({ url }) => withoutBasePath(url, settings.basePath),
     frameworkErrors: replyWithError,
   });
-  app.decorateRequest('network', {
+  app.decorateRequest('sender', {
     getter() {
-      return clientNetwork(this.ip);
+      return senderOf(this);
     },
   });
   app.addHook('onRequest', waitForConnection);

@@ -74,8 +74,8 @@ export function registerPartyRoutes(api, { db, parties, queue }) {
     summary: 'Join a party by its code',
     access: 'ownDevice',
     body: object({ code: typedField }),
-    act: ({ caller, network, body }) =>
-      limitGuesses({ caller, network }, () => parties.join(caller, body.code)),
+    act: ({ caller, sender, body }) =>
+      limitGuesses({ caller, sender }, () => parties.join(caller, body.code)),
   });
 
   route('post', '/party/leave', {

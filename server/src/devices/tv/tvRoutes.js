@@ -1,6 +1,6 @@
 import { DEVICE_NAME_MAX } from '../../../../protocol/accounts.js';
 import { newSessionSchema, typedField } from '../../accounts/accountSchemas.js';
-import { createThrottle } from '../../accounts/throttle.js';
+import { createSenderThrottle } from '../../accounts/senderLimits.js';
 import { idempotencyHeaders, runOnce } from '../../http/idempotency.js';
 import {
   nothing,
@@ -14,7 +14,7 @@ import { createGuessLimit } from '../screenCodes.js';
 import { approveTvCode, collectTvSession, issueTvCode } from './tvSignIn.js';
 
 export function registerTvRoutes(api, { db, mediaKeys }) {
-  const newCodes = createThrottle(db, {
+  const newCodes = createSenderThrottle(db, {
     name: 'tv-code',
     attempts: 60,
     minutes: 15,
@@ -30,8 +30,8 @@ export function registerTvRoutes(api, { db, mediaKeys }) {
         200: object({ code: string, secret: string, expiresAt: time }),
       },
     },
-    async handler({ network, body }) {
-      await newCodes.count(network);
+    async handler({ sender, body }) {
+      await newCodes.count(sender);
       return issueTvCode(db, body.name);
     },
   });
