@@ -344,7 +344,7 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/health:
     get:
-      summary: Answer 200 while the database answers, and 503 otherwise
+      summary: Answer 200 while the database answers and has room, and 503 otherwise
       tags:
         - health
       security: []

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
-import { CONNECTION_TIMEOUTS } from './database.js';
+import { CONNECTION_TIMEOUTS } from './connectionOptions.js';
 
 const CHANNEL = 'woodnote';
 const RECONNECT_MS = 500;

@@ -1,11 +1,9 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
+import { CONNECTION_TIMEOUTS } from './connectionOptions.js';
+import { watchVitalSigns } from './vitalSigns.js';
 
-/** Connection options, since a database whose machine loses power closes nothing. */
-export const CONNECTION_TIMEOUTS = {
-  connectionTimeoutMillis: 5000,
-  keepAlive: true,
-  keepAliveInitialDelayMillis: 10_000,
-};
+const POOL_WAIT_MS = 30_000;
 const WARN_EVERY_MS = 60_000;
 // SQLSTATEs for a lost connection, a deadlock, a full server and a shutdown.
 const OUTAGE_STATES = /^(08|40P01|53|57P)/;
@@ -42,9 +40,9 @@ function createOutageMarker(log) {
 }
 
 /** Passing a `name` prepares the statement, for hot queries whose text never varies. */
-function queriesOn(client, markOutage) {
+function queriesOn(client, watch) {
   const query = ({ text, values }, name) =>
-    client.query({ text, values, name }).catch(markOutage);
+    watch(client.query({ text, values, name }));
   return {
     rows: async (statement, name) => (await query(statement, name)).rows,
     row: async (statement, name) => (await query(statement, name)).rows[0],
@@ -52,14 +50,28 @@ function queriesOn(client, markOutage) {
   };
 }
 
+// The pool hands its own limit to each client, but being busy is no outage, and not connecting is.
+class PromptClient extends pg.Client {
+  constructor(options) {
+    super({ ...options, ...CONNECTION_TIMEOUTS });
+  }
+}
+
 /** Statements are made with sql-template-tag. Ids (bigint) come back as strings. */
 export function openDatabase(connectionString, log) {
   const markOutage = createOutageMarker(log);
+  const sockets = new Set();
   const pool = new pg.Pool({
     connectionString,
-    ...CONNECTION_TIMEOUTS,
-    // Compiling a query takes far longer than running any of ours.
-    options: '-c jit=off',
+    Client: PromptClient,
+    connectionTimeoutMillis: POOL_WAIT_MS,
+    stream() {
+      const socket = new Socket().once('close', () => sockets.delete(socket));
+      sockets.add(socket);
+      return socket;
+    },
+    // Compiling a query takes far longer than running any of ours. PgBouncer takes no start-up options.
+    onConnect: client => client.query('set jit = off'),
   });
   // The pool replaces a broken connection; an unheard error event would end the process.
   const noteLoss = error =>
@@ -67,12 +79,19 @@ export function openDatabase(connectionString, log) {
   pool.on('error', noteLoss);
   pool.on('connect', client => client.on('error', noteLoss));
 
+  const vitalSigns = watchVitalSigns(connectionString, () =>
+    sockets.forEach(socket => socket.destroy()),
+  );
+  /** Makes an outage a DatabaseOutage. Wrap in it whatever is asked of `pool` or `client` directly. */
+  const watch = answer => vitalSigns.follow(answer).catch(markOutage);
+
   /** Keeps one connection for the whole of `work`, as locks and COPY need. */
   async function withConnection(work) {
-    const client = await pool.connect().catch(markOutage);
+    const client = await watch(pool.connect());
     const connection = {
-      ...queriesOn(client, markOutage),
+      ...queriesOn(client, watch),
       client,
+      watch,
       transaction: steps => inTransaction(connection, steps),
     };
     try {
@@ -83,12 +102,15 @@ export function openDatabase(connectionString, log) {
   }
 
   return {
-    ...queriesOn(pool, markOutage),
+    ...queriesOn(pool, watch),
     pool,
+    watch,
     withConnection,
     transaction: steps =>
       withConnection(connection => connection.transaction(steps)),
-    close: () => pool.end(),
+    /** Fails with a DatabaseOutage unless the database answers and has room. */
+    checkHealth: () => vitalSigns.checkRoom().catch(markOutage),
+    close: () => pool.end().finally(vitalSigns.close),
   };
 }
 

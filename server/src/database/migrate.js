@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { StartupError } from '../startup/StartupError.js';
 import { connectOrExplain } from './connectOrExplain.js';
+import { requireSessions } from './requireSessions.js';
 
 const MIGRATIONS_DIR = fileURLToPath(
   new URL('../../migrations', import.meta.url),
@@ -40,6 +41,7 @@ async function refuseNewerDatabase(client) {
 /** Brings the database up to date. Several processes may start at once. */
 export function migrate(databaseUrl, log) {
   return connectOrExplain(databaseUrl, async client => {
+    await requireSessions(client, databaseUrl);
     await requireUtf8(client);
     await refuseNewerDatabase(client);
     try {

@@ -33,12 +33,19 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
   let shouldLook = false;
   let closed = false;
 
+  // A full database still answers, and each try would read the files again.
+  async function waitForDatabase() {
+    do {
+      await sleep(LOOK_AGAIN_MS);
+    } while (!closed && !(await db.checkHealth().catch(() => false)));
+  }
+
   async function scan(requests) {
     const { savedCount, failure, isOutage } = await scanProcess.run();
     if (savedCount >= MANY_TRACKS) {
       tidyTables(db).catch(error => log.debug(error.message));
     } else if (isOutage) {
-      await sleep(LOOK_AGAIN_MS);
+      await waitForDatabase();
     } else if (failure && !closed) {
       log.error(`The scan failed. ${failure}`);
       for (const request of requests) {

@@ -35,11 +35,12 @@ export async function registerStatusRoutes(api, { db, settings, ffmpegPath }) {
   api.get('/health', {
     config: { access: 'public' },
     schema: {
-      summary: 'Answer 200 while the database answers, and 503 otherwise',
+      summary:
+        'Answer 200 while the database answers and has room, and 503 otherwise',
       response: { 200: object({ status: string }) },
     },
     async handler() {
-      await findServerId(db);
+      await db.checkHealth();
       return { status: 'ok' };
     },
   });

@@ -5,20 +5,21 @@ import { openDatabase } from '../../src/database/database.js';
 import { albumOf, startWithMusic } from '../analysis/analysisServer.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { scanned, writeMusic } from '../support/music.js';
-import { restartablePostgres } from '../support/restartablePostgres.js';
+import { needsOwnPostgres, startOwnPostgres } from '../support/ownPostgres.js';
 import { waitFor } from '../support/waitFor.js';
 import { whenBlocked } from '../support/whenBlocked.js';
 
 test(
   'a scan and an analysis finish unaided after PostgreSQL restarts in their midst',
-  needsFfmpeg,
+  { skip: needsFfmpeg.skip || needsOwnPostgres.skip },
   async t => {
     const { server, musicDir, ffmpeg } = await startWithMusic(
       t,
       albumOf('A', 1),
     );
-    const postgres = await restartablePostgres(server.variables.DATABASE_URL);
-    const db = openDatabase(server.variables.DATABASE_URL, server.context.log);
+    const postgres = await startOwnPostgres();
+    t.after(postgres.remove);
+    const db = openDatabase(postgres.url, server.context.log);
     t.after(db.close);
     await ffmpeg.hold(true);
     await server.restart({ DATABASE_URL: postgres.url, ANALYSIS: 'on' });
@@ -26,8 +27,8 @@ test(
     await scanned(server);
 
     await writeMusic(musicDir, albumOf('B', 1));
-    await db.transaction(async tx => {
-      await tx.run(sql`lock table tracks in share mode`);
+    await db.withConnection(async locker => {
+      await locker.run(sql`begin; lock table tracks in share mode`);
       await server.context.scanner.start();
       await whenBlocked(db);
       await postgres.stop();

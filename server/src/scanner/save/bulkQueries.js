@@ -25,7 +25,7 @@ export async function insertRows(tx, table, rows) {
       copyStreams.from(`copy ${table} (${Object.keys(rows[0])}) from stdin`),
     );
     const lines = rows.map(row => Object.values(row).map(copyField).join('\t'));
-    await finished(copy.end(`${lines.join('\n')}\n`));
+    await tx.watch(finished(copy.end(`${lines.join('\n')}\n`)));
   }
 }
 
