@@ -1,75 +1,51 @@
-import { realpath } from 'node:fs/promises';
-import path from 'node:path';
-import watcher from '@parcel/watcher';
-import debounce from 'lodash/debounce.js';
-import { kindOfFile } from '../files/fileKinds.js';
-import { liesWithin } from '../files/musicFiles.js';
-import { isClutter } from './walk/folderNames.js';
+import { fork } from 'node:child_process';
+import memoize from 'lodash/memoize.js';
 
-const QUIET_MS = 1500;
-const LONGEST_WAIT_MS = 5000;
-// Left to choose, the watcher looks for Watchman and leaves a zombie process behind.
-const BACKEND = process.platform === 'linux' ? 'inotify' : undefined;
+const MAIN = new URL('./watch/watchMain.js', import.meta.url);
 
 /**
- * Asks for a scan soon after files change. Network disks report no changes,
- * so it also asks every `intervalMs`.
+ * Asks for a scan soon after files change. Network disks report no changes, so it also asks
+ * every `intervalMs`. Another process does the watching, since a hung share holds whatever touches it.
  */
 export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
-  const subscriptions = new Map();
-  const askNow = () =>
+  const warnOnce = memoize(message => log.warn(message));
+  const askForScan = () =>
     onChange().catch(error => log.warn(`No scan started: ${error.message}`));
-  const askSoon = debounce(askNow, QUIET_MS, { maxWait: LONGEST_WAIT_MS });
-  let closed = false;
+  let child;
 
-  async function subscribe(folderPath) {
-    const root = await realpath(folderPath);
-    // What was made or removed may be a directory, whatever it is called.
-    const matters = ({ type, path: file }) =>
-      (type !== 'update' || kindOfFile(file)) &&
-      !(liesWithin(root, dataDir) && liesWithin(dataDir, file)) &&
-      !path.relative(root, file).split(path.sep).some(isClutter);
-    return watcher.subscribe(
-      root,
-      (error, events) => {
-        if (!closed && (error || events.some(matters))) {
-          askSoon();
-        }
-      },
-      { backend: BACKEND },
-    );
-  }
+  const startWatcher = () =>
+    fork(MAIN, [dataDir], {
+      execArgv: ['--max-semi-space-size=1', '--v8-pool-size=1'],
+      // Each folder uses one thread at a time.
+      env: { ...process.env, UV_THREADPOOL_SIZE: folders.length + 1 },
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    })
+      .on('message', ({ warning }) =>
+        warning ? warnOnce(warning) : askForScan(),
+      )
+      .on('error', error =>
+        warnOnce(`Cannot watch the music: ${error.message}`),
+      );
 
-  function watchTheUnwatched(logLevel) {
-    for (const folder of folders.filter(each => !subscriptions.has(each))) {
-      const subscription = subscribe(folder.path).catch(error => {
-        subscriptions.delete(folder);
-        log[logLevel](
-          `Cannot watch ${folder.path} (${error.message}). Changes there will show at the next regular scan.`,
-        );
-      });
-      subscriptions.set(folder, subscription);
+  function watchAll() {
+    for (const { path } of folders) {
+      child = child?.connected ? child : startWatcher();
+      child.send?.(path);
     }
   }
 
-  watchTheUnwatched('warn');
+  watchAll();
   const timer =
     intervalMs > 0 &&
     setInterval(() => {
-      watchTheUnwatched('debug');
-      askNow();
+      watchAll();
+      askForScan();
     }, intervalMs);
 
   return {
     close() {
-      closed = true;
       clearInterval(timer);
-      askSoon.cancel();
-      return Promise.allSettled(
-        [...subscriptions.values()].map(async pending =>
-          (await pending)?.unsubscribe(),
-        ),
-      );
+      child?.removeAllListeners('message').kill('SIGKILL');
     },
   };
 }
