@@ -1,6 +1,6 @@
-import { FRAMES_PER_SECOND } from './units.js';
-
-const SECONDS = 120;
+// It is made inside the first press, so it has to be small.
+const SAMPLE_RATE = 8000;
+const SECONDS = 60;
 const VOLUME = 0.001;
 // Firefox ignores an element whose samples stay under -60 dB. A constant level above that
 // counts, yet makes no sound. An iPhone ignores the volume, and would tick at each loop.
@@ -8,17 +8,16 @@ const FIREFOX_LEVEL = 64;
 
 function silentWaveFile() {
   const level = navigator.userAgent.includes('Firefox/') ? FIREFOX_LEVEL : 0;
-  const second = new Blob([new Int16Array(FRAMES_PER_SECOND).fill(level)]);
-  const samples = new Blob(Array(SECONDS).fill(second));
+  const samples = new Int16Array(SAMPLE_RATE * SECONDS).fill(level);
   const monoSixteenBit = [
     Uint16Array.of(1, 1),
-    Uint32Array.of(FRAMES_PER_SECOND, second.size),
+    Uint32Array.of(SAMPLE_RATE, 2 * SAMPLE_RATE),
     Uint16Array.of(2, 16),
   ];
   const parts = [
-    ['RIFF', Uint32Array.of(36 + samples.size), 'WAVE'],
+    ['RIFF', Uint32Array.of(36 + samples.byteLength), 'WAVE'],
     ['fmt ', Uint32Array.of(16), ...monoSixteenBit],
-    ['data', Uint32Array.of(samples.size), samples],
+    ['data', Uint32Array.of(samples.byteLength), samples],
   ];
   return new Blob(parts.flat(), { type: 'audio/wav' });
 }
