@@ -68,7 +68,7 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await visit('/connect', button(page, 'Connect'));
   await visit('/sign-in', button(page, 'Sign in'));
   await visit('/invite', field(page, 'Invite code'));
-  await visit('/reset/CODE', button(page, 'Save and sign in'));
+  await visit('/reset/CODE', titled('Link no longer valid'));
   await visit('/tv', page.getByLabel('QR code to sign this TV in'));
 
   const owner = await server.addUser('owner');

@@ -21,11 +21,11 @@ async function connectTo(page, address) {
 }
 
 /** Something else on this machine, which gives every request the same answer. */
-async function startImpostor(answer, chosenHosts) {
+async function startImpostor(answer, chosenHosts, headers) {
   const impostor = createServer((request, response) =>
     response
       .writeHead(200, {
-        'access-control-allow-origin': '*',
+        ...headers,
         connection: 'close',
       })
       .end(answer),
@@ -95,8 +95,11 @@ test('Server Connect tells a wrong server from an old one', async ({
   await expect(page.getByRole('alert')).toContainText('Not a valid server');
   await connectTo(
     page,
-    (await startImpostor('{"name":"Old","version":"0.0.1"}', chosenHosts))
-      .address,
+    (
+      await startImpostor('{"name":"Old","version":"0.0.1"}', chosenHosts, {
+        'access-control-allow-origin': '*',
+      })
+    ).address,
   );
   await expect(page.getByRole('alert')).toContainText(
     /Incompatible version.*0\.1\.0 or newer/,

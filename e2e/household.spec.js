@@ -79,8 +79,8 @@ test('the owner revokes an invite, resets a password, takes a folder away and re
   await expect(page.getByText('Invite revoked')).toBeVisible();
   const theirs = await openDevice();
   await theirs.goto(`/invite/${code}`);
-  await submitLogin(theirs, 'too late', 'long enough');
-  await expect(theirs.getByRole('alert')).toHaveText('Invite no longer valid');
+  await expect(heading(theirs, 'Invite no longer valid')).toBeVisible();
+  await expect(field(theirs, 'Username')).toBeHidden();
 
   await item(page, member.user.username).click();
   await page.getByRole('switch', { name: 'sample-music' }).click();
@@ -88,12 +88,20 @@ test('the owner revokes an invite, resets a password, takes a folder away and re
     .poll(async () => (await member.get('/api/tracks')).body.total)
     .toBe(0);
   await button(page, 'Make a password reset link').click();
-  await theirs.goto(await page.getByText(/\/reset\//).textContent());
+  const resetLink = await page.getByText(/\/reset\//).textContent();
+  await page.goto(resetLink);
+  await expect(
+    heading(page, `New password for ${member.user.username}`),
+  ).toBeVisible();
+  await expect(field(page, 'Password')).toBeHidden();
+  await button(page, `Continue as ${owner.user.username}`).click();
+  await expectHome(page);
+  await theirs.goto(resetLink);
   await field(theirs, 'Password').fill('a new password');
   await button(theirs, 'Save and sign in').click();
   await expect(button(theirs, 'Start wave')).toBeDisabled();
 
-  await page.keyboard.press('Escape');
+  await page.goto('/settings/members');
   await item(page, member.user.username).click();
   await button(page, 'Remove member').click();
   await radio(page, 'Delete').click();

@@ -38,6 +38,17 @@ describe('finding a server', () => {
   });
 
   it.each([
+    ['not_a_server', 404],
+    ['not_a_server', 500],
+    ['unreachable', 502],
+  ])('says %s for an error page with status %i', (code, status) => {
+    const fetch = async () => new Response('<!doctype html>', { status });
+    return expect(
+      findServer(createFakePlatform({ fetch }), 'nas:1'),
+    ).rejects.toMatchObject({ code });
+  });
+
+  it.each([
     ['unreachable', {}],
     ['not_a_server', { 'http://nas:1/other': '' }],
     ['not_a_server', { 'http://nas:1/api/ping': '{"status":"ok"}' }],

@@ -55,6 +55,20 @@ describe('getting in, on a phone', () => {
     expect(await findText(GREETING)).toBeOnTheScreen();
   });
 
+  it('refuses a used invite link before any form, and a typed code before the rest of it', async () => {
+    await renderApp();
+    await press('Add server');
+    await fill('Server URL', `${STAND_IN_URL}/invite/USED`);
+    await press('Connect');
+    await findText('Invite no longer valid');
+    expect(screen.queryByLabelText('Username')).toBeNull();
+    await press('I have another code');
+    await fill('Invite code', 'ALSO USED');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Invite no longer valid',
+    );
+  });
+
   it('takes a new password after a pasted reset link', async () => {
     await renderApp();
     await press('Add server');
@@ -98,6 +112,19 @@ describe('a session that runs out', () => {
     await signInAs('owner');
     await findText(GREETING);
     expect(screen.queryByRole('button', { name: 'Play album' })).toBeNull();
+  });
+
+  it('leaves a guest at the demo button, even where a member has signed in before', async () => {
+    const app = await renderApp({
+      username: 'member',
+      demoServerUrl: STAND_IN_URL,
+    });
+    await act(app.services.account.signOut);
+    await press('Try the demo');
+    await findText(GREETING);
+    await runOut(app);
+    expect(screen.queryByLabelText('Username')).toBeNull();
+    expect(await findButton('Try the demo')).toBeOnTheScreen();
   });
 
   it('leaves a reset link open', async () => {

@@ -16,7 +16,7 @@ export function createAccount({ platform, storage, toasts, createListener }) {
   const listener = createStore(undefined);
   // The server that the person picked to sign in to.
   const chosenServer = createStore(null);
-  // Set from the moment that a session runs out until someone is signed in again.
+  // Set from the moment that a member's session runs out until someone is signed in again.
   const expiredServerId = createStore(null);
   listener.subscribe(current => current && expiredServerId.set(null));
   // One client for each address, so that it knows a retry when it sees one.
@@ -64,13 +64,13 @@ export function createAccount({ platform, storage, toasts, createListener }) {
     // Another tab may have signed in afresh; its token is not the one that failed.
     if (!saved || saved.token === token) {
       await endSignIn(serverId);
-      expiredServerId.set(serverId);
-      toasts.show({
-        text:
-          session.get().user.role === 'guest'
-            ? 'account:demoEnded'
-            : 'account:sessionEnded',
-      });
+      // A guest has no password for Sign In, and stays on Welcome with its demo button.
+      if (session.get().user.role === 'guest') {
+        toasts.show({ text: 'account:demoEnded' });
+      } else {
+        expiredServerId.set(serverId);
+        toasts.show({ text: 'account:sessionEnded' });
+      }
     }
     await openActiveServer();
   }
@@ -128,6 +128,7 @@ export function createAccount({ platform, storage, toasts, createListener }) {
       toasts.showFailure(error);
     }),
     findServer: typed => findServer(platform, typed),
+    signedOutApi,
     signIn,
     async signOut() {
       await signOutOf(listener.get().server.get().id);

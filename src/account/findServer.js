@@ -2,17 +2,23 @@ import { compare, validate } from 'compare-versions';
 import { MIN_SERVER_VERSION } from '../../protocol/server.js';
 import { ApiError, isUnreachable } from '../api/ApiError.js';
 import { createApiClient } from '../api/client.js';
+import { OUTAGE_STATUSES } from '../api/refusal.js';
 import { ping } from './accountApi.js';
 import { readServerAddress } from './serverAddress.js';
 
 const notAServer = cause => new ApiError('not_a_server', { cause });
 
 /** Asks who answers at this exact address, and returns it as a Server. */
-export async function identifyServer(platform, url) {
+export async function identifyServer(platform, url, options) {
   const answer = await ping(
     createApiClient({ platform, serverUrl: url }),
+    options,
   ).catch(error => {
-    throw error.status > 0 && error.status < 500 ? notAServer(error) : error;
+    const hasAnswered =
+      error.status > 0 && !OUTAGE_STATUSES.includes(error.status);
+    throw hasAnswered && error.code !== 'server_fault'
+      ? notAServer(error)
+      : error;
   });
   const { id, name, version, demo = false, converts = false } = answer ?? {};
   if (typeof name !== 'string' || !validate(version)) {
@@ -37,9 +43,18 @@ export async function identifyServer(platform, url) {
   };
 }
 
+/** A browser reports another site's answer as no answer, unless it is asked for one that cannot be read. */
+const identifyAnySite = (platform, url) =>
+  identifyServer(platform, url).catch(error => {
+    if (error.cause?.name !== 'TypeError') {
+      throw error;
+    }
+    return identifyServer(platform, url, { mode: 'no-cors' });
+  });
+
 async function searchOrigin(platform, origin, [path, ...shorterPaths]) {
   try {
-    return { server: await identifyServer(platform, origin + path) };
+    return { server: await identifyAnySite(platform, origin + path) };
   } catch (error) {
     return error.code === 'not_a_server' && shorterPaths.length > 0
       ? searchOrigin(platform, origin, shorterPaths)

@@ -2,7 +2,7 @@ import { parseJson } from '../storage/parseJson.js';
 import { ApiError } from './ApiError.js';
 
 // What a proxy says when the server behind it is down, and the server when its database is.
-const OUTAGE_STATUSES = [502, 503, 504];
+export const OUTAGE_STATUSES = [502, 503, 504];
 
 /**
  * The error for an answer that is no success. Only Woodnote's own words are a refusal.

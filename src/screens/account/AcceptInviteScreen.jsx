@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { acceptInvite } from '../../account/accountApi.js';
+import { acceptInvite, checkInvite } from '../../account/accountApi.js';
 import { readServerAddress } from '../../account/serverAddress.js';
 import { AuthForm } from '../../components/account/AuthForm.jsx';
 import {
@@ -17,20 +18,23 @@ import {
 import { useServices } from '../../hooks/useServices.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { AlreadySignedIn } from './AlreadySignedIn.jsx';
+import { CheckingLink, RefusedLink } from './linkStates.jsx';
 import { useChosenServer } from './useChosenServer.js';
+import { useCodeCheck } from './useCodeCheck.js';
 
 const FIELD_AT_FAULT = { invite_invalid: 'code', username_taken: 'username' };
 
 // People paste the whole link as often as the code.
 const codeIn = typed => readServerAddress(typed)?.inviteCode ?? typed;
 
-export default function AcceptInviteScreen({ navigation, route }) {
+function InviteForm({ linkedCode, navigation }) {
   const { t } = useTranslation('account');
   const { account, platform } = useServices();
-  const { url, leadIn } = useChosenServer();
+  const { url } = useChosenServer();
+  const checkedCode = useRef(linkedCode);
   const form = useForm({
     defaultValues: {
-      code: route.params?.code ?? '',
+      code: linkedCode ?? '',
       username: '',
       password: '',
     },
@@ -45,13 +49,27 @@ export default function AcceptInviteScreen({ navigation, route }) {
     error => FIELD_AT_FAULT[error.code],
   );
 
+  /** Refuses a typed code before the rest is filled in. Any other failure shows when the form is sent. */
+  function checkTypedCode() {
+    const typed = form.getValues('code');
+    if (typed && typed !== checkedCode.current) {
+      checkedCode.current = typed;
+      form.clearErrors('code');
+      checkInvite(account.signedOutApi(url), codeIn(typed)).catch(error => {
+        if (error.code === 'invite_invalid' && typed === checkedCode.current) {
+          form.setError('code', { message: t('errors:invite_invalid') });
+        }
+      });
+    }
+  }
+
   return (
-    <AuthForm leadIn={leadIn} title={t('invite.title')}>
-      <AlreadySignedIn url={url} />
+    <>
+      <AlreadySignedIn />
       <TextField
         control={form.control}
         name="code"
-        rules={{ required: t('invite.codeMissing') }}
+        rules={{ required: t('invite.codeMissing'), onBlur: checkTypedCode }}
         label={t('invite.code')}
         {...VERBATIM}
         autoCapitalize="characters"
@@ -74,7 +92,37 @@ export default function AcceptInviteScreen({ navigation, route }) {
         onPress={() => navigation.replace('SignIn')}
       />
       {url === platform.ownServerUrl && (
-        <OpenInAppButton place="invite" code={route.params?.code} />
+        <OpenInAppButton place="invite" code={linkedCode} />
+      )}
+    </>
+  );
+}
+
+export default function AcceptInviteScreen({ navigation, route }) {
+  const { t } = useTranslation('account');
+  const { url, leadIn } = useChosenServer();
+  const code = route.params?.code;
+  const { isWaiting, error } = useCodeCheck(url, checkInvite, code);
+
+  if (error?.code === 'invite_invalid') {
+    return (
+      <AuthForm leadIn={leadIn} title={t('errors:invite_invalid')}>
+        <RefusedLink advice={t('invite.refusedAdvice')} />
+        <Button
+          compact
+          kind="link"
+          title={t('invite.haveAnother')}
+          onPress={() => navigation.replace('AcceptInvite')}
+        />
+      </AuthForm>
+    );
+  }
+  return (
+    <AuthForm leadIn={leadIn} title={t('invite.title')}>
+      {isWaiting ? (
+        <CheckingLink />
+      ) : (
+        <InviteForm linkedCode={code} navigation={navigation} />
       )}
     </AuthForm>
   );

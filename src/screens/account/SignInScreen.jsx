@@ -24,7 +24,7 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <AuthForm leadIn={leadIn} title={t('signIn.title')}>
-      <AlreadySignedIn url={url} />
+      <AlreadySignedIn />
       <UsernameField
         control={form.control}
         onSubmitEditing={() => form.setFocus('password')}
