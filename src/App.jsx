@@ -18,6 +18,7 @@ import {
 import { useStore } from './hooks/useStore.js';
 import { i18n } from './i18n/index.js';
 import { Screens } from './navigation/Screens.jsx';
+import { TapShield } from './overlays/TapShield.jsx';
 import { ToastHost } from './overlays/ToastHost.jsx';
 import { themedStyles } from './theme/theme.js';
 import { Themed } from './theme/Themed.jsx';
@@ -45,6 +46,7 @@ function Shell() {
             >
               <Screens />
               <ToastHost />
+              <TapShield />
             </QueryClientProvider>
           </ListenerContext>
         </ErrorBoundary>

@@ -3,6 +3,7 @@ import { createListenerServices } from './listenerServices.js';
 import { createSoundSettings } from './playback/soundSettings.js';
 import { createAppearance } from './shell/appearance.js';
 import { createSheets } from './shell/sheets.js';
+import { createTapGuard } from './shell/tapGuard.js';
 import { createToasts } from './shell/toasts.js';
 import { openSavedData } from './storage/savedData.js';
 import { createStore } from './storage/store.js';
@@ -19,6 +20,7 @@ export function createServices(platform) {
     storage,
     toasts,
     sheets,
+    tapGuard: createTapGuard(platform.clock),
     appearance: createAppearance(storage),
     // True while the TV layout shows.
     isTvLayout: createStore(false),

@@ -27,6 +27,7 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
   };
   const routes = {
     get: async path => (path === '/party' ? answer() : batch),
+    delete: answer,
     async post(path, body) {
       if (path !== '/wave') {
         return answer();
@@ -67,6 +68,18 @@ async function host(party, options) {
 }
 
 describe('the device that hosts a party', () => {
+  it('drops a removed track at the press, and takes it back if the server does not hear of it', async () => {
+    const tv = await host(partyWith());
+    await tv.change(partyWith(1, 2));
+    const waiting = () =>
+      tv.party.state.get().queue.map(({ track }) => track.id);
+    tv.server.isDown = true;
+    const removal = tv.party.remove({ id: 'entry-1' });
+    expect(waiting()).toEqual(['2']);
+    await removal;
+    expect(waiting()).toEqual(['1', '2']);
+  });
+
   it("plays what people add ahead of the host's party wave, and learns nothing", async () => {
     const tv = await host(partyWith());
     expect(tv.server.waves).toMatchObject([{ activity: 'party' }]);

@@ -104,13 +104,20 @@ test('removing and clearing can be undone, but not into another queue', () => {
   toasts.current.get().undo();
   player.clearUpcoming();
   expect([queuedIds(), engine.inspect().next]).toEqual([['1'], null]);
-  const { undo } = toasts.current.get();
-  undo();
+  toasts.undo();
   expect(queuedIds()).toEqual(['1', '2', '3', '4']);
 
+  player.clearUpcoming();
   player.playTracks(someTracks(1, 9), { context: ALBUM });
-  undo();
-  expect(queuedIds()).toEqual(['9']);
+  expect(toasts.current.get()).toBeNull();
+});
+
+test('one Undo puts back all the removals that its toast counts', () => {
+  const { player, toasts, queuedIds } = playAlbum(5);
+  [2, 1, 1].forEach(index => player.remove(itemId(player, index)));
+  expect(toasts.current.get().values).toEqual({ count: 3 });
+  toasts.undo();
+  expect(queuedIds()).toEqual(['1', '2', '3', '4', '5']);
 });
 
 test('removing the playing item moves on without a skip, and the last one empties the player', () => {

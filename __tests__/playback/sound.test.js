@@ -4,6 +4,11 @@ import {
   presetOf,
 } from '../../src/playback/equalizer.js';
 import { gainDb } from '../../src/playback/loudness.js';
+import {
+  chooseEqPreset,
+  eqPresetsOf,
+  setEqualizer,
+} from '../../src/playback/soundSettings.js';
 import { ALBUM, aTrack, playAlbum, startPlayer } from './support/testPlayer.js';
 
 test.each([
@@ -88,4 +93,18 @@ test('mobile data lowers the quality from the next track on, and never raises it
   expect(nextQuality()).toBe('normal');
   soundSettings.merge({ quality: 'high', meteredQuality: 'original' });
   expect(nextQuality()).toBe('high');
+});
+
+test("the listener's own bands outlast any number of presets, and a restart", () => {
+  const own = [1, 0, 0, -4, 0, 0, 0, 0, 7, 0];
+  const { soundSettings, keyValue } = startPlayer();
+  expect(eqPresetsOf(soundSettings.get())).toEqual(EQ_PRESETS);
+  setEqualizer(soundSettings, own);
+  chooseEqPreset(soundSettings, 'warm');
+  chooseEqPreset(soundSettings, 'bass');
+  expect(soundSettings.get().eqBands).toEqual(EQ_PRESETS.bass);
+
+  const restarted = startPlayer({ keyValue }).soundSettings;
+  chooseEqPreset(restarted, 'custom');
+  expect(restarted.get()).toMatchObject({ eqPreset: 'custom', eqBands: own });
 });

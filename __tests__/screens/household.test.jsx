@@ -55,6 +55,17 @@ describe('a shared playlist, on a phone', () => {
     });
   });
 
+  it('counts as deleted where the server no longer has it', async () => {
+    const { services } = await renderApp({ username: 'owner' });
+    const { api, playlists } = services.account.listener.get();
+    await expect(api.delete('/playlists/1')).rejects.toMatchObject({
+      status: 404,
+    });
+    await act(() =>
+      expect(playlists.remove(PLAYLIST)).resolves.toBeUndefined(),
+    );
+  });
+
   it('can be played but not edited once the server is out of reach', async () => {
     const { platform, services } = await renderApp({ username: 'owner' });
     const { downloads } = services.account.listener.get();

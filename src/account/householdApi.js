@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../protocol/server.js';
+import { unlessGone } from '../api/ApiError.js';
 
 const itemsAt = path => async api =>
   (await api.get(path, { query: { limit: PAGE_SIZE.max } })).items;
@@ -7,7 +8,7 @@ export const fetchMembers = itemsAt('/members');
 export const changeMember = (api, id, fields) =>
   api.patch(`/members/${id}`, fields);
 export const removeMember = (api, id, query) =>
-  api.delete(`/members/${id}`, { query });
+  api.delete(`/members/${id}`, { query }).catch(unlessGone);
 export const issueReset = (api, id) => api.postOnce(`/members/${id}/reset`);
 
 export const fetchInvites = itemsAt('/invites');
@@ -15,7 +16,8 @@ export const createInvite = (api, fields) => api.postOnce('/invites', fields);
 export const revokeInvite = (api, code) => api.delete(`/invites/${code}`);
 
 export const fetchSignedInDevices = itemsAt('/account/sessions');
-export const signDeviceOut = (api, id) => api.delete(`/account/sessions/${id}`);
+export const signDeviceOut = (api, id) =>
+  api.delete(`/account/sessions/${id}`).catch(unlessGone);
 export const changePassword = (api, fields) =>
   api.postOnce('/account/password', fields);
 

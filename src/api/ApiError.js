@@ -7,3 +7,10 @@ export class ApiError extends Error {
 }
 
 export const isUnreachable = error => error?.code === 'unreachable';
+
+/** For the `catch` of a removal: what is gone already, as on a retry, needs no removing. */
+export function unlessGone(error) {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+}

@@ -62,7 +62,7 @@ function Panel(panel) {
 /** Shows the open sheet. */
 export function SheetHost({ sheetList }) {
   const styles = useStyles();
-  const { sheets } = useServices();
+  const { sheets, tapGuard } = useServices();
   const current = useStore(sheets.current);
   const shown = useShownSheet(current);
   if (!shown) {
@@ -73,7 +73,7 @@ export function SheetHost({ sheetList }) {
   return (
     <SheetLayer open={open} sheetKey={shown.key}>
       <GestureHandlerRootView aria-hidden={!open} style={styles.fill}>
-        <Backdrop open={open} onPress={sheets.close} />
+        <Backdrop open={open} onPress={tapGuard.guard(sheets.close)} />
         <Panel key={shown.key} open={open} onClose={sheets.close}>
           <ErrorBoundary FallbackComponent={RenderFailure}>
             <Content {...shown.props} close={sheets.close} />

@@ -2,7 +2,9 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useServices } from '../hooks/useServices.js';
+import { TapShield } from './TapShield.jsx';
 
+/** A Modal is a window of its own, above the app's TapShield. */
 function PhoneLayer({ children }) {
   const { t } = useTranslation();
   const { sheets } = useServices();
@@ -16,6 +18,7 @@ function PhoneLayer({ children }) {
       onRequestClose={sheets.close}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

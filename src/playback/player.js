@@ -13,6 +13,7 @@ import { createPlayhead } from './playhead.js';
 import { createPreloader } from './preloadNext.js';
 import { createQueueActions } from './queueActions.js';
 import { recoverFromErrors } from './recovery.js';
+import { createReplacedQueue } from './replacedQueue.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createSnapshots } from './snapshot.js';
 import { createTransport } from './transport.js';
@@ -64,6 +65,14 @@ export function createPlayer({
   });
   const preloadNext = createPreloader({ state, driver, sleep, soundSettings });
   const snapshots = createSnapshots({ state, playhead, transport });
+  const replacedQueue = createReplacedQueue({
+    clock,
+    state,
+    snapshots,
+    transport,
+    toasts,
+    signal,
+  });
   followEngine({ state, driver, playhead, transport, sleep });
   recoverFromErrors({
     platform,
@@ -135,12 +144,21 @@ export function createPlayer({
   });
 
   const player = {
-    ...createQueueActions({ random, state, driver, transport, toasts, signal }),
+    ...createQueueActions({
+      random,
+      state,
+      driver,
+      transport,
+      replacedQueue,
+      toasts,
+      signal,
+    }),
     ...createFeeder({ platform, state, driver, reachability, signal }),
     ...snapshots,
     ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },
     position: playhead.position,
+    replacedQueue,
     sleep,
     volume,
     toggleLike,

@@ -21,6 +21,7 @@ export function createQueueActions({
   state,
   driver,
   transport,
+  replacedQueue,
   toasts,
   signal,
 }) {
@@ -41,7 +42,7 @@ export function createQueueActions({
     const queue = withShuffle(inOrder, isOn, { random, feed });
     const queueId = state.get().queueId + 1;
     const repeat = isEndless(context) ? 'off' : state.get().repeat;
-    transport.leave(() =>
+    replacedQueue.replace(() =>
       transport.open({ queue, queueId, context, feed, repeat }),
     );
   }
@@ -57,8 +58,8 @@ export function createQueueActions({
     }
   }
 
-  function removeWithUndo(removed, text, { endsFeed = false } = {}) {
-    const { queue, queueId, feed } = state.get();
+  function removeWithUndo(removed, { endsFeed = false, ...toast }) {
+    const { queue, feed } = state.get();
     const preceding = queue.items.slice(0, indexOfItem(queue, removed[0].id));
     state.change({
       queue: removeItems(queue, removed),
@@ -67,15 +68,19 @@ export function createQueueActions({
 
     function undo() {
       const now = state.get();
-      if (now.queueId === queueId && now.current) {
-        state.change({
-          queue: restoreItems(now.queue, removed, preceding),
-          feed: endsFeed ? feed : now.feed,
-        });
-      }
+      state.change({
+        queue: restoreItems(now.queue, removed, preceding),
+        feed: endsFeed ? feed : now.feed,
+      });
     }
-    toasts.show({ text, undo });
+    toasts.show({ ...toast, values: { count: removed.length }, undo });
   }
+
+  state.subscribe((now, before) => {
+    if (now.queueId !== before.queueId || !now.current) {
+      toasts.withdraw('player:removed', 'player:cleared');
+    }
+  });
 
   /** Playback moves off an item before it can be removed. */
   function moveOff(item) {
@@ -146,12 +151,15 @@ export function createQueueActions({
       }
       const item = find(itemId);
       if (item) {
-        removeWithUndo([item], 'player:removed');
+        removeWithUndo([item], { text: 'player:removed', addsUp: true });
       }
     },
 
     /** Removes items for good, with no Undo. Returns whether there were any. */
     dropItems(isUnwanted) {
+      replacedQueue.kept.update(kept =>
+        kept?.items.some(isUnwanted) ? null : kept,
+      );
       const unwanted = state.get().items.filter(isUnwanted);
       if (unwanted.length > 0) {
         edit(queue => removeItems(queue, unwanted));
@@ -167,7 +175,8 @@ export function createQueueActions({
       const { queue, context } = state.get();
       const removed = upcoming(queue);
       if (removed.length > 0) {
-        removeWithUndo(removed, 'player:cleared', {
+        removeWithUndo(removed, {
+          text: 'player:cleared',
           endsFeed: !isEndless(context),
         });
       }

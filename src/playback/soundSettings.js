@@ -10,6 +10,8 @@ const DEFAULTS = {
   crossfadeSec: 6,
   eqBands: EQ_PRESETS.flat,
   eqPreset: 'flat',
+  // The listener's own bands, kept when a preset replaces them.
+  eqOwnBands: null,
   normalization: 'album',
   spatial: false,
   quality: 'original',
@@ -34,7 +36,12 @@ const isValid = settings =>
 
 /** They belong to the device and its speakers, not to whoever is signed in. */
 export const createSoundSettings = storage =>
-  storage.store('sound', { version: 1, initial: DEFAULTS, isValid });
+  storage.store('sound', {
+    version: 2,
+    migrations: { 1: settings => ({ ...settings, eqOwnBands: null }) },
+    initial: DEFAULTS,
+    isValid,
+  });
 
 export const VOLUME_STEP = 0.05;
 
@@ -46,6 +53,18 @@ export function setEqualizer(soundSettings, eqBands) {
   if (!isEqual(eqBands, soundSettings.get().eqBands)) {
     soundSettings.merge({ eqBands, eqPreset: presetOf(eqBands) });
   }
+}
+
+/** The bands of each preset by name, with `custom` once the listener has set their own. */
+export function eqPresetsOf({ eqPreset, eqBands, eqOwnBands }) {
+  const custom = eqPreset === 'custom' ? eqBands : eqOwnBands;
+  return custom ? { ...EQ_PRESETS, custom } : EQ_PRESETS;
+}
+
+export function chooseEqPreset(soundSettings, name) {
+  const presets = eqPresetsOf(soundSettings.get());
+  soundSettings.merge({ eqOwnBands: presets.custom ?? null });
+  setEqualizer(soundSettings, presets[name]);
 }
 
 /** Mobile data never streams at a higher quality than Wi-Fi does. */

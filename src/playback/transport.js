@@ -23,7 +23,7 @@ export function createTransport({ state, driver, playhead, report }) {
     failedItem = event.state === 'playing' ? null : failedItem;
   });
 
-  /** Judges the current track, lets `moveOn` replace it, and then reports. */
+  /** Judges the current track, lets `moveOn` replace it, and then reports and returns the verdict. */
   function leave(moveOn, { pressedNext = false, untilMs } = {}) {
     const { current: item, context } = state.get();
     const positionMs = Math.round(playhead.positionMs());
@@ -42,6 +42,7 @@ export function createTransport({ state, driver, playhead, report }) {
     if (kind && item.source !== 'party' && context.kind !== 'party') {
       report({ kind, item, positionMs });
     }
+    return kind;
   }
 
   const at = item => {

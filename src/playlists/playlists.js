@@ -25,6 +25,8 @@ export function createPlaylists({
 }) {
   const server = serverPlaylists(api);
   let lastEdit = Promise.resolve();
+  // An entry that is put back gets a new id, by which the one behind it must find its place.
+  const restoredAs = new Map();
   const sources = {
     server: {
       ...server,
@@ -116,15 +118,26 @@ export function createPlaylists({
       const afterEntryId = showAtOnce(id, entries =>
         idBefore(entries, takeOut(entries, entry)),
       );
-      const putBack = () =>
-        server.addEntries(id, { trackIds: [entry.id], afterEntryId });
+      const removal = send(
+        { id },
+        () => server.removeEntry(id, entry.entryId),
+        { shown: true },
+      );
+      async function putBack() {
+        const { entryIds } = await server.addEntries(id, {
+          trackIds: [entry.id],
+          afterEntryId: restoredAs.get(afterEntryId) ?? afterEntryId,
+        });
+        restoredAs.set(entry.entryId, entryIds[0]);
+      }
       toasts.show({
         text: 'playlists:removed',
-        undo: () => send({ id }, putBack).catch(toasts.showFailure),
+        values: { count: 1 },
+        addsUp: true,
+        undo: () =>
+          send({ id }, () => removal.then(putBack)).catch(toasts.showFailure),
       });
-      send({ id }, () => server.removeEntry(id, entry.entryId), {
-        shown: true,
-      }).catch(toasts.showFailure);
+      removal.catch(toasts.showFailure);
     },
 
     async saveAsFile({ id, name }) {

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../protocol/server.js';
+import { unlessGone } from '../api/ApiError.js';
 
 const pathOf = id => `/playlists/${encodeURIComponent(id)}`;
 const BRIEF = { trackIds: false };
@@ -19,7 +20,7 @@ export const serverPlaylists = api => ({
   create: fields => api.postOnce('/playlists', fields),
   copy: id => api.postOnce(`${pathOf(id)}/copy`),
   change: (id, fields) => api.patch(pathOf(id), fields),
-  remove: id => api.delete(pathOf(id)),
+  remove: id => api.delete(pathOf(id)).catch(unlessGone),
   addEntries: (id, fields) => api.postOnce(`${pathOf(id)}/entries`, fields),
   moveEntry: (id, entryId, afterEntryId) =>
     api.patch(`${pathOf(id)}/entries/${entryId}`, { afterEntryId }),

@@ -3,12 +3,35 @@ import { createStore } from '../storage/store.js';
 /** One short message at a time. */
 export function createToasts() {
   const current = createStore(null);
+
+  /**
+   * `text` is a translation key, filled from `values`. `undo` adds an Undo button. One that
+   * `addsUp` joins its like if that is still showing: they share a `count` and one Undo.
+   */
+  function show({ text, values, undo, addsUp }) {
+    const before = current.get();
+    if (addsUp && before?.text === text) {
+      current.set({
+        text,
+        values: { count: before.values.count + values.count },
+        undo() {
+          undo();
+          before.undo();
+        },
+      });
+    } else {
+      current.set({ text, values, undo });
+    }
+  }
+
   return {
     current,
-    /** `text` is a translation key, filled from `values`. `undo` adds an Undo button. */
-    show: ({ text, values, undo }) => current.set({ text, values, undo }),
+    show,
     showFailure: error => current.set({ error }),
     dismiss: () => current.set(null),
+    /** Takes down a toast whose Undo can no longer work. */
+    withdraw: (...texts) =>
+      texts.includes(current.get()?.text) && current.set(null),
     undo() {
       const undo = current.get()?.undo;
       if (undo) {

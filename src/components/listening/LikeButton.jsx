@@ -12,6 +12,7 @@ export function LikeButton({ track, worded, style }) {
   const { toggleLike } = usePlayer();
   const isLiked = useLiked(track);
   const shared = {
+    repeats: true,
     icon: Heart,
     label: t('like'),
     onPress: toggleLike,

@@ -6,6 +6,7 @@ export function ModeButton({ isOn, ...button }) {
   const styles = useStyles();
   return (
     <IconButton
+      repeats
       iconSize={21}
       tone={isOn ? 'accent' : 'text'}
       style={isOn && styles.on}

@@ -20,6 +20,7 @@ export function PlayButton({ size, style }) {
   const wantsSound = usePlayerState(state => state.wantsSound);
   return (
     <IconButton
+      repeats
       solid
       filled
       icon={wantsSound ? Pause : Play}
@@ -74,6 +75,7 @@ export function TransportButtons({ large, withModes }) {
     <View style={styles.row}>
       {withModes && <ShuffleButton />}
       <IconButton
+        repeats
         filled
         icon={SkipBack}
         label={t('previous')}
@@ -82,6 +84,7 @@ export function TransportButtons({ large, withModes }) {
       />
       <PlayButton size={large ? 72 : 52} style={large && styles.glow} />
       <IconButton
+        repeats
         filled
         icon={SkipForward}
         label={t('next')}

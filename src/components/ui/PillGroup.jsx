@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.jsx';
 import { Text } from './Text.jsx';
 
+const IN_ONE_ROW = 5;
+
 /** One choice among a few wrapping pills. `options` are `{ value, title }`; `fill` spreads them over one row where they fit. */
 export function PillGroup({
   label,
@@ -28,7 +30,12 @@ export function PillGroup({
             kind={option.value === value ? 'chosen' : 'quiet'}
             title={option.title}
             onPress={() => onChange(option.value)}
-            style={fill && styles.filling}
+            style={
+              fill && [
+                styles.filling,
+                options.length > IN_ONE_ROW && styles.wrapping,
+              ]
+            }
           />
         ))}
       </View>
@@ -40,4 +47,6 @@ const styles = StyleSheet.create({
   group: { gap: 10 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   filling: { flexGrow: 1, paddingHorizontal: 4 },
+  // Three to a row on a phone.
+  wrapping: { minWidth: 96 },
 });

@@ -8,6 +8,7 @@ export function SwitchRow({ value, onChange, ...row }) {
   const styles = useStyles();
   return (
     <Row
+      repeats
       role="switch"
       label={row.title}
       aria-checked={value}

@@ -1,4 +1,7 @@
+import { useId } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
 import { themedStyles } from '../../theme/theme.js';
 
 // react-native-web presses on Space only for buttons, though these need it as much.
@@ -6,22 +9,29 @@ const SPACE_ROLES = ['radio', 'switch', 'checkbox', 'tab'];
 
 /**
  * The base of every control. `feedback` is `shrink` for shapes with a fill of
- * their own, and `tint` for rows and bare icons.
+ * their own, and `tint` for rows and bare icons. A double tap presses it once,
+ * unless it `repeats`, as Next, a stepper and a switch do.
  */
 export function Tappable({
   label,
   role = 'button',
   feedback = 'tint',
+  repeats,
   disabled,
+  onPress,
   style,
   ...rest
 }) {
   const styles = useStyles();
+  const { tapGuard } = useServices();
+  const id = useId();
+  // The shield takes the pointer off the control, which would make it blink.
+  const isShielded = useStore(tapGuard.shield, spot => spot?.controlId === id);
 
   function pressOnSpace(event) {
     if (event.key === ' ' && !disabled) {
       event.preventDefault();
-      rest.onPress(event);
+      onPress(event);
     }
   }
 
@@ -41,11 +51,12 @@ export function Tappable({
         Platform.OS !== 'web' && rest['aria-current'] ? true : undefined
       }
       disabled={disabled}
+      onPress={repeats ? onPress : onPress && tapGuard.guard(onPress, id)}
       onContextMenu={rest.onLongPress && openMenu}
       onKeyDown={SPACE_ROLES.includes(role) ? pressOnSpace : undefined}
       style={({ pressed, hovered }) => [
         styles.base,
-        hovered && styles[`${feedback}Hovered`],
+        (hovered || isShielded) && styles[`${feedback}Hovered`],
         style,
         pressed && styles[`${feedback}Pressed`],
         disabled && styles.disabled,

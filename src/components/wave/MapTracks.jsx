@@ -16,6 +16,10 @@ function PlayNowRow({ track }) {
   const { player, toasts } = useListener();
 
   function play() {
+    if (player.state.get().current?.track.id === track.id) {
+      player.play();
+      return;
+    }
     player.playNext([track]);
     toasts.dismiss();
     player.jumpTo(player.state.get().next.id);

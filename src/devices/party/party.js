@@ -61,8 +61,16 @@ export function createParty({
         () => toasts.show({ text: 'party:added', values: { title } }),
         toasts.showFailure,
       ),
-    remove: entry =>
-      call(requests.removeFromParty, entry.id).catch(toasts.showFailure),
+    /** The row goes at once. Going later, it could slide the next one under a finger that taps again. */
+    remove({ id }) {
+      const before = state.get();
+      const queue = before.queue.filter(entry => entry.id !== id);
+      state.merge({ queue });
+      return call(requests.removeFromParty, id).catch(error => {
+        state.update(now => (now?.queue === queue ? before : now));
+        toasts.showFailure(error);
+      });
+    },
     skip: track =>
       call(requests.skipAtParty, track.id).catch(toasts.showFailure),
   };

@@ -1,4 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeTracks } from '../../components/library/facts.js';
@@ -10,9 +11,11 @@ import { useContextLabel } from '../../components/player/useContextLabel.js';
 import { usePlaylistActions } from '../../components/playlists/usePlaylists.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
+import { Row } from '../../components/ui/Row.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { GUTTER, READABLE_WIDTH } from '../../theme/metrics.js';
 import { PlayerPage } from './PlayerPage.jsx';
@@ -31,6 +34,25 @@ function SaveQueueButton() {
       onPress={action.onPress}
     />
   ) : null;
+}
+
+function ReplacedQueueRow() {
+  const { t } = useTranslation('player');
+  const { replacedQueue } = usePlayer();
+  const kept = useStore(replacedQueue.kept);
+  const tracks = kept?.items.slice(kept.index).map(item => item.track);
+  return (
+    kept && (
+      <Row
+        icon={Undo}
+        lines={1}
+        title={t('queue.restore')}
+        caption={joinFacts(tracks[0].title, describeTracks(t, tracks))}
+        onPress={() => replacedQueue.restore()}
+        style={styles.wayBack}
+      />
+    )
+  );
 }
 
 function Summary() {
@@ -61,6 +83,7 @@ function Summary() {
       <Text variant="caption" tone="secondary" lines={2}>
         {facts}
       </Text>
+      <ReplacedQueueRow />
     </View>
   );
 }
@@ -101,6 +124,7 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
     gap: 2,
   },
+  wayBack: { marginTop: 10 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

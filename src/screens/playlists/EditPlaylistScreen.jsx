@@ -29,21 +29,30 @@ const titleOf = entry => entry.title;
 function NameAndSharing({ playlist }) {
   const { t } = useTranslation('playlists');
   const { playlists, sheets, toasts, user } = useListener();
-  // A save that met another device's change goes through when tried again.
   const latest = useRef(playlist);
   latest.current = playlist;
   const share = useMutation({
     mutationFn: shared => playlists.change(playlist, { shared }),
     onError: toasts.showFailure,
   });
-  const rename = () =>
+
+  function rename() {
+    let isRetry = false;
+    // Another device's rename is hidden behind the sheet, so the first save over it is refused.
+    function save(name) {
+      const isKnown = isRetry || latest.current.name === playlist.name;
+      const { revision } = isKnown ? latest.current : playlist;
+      isRetry = true;
+      return playlists.change(playlist, { name, revision });
+    }
     sheets.open('playlistName', {
       title: t('rename'),
       verb: t('common:save'),
       name: playlist.name,
-      onName: name =>
-        playlists.change(playlist, { name, revision: latest.current.revision }),
+      onName: save,
     });
+  }
+
   return (
     <RowCard>
       <Row

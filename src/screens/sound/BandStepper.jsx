@@ -19,6 +19,7 @@ export function BandStepper({ kind, text, onStep }) {
   return (
     <View style={styles.pill}>
       <IconButton
+        repeats
         icon={down}
         label={t(`${kind}Down`)}
         onPress={() => onStep(-1)}
@@ -26,7 +27,12 @@ export function BandStepper({ kind, text, onStep }) {
       <Text aria-live="polite" variant="caption" style={styles.text}>
         {text}
       </Text>
-      <IconButton icon={up} label={t(`${kind}Up`)} onPress={() => onStep(1)} />
+      <IconButton
+        repeats
+        icon={up}
+        label={t(`${kind}Up`)}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

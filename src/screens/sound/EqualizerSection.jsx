@@ -11,10 +11,13 @@ import { useStore } from '../../hooks/useStore.js';
 import {
   EQ_BANDS_HZ,
   EQ_LIMIT_DB,
-  EQ_PRESETS,
   preampDb,
 } from '../../playback/equalizer.js';
-import { setEqualizer } from '../../playback/soundSettings.js';
+import {
+  chooseEqPreset,
+  eqPresetsOf,
+  setEqualizer,
+} from '../../playback/soundSettings.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { BandStepper } from './BandStepper.jsx';
 
@@ -60,8 +63,8 @@ function Band({ centreHz, gainDb, isChosen, onChange }) {
 export function EqualizerSection() {
   const { t } = useTranslation('player', { keyPrefix: 'sound.equalizer' });
   const { soundSettings } = useServices();
-  const eqBands = useStore(soundSettings, settings => settings.eqBands);
-  const eqPreset = useStore(soundSettings, settings => settings.eqPreset);
+  const settings = useStore(soundSettings);
+  const { eqBands, eqPreset } = settings;
   const { wide } = useLayout();
   const [chosen, setChosen] = useState(0);
   const cutDb = Math.round(-preampDb(eqBands));
@@ -115,12 +118,12 @@ export function EqualizerSection() {
         fill
         hideLabel
         label={t('presets')}
-        options={Object.keys(EQ_PRESETS).map(value => ({
+        options={Object.keys(eqPresetsOf(settings)).map(value => ({
           value,
           title: t(value),
         }))}
         value={eqPreset}
-        onChange={preset => setEqualizer(soundSettings, EQ_PRESETS[preset])}
+        onChange={preset => chooseEqPreset(soundSettings, preset)}
       />
       {cutDb > 0 && (
         <Text variant="caption" tone="secondary">

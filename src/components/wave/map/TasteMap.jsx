@@ -123,6 +123,7 @@ export function TasteMap({ map, pick, chosen, onChoose, inPage, style }) {
       <View style={styles.zoom}>
         {!isWhole && (
           <IconButton
+            repeats
             icon={Minus}
             iconSize={18}
             label={t('map.zoomOut')}
@@ -130,6 +131,7 @@ export function TasteMap({ map, pick, chosen, onChoose, inPage, style }) {
           />
         )}
         <IconButton
+          repeats
           icon={Plus}
           iconSize={18}
           label={t('map.zoomIn')}
