@@ -5,6 +5,12 @@ import { kindOfFile } from './fileKinds.js';
 export const liesWithin = (directory, file) =>
   path.join(file, path.sep).startsWith(path.join(directory, path.sep));
 
+/** A path, and each directory above it. */
+export function withParents(file) {
+  const parent = path.dirname(file);
+  return parent === file ? [file] : [file, ...withParents(parent)];
+}
+
 /**
  * Whether a linked file may stand in for `link`. Audio may lie anywhere, since
  * the scan proves it to be music. Nothing proves that of a picture or a text.

@@ -1,6 +1,7 @@
 import { orNotFound } from '../errors.js';
 import { isSilentDisk } from '../files/disks/musicDisks.js';
 import { bestLyrics } from '../tags/parseLyrics.js';
+import { readOwnFile } from './ownFiles.js';
 import { READ_LYRICS } from './readLyrics.js';
 import { findLyricsSources } from './trackQueries.js';
 
@@ -13,15 +14,17 @@ export async function readTrackLyrics(
   const track = orNotFound(await findLyricsSources(db, caller, id), 'Track');
   const { folderPath } = track;
   const read = source =>
-    disks
-      .run(folderPath, READ_LYRICS, { ...source, folderPath, ffmpegPath })
-      .catch(error => {
-        if (isSilentDisk(error)) {
-          throw error;
-        }
-        log.warn(`No lyrics from ${source.path}: ${error.message}`);
-        return [];
-      });
+    readOwnFile({ db, disks }, READ_LYRICS, {
+      ...source,
+      folderPath,
+      ffmpegPath,
+    }).catch(error => {
+      if (isSilentDisk(error)) {
+        throw error;
+      }
+      log.warn(`No lyrics from ${source.path}: ${error.message}`);
+      return [];
+    });
   return bestLyrics(
     await Promise.all([
       track.lyricsPath ? read({ path: track.lyricsPath }) : [],

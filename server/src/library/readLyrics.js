@@ -29,7 +29,8 @@ async function fromTags(file, ffmpegPath) {
 /** The lines in a lyrics file, or in a track's tags. */
 export async function readLyrics({ folderPath, path, embedded, ffmpegPath }) {
   const file = await musicFilePath(folderPath, path);
-  return embedded ? fromTags(file, ffmpegPath) : fromSideFile(file);
+  const read = embedded ? fromTags : fromSideFile;
+  return { file, content: await read(file, ffmpegPath) };
 }
 
 export const READ_LYRICS = diskTask(import.meta.url, readLyrics);

@@ -3,6 +3,7 @@ import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../database/bus.js';
 import { notFound, orNotFound } from '../errors.js';
 import { isSilentDisk } from '../files/disks/musicDisks.js';
 import { openMusicFile } from '../files/disks/openFiles.js';
+import { isForeignFile } from '../library/ownFiles.js';
 import { findTrackFile } from './trackFileQueries.js';
 
 const REMEMBERED = { max: 500, ttl: 30_000 };
@@ -56,10 +57,22 @@ export function createTrackFiles({ db, bus, disks }) {
     return null;
   }
 
+  async function closeUnlessOwn(track) {
+    let isOwn = false;
+    try {
+      isOwn = !(await isForeignFile(db, track, track.file));
+      return isOwn;
+    } finally {
+      if (!isOwn) {
+        track.handle.close();
+      }
+    }
+  }
+
   async function lookUp(caller, trackId) {
     const row = orNotFound(await findTrackFile(db, caller, trackId), 'Track');
     const track = await tryToOpen(row);
-    if (!track) {
+    if (!track || !(await closeUnlessOwn(track))) {
       throw notFound("The track's file was");
     }
     remembered.set(trackId, { ...row, identity: track.identity });

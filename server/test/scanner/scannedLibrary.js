@@ -46,7 +46,7 @@ export const emptyLibrary = db =>
     select pg_advisory_xact_lock(hashtext('woodnote scan'));
     delete from playlists; delete from tracks; delete from albums; delete from artworks;
     delete from artists; delete from artist_folders; delete from tag_totals; delete from wave_keep_outs;
-    delete from merges; delete from scan_problems; delete from scanned_directories`);
+    delete from merges; delete from folder_places; delete from scan_problems; delete from scanned_directories`);
 
 /** One server for a test file, whose main, extra and demo folders are emptied after each test. */
 export function setUpLibrary(variables) {

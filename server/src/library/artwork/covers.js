@@ -12,6 +12,7 @@ import { pictureType } from '../../tags/picturesIn.js';
 import { findArtwork } from './artworkQueries.js';
 import { CoverTooLarge } from './CoverTooLarge.js';
 import { loadScaler } from './loadScaler.js';
+import { readOwnFile } from '../ownFiles.js';
 import { READ_COVER } from './readCover.js';
 
 // Drawing shares Node's four file threads with the streams, which must not wait.
@@ -44,7 +45,7 @@ export function createCovers({ db, log, disks, dataDir }) {
 
   async function draw(artwork, size, name) {
     const scaleCover = await loadScaler();
-    const original = await disks.run(artwork.folderPath, READ_COVER, artwork);
+    const original = await readOwnFile({ db, disks }, READ_COVER, artwork);
     if (!scaleCover) {
       return original;
     }

@@ -12,7 +12,7 @@ export async function readCover({ folderPath, path, embedded }) {
   const file = await musicFilePath(folderPath, path);
   if (embedded) {
     const [front] = picturesIn(await readRawTags(file));
-    return front.data;
+    return { file, content: front.data };
   }
   if ((await stat(file)).size > MAX_FILE_MB * 1e6) {
     throw new CoverTooLarge(`it is over ${MAX_FILE_MB} MB`);
@@ -21,7 +21,7 @@ export async function readCover({ folderPath, path, embedded }) {
   if (!isPicture(bytes)) {
     throw new Error('it is not a picture');
   }
-  return bytes;
+  return { file, content: bytes };
 }
 
 export const READ_COVER = diskTask(import.meta.url, readCover, {

@@ -6,6 +6,8 @@ const LINGER_MS = 2500;
 // V8 compiles the tag reader anew for each thread, a third of a small scan's work, in helper
 // threads that do not give way to requests. Inlining makes that dearer and reading no faster.
 const COMPILER_FLAGS = ['--no-turbo-inlining', '--v8-pool-size=1'];
+// Left alone, V8 lets the garbage of a long scan grow to several times what is in use.
+const MEMORY_FLAGS = ['--heap-growing-percent=50'];
 // On Node 20, pg loads all of fetch only to learn where it runs.
 const START_FLAGS = process.version.startsWith('v20.')
   ? ['--no-experimental-fetch']
@@ -28,7 +30,7 @@ export function createScanProcess(request) {
 
   function start() {
     const started = fork(MAIN, {
-      execArgv: [...COMPILER_FLAGS, ...START_FLAGS],
+      execArgv: [...COMPILER_FLAGS, ...MEMORY_FLAGS, ...START_FLAGS],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     const fail = cause =>

@@ -1,6 +1,7 @@
 import { groupBy } from '../../groupBy.js';
 import { FolderStalled } from '../process/workers.js';
 import { REASONS } from '../reasons.js';
+import { loadPlaces } from './places.js';
 import { walkFolder } from './walkFolder.js';
 
 async function findRoots(workers, folders) {
@@ -9,11 +10,9 @@ async function findRoots(workers, folders) {
     items: folders.map(({ path }) => path),
     whenStalled: () => ({ reason: REASONS.stalled }),
   });
-  const paths = folders.map(({ path }, at) => roots[at].realRoot ?? path);
   folders.forEach((folder, at) =>
     Object.assign(folder, {
-      realRoot: paths[at],
-      otherRoots: paths.toSpliced(at, 1),
+      realRoot: roots[at].realRoot ?? folder.path,
       unavailableReason: roots[at].reason,
     }),
   );
@@ -21,15 +20,20 @@ async function findRoots(workers, folders) {
 
 const asGone = (folder, { id, path }) => ({ id, folder, path, files: [] });
 
-async function compareFolder({ workers, progress, onChanged }, folder, rows) {
+async function compareFolder(
+  { workers, progress, places, onChanged },
+  folder,
+  rows,
+) {
   const unseen = new Map(rows.map(row => [row.path, row]));
   const current = rows.filter(({ isOutdated }) => !isOutdated);
   folder.isOutdated = current.length < rows.length;
   let audioCount = 0;
-  const problems = await walkFolder({
+  const { problems, linked } = await walkFolder({
     workers,
     folder,
     signatures: new Map(current.map(row => [row.path, row.signature])),
+    isClosed: places.closedTo(folder),
     onDirectory(directory) {
       const id = unseen.get(directory.path)?.id;
       unseen.delete(directory.path);
@@ -39,7 +43,7 @@ async function compareFolder({ workers, progress, onChanged }, folder, rows) {
     },
   }).catch(error => {
     if (error instanceof FolderStalled) {
-      return [{ path: '', reason: REASONS.stalled }];
+      return { problems: [{ path: '', reason: REASONS.stalled }], linked: [] };
     }
     throw error;
   });
@@ -48,6 +52,7 @@ async function compareFolder({ workers, progress, onChanged }, folder, rows) {
   folder.unavailableReason =
     problems.find(({ path }) => path === '')?.reason ??
     (looksUnmounted ? REASONS.noMusic : undefined);
+  await places.save(folder, { linked, problems });
   return {
     folder,
     problems: problems.filter(({ path }) => path !== ''),
@@ -62,13 +67,18 @@ async function compareFolder({ workers, progress, onChanged }, folder, rows) {
  */
 export async function findChanges({ folders, knownDirectories, ...scan }) {
   await findRoots(scan.workers, folders);
+  const places = await loadPlaces(scan.db, folders);
   const known = groupBy(knownDirectories, ({ folderId }) => folderId);
   const walks = [];
   for (const folder of folders) {
     walks.push(
       folder.unavailableReason
         ? { folder, problems: [], gone: [] }
-        : await compareFolder(scan, folder, known.get(folder.id) ?? []),
+        : await compareFolder(
+            { ...scan, places },
+            folder,
+            known.get(folder.id) ?? [],
+          ),
     );
     known.delete(folder.id);
   }

@@ -1,4 +1,4 @@
-import { realpathSync, statSync } from 'node:fs';
+import { readlinkSync, realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { kindOfFile } from '../../files/fileKinds.js';
 import { liesWithin, mayFollowLink } from '../../files/musicFiles.js';
@@ -12,8 +12,9 @@ const isScannedAnyway = (realRoot, target) =>
 /**
  * What a symbolic link amounts to: `{ directory }` (its real path) to walk,
  * `{ isFile }`, a `{ reason }` to refuse it, or nothing worth a mention.
+ * One that leaves the folder also has an `exit`: its `target`, and the path that it `names`.
  */
-export function judgeLink(file, { realRoot, otherRoots }) {
+export function judgeLink(file, { realRoot }) {
   const stats = statSync(file, { throwIfNoEntry: false });
   if (!stats) {
     return { reason: REASONS.brokenLink };
@@ -30,17 +31,16 @@ export function judgeLink(file, { realRoot, otherRoots }) {
   if (liesWithin(target, link) || liesWithin(target, realRoot)) {
     return { reason: REASONS.loop };
   }
-  const reachesOtherFolder = otherRoots.some(
-    other => liesWithin(other, target) || liesWithin(target, other),
-  );
-  if (
-    reachesOtherFolder ||
-    !(kind === 'directory' || mayFollowLink({ link, target, realRoot }))
-  ) {
+  if (kind !== 'directory' && !mayFollowLink({ link, target, realRoot })) {
     return { reason: REASONS.foreignLink };
   }
+  const names = path.resolve(path.dirname(link), readlinkSync(file));
+  const exit = !liesWithin(realRoot, target) && { target, names };
   if (kind === 'directory') {
-    return isScannedAnyway(realRoot, target) ? {} : { directory: target };
+    return isScannedAnyway(realRoot, target) ? {} : { directory: target, exit };
   }
-  return { isFile: kind !== 'audio' || !isScannedAnyway(realRoot, target) };
+  return {
+    isFile: kind !== 'audio' || !isScannedAnyway(realRoot, target),
+    exit,
+  };
 }

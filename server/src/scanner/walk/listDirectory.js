@@ -27,8 +27,14 @@ const isFolder = entry => entry.isDirectory() && !isClutter(entry.name);
 // Node puts U+FFFD for bytes that are not UTF-8, and no file has the name that results.
 const hasBadName = file => file.includes('\ufffd') && !existsSync(file);
 
-function gather(directoryPath, folder, heartbeat) {
-  const found = { files: [], subdirectories: [], links: [], problems: [] };
+function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
+  const found = {
+    files: [],
+    subdirectories: [],
+    links: [],
+    exits: [],
+    problems: [],
+  };
   const stored = name => childPath(directoryPath, name);
   const onDisk = name => `${folder.realRoot}/${stored(name)}`;
   const entriesOf = name => readdirSync(onDisk(name), { withFileTypes: true });
@@ -57,7 +63,12 @@ function gather(directoryPath, folder, heartbeat) {
   }
 
   function addLink(name, kind) {
-    const { directory, isFile, reason } = judgeLink(onDisk(name), folder);
+    const { directory, isFile, exit, reason } = closedLinks?.has(stored(name))
+      ? { reason: REASONS.foreignLink }
+      : judgeLink(onDisk(name), folder);
+    if (exit) {
+      found.exits.push({ link: stored(name), ...exit });
+    }
     if (reason) {
       refuse(name, reason);
     } else if (directory) {
@@ -147,11 +158,11 @@ function gather(directoryPath, folder, heartbeat) {
  * `signature` without music, playlists or an artist's files, and no `files` if it is as known.
  */
 export function listDirectory(
-  { path, isSubtitled, knownSignature },
+  { isSubtitled, knownSignature, ...directory },
   folder,
   heartbeat,
 ) {
-  const { files, ...rest } = gather(path, folder, heartbeat);
+  const { files, ...rest } = gather(directory, folder, heartbeat);
   const audioCount = files.filter(({ kind }) => kind === 'audio').length;
   if (
     audioCount === 0 &&

@@ -9,20 +9,29 @@ const TASKS_AT_ONCE = 8;
 const stalledListing = ({ path }) => ({
   subdirectories: [],
   links: [],
+  exits: [],
   problems: [{ path, reason: REASONS.stalled }],
   audioCount: 0,
 });
 
 /**
  * Visits every directory of a music folder, and hands those with music or
- * playlists to `onDirectory`, which it waits for. Resolves with what could not be listed.
+ * playlists to `onDirectory`, which it waits for. Resolves with the `problems`
+ * of what could not be listed, and the places outside that are `linked` to.
  */
-export async function walkFolder({ workers, folder, signatures, onDirectory }) {
+export async function walkFolder({
+  workers,
+  folder,
+  signatures,
+  isClosed,
+  onDirectory,
+}) {
   const problems = [];
   const links = [];
+  const linked = [];
 
-  async function listSome(places) {
-    const listings = await workers.map('listDirectory', {
+  const list = places =>
+    workers.map('listDirectory', {
       folder,
       items: places.map(place => ({
         ...place,
@@ -30,13 +39,29 @@ export async function walkFolder({ workers, folder, signatures, onDirectory }) {
       })),
       whenStalled: stalledListing,
     });
-    for (const [index, listing] of listings.entries()) {
+
+  async function withoutClosedLinks(place, listing) {
+    const closed = listing.exits
+      .filter(({ target, names }) => isClosed(target) || isClosed(names))
+      .map(({ link }) => link);
+    if (closed.length === 0) {
+      return listing;
+    }
+    const closedLinks = new Set([...(place.closedLinks ?? []), ...closed]);
+    const stricter = { ...place, closedLinks };
+    return withoutClosedLinks(stricter, ...(await list([stricter])));
+  }
+
+  async function listSome(places) {
+    const listings = await list(places);
+    for (const [index, place] of places.entries()) {
+      const listing = await withoutClosedLinks(place, listings[index]);
       const { signature, files, audioCount } = listing;
       problems.push(...listing.problems);
       links.push(...listing.links);
+      linked.push(...listing.exits);
       if (signature) {
-        const { path } = places[index];
-        await onDirectory({ path, signature, files, audioCount });
+        await onDirectory({ path: place.path, signature, files, audioCount });
       }
     }
     return listings.flatMap(listing => listing.subdirectories);
@@ -73,5 +98,5 @@ export async function walkFolder({ workers, folder, signatures, onDirectory }) {
   for (let paths = ['']; paths.length > 0; paths = takeNewLinks()) {
     await visit(paths.map(path => ({ path })));
   }
-  return problems;
+  return { problems, linked };
 }

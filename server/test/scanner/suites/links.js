@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { symlink } from 'node:fs/promises';
+import { rename, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { REASONS } from '../../../src/scanner/reasons.js';
@@ -80,5 +80,46 @@ export const describeLinks = library =>
         const answer = await library.get(`tracks/${Song}/${route}`);
         assert.ok(answer.error?.code || answer.lines.length === 0);
       }
+    });
+
+    it("give away no other folder's music, words or cover when planted after the scan", async () => {
+      for (const dir of [library.demoDir, library.musicDir]) {
+        await writeMusic(dir, [{ path: 'Album/Song.wav' }]);
+        await writeInto(dir, 'Album/Song.lrc', 'The words');
+        await writeInto(dir, 'Album/cover.jpg', await picture('red'));
+      }
+      await library.scan();
+      const guest = await library.server.addUser('guest');
+      const [{ id, artworkUrl }] = (await guest.get('/api/tracks')).body.items;
+      await rename(path.join(library.demoDir, 'Album'), outside('Album'));
+      await symlink(library.file('Album'), path.join(library.demoDir, 'Album'));
+      assert.equal((await guest.get(`/api/tracks/${id}/stream`)).status, 404);
+      assert.equal((await guest.get(artworkUrl)).status, 404);
+      const lyrics = await guest.get(`/api/tracks/${id}/lyrics`);
+      assert.deepEqual(lyrics.body.lines, []);
+    });
+
+    it('leave a disk to the folder that linked to it first, also after it was away', async () => {
+      await writeMusic(outside('disk'), HEDGES);
+      await writeMusic(library.extraDir, [{ path: 'Theirs.wav' }]);
+      await symlink(outside('disk'), path.join(library.extraDir, 'disk'));
+      await symlink(outside('disk'), path.join(library.demoDir, 'public'));
+      await link('by way of theirs', path.join(library.extraDir, 'disk'));
+      await library.scan(TIDES);
+      await rename(outside('disk'), outside('away'));
+      await library.scan();
+      await rename(outside('away'), outside('disk'));
+      await link('all', library.outsideDir);
+      await link('part', outside('disk/Copper Finch'));
+      await link('one.wav', outside(`disk/${HEDGES[0].path}`));
+      await library.scan();
+      const titlesFor = async role => {
+        const user = await library.server.addUser(role);
+        return titlesOf((await user.get('/api/tracks')).body.items);
+      };
+      assert.deepEqual(await titlesFor('member'), ['Ebb']);
+      assert.deepEqual(await titlesFor('guest'), []);
+      assert.ok(await library.track('Thorn'));
+      assert.equal((await library.problems()).part, REASONS.foreignLink);
     });
   });

@@ -1,0 +1,19 @@
+import { join } from 'node:path';
+import { withParents } from '../files/musicFiles.js';
+import { findFolderAt } from './placeQueries.js';
+
+/** Whether a link made since the last scan leads a stored path to a real `file` of another music folder. */
+export async function isForeignFile(db, { folderPath, path }, file) {
+  const isLinked = file !== join(folderPath, path);
+  const folder = isLinked && (await findFolderAt(db, withParents(file)));
+  return Boolean(folder) && folder.path !== folderPath;
+}
+
+/** Runs a disk task that gives `{ file, content }` for a stored path, and gives the content. */
+export async function readOwnFile({ db, disks }, task, input) {
+  const { file, content } = await disks.run(input.folderPath, task, input);
+  if (await isForeignFile(db, input, file)) {
+    throw new Error('it links into another music folder');
+  }
+  return content;
+}
