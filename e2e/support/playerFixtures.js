@@ -92,13 +92,19 @@ export const expectPlaying = (page, title) =>
 export const eventsOf = async member =>
   (await member.get('/api/events')).body.items.reverse();
 
-/** Drags with the mouse from the middle of an element. */
-export async function dragBy(page, element, { right = 0, down = 0 }) {
+/** Drags with the mouse from the middle of an element. `whileHeld` runs before it lets go. */
+export async function dragBy(
+  page,
+  element,
+  { right = 0, down = 0 },
+  whileHeld,
+) {
   await element.hover();
   const { x, y, width, height } = await element.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + right, y + height / 2 + down, {
     steps: 20,
   });
+  await whileHeld?.();
   await page.mouse.up();
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useSharedValue,
@@ -23,6 +23,7 @@ export function useCoverGestures(track, size) {
   const isLiked = useLiked(track);
   const offset = useSharedValue(0);
   const heart = useSharedValue(0);
+  const swipedId = useRef(null);
   const [seekDirection, setSeekDirection] = useState(0);
 
   useEffect(() => {
@@ -38,9 +39,14 @@ export function useCoverGestures(track, size) {
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-14, 14])
+    .onBegin(() => {
+      swipedId.current = track.id;
+    })
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, isComplete) => {
-      const reach = isComplete ? projectDrag(translationX, velocityX) : 0;
+      // A track that began under the finger is not the one that was swiped away.
+      const counts = isComplete && swipedId.current === track.id;
+      const reach = counts ? projectDrag(translationX, velocityX) : 0;
       offset.set(withTiming(0, TIMING.open));
       if (reach < -SKIP_REACH) {
         player.next();
