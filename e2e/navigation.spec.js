@@ -117,6 +117,7 @@ test('a link opened while signed out outlasts a reload', async ({
   await page.reload();
   await submitLogin(page, user.username);
   await expectScreen(page, 'Sound');
-  await page.goto('/');
+  await page.goBack();
   await expectHome(page);
+  await expect(page).toHaveURL('/');
 });

@@ -6,7 +6,15 @@ import {
 import fc from 'fast-check';
 import { withVisitHistory } from '../../src/navigation/visitHistory.js';
 
-const NAMES = ['Downloads', 'Party', 'Album', 'Search', 'Queue', 'Lyrics'];
+const SCREENS = {
+  Downloads: {},
+  Party: {},
+  Album: {},
+  Search: { opensAfresh: true },
+  Queue: { immersive: true },
+  Lyrics: { immersive: true },
+};
+const NAMES = Object.keys(SCREENS);
 const OPTIONS = {
   routeNames: ['Tabs', ...NAMES],
   routeParamList: {},
@@ -15,7 +23,7 @@ const OPTIONS = {
 
 function startRouter() {
   const stack = StackRouter({});
-  const router = withVisitHistory(stack);
+  const router = withVisitHistory(stack, SCREENS);
   let state = stack.getInitialState(OPTIONS);
   const shown = () => {
     const { name, params } = state.routes.at(-1);
@@ -70,6 +78,20 @@ test('closing a screen forgets the visits above it', () => {
   ['Party', 'Queue', 'Lyrics', 'Queue'].forEach(name => open(name));
   expect(dispatch(StackActions.pop())).toBe('Party');
   expect(back()).toBe('Tabs');
+});
+
+test('closing the player gives the page that it was opened from', () => {
+  const { open, dispatch } = startRouter();
+  ['Queue', 'Album', 'Queue'].forEach(name => open(name));
+  expect(dispatch(StackActions.pop())).toBe('Album');
+});
+
+test('an entry whose screen is gone leads to the first screen', () => {
+  const { open, dispatch } = startRouter();
+  open('Party');
+  expect(dispatch(CommonActions.reset({ routes: [{ name: 'Welcome' }] }))).toBe(
+    'Tabs',
+  );
 });
 
 test('Back never leads to the screens of an earlier sign-in', () => {

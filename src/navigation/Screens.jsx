@@ -31,6 +31,7 @@ const STACKED = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const IMMERSIVE = { animation: 'slide_from_bottom' };
 const KEEP_PAGE_TITLE = { enabled: false };
 
+const withVisits = stack => withVisitHistory(stack, LISTENER_SCREENS);
 const withFrame = props => <AppFrame {...props} />;
 const withGuard = ({ children }) => <ScreenGuard>{children}</ScreenGuard>;
 // AppFrame draws the dock, so that it stays over pushed screens too.
@@ -106,7 +107,7 @@ export function Screens() {
     >
       <View aria-hidden={sheetIsOpen} inert={sheetIsOpen} style={styles.fill}>
         <Stack.Navigator
-          UNSTABLE_router={withVisitHistory}
+          UNSTABLE_router={withVisits}
           screenOptions={STACKED}
           layout={withFrame}
           screenLayout={withGuard}

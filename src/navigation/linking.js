@@ -13,6 +13,8 @@ const pathsOf = screens => mapValues(screens, 'path');
 
 const needsSignIn = ({ name }) => name === 'Tabs' || name in LISTENER_SCREENS;
 
+const WELCOME = { name: 'Welcome' };
+
 const TAB_PATHS = {
   Library: /^(artists|genres|history|liked)/,
   Settings: /^(settings|devices)/,
@@ -56,15 +58,19 @@ export function createLinking(
       if (!state) {
         return undefined;
       }
-      const overTabs = over(tabsBeneath(state), state);
+      const tabs = tabsBeneath(state);
+      const [linked] = state.routes;
+      const overTabs =
+        linked.name === WELCOME.name ? { routes: [tabs] } : over(tabs, state);
       if (isSignedIn()) {
         onOpened(overTabs);
         return overTabs;
       }
-      if (needsSignIn(state.routes[0])) {
+      if (needsSignIn(linked)) {
         onSignInNeeded(overTabs);
+        return { routes: [WELCOME] };
       }
-      return over({ name: 'Welcome' }, state);
+      return over(WELCOME, state);
     },
   };
 }

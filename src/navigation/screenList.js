@@ -43,7 +43,10 @@ const genreScreens = () => import('../screens/library/genreScreens.jsx');
 const listeningScreens = () =>
   import('../screens/library/listeningScreens.jsx');
 
-/** Pushed over the tabs. An `immersive` one slides up and hides the bars. */
+/**
+ * Pushed over the tabs. An `immersive` one slides up and hides the bars.
+ * One that `opensAfresh` is mounted anew each time, even while it shows.
+ */
 export const LISTENER_SCREENS = {
   NowPlaying: {
     path: 'now-playing',
@@ -90,7 +93,7 @@ export const LISTENER_SCREENS = {
     component: lazyLoad(() => import('../screens/party/PartyAddScreen.jsx')),
   },
   // Not lazy: what is typed before its field is there would run as shortcuts.
-  Search: { path: 'search', component: SearchScreen },
+  Search: { path: 'search', opensAfresh: true, component: SearchScreen },
   Album: { path: 'albums/:id', component: AlbumScreen },
   Artist: {
     path: 'artists/:id',

@@ -2,9 +2,6 @@ import { StackActions } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 
-/** Each opening of these starts anew, with the focus in an empty field. */
-const OPEN_AFRESH = ['Search'];
-
 /** The tab that shows at the bottom of these routes. */
 export function currentTab([{ state }]) {
   return state?.routes[state.index ?? 0].name ?? 'Home';
@@ -41,41 +38,70 @@ function returnTo(left, { routes }) {
   return [first, ...left.slice(1)];
 }
 
+/** Closing screens returns to the visit from which they were opened. */
+function visitsAfterClosing(state, next) {
+  const earlier = earlierVisits(state);
+  const { key } = next.routes.at(-1);
+  const from = earlier.findLastIndex(routes => routes.at(-1).key === key);
+  const isReturn = from >= 0 && key !== state.routes.at(-1).key;
+  return isReturn ? earlier.slice(0, from) : earlier;
+}
+
 /**
  * Makes a stack router's Back lead to the screen before, even where the way here closed that one.
  * A browser gets one entry for each in `history`, where it would else follow the stack's depth.
  */
-export const withVisitHistory = stack => ({
-  getStateForAction(state, action, options) {
-    const { type, payload } = action;
-    const earlier = earlierVisits(state);
-    if (type === 'GO_BACK') {
-      const left = earlier.pop();
-      return left ? visit(state, earlier, returnTo(left, state)) : null;
-    }
-    const next = stack.getStateForAction(state, action, options);
-    if (!next || type === 'RESET') {
-      return next;
-    }
-    if (type === 'NAVIGATE' || type === 'PUSH') {
-      const renew = StackActions.replace(payload.name, payload.params);
-      return visit(
-        OPEN_AFRESH.includes(payload.name)
-          ? stack.getStateForAction(next, renew, options)
-          : next,
-        isShowing(state, payload) ? earlier : [...earlier, state.routes],
+export function withVisitHistory(stack, screens) {
+  function open(state, { type, payload }, options) {
+    const { name, params } = payload;
+    // The player slides up over a page, so that closing it finds the page still there.
+    const coversPage =
+      screens[name]?.immersive && !screens[state.routes.at(-1).name]?.immersive;
+    const action = {
+      type,
+      payload: { ...payload, pop: payload.pop && !coversPage },
+    };
+    let next = stack.getStateForAction(state, action, options);
+    if (next && screens[name]?.opensAfresh) {
+      next = stack.getStateForAction(
+        next,
+        StackActions.replace(name, params),
+        options,
       );
     }
-    // Closing screens returns to the visit from which they were opened.
-    const { key } = next.routes.at(-1);
-    const from = earlier.findLastIndex(routes => routes.at(-1).key === key);
-    const isReturn = from >= 0 && key !== state.routes.at(-1).key;
-    return visit(next, isReturn ? earlier.slice(0, from) : earlier);
-  },
+    const left = isShowing(state, payload) ? [] : [state.routes];
+    return next && visit(next, [...earlierVisits(state), ...left]);
+  }
 
-  // No visit outlives its sign-in.
-  getStateForRouteNamesChange: (state, options) => ({
-    ...stack.getStateForRouteNamesChange(state, options),
-    history: undefined,
-  }),
-});
+  function goBack(state) {
+    const earlier = earlierVisits(state);
+    const left = earlier.pop();
+    return left ? visit(state, earlier, returnTo(left, state)) : null;
+  }
+
+  // A browser keeps entries from before a sign-in or sign-out, whose screens are gone.
+  const reset = (state, action, options) =>
+    stack.getStateForAction(state, action, options) ??
+    stack.getInitialState(options);
+
+  function change(state, action, options) {
+    const next = stack.getStateForAction(state, action, options);
+    return next && visit(next, visitsAfterClosing(state, next));
+  }
+
+  const handlers = {
+    NAVIGATE: open,
+    PUSH: open,
+    GO_BACK: goBack,
+    RESET: reset,
+  };
+  return {
+    getStateForAction: (state, action, options) =>
+      (handlers[action.type] ?? change)(state, action, options),
+    // No visit outlives its sign-in.
+    getStateForRouteNamesChange: (state, options) => ({
+      ...stack.getStateForRouteNamesChange(state, options),
+      history: undefined,
+    }),
+  };
+}
