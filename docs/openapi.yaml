@@ -1535,6 +1535,7 @@ paths:
                         - path
                         - kind
                         - trackCount
+                        - memberCount
                         - unavailable
                         - unavailableReason
                         - scannedAt
@@ -1551,6 +1552,8 @@ paths:
                             - main
                             - extra
                         trackCount:
+                          type: integer
+                        memberCount:
                           type: integer
                         unavailable:
                           type: boolean
@@ -1591,6 +1594,7 @@ paths:
                   - albums
                   - artists
                   - revision
+                  - emptyReason
                   - scan
                   - analysis
                   - ffmpeg
@@ -1603,6 +1607,15 @@ paths:
                     type: integer
                   revision:
                     type: string
+                  emptyReason:
+                    type: string
+                    enum:
+                      - noFolder
+                      - unreadable
+                      - notShared
+                      - noFiles
+                      - null
+                    nullable: true
                   scan:
                     type: object
                     required:

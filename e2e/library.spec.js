@@ -117,7 +117,7 @@ test('a failed list can be tried again, and a missing album says so', async ({
   member,
 }) => {
   await page.route('**/api/artists?*', route =>
-    route.fulfill({ status: 500, json: {} }),
+    route.fulfill({ status: 500, json: { error: { code: 'internal' } } }),
   );
   await page.goto('/library?tab=artists');
   await expect(page.getByRole('alert')).toContainText('This did not load');

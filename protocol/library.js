@@ -14,3 +14,6 @@ export const RELEASE_TYPES = [
   'remix',
   'other',
 ];
+
+/** Why a library has no tracks: no folder is set, one cannot be read, none is given to the user, or it holds none. */
+export const EMPTY_REASONS = ['noFolder', 'unreadable', 'notShared', 'noFiles'];

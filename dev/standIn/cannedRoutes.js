@@ -24,7 +24,11 @@ import {
 
 const IDLE = { state: 'idle', done: 0, total: 0 };
 
-const page = items => ({ items, nextCursor: null, total: items.length });
+const page = (items, { offset } = {}) => ({
+  items: items.slice(offset),
+  nextCursor: null,
+  total: items.length,
+});
 const byId = (items, wanted) => items.find(({ id }) => id === wanted);
 
 function waveBatch(batch) {
@@ -85,14 +89,15 @@ export const SIGNED_IN_ROUTES = {
     albums: ALBUMS.length,
     artists: ARTISTS.length,
     revision: '1',
+    emptyReason: null,
     scan: IDLE,
     analysis: IDLE,
     ffmpeg: false,
   }),
-  'GET /tracks': () => page(TRACKS),
-  'GET /albums': () => page(ALBUMS),
-  'GET /artists': () => page(ARTISTS),
-  'GET /genres': () => page(listOf('genres', TRACKS)),
+  'GET /tracks': ({ query }) => page(TRACKS, query),
+  'GET /albums': ({ query }) => page(ALBUMS, query),
+  'GET /artists': ({ query }) => page(ARTISTS, query),
+  'GET /genres': ({ query }) => page(listOf('genres', TRACKS), query),
   'GET /tracks/:id': ({ id }) => byId(TRACK_DETAILS, id),
   'POST /tracks/lookup': ({ body }) => ({
     tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),

@@ -49,5 +49,5 @@ export function watchChanges({ clock, messages, online, signal }) {
   messages.on('welcome', catchUp);
   signal.addEventListener('abort', () => cancelPoll());
   poll();
-  return { on, poll };
+  return { on, poll, catchUp };
 }

@@ -71,5 +71,26 @@ export function openConnection({ platform, signIn, signal }) {
   });
   changes.on(CHANGE_TOPICS, topics => refreshQueries(queryClient, topics));
   changes.on(['account'], refresh);
-  return { server, session, api, queryClient, reachability, messages, changes };
+
+  /** For a pull on a list. Resolves once the screens are current. */
+  async function refreshAll() {
+    await refresh();
+    messages.retry();
+    changes.catchUp();
+    await queryClient.refetchQueries(
+      { type: 'active' },
+      { cancelRefetch: false },
+    );
+  }
+
+  return {
+    server,
+    session,
+    api,
+    queryClient,
+    reachability,
+    messages,
+    changes,
+    refreshAll,
+  };
 }

@@ -8,8 +8,11 @@ export async function refreshQueries(queryClient, topics) {
   });
   // An answer on its way may be from before the change. Cancelling it would starve a slow link.
   await Promise.allSettled(outdated.map(query => query.promise));
-  await queryClient.invalidateQueries({
-    predicate: query => outdated.includes(query),
-    refetchType: focusManager.isFocused() ? 'active' : 'none',
-  });
+  await queryClient.invalidateQueries(
+    {
+      predicate: query => outdated.includes(query),
+      refetchType: focusManager.isFocused() ? 'active' : 'none',
+    },
+    { cancelRefetch: false },
+  );
 }

@@ -33,6 +33,22 @@ export async function findFolderId(db, kind) {
   return id;
 }
 
+/** Why a caller has no tracks: one of EMPTY_REASONS. */
+export async function findEmptyReason(db, { folderIds, role }) {
+  const { reason } = await db.row(sql`
+    select case
+      when count(*) = 0 then 'noFolder'
+      when bool_or(is_own and unavailable_reason is not null) then 'unreadable'
+      when not bool_or(is_own) or (${role === 'owner'} and sum(tracks) > 0) then 'notShared'
+      else 'noFiles' end as reason
+    from (
+      select id as folder_id, id = any(${folderIds}::bigint[]) as is_own from music_folders
+      where in_use and (kind = 'demo') = ${role === 'guest'}
+    ) folders
+    left join folder_scans using (folder_id) left join folder_totals using (folder_id)`);
+  return reason;
+}
+
 export const listExtraFolders = db =>
   db.rows(
     sql`select id, path from music_folders where kind = 'extra' order by id desc`,

@@ -1,4 +1,4 @@
-import { RELEASE_TYPES } from '../../../protocol/library.js';
+import { EMPTY_REASONS, RELEASE_TYPES } from '../../../protocol/library.js';
 import {
   array,
   boolean,
@@ -139,6 +139,7 @@ export const summarySchema = object({
   albums: integer,
   artists: integer,
   revision: string,
+  emptyReason: nullable(oneOf([...EMPTY_REASONS, null])),
   scan: jobSchema,
   analysis: jobSchema,
   ffmpeg: boolean,

@@ -1,3 +1,4 @@
+import { findEmptyReason } from './folderQueries.js';
 import { summarySchema } from './librarySchemas.js';
 import { countArtists, findTotals } from './totalsQueries.js';
 
@@ -25,6 +26,8 @@ export function registerSummaryRoutes(
       return {
         ...totals,
         artists,
+        emptyReason:
+          totals.tracks > 0 ? null : await findEmptyReason(db, caller),
         scan,
         analysis,
         ffmpeg: ffmpegPath !== null,

@@ -5,6 +5,7 @@ const ownersFolders = sql`f.in_use and f.kind <> 'demo'`;
 export const findFolderReports = db =>
   db.rows(sql`
     select f.id, f.kind, f.path, coalesce(total.tracks, 0) as "trackCount",
+      (select count(*)::integer from folder_access where folder_id = f.id) as "memberCount",
       scan.unavailable_reason is not null as unavailable,
       scan.unavailable_reason as "unavailableReason", scan.scanned_at as "scannedAt"
     from music_folders f

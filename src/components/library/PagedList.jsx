@@ -1,22 +1,16 @@
-import {
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useEffect,
-  useEffectEvent,
-} from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsShown } from '../../hooks/useIsShown.js';
 import { usePagePadding } from '../../hooks/useLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { TOUCH_SIZE } from '../../theme/metrics.js';
 import { PageList } from '../ui/PageList.jsx';
 import { QueryResult } from '../ui/QueryResult.jsx';
 import { DeferredRow } from './DeferredRow.jsx';
-import { NotDownloaded } from './EmptyLibrary.jsx';
+import { EmptyList } from './EmptyLibrary.jsx';
 import { ListToolbar } from './ListToolbar.jsx';
 import { ScrollControls } from './ScrollControls.jsx';
 import { BlankRow } from './SubjectRow.jsx';
+import { useKeepPlace } from './useKeepPlace.js';
 import { useOnlyDownloads } from './useLibrary.js';
 import { usePagedList } from './usePagedList.js';
 import { usePositions } from './usePositions.js';
@@ -25,18 +19,6 @@ import { useScrollPosition } from './useScrollPosition.js';
 const SPARE_ROWS = 8;
 // Always the same element, so that React does not draw it again.
 const BLANK_ROW = <BlankRow />;
-
-/** Draws nothing. Refreshes an outdated list once nobody is looking at it. */
-function RefreshUnseen({ onRefresh }) {
-  const isShown = useIsShown();
-  const refresh = useEffectEvent(onRefresh);
-  useEffect(() => {
-    if (!isShown) {
-      refresh();
-    }
-  }, [isShown]);
-  return null;
-}
 
 function SortedList({
   ref,
@@ -56,17 +38,16 @@ function SortedList({
   const scroller = useRef(null);
   const { topPosition, nearPage, hasRows, scrolled, listProps } =
     useScrollPosition(columns);
-  const { first, failed, locate, initials, hasNewMusic, refresh } =
-    usePagedList(kind, query, nearPage);
-  const total = first.data?.total;
+  const { first, failed, rows, initials } = usePagedList(kind, query, nearPage);
+  const { total } = rows;
   const positions = usePositions(total, hasRows);
   const canJump = initials && positions.length === total;
   const drawnHeader = useMemo(() => header?.(total), [header, total]);
-  useImperativeHandle(ref, () => ({ query, locate }));
+  useKeepPlace(scroller, { rows, topPosition, columns, scrolled });
+  useImperativeHandle(ref, () => ({ query, rows }));
 
   function renderPosition({ item: position }) {
-    const { page, index } = locate(position);
-    const item = page?.items[index];
+    const item = rows.at(position)?.item;
     return (
       <DeferredRow position={position} blank={blank}>
         {item && renderItem(item, position)}
@@ -88,23 +69,18 @@ function SortedList({
     }
   }
 
-  const chooseInitial = async () =>
-    sheets.open('initials', {
-      initials: hasNewMusic ? await refresh() : initials,
-      onChoose: jumpTo,
-    });
+  const chooseInitial = () =>
+    sheets.open('initials', { initials, onChoose: jumpTo });
 
   return (
     <View style={styles.fill}>
-      {hasNewMusic && !scrolled && <RefreshUnseen onRefresh={refresh} />}
-      {(scrolled || hasNewMusic) && (
+      {scrolled && (
         <ScrollControls
           topPosition={topPosition}
-          initials={scrolled ? initials : undefined}
-          onTop={scrolled && (() => scrollTo(0))}
+          initials={initials}
+          onTop={() => scrollTo(0)}
           onJump={chooseInitial}
           onRetry={failed?.refetch}
-          onRefresh={hasNewMusic && refresh}
         />
       )}
       <PageList
@@ -154,7 +130,7 @@ export function PagedList({ filter, empty, ...list }) {
   return (
     <SortedList
       key={JSON.stringify([query, onlyDownloads])}
-      empty={onlyDownloads ? <NotDownloaded /> : empty}
+      empty={<EmptyList>{empty}</EmptyList>}
       query={query}
       {...list}
     />

@@ -9,8 +9,8 @@ export function PagedTracks({ context, ...list }) {
   const paged = useRef(null);
   const playFrom = useCallback(
     position => {
-      const { query, locate } = paged.current;
-      library.playFrom(query, { ...locate(position), context });
+      const { query, rows } = paged.current;
+      library.playFrom(query, { ...rows.at(position), context });
     },
     [library, context],
   );

@@ -8,14 +8,13 @@ import { Button } from '../ui/Button.jsx';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 
-/** Floats over a list: the way to its top, the current initial, and a retry for rows that failed or else the new music. */
+/** Floats over a list: the way to its top, the current initial, and a retry for rows that failed. */
 export function ScrollControls({
   topPosition,
   initials,
   onTop,
   onJump,
   onRetry,
-  onRefresh,
 }) {
   const { t } = useTranslation('library');
   const bottom = usePagePadding().paddingBottom - SECTION_GAP / 2;
@@ -23,17 +22,14 @@ export function ScrollControls({
     topPosition,
     position => initials?.findLast(({ offset }) => offset <= position)?.label,
   );
-  const reload = onRetry ?? onRefresh;
   return (
     <FrostedPanel style={[styles.panel, { bottom }]}>
-      {onTop && (
-        <IconButton
-          icon={ArrowUp}
-          iconSize={18}
-          label={t('toTop')}
-          onPress={onTop}
-        />
-      )}
+      <IconButton
+        icon={ArrowUp}
+        iconSize={18}
+        label={t('toTop')}
+        onPress={onTop}
+      />
       {initial && (
         <Button
           compact
@@ -44,12 +40,12 @@ export function ScrollControls({
           style={styles.initial}
         />
       )}
-      {reload && (
+      {onRetry && (
         <Button
           compact
           kind="link"
-          title={t(onRetry ? 'retryRows' : 'showNewMusic')}
-          onPress={() => reload()}
+          title={t('retryRows')}
+          onPress={() => onRetry()}
         />
       )}
     </FrostedPanel>

@@ -1,6 +1,7 @@
-import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
+import { loadedRows } from '../../library/loadedRows.js';
 import { useLibrarySource } from './useLibrary.js';
 
 export const PAGE_ITEMS = 100;
@@ -19,42 +20,23 @@ function pageQuery(source, kind, query) {
   return {
     queryKey: [personal ? 'listening' : 'library', source.name, kind, query],
     queryFn: ({ signal }) => source.page(kind, query, signal),
+    meta: { changesWith: topicsOf(query) },
     ...(query.offset > 0 && { gcTime: KEEP_PAGE_MS }),
-    ...(personal && { staleTime: 0 }),
   };
 }
 
 /** `saved` keeps the server's answer on the device, to show at once at the next start. */
 export function useFirstPage(kind, query, { saved } = {}) {
   const source = useLibrarySource();
+  const { meta, ...options } = pageQuery(source, kind, query);
   return useQuery({
-    ...pageQuery(source, kind, query),
-    meta: {
-      saved: saved && source.name === 'server',
-      changesWith: topicsOf(query),
-    },
+    ...options,
+    meta: { ...meta, saved: saved && source.name === 'server' },
   });
-}
-
-/** Whether a query was marked as outdated, and is not being fetched again. */
-function useIsOutdated(queryKey) {
-  const client = useQueryClient();
-  return useSyncExternalStore(client.getQueryCache().subscribe, () => {
-    const { isInvalidated, status, fetchStatus } =
-      client.getQueryState(queryKey) ?? {};
-    return status === 'success' && fetchStatus === 'idle' && isInvalidated;
-  });
-}
-
-function listQuery(source, kind, query) {
-  return {
-    ...pageQuery(source, kind, query),
-    meta: { changesWith: topicsOf(query) },
-  };
 }
 
 function indexQuery(source, kind, query) {
-  const whole = listQuery(source, kind, query);
+  const whole = pageQuery(source, kind, query);
   return {
     ...whole,
     queryKey: [...whole.queryKey, 'index'],
@@ -62,50 +44,51 @@ function indexQuery(source, kind, query) {
   };
 }
 
-/**
- * A list of any length, of which only the first page and those round `nearPage` are loaded.
- * Once it has rows, new music joins it only by `refresh`.
- */
+/** Pages that are fetched again replace the old ones together, so that rows move once. */
+function useRows(offsets, pages) {
+  const version = [offsets, pages.map(page => page.dataUpdatedAt)].join();
+  const read = () => ({
+    version,
+    ...loadedRows(
+      pages.map(({ data, dataUpdatedAt }, index) => ({
+        offset: offsets[index],
+        page: data,
+        loadedAtMs: dataUpdatedAt,
+      })),
+    ),
+  });
+  const [rows, setRows] = useState(read);
+  const isWaiting = rows.total > 0 && pages.some(page => page.isRefetching);
+  if (rows.version !== version && !isWaiting) {
+    setRows(read());
+  }
+  return rows;
+}
+
+/** A list of any length, of which only the first page and those round `nearPage` are loaded. */
 export function usePagedList(kind, query, nearPage) {
   const source = useLibrarySource();
-  const client = useQueryClient();
-  const numbers = [
+  const offsets = [
     0,
     ...[nearPage, nearPage + 1, nearPage - 1].filter(number => number > 0),
-  ];
-  const queries = numbers.map(number =>
-    listQuery(source, kind, {
-      ...query,
-      offset: number * PAGE_ITEMS,
-      limit: PAGE_ITEMS,
-    }),
-  );
-  const pages = useQueries({ queries });
+  ].map(number => number * PAGE_ITEMS);
+  const pages = useQueries({
+    queries: offsets.map(offset =>
+      pageQuery(source, kind, { ...query, offset, limit: PAGE_ITEMS }),
+    ),
+  });
+  const rows = useRows(offsets, pages);
   const isIndexed =
-    pages[0].data?.total >= MIN_INDEXED_ITEMS &&
-    ALPHABETICAL_SORTS.includes(query.sort);
-  const index = indexQuery(source, kind, query);
-  const { initials } = useQuery({ ...index, enabled: isIndexed }).data ?? {};
+    rows.total >= MIN_INDEXED_ITEMS && ALPHABETICAL_SORTS.includes(query.sort);
+  const index = useQuery({
+    ...indexQuery(source, kind, query),
+    enabled: isIndexed,
+  });
   return {
+    rows,
     first: pages[0],
     /** Where each initial begins, for an alphabetical list that is long enough to need it. */
-    initials: isIndexed ? initials : undefined,
-    hasNewMusic: useIsOutdated(queries[0].queryKey),
-    /** Resolves with the new `initials`. */
-    async refresh() {
-      const { queryKey } = pageQuery(source, kind, query);
-      await client.invalidateQueries({ queryKey });
-      return client.getQueryData(index.queryKey)?.initials;
-    },
+    initials: isIndexed ? index.data?.initials : undefined,
     failed: pages.find(page => page.isLoadingError),
-    /** Where the item at `position` is: its `page` if that is loaded, the page's `offset`, and its `index` there. */
-    locate(position) {
-      const number = pageOf(position);
-      return {
-        page: pages[numbers.indexOf(number)]?.data,
-        offset: number * PAGE_ITEMS,
-        index: position % PAGE_ITEMS,
-      };
-    },
   };
 }

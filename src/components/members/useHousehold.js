@@ -18,13 +18,12 @@ const LISTS = {
 };
 
 /** One of LISTS. */
-export function useHousehold(name, options) {
+export function useHousehold(name) {
   const { api } = useListener();
   return useQuery({
     queryKey: ['household', name],
     queryFn: () => LISTS[name].fetch(api),
     meta: { changesWith: LISTS[name].changesWith },
-    ...options,
   });
 }
 

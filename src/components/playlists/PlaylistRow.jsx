@@ -15,6 +15,14 @@ export function useSharingLabel({ shared, ownerId, ownerName }) {
   );
 }
 
+/** With nothing to play, "0 tracks" would read as empty. */
+export const trackCounts = (t, { trackCount, unavailableCount }) => [
+  (trackCount > 0 || !unavailableCount) &&
+    t('library:count.tracks', { count: trackCount }),
+  unavailableCount > 0 &&
+    t('playlists:unavailable', { count: unavailableCount }),
+];
+
 /** Opens the playlist, unless given another `onPress`. */
 export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
   const { t } = useTranslation('library');
@@ -25,7 +33,7 @@ export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
       title={playlist.name}
       caption={joinFacts(
         useSharingLabel(playlist),
-        t('count.tracks', { count: playlist.trackCount }),
+        ...trackCounts(t, playlist),
       )}
       leading={<PlaylistCover playlist={playlist} size={coverSize} />}
       {...(onPress ? { onPress } : link)}

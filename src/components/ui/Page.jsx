@@ -11,6 +11,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLayout, usePagePadding } from '../../hooks/useLayout.js';
 import { READABLE_WIDTH, SECTION_GAP } from '../../theme/metrics.js';
 import { IconButton } from './IconButton.jsx';
+import { PullToRefresh } from './PullToRefresh.jsx';
 import { Heading } from './Text.jsx';
 
 /** Back and any `actions`, fixed above content that scrolls by itself, such as a long list. */
@@ -46,11 +47,14 @@ export function PageFrame({ narrow, actions, children }) {
  * A scrolling page whose children are its sections. A `tab` page lies under the
  * floating header and has no Back; a `narrow` one keeps to a readable width.
  */
-export function Page({ title, tab, narrow, actions, children }) {
+export function Page({ title, tab, narrow, refreshable, actions, children }) {
   const padding = usePagePadding({ tab });
   const content = (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      refreshControl={
+        refreshable && <PullToRefresh progressViewOffset={padding.paddingTop} />
+      }
       contentContainerStyle={[padding, narrow && styles.narrow]}
     >
       {title && <Heading style={styles.title}>{title}</Heading>}

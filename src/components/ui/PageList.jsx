@@ -2,11 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { usePagePadding } from '../../hooks/useLayout.js';
 import { READABLE_WIDTH } from '../../theme/metrics.js';
+import { PullToRefresh } from './PullToRefresh.jsx';
 
 // Otherwise a row that arrives at the top is scrolled out of sight.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 // Otherwise the first screen is drawn and measured two rows at a time.
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 24 };
+const REFRESH_CONTROL = <PullToRefresh />;
 
 // A browser orders the rows by this for the Tab key: see platform/web/rowOrder.js.
 const Cell = ({ index, ...view }) => (
@@ -21,6 +23,7 @@ export function PageList({ narrow, contentContainerStyle, ...list }) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       overrideProps={WHOLE_SCREEN_AT_ONCE}
+      refreshControl={REFRESH_CONTROL}
       contentContainerStyle={[
         usePagePadding(),
         narrow && styles.narrow,

@@ -26,7 +26,7 @@ export default function HomeScreen() {
   const { wide } = useLayout();
   const libraryIsEmpty = useLibrarySummary().data?.tracks === 0;
   return (
-    <Page tab>
+    <Page tab refreshable>
       <Heading variant={wide ? 'page' : 'headline'} style={styles.greeting}>
         {t(`greeting.${partOfDay(clock.now())}`)}
       </Heading>

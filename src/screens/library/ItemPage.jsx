@@ -49,7 +49,7 @@ export function QueriedPage({ query, children }) {
   return query.data && !isGone ? (
     children(query.data)
   ) : (
-    <Page>
+    <Page refreshable>
       {isGone ? (
         <GoneNotice />
       ) : (

@@ -75,7 +75,7 @@ export default function AccountScreen() {
     );
   }
   return (
-    <Page narrow title={t('title')}>
+    <Page narrow refreshable title={t('title')}>
       <RowGroup label={t('security')}>
         <Row
           chevron

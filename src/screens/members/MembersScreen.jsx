@@ -3,6 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { revokeInvite } from '../../account/householdApi.js';
+import { UnsharedFolders } from '../../components/members/UnsharedFolders.jsx';
 import {
   useHousehold,
   useHouseholdChange,
@@ -86,6 +87,7 @@ function Household({ folders }) {
   const invites = useHousehold('invites');
   return (
     <>
+      <UnsharedFolders folders={folders} />
       <RowGroup label={t('people')}>
         <QueryResult query={members} loading={<LoadingRows count={2} />}>
           {all =>
@@ -113,7 +115,7 @@ export default function MembersScreen() {
   const { t } = useTranslation('members');
   const folders = useHousehold('folders');
   return (
-    <Page narrow title={t('link.title')}>
+    <Page narrow refreshable title={t('link.title')}>
       {folders.error?.status === 403 ? (
         <Notice
           icon={Lock}

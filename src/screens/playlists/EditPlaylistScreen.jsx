@@ -138,7 +138,9 @@ function Editor({ playlist, entries: { query, loadMore } }) {
         >
           <Heading>{t('editTitle')}</Heading>
           <NameAndSharing playlist={playlist} />
-          {!query.data?.length && <NoEntries query={query} />}
+          {!query.data?.length && (
+            <NoEntries playlist={playlist} query={query} />
+          )}
         </ScrollView>
         {query.data?.length > 0 && (
           <ReorderableList

@@ -9,7 +9,10 @@ import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
 import { PlaylistCover } from '../../components/playlists/PlaylistCover.jsx';
-import { useSharingLabel } from '../../components/playlists/PlaylistRow.jsx';
+import {
+  trackCounts,
+  useSharingLabel,
+} from '../../components/playlists/PlaylistRow.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { Text } from '../../components/ui/Text.jsx';
@@ -19,11 +22,12 @@ import { joinFacts } from '../../i18n/joinFacts.js';
 
 export function PlaylistHeader({ playlist, onPlay }) {
   const { t } = useTranslation('playlists');
-  const { name, trackCount, unavailableCount, durationMs } = playlist;
+  const { name, trackCount, durationMs } = playlist;
+  const [available, unavailable] = trackCounts(t, playlist);
   const facts = joinFacts(
-    t('library:count.tracks', { count: trackCount }),
+    available,
     trackCount > 0 && roughLength(t, durationMs),
-    unavailableCount > 0 && t('unavailable', { count: unavailableCount }),
+    unavailable,
   );
   return (
     <DetailHeader

@@ -17,7 +17,7 @@ export function PlaylistPage({ id, Content }) {
   const query = usePlaylist(id);
   if (!useOnlyDownloads() && query.error?.status === 404) {
     return (
-      <Page>
+      <Page refreshable>
         <Notice icon={ListMusic} title={t('gone')} caption={t('goneHint')} />
       </Page>
     );
@@ -29,16 +29,16 @@ export function PlaylistPage({ id, Content }) {
   );
 }
 
-export function NoEntries({ query }) {
+export function NoEntries({ playlist, query }) {
   const { t } = useTranslation('playlists');
+  const hidden = useOnlyDownloads()
+    ? 'library:notDownloaded'
+    : 'allUnavailable';
+  const words = playlist.unavailableCount > 0 ? hidden : 'noTracks';
   return (
     <QueryResult query={query}>
       {() => (
-        <Notice
-          icon={ListMusic}
-          title={t('noTracks')}
-          caption={t('noTracksHint')}
-        />
+        <Notice icon={ListMusic} title={t(words)} caption={t(`${words}Hint`)} />
       )}
     </QueryResult>
   );

@@ -67,7 +67,7 @@ function Playlist({ playlist, entries: { query, loadMore } }) {
         ListHeaderComponent={
           <PlaylistHeader playlist={playlist} onPlay={play} />
         }
-        ListEmptyComponent={<NoEntries query={query} />}
+        ListEmptyComponent={<NoEntries playlist={playlist} query={query} />}
         ListFooterComponent={<UnmatchedLines lines={playlist.unmatchedLines} />}
       />
     </PageFrame>

@@ -15,13 +15,17 @@ function FolderRow({ folder }) {
     unavailableReason: reason,
   } = folder;
   if (folder.unavailable) {
+    const hint =
+      trackCount > 0
+        ? t('server.unavailableHint')
+        : t('server.neverReadHint', { context: folder.kind });
     return (
       <Row
         role="alert"
         tone="danger"
         icon={FolderX}
         title={t('server.unavailable', { name })}
-        caption={`${path}\n${t('server.unavailableHint', { reason })}`}
+        caption={`${path}\n${reason}\n${hint}`}
       />
     );
   }

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UnsharedFolders } from '../../components/members/UnsharedFolders.jsx';
 import { useHousehold } from '../../components/members/useHousehold.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page, PageFrame } from '../../components/ui/Page.jsx';
@@ -21,6 +23,7 @@ import { ServerSummary } from './ServerSummary.jsx';
 function Report({ folders }) {
   const { t } = useTranslation('library');
   const { api } = useListener();
+  const navigation = useNavigation();
   const problems = useInfiniteQuery({
     queryKey: ['library', 'problems'],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -51,6 +54,10 @@ function Report({ folders }) {
             <Heading style={styles.title}>{t('server.title')}</Heading>
             <ServerSummary />
             <MusicFolders folders={folders} />
+            <UnsharedFolders
+              folders={folders}
+              onPress={() => navigation.navigate('Members')}
+            />
             <GroupHeading>
               {total > 0
                 ? t('server.problemCount', { count: total })

@@ -4,6 +4,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useEmptyReason } from '../../components/library/EmptyLibrary.jsx';
 import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { usePartyQuery } from '../../components/party/useParty.js';
 import { Button } from '../../components/ui/Button.jsx';
@@ -22,6 +23,7 @@ function PlayingTile({ libraryIsEmpty }) {
   const { t } = useTranslation('tv');
   const navigation = useNavigation();
   const { player } = useListener();
+  const whyEmpty = `library:empty.${useEmptyReason()}.title`;
   const track = usePlayerState(
     ({ current, context }) => context?.kind !== 'party' && current?.track,
   );
@@ -45,7 +47,7 @@ function PlayingTile({ libraryIsEmpty }) {
       <TvTile
         icon={MonitorSmartphone}
         title={t('idle.title')}
-        caption={t(libraryIsEmpty ? 'library:empty' : 'idle.caption')}
+        caption={t(libraryIsEmpty ? whyEmpty : 'idle.caption')}
       />
     );
   }

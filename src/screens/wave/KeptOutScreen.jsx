@@ -40,7 +40,7 @@ export default function KeptOutScreen() {
   const { t } = useTranslation('wave');
   const query = useQuery(keepOutsQuery(useListener().api));
   return (
-    <Page narrow title={t('keptOut.title')}>
+    <Page narrow refreshable title={t('keptOut.title')}>
       <QueryResult query={query}>
         {({ items }) =>
           items.length > 0 ? (
