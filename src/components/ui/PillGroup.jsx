@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   filling: { flexGrow: 1, paddingHorizontal: 4 },
   // Three to a row on a phone.
-  wrapping: { minWidth: 96 },
+  wrapping: { flexBasis: 96 },
 });
