@@ -1911,6 +1911,26 @@ paths:
           name: label
           required: false
         - schema:
+            type: string
+            enum:
+              - album
+              - ep
+              - single
+              - live
+              - compilation
+              - soundtrack
+              - remix
+              - other
+          in: query
+          name: releaseType
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: own
+          required: false
+          description: "With artistId: their own albums, or those that they only appear on"
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -1981,6 +2001,26 @@ paths:
           in: query
           name: label
           required: false
+        - schema:
+            type: string
+            enum:
+              - album
+              - ep
+              - single
+              - live
+              - compilation
+              - soundtrack
+              - remix
+              - other
+          in: query
+          name: releaseType
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: own
+          required: false
+          description: "With artistId: their own albums, or those that they only appear on"
         - schema:
             type: string
             enum:

@@ -1,4 +1,4 @@
-import { ALBUMS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
+import { ALBUMS, ARTISTS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import { enterDemo } from '../../src/account/accountApi.js';
 import { LIKED, WAVE } from '../../src/downloads/subjects.js';
 import { createOfflineWave } from '../../src/wave/offlineWave.js';
@@ -51,6 +51,29 @@ describe('collections', () => {
     expect(phone.soundFiles()).toHaveLength(2);
     await phone.downloads.remove({ playlist });
     expect(phone.platform.files.paths()).toEqual([]);
+  });
+
+  it('follows an artist who is split, and fetches no sound again', async () => {
+    const [artist] = ARTISTS;
+    await phone.download({ artist });
+    const [first, ...others] = phone.downloads.tracks.get();
+    const halves = { 8: [first], 9: others };
+    phone.answer(/artists\/1$/, () => refusal(404, 'not_found'));
+    phone.answer(/successors/, () =>
+      json({ artists: [{ id: '8' }, { id: '9' }] }),
+    );
+    for (const [id, items] of Object.entries(halves)) {
+      phone.answer(new RegExp(`artists/${id}$`), () =>
+        json({ name: `Half ${id}` }),
+      );
+      phone.answer(new RegExp(`artistId=${id}`), () => json({ items }));
+    }
+    await phone.restart();
+    await phone.wait(DAY_MS);
+
+    expect(phone.timesAsked(/1\d\/stream/)).toBe(artist.trackCount);
+    await phone.downloads.remove({ artist: { id: '9' } });
+    expect(chosenIds()).toEqual([first.id]);
   });
 
   it('keeps a playlist current, without a track that the listener removed', async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import {
   fill,
   findButton,
@@ -20,6 +21,17 @@ describe('finding music, on a phone', () => {
     await press('Play next');
     await findText('Plays next');
     expect(state.get().next.track.title).toBe('Kite Weather');
+  });
+
+  it('leads from a genre that search found to an album, and on to its artist', async () => {
+    await renderApp({ username: 'member' });
+    const [{ genres, albumTitle, artistName }] = TRACKS;
+    await press('Search');
+    await fill('Search', genres[0]);
+    await press(/Genre ·/);
+    await press(new RegExp(`^${albumTitle}`));
+    await press(artistName);
+    expect(await findButton(`More for ${artistName}`)).toBeVisible();
   });
 
   it('searches the server, and only the downloads once it is out of reach', async () => {

@@ -1,9 +1,10 @@
+import difference from 'lodash/difference.js';
 import union from 'lodash/union.js';
 import { deletions } from '../storage/table.js';
 import { lacksSpace } from './downloader.js';
 import { nullIfGone } from './downloadsApi.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
-import { findKeptIds, withKeptIds } from './keptTracks.js';
+import { findHeirs, findKeptIds, withKeptIds } from './keptTracks.js';
 import { isDone } from './manifest.js';
 import { WAVE, identify } from './subjects.js';
 
@@ -19,6 +20,7 @@ export function createCollectionActions({
   isGuest,
   fetchers,
   fetchStates,
+  fetchSuccessors,
   manifest,
   downloader,
   cleanup,
@@ -211,17 +213,29 @@ export function createCollectionActions({
       }
       const isLatest = beginRequest(key);
       const contents = await fetchers[kind](id).catch(nullIfGone);
-      const keptIds = await findKeptIds(before, contents, {
+      const unlistedIds = await findKeptIds(before, contents, {
         entries,
         fetchStates,
+      });
+      const heirs = await findHeirs(before, unlistedIds, {
+        fetchers,
+        fetchSuccessors,
       });
       if (!isLatest() || !collections.get(key)) {
         return;
       }
+      const { leftOutIds } = collections.get(key);
+      for (const heir of heirs) {
+        const own = collections.get(heir.identity.key)?.leftOutIds;
+        save(heir.identity, heir.contents, union(own, leftOutIds));
+      }
+      const keptIds = difference(
+        unlistedIds,
+        heirs.flatMap(heir => heir.takenIds),
+      );
       if (contents || keptIds.length > 0) {
-        const { leftOutIds } = collections.get(key);
         save(identity, { tracks: [], ...contents, keptIds }, leftOutIds);
-      } else if (kind === 'playlist') {
+      } else if (kind === 'playlist' || heirs.length > 0) {
         await remove(subject);
       }
     },

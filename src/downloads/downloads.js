@@ -5,7 +5,11 @@ import { createCleanup } from './cleanup.js';
 import { createCollectionActions } from './collectionActions.js';
 import { createCovers } from './covers.js';
 import { createDownloader, lacksSpace } from './downloader.js';
-import { collectionFetchers, fetchTrackStates } from './downloadsApi.js';
+import {
+  collectionFetchers,
+  fetchArtistSuccessors,
+  fetchTrackStates,
+} from './downloadsApi.js';
 import {
   GUEST_DOWNLOADS_MAX,
   openDownloadSettings,
@@ -63,6 +67,7 @@ export function createDownloads({
     isGuest: user.role === 'guest',
     fetchers: collectionFetchers({ api, outbox, settings }),
     fetchStates: (...question) => fetchTrackStates(api, ...question),
+    fetchSuccessors: id => fetchArtistSuccessors(api, id),
     manifest,
     downloader,
     cleanup,

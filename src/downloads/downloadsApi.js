@@ -18,6 +18,12 @@ export async function fetchTrackStates(api, trackIds, playlistId) {
   return answers.flatMap(answer => answer?.states ?? []);
 }
 
+/** The artists that one was split into or renamed to. */
+export async function fetchArtistSuccessors(api, id) {
+  const answer = await api.get(`/artists/${id}/successors`).catch(nullIfGone);
+  return answer?.artists ?? [];
+}
+
 /** For each kind of collection: how to ask the server for its `{ name, tracks }` by id. */
 export function collectionFetchers({ api, outbox, settings }) {
   const one = (kind, id) => api.get(`/${kind}/${encodeURIComponent(id)}`);

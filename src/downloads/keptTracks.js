@@ -1,5 +1,7 @@
 import difference from 'lodash/difference.js';
+import intersection from 'lodash/intersection.js';
 import { isDone } from './manifest.js';
+import { identify } from './subjects.js';
 
 const HAS_LEFT = {
   liked: ({ liked }) => !liked,
@@ -32,6 +34,28 @@ export async function findKeptIds(
     storedIds,
     left.map(state => state.id),
   );
+}
+
+/** The artists who took over some of a downloaded artist's tracks, when a scan split or renamed that one. */
+export async function findHeirs(
+  { kind, id },
+  unlistedIds,
+  { fetchers, fetchSuccessors },
+) {
+  if (kind !== 'artist' || unlistedIds.length === 0) {
+    return [];
+  }
+  const heirs = await Promise.all(
+    (await fetchSuccessors(id)).map(async artist => {
+      const contents = await fetchers.artist(artist.id);
+      const takenIds = intersection(
+        unlistedIds,
+        contents.tracks.map(track => track.id),
+      );
+      return { identity: identify({ artist }), contents, takenIds };
+    }),
+  );
+  return heirs.filter(({ takenIds }) => takenIds.length > 0);
 }
 
 /** `trackIds`, with each of `keptIds` at the place that it had in `oldIds`. */

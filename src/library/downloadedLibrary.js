@@ -1,11 +1,15 @@
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { searchTerms, searchText, sortKey } from '../../protocol/textKeys.js';
+import { bestMatches } from '../../protocol/bestMatches.js';
+import { searchText } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
 import { listOf, offsetAfter, orderOf } from './downloadedLists.js';
 
-const wordsOf = memoize(name => ` ${searchText(name)}`);
+const wordsOf = memoize(searchText);
+
+// Downloads keep no history or credits.
+const SERVER_FILTERS = ['played', 'composer', 'work', 'label'];
 
 function initialOf(key) {
   if (key < 'a') {
@@ -14,36 +18,10 @@ function initialOf(key) {
   return key[0] <= 'z' ? key[0].toUpperCase() : '…';
 }
 
-function bestMatches(items, query) {
-  const terms = searchTerms(query);
-  function holdsAll(...names) {
-    const known = names.map(wordsOf).join('');
-    const begins = word => known.includes(` ${word}`);
-    return terms.every(
-      ({ words, joined }) => words.every(begins) || (joined && begins(joined)),
-    );
-  }
-  const nameOf = item => item.title ?? item.name;
-  return sortBy(
-    items.filter(
-      item =>
-        terms.length > 0 &&
-        holdsAll(
-          nameOf(item),
-          item.artistName,
-          item.albumTitle,
-          item.albumArtistName,
-        ),
-    ),
-    item => !sortKey(nameOf(item)).startsWith(sortKey(query)),
-    item => !holdsAll(nameOf(item)),
-  );
-}
-
 /** Answers as libraryApi.js does, from the tracks on this device alone. */
 export function downloadedLibrary({ downloads, likes }) {
-  async function list(kind, { liked, played, ...query } = {}) {
-    if (played) {
+  async function list(kind, { liked, ...query } = {}) {
+    if (SERVER_FILTERS.some(filter => query[filter])) {
       throw new ApiError('unreachable');
     }
     await downloads.ready;
@@ -103,12 +81,12 @@ export function downloadedLibrary({ downloads, likes }) {
     },
 
     async search({ q: query, limit }) {
-      const [tracks, albums, artists] = await Promise.all(
-        ['tracks', 'albums', 'artists'].map(async kind =>
-          bestMatches(await list(kind), query).slice(0, limit),
+      const [tracks, albums, artists, genres] = await Promise.all(
+        ['tracks', 'albums', 'artists', 'genres'].map(async kind =>
+          bestMatches(await list(kind), query, wordsOf).slice(0, limit),
         ),
       );
-      return { tracks, albums, artists, corrected: false };
+      return { tracks, albums, artists, genres, corrected: false };
     },
   };
 }

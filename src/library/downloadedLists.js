@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { shuffleRank } from '../../protocol/shuffle.js';
 import { sortKey } from '../../protocol/textKeys.js';
+import { firstYear } from './releases.js';
 
 const nameKey = memoize(sortKey);
 const ownName = item => nameKey(item.title ?? item.name);
@@ -14,9 +15,9 @@ const IN_ALBUM = ['albumId', 'albumPosition'];
 
 // Sorts that need the server's dates or counts fall back on the name.
 const ORDERS = {
-  artist: [albumArtist, item => item.year ?? 0, ...IN_ALBUM],
+  artist: [albumArtist, item => firstYear(item) ?? 0, ...IN_ALBUM],
   album: [albumTitle, ...IN_ALBUM],
-  year: [item => -item.year, albumTitle, ...IN_ALBUM],
+  year: [item => -firstYear(item), albumTitle, ...IN_ALBUM],
   size: [item => -item.trackCount, ownName],
 };
 export const orderOf = sort => ORDERS[sort] ?? [ownName];
@@ -45,6 +46,7 @@ const GROUP_INTO = {
       artistId: track.albumArtistId,
       artistName: track.albumArtistName,
       year: track.year,
+      originalYear: track.originalYear,
       artworkUrl: track.artworkUrl,
     })),
   artists(tracks) {

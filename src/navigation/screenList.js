@@ -39,6 +39,7 @@ export const PERSISTENT_SCREENS = {
 
 const albumListScreens = () =>
   import('../screens/library/albumListScreens.jsx');
+const composerScreens = () => import('../screens/library/composerScreens.jsx');
 const genreScreens = () => import('../screens/library/genreScreens.jsx');
 const listeningScreens = () =>
   import('../screens/library/listeningScreens.jsx');
@@ -130,6 +131,18 @@ export const LISTENER_SCREENS = {
   GenreAlbums: {
     path: 'genres/:genre/albums',
     component: lazyLoad(albumListScreens, { exportName: 'GenreAlbumsScreen' }),
+  },
+  Composer: {
+    path: 'composers/:composer/tracks',
+    component: lazyLoad(composerScreens, { exportName: 'ComposerScreen' }),
+  },
+  Work: {
+    path: 'works/:work/tracks',
+    component: lazyLoad(composerScreens, { exportName: 'WorkScreen' }),
+  },
+  Label: {
+    path: 'labels/:label/albums',
+    component: lazyLoad(albumListScreens, { exportName: 'LabelScreen' }),
   },
   Downloads: {
     path: 'downloads',

@@ -21,18 +21,27 @@ export const ALBUM_ORDERS = {
   added: [numberKey(sql`newest_first(al.added_at)`), byId],
 };
 
-export const albumList = (caller, { sort, genre, artistId, label }) => ({
-  id: sql`al.id`,
-  from: sql`albums al`,
-  conditions: [
-    albumIsVisible(caller),
+const isOwnOf = artistId => sql`(${artistId} = any(al.artist_ids))`;
+
+export function albumList(
+  caller,
+  { sort, genre, artistId, own, label, releaseType },
+) {
+  const filters = [
     genre && hasTrack(caller, trackHasGenre(genre)),
     artistId && hasTrack(caller, trackCredits(artistId)),
+    artistId && own !== undefined && sql`${isOwnOf(artistId)} = ${own}`,
     label && sql`${label} = any(al.labels)`,
-  ],
-  keys: ALBUM_ORDERS[sort],
-  whole: !genre && !artistId && !label,
-});
+    releaseType && sql`al.release_type = ${releaseType}`,
+  ];
+  return {
+    id: sql`al.id`,
+    from: sql`albums al`,
+    conditions: [albumIsVisible(caller), ...filters],
+    keys: ALBUM_ORDERS[sort],
+    whole: !filters.some(Boolean),
+  };
+}
 
 const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
@@ -78,7 +87,7 @@ const firstDate = sql`case when starts_with(al.release_date, al.original_date)
 /** The artist's own albums, then those they appear on, each newest first by original date. */
 export const findAlbumsOfArtist = (db, caller, artistId) =>
   db.rows(sql`
-    select ${albumColumns}, ${artistId} = any(al.artist_ids) as own
+    select ${albumColumns}, ${isOwnOf(artistId)} as own
     from albums al left join artworks art on art.id = al.artwork_id
     where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
     order by own desc, ${firstYear} desc, ${firstDate} desc nulls last,

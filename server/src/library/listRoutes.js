@@ -2,6 +2,7 @@ import {
   AFTER_IDS_MAX,
   ALPHABETICAL_SORTS,
 } from '../../../protocol/browsing.js';
+import { RELEASE_TYPES } from '../../../protocol/library.js';
 import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
 import {
   between,
@@ -55,7 +56,16 @@ export const BROWSED_KINDS = [
     name: 'albums',
     schema: albumSchema,
     sorts: Object.keys(ALBUM_ORDERS),
-    options: { ...byTags, label: tag },
+    options: {
+      ...byTags,
+      label: tag,
+      releaseType: oneOf(RELEASE_TYPES),
+      own: {
+        ...boolean,
+        description:
+          'With artistId: their own albums, or those that they only appear on',
+      },
+    },
   },
   {
     name: 'artists',

@@ -168,6 +168,18 @@ test("an artist's releases stand by original date, each with its type", async ()
   const [{ artistId }] = await details('Older');
   const { albums } = await read(member, `/artists/${artistId}`);
   assert.deepEqual(
+    await listed(member, '/albums', {
+      artistId,
+      own: true,
+      releaseType: 'live',
+    }),
+    ['Older'],
+  );
+  assert.deepEqual(
+    await listed(member, '/albums', { artistId, own: false }),
+    [],
+  );
+  assert.deepEqual(
     albums.map(({ title, releaseType }) => [title, releaseType]),
     [
       ['Thaw - Single', 'single'],

@@ -50,7 +50,7 @@ export function useSearch(query) {
     queryKey: ['library', source.name, 'search', query],
     queryFn: ({ signal }) => source.search(query, signal),
     placeholderData: keepPreviousData,
-    meta: { changesWith: ['library'] },
+    meta: { changesWith: ['library', 'playlists'] },
   });
 }
 

@@ -2,9 +2,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
-import { ArtistLink } from '../../components/library/ArtistLink.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import {
+  describeRelease,
   describeSubject,
   describeTracks,
 } from '../../components/library/facts.js';
@@ -15,6 +15,8 @@ import {
 import { Text } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
+import { firstYear } from '../../library/releases.js';
+import { AlbumArtists } from './AlbumArtists.jsx';
 
 function LikeAlbumButton({ album }) {
   const { t } = useTranslation('library');
@@ -36,17 +38,23 @@ function LikeAlbumButton({ album }) {
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');
   const { library } = useListener();
+  const release = describeRelease(t, album);
   return (
     <DetailHeader
       cover={describeSubject(t, { album }).cover}
-      label={joinFacts(t('album'), album.year, album.tracks[0]?.genres[0])}
+      label={joinFacts(
+        t(`releaseType.${album.releaseType ?? 'album'}`),
+        firstYear(album),
+        album.tracks[0]?.genres[0],
+      )}
       title={album.title}
     >
-      <ArtistLink artistId={album.artistId}>
-        <Text variant="block" tone="accent">
-          {album.artistName}
+      <AlbumArtists album={album} />
+      {release !== '' && (
+        <Text variant="caption" tone="secondary">
+          {release}
         </Text>
-      </ArtistLink>
+      )}
       <Text variant="caption" tone="secondary">
         {describeTracks(t, album.tracks)}
       </Text>

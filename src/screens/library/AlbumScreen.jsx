@@ -7,6 +7,7 @@ import { PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
 import { AlbumHeader } from './AlbumHeader.jsx';
 import { ItemPage } from './ItemPage.jsx';
@@ -16,8 +17,14 @@ const discOf = track => track && (track.discNumber ?? 1);
 function Album({ album }) {
   const { t } = useTranslation('library');
   const player = usePlayer();
-  const { tracks } = album;
-  const hasDiscs = discOf(tracks[0]) !== discOf(tracks.at(-1));
+  const { tracks, discSubtitles = [] } = album;
+  const discHeading = number =>
+    joinFacts(
+      t('disc', { number }),
+      discSubtitles.find(disc => disc.number === number)?.subtitle,
+    );
+  const hasDiscs =
+    discSubtitles.length > 0 || discOf(tracks[0]) !== discOf(tracks.at(-1));
   // So that "Play album" sounds at once.
   useEffect(() => {
     tracks.slice(0, 1).forEach(track => player.prepare(track));
@@ -29,7 +36,7 @@ function Album({ album }) {
     <>
       {hasDiscs && discOf(track) !== discOf(tracks[index - 1]) && (
         <GroupHeading style={styles.disc}>
-          {t('disc', { number: discOf(track) })}
+          {discHeading(discOf(track))}
         </GroupHeading>
       )}
       <TrackRow onAlbum track={track} index={index} onPlay={playFrom} />

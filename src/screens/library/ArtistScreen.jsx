@@ -1,35 +1,32 @@
-import partition from 'lodash/partition.js';
+import groupBy from 'lodash/groupBy.js';
 import { useTranslation } from 'react-i18next';
 import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { describeSubject } from '../../components/library/facts.js';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { useSorting } from '../../components/library/useLibrary.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
+import { firstYear, shelfOf, SHELVES } from '../../library/releases.js';
+import { Biography } from './Biography.jsx';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 
-function Shelves({ artist, onSeeAll }) {
+function Shelves({ artist: { id, albums }, onSeeAll }) {
   const { t } = useTranslation('library');
-  const [own, others] = partition(artist.albums, { artistId: artist.id });
-  return (
-    <>
-      {own.length > 0 && (
-        <AlbumShelf
-          title={t('tabs.albums')}
-          albums={own}
-          captionOf={album => album.year}
-          onSeeAll={onSeeAll}
-        />
-      )}
-      {others.length > 0 && (
-        <AlbumShelf
-          title={t('appearsOn')}
-          albums={others}
-          onSeeAll={onSeeAll}
-        />
-      )}
-    </>
-  );
+  const byShelf = groupBy(albums, album => shelfOf(album, id));
+  return SHELVES.filter(shelf => byShelf[shelf]).map(shelf => (
+    <AlbumShelf
+      key={shelf}
+      title={t(`releases.${shelf}`)}
+      albums={byShelf[shelf]}
+      captionOf={album =>
+        shelf === 'appearance'
+          ? album.artistName
+          : joinFacts(firstYear(album), album.edition)
+      }
+      onSeeAll={() => onSeeAll(shelf)}
+    />
+  ));
 }
 
 export default function ArtistScreen({ navigation, route }) {
@@ -43,10 +40,17 @@ export default function ArtistScreen({ navigation, route }) {
           heading={{ ...describeSubject(t, { artist }), label: t('artist') }}
           actions={<ActionsButton subject={{ artist }} />}
           shelves={
-            <Shelves
-              artist={artist}
-              onSeeAll={() => navigation.navigate('ArtistAlbums', { id })}
-            />
+            <>
+              {artist.biography && (
+                <Biography key={id} text={artist.biography} />
+              )}
+              <Shelves
+                artist={artist}
+                onSeeAll={shelf =>
+                  navigation.navigate('ArtistAlbums', { id, shelf })
+                }
+              />
+            </>
           }
           download={{ artist }}
           filter={{ artistId: id }}

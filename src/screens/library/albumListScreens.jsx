@@ -4,6 +4,7 @@ import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
 import { useSorting } from '../../components/library/useLibrary.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
+import { filterOfShelf } from '../../library/releases.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 
 function AlbumsPage({ label, title, ...list }) {
@@ -29,13 +30,14 @@ export function RecentlyAddedScreen() {
 export function ArtistAlbumsScreen({ route }) {
   const { t } = useTranslation('library');
   const sorting = useSorting('artistAlbums', ['year', 'title', 'added']);
+  const { shelf } = route.params;
   return (
     <ItemPage kind="artists" id={route.params.id}>
       {({ id, name }) => (
         <AlbumsPage
-          label={t('tabs.albums')}
+          label={t([`releases.${shelf}`, 'tabs.albums'])}
           title={name}
-          filter={{ artistId: id }}
+          filter={{ artistId: id, ...filterOfShelf(shelf) }}
           sorting={sorting}
         />
       )}
@@ -57,6 +59,25 @@ export function GenreAlbumsScreen({ route }) {
       label={t('tabs.albums')}
       title={genre}
       filter={{ genre }}
+      sorting={sorting}
+    />
+  );
+}
+
+export function LabelScreen({ route }) {
+  const { t } = useTranslation('library');
+  const { label } = route.params;
+  const sorting = useSorting('labelAlbums', [
+    'year',
+    'artist',
+    'title',
+    'added',
+  ]);
+  return (
+    <AlbumsPage
+      label={t('kinds.labels')}
+      title={label}
+      filter={{ label }}
       sorting={sorting}
     />
   );

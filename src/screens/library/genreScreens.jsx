@@ -62,7 +62,7 @@ export function GenreScreen({ navigation, route }) {
   });
   return (
     <TracksPage
-      heading={{ label: t('genre'), title: genre }}
+      heading={{ label: t('kinds.genres'), title: genre }}
       shelves={
         !albums.isLoadingError && (
           <AlbumShelf

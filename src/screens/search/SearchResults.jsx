@@ -1,3 +1,4 @@
+import union from 'lodash/union.js';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,30 +15,42 @@ import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { NAME_KINDS, NameRow } from './NameRow.jsx';
 
 // A browser would drop the field's focus at any scroll, our own to the top included.
 const KEYBOARD_DISMISS = Platform.select({ web: 'none', default: 'on-drag' });
 
 const PREVIEWED = { artists: 3, albums: 3, tracks: 20 };
-const SUBJECT_OF = { artists: 'artist', albums: 'album', tracks: 'track' };
+const RESULT_KINDS = [...Object.keys(PREVIEWED), ...NAME_KINDS];
+const ALWAYS_OFFERED = ['all', ...Object.keys(PREVIEWED)];
 
-const RESULT_KINDS = Object.keys(PREVIEWED);
+const kindsIn = found => RESULT_KINDS.filter(kind => found?.[kind]?.length > 0);
 
 /** What was found as the rows of one list: all of one kind, or the best of each under headings. */
 function resultRows(found, shownKind) {
   const rowsOf = kind =>
-    found[kind].map((item, index) => ({
-      type: kind,
-      [SUBJECT_OF[kind]]: item,
-      index,
-    }));
+    (found[kind] ?? []).map((item, index) => ({ type: kind, item, index }));
   if (shownKind !== 'all') {
     return rowsOf(shownKind);
   }
-  return RESULT_KINDS.filter(kind => found[kind].length > 0).flatMap(kind => [
-    { type: 'heading', kind, hasMore: found[kind].length > PREVIEWED[kind] },
-    ...rowsOf(kind).slice(0, PREVIEWED[kind]),
-  ]);
+  const section = (kind, rows, hasMore) =>
+    rows.length > 0 ? [{ type: 'heading', kind, hasMore }, ...rows] : [];
+  const preview = kind =>
+    section(
+      kind,
+      rowsOf(kind).slice(0, PREVIEWED[kind]),
+      found[kind].length > PREVIEWED[kind],
+    );
+  return [
+    ...preview('artists'),
+    // One heading for them all keeps the tracks within reach.
+    ...section(
+      'names',
+      NAME_KINDS.flatMap(kind => rowsOf(kind).slice(0, 1)),
+    ),
+    ...preview('albums'),
+    ...preview('tracks'),
+  ];
 }
 
 export function SearchResults({ text, tab, onTabChange, onChoose }) {
@@ -74,11 +87,17 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
         </View>
       );
     }
-    return row.track ? (
-      <TrackRow track={row.track} index={row.index} onPlay={playFrom} />
-    ) : (
-      <PageRow album={row.album} artist={row.artist} onOpen={onChoose} />
-    );
+    const { type, item, index } = row;
+    switch (type) {
+      case 'tracks':
+        return <TrackRow track={item} index={index} onPlay={playFrom} />;
+      case 'albums':
+        return <PageRow album={item} onOpen={onChoose} />;
+      case 'artists':
+        return <PageRow artist={item} onOpen={onChoose} />;
+      default:
+        return <NameRow kind={type} item={item} onOpen={onChoose} />;
+    }
   }
 
   return (
@@ -86,7 +105,7 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
       <View style={[styles.top, { paddingHorizontal: gutter }]}>
         <TabStrip
           label={t('search.results')}
-          tabs={['all', ...RESULT_KINDS].map(value => ({
+          tabs={union(ALWAYS_OFFERED, kindsIn(found), [kind]).map(value => ({
             value,
             title: t(`tabs.${value}`),
           }))}
