@@ -1,9 +1,9 @@
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { scanned } from '../support/music.js';
 import { startTestServer } from '../support/testServer.js';
-import { decode } from './testSignals.js';
+import { decodeBytes } from './hearTrack.js';
 import { trackIdsByPath } from './trackIds.js';
 
 /** A scanned server whose music `writeMusic(folder)` makes, with a member signed in. */
@@ -27,10 +27,7 @@ export async function startMediaServer(writeMusic, variables) {
     pathOf,
     get: (name, rest, headers) => member.get(pathOf(name, rest), headers),
     cached: () => readdir(cacheDir).catch(() => []),
-    async decodeBytes(bytes) {
-      await writeFile(path.join(scratch, 'answer'), bytes);
-      return decode(path.join(scratch, 'answer'));
-    },
+    decodeBytes,
     async close() {
       await server.close();
       await rm(scratch, { recursive: true });

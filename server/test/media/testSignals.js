@@ -65,3 +65,15 @@ export function lagAt(heard, expected, second, reach = 5000) {
   }
   return best.lag;
 }
+
+/** The pitch in Hz of a plain tone, over the fifth of a second around `second`. */
+export function pitchAt(samples, second) {
+  const from = Math.round((second - 0.1) * SAMPLE_RATE);
+  const rises = [];
+  for (let index = from; index < from + SAMPLE_RATE / 5; index++) {
+    if (samples[index] < 0 && samples[index + 1] >= 0) {
+      rises.push(index);
+    }
+  }
+  return ((rises.length - 1) * SAMPLE_RATE) / (rises.at(-1) - rises[0]);
+}
