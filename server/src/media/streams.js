@@ -1,5 +1,5 @@
 import { conversionFor, streamExtension } from '../../../protocol/media.js';
-import { readAt } from '../files/disks/openFiles.js';
+import { createReader } from '../files/createReader.js';
 import { contentTypeOf } from './contentTypes.js';
 import { openMp3Stream } from './conversion/mp3Stream.js';
 import { openWholeFile } from './conversion/wholeFile.js';
@@ -31,7 +31,8 @@ export async function withStream(converter, track, query, demand, send) {
   const { handle } = await openWholeFile(converter, track, conversion, demand);
   try {
     const { size } = await handle.stat();
-    const read = (position, length) => readAt(handle, position, length);
+    const readAt = createReader(handle);
+    const read = async (position, length) => [await readAt(position, length)];
     return await send({ ...described, ...fromFile({ read }, size) });
   } finally {
     await handle.close();

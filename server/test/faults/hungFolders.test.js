@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -94,6 +95,33 @@ test('a folder that is mounted afresh is read again, though its old calls never 
   );
   await putBack();
   const file = await waitFor(() => open().catch(() => null));
-  assert.equal(String(await file.read(0, 4)), 'RIFF');
+  assert.equal((await file.read(0, 4)).join(''), 'RIFF');
   assert.match(logged.join(), /Remounted is not answering.*answers again/);
+});
+
+test("a folder's process hands over every byte of files that are read at once, and replaced meanwhile", async t => {
+  const disks = openMusicDisks({ warn() {}, info() {} });
+  t.after(disks.close);
+  const lengths = [0, 1, 9, 65_526, 65_536, 300_000];
+
+  async function readBack(name) {
+    const content = randomBytes(400_000);
+    await writeInto(scratch, name, content);
+    const file = await openMusicFile(disks, {
+      folderPath: scratch,
+      path: name,
+    });
+    await rm(path.join(scratch, name));
+    await writeInto(scratch, name, 'something else');
+    let bytes = Buffer.alloc(0);
+    for (const length of lengths) {
+      bytes = Buffer.concat([
+        bytes,
+        ...(await file.read(bytes.length, length)),
+      ]);
+    }
+    file.close();
+    assert.ok(bytes.equals(content));
+  }
+  await Promise.all(['a.wav', 'b.wav', 'c.wav'].map(readBack));
 });

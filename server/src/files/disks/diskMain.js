@@ -1,3 +1,5 @@
+import { sendBytes } from './bytePipe.js';
+
 const modules = new Map();
 const running = new Map();
 
@@ -25,7 +27,11 @@ async function answer(call) {
     result => ({ result }),
     error => ({ failure: describe(error) }),
   );
-  process.send({ id: call.id, ...outcome }, error => error && end());
+  if (outcome.result instanceof Uint8Array) {
+    sendBytes(call.id, outcome.result);
+  } else {
+    process.send({ id: call.id, ...outcome }, error => error && end());
+  }
 }
 
 /** Also when the server is killed, so that no ffmpeg outlives it. */
@@ -37,7 +43,7 @@ function end() {
 
 process
   .on('message', call =>
-    call.isAbort ? running.get(call.id)?.abort() : answer(call),
+    call.isAbort ? running.get(call.id)?.abort() : answer(call).catch(end),
   )
   .on('disconnect', end)
   // These reach the whole process group, and it is for the server to end this one.

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import memoize from 'lodash/memoize.js';
+import { receiveBytes } from './bytePipe.js';
 
 const MAIN = new URL('./diskMain.js', import.meta.url);
 // Enough that a few stuck files leave the rest of their folder readable.
@@ -18,7 +19,7 @@ export function startDiskProcess(lostError) {
     execArgv: ['--max-semi-space-size=1', '--v8-pool-size=1'],
     env: { ...process.env, UV_THREADPOOL_SIZE: FILE_THREADS },
     serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc', 'pipe'],
   });
   const waiting = new Map();
   let lastId = 0;
@@ -29,6 +30,7 @@ export function startDiskProcess(lostError) {
     .on('message', outcome => waiting.get(outcome.id)?.(outcome))
     .on('exit', failAll)
     .on('error', failAll);
+  receiveBytes(child, (id, result) => waiting.get(id)?.({ result }));
 
   async function call({ moduleUrl, name, errorTypes }, input, signal) {
     signal?.throwIfAborted();

@@ -1,6 +1,7 @@
 /**
  * Names `task(input, signal)`, exported by the module at `moduleUrl`, for `disks.run`. Its input and
  * result are copied between processes, and errors keep their class only if it is in `errorTypes`.
+ * A result that is a Buffer arrives as a list of Buffers.
  *
  * How long it `waits` for a silent disk:
  * - `briefly`: a few seconds, and not at all once the disk is late.

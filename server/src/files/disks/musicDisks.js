@@ -124,7 +124,7 @@ function openDisk(folderPath, log, { lateMs, giveUpMs, lostWaitMs, idleMs }) {
 }
 
 /**
- * The server's only way into its music folders: each is read by a process of its own. A hung
+ * The server's way into its music folders: each is read by a process of its own. A hung
  * share holds for good any thread that touches it, and any start of a program by a process that
  * has one of its files open.
  */

@@ -1,32 +1,41 @@
 import { open } from 'node:fs/promises';
+import { createReader } from '../createReader.js';
 import { musicFilePath } from '../musicFiles.js';
+import { isOnLocalDisk, openDirectly } from './directReads.js';
 import { diskTask } from './diskTask.js';
 
 // By an id that the server chooses, so that it can close a file whose opening it gave up on.
 const openings = new Map();
+const isLocalDevice = new Map();
 let lastId = 0;
 
-export async function openFile({ id, folderPath, path }) {
-  const found = musicFilePath(folderPath, path);
-  const opening = found.then(file => open(file));
-  openings.set(id, opening);
-  const { size, mtime, mtimeMs, ctimeMs, ino } = await (await opening).stat();
-  return { file: await found, stats: { size, mtime, mtimeMs, ctimeMs, ino } };
+async function openHandle(folderPath, path) {
+  const file = await musicFilePath(folderPath, path);
+  const handle = await open(file);
+  return { file, handle, read: createReader(handle) };
 }
 
-export const readAt = async (handle, position, length) => {
-  const room = Buffer.allocUnsafeSlow(length);
-  const { bytesRead } = await handle.read(room, 0, length, position);
-  return room.subarray(0, bytesRead);
-};
+export async function openFile({ id, folderPath, path }) {
+  openings.set(id, openHandle(folderPath, path));
+  const { file, handle } = await openings.get(id);
+  const { size, mtime, mtimeMs, ctimeMs, ino, dev } = await handle.stat();
+  if (!isLocalDevice.has(dev)) {
+    isLocalDevice.set(dev, await isOnLocalDisk(file));
+  }
+  return {
+    file,
+    isLocal: isLocalDevice.get(dev),
+    stats: { size, mtime, mtimeMs, ctimeMs, ino },
+  };
+}
 
 export const readFile = async ({ id, position, length }) =>
-  readAt(await openings.get(id), position, length);
+  (await openings.get(id)).read(position, length);
 
 export async function closeFile(id) {
   const opening = openings.get(id);
   openings.delete(id);
-  await (await opening)?.close();
+  await (await opening)?.handle.close();
 }
 
 const OPEN = diskTask(import.meta.url, openFile, { waits: 'forWaking' });
@@ -38,15 +47,31 @@ const CLOSE = diskTask(import.meta.url, closeFile, { waits: 'long' });
 export async function openMusicFile(disks, { folderPath, path }) {
   const { run, release } = disks.lease(folderPath);
   const id = ++lastId;
-  let readCount = 0;
-  const read = (position, length) =>
-    run(readCount++ ? READ_ON : READ, { id, position, length });
-  const close = () => run(CLOSE, id).then(release, release);
-  try {
-    const opened = await run(OPEN, { id, folderPath, path });
-    return { ...opened, folderPath, read, close };
-  } catch (error) {
-    close();
+  const closeThere = () => run(CLOSE, id).then(release, release);
+  const { isLocal, ...opened } = await run(OPEN, {
+    id,
+    folderPath,
+    path,
+  }).catch(error => {
+    closeThere();
     throw error;
-  }
+  });
+  const direct = isLocal ? openDirectly(opened) : null;
+  let readCount = 0;
+
+  return {
+    ...opened,
+    folderPath,
+    async read(position, length) {
+      if (readCount++ === 0) {
+        return run(READ, { id, position, length });
+      }
+      const bytes = await direct?.read(position, length);
+      return bytes ? [bytes] : run(READ_ON, { id, position, length });
+    },
+    close() {
+      direct?.close();
+      closeThere();
+    },
+  };
 }
