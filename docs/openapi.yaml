@@ -47,7 +47,12 @@ components:
         - soundAtStart
         - soundAtEnd
         - hasLyrics
+        - spoken
         - liked
+        - rating
+        - resumeMs
+        - playCount
+        - lastPlayedAt
       properties:
         id:
           type: string
@@ -131,8 +136,29 @@ components:
           nullable: true
         hasLyrics:
           type: boolean
+        spoken:
+          type: boolean
         liked:
           type: boolean
+        rating:
+          type: integer
+          minimum: 20
+          maximum: 100
+          multipleOf: 20
+          description: 20 for each star
+          nullable: true
+        resumeMs:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          description: Where it was left
+          nullable: true
+        playCount:
+          type: integer
+        lastPlayedAt:
+          type: string
+          format: date-time
+          nullable: true
       additionalProperties: false
     Album:
       type: object
@@ -146,6 +172,8 @@ components:
         - releaseType
         - edition
         - artworkUrl
+        - liked
+        - rating
       properties:
         id:
           type: string
@@ -178,6 +206,15 @@ components:
         artworkUrl:
           type: string
           nullable: true
+        liked:
+          type: boolean
+        rating:
+          type: integer
+          minimum: 20
+          maximum: 100
+          multipleOf: 20
+          description: 20 for each star
+          nullable: true
       additionalProperties: false
     Artist:
       type: object
@@ -186,6 +223,7 @@ components:
         - name
         - trackCount
         - artworkUrl
+        - liked
       properties:
         id:
           type: string
@@ -196,6 +234,8 @@ components:
         artworkUrl:
           type: string
           nullable: true
+        liked:
+          type: boolean
       additionalProperties: false
     Playlist:
       type: object
@@ -865,7 +905,7 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/account/export:
     get:
-      summary: Export your likes, history and playlists
+      summary: Export your likes, ratings, resume places, history and playlists
       tags:
         - account
       description: Not for guests or shared screens.
@@ -879,6 +919,11 @@ paths:
                 required:
                   - username
                   - likes
+                  - albumLikes
+                  - artistLikes
+                  - ratings
+                  - albumRatings
+                  - resumePlaces
                   - history
                   - playlists
                 properties:
@@ -899,6 +944,144 @@ paths:
                         at:
                           type: string
                           format: date-time
+                          nullable: true
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                      additionalProperties: false
+                  albumLikes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - albumId
+                        - album
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        albumId:
+                          type: string
+                        album:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  artistLikes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - artistId
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        artistId:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  ratings:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - rating
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        rating:
+                          type: integer
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                      additionalProperties: false
+                  albumRatings:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - rating
+                        - albumId
+                        - album
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        rating:
+                          type: integer
+                        albumId:
+                          type: string
+                        album:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  resumePlaces:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - resumeMs
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        resumeMs:
+                          type: integer
                         trackId:
                           type: string
                         title:
@@ -1709,6 +1892,15 @@ paths:
           name: liked
           required: false
         - schema:
+            type: integer
+            minimum: 20
+            maximum: 100
+            multipleOf: 20
+          in: query
+          name: minRating
+          required: false
+          description: 20 for each star
+        - schema:
             type: boolean
           in: query
           name: played
@@ -1746,6 +1938,7 @@ paths:
               - year
               - added
               - liked
+              - rating
               - played
               - plays
               - shuffle
@@ -1816,6 +2009,15 @@ paths:
           in: query
           name: liked
           required: false
+        - schema:
+            type: integer
+            minimum: 20
+            maximum: 100
+            multipleOf: 20
+          in: query
+          name: minRating
+          required: false
+          description: 20 for each star
         - schema:
             type: boolean
           in: query
@@ -1905,6 +2107,20 @@ paths:
           name: artistId
           required: false
         - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
+        - schema:
+            type: integer
+            minimum: 20
+            maximum: 100
+            multipleOf: 20
+          in: query
+          name: minRating
+          required: false
+          description: 20 for each star
+        - schema:
             type: string
             maxLength: 1000
           in: query
@@ -1945,6 +2161,8 @@ paths:
               - artist
               - year
               - added
+              - liked
+              - rating
             default: title
           in: query
           name: sort
@@ -1995,6 +2213,20 @@ paths:
           in: query
           name: artistId
           required: false
+        - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
+        - schema:
+            type: integer
+            minimum: 20
+            maximum: 100
+            multipleOf: 20
+          in: query
+          name: minRating
+          required: false
+          description: 20 for each star
         - schema:
             type: string
             maxLength: 1000
@@ -2084,6 +2316,11 @@ paths:
           name: cursor
           required: false
         - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -2096,6 +2333,7 @@ paths:
             enum:
               - name
               - size
+              - liked
             default: name
           in: query
           name: sort
@@ -2134,6 +2372,11 @@ paths:
       tags:
         - artists
       parameters:
+        - schema:
+            type: boolean
+          in: query
+          name: liked
+          required: false
         - schema:
             type: string
             enum:
@@ -2348,7 +2591,12 @@ paths:
                   - soundAtStart
                   - soundAtEnd
                   - hasLyrics
+                  - spoken
                   - liked
+                  - rating
+                  - resumeMs
+                  - playCount
+                  - lastPlayedAt
                   - sortName
                   - musicBrainzId
                   - artists
@@ -2357,6 +2605,7 @@ paths:
                   - labels
                   - catalogNumbers
                   - path
+                  - addedAt
                   - discSubtitle
                   - composers
                   - conductors
@@ -2452,8 +2701,29 @@ paths:
                     nullable: true
                   hasLyrics:
                     type: boolean
+                  spoken:
+                    type: boolean
                   liked:
                     type: boolean
+                  rating:
+                    type: integer
+                    minimum: 20
+                    maximum: 100
+                    multipleOf: 20
+                    description: 20 for each star
+                    nullable: true
+                  resumeMs:
+                    type: integer
+                    minimum: 0
+                    maximum: 2147483647
+                    description: Where it was left
+                    nullable: true
+                  playCount:
+                    type: integer
+                  lastPlayedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
                   sortName:
                     type: string
                     nullable: true
@@ -2492,6 +2762,9 @@ paths:
                   path:
                     type: string
                     description: Within its music folder
+                  addedAt:
+                    type: string
+                    format: date-time
                   discSubtitle:
                     type: string
                     nullable: true
@@ -2579,6 +2852,8 @@ paths:
                   - releaseType
                   - edition
                   - artworkUrl
+                  - liked
+                  - rating
                   - sortName
                   - musicBrainzId
                   - artists
@@ -2619,6 +2894,15 @@ paths:
                     nullable: true
                   artworkUrl:
                     type: string
+                    nullable: true
+                  liked:
+                    type: boolean
+                  rating:
+                    type: integer
+                    minimum: 20
+                    maximum: 100
+                    multipleOf: 20
+                    description: 20 for each star
                     nullable: true
                   sortName:
                     type: string
@@ -2703,6 +2987,7 @@ paths:
                   - name
                   - trackCount
                   - artworkUrl
+                  - liked
                   - sortName
                   - musicBrainzId
                   - biography
@@ -2717,6 +3002,8 @@ paths:
                   artworkUrl:
                     type: string
                     nullable: true
+                  liked:
+                    type: boolean
                   sortName:
                     type: string
                     nullable: true
@@ -2740,6 +3027,8 @@ paths:
                         - releaseType
                         - edition
                         - artworkUrl
+                        - liked
+                        - rating
                         - own
                       properties:
                         id:
@@ -2772,6 +3061,15 @@ paths:
                           nullable: true
                         artworkUrl:
                           type: string
+                          nullable: true
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          minimum: 20
+                          maximum: 100
+                          multipleOf: 20
+                          description: 20 for each star
                           nullable: true
                         own:
                           type: boolean
@@ -3165,7 +3463,7 @@ paths:
     head: *a2
   /api/events:
     post:
-      summary: Record finishes, skips, likes and unlikes
+      summary: Record finishes, skips, likes, unlikes and other marks
       tags:
         - events
       requestBody:
@@ -3286,11 +3584,183 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
-  /api/likes/recent:
-    get:
-      summary: The last 1000 tracks that you liked or unliked, on any device
+  /api/tracks/{id}/rating:
+    put:
+      summary: Rate this track, or take its rating back with null
       tags:
-        - likes
+        - tracks
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - rating
+              properties:
+                rating:
+                  type: integer
+                  minimum: 20
+                  maximum: 100
+                  multipleOf: 20
+                  description: 20 for each star
+                  nullable: true
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums/{id}/rating:
+    put:
+      summary: Rate this album, or take its rating back with null
+      tags:
+        - albums
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - rating
+              properties:
+                rating:
+                  type: integer
+                  minimum: 20
+                  maximum: 100
+                  multipleOf: 20
+                  description: 20 for each star
+                  nullable: true
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums/{id}/like:
+    put:
+      summary: Like this album
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Unlike this album
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists/{id}/like:
+    put:
+      summary: Like this artist
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Unlike this artist
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/marks/recent:
+    get:
+      summary: Your last 1000 likes, ratings or resume places of each kind, on any
+        device, with those taken back
+      tags:
+        - marks
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - liked
+              - rating
+              - resumeMs
+            default: liked
+          in: query
+          name: field
+          required: false
       responses:
         "200":
           description: Default Response
@@ -3300,6 +3770,8 @@ paths:
                 type: object
                 required:
                   - tracks
+                  - albums
+                  - artists
                 properties:
                   tracks:
                     type: array
@@ -3307,15 +3779,74 @@ paths:
                       type: object
                       required:
                         - id
-                        - albumId
-                        - liked
                       properties:
                         id:
                           type: string
-                        albumId:
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          minimum: 20
+                          maximum: 100
+                          multipleOf: 20
+                          description: 20 for each star
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
+                      additionalProperties: false
+                  albums:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                      properties:
+                        id:
                           type: string
                         liked:
                           type: boolean
+                        rating:
+                          type: integer
+                          minimum: 20
+                          maximum: 100
+                          multipleOf: 20
+                          description: 20 for each star
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
+                      additionalProperties: false
+                  artists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                      properties:
+                        id:
+                          type: string
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          minimum: 20
+                          maximum: 100
+                          multipleOf: 20
+                          description: 20 for each star
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
                       additionalProperties: false
                 additionalProperties: false
         4XX:
@@ -4371,7 +4902,12 @@ paths:
                         - soundAtStart
                         - soundAtEnd
                         - hasLyrics
+                        - spoken
                         - liked
+                        - rating
+                        - resumeMs
+                        - playCount
+                        - lastPlayedAt
                       properties:
                         entryId:
                           type: string
@@ -4457,8 +4993,29 @@ paths:
                           nullable: true
                         hasLyrics:
                           type: boolean
+                        spoken:
+                          type: boolean
                         liked:
                           type: boolean
+                        rating:
+                          type: integer
+                          minimum: 20
+                          maximum: 100
+                          multipleOf: 20
+                          description: 20 for each star
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
+                        playCount:
+                          type: integer
+                        lastPlayedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
                       additionalProperties: false
                   nextCursor:
                     type: string

@@ -4,6 +4,8 @@ export const CHANGE_TOPICS = [
   'scan',
   'playlists',
   'likes',
+  'ratings',
+  'places',
   'plays',
   'keepOuts',
   'account',

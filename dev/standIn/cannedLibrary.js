@@ -25,6 +25,8 @@ export const ALBUMS = CHOSEN.map(({ title, artist, year }, index) => ({
   releaseType: 'album',
   edition: null,
   artworkUrl: `/api/artwork/${index + 1}?v=1`,
+  liked: false,
+  rating: null,
 }));
 
 export const ARTISTS = ALBUMS.map(
@@ -33,6 +35,7 @@ export const ARTISTS = ALBUMS.map(
     name: artistName,
     trackCount: CHOSEN[index].pieces.length,
     artworkUrl,
+    liked: false,
   }),
 );
 
@@ -58,7 +61,10 @@ export const TRACKS = ALBUMS.flatMap(
       sampleRate: 32_000,
       sizeBytes: 4_000_000,
       hasLyrics: false,
-      liked: false,
+      spoken: false,
+      resumeMs: null,
+      playCount: 0,
+      lastPlayedAt: null,
     })),
 );
 
@@ -77,6 +83,7 @@ export const TRACK_DETAILS = TRACKS.map(track => ({
   ...track,
   ...releaseDetails(track),
   path: `${track.artistName}/${track.albumTitle}/${track.title}.flac`,
+  addedAt: `${track.year}-01-01T12:00:00.000Z`,
   discSubtitle: null,
   composers: [],
   conductors: [],

@@ -153,7 +153,7 @@ export const SIGNED_IN_ROUTES = {
   'GET /invites': () => page([INVITE]),
   'POST /invites': () => INVITE,
   'GET /account/sessions': () => page([OTHER_DEVICE]),
-  'GET /likes/recent': () => ({ tracks: [] }),
+  'GET /marks/recent': () => ({ tracks: [], albums: [], artists: [] }),
   'POST /events': recordEvents,
   'GET /events': ({ events }) => page([...events.values()].reverse()),
 };

@@ -17,7 +17,7 @@ import { sweepStoredAnswers } from './http/idempotency.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
-import { registerEventRoutes } from './listening/eventRoutes.js';
+import { registerListening } from './listening/index.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
 import { registerPlaylists } from './playlists/index.js';
@@ -75,7 +75,7 @@ async function registerAreas(
     disks,
     ffmpegPath,
   });
-  registerEventRoutes(api, { db });
+  registerListening(api, { db });
   registerWave(api, { db, bus, log });
   registerPlaylists(api, { db });
   const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });

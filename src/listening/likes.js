@@ -9,7 +9,9 @@ export function createLikes({ platform, api, tables, outbox, changes }) {
     outbox,
   });
   // The field reads every answer, so this one reaches each heart, in the queue and on any screen.
-  changes.on(['likes'], () => api.get('/likes/recent'));
+  changes.on(['likes'], () =>
+    api.get('/marks/recent', { query: { field: 'liked' } }),
+  );
 
   /** `moment` is the `{ positionMs, waveSessionId }` of a track that is playing. */
   const toggleAll = (tracks, moment) =>

@@ -4,11 +4,13 @@ import { deletions } from '../storage/table.js';
 // By then no saved queue or page still holds the track as it was before the change.
 const KEEP_DELIVERED_MS = 30 * 24 * 60 * 60 * 1000;
 
-const tracksIn = answer =>
-  [answer, answer?.items, answer?.tracks]
+const tracksIn = answer => [
+  ...[answer, answer?.items]
     .flat()
     .map(item => item?.track ?? item)
-    .filter(item => item?.albumId !== undefined);
+    .filter(item => item?.albumId !== undefined),
+  ...(Array.isArray(answer?.tracks) ? answer.tracks : []),
+];
 
 /**
  * A `field` of a Track that the listener sets, such as `liked`. A change shows at once, is saved

@@ -1,5 +1,7 @@
-import sql from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { pagesOf } from '../database/pageQueries.js';
+import { markTable } from '../library/markTableQueries.js';
+import { SUBJECTS } from '../library/subjectQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 
 // Named in words, which outlast this server's ids. A track whose file is gone is still their history.
@@ -8,13 +10,35 @@ const ownTrack = (caller, trackId) => sql`
   join tracks t on t.id = ${trackId} and ${trackWasVisible(caller)}
   left join albums al on al.id = t.album_id`;
 
-export const exportLikes = (db, caller) =>
-  pagesOf(db, {
-    select: sql`lk.at, ${trackInWords}`,
-    from: sql`likes lk ${ownTrack(caller, sql`lk.track_id`)}`,
-    where: sql`lk.user_id = ${caller.userId} and lk.liked`,
-    keys: [sql`lk.at`, sql`lk.track_id`],
+const IN_WORDS = {
+  track: {
+    words: trackInWords,
+    join: sql`left join albums al on al.id = t.album_id`,
+  },
+  album: {
+    words: sql`al.id as "albumId", al.title as album, al.artist_name as artist, al.mbid as "musicBrainzId"`,
+  },
+  artist: {
+    words: sql`ar.id as "artistId", ar.name as artist, ar.mbid as "musicBrainzId"`,
+  },
+};
+
+/** The marks of one subject and field that stand. One imported without a date has none. */
+export const exportMarks = (subject, field) => (db, caller) => {
+  const { table, key, column } = markTable({ subject, field });
+  const { from, id, wasVisible } = SUBJECTS[subject];
+  const { words, join = empty } = IN_WORDS[subject];
+  const [value, stands] =
+    field === 'liked'
+      ? [empty, sql`m.liked`]
+      : [sql`m.${column} as "${raw(field)}",`, sql`m.${column} is not null`];
+  return pagesOf(db, {
+    select: sql`nullif(m.at, 'epoch') as at, ${value} ${words}`,
+    from: sql`${table} m join ${from} on ${id} = m.${key} and ${wasVisible(caller)} ${join}`,
+    where: sql`m.user_id = ${caller.userId} and ${stands}`,
+    keys: [sql`m.at`, sql`m.${key}`],
   });
+};
 
 export const exportHistory = (db, caller) =>
   pagesOf(db, {

@@ -11,7 +11,7 @@ import {
 } from '../http/schemas.js';
 import {
   exportHistory,
-  exportLikes,
+  exportMarks,
   exportPlaylists,
 } from './exportQueries.js';
 
@@ -23,9 +23,30 @@ const track = {
   path: string,
 };
 
+const artist = { artist: string, musicBrainzId: nullable(string) };
+const IN_WORDS = {
+  track,
+  album: { albumId: string, album: string, ...artist },
+  artist: { artistId: string, ...artist },
+};
+
+const marks = (subject, field) => ({
+  read: exportMarks(subject, field),
+  fields: {
+    at: nullable(time),
+    ...(field !== 'liked' && { [field]: integer }),
+    ...IN_WORDS[subject],
+  },
+});
+
 // Each section is a list. All that its query selects is sent, and `fields` describes it.
 const SECTIONS = {
-  likes: { read: exportLikes, fields: { at: time, ...track } },
+  likes: marks('track', 'liked'),
+  albumLikes: marks('album', 'liked'),
+  artistLikes: marks('artist', 'liked'),
+  ratings: marks('track', 'rating'),
+  albumRatings: marks('album', 'rating'),
+  resumePlaces: marks('track', 'resumeMs'),
   history: {
     read: exportHistory,
     fields: { at: time, kind: string, positionMs: integer, ...track },
@@ -40,7 +61,8 @@ export function registerExportRoutes(api, { db }) {
   api.get('/account/export', {
     config: { access: 'account' },
     schema: {
-      summary: 'Export your likes, history and playlists',
+      summary:
+        'Export your likes, ratings, resume places, history and playlists',
       response: {
         200: object({
           username: string,

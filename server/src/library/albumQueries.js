@@ -1,6 +1,14 @@
 import sql from 'sql-template-tag';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
+import {
+  bestRated,
+  joinLike,
+  joinRating,
+  markFilters,
+  recentlyLiked,
+  withMarks,
+} from './markTableQueries.js';
 import { artistLinks, artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
@@ -19,24 +27,25 @@ export const ALBUM_ORDERS = {
   artist: [textKey(sql`al.sort_artist`), numberKey(firstYear), byId],
   year: [numberKey(sql`-${firstYear}`), byTitle, byId],
   added: [numberKey(sql`newest_first(al.added_at)`), byId],
+  liked: [recentlyLiked, byId],
+  rating: [bestRated, byTitle, byId],
 };
 
 const isOwnOf = artistId => sql`(${artistId} = any(al.artist_ids))`;
 
-export function albumList(
-  caller,
-  { sort, genre, artistId, own, label, releaseType },
-) {
+export function albumList(caller, choice) {
+  const { sort, genre, artistId, own, label, releaseType } = choice;
   const filters = [
     genre && hasTrack(caller, trackHasGenre(genre)),
     artistId && hasTrack(caller, trackCredits(artistId)),
     artistId && own !== undefined && sql`${isOwnOf(artistId)} = ${own}`,
     label && sql`${label} = any(al.labels)`,
     releaseType && sql`al.release_type = ${releaseType}`,
+    ...markFilters(choice),
   ];
   return {
     id: sql`al.id`,
-    from: sql`albums al`,
+    ...withMarks(sql`albums al`, caller, 'album', choice),
     conditions: [albumIsVisible(caller), ...filters],
     keys: ALBUM_ORDERS[sort],
     whole: !filters.some(Boolean),
@@ -46,7 +55,10 @@ export function albumList(
 const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
   al.original_year as "originalYear", al.release_type as "releaseType", al.edition,
-  ${artworkColumns}`;
+  ${artworkColumns}, coalesce(lk.liked, false) as liked, rt.rating`;
+
+const albumJoins = caller => sql`
+  left join artworks art on art.id = al.artwork_id ${joinLike(caller, 'album')} ${joinRating(caller, 'album')}`;
 
 /** What a single Album has beyond a list's row. */
 export const albumDetailColumns = sql`
@@ -62,7 +74,7 @@ export const findAlbumDetails = (db, caller, id) =>
   db.row(
     sql`
       select ${albumColumns}, ${albumDetailColumns}
-      from albums al left join artworks art on art.id = al.artwork_id
+      from albums al ${albumJoins(caller)}
       where al.id = ${id} and ${albumIsVisible(caller)}`,
     'album-details',
   );
@@ -73,8 +85,7 @@ export const findAlbums = (db, caller, ids) =>
     sql`
       select ${albumColumns}
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
-      join albums al using (id)
-      left join artworks art on art.id = al.artwork_id
+      join albums al using (id) ${albumJoins(caller)}
       where ${albumIsVisible(caller)}
       order by wanted.place`,
     'albums-by-id',
@@ -88,7 +99,7 @@ const firstDate = sql`case when starts_with(al.release_date, al.original_date)
 export const findAlbumsOfArtist = (db, caller, artistId) =>
   db.rows(sql`
     select ${albumColumns}, ${isOwnOf(artistId)} as own
-    from albums al left join artworks art on art.id = al.artwork_id
+    from albums al ${albumJoins(caller)}
     where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
     order by own desc, ${firstYear} desc, ${firstDate} desc nulls last,
       al.release_date desc nulls last, al.sort_title, al.id`);

@@ -1,6 +1,12 @@
 import sql from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
+import {
+  joinLike,
+  markFilters,
+  recentlyLiked,
+  withMarks,
+} from './markTableQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
 import { artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
@@ -16,16 +22,24 @@ const byName = [textKey(sql`ar.sort_name`), numberKey(sql`ar.id`)];
 export const ARTIST_ORDERS = {
   name: byName,
   size: [numberKey(sql`-size.tracks`), ...byName],
+  liked: [recentlyLiked, ...byName],
 };
 
 const withSize = caller =>
   sql`cross join lateral (select sum(tracks)::integer as tracks ${ownTotals(caller)}) size`;
 
-export const artistList = (caller, { sort }) => ({
+export const artistList = (caller, choice) => ({
   id: sql`ar.id`,
-  from: sort === 'size' ? sql`artists ar ${withSize(caller)}` : sql`artists ar`,
-  conditions: [artistIsVisible(caller)],
-  keys: ARTIST_ORDERS[sort],
+  ...withMarks(
+    choice.sort === 'size'
+      ? sql`artists ar ${withSize(caller)}`
+      : sql`artists ar`,
+    caller,
+    'artist',
+    choice,
+  ),
+  conditions: [artistIsVisible(caller), ...markFilters(choice)],
+  keys: ARTIST_ORDERS[choice.sort],
 });
 
 const fromOwnFolder = (caller, column) => sql`(
@@ -45,9 +59,9 @@ const portraitId = caller => sql`coalesce(
 export const findArtists = (db, caller, ids) =>
   db.rows(
     sql`
-      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}
+      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, coalesce(lk.liked, false) as liked
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
-      join artists ar using (id) ${withSize(caller)}
+      join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}
       left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true
       where size.tracks > 0
       order by wanted.place`,

@@ -1,6 +1,8 @@
 import { EMPTY_REASONS, RELEASE_TYPES } from '../../../protocol/library.js';
+import { RATING_PER_STAR, STARS } from '../../../protocol/marks.js';
 import {
   array,
+  between,
   boolean,
   integer,
   nullable,
@@ -8,7 +10,23 @@ import {
   object,
   oneOf,
   string,
+  time,
 } from '../http/schemas.js';
+
+export const rating = between({
+  min: RATING_PER_STAR,
+  max: RATING_PER_STAR * STARS,
+  multipleOf: RATING_PER_STAR,
+  description: `${RATING_PER_STAR} for each star`,
+});
+
+export const markValues = {
+  liked: boolean,
+  rating: nullable(rating),
+  resumeMs: nullable(
+    between({ min: 0, max: 2 ** 31 - 1, description: 'Where it was left' }),
+  ),
+};
 
 export const trackSchema = object({
   id: string,
@@ -43,7 +61,10 @@ export const trackSchema = object({
   soundAtStart: nullable(boolean),
   soundAtEnd: nullable(boolean),
   hasLyrics: boolean,
-  liked: boolean,
+  spoken: boolean,
+  ...markValues,
+  playCount: integer,
+  lastPlayedAt: nullable(time),
 });
 
 const date = nullable({
@@ -67,6 +88,7 @@ export const trackDetailsSchema = object({
   ...trackSchema.properties,
   ...releaseDetails,
   path: { ...string, description: 'Within its music folder' },
+  addedAt: time,
   discSubtitle: nullable(string),
   composers: array(string),
   conductors: array(string),
@@ -95,6 +117,8 @@ const albumFields = {
   releaseType: oneOf(RELEASE_TYPES),
   edition: nullable(string),
   artworkUrl: nullable(string),
+  liked: boolean,
+  rating: markValues.rating,
 };
 export const albumSchema = object(albumFields);
 export const albumWithTracksSchema = object({
@@ -109,6 +133,7 @@ const artistFields = {
   name: string,
   trackCount: integer,
   artworkUrl: nullable(string),
+  liked: boolean,
 };
 export const artistSchema = object(artistFields);
 export const artistWithAlbumsSchema = object({

@@ -22,12 +22,15 @@ import {
   artistSchema,
   genreSchema,
   indexSchema,
+  rating,
   trackSchema,
 } from './librarySchemas.js';
 import { TRACK_ORDERS } from './trackListQueries.js';
 
 const tag = text(1000);
 const byTags = { genre: tag, artistId: libraryId };
+
+const byMarks = { liked: boolean, minRating: rating };
 
 const after = {
   type: 'string',
@@ -46,7 +49,7 @@ export const BROWSED_KINDS = [
       ...byTags,
       composer: tag,
       work: tag,
-      liked: boolean,
+      ...byMarks,
       played: boolean,
       seed: between({ ...SHUFFLE_SEED, default: 0 }),
     },
@@ -58,6 +61,7 @@ export const BROWSED_KINDS = [
     sorts: Object.keys(ALBUM_ORDERS),
     options: {
       ...byTags,
+      ...byMarks,
       label: tag,
       releaseType: oneOf(RELEASE_TYPES),
       own: {
@@ -71,6 +75,7 @@ export const BROWSED_KINDS = [
     name: 'artists',
     schema: artistSchema,
     sorts: Object.keys(ARTIST_ORDERS),
+    options: { liked: boolean },
   },
   {
     name: 'genres',

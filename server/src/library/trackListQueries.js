@@ -1,7 +1,14 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { ALBUM_ORDERS } from './albumQueries.js';
 import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
+import {
+  bestRated,
+  markFilters,
+  recentlyLiked,
+  orLast,
+  withMarks,
+} from './markTableQueries.js';
 import { shuffleOrder } from './shuffleQueries.js';
 import { trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
@@ -12,11 +19,6 @@ const albumByAlbum = albumKeys => () => ({
   from: sql`tracks t join albums al on al.id = t.album_id and al.available`,
   keys: [...albumKeys, numberKey(sql`t.position`), byId],
   indexedKeys: albumKeys.length,
-});
-
-const personal = (value, needs) => ({
-  keys: [numberKey(sql`coalesce(${value}, 0)`), byId],
-  ...needs,
 });
 
 export const TRACK_ORDERS = {
@@ -32,26 +34,19 @@ export const TRACK_ORDERS = {
       byId,
     ],
   }),
-  liked: () => personal(sql`newest_first(lk.at)`, { likes: true }),
-  played: () => personal(sql`newest_first(pt.last_played_at)`, { plays: true }),
-  plays: () => personal(sql`-pt.plays`, { plays: true }),
+  liked: () => ({ keys: [recentlyLiked, byId] }),
+  rating: () => ({ keys: [bestRated, byId] }),
+  played: () => ({
+    keys: [orLast(sql`newest_first(pt.last_played_at)`), byId],
+  }),
+  plays: () => ({ keys: [orLast(sql`-pt.plays`), byId] }),
   shuffle: shuffleOrder,
 };
 
-const joinLikes = caller =>
-  sql`left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId} and lk.liked`;
-
-const joinPlays = caller =>
-  sql`left join play_totals pt on pt.track_id = t.id and pt.user_id = ${caller.userId}`;
-
-export function trackList(
-  caller,
-  { sort, seed, liked, played, genre, artistId, composer, work, ids },
-  totals,
-) {
+export function trackList(caller, choice, totals) {
+  const { sort, seed, genre, artistId, composer, work, ids } = choice;
   const filters = [
-    liked && sql`lk.liked`,
-    played && sql`pt.plays > 0`,
+    ...markFilters(choice),
     genre && trackHasGenre(genre),
     artistId && trackCredits(artistId),
     // The first condition lets the planner use the index, which leaves other tracks out.
@@ -65,16 +60,12 @@ export function trackList(
     seed,
     wholeLibraryTracks: whole ? totals.tracks : 0,
   });
-  const needsLikes = liked || order.likes;
-  const needsPlays = played || order.plays;
   return {
     id: sql`t.id`,
-    from: sql`${order.from ?? sql`tracks t`}
-      ${needsLikes ? joinLikes(caller) : empty} ${needsPlays ? joinPlays(caller) : empty}`,
+    ...withMarks(order.from ?? sql`tracks t`, caller, 'track', choice),
     conditions: [trackIsVisible(caller), ...filters],
     keys: order.keys,
     indexedKeys: order.indexedKeys,
-    personal: needsLikes || needsPlays,
     whole,
   };
 }

@@ -1,4 +1,10 @@
 import sql from 'sql-template-tag';
+import {
+  joinLike,
+  joinPlays,
+  joinRating,
+  joinResumePlace,
+} from './markTableQueries.js';
 import { trackIsPlayable, trackIsVisible } from './visibilityQueries.js';
 
 export const trackCredits = artistId =>
@@ -22,7 +28,9 @@ export const trackColumns = sql`
   an.intro_end_ms as "introEndMs", an.outro_start_ms as "outroStartMs",
   an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
   an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",
-  t.has_lyrics as "hasLyrics", coalesce(lk.liked, false) as liked`;
+  t.has_lyrics as "hasLyrics", t.spoken,
+  coalesce(lk.liked, false) as liked, rt.rating, rp.resume_ms as "resumeMs",
+  coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
 
 /** The `[{ id, name }]` of an array of artist ids. */
 export const artistLinks = ids => sql`(
@@ -37,14 +45,15 @@ export const trackDetailColumns = sql`
   (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')
     from unnest(t.performers, t.performer_roles) as performer (name, role)) as performers,
   t.work, t.movement, t.movement_number as "movementNumber", t.tag_moods as moods, t.comment,
-  t.recording_mbid as "musicBrainzId",
+  t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
   t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels`;
 
 export const trackJoins = caller => sql`
   join albums al on al.id = t.album_id
   left join artworks art on art.id = al.artwork_id
   left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
-  left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId}`;
+  ${joinLike(caller, 'track')} ${joinRating(caller, 'track')}
+  ${joinResumePlace(caller, 'track')} ${joinPlays(caller)}`;
 
 /** Tracks in the order of `ids`, repeats kept, without those the caller may not see. */
 export function findTracks(db, caller, ids) {

@@ -1,12 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { lockUser } from '../accounts/userQueries.js';
-import {
-  trackIsVisible,
-  trackWasVisible,
-} from '../library/visibilityQueries.js';
-
-// Batches overtake each other, and the clocks of processes differ.
-const CLOCK_SLACK = '5 seconds';
+import { trackWasVisible } from '../library/visibilityQueries.js';
+import { timeOfChoice } from './markQueries.js';
 
 /**
  * Stores events in the order given, and counts those that were `known` (the
@@ -20,9 +15,7 @@ export function insertEvents(db, { userId }, events, now) {
     return tx.row(sql`
       with known as (
         select e.place, e.id, e."trackId", e."waveSessionId", e.kind, e."positionMs", e.teaches,
-          -- A choice stored as made in the future was made before the clock was set back.
-          case when l.at > ${now}::timestamptz + ${CLOCK_SLACK}::interval or e.at = ${now}
-            then greatest(e.at, l.at) else e.at end as at
+          ${timeOfChoice({ claimed: sql`e.at`, stored: sql`l.at`, now })} as at
         from json_to_recordset(${JSON.stringify(rows)}) as e (
           place integer, id text, "trackId" bigint, "waveSessionId" text,
           kind text, "positionMs" integer, at timestamptz, teaches boolean
@@ -44,8 +37,8 @@ export function insertEvents(db, { userId }, events, now) {
         select distinct on (track_id) ${userId}::uuid, track_id, kind = 'like', at
         from stored where kind in ('like', 'unlike')
         order by track_id, at desc, arrival desc
-        on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at
-        where excluded.at >= likes.at
+        on conflict (user_id, track_id) do update set liked = excluded.liked, at = excluded.at, import_id = null
+        where excluded.at >= likes.at or likes.import_id is not null
       )
       select (select count(*) from known)::integer as known,
         (select count(*) from stored)::integer as accepted`);
@@ -66,14 +59,6 @@ export function findEventsPage(db, userId, { cursor, limit }) {
     order by at desc, arrival desc
     limit ${limit}`);
 }
-
-/** The tracks that the caller liked or unliked last, newest first. */
-export const findRecentLikes = (db, caller, limit) =>
-  db.rows(sql`
-    select t.id, t.album_id as "albumId", lk.liked
-    from (select * from likes where user_id = ${caller.userId} order by at desc limit ${limit}) lk
-    join tracks t on t.id = lk.track_id and ${trackIsVisible(caller)}
-    order by lk.at desc`);
 
 export async function countEvents(db, userId) {
   const { total } = await db.row(

@@ -1,13 +1,11 @@
-import Ajv from 'ajv';
+import sumBy from 'lodash/sumBy.js';
 import { EVENT_BATCH_MAX, EVENT_KINDS } from '../../../protocol/events.js';
-import { PAGE_SIZE } from '../../../protocol/server.js';
 import {
   array,
   boolean,
   integer,
   libraryId,
   nullable,
-  number,
   object,
   oneOf,
   page,
@@ -15,8 +13,9 @@ import {
   string,
   time,
 } from '../http/schemas.js';
-import { findRecentLikes } from './eventQueries.js';
+import { readEntries } from './entries.js';
 import { listEvents, recordEvents } from './events.js';
+import { recordMarks } from './marks.js';
 
 const eventSchema = object({
   id: string,
@@ -28,38 +27,10 @@ const eventSchema = object({
   teaches: boolean,
 });
 
-const ISO_TIME = String.raw`^\d{4}-\d\d-\d\d[Tt]\d\d:\d\d(:\d\d(\.\d+)?)?([Zz]|[+-]\d\d:?\d\d)$`;
-const idFromDevice = { ...string, pattern: '^[ -~]{1,100}$' };
-
-// Not part of the route's schema, which would refuse a whole batch for one bad entry.
-const entrySchema = object(
-  {
-    id: idFromDevice,
-    trackId: libraryId,
-    kind: oneOf(EVENT_KINDS),
-    at: { ...string, pattern: ISO_TIME },
-  },
-  {
-    waveSessionId: nullable(idFromDevice),
-    positionMs: nullable({ ...number, minimum: 0, maximum: 2 ** 31 - 1 }),
-    teaches: nullable(boolean),
-  },
-);
-const ajv = new Ajv({ removeAdditional: true });
-const isEvent = entry =>
-  ajv.validate(entrySchema, entry) && Date.parse(entry.at) >= 0;
-
-const toEvent = entry => ({
-  ...entry,
-  at: new Date(entry.at),
-  positionMs: Math.round(entry.positionMs ?? 0),
-  teaches: entry.teaches ?? true,
-});
-
 export function registerEventRoutes(api, { db }) {
   api.post('/events', {
     schema: {
-      summary: 'Record finishes, skips, likes and unlikes',
+      summary: 'Record finishes, skips, likes, unlikes and other marks',
       body: object({ events: array({}, { maxItems: EVENT_BATCH_MAX }) }),
       response: {
         200: object({
@@ -70,8 +41,13 @@ export function registerEventRoutes(api, { db }) {
       },
     },
     async handler({ caller, body }) {
-      const events = body.events.filter(isEvent).map(toEvent);
-      const { known, accepted } = await recordEvents(db, caller, events);
+      const { events, marks } = readEntries(body.events);
+      const counts = [
+        await recordEvents(db, caller, events),
+        await recordMarks(db, caller, marks),
+      ];
+      const known = sumBy(counts, 'known');
+      const accepted = sumBy(counts, 'accepted');
       const rejected = body.events.length - known;
       return { accepted, duplicates: known - accepted, rejected };
     },
@@ -85,21 +61,5 @@ export function registerEventRoutes(api, { db }) {
       response: { 200: page(eventSchema) },
     },
     handler: ({ caller, query }) => listEvents(db, caller, query),
-  });
-
-  api.get('/likes/recent', {
-    schema: {
-      summary: `The last ${PAGE_SIZE.max} tracks that you liked or unliked, on any device`,
-      response: {
-        200: object({
-          tracks: array(
-            object({ id: string, albumId: string, liked: boolean }),
-          ),
-        }),
-      },
-    },
-    handler: async ({ caller }) => ({
-      tracks: await findRecentLikes(db, caller, PAGE_SIZE.max),
-    }),
   });
 }

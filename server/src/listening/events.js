@@ -1,5 +1,6 @@
 import { notifyDevices } from '../database/notifyDevices.js';
 import { countEvents, findEventsPage, insertEvents } from './eventQueries.js';
+import { inOrderUntil } from './inOrderUntil.js';
 
 const TOPICS = {
   finish: 'plays',
@@ -11,12 +12,7 @@ const TOPICS = {
 /** Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId? }`. Its id makes it count once. */
 export async function recordEvents(db, caller, events) {
   const now = new Date();
-  // Nothing happens after it is reported, whatever a device's clock says. Sorting
-  // first keeps the order of the events that this pulls back to the same moment.
-  const inOrder = events
-    .toSorted((first, second) => first.at - second.at)
-    .map(event => (event.at > now ? { ...event, at: now } : event));
-  const counts = await insertEvents(db, caller, inOrder, now);
+  const counts = await insertEvents(db, caller, inOrderUntil(now, events), now);
   for (const topic of new Set(events.map(({ kind }) => TOPICS[kind]))) {
     await notifyDevices(db, topic, caller);
   }

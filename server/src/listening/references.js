@@ -18,6 +18,8 @@ export const REFERENCES = {
     'play_events.track_id': everyRow('plays', ['user_id', 'id']),
     'playlist_entries.track_id': everyRow('playlists', ['playlist_id', 'id']),
     'likes.track_id': onePerListener('likes', { latest: 'at' }),
+    'track_ratings.track_id': onePerListener('ratings', { latest: 'at' }),
+    'resume_places.track_id': onePerListener('places', { latest: 'at' }),
     'wave_keep_outs.target': keepOuts('track'),
     // This follows play_events, by its triggers.
     'play_totals.track_id': NOT_HISTORY,
@@ -32,6 +34,8 @@ export const REFERENCES = {
     'speaker_links.track_id': NOT_HISTORY,
   },
   album: {
+    'album_likes.album_id': onePerListener('likes', { latest: 'at' }),
+    'album_ratings.album_id': onePerListener('ratings', { latest: 'at' }),
     'wave_keep_outs.target': keepOuts('album'),
     'tracks.album_id': NOT_HISTORY,
   },

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { markTable } from '../library/markTableQueries.js';
 
 const followKeepOuts = (kind, described) => successions => sql`
   with copied as (
@@ -9,11 +10,31 @@ const followKeepOuts = (kind, described) => successions => sql`
     on conflict do nothing)
   delete from wave_keep_outs using ${successions} where kind = ${kind} and target = from_id::text and is_gone`;
 
+// Where several are joined, or the successor has a mark already, the latest choice holds.
+const followMark = (subject, field) => successions => {
+  const { table, key, column } = markTable({ subject, field });
+  return sql`
+    with copied as (
+      insert into ${table} as held (user_id, ${key}, ${column}, at, import_id)
+      select distinct on (user_id, to_id) user_id, to_id, ${column}, at, import_id
+      from ${table} join ${successions} on ${key} = from_id
+      order by user_id, to_id, at desc
+      on conflict (user_id, ${key}) do update
+      set ${column} = excluded.${column}, at = excluded.at, import_id = excluded.import_id
+      where excluded.at > held.at)
+    delete from ${table} using ${successions} where ${key} = from_id and is_gone`;
+};
+
 /** For each table that names an artist or an album, the statement that copies its rows from `from_id` to `to_id`. */
 const MARKS = {
-  artist: [followKeepOuts('artist', sql`select id, name, null from artists`)],
+  artist: [
+    followKeepOuts('artist', sql`select id, name, null from artists`),
+    followMark('artist', 'liked'),
+  ],
   album: [
     followKeepOuts('album', sql`select id, title, artist_name from albums`),
+    followMark('album', 'liked'),
+    followMark('album', 'rating'),
   ],
 };
 

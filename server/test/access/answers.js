@@ -38,3 +38,8 @@ export const inEachFolder = (route, requestFor, status = 200) =>
       requestFor(household.tracks[folder], person),
     answers,
   }));
+
+export const notOnTv = row => ({
+  ...row,
+  answers: { ...row.answers, tv: 403 },
+});

@@ -30,6 +30,12 @@ const MARKS = {
   like: ({ userId, id, at }) => sql`
     insert into likes (user_id, track_id, liked, at) values (${userId}, ${id}, ${at % 3 > 0}, ${at})
     on conflict do nothing`,
+  rating: ({ userId, id, at }) => sql`
+    insert into track_ratings values (${userId}, ${id}, ${(at % 6) * 20 || null}, ${at}) on conflict do nothing`,
+  resumePlace: ({ userId, id, at }) => sql`
+    insert into resume_places values (${userId}, ${id}, ${Number(at)}, ${at}) on conflict do nothing`,
+  albumLike: ({ userId, albumId, at }) => sql`
+    insert into album_likes values (${userId}, ${albumId}, ${at % 3 > 0}, ${at}) on conflict do nothing`,
   place: ({ userId, id, at }) => sql`
     insert into playlist_entries (playlist_id, track_id, position)
     select id, ${id}, ${Number(at)} from playlists where owner_id = ${userId} and source_path is null`,

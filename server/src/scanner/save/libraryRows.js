@@ -1,5 +1,6 @@
 import { searchText, sortKey } from '../../../../protocol/textKeys.js';
 import { yearOf } from '../../tags/dates.js';
+import { isSpokenWord } from '../../tags/spokenWord.js';
 import { releaseFacts } from '../albums/releaseFacts.js';
 import { audioKeyOf } from '../identity/recogniser.js';
 import { nameKey } from '../names.js';
@@ -159,6 +160,7 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     position: index + 1,
     year: track.year,
     genres: tags.genres,
+    spoken: isSpokenWord(track.path, tags),
     tag_track_lufs: tags.trackLufs,
     tag_album_lufs: tags.albumLufs,
     tag_bpm: tags.bpm,

@@ -1,0 +1,31 @@
+import { forListeners, inEachFolder, notOnTv } from '../answers.js';
+
+const ID_FIELDS = { tracks: 'id', albums: 'albumId', artists: 'artistId' };
+
+const marking = (method, list, mark, body) =>
+  inEachFolder(
+    `${method} /api/${list}/:id/${mark}`,
+    track => ({ path: `/api/${list}/${track[ID_FIELDS[list]]}/${mark}`, body }),
+    204,
+  );
+
+export const rows = [
+  notOnTv({ route: 'GET /api/events', answers: forListeners(200) }),
+  {
+    route: 'POST /api/events',
+    request: () => ({ body: { events: [] } }),
+    answers: forListeners(200),
+  },
+  {
+    route: 'GET /api/marks/recent',
+    request: () => ({ path: '/api/marks/recent?field=liked' }),
+    answers: forListeners(200),
+  },
+  ...['tracks', 'albums']
+    .flatMap(list => marking('PUT', list, 'rating', { rating: 80 }))
+    .map(notOnTv),
+  ...['albums', 'artists'].flatMap(list => [
+    ...marking('PUT', list, 'like'),
+    ...marking('DELETE', list, 'like'),
+  ]),
+];
