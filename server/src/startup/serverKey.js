@@ -2,7 +2,7 @@ import { hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { appendFile, mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { decodeText } from '../text/decodeText.js';
+import { decodeApart } from '../text/decodeApart.js';
 import { StartupError } from './StartupError.js';
 
 const KEY_BYTES = 32;
@@ -11,7 +11,7 @@ const SECRET_MIN_CHARS = 32;
 const drawSecret = () => randomBytes(KEY_BYTES).toString('hex');
 
 const firstWordIn = async file =>
-  existsSync(file) && /\S+/.exec(decodeText(await readFile(file)))?.[0];
+  existsSync(file) && /\S+/.exec(decodeApart(await readFile(file)))?.[0];
 
 // Processes that start together each add a line, and all take the first.
 async function saveSecret(file) {

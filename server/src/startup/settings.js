@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import untildify from 'untildify';
 import { DEFAULT_PORT } from '../../../protocol/server.js';
-import { readTextFile } from '../text/readTextFile.js';
+import { decodeApart } from '../text/decodeApart.js';
 import { StartupError } from './StartupError.js';
 
 const EXAMPLE_DATABASE = 'postgres://user:password@localhost:5432/woodnote';
@@ -104,6 +104,8 @@ export function readSettings(environment) {
 
 /** The process's variables, over those in a `.env` file. */
 export function readEnvironment(file = '.env') {
-  const saved = existsSync(file) ? dotenv.parse(readTextFile(file)) : {};
+  const saved = existsSync(file)
+    ? dotenv.parse(decodeApart(readFileSync(file)))
+    : {};
   return { ...saved, ...process.env };
 }

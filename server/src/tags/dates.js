@@ -20,6 +20,9 @@ const PATTERNS = [
 
 /** Any usual date as "1959", "1959-08" or "1959-08-17". */
 export function parseDate(text) {
+  if (/^(1\d|20)\d\d$/.test(text)) {
+    return text;
+  }
   const written = text.normalize('NFKC');
   const pattern = PATTERNS.find(each => each.test(written));
   if (!pattern) {

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 const GENRES_PER_TRACK = 10;
 const GENRE_MAX_CHARS = 60;
 const MEANINGLESS =
@@ -19,10 +21,8 @@ const capitalised = genre =>
     ? genre.replace(/(?<=^|[ &-])\p{L}/gu, letter => letter.toUpperCase())
     : genre;
 
-/** The separate, meaningful genres in a track's genre tags. */
-export function tidyGenres(values) {
-  const genres = values
-    .flatMap(value => value.match(LISTED_GENRE) ?? [])
+const genresIn = memoize(text => {
+  const genres = (text.match(LISTED_GENRE) ?? [])
     .map(genre => capitalised(genre.trim().replace(/^(&|and) /i, '')))
     .filter(
       genre => genre.length <= GENRE_MAX_CHARS && !MEANINGLESS.test(genre),
@@ -31,4 +31,7 @@ export function tidyGenres(values) {
   return genres
     .filter((_, index) => keys.indexOf(keys[index]) === index)
     .slice(0, GENRES_PER_TRACK);
-}
+});
+
+/** The separate, meaningful genres in a track's genre tags. */
+export const tidyGenres = values => genresIn(values.join(';'));

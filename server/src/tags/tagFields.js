@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 // music-metadata's `common` has already lost what is needed here: "A1", "122.5", "March 2005".
 const TAG_NAMES = {
   title: 'TITLE TIT2 TT2 ©NAM INAM NAME',
@@ -73,13 +75,16 @@ const plainName = id =>
     .replace(/^RATING:.*/, 'RATINGBY')
     .replace(/[ _:/-]/g, '');
 
+// A library's files repeat a few dozen names.
+const fieldOf = memoize(id => FIELDS.get(id) ?? FIELDS.get(plainName(id)));
+
 /** Every known tag as `{ field, rank, type, value }`; a lower rank is more to be trusted. */
 export function knownTags(native) {
   const known = [];
   for (const [type, tags] of Object.entries(native)) {
     const typeRank = 100 * LESSER_TAG_TYPES.indexOf(type);
     for (const { id, value } of tags) {
-      const name = FIELDS.get(id) ?? FIELDS.get(plainName(id));
+      const name = fieldOf(id);
       if (name) {
         const rank = typeRank + name.rank;
         known.push({ field: name.field, rank, type, value });

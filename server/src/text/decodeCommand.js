@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { decodeText } from './decodeText.js';
 
-process.stdout.write(decodeText(readFileSync(process.argv[2])));
+process.stdout.write(decodeText(await buffer(process.stdin)));

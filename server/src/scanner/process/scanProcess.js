@@ -8,9 +8,10 @@ const LINGER_MS = 2500;
 const COMPILER_FLAGS = ['--no-turbo-inlining', '--v8-pool-size=1'];
 // Left alone, V8 lets the garbage of a long scan grow to several times what is in use.
 const MEMORY_FLAGS = ['--heap-growing-percent=50'];
-// On Node 20, pg loads all of fetch only to learn where it runs.
+// On Node 20, pg loads all of fetch only to learn where it runs, and V8 optimises
+// much code that runs too seldom to repay it. Later versions have no such budget flag.
 const START_FLAGS = process.version.startsWith('v20.')
-  ? ['--no-experimental-fetch']
+  ? ['--no-experimental-fetch', '--interrupt-budget=1000000']
   : [];
 
 /**
