@@ -106,6 +106,10 @@ export async function unmergeHistory(tx, kind, merges) {
   return topics;
 }
 
+/** One disk can bring a hundred thousand at once, and PostgreSQL would go on planning for none. */
+export const sampleMerges = db =>
+  db.run(sql`analyze (skip_locked) merges, merged_rows`);
+
 const MERGES_AT_ONCE = 1000;
 
 /** Some merges whose lost side is back, with all that were made on top of them, latest first. */
@@ -115,8 +119,10 @@ export const findMergesToUndo = (db, kind) =>
       (select m.* from merges m join ${raw(`${kind}s`)} lost on lost.id = m.from_id
        where m.kind = ${kind} and lost.available limit ${MERGES_AT_ONCE})
       union
-      select later.* from undone, unnest(array[undone.from_id, undone.to_id]) side, merges later
-      where side in (later.from_id, later.to_id) and later.kind = undone.kind and later.id > undone.id)
+      select later.* from undone, unnest(array[undone.from_id, undone.to_id]) side,
+        -- The offset keeps the planner on the indexes.
+        lateral (select * from merges where side in (from_id, to_id) offset 0) later
+      where later.kind = undone.kind and later.id > undone.id)
     select id, from_id as "fromId", to_id as "toId", swapped from undone order by id desc`);
 
 /** Some merges whose lost side has history again, as from a device that was offline. */

@@ -3,6 +3,7 @@ import {
   findMergesToRepeat,
   findMergesToUndo,
   mergeHistory,
+  sampleMerges,
   unmergeHistory,
 } from '../../listening/mergeQueries.js';
 import { createSpool } from '../process/spool.js';
@@ -111,9 +112,8 @@ export async function settleSuccessors(connection) {
     await applyAll(connection, unmergeHistory, kind, findMergesToUndo);
     await applyAll(connection, mergeHistory, kind, findMergesToRepeat);
   }
-  let hasMerged;
-  do {
-    hasMerged = await mergeLostTracks(connection);
-  } while (hasMerged);
+  while (await mergeLostTracks(connection)) {
+    await sampleMerges(connection);
+  }
   await applyAll(connection, mergeHistory, 'album', findAlbumSuccessors);
 }

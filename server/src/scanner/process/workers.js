@@ -1,9 +1,14 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, totalmem } from 'node:os';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 
+const GB = 2 ** 30;
 // Each thread costs about 50 MB, and saving what they read takes a quarter of the cores.
-const THREADS = Math.min(Math.ceil(0.75 * availableParallelism()), 4);
+const THREADS = Math.min(
+  Math.ceil(0.75 * availableParallelism()),
+  Math.ceil(Math.min(totalmem(), process.constrainedMemory() || Infinity) / GB),
+  4,
+);
 const STALL_MS = 30_000;
 const STALLS_PER_FOLDER = 4;
 
