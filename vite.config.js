@@ -48,6 +48,10 @@ const installable = () =>
         { src: 'icon-maskable.png', sizes: '512x512', purpose: 'maskable' },
       ],
     },
+    integration: {
+      configureCustomSWViteBuild: build =>
+        Object.assign(build, { logLevel: 'warn' }),
+    },
     strategies: 'injectManifest',
     srcDir: '.',
     injectManifest: {

@@ -5,7 +5,8 @@ import { VITE_OPTIONS } from './viteApp.js';
 const vite = await createServer(
   mergeConfig(VITE_OPTIONS, {
     optimizeDeps: { holdUntilCrawlEnd: false },
-    server: { middlewareMode: true, ws: false },
+    // A watcher would keep this process waiting for a bundle that has failed.
+    server: { middlewareMode: true, ws: false, watch: null },
   }),
 );
 const optimizer = vite.environments.client.depsOptimizer;

@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
+import { createThrowAwayDatabase } from '../../../dev/databases.js';
 import { EVENT_KINDS } from '../../../protocol/events.js';
+import { connectOrExplain } from '../../src/database/connectOrExplain.js';
+import { migrate } from '../../src/database/migrate.js';
 import { mergeHistory } from '../../src/listening/mergeQueries.js';
+import { createLog } from '../../src/startup/log.js';
+import { run } from '../hosting/usedHousehold.js';
+import { needsProgram } from '../support/programs.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   addListener,
@@ -94,3 +101,35 @@ describe('the totals of each user and track', () => {
     }
   });
 });
+
+it(
+  'totals the plays of a database from version 0.1.0',
+  needsProgram('pg_restore'),
+  async t => {
+    const dump = new URL(
+      '../../../dev/upgradeSamples/versions/0.1.0/database.dump',
+      import.meta.url,
+    );
+    const { url, drop } = await createThrowAwayDatabase();
+    t.after(drop);
+    const query = text => connectOrExplain(url, client => client.query(text));
+    await run('pg_restore', [
+      '--no-owner',
+      '--dbname',
+      url,
+      fileURLToPath(dump),
+    ]);
+    await query("update play_events set kind = 'finish'");
+    const { rows } = await query(
+      'select user_id, track_id, count(*)::integer as plays from play_events group by 1, 2 order by 1, 2',
+    );
+
+    await migrate(url, createLog('error'));
+
+    const totals = await query(
+      'select user_id, track_id, plays from play_totals order by 1, 2',
+    );
+    assert.ok(rows.length > 0);
+    assert.deepEqual(totals.rows, rows);
+  },
+);

@@ -5,7 +5,8 @@ import { isPicture, picturesIn } from '../../tags/picturesIn.js';
 import { readRawTags } from '../../tags/readRawTags.js';
 import { CoverTooLarge } from './CoverTooLarge.js';
 
-const MAX_FILE_MB = 100;
+// It is copied several times on its way from the disk's process.
+const MAX_FILE_MB = 30;
 
 /** The bytes of a cover, from a picture file or from a track's tags. */
 export async function readCover({ folderPath, path, embedded }) {
