@@ -50,6 +50,7 @@ export function createListenerServices(device, signIn) {
     storage,
     tables,
     reachability,
+    messages,
     changes,
     outbox,
     likes,
@@ -83,8 +84,7 @@ export function createListenerServices(device, signIn) {
   const library = createLibrary({
     platform,
     storage,
-    reachability,
-    source: librarySource({ api, queryClient, reachability, likes, downloads }),
+    source: librarySource({ api, queryClient, likes, downloads }),
     downloads,
     likes,
     player,

@@ -121,6 +121,32 @@ describe('collections', () => {
     expect(chosenIds()).toEqual([]);
   });
 
+  it('puts a removed track back at its places in a playlist', async () => {
+    const order = ['12', '21', '11', '21'];
+    setPlaylist(order);
+    await phone.download({ playlist });
+    const tracks = [TRACKS[1], TRACKS[4]];
+    for (const track of tracks) {
+      await phone.downloads.remove({ track });
+    }
+    for (const track of tracks) {
+      await phone.download({ track });
+    }
+    const stored = phone.downloads.tracksOf({ playlist });
+    expect(stored.map(({ id }) => id)).toEqual(order);
+  });
+
+  it('brings Liked back when the removal of its last track is undone', async () => {
+    const [track] = TRACKS;
+    phone.answer(/liked=true/, () => json({ items: [track] }));
+    await phone.download(LIKED);
+    const before = phone.downloads.collectionOf(LIKED);
+    const emptied = await phone.downloads.remove({ track });
+    expect(phone.downloads.collectionOf(LIKED)).toBeUndefined();
+    await phone.downloads.add({ track }, emptied);
+    expect(phone.downloads.collections('liked', 'track')).toEqual([before]);
+  });
+
   it('follows likes in a downloaded Liked', async () => {
     phone.answer(/liked=true/, () =>
       json({

@@ -60,7 +60,7 @@ describe('downloading', () => {
     expect(phone.timesAsked(/stream\?quality=normal/)).toBe(1);
   });
 
-  it('retries after 5, 30 and 120 s, and then only when asked', async () => {
+  it('retries after 5, 30 and 120 s, and then when asked', async () => {
     const repair = phone.answer(STREAM, () => refusal(500, 'internal'));
     await phone.download({ track });
     for (const [earlier, delayMs] of [5000, 30_000, 120_000].entries()) {
@@ -72,12 +72,61 @@ describe('downloading', () => {
     }
     repair();
     await phone.wait(3_600_000);
-    await phone.restart();
     expect(state()).toBe('failed');
 
-    phone.downloads.retry(track.id);
+    phone.downloads.retry({ track });
     await settle();
     expect(state()).toBe('done');
+  });
+
+  it.each([
+    ['a restart', () => phone.restart()],
+    [
+      'time offline',
+      async () => {
+        await phone.setNetwork({ connected: false });
+        await phone.setNetwork({ connected: true });
+      },
+    ],
+  ])(
+    'tries what has used up its tries again after %s',
+    async (_, reconnect) => {
+      const repair = phone.answer(STREAM, noAnswer);
+      await phone.download({ track });
+      for (const delayMs of [5000, 30_000, 120_000]) {
+        await phone.wait(delayMs);
+      }
+      repair();
+      await phone.wait(600_000);
+      expect(state()).toBe('failed');
+      await reconnect();
+      expect(state()).toBe('done');
+    },
+  );
+
+  it.each([
+    ['goes on where it stopped', () => null, 'bytes=10-'],
+    [
+      'starts anew if it was removed meanwhile',
+      () =>
+        phone.downloads.remove({ track }).then(() => phone.download({ track })),
+      undefined,
+    ],
+  ])('after time offline, %s', async (_, meanwhile, range) => {
+    phone.answer(STREAM, () => {
+      phone.platform.network.merge({ connected: false });
+      return sound({ 'content-length': '20', etag: '"a"' });
+    });
+    await phone.download({ track });
+    await meanwhile();
+
+    const ranges = [];
+    phone.answer(
+      STREAM,
+      ({ headers }) => ranges.push(headers.Range) && sound(),
+    );
+    await phone.setNetwork({ connected: true });
+    expect([state(), ranges]).toEqual(['done', [range]]);
   });
 
   it.each([

@@ -12,8 +12,7 @@ test('an artist with more tracks than a page holds is queued whole', async () =>
   const rig = startPlayer();
   const source = librarySource({
     ...rig,
-    downloads: { tracks: createStore(tracks) },
-    reachability: { online: createStore(false) },
+    downloads: { tracks: createStore(tracks), fallback: createStore(true) },
   });
   const library = createLibrary({ ...rig, source });
   await library.addToQueue({ artist: { id: '7' } });

@@ -46,6 +46,20 @@ test('a damaged download is streamed instead, and passed over if that fails too'
   expect(soundingId()).toBe('2');
 });
 
+test('a track whose download is removed while it plays streams on from its place', () => {
+  const { engine, clock, downloads, soundingId } = playAlbum(2, {
+    downloadedIds: ['1'],
+  });
+  clock.advance(40_000);
+  downloads.playable.set([]);
+  engine.on('error', () => engine.fail('1', null));
+  engine.fail('1', 'decode');
+  clock.advance(1000);
+  expect(soundingId()).toBe('1');
+  expect(engine.inspect().item.source.localFiles).toBeNull();
+  expect(engine.inspect().positionMs).toBeGreaterThanOrEqual(40_000);
+});
+
 test('after two minutes without the server, the track resumes in place unaided', async () => {
   const { player, engine, online, pass, events } = playAlbum(2);
   await pass(40_000);

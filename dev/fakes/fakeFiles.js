@@ -1,10 +1,26 @@
 import sum from 'lodash/sum.js';
-import {
-  checkAnswer,
-  checkLength,
-  cutOff,
-  noSpace,
-} from '../../src/downloads/downloadChecks.js';
+import { noSpace } from '../../src/downloads/downloadChecks.js';
+import { createResumableDownloads } from '../../src/downloads/resumableDownloads.js';
+import { createFakeClock } from './fakeClock.js';
+
+/** An answer that is shorter than it says counts as cut. */
+function openCountedFile(fetch) {
+  let heldBytes = 0;
+  return {
+    size: () => heldBytes,
+    async fetch(url, { resume, signal, onHead, onBytes }) {
+      const response = await fetch(url, { signal, headers: { ...resume } });
+      const { status, headers } = response;
+      onHead(status, name => headers.get(name));
+      const { byteLength } = await response.arrayBuffer();
+      heldBytes = (status === 206 ? heldBytes : 0) + byteLength;
+      onBytes(heldBytes);
+      if (signal.aborted || byteLength < headers.get('content-length')) {
+        throw new Error('The transfer was cut');
+      }
+    },
+  };
+}
 
 /** `platform.files` in memory, keeping only each file's size. Set `capacityBytes` to fill the disk. */
 export function createFakeFiles(fetch, existingPaths = []) {
@@ -12,18 +28,10 @@ export function createFakeFiles(fetch, existingPaths = []) {
   const pathsIn = folder =>
     [...sizes.keys()].filter(path => path.startsWith(`${folder}/`));
 
-  async function fetchSize(url, signal) {
-    const response = await fetch(url, { signal }).catch(error => {
-      throw cutOff(error);
-    });
-    checkAnswer(response.status, response.headers.get('content-type'));
-    const { byteLength } = await response.arrayBuffer();
-    checkLength(byteLength, Number(response.headers.get('content-length')));
-    if (signal.aborted) {
-      throw cutOff();
-    }
-    return byteLength;
-  }
+  const arriving = createResumableDownloads({
+    clock: createFakeClock(),
+    openFile: () => openCountedFile(fetch),
+  });
 
   const files = {
     capacityBytes: 64_000_000_000,
@@ -34,21 +42,22 @@ export function createFakeFiles(fetch, existingPaths = []) {
     list: async folder => [
       ...new Set(pathsIn(folder).map(path => path.split('/').at(-2))),
     ],
-    remove: async folder => pathsIn(folder).forEach(path => sizes.delete(path)),
 
-    async download(folder, parts, { signal, onProgress }) {
-      const fetched = [];
-      for (const { url } of parts) {
-        fetched.push(await fetchSize(url, signal));
-        onProgress(fetched.length / parts.length);
-      }
-      if (sum([...fetched, ...sizes.values()]) > files.capacityBytes) {
+    async remove(folder) {
+      arriving.forget(folder);
+      pathsIn(folder).forEach(path => sizes.delete(path));
+    },
+
+    async download(folder, parts, options) {
+      const fetched = await arriving.fetch(folder, parts, options);
+      arriving.forget(folder);
+      if (sum([fetched.bytes, ...sizes.values()]) > files.capacityBytes) {
         throw noSpace();
       }
       parts.forEach(({ name }, index) =>
-        sizes.set(`${folder}/${name}`, fetched[index]),
+        sizes.set(`${folder}/${name}`, fetched.files[index].size()),
       );
-      return sum(fetched);
+      return fetched.bytes;
     },
   };
   return files;

@@ -54,7 +54,7 @@ export function openConnection({ platform, signIn, signal }) {
     online => online && queryClient.invalidateQueries(),
   );
   signal.addEventListener('abort', () => queryClient.clear());
-  reachability.check();
+  reachability.connect();
 
   const messages = openMessages({
     platform,

@@ -3,6 +3,8 @@ import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];
+// Enough for a handshake on mobile data, and short enough that the wave still sounds within 2 s.
+const OVERDUE_MS = 800;
 // Keeps the media key fresh in an app that is never closed.
 const ONLINE_CHECK_MS = 6 * 60 * 60 * 1000;
 
@@ -16,8 +18,11 @@ export function createReachability({
   signal,
 }) {
   const online = createStore(network.get().connected);
+  /** The listener is waiting and the server has said nothing, though it does not count as offline yet. */
+  const overdue = createStore(false);
   let failures = 0;
   let cancelNextCheck;
+  let cancelOverdue;
 
   function scheduleCheck() {
     cancelNextCheck?.();
@@ -39,18 +44,36 @@ export function createReachability({
     return online.get();
   }
 
+  function expectAnswer() {
+    cancelOverdue ??= clock.after(OVERDUE_MS, () => overdue.set(true));
+  }
+
+  /** For a start or a new network, where the server's address may lead nowhere. */
+  function connect() {
+    expectAnswer();
+    check();
+  }
+
+  function noteOutcome(error) {
+    online.set(!isUnreachable(error));
+    cancelOverdue?.();
+    cancelOverdue = null;
+    overdue.set(false);
+  }
+
   online.subscribe(() => {
     failures = 0;
     scheduleCheck();
   });
   const stopWatchingNetwork = network.subscribe(({ connected }) =>
-    connected ? check() : online.set(false),
+    connected ? connect() : online.set(false),
   );
-  onAbort(signal, stopWatchingNetwork, () => cancelNextCheck?.());
+  onAbort(
+    signal,
+    stopWatchingNetwork,
+    () => cancelNextCheck?.(),
+    () => cancelOverdue?.(),
+  );
 
-  return {
-    online,
-    check,
-    noteOutcome: error => online.set(!isUnreachable(error)),
-  };
+  return { online, overdue, check, connect, expectAnswer, noteOutcome };
 }

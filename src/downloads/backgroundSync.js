@@ -60,7 +60,7 @@ export function startBackgroundSync({
       entries.rows().filter(isDone),
       async ({ track }) => {
         await lyrics.saveIfMissing(track, signal);
-        await covers.save(track.artworkUrl, signal);
+        await covers.save(track.artworkUrl, { signal });
       },
     );
     if (downloader.mayDownload()) {

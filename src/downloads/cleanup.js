@@ -11,6 +11,7 @@ export function createCleanup({ manifest, folders, covers, lyrics, signal }) {
     const trackIds = entries.keys().filter(id => !listed.has(id));
     const sounds = trackIds.map(entries.get).filter(isDone);
     entries.change(deletions(trackIds));
+    folders.dropInterrupted(id => !listed.has(id));
 
     const shown = new Set(
       entries.rows().map(({ track }) => covers.keyOf(track.artworkUrl)),

@@ -1,11 +1,13 @@
 import difference from 'lodash/difference.js';
 import union from 'lodash/union.js';
+import unionBy from 'lodash/unionBy.js';
+import without from 'lodash/without.js';
 import { deletions } from '../storage/table.js';
 import { lacksSpace } from './downloader.js';
 import { nullIfGone } from './downloadsApi.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
 import { findHeirs, findKeptIds, withKeptIds } from './keptTracks.js';
-import { isDone } from './manifest.js';
+import { isDone, wholeIdsOf } from './manifest.js';
 import { WAVE, identify } from './subjects.js';
 
 /** These stay while they are empty, since they can fill again. */
@@ -13,6 +15,22 @@ const LIST_KINDS = ['playlist', 'liked', 'wave'];
 
 const coverOf = tracks =>
   tracks.find(track => track?.artworkUrl)?.artworkUrl ?? null;
+
+const withoutTrack = (collection, trackId) => ({
+  ...collection,
+  wholeIds: wholeIdsOf(collection),
+  trackIds: without(collection.trackIds, trackId),
+  leftOutIds: [...collection.leftOutIds, trackId],
+});
+
+function withTrack(collection, trackId) {
+  const wanted = new Set([...collection.trackIds, trackId]);
+  return {
+    ...collection,
+    trackIds: wholeIdsOf(collection).filter(id => wanted.has(id)),
+    leftOutIds: without(collection.leftOutIds, trackId),
+  };
+}
 
 /** Adds, updates and removes collections. */
 export function createCollectionActions({
@@ -70,10 +88,12 @@ export function createCollectionActions({
   ) {
     const { key } = identity;
     const before = collections.get(key);
-    const givenIds = tracks
-      .map(({ id }) => id)
-      .filter(id => !leftOutIds.includes(id));
-    const wantedIds = withKeptIds(givenIds, keptIds, before?.trackIds);
+    const wholeIds = withKeptIds(
+      tracks.map(({ id }) => id),
+      keptIds,
+      before && wholeIdsOf(before),
+    );
+    const wantedIds = difference(wholeIds, leftOutIds);
     const trackIds = isGuest ? withinGuestLimit(key, wantedIds) : wantedIds;
     const savedIds = new Set(trackIds);
 
@@ -87,6 +107,8 @@ export function createCollectionActions({
         artworkUrl: coverOf([...tracks, ...storedTracks(keptIds)]),
         trackIds,
         leftOutIds,
+        // A guest's shorter wave lacks nothing.
+        wholeIds: picks ? trackIds : wholeIds,
       };
       manifest.keep(
         collection,
@@ -112,41 +134,36 @@ export function createCollectionActions({
     downloader.retry(lacksSpace);
   }
 
-  /** A track that is removed by itself leaves every chosen collection, and is not fetched again. */
-  function withoutTrack(collection, trackId) {
-    const trackIds = collection.trackIds.filter(id => id !== trackId);
-    const leftOutIds = [...collection.leftOutIds, trackId];
-    return trackIds.length > 0 ? { ...collection, trackIds, leftOutIds } : null;
+  /** It leaves every chosen collection, and is not fetched again. Resolves with those that went with it. */
+  async function removeTrack(trackId) {
+    const holders = collections
+      .rows()
+      .filter(each => each.kind !== 'wave' && each.trackIds.includes(trackId))
+      .map(each => withoutTrack(each, trackId));
+    const isEmptied = ({ trackIds }) => trackIds.length === 0;
+    await applyRemoval(
+      holders.map(each => [each.key, isEmptied(each) ? null : each]),
+    );
+    return holders.filter(isEmptied);
   }
 
   function remove(subject) {
     const { kind, id, key } = identify(subject);
-    if (kind !== 'track') {
-      return applyRemoval([[key, null]]);
-    }
-    return applyRemoval(
-      collections
-        .rows()
-        .filter(each => each.kind !== 'wave' && each.trackIds.includes(id))
-        .map(each => [each.key, withoutTrack(each, id)]),
-    );
+    return kind === 'track' ? removeTrack(id) : applyRemoval([[key, null]]);
   }
 
   /** It brings its own details, so it can be added offline. One that was left out rejoins its collections. */
-  function addTrack(identity, track) {
-    const parents = collections
-      .rows()
-      .filter(({ leftOutIds }) => leftOutIds.includes(track.id));
+  function addTrack(identity, track, emptied) {
+    const parents = unionBy(collections.rows(), emptied, 'key').filter(
+      each =>
+        each.leftOutIds.includes(track.id) &&
+        wholeIdsOf(each).includes(track.id),
+    );
     const counts = save(identity, { name: track.title, tracks: [track] }, []);
     if (counts.kept > 0 && parents.length > 0) {
-      const rejoined = parent => ({
-        ...parent,
-        trackIds: [...parent.trackIds, track.id],
-        leftOutIds: parent.leftOutIds.filter(id => id !== track.id),
-      });
       collections.change([
-        ...parents.map(parent => [parent.key, rejoined(parent)]),
         [identity.key, null],
+        ...parents.map(parent => [parent.key, withTrack(parent, track.id)]),
       ]);
     }
     return counts;
@@ -155,10 +172,11 @@ export function createCollectionActions({
   function withoutTracks(collection, isUnwanted) {
     const wanted = ids => ids?.filter(id => !isUnwanted(id));
     const trackIds = wanted(collection.trackIds);
+    const wholeIds = wanted(wholeIdsOf(collection));
     const spareIds = wanted(collection.spareIds);
     const artworkUrl = coverOf(storedTracks(trackIds));
     return trackIds.length > 0 || LIST_KINDS.includes(collection.kind)
-      ? { ...collection, trackIds, spareIds, artworkUrl }
+      ? { ...collection, trackIds, wholeIds, spareIds, artworkUrl }
       : null;
   }
 
@@ -192,12 +210,15 @@ export function createCollectionActions({
       return holders.length > 0;
     },
 
-    /** Resolves with `{ wanted, kept }`, or with null if a later request overtook it. */
-    async add(subject) {
+    /**
+     * Resolves with `{ wanted, kept }`, or with null if a later request overtook it.
+     * To undo the removal of a track, pass the collections that it `emptied`.
+     */
+    async add(subject, emptied) {
       const identity = identify(subject);
       const isLatest = beginRequest(identity.key);
       if (subject.track) {
-        return addTrack(identity, subject.track);
+        return addTrack(identity, subject.track, emptied);
       }
       const contents = await fetchers[identity.kind](identity.id);
       return isLatest() ? save(identity, contents, []) : null;

@@ -14,13 +14,16 @@ export function createCovers({ platform, api, tables, folders }) {
   const urls = new Map();
   const lastOpened = createStore(null);
 
-  function fetchCover(key, artworkUrl, signal) {
+  function fetchCover(key, artworkUrl, options) {
     const sizes = [SMALL_PX, LARGE_PX].map(sizePx => ({
       url: api.artworkUrl(artworkUrl, sizePx),
       name: `${sizePx}.jpg`,
     }));
     return folders
-      .fill(sizes, { signal, onStored: cover => stored.change([[key, cover]]) })
+      .fill(sizes, {
+        ...options,
+        onStored: cover => stored.change([[key, cover]]),
+      })
       .finally(() => fetching.delete(key));
   }
 
@@ -34,14 +37,14 @@ export function createCovers({ platform, api, tables, folders }) {
     stored,
     keyOf,
 
-    async save(artworkUrl, signal) {
+    async save(artworkUrl, options) {
       const key = keyOf(artworkUrl);
       // An album's tracks share a cover. If the one fetching it gives up, the next takes over.
       while (fetching.has(key)) {
         await fetching.get(key).catch(() => null);
       }
       if (key && !stored.get(key)) {
-        fetching.set(key, fetchCover(key, artworkUrl, signal));
+        fetching.set(key, fetchCover(key, artworkUrl, options));
         await fetching.get(key);
       }
     },

@@ -1,8 +1,5 @@
 import { ApiError } from '../api/ApiError.js';
 
-/** A server may convert a long track whole before it sends the first byte. */
-export const SILENCE_DEADLINE_MS = 120_000;
-
 const MEDIA_TYPE = /^(audio\/|image\/|application\/octet-stream)/i;
 const REFUSALS = {
   404: 'not_found',
@@ -22,12 +19,5 @@ export function checkAnswer(status, contentType) {
   }
   if (!MEDIA_TYPE.test(contentType)) {
     throw new ApiError('not_music');
-  }
-}
-
-/** Throws unless every byte came. `announcedBytes` is below 1 where a proxy left the length out. */
-export function checkLength(receivedBytes, announcedBytes) {
-  if (receivedBytes === 0 || receivedBytes < announcedBytes) {
-    throw cutOff();
   }
 }

@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
 import { derivedFrom } from '../storage/table.js';
 import { lacksSpace } from './downloader.js';
-import { isDone } from './manifest.js';
+import { isDone, wholeIdsOf } from './manifest.js';
 import { identify } from './subjects.js';
 
 const newestFirst = (first, second) =>
@@ -50,12 +51,20 @@ export function createDownloadStatus({ manifest, covers, downloader }) {
       };
     }),
 
-    /** `{ total, done, failed, bytes }` of a downloaded collection, or null. */
+    /** `{ total, done, failed, bytes }` of a downloaded collection, and how many tracks are `leftOut`; or null. */
     countsOf(subject) {
       const collection = collectionOf(subject);
-      return collection
-        ? count(entriesOf([...new Set(collection.trackIds)]))
-        : null;
+      if (!collection) {
+        return null;
+      }
+      // An album's page may know of tracks that were added since it was downloaded.
+      const shownIds = subject.album?.tracks?.map(({ id }) => id);
+      const wholeIds = union(wholeIdsOf(collection), shownIds);
+      const held = entriesOf(wholeIds).filter(
+        entry => subject.wave || isChosen(entry),
+      );
+      const total = wholeIds.length;
+      return { ...count(held), total, leftOut: total - held.length };
     },
 
     tracksOf: subject =>

@@ -27,6 +27,7 @@ export const lacksSpace = entry => entry.reason === 'no_space';
 export function createDownloader({
   platform,
   reachability,
+  connected,
   settings,
   manifest,
   cleanup,
@@ -66,7 +67,7 @@ export function createDownloader({
     );
   }
 
-  async function noteFailure({ track, failures = 0 }, error, attempt) {
+  async function noteFailure({ track }, error, attempt) {
     const reason = REASONS.includes(error.code) ? error.code : 'cut_off';
     if (!DEVICE_REASONS.includes(reason) && !attempt.aborted) {
       // Finding the server out of reach aborts the attempt, which then does not count.
@@ -76,6 +77,7 @@ export function createDownloader({
       return;
     }
     const entry = entries.get(track.id);
+    const { failures = 0 } = entry;
     const delayMs = RETRY_DELAYS_MS[failures];
     if (entry.isOutdated) {
       // The old copy still plays, so nobody is shown a failure to retry.
@@ -108,9 +110,11 @@ export function createDownloader({
     }
     running.set(id, attempt);
     onProgress(0);
-    await fetchTrack(entry.track, { signal: attempt.signal, onProgress }).catch(
-      error => noteFailure(entry, error, attempt.signal),
-    );
+    await fetchTrack(entry.track, {
+      signal: attempt.signal,
+      onProgress,
+      onStall: reachability.check,
+    }).catch(error => noteFailure(entry, error, attempt.signal));
     running.delete(id);
     progress.update(shares => omit(shares, [id]));
     if (!entries.get(id)) {
@@ -155,26 +159,36 @@ export function createDownloader({
     }
   }
 
+  /** Gives failed entries, or those of them that are `wanted`, a fresh set of tries. */
+  function retry(wanted = () => true) {
+    const failed = queue.failed().filter(entry => entry.state === 'failed');
+    manifest.setState(
+      failed.filter(wanted).map(({ track }) => track.id),
+      { state: 'queued' },
+    );
+  }
+
+  /** What failed on one connection may well arrive on the next. */
+  const onConnection = isUp => isUp && mayDownload() && retry();
+
   const inputs = [collections, entries, online, network, inCharge, settings];
-  onAbort(signal, ...inputs.map(input => input.subscribe(schedule)), schedule);
+  onAbort(
+    signal,
+    ...inputs.map(input => input.subscribe(schedule)),
+    connected.subscribe(onConnection),
+    obstacle.subscribe(found => onConnection(!found)),
+    schedule,
+  );
 
   return {
     progress,
     obstacle,
     mayDownload,
+    retry,
     start() {
       isStarted = true;
+      onConnection(true);
       schedule();
-    },
-    /** Gives failed entries, or those of them that are `wanted`, a fresh set of tries. */
-    retry(wanted = () => true) {
-      const failed = entries
-        .rows()
-        .filter(entry => entry.state === 'failed' && wanted(entry));
-      manifest.setState(
-        failed.map(({ track }) => track.id),
-        { state: 'queued' },
-      );
     },
   };
 }

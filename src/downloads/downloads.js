@@ -4,7 +4,7 @@ import { startBackgroundSync } from './backgroundSync.js';
 import { createCleanup } from './cleanup.js';
 import { createCollectionActions } from './collectionActions.js';
 import { createCovers } from './covers.js';
-import { createDownloader, lacksSpace } from './downloader.js';
+import { createDownloader } from './downloader.js';
 import {
   collectionFetchers,
   fetchArtistSuccessors,
@@ -15,6 +15,7 @@ import {
   openDownloadSettings,
 } from './downloadSettings.js';
 import { createDownloadStatus } from './downloadStatus.js';
+import { createFallback } from './fallback.js';
 import { createTrackFetcher } from './fetchTrack.js';
 import { createFolders } from './folders.js';
 import { createManifest, isDone } from './manifest.js';
@@ -29,6 +30,7 @@ export function createDownloads({
   storage,
   tables,
   reachability,
+  messages,
   changes,
   outbox,
   likes,
@@ -36,12 +38,12 @@ export function createDownloads({
   signal,
 }) {
   const { clock } = platform;
-  const { online } = reachability;
   const settings = openDownloadSettings(storage);
   const manifest = createManifest({ clock, tables });
+  const fallback = createFallback({ reachability, manifest });
   const folders = createFolders({ platform, root: tables.path });
   const covers = createCovers({ platform, api, tables, folders });
-  const lyrics = createSavedLyrics({ api, tables, online, manifest, signal });
+  const lyrics = createSavedLyrics({ api, tables, fallback, manifest, signal });
   const cleanup = createCleanup({ manifest, folders, covers, lyrics, signal });
   const fetchTrack = createTrackFetcher({
     platform,
@@ -56,6 +58,7 @@ export function createDownloads({
   const downloader = createDownloader({
     platform,
     reachability,
+    connected: messages.connected,
     settings,
     manifest,
     cleanup,
@@ -86,8 +89,6 @@ export function createDownloads({
     loaded => {
       const isWhole = loaded.every(Boolean);
       if (isWhole && !signal.aborted) {
-        // Room may have been made since the app last ran.
-        downloader.retry(lacksSpace);
         downloader.start();
         startBackgroundSync({
           platform,
@@ -107,17 +108,19 @@ export function createDownloads({
     },
   );
 
-  const whenReady = action => subject =>
-    ready
-      .then(isWhole =>
-        isWhole
-          ? action(subject)
-          : toasts.show({ text: 'downloads:unreadable' }),
-      )
-      .catch(toasts.showFailure);
+  const whenReady =
+    action =>
+    (...given) =>
+      ready
+        .then(isWhole =>
+          isWhole
+            ? action(...given)
+            : toasts.show({ text: 'downloads:unreadable' }),
+        )
+        .catch(toasts.showFailure);
 
-  async function add(subject) {
-    const counts = await actions.add(subject);
+  async function add(...wanted) {
+    const counts = await actions.add(...wanted);
     if (counts?.kept < counts?.wanted) {
       const values = { max: GUEST_DOWNLOADS_MAX };
       toasts.show({ text: 'downloads:guestLimit', values });
@@ -135,9 +138,17 @@ export function createDownloads({
       .map(({ track }) => track),
   );
 
+  const playableTracks = derivedFrom([entries], () =>
+    entries
+      .rows()
+      .filter(isDone)
+      .map(({ track }) => track),
+  );
+
   return {
     ...status,
     ready,
+    fallback,
     covers,
     revision,
     settings,
@@ -146,21 +157,19 @@ export function createDownloads({
     /** The Tracks that the listener chose and that have arrived. */
     tracks: { get: doneTracks, subscribe: manifest.onFilesChange },
     /** The same with those of the offline wave. */
-    playable: {
-      get: () =>
-        entries
-          .rows()
-          .filter(isDone)
-          .map(({ track }) => track),
-      subscribe: manifest.onFilesChange,
-    },
+    playable: { get: playableTracks, subscribe: manifest.onFilesChange },
     fetchLyrics: lyrics.fetch,
     add: whenReady(add),
     refresh: whenReady(actions.refresh),
     remove: whenReady(actions.remove),
     dropTracks: whenReady(actions.dropTracks),
     removeAll: whenReady(actions.removeAll),
-    retry: trackId => downloader.retry(({ track }) => track.id === trackId),
+    retry(subject) {
+      const trackIds = status.collectionOf(subject)?.trackIds ?? [
+        subject.track?.id,
+      ];
+      downloader.retry(({ track }) => trackIds.includes(track.id));
+    },
     retryAll: () => downloader.retry(),
 
     localFiles(trackId) {

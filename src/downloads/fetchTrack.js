@@ -11,9 +11,11 @@ const withoutIfRefused = error =>
 /** Returns the function that stores all that a track needs offline, and only then marks it done. */
 export const createTrackFetcher =
   ({ platform, api, server, settings, manifest, folders, covers, lyrics }) =>
-  async (track, { signal, onProgress }) => {
+  async (track, { signal, onProgress, onStall }) => {
     await Promise.all([
-      covers.save(track.artworkUrl, signal).catch(withoutIfRefused),
+      covers
+        .save(track.artworkUrl, { signal, onStall })
+        .catch(withoutIfRefused),
       lyrics.saveIfMissing(track, signal).catch(withoutIfRefused),
     ]);
 
@@ -29,6 +31,11 @@ export const createTrackFetcher =
     await folders.fill(sound, {
       signal,
       onProgress,
+      onStall,
+      resumeAs: {
+        trackId: track.id,
+        version: `${quality} ${serverConverts} ${track.sizeBytes}`,
+      },
       onStored(stored) {
         const outdatedFolder = manifest.entries.get(track.id).folder;
         manifest.setState([track.id], {

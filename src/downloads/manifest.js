@@ -7,6 +7,10 @@ const isEntry = ({ track, state }) => track?.id && state;
 
 export const isDone = entry => entry?.state === 'done';
 
+/** Every track of a collection in order, downloaded or not. Collections saved by 0.1.0 lack the list. */
+export const wholeIdsOf = ({ wholeIds, trackIds, leftOutIds }) =>
+  wholeIds ?? [...trackIds, ...leftOutIds];
+
 /** A copy of a file that has changed on the server plays on until the new one has arrived. */
 const withTrack = (entry, track) =>
   isDone(entry) && entry.track.sizeBytes !== track.sizeBytes
@@ -17,7 +21,7 @@ const withTrack = (entry, track) =>
  * What this listener keeps on the device. A collection is what they asked for: an album, a playlist,
  * one track, the offline wave. An entry is one track's download, and lasts while any collection lists it.
  *
- * collection = { key, kind, id, name, artworkUrl, trackIds, leftOutIds, addedAtMs }
+ * collection = { key, kind, id, name, artworkUrl, trackIds, leftOutIds, wholeIds, addedAtMs }
  * entry = { track, addedAtMs, order, state: queued | failed | done, … }, and when
  *   failed: { reason, failures, retryAtMs }; done: { folder, fileNames, bytes, quality, isOutdated }
  */

@@ -1,10 +1,9 @@
-import { isUnreachable } from '../api/ApiError.js';
 import { deletions } from '../storage/table.js';
 import { fetchLyrics } from './downloadsApi.js';
 import { isDone } from './manifest.js';
 
 /** The lyrics of downloaded tracks. They stay out of memory until they are shown. */
-export function createSavedLyrics({ api, tables, online, manifest, signal }) {
+export function createSavedLyrics({ api, tables, fallback, manifest, signal }) {
   const table = tables.onDisk('lyrics-1');
   const isDownloaded = trackId => isDone(manifest.entries.get(trackId));
 
@@ -31,14 +30,10 @@ export function createSavedLyrics({ api, tables, online, manifest, signal }) {
     /** The server's lyrics, which may have been corrected; without the server, the saved ones. */
     async fetch(trackId, requestSignal) {
       await manifest.loaded;
-      if (isDownloaded(trackId) && !online.get()) {
-        return readSaved(trackId);
-      }
-      return fetchAndKeep(trackId, requestSignal).catch(error =>
-        isDownloaded(trackId) && isUnreachable(error)
-          ? readSaved(trackId)
-          : Promise.reject(error),
-      );
+      const askServer = () => fetchAndKeep(trackId, requestSignal);
+      return isDownloaded(trackId)
+        ? ((await fallback.unlessActive(askServer)) ?? readSaved(trackId))
+        : askServer();
     },
   };
 }

@@ -19,7 +19,6 @@ export function playContext({ album, artist }) {
 export function createLibrary({
   platform,
   storage,
-  reachability,
   source,
   downloads,
   likes,
@@ -30,7 +29,7 @@ export function createLibrary({
     random: platform.random,
     player,
     readPage: (list, options) => readPage(source.get(), list, options),
-    online: reachability.online,
+    onlyDownloads: downloads.fallback,
     isDownloaded: trackId => Boolean(downloads.localFiles(trackId)),
     toasts,
   });

@@ -1,14 +1,8 @@
 import { downloadedLibrary } from './downloadedLibrary.js';
 import { serverLibrary } from './libraryApi.js';
 
-/** Where the library is read from: a store of the server or, while that is out of reach, the downloads. */
-export function librarySource({
-  api,
-  downloads,
-  likes,
-  reachability,
-  queryClient,
-}) {
+/** Where the library is read from: a store of the server or, while that does not answer, the downloads. */
+export function librarySource({ api, downloads, likes, queryClient }) {
   const named = {
     server: serverLibrary(api),
     downloads: downloadedLibrary({ downloads, likes }),
@@ -19,7 +13,7 @@ export function librarySource({
   likes.subscribe(() => refresh('listening'));
   return {
     named,
-    get: () => (reachability.online.get() ? named.server : named.downloads),
-    subscribe: reachability.online.subscribe,
+    get: () => (downloads.fallback.get() ? named.downloads : named.server),
+    subscribe: downloads.fallback.subscribe,
   };
 }

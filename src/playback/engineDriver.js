@@ -6,6 +6,12 @@ import { gainDb, volumeGain, withSteadyAlbumGain } from './loudness.js';
 
 const VOLUME_RAMP_MS = 40;
 
+const originOf = (item, { source: { quality, localFiles } }) => ({
+  itemId: item.id,
+  quality,
+  localFiles,
+});
+
 /**
  * The one writer to the audio engine. It knows which queue item is loaded and
  * which is preloaded behind it, and passes on only the events that concern them.
@@ -97,6 +103,8 @@ export function createEngineDriver({ soundSettings, describe }) {
     applySound,
     applyVolume,
     isLoaded: () => loaded !== null,
+    /** The download that the loaded item is read from, or null for a stream. */
+    localFiles: () => loaded.origin.localFiles,
     nextPlan: () => next?.plan ?? null,
     capabilities: () => engine.capabilities(),
     hasPrefetched: ({ track }) => Boolean(engine.hasPrefetched?.(track.id)),
@@ -133,17 +141,17 @@ export function createEngineDriver({ soundSettings, describe }) {
     },
 
     load(item, options) {
-      loaded = { key: newKey(item.track), item };
-      next = null;
       lastTrack = withSteadyAlbumGain(item.track, lastTrack);
-      engine.load({ ...describe(lastTrack), key: loaded.key }, options);
+      const described = withNewKey(lastTrack);
+      loaded = { key: described.key, item, origin: originOf(item, described) };
+      next = null;
+      engine.load(described, options);
       events.emit('loaded');
     },
 
     setNext(item, plan) {
       const described = describe(withSteadyAlbumGain(item.track, lastTrack));
-      const { quality, localFiles } = described.source;
-      const origin = { itemId: item.id, quality, localFiles };
+      const origin = originOf(item, described);
       // Under the same key the engine can keep what it has already fetched.
       const key = isEqual(origin, next?.origin) ? next.key : newKey(item.track);
       const wanted = { key, item, plan, origin, gainDb: described.gainDb };

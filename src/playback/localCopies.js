@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual.js';
+
 /** The downloads to play from. One that failed to decode is streamed instead while the server answers. */
 export function createLocalCopies({ downloads, reachability }) {
   const damagedIds = new Set();
@@ -10,13 +12,16 @@ export function createLocalCopies({ downloads, reachability }) {
     filesOf,
     canPlay: ({ track }) =>
       reachability.online.get() || Boolean(filesOf(track.id)),
-    /** True if the track will now come from the server, and so is worth another try. */
-    distrust(trackId) {
-      const wasInUse = Boolean(filesOf(trackId));
-      if (wasInUse) {
+    /**
+     * For a download that failed to play: it is damaged, unless it was removed or replaced meanwhile.
+     * True if the track will now come from elsewhere, and so is worth another try.
+     */
+    distrust(trackId, failedFiles) {
+      const isStillInUse = () => isEqual(filesOf(trackId), failedFiles);
+      if (isStillInUse()) {
         damagedIds.add(trackId);
       }
-      return wasInUse && !filesOf(trackId);
+      return !isStillInUse();
     },
   };
 }

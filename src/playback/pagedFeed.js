@@ -37,7 +37,7 @@ export function createPagedFeed({
   random,
   player,
   readPage,
-  online,
+  onlyDownloads,
   isDownloaded,
   toasts,
 }) {
@@ -73,7 +73,7 @@ export function createPagedFeed({
       .map(keyOf);
     const keys = state.after ? [state.after, ...earlier.reverse()] : [];
     const after = takeWhile(keys, isNew);
-    const isOnline = online.get();
+    const isOnline = !onlyDownloads.get();
     const page = await readPage(list, { seed, after, signal });
     const entries = page.entries.filter(({ key }) => isNew(key));
     return toBatch(state, { ...page, entries }, { isOnline, repeat });
@@ -107,13 +107,13 @@ export function createPagedFeed({
     const nextRounds = coming.filter(item => item.round > round);
     // Without the server or downloads, nothing would take the place of what is queued.
     const canReorder =
-      online.get() ||
+      !onlyDownloads.get() ||
       coming.length === 0 ||
       coming.some(({ track }) => isDownloaded(track.id));
     if (!isInWantedOrder(now) && canReorder) {
       const first = now.shuffle ? placeOf(playing) : null;
       rewind(state, coming, { seed: seedFor(now.shuffle), first });
-    } else if (state.isPartial && online.get()) {
+    } else if (state.isPartial && !onlyDownloads.get()) {
       const withGaps = coming.filter(item => item.isPartial);
       rewind({ ...state, isPartial: false }, withGaps);
     } else if (now.repeat !== 'all' && nextRounds.length > 0) {
@@ -171,7 +171,7 @@ export function createPagedFeed({
     }
   }
   player.state.subscribe(followPlayer);
-  online.subscribe(() => followPlayer(player.state.get()));
+  onlyDownloads.subscribe(() => followPlayer(player.state.get()));
   followPlayer(player.state.get());
   player.registerFeed(KIND, { more });
   return { playFrom, playAll };

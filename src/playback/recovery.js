@@ -83,12 +83,16 @@ export function recoverFromErrors({
   }
 
   driver.on('error', ({ kind }) => {
+    const files = driver.localFiles();
     driver.release();
     if (!state.get().wantsSound) {
       state.change({ status: 'paused' });
     } else if (kind !== 'decode') {
       retryLater();
-    } else if (localCopies.distrust(state.get().current.track.id)) {
+    } else if (
+      files &&
+      localCopies.distrust(state.get().current.track.id, files)
+    ) {
       transport.controls.play();
     } else {
       skipUnplayable();

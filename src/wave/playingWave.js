@@ -2,7 +2,7 @@ export const playingWave = ({ feed }) =>
   feed?.kind === 'wave' ? feed.state : null;
 
 /** Replaces a playing wave's upcoming tracks when they are out of date, and says when the wave has widened. */
-export function watchPlayingWave({ player, outbox, reachability, toasts }) {
+export function watchPlayingWave({ player, outbox, fallback, toasts }) {
   let widenedWaveId = null;
 
   function replaceTail(options) {
@@ -27,8 +27,8 @@ export function watchPlayingWave({ player, outbox, reachability, toasts }) {
   );
   // Offline, only what the engine has prefetched can stay. It also stays
   // once the server is back, since the next tunnel may be seconds away.
-  reachability.online.subscribe(online =>
-    replaceTail({ keepNext: online, keepPrefetched: true }),
+  fallback.subscribe(isActive =>
+    replaceTail({ keepNext: !isActive, keepPrefetched: true }),
   );
   player.state.subscribe(
     (now, before) => now.current !== before.current && noteWidening(now),

@@ -2,7 +2,6 @@ import {
   DEFAULT_WAVE_SETTINGS,
   WAVE_SETTING_VALUES,
 } from '../../protocol/wave.js';
-import { isUnreachable } from '../api/ApiError.js';
 import { createStore } from '../storage/store.js';
 import { createKeepOuts } from './keepOuts.js';
 import { createOfflineWave } from './offlineWave.js';
@@ -37,9 +36,10 @@ export function createWave({
   });
   const starting = createStore(false);
   const offlineWave = createOfflineWave({ platform, downloads });
-  const feed = createWaveFeed({ api, outbox, reachability, offlineWave });
+  const { fallback } = downloads;
+  const feed = createWaveFeed({ api, outbox, fallback, offlineWave });
   player.registerFeed('wave', feed);
-  watchPlayingWave({ player, outbox, reachability, toasts });
+  watchPlayingWave({ player, outbox, fallback, toasts });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),
   );
@@ -63,6 +63,7 @@ export function createWave({
   });
 
   async function takePrepared(state) {
+    reachability.expectAnswer();
     const answer = await queryClient.fetchQuery(preparedQuery(state.settings));
     queryClient.invalidateQueries({
       queryKey: PREPARED_KEY,
@@ -78,12 +79,8 @@ export function createWave({
       await outbox.flush();
       return serverBatch(state, await requestWave(api, state));
     }
-    if (!reachability.online.get()) {
-      return feed.more(state);
-    }
-    return takePrepared(state).catch(error =>
-      isUnreachable(error) ? feed.more(state) : Promise.reject(error),
-    );
+    const batch = await fallback.unlessActive(() => takePrepared(state));
+    return batch ?? feed.drawOffline(state);
   }
 
   /** Resolves with whether the wave began. If not, other music came first or a toast says why. */

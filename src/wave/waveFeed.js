@@ -1,6 +1,5 @@
 import pick from 'lodash/pick.js';
 import { DROPPED_TRACKS_MAX, WAVE_BATCH_SIZE } from '../../protocol/wave.js';
-import { isUnreachable } from '../api/ApiError.js';
 import { fetchNextBatch, requestWave } from './waveApi.js';
 import { waveContext } from './waveLabels.js';
 
@@ -52,7 +51,7 @@ function withDropped(state, replacing) {
 }
 
 /** Supplies the player from the server, or from the downloads while it is out of reach. */
-export function createWaveFeed({ api, outbox, reachability, offlineWave }) {
+export function createWaveFeed({ api, outbox, fallback, offlineWave }) {
   async function askServer(state, signal) {
     // The picks should answer what the listener has just done.
     await outbox.flush();
@@ -68,7 +67,7 @@ export function createWaveFeed({ api, outbox, reachability, offlineWave }) {
     });
   }
 
-  async function drawOffline(state, { replacing, queued }) {
+  async function drawOffline(state, { replacing = [], queued = [] } = {}) {
     const tracks = await offlineWave.draw({
       settings: state.settings,
       count: WAVE_BATCH_SIZE,
@@ -85,18 +84,13 @@ export function createWaveFeed({ api, outbox, reachability, offlineWave }) {
   }
 
   async function more(state, { signal, replacing = [], queued = [] } = {}) {
-    if (reachability.online.get()) {
-      try {
-        const answer = await askServer(withDropped(state, replacing), signal);
-        return serverBatch(state, answer, queued);
-      } catch (error) {
-        if (!isUnreachable(error)) {
-          throw error;
-        }
-      }
-    }
-    return drawOffline(state, { replacing, queued });
+    const answer = await fallback.unlessActive(() =>
+      askServer(withDropped(state, replacing), signal),
+    );
+    return answer
+      ? serverBatch(state, answer, queued)
+      : drawOffline(state, { replacing, queued });
   }
 
-  return { more };
+  return { more, drawOffline };
 }

@@ -28,7 +28,7 @@ export function startLists(tracks, { downloaded = tracks, ...parts } = {}) {
   const feed = createPagedFeed({
     random: rig.platform.random,
     player,
-    online,
+    onlyDownloads: rig.downloads.fallback,
     isDownloaded: trackId => downloadedIds.includes(trackId),
     toasts,
     readPage: (list, options) =>

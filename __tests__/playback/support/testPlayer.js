@@ -54,6 +54,7 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
     toasts: createToasts(),
     downloads: {
       playable: downloaded,
+      fallback: { get: () => !online.get(), subscribe: online.subscribe },
       covers: { urlOf() {} },
       localFiles: trackId =>
         downloaded.get().includes(trackId) ? [`${trackId}.flac`] : null,

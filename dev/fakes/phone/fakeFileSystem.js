@@ -1,40 +1,60 @@
 /**
  * react-native-fs 2.20.0, by its Downloader.java and Downloader.m, keeping only
- * sizes. `answerFor(url)` resolves with `{ status, type, length, sent, ending }`,
- * where a transfer's `ending` may be `cut`, `hangs` or `unreported`.
+ * sizes. `answerFor(url, headers)` resolves with `{ status, type, length, sent, headers, ending }`,
+ * where a transfer's `ending` may be `cut`, `hangs` (until it is stopped) or `unreported`.
  */
 export function createFakeFileSystem({ os, answerFor }) {
   const sizes = new Map();
   const stopped = new Set();
-  let jobCount = 0;
+  const jobs = [];
   const under = folder =>
     [...sizes.keys()].filter(path => `${path}/`.startsWith(`${folder}/`));
 
-  async function transfer(jobId, options) {
-    const { fromUrl, toFile, begin, progress, resumable } = options;
-    const answer = await answerFor(fromUrl);
-    const { status, type, length, sent = length, ending } = answer;
-    if (stopped.has(jobId)) {
+  const hang = job =>
+    stopped.has(job.id) || new Promise(resolve => (job.onStop = resolve));
+
+  /** NSURLSession keeps the bytes, and reports neither the status nor the headers of the rest. */
+  async function resumeOnIos(job, { etag, heldBytes }) {
+    await new Promise(resolve => {
+      job.onResume = resolve;
+      job.resumable({});
+    });
+    stopped.delete(job.id);
+    const headers = { Range: `bytes=${heldBytes}-`, 'If-Range': etag };
+    return transfer(Object.assign(job, { headers, begin() {} }), heldBytes);
+  }
+
+  async function transfer(job, resumedBytes = 0) {
+    const answer = await answerFor(job.fromUrl, job.headers);
+    const { status, type, length, sent = length, headers, ending } = answer;
+    if (stopped.has(job.id)) {
       throw new Error('Download has been aborted');
     }
-    if (status !== 200) {
+    if (status >= 300) {
       return { statusCode: status, bytesWritten: 0 };
     }
-    sizes.set(toFile, sent);
+    const ifPartial = bytes => (status === 206 ? bytes : 0);
+    const bytesWritten = ifPartial(resumedBytes) + sent;
+    if (os === 'android') {
+      sizes.set(job.toFile, ifPartial(sizes.get(job.toFile)) + sent);
+    }
     if (ending !== 'unreported') {
-      begin({
-        contentLength: length,
-        headers: { [os === 'ios' ? 'Content-Type' : 'content-type']: type },
+      job.begin({
+        statusCode: status,
+        headers: { 'Content-Type': type, 'content-length': length, ...headers },
       });
-      progress({ contentLength: length, bytesWritten: sent });
+      job.progress({ bytesWritten });
     }
-    if (!ending || ending === 'unreported') {
-      return { statusCode: status, bytesWritten: sent };
+    if (!['cut', 'hangs'].includes(ending)) {
+      if (os === 'ios') {
+        sizes.set(job.toFile, bytesWritten);
+      }
+      return { statusCode: status, bytesWritten };
     }
-    if (ending === 'cut' && os === 'android') {
-      throw new Error('unexpected end of stream');
-    }
-    return new Promise(() => ending === 'cut' && resumable({}));
+    await (ending === 'hangs' && hang(job));
+    return os === 'android'
+      ? Promise.reject(new Error('unexpected end of stream'))
+      : resumeOnIos(job, { ...headers, heldBytes: bytesWritten });
   }
 
   const fileSystem = {
@@ -55,11 +75,17 @@ export function createFakeFileSystem({ os, answerFor }) {
         under(path).map(each => each.slice(path.length).split('/')[1]),
       ),
     ],
+    stat: async path => ({ size: sizes.get(path) }),
     downloadFile(options) {
-      jobCount += 1;
-      return { jobId: jobCount, promise: transfer(jobCount, options) };
+      const job = { ...options, id: jobs.length };
+      jobs.push(job);
+      return { jobId: job.id, promise: transfer(job) };
     },
-    stopDownload: jobId => stopped.add(jobId),
+    stopDownload(jobId) {
+      stopped.add(jobId);
+      jobs[jobId].onStop?.();
+    },
+    resumeDownload: jobId => jobs[jobId].onResume(),
   };
   return fileSystem;
 }

@@ -2,9 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
+import { useTheme } from '../../theme/theme.js';
 import { Icon } from '../ui/Icon.jsx';
 import { ProgressRing } from '../ui/Progress.jsx';
 import { useDownloadState } from './useDownloads.js';
@@ -15,10 +16,16 @@ const ICONS = {
   failed: { glyph: CircleAlert, tone: 'danger' },
 };
 
+/** It spins until the first byte, which waits for the server's conversion. */
 function TrackProgress({ trackId, size }) {
+  const { colors } = useTheme();
   const { progress } = useListener().downloads;
   const share = useStore(progress, shares => shares[trackId] ?? 0);
-  return <ProgressRing value={share} size={size} thickness={2} />;
+  return share > 0 ? (
+    <ProgressRing value={share} size={size} thickness={2} />
+  ) : (
+    <ActivityIndicator aria-hidden size={size} color={colors.accent} />
+  );
 }
 
 function StateIcon({ trackId, state, size }) {

@@ -3,30 +3,40 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../hooks/useServices.js';
+import { useListener, useOnline } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
 import { themedStyles } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
 
+function useBannerWords() {
+  const { t } = useTranslation('downloads', { keyPrefix: 'banner' });
+  const { fallback, playable } = useListener().downloads;
+  const online = useOnline();
+  const isShown = useStore(fallback);
+  const hasDownloads = useStore(playable, tracks => tracks.length > 0);
+  const whenOffline = hasDownloads ? 'offline' : 'noDownloads';
+  return isShown && t(online ? 'overdue' : whenOffline);
+}
+
 /** A strip above the screens. `underStatusBar` says that nothing else keeps it clear of that bar. */
 export function OfflineBanner({ underStatusBar }) {
   const styles = useStyles();
-  const words = useTranslation('downloads').t('banner');
-  const offline = !useOnline();
+  const words = useBannerWords();
   const { top } = useSafeAreaInsets();
   // The screens below leave room for the status bar too, and that room slides under the strip.
   const clearance = underStatusBar && { paddingTop: top, marginBottom: -top };
 
   useEffect(() => {
-    if (offline) {
+    if (words) {
       AccessibilityInfo.announceForAccessibility(words);
     }
-  }, [offline, words]);
+  }, [words]);
 
   return (
-    <View aria-live="polite" style={offline && [styles.strip, clearance]}>
-      {offline && (
+    <View aria-live="polite" style={words && [styles.strip, clearance]}>
+      {words && (
         <View style={styles.line}>
           <Icon glyph={CloudOff} size={15} tone="accent" />
           <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE}>

@@ -17,11 +17,14 @@ export function useDownloadActions(subject) {
   const removeDownload = useRemoveDownload();
   const { track } = subject;
   const trackState = track && downloads.stateOf(track.id);
+  const counts = track ? null : downloads.countsOf(subject);
 
   const add = {
     key: 'download',
     icon: Download,
-    title: t(`add.${identify(subject).kind}`),
+    title: counts
+      ? t('add.rest', { count: counts.leftOut })
+      : t(`add.${identify(subject).kind}`),
     onPress: () => addDownload(subject),
   };
   const remove = {
@@ -34,11 +37,15 @@ export function useDownloadActions(subject) {
     key: 'retryDownload',
     icon: RotateCw,
     title: t('retryDownload'),
-    onPress: () => downloads.retry(track.id),
+    onPress: () => downloads.retry(subject),
   };
 
-  if (trackState || downloads.collectionOf(subject)) {
-    return trackState === 'failed' ? [retry, remove] : [remove];
+  if (trackState || counts) {
+    return [
+      (trackState === 'failed' || counts?.failed > 0) && retry,
+      counts?.leftOut > 0 && add,
+      remove,
+    ].filter(Boolean);
   }
   // Only the server knows which tracks a collection has.
   return track || online ? [add] : [];
@@ -47,14 +54,14 @@ export function useDownloadActions(subject) {
 /** Removes a subject's download. It asks first, unless that is one track that Undo can bring back. */
 export function useRemoveDownload() {
   const { t } = useTranslation('downloads');
-  const { downloads, reachability, sheets, toasts } = useListener();
+  const { downloads, sheets, toasts } = useListener();
   return subject => {
-    const online = reachability.online.get();
+    const online = !downloads.fallback.get();
     if (subject.track && online) {
-      downloads.remove(subject);
+      const removal = downloads.remove(subject);
       toasts.show({
         text: 'downloads:removal.done',
-        undo: () => downloads.add(subject),
+        undo: async () => downloads.add(subject, await removal),
       });
       return;
     }

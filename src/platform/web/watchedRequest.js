@@ -1,35 +1,35 @@
 /**
- * Runs a request that may be slow but not silent. `work` is handed the `signal` to fetch with,
- * `watch(response, onBytes)`, whose every chunk renews the deadline, and `extend(extraMs)`.
+ * Runs a request that may be slow but not silent. `work` is handed the `signal`
+ * to fetch with, and `read(body, onChunk)`, whose every chunk renews the deadline.
  */
 export async function watchedRequest({ signal, silenceMs }, work) {
   const request = new AbortController();
   const abort = () => request.abort();
   let deadline;
 
-  function extend(extraMs = 0) {
+  function renewDeadline() {
     clearTimeout(deadline);
-    deadline = setTimeout(abort, silenceMs + extraMs);
+    deadline = setTimeout(abort, silenceMs);
   }
 
-  function watch({ body, headers }, onBytes) {
-    let receivedBytes = 0;
-    const counter = new TransformStream({
-      transform(chunk, stream) {
-        extend();
-        receivedBytes += chunk.length;
-        onBytes?.(receivedBytes);
-        stream.enqueue(chunk);
-      },
-    });
-    return new Response(body.pipeThrough(counter), { headers });
+  // Safari cannot iterate over a stream.
+  async function read(body, onChunk) {
+    const reader = body.getReader();
+    for (;;) {
+      renewDeadline();
+      const { done, value } = await reader.read();
+      if (done) {
+        return;
+      }
+      onChunk(value);
+    }
   }
 
   signal?.throwIfAborted();
   signal?.addEventListener('abort', abort);
-  extend();
+  renewDeadline();
   try {
-    return await work({ signal: request.signal, watch, extend });
+    return await work({ signal: request.signal, read });
   } finally {
     clearTimeout(deadline);
     signal?.removeEventListener('abort', abort);

@@ -17,7 +17,7 @@ export function createWebPlatform() {
   // The server writes BASE_PATH into the page's <base>.
   const { origin, pathname } = new URL(document.baseURI);
   const basePath = pathname.replace(/\/$/, '');
-  const files = createBrowserFiles();
+  const files = createBrowserFiles(platformBasics);
   const audioOutputs = createBrowserOutputs();
   return {
     ...platformBasics,

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeActivity } from '../../components/downloads/downloadLabels.js';
@@ -22,7 +22,7 @@ export function StorageCard({ totals }) {
   const activity = describeActivity(t, totals, useStore(downloads.obstacle));
   const { data: freeBytes = null } = useQuery({
     queryKey: ['free-bytes'],
-    queryFn: platform.files.freeBytes,
+    queryFn: platform.files.freeBytes ?? skipToken,
     refetchInterval: MEASURE_EVERY_MS,
   });
   const shares = Object.entries({
@@ -34,7 +34,7 @@ export function StorageCard({ totals }) {
     <Card tinted>
       <Text variant="caption">
         <Text variant="headline">{fileSize(t, totals.bytes)} </Text>
-        {freeBytes === null
+        {freeBytes === null || totals.lacksSpace
           ? t('storage.used')
           : t('storage.usedAndFree', { free: fileSize(t, freeBytes) })}
       </Text>

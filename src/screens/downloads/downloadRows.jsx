@@ -112,7 +112,7 @@ export const EntryRow = memo(function EntryRow({ entry, onPlay }) {
               kind="link"
               title={t('retry')}
               label={t('retryTrack', { title: track.title })}
-              onPress={() => downloads.retry(track.id)}
+              onPress={() => downloads.retry(subject)}
               style={styles.retry}
             />
             {remove}

@@ -7,8 +7,8 @@ import { createRunner } from './runner.js';
 import { createSharedJobs } from './sharedJobs.js';
 
 const BYTES_PER_MB = 1024 * 1024;
-// Players drop a slow request and ask again; the retry should find the job alive.
-const WHOLE_FILE_GRACE_MS = 4000;
+// Players and downloads drop a slow request and ask again; the retry should find the job alive.
+const RETRY_GRACE_MS = 4000;
 
 const isDiskFull = error =>
   /No space left|quota exceeded/i.test(`${error.message} ${error.log}`);
@@ -41,11 +41,14 @@ export function createConverter({ disks, ffmpegPath, settings, log }) {
     if (stored) {
       return stored;
     }
-    return jobs.share(name, demand, async job => {
+    async function convert(job) {
       const bytes = await make(job);
       cache.add(name, file => writeFile(file, bytes)).catch(warnOnce);
       return bytes;
-    });
+    }
+    // A listener who leaves has moved on, and waits for another segment.
+    const graceMs = demand.purpose === 'download' ? RETRY_GRACE_MS : 0;
+    return jobs.share(name, demand, convert, graceMs);
   }
 
   async function addFile(name, write) {
@@ -77,7 +80,7 @@ export function createConverter({ disks, ffmpegPath, settings, log }) {
       addFile(name, file => make(file, job)).catch(explainStorageFault);
     let handle = await cache.open(name);
     if (!handle) {
-      await jobs.share(name, demand, convert, WHOLE_FILE_GRACE_MS);
+      await jobs.share(name, demand, convert, RETRY_GRACE_MS);
       handle = await cache.open(name);
     }
     if (!handle) {

@@ -30,13 +30,11 @@ export function createPrefetcher(
     const entry = { trackId: item.trackId, rank: qualityRank(item), folder };
     try {
       await lastRunDeleted;
-      await cacheFiles.download(folder, [{ url, name }], {
-        signal,
-        onProgress: noop,
-      });
+      await cacheFiles.download(folder, [{ url, name }], { signal });
       const fileUrl = cacheFiles.uri(`${folder}/${name}`);
       entries.push({ ...entry, audio: { ...audio, url: fileUrl } });
     } catch (error) {
+      deleteFolder(folder);
       if (REFUSALS.includes(error.code)) {
         entries.push(entry);
       } else if (!signal.aborted) {

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import { isUnreachable } from '../../../../api/ApiError.js';
 import { readRefusal } from '../../../../api/refusal.js';
 import { watchedRequest } from '../../watchedRequest.js';
@@ -16,6 +17,16 @@ function kindOf(refusal) {
   return refusal.status === 401 ? 'auth' : 'decode';
 }
 
+function joined(chunks) {
+  const bytes = new Uint8Array(sumBy(chunks, 'length'));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes.buffer;
+}
+
 /** Fetches an ArrayBuffer. A slow link may take its time; a silent one is given up. */
 export function fetchAudio(fetch, url, { signal, headers }) {
   const limits = { signal, silenceMs: SILENCE_DEADLINE_MS };
@@ -29,7 +40,9 @@ export function fetchAudio(fetch, url, { signal, headers }) {
     if (response.headers.get('content-type')?.startsWith('text/html')) {
       throw audioFailure('network');
     }
-    return request.watch(response).arrayBuffer();
+    const chunks = [];
+    await request.read(response.body, chunk => chunks.push(chunk));
+    return joined(chunks);
   }).catch(error => {
     throw error.kind ? error : audioFailure('network', error);
   });
