@@ -23,6 +23,7 @@ components:
         - albumTitle
         - albumArtistId
         - albumArtistName
+        - credits
         - artworkUrl
         - discNumber
         - trackNumber
@@ -70,6 +71,21 @@ components:
           type: string
         albumArtistName:
           type: string
+        credits:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - name
+            properties:
+              id:
+                type: string
+              name:
+                type: string
+            additionalProperties: false
+          description: Every artist of the track and of its album, where there are several
+          nullable: true
         artworkUrl:
           type: string
           nullable: true
@@ -2567,6 +2583,7 @@ paths:
                   - albumTitle
                   - albumArtistId
                   - albumArtistName
+                  - credits
                   - artworkUrl
                   - discNumber
                   - trackNumber
@@ -2635,6 +2652,21 @@ paths:
                     type: string
                   albumArtistName:
                     type: string
+                  credits:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                      additionalProperties: false
+                    description: Every artist of the track and of its album, where there are several
+                    nullable: true
                   artworkUrl:
                     type: string
                     nullable: true
@@ -4878,6 +4910,7 @@ paths:
                         - albumTitle
                         - albumArtistId
                         - albumArtistName
+                        - credits
                         - artworkUrl
                         - discNumber
                         - trackNumber
@@ -4927,6 +4960,21 @@ paths:
                           type: string
                         albumArtistName:
                           type: string
+                        credits:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - id
+                              - name
+                            properties:
+                              id:
+                                type: string
+                              name:
+                                type: string
+                            additionalProperties: false
+                          description: Every artist of the track and of its album, where there are several
+                          nullable: true
                         artworkUrl:
                           type: string
                           nullable: true

@@ -1,5 +1,6 @@
 import { DEMO_PIECES } from '../dev/demoMusic/catalogue.js';
 import { SAMPLE_MUSIC_DIR } from '../dev/sampleMusic.js';
+import { openFaultyLink } from './support/faultyLink.js';
 import { expect, test } from './support/fixtures.js';
 import {
   albumTile,
@@ -143,6 +144,24 @@ test('two tabs share one set of downloads, and a login page is never taken for m
   await button(page, 'Remove').click();
   await expect(button(page, 'Add server')).toBeVisible();
   expect(await storedFolders(page)).toBe(0);
+});
+
+test('downloads that are cut again and again go on where they stopped, and play', async ({
+  page,
+  context,
+  server,
+}) => {
+  const link = await openFaultyLink(server, { bytesBeforeFault: 20_000 });
+  page.on('close', link.close);
+  link.faults.push(...Array(20).fill('cut'));
+  const sound = await tapSound(page);
+  await signIn(page, link, await server.addUser());
+  await downloadAlbum(page, ALBUM);
+  expect(link.downloads.map(({ status }) => status)).toContain(206);
+
+  await context.setOffline(true);
+  await button(page, 'Play album').click();
+  await sound.expectSound();
 });
 
 test('a warm start shows Home from saved data before any answer', async ({

@@ -58,6 +58,38 @@ test.each([
   expect([names(items), total]).toEqual([expected, expected.length]);
 });
 
+test('lists each artist of a shared credit', async () => {
+  const credits = [
+    { id: '1', name: 'The Kiln' },
+    { id: '5', name: 'Wren' },
+  ];
+  const shared = libraryOf([
+    aTrack(1, { ...ROOMS, artistName: 'The Kiln feat. Wren', credits }),
+  ]);
+  const { items } = await shared.page('artists', { sort: 'name', limit: 10 });
+  expect(names(items)).toEqual(['The Kiln', 'Wren']);
+  expect(names((await shared.one('artists', '5')).albums)).toEqual(['Rooms']);
+});
+
+test('lists liked tracks of the offline wave too, and in order once Liked is downloaded', async () => {
+  const [first, second, third] = [1, 2, 3].map(id =>
+    aTrack(id, { liked: true }),
+  );
+  const withLiked = libraryOf([first, second], {
+    waveTracks: [third, aTrack(4)],
+    likedIds: ['2', '1'],
+  });
+  const { items } = await withLiked.page('tracks', {
+    liked: true,
+    sort: 'liked',
+    limit: 10,
+  });
+  expect(items).toEqual([third, second, first]);
+  const sorts = ['liked', 'title', 'added', 'plays'];
+  expect(sorts.filter(withLiked.canSort)).toEqual(['liked', 'title']);
+  expect(sorts.filter(library.canSort)).toEqual(['title']);
+});
+
 test('says where each initial begins', async () => {
   const { initials } = await library.index('tracks', { sort: 'title' });
   expect(initials.map(({ label, offset }) => label + offset)).toEqual([

@@ -2,8 +2,12 @@ import { downloadedLibrary } from '../../src/library/downloadedLibrary.js';
 import { createStore } from '../../src/storage/store.js';
 
 /** A library that holds exactly these tracks. */
-export const libraryOf = tracks =>
+export const libraryOf = (tracks, { waveTracks = [], likedIds } = {}) =>
   downloadedLibrary({
-    downloads: { tracks: createStore(tracks) },
+    downloads: {
+      tracks: createStore(tracks),
+      playable: createStore([...tracks, ...waveTracks]),
+      collectionOf: () => likedIds && { trackIds: likedIds },
+    },
     likes: { isLiked: track => track.liked },
   });

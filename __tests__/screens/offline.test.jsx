@@ -58,6 +58,28 @@ describe('offline', () => {
     expect(platform.files.paths()).toContain(item.source.localFiles[0]);
   });
 
+  it('says that an album lacks a track, and fetches it', async () => {
+    await renderApp({ username: 'member' });
+    await press(named(album));
+    await press('Download album');
+    await findButton('Remove download');
+    await userEvent.longPress(await findButton(named(TRACKS[1])));
+    await findButton('Add to Liked');
+    await userEvent.press(screen.getByText('Remove download'));
+    await findText('3 of 4 downloaded');
+
+    await press('Download the missing track');
+    await findButton('Remove download');
+    expect(screen.queryByText(/of 4 downloaded/)).toBeNull();
+  });
+
+  it('claims no downloads where there are none', async () => {
+    const { platform } = await renderApp({ username: 'member' });
+    await setConnected(platform, false);
+    await findText('Offline — the server is out of reach');
+    expect(screen.queryByText(BANNER)).toBeNull();
+  });
+
   it('a like made offline reaches the server once', async () => {
     const { platform, standIn, requests } = await boardWithAnAlbum();
     await userEvent.longPress(await findButton(named(TRACKS[1])));

@@ -50,6 +50,7 @@ export const TRACKS = ALBUMS.flatMap(
       albumTitle: title,
       albumArtistId: album.artistId,
       albumArtistName: album.artistName,
+      credits: null,
       discNumber: null,
       trackNumber: piece.trackNumber,
       albumPosition: piece.trackNumber,

@@ -4,11 +4,12 @@ import uniq from 'lodash/uniq.js';
 import { bestMatches } from '../../protocol/bestMatches.js';
 import { searchText } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
-import { listOf, offsetAfter, orderOf } from './downloadedLists.js';
+import { LIKED } from '../downloads/subjects.js';
+import { hasOrder, listOf, offsetAfter, orderOf } from './downloadedLists.js';
 
 const wordsOf = memoize(searchText);
 
-// Downloads keep no history or credits.
+// Downloads keep no history, composers or labels.
 const SERVER_FILTERS = ['played', 'composer', 'work', 'label'];
 
 function initialOf(key) {
@@ -20,13 +21,22 @@ function initialOf(key) {
 
 /** Answers as libraryApi.js does, from the tracks on this device alone. */
 export function downloadedLibrary({ downloads, likes }) {
+  /** Those of the offline wave too. What was liked since Liked was downloaded comes first. */
+  function likedTracks() {
+    const trackIds = downloads.collectionOf(LIKED)?.trackIds ?? [];
+    const places = new Map(trackIds.map((id, place) => [id, place]));
+    return sortBy(
+      downloads.playable.get().filter(likes.isLiked),
+      ({ id }) => places.get(id) ?? -1,
+    );
+  }
+
   async function list(kind, { liked, ...query } = {}) {
     if (SERVER_FILTERS.some(filter => query[filter])) {
       throw new ApiError('unreachable');
     }
     await downloads.ready;
-    const tracks = downloads.tracks.get();
-    return listOf(kind, liked ? tracks.filter(likes.isLiked) : tracks, query);
+    return listOf(kind, liked ? likedTracks() : downloads.tracks.get(), query);
   }
 
   async function contentsOf(kind, id) {
@@ -39,6 +49,10 @@ export function downloadedLibrary({ downloads, likes }) {
 
   return {
     name: 'downloads',
+    canSort: sort =>
+      sort === 'liked'
+        ? Boolean(downloads.collectionOf(LIKED))
+        : hasOrder(sort),
 
     async page(kind, { offset = 0, cursor = 0, after, limit, ...query }) {
       const all = await list(kind, query);

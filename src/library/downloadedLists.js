@@ -13,13 +13,18 @@ const albumTitle = item => nameKey(item.albumTitle ?? item.title);
 const albumArtist = item => nameKey(item.albumArtistName ?? item.artistName);
 const IN_ALBUM = ['albumId', 'albumPosition'];
 
-// Sorts that need the server's dates or counts fall back on the name.
 const ORDERS = {
+  title: [ownName],
+  name: [ownName],
+  // Liked tracks are handed over in this order.
+  liked: [() => 0],
   artist: [albumArtist, item => firstYear(item) ?? 0, ...IN_ALBUM],
   album: [albumTitle, ...IN_ALBUM],
   year: [item => -firstYear(item), albumTitle, ...IN_ALBUM],
   size: [item => -item.trackCount, ownName],
 };
+export const hasOrder = sort => sort in ORDERS;
+/** A queue that was playing by the server's dates or counts goes on by name. */
 export const orderOf = sort => ORDERS[sort] ?? [ownName];
 
 /** The offset behind the first of `values` that some item has as its `field`, or 0. */
@@ -29,6 +34,7 @@ export function offsetAfter(items, field, values) {
 }
 
 const creditsOf = track =>
+  track.credits ??
   uniqBy(
     [
       { id: track.albumArtistId, name: track.albumArtistName },

@@ -4,6 +4,7 @@ export const lookUpTracks = (api, ids, signal) =>
 /** The server's library. `kind` is tracks, albums, artists or genres. */
 export const serverLibrary = api => ({
   name: 'server',
+  canSort: () => true,
   page: (kind, query, signal) => api.get(`/${kind}`, { query, signal }),
   index: (kind, query, signal) => api.get(`/${kind}/index`, { query, signal }),
   one: (kind, id, signal) =>

@@ -36,7 +36,6 @@ const listener = {
   playlists: {
     sources: { downloads: { list: () => PLAYLISTS.map(name => ({ name })) } },
   },
-  reachability: { online: createStore(false) },
 };
 
 async function heard(words) {

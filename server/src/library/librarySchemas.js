@@ -28,6 +28,8 @@ export const markValues = {
   ),
 };
 
+const artistLinks = array(object({ id: string, name: string }));
+
 export const trackSchema = object({
   id: string,
   title: string,
@@ -37,6 +39,11 @@ export const trackSchema = object({
   albumTitle: string,
   albumArtistId: string,
   albumArtistName: string,
+  credits: nullable({
+    ...artistLinks,
+    description:
+      'Every artist of the track and of its album, where there are several',
+  }),
   artworkUrl: nullable(string),
   discNumber: nullable(integer),
   trackNumber: nullable(integer),
@@ -77,7 +84,7 @@ const namedInTags = {
 };
 const releaseDetails = {
   ...namedInTags,
-  artists: array(object({ id: string, name: string })),
+  artists: artistLinks,
   date,
   originalDate: date,
   labels: array(string),

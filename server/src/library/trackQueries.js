@@ -13,11 +13,17 @@ export const trackCredits = artistId =>
 /** For the cover joined as `art`. */
 export const artworkColumns = sql`art.id as "artworkId", art.revision as "artworkRevision"`;
 
+/** The `[{ id, name }]` of an array of artist ids. */
+export const artistLinks = ids => sql`(
+  select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
+  from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
+
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
 export const trackColumns = sql`
   t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
   t.album_id as "albumId", al.title as "albumTitle",
   al.artist_id as "albumArtistId", al.artist_name as "albumArtistName",
+  case when cardinality(t.artist_ids) > 1 then ${artistLinks(sql`t.artist_ids`)} end as credits,
   ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
   t.year, t.original_year as "originalYear", t.genres, t.duration_ms as "durationMs",
@@ -31,11 +37,6 @@ export const trackColumns = sql`
   t.has_lyrics as "hasLyrics", t.spoken,
   coalesce(lk.liked, false) as liked, rt.rating, rp.resume_ms as "resumeMs",
   coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
-
-/** The `[{ id, name }]` of an array of artist ids. */
-export const artistLinks = ids => sql`(
-  select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
-  from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
 
 /** What a single Track has beyond `trackColumns`. */
 export const trackDetailColumns = sql`

@@ -29,6 +29,7 @@ export function ListToolbar({ kind, total, sorting, onJump }) {
   const chooseSort = () =>
     sheets.open('choice', {
       title: t('sortBy'),
+      caption: sorting.lacksSome ? t('otherSortsNeedServer') : undefined,
       options: sorting.sorts.map(value => ({ value, title: sortName(value) })),
       value: sorting.sort,
       onChoose: sorting.choose,
@@ -41,7 +42,7 @@ export function ListToolbar({ kind, total, sorting, onJump }) {
       {onJump && (
         <Tool title={t('aToZ')} label={t('jumpFromAToZ')} onPress={onJump} />
       )}
-      {sorting.sorts && (
+      {sorting.sorts?.length > 0 && (
         <Tool
           icon={ChevronDown}
           title={sortName(sorting.sort)}

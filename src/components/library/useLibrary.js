@@ -54,12 +54,14 @@ export function useSearch(query) {
   });
 }
 
-/** The sort last chosen for the list called `name`; at first, the first of `sorts`. */
-export function useSorting(name, sorts) {
+/** The sort last chosen for the list called `name`, or else the first of `allSorts`, among those that work now. */
+export function useSorting(name, allSorts) {
+  const sorts = allSorts.filter(useLibrarySource().canSort);
   const saved = useListener().library.sorts;
   const chosen = useStore(saved, byList => byList[name]);
   return {
     sorts,
+    lacksSome: sorts.length < allSorts.length,
     sort: sorts.includes(chosen) ? chosen : sorts[0],
     choose: sort => saved.merge({ [name]: sort }),
   };

@@ -3,6 +3,7 @@ import { STALL_MS } from '../../downloads/resumableDownloads.js';
 
 const PROGRESS_EVERY_MS = 250;
 
+const stopped = () => new Error('The transfer was stopped');
 const headerIn = headers => name =>
   find(headers, (value, each) => each.toLowerCase() === name) ?? null;
 
@@ -49,27 +50,43 @@ export function openArrivingFile({ fileSystem, fetch }, toFile) {
     return Object.assign(own, { bytes: 0 });
   }
 
+  const unlessStopped = (outcome, signal) =>
+    new Promise((resolve, reject) => {
+      function stop() {
+        fileSystem.stopDownload(job.jobId);
+        reject(stopped());
+      }
+      signal.addEventListener('abort', stop);
+      outcome
+        .finally(() => signal.removeEventListener('abort', stop))
+        .then(resolve, reject);
+    });
+
   return {
-    size: () => (job.isResumable ? job.bytes : sizeOnDisk()),
+    async size() {
+      await job.ended;
+      return job.isResumable ? job.bytes : sizeOnDisk();
+    },
 
     async fetch(url, { resume, signal, onHead, onBytes }) {
+      // A job that was stopped may still be writing.
+      await job.ended;
       const headers = { ...resume };
       const offset = resume ? await sizeOnDisk() : 0;
       if (signal.aborted) {
-        throw new Error('The transfer was stopped');
+        throw stopped();
       }
       if (resume && job.isResumable) {
         fileSystem.resumeDownload(job.jobId);
       } else {
         job = startJob(url, headers, offset);
       }
-      // A stopped job is waited for, or it could still be writing when the next one begins.
-      const stop = () => fileSystem.stopDownload(job.jobId);
-      signal.addEventListener('abort', stop);
-      const { statusCode } = await new Promise((resolve, onCut) => {
+      const outcome = new Promise((resolve, onCut) => {
         Object.assign(job, { isResumable: false, onHead, onBytes, onCut });
         job.promise.then(resolve, onCut);
-      }).finally(() => signal.removeEventListener('abort', stop));
+      });
+      job.ended = outcome.catch(() => null);
+      const { statusCode } = await unlessStopped(outcome, signal);
 
       if (job.refusal) {
         throw job.refusal;

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
-import { useSorting } from '../../components/library/useLibrary.js';
+import {
+  useOnlyDownloads,
+  useSorting,
+} from '../../components/library/useLibrary.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { filterOfShelf } from '../../library/releases.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
@@ -18,9 +21,10 @@ function AlbumsPage({ label, title, ...list }) {
 
 export function RecentlyAddedScreen() {
   const { t } = useTranslation('library');
+  const onlyDownloads = useOnlyDownloads();
   return (
     <AlbumsPage
-      title={t('sorts.added')}
+      title={t(onlyDownloads ? 'downloadedAlbums' : 'sorts.added')}
       sorting={{ sort: 'added' }}
       empty={<EmptyLibrary />}
     />

@@ -2,11 +2,12 @@ import ListMinus from 'lucide-react-native/icons/list-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
+import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import { Card } from '../../components/ui/Card.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { Text } from '../../components/ui/Text.jsx';
-import { useOnline, useListener } from '../../hooks/useServices.js';
+import { useListener } from '../../hooks/useServices.js';
 import { PlaylistHeader, PlaylistTools } from './PlaylistHeader.jsx';
 import { NoEntries, PlaylistPage } from './PlaylistPage.jsx';
 
@@ -31,7 +32,7 @@ function UnmatchedLines({ lines }) {
 function Playlist({ playlist, entries: { query, loadMore } }) {
   const { t } = useTranslation('playlists');
   const { playlists, user } = useListener();
-  const online = useOnline();
+  const online = !useOnlyDownloads();
   const isOwn = playlist.ownerId === user.id;
   const playFrom = index => playlists.playFrom(playlist, query.data, index);
   const play = ({ shuffle }) =>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import { NewPlaylistRow } from '../../components/playlists/NewPlaylistRow.jsx';
 import { PlaylistRow } from '../../components/playlists/PlaylistRow.jsx';
 import { usePlaylists } from '../../components/playlists/usePlaylists.js';
@@ -9,13 +10,13 @@ import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
-import { useOnline, useListener } from '../../hooks/useServices.js';
+import { useListener } from '../../hooks/useServices.js';
 
 export function PlaylistsTab() {
   const { t } = useTranslation('playlists');
   const navigation = useNavigation();
   const { playlists, user } = useListener();
-  const online = useOnline();
+  const online = !useOnlyDownloads();
   const query = usePlaylists();
   const firstOfOthers =
     online && query.data?.find(({ ownerId }) => ownerId !== user.id);

@@ -6,7 +6,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
-import { useSearch } from '../../components/library/useLibrary.js';
+import {
+  useOnlyDownloads,
+  useSearch,
+} from '../../components/library/useLibrary.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
@@ -53,6 +56,22 @@ function resultRows(found, shownKind) {
   ];
 }
 
+function NothingFound({ kind, text }) {
+  const { t } = useTranslation('library', { keyPrefix: 'search' });
+  const onlyDownloads = useOnlyDownloads();
+  return (
+    <Notice
+      role="status"
+      icon={SearchX}
+      title={t(
+        onlyDownloads && kind === 'all' ? 'noDownloads' : `none.${kind}`,
+        { text },
+      )}
+      caption={t(onlyDownloads ? 'noDownloadsHint' : 'noneHint')}
+    />
+  );
+}
+
 export function SearchResults({ text, tab, onTabChange, onChoose }) {
   const { t } = useTranslation('library');
   const player = usePlayer();
@@ -64,6 +83,9 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
     limit: SEARCH_RESULTS[kind === 'all' ? 'default' : 'max'],
   });
   const found = search.data;
+  const note = useOnlyDownloads()
+    ? 'onlyDownloads'
+    : found?.corrected && 'corrected';
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [text, kind]);
@@ -112,9 +134,9 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
           value={kind}
           onChange={onTabChange}
         />
-        {found?.corrected && (
+        {note && (
           <Text role="status" variant="caption" tone="secondary">
-            {t('search.corrected')}
+            {t(`search.${note}`)}
           </Text>
         )}
       </View>
@@ -126,14 +148,7 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
         keyboardDismissMode={KEYBOARD_DISMISS}
         ListEmptyComponent={
           <QueryResult query={search.isPlaceholderData ? {} : search}>
-            {() => (
-              <Notice
-                role="status"
-                icon={SearchX}
-                title={t(`search.none.${kind}`, { text })}
-                caption={t('search.noneHint')}
-              />
-            )}
+            {() => <NothingFound kind={kind} text={text} />}
           </QueryResult>
         }
       />

@@ -70,9 +70,9 @@ const firstMatch = (searches, kinds, matches) =>
     )
     .find(({ item }) => item);
 
-const notFound = ({ reachability }, words) => ({
+const notFound = ({ library }, words) => ({
   failure: {
-    text: `companions:${reachability.online.get() ? 'notFound' : 'notDownloaded'}`,
+    text: `companions:${library.source.get().name === 'server' ? 'notFound' : 'notDownloaded'}`,
     values: { words },
   },
 });
