@@ -111,6 +111,7 @@ const server = await startLibraryServer({
     single('Sorted', 'White Ash', {
       tags: { TSOP: 'Ash, White', TSOT: 'Aaa' },
     }),
+    single('Duet', 'Heron feat. Wren', { albumArtist: 'Heron' }),
     single('Copy', 'White Ash Tribute'),
   ],
   EXTRA_MUSIC_DIRS: [
@@ -152,6 +153,16 @@ test('a track and its album have all that ID3v2.4 says', async () => {
     ),
     { tag_rating: 20, tag_play_count: 12 },
   );
+});
+
+test('a listed track names each artist of a shared credit', async () => {
+  const [duet] = (await search('Duet')).tracks;
+  const [solo] = (await search('Largo')).tracks;
+  assert.deepEqual(
+    duet.credits.map(({ name }) => name),
+    ['Heron', 'Wren'],
+  );
+  assert.equal(solo.credits, null);
 });
 
 test('ID3v2.3 lists with slashes, and keeps the day apart from the year', async () => {
