@@ -21,7 +21,7 @@ import { registerListening } from './listening/index.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
 import { registerPlaylists } from './playlists/index.js';
-import { searchPlaylists } from './playlists/searchPlaylists.js';
+import { playlistNames } from './playlists/playlistQueries.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
@@ -65,7 +65,7 @@ async function registerAreas(
     ffmpegPath,
     scanStatus: scanner.status,
     analysisStatus: analysis.status,
-    searchPlaylists,
+    playlistNames,
   });
   const { sendStream } = registerMedia(api, {
     db,

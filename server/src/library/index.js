@@ -18,12 +18,12 @@ export function registerLibrary(
     ffmpegPath,
     scanStatus,
     analysisStatus,
-    searchPlaylists,
+    playlistNames,
   },
 ) {
   const paging = createPaging(db);
   const vocabularies = createVocabularies({ db, log, scanStatus });
-  const search = createSearch({ db, vocabularies, searchPlaylists });
+  const search = createSearch({ db, vocabularies, playlistNames });
   const { sendCover, close } = createCovers({
     db,
     log,

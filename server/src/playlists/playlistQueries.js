@@ -17,11 +17,10 @@ export const listPlaylists = (db, caller) =>
     sql`${visiblePlaylists(caller, sql`true`)} order by p.owner_id <> ${caller.userId}, p.updated_at desc, p.id`,
   );
 
-export const listPlaylistNames = (db, caller) =>
-  db.rows(
-    sql`select id, name, "ownerName" from (${visiblePlaylists(caller, sql`true`)}) visible order by "updatedAt" desc`,
-    'playlist-names',
-  );
+/** A subquery that gives search the caller's playlists, without a trip of its own to the database. */
+export const playlistNames = caller => sql`(
+  select coalesce(json_agg(json_build_object('id', id, 'name', name, 'ownerName', "ownerName") order by "updatedAt" desc), '[]')
+  from (${visiblePlaylists(caller, sql`true`)}) visible)`;
 
 export const findPlaylist = (db, caller, id) =>
   db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');

@@ -1,3 +1,4 @@
+import { bestMatches } from '../../../../protocol/bestMatches.js';
 import { sortKey, withoutArticle } from '../../../../protocol/textKeys.js';
 import { findAlbums } from '../albumQueries.js';
 import { findArtists } from '../artistQueries.js';
@@ -6,33 +7,39 @@ import { findMatches } from './searchQueries.js';
 import { fuzzyQuery, mayHoldTypo } from './typos.js';
 import { queryTerms, wordQuery } from './wordQuery.js';
 
-const NOTHING = { tracks: [], albums: [], artists: [], tags: [] };
+const NOTHING = {
+  tracks: [],
+  albums: [],
+  artists: [],
+  tags: [],
+  playlists: [],
+};
 
 const isEmpty = found => Object.values(found).every(ids => ids.length === 0);
 
-export function createSearch({ db, vocabularies, searchPlaylists }) {
+export function createSearch({ db, vocabularies, playlistNames }) {
   async function findDespiteTypo(caller, terms, limit) {
     const words = fuzzyQuery(
       withoutArticle(terms),
       await vocabularies.wordsFor(caller),
     );
     return words
-      ? findMatches(db, caller, { words, start: null, limit })
+      ? findMatches(db, caller, { words, start: null, limit, playlistNames })
       : NOTHING;
   }
 
   return async function search(caller, { q: query, limit }) {
     const terms = queryTerms(query);
-    const [exact, playlists] = await Promise.all([
+    const exact =
       terms.length > 0
-        ? findMatches(db, caller, {
+        ? await findMatches(db, caller, {
             words: wordQuery(terms),
             start: sortKey(query),
             limit,
+            playlistNames,
           })
-        : NOTHING,
-      searchPlaylists(db, caller, { query, limit }),
-    ]);
+        : NOTHING;
+    const playlists = bestMatches(exact.playlists, query).slice(0, limit);
     const isFuzzy = isEmpty({ ...exact, playlists }) && mayHoldTypo(terms);
     const found = isFuzzy ? await findDespiteTypo(caller, terms, limit) : exact;
     const load = (find, ids) => (ids.length > 0 ? find(db, caller, ids) : []);
@@ -51,7 +58,7 @@ export function createSearch({ db, vocabularies, searchPlaylists }) {
       labels: tags('labels'),
       genres: tags('genres'),
       playlists,
-      corrected: isFuzzy && !isEmpty(found),
+      corrected: isFuzzy && !isEmpty({ ...found, playlists }),
     };
   };
 }

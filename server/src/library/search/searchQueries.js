@@ -61,7 +61,7 @@ const bestTags = (caller, { words, limit }) => sql`(
   ) ranked where place <= ${limit})`;
 
 /**
- * The ids of the best `tracks`, `albums` and `artists`, and the best `tags` of each kind.
+ * The ids of the best `tracks`, `albums` and `artists`, the best `tags` of each kind, and all `playlists`.
  * `words` is a word query, and `start` a sort key that the best names begin with, or null.
  */
 export function findMatches(db, caller, wanted) {
@@ -72,7 +72,7 @@ export function findMatches(db, caller, wanted) {
     select ${best('tracks t', 'sort_title', trackIsVisible)} as tracks,
       ${best('albums al', 'sort_title', albumIsVisible)} as albums,
       ${best('artists ar', 'sort_name', artistIsVisible)} as artists,
-      ${bestTags(caller, wanted)} as tags`,
+      ${bestTags(caller, wanted)} as tags, ${wanted.playlistNames(caller)} as playlists`,
     'search-matches',
   );
 }
