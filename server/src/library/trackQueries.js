@@ -18,6 +18,9 @@ export const artistLinks = ids => sql`(
   select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
   from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
 
+/** A loose song has a cover of its own. */
+export const trackArtworkId = sql`coalesce(t.artwork_id, al.artwork_id)`;
+
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
 export const trackColumns = sql`
   t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
@@ -51,7 +54,7 @@ export const trackDetailColumns = sql`
 
 export const trackJoins = caller => sql`
   join albums al on al.id = t.album_id
-  left join artworks art on art.id = al.artwork_id
+  left join artworks art on art.id = ${trackArtworkId}
   left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
   ${joinLike(caller, 'track')} ${joinRating(caller, 'track')}
   ${joinResumePlace(caller, 'track')} ${joinPlays(caller)}`;

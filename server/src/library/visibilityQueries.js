@@ -29,9 +29,10 @@ export const coverIsAtParty = caller => sql`
     select from party_people me
     join parties p on p.id = me.party_id
     join lateral (
-      select album_id from playable_party_entries where party_id = p.id
+      select track_id from playable_party_entries where party_id = p.id
       union all
-      select album_id from tracks where id = p.playing_track_id
+      select p.playing_track_id
     ) shown on true
-    join albums on albums.id = shown.album_id
-    where ${isAtParty(caller)} and albums.artwork_id = art.id)`;
+    join tracks on tracks.id = shown.track_id
+    join albums on albums.id = tracks.album_id
+    where ${isAtParty(caller)} and art.id in (tracks.artwork_id, albums.artwork_id))`;

@@ -1,12 +1,16 @@
 import sql from 'sql-template-tag';
-import { trackColumns, trackJoins } from '../library/trackQueries.js';
+import {
+  trackArtworkId,
+  trackColumns,
+  trackJoins,
+} from '../library/trackQueries.js';
 
 // What the room can read on the screen, and no more.
 const shownTrack = sql`
   json_build_object('id', t.id::text, 'title', t.title, 'artistName', t.artist_name,
     'albumTitle', al.title, 'artworkId', art.id::text, 'artworkRevision', art.revision)`;
 const shownTrackJoins = sql`
-  join albums al on al.id = t.album_id left join artworks art on art.id = al.artwork_id`;
+  join albums al on al.id = t.album_id left join artworks art on art.id = ${trackArtworkId}`;
 const person = sql`json_build_object('id', u.id, 'username', u.username)`;
 
 export const findParty = (db, partyId) =>

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {
   artworkColumns,
+  trackArtworkId,
   trackColumns,
   trackJoins,
 } from '../library/trackQueries.js';
@@ -24,11 +25,11 @@ export const findArtworks = (db, caller, playlistId) =>
   db.rows(sql`
     select ${artworkColumns}
     from (
-      select e.position, t.album_id from ${visibleEntries(caller, playlistId)}
+      select e.position, t.album_id, t.artwork_id from ${visibleEntries(caller, playlistId)}
       order by e.position limit ${COVERS_FROM_FIRST}
-    ) opening
-    join albums al on al.id = opening.album_id join artworks art on art.id = al.artwork_id
-    group by art.id order by min(opening.position) limit 4`);
+    ) t
+    join albums al on al.id = t.album_id join artworks art on art.id = ${trackArtworkId}
+    group by art.id order by min(t.position) limit 4`);
 
 export const findTrackIds = (db, caller, playlistId) =>
   db.row(sql`

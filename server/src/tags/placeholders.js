@@ -22,3 +22,6 @@ export const isCountingTitle = title =>
   /^((audio ?)?track|titel(nummer)?|pist[ae]|traccia|faixa|дорожка) ?\d+$/i.test(
     title,
   );
+
+/** Whether tags give a song no place on an album. */
+export const isLoose = ({ album, number }) => !album || !number;

@@ -26,10 +26,14 @@ async function ffmpeg(args, input, cwd) {
   return (await run).stdout;
 }
 
+// With one title, a scan would take "a.flac" and "a.mp3" for one track.
+const withOwnTitles = outputs =>
+  outputs.replace(/\S+\.[a-z]\w+(?= |$)/g, '-metadata title=$& $&');
+
 /** Writes mono samples to files in `folder`. `outputs` is ffmpeg's: options and names, split at spaces. */
 export const encode = (folder, samples, outputs) =>
   ffmpeg(
-    `-y -f f32le -ar ${SAMPLE_RATE} -i - ${outputs}`.split(' '),
+    `-y -f f32le -ar ${SAMPLE_RATE} -i - ${withOwnTitles(outputs)}`.split(' '),
     new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength),
     folder,
   );

@@ -4,6 +4,7 @@ import { describeAlbums } from './suites/albums.js';
 import { describeArtists } from './suites/artists.js';
 import { describeAwkwardLibraries } from './suites/awkwardLibraries.js';
 import { describeDiscFolders } from './suites/discFolders.js';
+import { describeFormatCopies } from './suites/formatCopies.js';
 import { describeKeepingHistory } from './suites/keepingHistory.js';
 import { describeLinks } from './suites/links.js';
 import { describeNaming } from './suites/naming.js';
@@ -17,6 +18,7 @@ describe('scanned libraries', () => {
   describeAlbums(library);
   describeArtists(library);
   describeDiscFolders(library);
+  describeFormatCopies(library);
   describeNaming(library);
   describeSideFiles(library);
   describeLinks(library);

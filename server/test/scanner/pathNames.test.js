@@ -6,6 +6,7 @@ import {
   namesInFile,
   numberingOf,
 } from '../../src/scanner/albums/pathNames.js';
+import { splitDisc } from '../../src/scanner/walk/discNames.js';
 import { isClutter } from '../../src/scanner/walk/folderNames.js';
 
 const brief = ({ artist, album, year }) =>
@@ -115,6 +116,32 @@ describe('names in paths', () => {
         numbering: numberingOf(paths),
       });
       assert.deepEqual([number, title], [2, 'Sap'], style);
+    }
+  });
+
+  it('tells a catalogue number from a disc', () => {
+    for (const code of [
+      '[LTR CD06]',
+      '(LTR-CD-6)',
+      '(Loft CD21)',
+      '{LTR CD 06}',
+      '(1999, LTR CD06)',
+      'LTR-CD06',
+      '- LTR CD06',
+    ]) {
+      const title = `Dub ${code}`;
+      assert.deepEqual(splitDisc(title), { title });
+      assert.deepEqual(splitDisc(`${title} (CD2)`), { title, disc: 2 });
+    }
+    for (const name of [
+      'Live in NYC CD02',
+      'Dub [CD02]',
+      'Dub (Live, CD 02)',
+      'Dub (Remastered CD02)',
+      'DUB (BONUS CD2)',
+      'Dub - OST CD02',
+    ]) {
+      assert.equal(splitDisc(name).disc, 2, name);
     }
   });
 

@@ -1,6 +1,11 @@
 import { mentions, nameKey } from '../names.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
-import { countIn, isBonusFolder, splitDisc } from '../walk/discNames.js';
+import {
+  couldBeTitle,
+  countIn,
+  isBonusFolder,
+  splitDisc,
+} from '../walk/discNames.js';
 import { namesInFolders } from './namesInFolders.js';
 import { withoutPrefixes } from './pathNames.js';
 
@@ -36,6 +41,13 @@ function isCountedDisc(path, subfolder, { album, disc }) {
   return /^\d/.test(subfolder) || Boolean(namesInFolders(path).artist);
 }
 
+/** "II" is an album where its parent lies among artists, and is not called "Artist - Title". */
+const isUntaggedAlbum = (path, subfolder, [file]) =>
+  file.inArtistFolder &&
+  !file.reading.tags.album &&
+  couldBeTitle(subfolder) &&
+  !namesInFolders(nameOf(path)).artist;
+
 /**
  * For each `[subfolder, files]` of a directory, the `home` of its album, which
  * disc folders share, and its `disc`. Bonus folders come after the other discs.
@@ -45,11 +57,14 @@ export function albumHomes(path, subfolders) {
     ([name, files]) =>
       !countIn(name) || isCountedDisc(path, name, tagsOf(files)),
   );
-  const homes = subfolders.map(([name, files]) =>
-    areCountedDiscs && countIn(name)
+  const homes = subfolders.map(([name, files]) => {
+    if (isUntaggedAlbum(path, name, files)) {
+      return { home: childPath(path, name) };
+    }
+    return areCountedDiscs && countIn(name)
       ? { home: path, disc: countIn(name) }
-      : homeByName(childPath(path, name), tagsOf(files).album),
-  );
+      : homeByName(childPath(path, name), tagsOf(files).album);
+  });
   let lastDisc = subfolders
     .flatMap(([, files], at) =>
       homes[at].home === path

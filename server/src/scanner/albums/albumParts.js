@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import once from 'lodash/once.js';
 import { groupBy } from '../../groupBy.js';
 import { countEach, nameKey, usual } from '../names.js';
 import { parentOf } from '../storedPaths.js';
@@ -10,6 +11,8 @@ import {
   wholeCredit,
 } from './credits.js';
 import { describeTracks } from './describeTracks.js';
+import { withCopies, withoutCopies } from './formatCopies.js';
+import { albumFolderAbove, baseTitleKey } from './furtherDiscs.js';
 import { formOneRun, haveOwnSlots } from './playOrder.js';
 
 const UNKNOWN_ALBUM = 'Unknown Album';
@@ -131,27 +134,38 @@ function createPart(directory, tracks, fillsFolder) {
     }
     track.albumTitle = title;
   }
-  // An album that only its folder names is never continued elsewhere.
-  const identity = [artist.key, nameKey(title), taggedTitle ? '' : home];
-  return {
+  // An album that only its folder names goes on only in the folders beside it.
+  const shelf = taggedTitle ? '' : `/${folderNames.shelf}`;
+  const identity = [artist.key, baseTitleKey(title), shelf];
+  const part = {
     key: hash('md5', [directory.folder.id, ...identity].join('\n'), 'base64'),
     title,
     artist,
     year: usual(tracks.map(({ year }) => year)),
-    cover: chooseCover(directory, { title, tracks, fillsFolder }),
-    tracks,
+    albumFolder: taggedTitle && albumFolderAbove(home, { title, artist }),
+    tracks: withCopies(tracks),
   };
+  return { ...part, cover: chooseCover(directory, { ...part, fillsFolder }) };
 }
 
 /** Sorts a directory's tracks into albums, each of which may go on in other directories. */
 export function albumParts(directory) {
-  const all = describeTracks(directory);
+  const all = withoutCopies(describeTracks(directory));
   const folderSizes = countEach(all.map(({ path }) => `/${parentOf(path)}`));
   function fillsFolder(tracks) {
     const folders = new Set(tracks.map(({ path }) => `/${parentOf(path)}`));
     const room = [...folders].reduce((sum, at) => sum + folderSizes.get(at), 0);
     return tracks.length > room / 2;
   }
+  // "Title" and "Title (Bonus Disc)" may fill a folder between them.
+  const baseOf = track =>
+    `${track.home}\n${ownerOf(track)?.key}\n${baseTitleKey(track.albumTitle ?? '')}`;
+  const byBase = once(() => groupBy(all, baseOf));
+  const ownsPictures = tracks =>
+    fillsFolder(tracks) ||
+    fillsFolder(
+      (tracks[0].albumTitle && byBase().get(baseOf(tracks[0]))) || [],
+    );
   function byArtist(tracks) {
     const owners = groups(tracks, track => ownerOf(track)?.key);
     const isWhole =
@@ -162,6 +176,7 @@ export function albumParts(directory) {
   const place = {
     folder: directory.folder,
     path: directory.path,
+    home: directory.path,
     pictures: directory.files.filter(({ reading }) => reading?.isPicture),
   };
   return groups(all, ({ home }) => home)
@@ -169,7 +184,7 @@ export function albumParts(directory) {
     .map(withSettledPlaces)
     .flatMap(byArtist)
     .flatMap(byRelease)
-    .map(tracks => createPart(place, tracks, fillsFolder(tracks)));
+    .map(tracks => createPart(place, tracks, ownsPictures(tracks)));
 }
 
 /** The tracks of a directory that has its `parts`. */

@@ -89,6 +89,7 @@ const cluesIn = files => ({
   album: files[0].reading.tags.album,
   fileName: nameOf(files[0].name),
   inSubtitledAlbum: files[0].inSubtitledAlbum,
+  undatedNames: files[0].undatedNames,
 });
 
 /** A directory's playable files, named by their tags or else by their paths. */

@@ -1,6 +1,8 @@
 import { groupBy } from '../../groupBy.js';
-import { usual } from '../names.js';
+import { nameKey, usual } from '../names.js';
 import { VARIOUS_ARTISTS } from './credits.js';
+import { areCopies, bestCopies } from './formatCopies.js';
+import { withLaterDiscs, withNamedDiscs } from './furtherDiscs.js';
 import { inPlayOrder, slotOf } from './playOrder.js';
 
 const firstDisc = ({ tracks }) => tracks[0].disc ?? 1;
@@ -13,6 +15,27 @@ const yearsAgree = (one, other) =>
   one.artist.text === VARIOUS_ARTISTS ||
   firstDisc(one) !== firstDisc(other);
 
+// "Title [FLAC]" and "Title [MP3]" are one edition, but "Title (Vinyl)" is another.
+const EDITION_CLUES = [
+  ({ folderNames }) => nameKey(folderNames.album ?? ''),
+  ({ file }) => file.reading.tags.albumMbid,
+  ({ file }) => file.reading.tags.edition,
+];
+
+const isSameEdition = (one, other) =>
+  EDITION_CLUES.every(
+    clue => !clue(one) || !clue(other) || clue(one) === clue(other),
+  );
+
+const fitsInto = ({ parts, taken }, part) =>
+  nameKey(parts[0].title) === nameKey(part.title) &&
+  parts.every(other => yearsAgree(part, other)) &&
+  part.tracks.every(track =>
+    (taken.get(slotOf(track)) ?? []).every(
+      other => areCopies(track, other) && isSameEdition(track, other),
+    ),
+  );
+
 function releasesAmong(namesakes) {
   if (namesakes.length === 1) {
     return [namesakes];
@@ -21,21 +44,18 @@ function releasesAmong(namesakes) {
   const inPathOrder = namesakes.toSorted((one, other) =>
     one.tracks[0].path < other.tracks[0].path ? -1 : 1,
   );
-  for (const part of inPathOrder) {
-    const slots = part.tracks.map(slotOf);
-    let release = releases.find(
-      ({ parts, taken }) =>
-        !slots.some(slot => taken.has(slot)) &&
-        parts.every(other => yearsAgree(part, other)),
-    );
+  for (const part of withNamedDiscs(inPathOrder)) {
+    let release = releases.find(each => fitsInto(each, part));
     if (!release) {
-      release = { parts: [], taken: new Set() };
+      release = { parts: [], taken: new Map() };
       releases.push(release);
     }
     release.parts.push(part);
-    slots.forEach(slot => release.taken.add(slot));
+    for (const [slot, tracks] of groupBy(part.tracks, slotOf)) {
+      release.taken.set(slot, [...(release.taken.get(slot) ?? []), ...tracks]);
+    }
   }
-  return releases.map(({ parts }) => parts);
+  return withLaterDiscs(releases.map(({ parts }) => parts));
 }
 
 /**
@@ -47,7 +67,11 @@ export const joinParts = allParts =>
     .flatMap(releasesAmong)
     .map(parts => ({
       ...parts[0],
-      year: usual(parts.map(({ year }) => year)),
+      year: usual(
+        parts
+          .filter(({ title }) => nameKey(title) === nameKey(parts[0].title))
+          .map(({ year }) => year),
+      ),
       cover: parts.find(({ cover }) => cover)?.cover,
-      tracks: inPlayOrder(parts.flatMap(({ tracks }) => tracks)),
+      tracks: inPlayOrder(bestCopies(parts.flatMap(({ tracks }) => tracks))),
     }));

@@ -1,4 +1,6 @@
+import { extensionOf } from '../../files/fileKinds.js';
 import { mentions, nameKey } from '../names.js';
+import { isShelf } from '../walk/folderNames.js';
 import { creditOf, VARIOUS_ARTISTS } from './credits.js';
 import { aroundDash, readable, withoutPrefixes } from './pathNames.js';
 
@@ -14,17 +16,17 @@ const YEAR_LATER = [
 ].map(pattern => new RegExp(pattern));
 const YEAR_ALONE = new RegExp(`^${YEAR}$`);
 
-const FORMAT = String.raw`flac|alac|mp3|aac|\d+ ?kbps`;
+const FORMAT = String.raw`flac|alac|mp3|aac|m4a|ogg|vorbis|wav|aiff|wma|wavpack|\d+ ?kbps`;
 const DETAIL = String.raw`lossless|320|v0|(?:16|24)(?:[- ]?bits?|-(?:44|48|88|96|176|192))|\d+ ?cds?`;
-const FORMAT_ALONE = new RegExp(`^(?:${FORMAT})$`, 'i');
+const FORMAT_ALONE = new RegExp(
+  `^(?:${FORMAT})s?(?:[ -](?:${FORMAT}|${DETAIL}))?$`,
+  'i',
+);
 const FORMAT_NOTES = new RegExp(
-  String.raw` [([](?!\d{4}, )[^()[\]]*\b(?:${FORMAT}|${DETAIL})\b[^()[\]]*[)\]]| \{[^{}]*\}|(?: -)? (?:${FORMAT})$`,
+  String.raw` [([](?!\d{4}, )[^()[\]]*\b(?:${FORMAT}|${DETAIL})\b[^()[\]]*[)\]]| [([](?:opus|ape|wv|dsd)[)\]]| \{[^{}]*\}|(?: -)? (?:${FORMAT})$`,
   'gi',
 );
 
-// Folders that sort albums, and are nobody's name.
-const SHELF =
-  /^((studio |live )?albums|singles( & eps)?|eps|compilations?|discography|music|downloads|lossless)$/i;
 const DISCOGRAPHY = /( [-–])? discography\b.*/i;
 // What no artist is called, and what no album is.
 const TITLE_START =
@@ -32,10 +34,20 @@ const TITLE_START =
 const TITLE_END =
   /^(ep|single|live|ost|deluxe|remaster(ed)?|.* (edition|version|soundtrack)|(vol|volume|part)\.? ?[\divx]+|[\d -]{4,})$/i;
 
-const startsWithYear = name => YEAR_FIRST.some(pattern => pattern.test(name));
+const isUndated = (name, { undatedNames = [] }) =>
+  undatedNames.some(undated => readable(undated).startsWith(name));
 
-function splitYear(name) {
-  const match = [...YEAR_FIRST, ...YEAR_LATER]
+// "1975 Bark (2011)" is a reissue, which "2001 Nights (1998)" cannot be.
+const startsWithYear = (name, clues) =>
+  YEAR_FIRST.some(pattern => pattern.test(name)) &&
+  !isUndated(name, clues) &&
+  !(/^\d{4} \p{L}/u.test(name) && yearAtEnd(name) < name.slice(0, 4));
+
+const yearAtEnd = name =>
+  YEAR_LATER.map(pattern => pattern.exec(name)?.groups.year).find(Boolean);
+
+function splitYear(name, clues) {
+  const match = (startsWithYear(name, clues) ? YEAR_FIRST : YEAR_LATER)
     .find(pattern => pattern.test(name))
     ?.exec(name);
   return match
@@ -46,7 +58,9 @@ function splitYear(name) {
 /** Tells "Genre/Artist - Album" from the rarer "Artist/Album - Subtitle". */
 function startsWithArtist(name, parent, clues) {
   const { artist, fileName = '', inSubtitledAlbum } = clues;
-  const [first, rest] = aroundDash(parent ? splitYear(name).album : name);
+  const [first, rest] = aroundDash(
+    parent ? splitYear(name, clues).album : name,
+  );
   if (!first || !parent) {
     return Boolean(first);
   }
@@ -60,7 +74,7 @@ function startsWithArtist(name, parent, clues) {
     creditOf([parent]).text === VARIOUS_ARTISTS ||
     nameKey(fileName).includes(`${nameKey(parent)} - `);
   const isAllTitle =
-    startsWithYear(name) ||
+    startsWithYear(name, clues) ||
     TITLE_START.test(first) ||
     TITLE_END.test(rest) ||
     nameKey(rest).endsWith(` of ${nameKey(parent)}`);
@@ -71,8 +85,8 @@ function namesInAlbumFolder(name, parent, clues) {
   if (mentions(clues.album ?? '', name)) {
     return { artist: parent, album: name };
   }
-  if (!parent && startsWithYear(name)) {
-    const { album, year } = splitYear(name);
+  if (!parent && startsWithYear(name, clues)) {
+    const { album, year } = splitYear(name, clues);
     return { ...namesInAlbumFolder(album, parent, clues), year };
   }
   const own = withoutPrefixes(name, [parent]);
@@ -80,22 +94,24 @@ function namesInAlbumFolder(name, parent, clues) {
     own === name && startsWithArtist(name, parent, clues)
       ? aroundDash(name)
       : [parent, own];
-  return { artist, ...splitYear(title) };
+  return { artist, ...splitYear(title, clues) };
 }
 
 /**
- * The `{ artist, album, year }` in "Artist/1999 - Album" or "Genre/Artist - Album (1999) [FLAC]".
+ * The `{ artist, album, year }` in "Artist/1999 - Album" or "Genre/Artist - Album (1999) [FLAC]",
+ * and a `shelf`, which is equal for albums side by side, in whichever format's folder.
  * `clues` are the `artist` and `album` tags and a `fileName` from within, where known,
- * and `inSubtitledAlbum`, which the folders beside it tell.
+ * and the hints that the folders beside it give.
  */
 export function namesInFolders(home, clues = {}) {
+  const format = clues.fileName && extensionOf(clues.fileName);
   const [name = '', ...above] = home
     .split('/')
     .map(step => readable(step).replace(FORMAT_NOTES, ''))
-    .filter(step => !FORMAT_ALONE.test(step))
+    .filter(step => !FORMAT_ALONE.test(step) && step.toLowerCase() !== format)
     .reverse();
-  const parent =
-    above.find(step => !SHELF.test(step) && !YEAR_ALONE.test(step)) ?? '';
+  const isYear = step => YEAR_ALONE.test(step) && !isUndated(step, clues);
+  const parent = above.find(step => !isShelf(step) && !isYear(step)) ?? '';
   const { artist, album, year } = namesInAlbumFolder(
     name,
     parent.replace(DISCOGRAPHY, ''),
@@ -106,5 +122,6 @@ export function namesInFolders(home, clues = {}) {
     artist: artist || (isSampler ? VARIOUS_ARTISTS : undefined),
     album: album || undefined,
     year,
+    shelf: above.join('/'),
   };
 }

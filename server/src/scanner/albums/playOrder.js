@@ -20,7 +20,7 @@ export const formOneRun = tracks =>
   );
 
 let collator;
-function byName(one = '', other = '') {
+export function byName(one = '', other = '') {
   if (one === other) {
     return 0;
   }

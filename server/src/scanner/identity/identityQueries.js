@@ -3,6 +3,7 @@ import { fetchInPages } from '../process/spoolQueries.js';
 
 const fingerprint = sql`split_part(audio_key, '-', 1)`;
 const title = sql`coalesce(plain_sort, sort_title)`;
+const hasFile = sql`(t.available or t.spare)`;
 
 // A track under a directory that could not be listed may well still be there.
 const isOutOfReach = sql`exists (
@@ -18,7 +19,7 @@ const knownTracks = (
     t.title, t.artist_name as "artistName", t.disc_number as disc, t.track_number as number, t.untagged,
     (extract(epoch from t.added_at) * 1000)::float8 as "addedMs", t.modified_ms::float8 as "modifiedMs",
     t.added_at > scan.first_scanned_at as "cameAfterFirstScan",
-    t.album_id as "albumId", al.title as "albumTitle" ${also}
+    t.spare as "isSpare", t.artwork_id as "artworkId", t.album_id as "albumId", al.title as "albumTitle" ${also}
   from tracks t
   join albums al on al.id = t.album_id
   join music_folders f on f.id = t.folder_id
@@ -47,7 +48,7 @@ export const findGoneTracks = (connection, { goneIds, changedIds }) =>
   fetchInPages(
     connection,
     candidates(
-      sql`(not t.available or ${liesIn(goneIds)}) and ${liesIn(changedIds)} is not true`,
+      sql`(not ${hasFile} or ${liesIn(goneIds)}) and ${liesIn(changedIds)} is not true`,
     ),
   );
 
@@ -86,7 +87,7 @@ export const findAlbumSuccessors = db =>
 
 export const findAlbumTracks = (tx, albumIds) =>
   tx.rows(
-    knownTracks(sql`t.available and t.album_id = any(${albumIds}::bigint[])`),
+    knownTracks(sql`${hasFile} and t.album_id = any(${albumIds}::bigint[])`),
   );
 
 /** For each of `ids`, the row that it would be with the file of its counterpart in `otherIds`. */
@@ -107,7 +108,8 @@ export const rememberFiles = (tx, ids) =>
       returning from_id, to_id)
     insert into tracks
     select old.* from merged join tracks t on t.id = to_id,
-      jsonb_populate_record(t, jsonb_build_object('id', from_id, 'available', false)) old`);
+      jsonb_populate_record(t, jsonb_build_object(
+        'id', from_id, 'available', false, 'spare', false, 'artwork_id', null)) old`);
 
 // Gathered first, since no row can be put back until its counterpart is out.
 export const swapAnalyses = (tx, ids, otherIds) =>

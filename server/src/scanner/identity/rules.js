@@ -120,7 +120,8 @@ export const SUCCESSOR = [
     [folder, title, artist, album, disc],
     likeLengthAnd(
       (lost, copy) =>
-        !lost.number || !copy.number || lost.number === copy.number,
+        (!lost.number || !copy.number || lost.number === copy.number) &&
+        (!lost.isSpare || lost.albumId === copy.albumId),
     ),
   ),
   rule(

@@ -4,6 +4,7 @@ import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
 import { isPicture } from '../../tags/picturesIn.js';
+import { isLoose } from '../../tags/placeholders.js';
 import { readAudioFile } from './readAudioFile.js';
 
 async function readPlaylist(file) {
@@ -43,16 +44,17 @@ export function createFileReader() {
     }
     const read = skipCovers => readAudioFile(file, { ...options, skipCovers });
     const albumOf = ({ tags }) =>
-      `${tags?.album}/${tags?.albumArtist ?? tags?.artist}`;
+      !isLoose(tags) && `${tags.album}/${tags.albumArtist ?? tags.artist}`;
     const directory = parentOf(file.fileInfo.path);
     if (pictured.directory === directory) {
       const reading = await read(true);
-      if (reading.problem || albumOf(reading) === pictured.album) {
+      if (!reading.tags || albumOf(reading) === pictured.album) {
         return reading;
       }
     }
     const reading = await read(false);
-    pictured = reading.picture ? { directory, album: albumOf(reading) } : {};
+    const album = reading.picture && albumOf(reading);
+    pictured = album ? { directory, album } : {};
     return reading;
   }
 

@@ -4,8 +4,8 @@ import { updateRows } from './bulkQueries.js';
 /** Makes the directories' other tracks unavailable, and gives the albums that they were on. */
 export async function retireTracksExcept(tx, directoryIds, keptIds) {
   const rows = await tx.rows(sql`
-    update tracks set available = false
-    where available and directory_id = any(${directoryIds}::bigint[]) and id <> all(${keptIds}::bigint[])
+    update tracks set available = false, spare = false
+    where (available or spare) and directory_id = any(${directoryIds}::bigint[]) and id <> all(${keptIds}::bigint[])
     returning album_id as id`);
   return rows.map(({ id }) => id);
 }
@@ -21,8 +21,11 @@ export const retireAlbums = (tx, ids) =>
     sql`update albums set available = false, artwork_id = null where available and id = any(${ids}::bigint[])`,
   );
 
-export const removeArtworks = (tx, ids) =>
-  tx.run(sql`delete from artworks where id = any(${ids}::bigint[])`);
+/** The covers of these albums, and those that their tracks have of their own. */
+export const removeArtworks = (tx, albumIds) =>
+  tx.run(sql`
+    delete from artworks where id = any(${albumIds}::bigint[] || array(
+      select artwork_id from tracks where album_id = any(${albumIds}::bigint[]) and artwork_id is not null))`);
 
 export const updateTracks = (tx, rows) =>
   updateRows(

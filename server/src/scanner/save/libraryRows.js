@@ -101,9 +101,9 @@ export function albumRow(album, { artistId, nowMs }) {
   };
 }
 
-export const artworkRow = ({ id, cover, tracks }) => ({
+export const artworkRow = ({ id, cover, tracks: [{ directory }] }) => ({
   id,
-  folder_id: tracks[0].directory.folder.id,
+  folder_id: directory.folder.id,
   path: cover.path,
   embedded: cover.embedded,
   revision: cover.revision,
@@ -155,6 +155,7 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     artist_mbids: column(artists, 'mbid'),
     artist_sort_tags: column(artists, 'sortTag'),
     album_id: album.id,
+    artwork_id: track.artworkId,
     disc_number: track.disc,
     track_number: shownNumber(track, index, album.tracks),
     position: index + 1,
@@ -170,7 +171,7 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     release_date: tags.date,
     original_date: tags.originalDate,
     original_year: yearOf(tags.originalDate),
-    disc_subtitle: tags.discSubtitle,
+    disc_subtitle: tags.discSubtitle ?? track.discName,
     composers,
     composer_sort_tags:
       tags.composerSorts?.length === composers.length ? tags.composerSorts : [],
@@ -205,7 +206,8 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
       ...tags.genres,
     ),
     added_at: new Date(addedMsOf(track, nowMs)).toISOString(),
-    available: true,
+    available: !track.isSpare,
+    spare: Boolean(track.isSpare),
   };
 }
 
@@ -221,7 +223,7 @@ export const directoryRow = ({ id, folder, path, signature, files }) => ({
 
 export const problemRows = ({ id, folder, path, files }) =>
   files
-    .filter(({ reading }) => reading?.problem)
+    .filter(({ name, reading }) => reading?.problem && !name.startsWith('../'))
     .map(({ name, reading }) => ({
       folder_id: folder.id,
       directory_id: id,

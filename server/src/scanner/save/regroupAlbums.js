@@ -1,4 +1,5 @@
 import { albumParts } from '../albums/albumParts.js';
+import { withSpares } from '../albums/formatCopies.js';
 import { joinParts } from '../albums/joinParts.js';
 import { findAlbumTracks } from '../identity/identityQueries.js';
 import { countEach } from '../names.js';
@@ -38,20 +39,21 @@ async function partsElsewhere(tx, albums, savedTrackIds) {
 const isReturning = ({ tracks }) =>
   tracks.some(({ known }) => known?.heirFingerprint);
 
+const earlierIdsOf = ({ tracks }) =>
+  tracks.flatMap(withSpares).map(({ known }) => known?.albumId);
+
 // An album's id goes with most of its tracks, whatever it is called now.
 function inheritIds(albums, earlierAlbums) {
   const keys = new Map(earlierAlbums.map(({ id, key }) => [id, key]));
   const claims = albums.flatMap(album =>
-    [...countEach(album.tracks.map(({ known }) => known?.albumId))].map(
-      ([id, count]) => ({
-        album,
-        id,
-        weight:
-          count +
-          (keys.get(id) === album.key ? 0.5 : 0) +
-          (isReturning(album) ? 0.25 : 0),
-      }),
-    ),
+    [...countEach(earlierIdsOf(album))].map(([id, count]) => ({
+      album,
+      id,
+      weight:
+        count +
+        (keys.get(id) === album.key ? 0.5 : 0) +
+        (isReturning(album) ? 0.25 : 0),
+    })),
   );
   claims.sort((one, other) => other.weight - one.weight);
   for (const { album, id } of claims) {

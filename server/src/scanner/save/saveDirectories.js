@@ -1,4 +1,5 @@
 import { tracksIn } from '../albums/albumParts.js';
+import { withSpares } from '../albums/formatCopies.js';
 import { saveArtistFolders } from '../artistFolders/saveArtistFolders.js';
 import { assignIds, insertRows, updateRows } from './bulkQueries.js';
 import { forgetDirectories } from './directoryQueries.js';
@@ -34,13 +35,30 @@ async function saveAlbums(tx, { albums, earlierIds, emptiedIds }, lookups) {
   await insertRows(tx, 'artworks', covered.map(artworkRow));
 }
 
+async function saveOwnCovers(tx, tracks) {
+  const covers = tracks
+    .filter(({ cover }) => cover)
+    .map(track => ({
+      id: track.known?.artworkId,
+      cover: track.cover,
+      tracks: [track],
+    }));
+  // An album's cover has the album's id, so these take theirs from the same sequence.
+  await assignIds(tx, 'albums', covers);
+  await insertRows(tx, 'artworks', covers.map(artworkRow));
+  covers.forEach(({ id, tracks: [track] }) => (track.artworkId = id));
+}
+
 async function saveTracks(tx, albums, lookups) {
   const entries = albums.flatMap(album =>
-    album.tracks.map((track, index) => ({ track, album, index })),
+    album.tracks.flatMap((best, index) =>
+      withSpares(best).map(track => ({ track, album, index })),
+    ),
   );
   const tracks = entries.map(({ track }) => track);
   tracks.forEach(track => (track.id = track.known?.id));
   await assignIds(tx, 'tracks', tracks);
+  await saveOwnCovers(tx, tracks);
   const rows = wasKnown =>
     entries
       .filter(({ track }) => Boolean(track.known) === wasKnown)

@@ -23,14 +23,32 @@ const DISC_PATTERNS = [
   String.raw`[\s,._:[(-]+${numbered(DISC)}(?:\s*[:-]\s[^()[\]]*)?[)\]]?(?=$| [([])`,
 ].map(pattern => new RegExp(pattern, 'iu'));
 
+// A label's code and its "CD06", as in "[LTR CD6]", "(Loft CD06)", "LTR-CD06" and "- LTR CD06".
+const CATALOGUE_NUMBER = new RegExp(
+  [
+    String.raw`[([{](?:[^()[\]{}]* )?(?!BONUS|DELUXE|EDITION|LIVE|OST)[A-Z]{2,}[ ._-]CD[ .-]?\d+`,
+    String.raw`[([{](?![^()[\]{}]*(?:Bonus|Box|Deluxe|Edition|Live|Remaster))[^()[\]{}]*\w[ ._-]CD[ .-]?\d\d`,
+    String.raw` (?!OST)[A-Z]{2,}-CD-?\d\d`,
+    String.raw` - (?!OST)[A-Z]{2,5} CD\d\d`,
+  ].join('|'),
+  'g',
+);
+
 /** Splits "Title (Disc 2)" into `{ title, disc }`. The title of "CD2" is empty. */
 export function splitDisc(name) {
   const composed = name.normalize('NFC');
-  const match = DISC_PATTERNS.find(each => each.test(composed))?.exec(composed);
+  const pattern = DISC_PATTERNS.find(each => each.test(composed));
+  const match = pattern?.exec(
+    composed.replace(CATALOGUE_NUMBER, code => 'x'.repeat(code.length)),
+  );
   const disc = match && numberOf(match[1]);
-  return disc
-    ? { title: composed.replace(match[0], ''), disc }
-    : { title: name };
+  if (!disc) {
+    return { title: name };
+  }
+  // "Title (Deluxe CD2)" keeps its closing bracket.
+  const { length } = match[0].replace(/^([^([]+)[)\]]$/, '$1');
+  const rest = composed.slice(match.index + length);
+  return { title: composed.slice(0, match.index) + rest, disc };
 }
 
 const COUNTED_PATTERNS = [
@@ -44,10 +62,32 @@ export function countIn(name) {
   return match && numberOf(match[1]);
 }
 
-export const isBonusFolder = name =>
-  /^(bonus|extras?)([ _-]*(cd|dis[ck]|dvd|ep|tracks?|material)(?![a-z]).*)?$/i.test(
-    name,
-  );
+/** Whether a disc's name could be an album's too, as "II" and "LP2" can, but not "02" or "Side B". */
+export const couldBeTitle = name =>
+  /^lp ?\d$/i.test(name) ||
+  (Boolean(countIn(name)) && !/^0|side|cd|dis[ck]/i.test(name));
+
+const BONUS = String.raw`b[oôó]nus(?:ow[ay])?|extras?|zusatz|бонус(?:ный)?|ボーナス|特典|보너스`;
+const BONUS_MEDIUM = `${DISC}|disco|dvd|ep|lp|skiva|levy|디스크`;
+const BONUS_DISC = String.raw`(?:(?:${BONUS})[ _・-]*(?:(?:live|remix|audio) )?(?:${BONUS_MEDIUM})|(?:${BONUS_MEDIUM})[ _-]*(?:${BONUS}))(?!\p{L})`;
+const BONUS_FOLDER = new RegExp(
+  String.raw`^(?:${BONUS_DISC}|(?:${BONUS})(?:$|[ _-]*(?:tracks?|material)(?!\p{L})))`,
+  'iu',
+);
+const HAS_BONUS = new RegExp(BONUS, 'iu');
+const BONUS_NOTE = new RegExp(
+  [
+    String.raw` ?[([（【](?:(?:[^()[\]]* )?${BONUS_DISC}(?! edition| version)[^()[\]]*|bonus)[)\]）】]`,
+    String.raw`[ ,:_+–-]+${BONUS_DISC}(?:\s*[:-]\s[^()[\]]*)?(?=$| [([])`,
+  ].join('|'),
+  'iu',
+);
+
+export const isBonusFolder = name => BONUS_FOLDER.test(name.normalize('NFC'));
+
+/** The "Title" of "Title (Bonus Disc)" or "Title - CD bonus". */
+export const withoutBonusDisc = title =>
+  (HAS_BONUS.test(title) && title.replace(BONUS_NOTE, '')) || title;
 
 /**
  * Those of a directory's folders that may be discs without saying so. Counted

@@ -58,3 +58,9 @@ const COVER_FOLDER =
   /^(((album ?|cover ?)?art(works?)?|covers?|scans?|images|pictures|booklet)( & |$))+$/i;
 
 export const isCoverFolder = name => COVER_FOLDER.test(name);
+
+const SHELF =
+  /^((studio |live )?albums|singles( & eps)?|eps|compilations?|discography|music|downloads|lossless|lossy)$/i;
+
+/** A folder that sorts albums, and is nobody's name. */
+export const isShelf = name => SHELF.test(name);

@@ -7,11 +7,13 @@ import {
   MAX_BYTES,
 } from '../../files/fileKinds.js';
 import { reasonForError, REASONS } from '../reasons.js';
-import { childPath, nameOf } from '../storedPaths.js';
-import { possibleDiscs, splitDisc } from './discNames.js';
+import { childPath, nameOf, parentOf } from '../storedPaths.js';
+import { likeliestFront, withUsualName } from './coverNames.js';
+import { couldBeTitle, possibleDiscs, splitDisc } from './discNames.js';
+import { hintsFor } from './folderHints.js';
 import { isClutter, isCoverFolder } from './folderNames.js';
+import { folderRoles, isFolder, peersAmong } from './folderRoles.js';
 import { judgeLink } from './links.js';
-import { subtitledAlbums } from './subtitledAlbums.js';
 
 const TOO_LARGE = {
   lyrics: REASONS.hugeLyrics,
@@ -22,7 +24,8 @@ const TOO_LARGE = {
 const belongsToParent = (name, parent) =>
   isCoverFolder(name) || (!parent && splitDisc(name).disc);
 
-const isFolder = entry => entry.isDirectory() && !isClutter(entry.name);
+const entriesAt = ({ realRoot }, path) =>
+  readdirSync(`${realRoot}/${path}`, { withFileTypes: true });
 
 // Node puts U+FFFD for bytes that are not UTF-8, and no file has the name that results.
 const hasBadName = file => file.includes('\ufffd') && !existsSync(file);
@@ -37,7 +40,7 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
   };
   const stored = name => childPath(directoryPath, name);
   const onDisk = name => `${folder.realRoot}/${stored(name)}`;
-  const entriesOf = name => readdirSync(onDisk(name), { withFileTypes: true });
+  const entriesOf = name => entriesAt(folder, stored(name));
   const refuse = (name, reason) =>
     found.problems.push({ path: stored(name), reason });
 
@@ -114,19 +117,6 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
     }
   }
 
-  function isAlbum(name) {
-    try {
-      return entriesOf(name).some(
-        entry =>
-          kindOfFile(entry.name) === 'audio' ||
-          splitDisc(entry.name).title === '',
-      );
-    } catch {
-      // Its own listing reports why.
-      return false;
-    }
-  }
-
   function orRefuse(name, step) {
     try {
       step();
@@ -141,16 +131,39 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
     name => !discs.includes(name),
   );
   discs.forEach(name => orRefuse(name, () => addPossibleDisc(name)));
-  const subtitled = new Set(
-    directoryPath
-      ? subtitledAlbums(nameOf(directoryPath), found.subdirectories, isAlbum)
-      : [],
-  );
-  const subdirectories = found.subdirectories.map(name => ({
-    path: stored(name),
-    isSubtitled: subtitled.has(name),
+  return found;
+}
+
+/** The places to list next, each with what only this listing can tell it. */
+function placesBelow(directory, names, { roles, coverAbove }) {
+  if (names.length === 0) {
+    return [];
+  }
+  const paths = names.map(name => childPath(directory.path, name));
+  const hints = hintsFor(directory, names, roles);
+  const peers = peersAmong(paths, directory.peers);
+  return paths.map((path, at) => ({
+    path,
+    hints: hints[at],
+    peers,
+    coverAbove,
   }));
-  return { ...found, subdirectories };
+}
+
+/** A folder without music may be an album's, whose discs or formats have a folder each. */
+function coverToLend({ path }, files) {
+  const pictures = files.filter(({ kind }) => kind === 'image');
+  const cover =
+    withUsualName(pictures) ?? likeliestFront(pictures, nameOf(path));
+  return cover && { ...cover, name: `../${cover.name}` };
+}
+
+function ownHints(directory, files, roles) {
+  const subfolders = new Set(files.map(({ name }) => parentOf(name)));
+  subfolders.delete('');
+  return [...subfolders].some(couldBeTitle) && roles.isAmongArtists(directory)
+    ? { ...directory.hints, inArtistFolder: true }
+    : directory.hints;
 }
 
 /**
@@ -158,12 +171,17 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
  * `signature` without music, playlists or an artist's files, and no `files` if it is as known.
  */
 export function listDirectory(
-  { isSubtitled, knownSignature, ...directory },
+  { knownSignature, ...directory },
   folder,
   heartbeat,
 ) {
   const { files, ...rest } = gather(directory, folder, heartbeat);
   const audioCount = files.filter(({ kind }) => kind === 'audio').length;
+  const roles = folderRoles(path => entriesAt(folder, path));
+  rest.subdirectories = placesBelow(directory, rest.subdirectories, {
+    roles,
+    coverAbove: directory.path && !audioCount && coverToLend(directory, files),
+  });
   if (
     audioCount === 0 &&
     !files.some(({ kind, name }) => kind === 'playlist' || isAboutArtist(name))
@@ -171,13 +189,16 @@ export function listDirectory(
     return { ...rest, audioCount };
   }
   files.sort((one, other) => (one.name < other.name ? -1 : 1));
-  if (isSubtitled) {
-    files.forEach(file => (file.inSubtitledAlbum = true));
+  if (directory.coverAbove) {
+    files.push({ ...directory.coverAbove });
   }
+  // Hints are kept with the files, since albums are regrouped from those alone.
+  const hints = ownHints(directory, files, roles);
+  files.forEach(file => Object.assign(file, hints));
   // Once ffmpeg is installed, files that needed it deserve another look.
   const signature = hash(
     'sha1',
-    `${Boolean(folder.ffmpegPath)}${isSubtitled ? '-' : ''}${files.map(({ name, stamp }) => `/${name}/${stamp}`)}`,
+    `${Boolean(folder.ffmpegPath)}${JSON.stringify(hints) ?? ''}${files.map(({ name, stamp }) => `/${name}/${stamp}`)}`,
     'base64',
   );
   return {

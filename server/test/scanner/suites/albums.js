@@ -115,6 +115,29 @@ const LAYOUTS = {
       albumArtist: `Band ${disc}${number}`,
     }),
   ],
+  'a disc named inside an edition’s brackets': [
+    ['Ash: Set (Deluxe): abcd'],
+    half => ({ folder: `rip ${half}`, album: `Set (Deluxe CD${half})` }),
+  ],
+  'a second disc with a note in its title': [
+    WHOLE,
+    disc => ({
+      folder: `rip ${3 - disc}`,
+      album: ['Set', 'Set (Demos)'][disc - 1],
+      disc,
+    }),
+  ],
+  'two first discs, one with a note in its title': [
+    ['Ash: Set (Demos): cd', 'Ash: Set: ab'],
+    half => ({
+      folder: `rip ${half}`,
+      album: ['Set', 'Set (Demos)'][half - 1],
+    }),
+  ],
+  'two albums called like their artist, in the artist’s folder': [
+    ['Ash: Ash: ab', 'Ash: Ash: cd'],
+    half => ({ folder: `Ash/${['Blue', 'Green'][half - 1]}`, album: 'Ash' }),
+  ],
   'two editions of one year': [
     APART,
     half => ({ folder: `Ash/Edition ${half}`, year: 1990 }),

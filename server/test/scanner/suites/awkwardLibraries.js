@@ -10,20 +10,12 @@ import { makeScratchDir, removeDir } from '../scannedLibrary.js';
 const ARCHIVES = ['libraries.tar.gz', 'collectors.tar.gz'];
 const NEED_FFMPEG = ['mp3-vbr-no-header', 'ogg-and-opus'];
 const NOT_YET_PASSING = [
-  'album-named-like-year',
-  'albums-named-by-numerals',
-  'artist-named-like-year',
   'audio-only-video-extension',
-  'bonus-disc-title',
-  'catalogue-number-in-title',
   'cover-bmp-tiff',
   'file-names-not-utf8',
-  'loose-tracks-own-covers',
   'm4a-cover-unmarked',
-  'named-disc-folders',
   'playlists-pls',
   'ripper-album-playlists',
-  'two-formats-one-folder',
 
   'cue-sheet',
   'cue-sheet-code-page',

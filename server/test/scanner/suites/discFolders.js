@@ -82,6 +82,88 @@ export const describeDiscFolders = library =>
       ]);
     });
 
+    it('takes numbered folders for albums where their parent lies among artists', async () => {
+      await library.scan(
+        [
+          ...['I', 'II'].map(name => `Rock/Ash/${name}`),
+          ...['1', '2'].map(name => `Rock/Elm/${name}`),
+          ...['1', '2'].map(name => `Rock/Fir - Set/${name}`),
+          ...['LP1', 'LP2'].map(name => `Jazz/Oak/${name}`),
+          'Rock/Yew/Berry',
+        ].map(folder => ({ path: `${folder}/01 Sap.wav` })),
+      );
+      assert.deepEqual(await shelf(), [
+        'Ash: I: -',
+        'Ash: II: -',
+        'Elm: 1: -',
+        'Elm: 2: -',
+        'Fir: Set: 1,2',
+        'Oak: LP1: -',
+        'Oak: LP2: -',
+        'Yew: Berry: -',
+      ]);
+    });
+
+    it('joins discs that have only names, but not two mixes of the same songs', async () => {
+      const songs = (album, titles) =>
+        Object.entries(titles).map(([folder, title]) => ({
+          path: `Ash/${album}/${folder}/1.wav`,
+          artist: 'Ash',
+          number: 1,
+          album,
+          title,
+        }));
+      for (const folder of ['Ash', 'Ash/Day', 'Ash/Mixes']) {
+        await library.write(`${folder}/folder.jpg`, await picture('tan'));
+      }
+      await library.scan([
+        ...songs('Day', { Dusk: 'Moths' }),
+        ...songs('Mixes', { Mono: 'Sap (Mono)', Stereo: 'Sap' }),
+        ...songs('Plain', { '.': 'Bud' }),
+      ]);
+      await library.scan(songs('Day', { Dawn: 'Dew' }));
+      assert.deepEqual(await shelf(), [
+        'Ash: Day: 1,2, cover',
+        'Ash: Mixes: -, cover',
+        'Ash: Mixes: -, cover',
+        'Ash: Plain: -',
+      ]);
+      const { id, discNumber } = await library.track('Moths');
+      const { discSubtitle } = await library.get(`tracks/${id}`);
+      assert.deepEqual([discNumber, discSubtitle], [2, 'Dusk']);
+    });
+
+    for (const isTagged of [false, true]) {
+      it(`puts ${isTagged ? 'a tagged' : 'an untagged'} bonus disc behind its album, however it is worded`, async () => {
+        const notes = [
+          '(Bonus Disc)',
+          '[Bonus-CD]',
+          '- Bonus CD',
+          '(bonus disc - Remixes)',
+          '(Limited Edition Extra Disc)',
+          '(Disque bonus)',
+          '(Бонус-диск)',
+          '(特典ディスク)',
+        ];
+        const albums = [
+          ...notes.flatMap((note, at) => [`Set ${at}`, `Set ${at} ${note}`]),
+          'Set 0 (Bonus Track Version)',
+          'Stray (Bonus Disc)',
+        ];
+        await library.scan(
+          albums.map(album => ({
+            path: `Ash/${album}/01 Sap.wav`,
+            ...(isTagged && { artist: 'Ash', album }),
+          })),
+        );
+        assert.deepEqual(await shelf(), [
+          'Ash: Set 0 (Bonus Track Version): -',
+          ...notes.map((_, at) => `Ash: Set ${at}: 1,2`),
+          'Ash: Stray (Bonus Disc): -',
+        ]);
+      });
+    }
+
     it('keeps a track’s id when a second folder shows its own to be a disc', async () => {
       await library.scan([{ path: 'Rock/Ash - Set/1/01 Sap.wav' }]);
       const { Sap } = await library.ids();

@@ -145,6 +145,34 @@ export const describeNaming = library =>
       );
     });
 
+    it('tells a name that looks like a year by the folders beside it', async () => {
+      const expected = {
+        '1975/Rounds': '1975 | Rounds',
+        'Ash/2001 Nights': 'Ash | 2001 Nights',
+        'Ash/Bark': 'Ash | Bark',
+        'Elm/1999 Leaf': 'Elm | Leaf | 1999',
+        'Elm/2003 Twig': 'Elm | Twig | 2003',
+        'Elm/2010 Moons (2005)': 'Elm | 2010 Moons | 2005',
+        'Fir/1988/Cone': 'Fir | Cone',
+        'Fir/Seed': 'Fir | Seed',
+        'Oak/1990 - Gall': 'Oak | Gall | 1990',
+        'Oak/Mast': 'Oak | Mast',
+        'Pop/1927 - Tram': '1927 | Tram',
+        'Pop/Lime - Bast': 'Lime | Bast',
+        'Pop/Yew - Berry': 'Yew | Berry',
+      };
+      await library.scan(
+        Object.keys(expected).map(title => ({ path: `${title}/1.wav`, title })),
+      );
+      const seen = (await library.list('tracks')).map(track => [
+        track.title,
+        [track.artistName, track.albumTitle, track.year]
+          .filter(Boolean)
+          .join(' | '),
+      ]);
+      assert.deepEqual(Object.fromEntries(seen), expected);
+    });
+
     it('takes the letter of "2B" for a side only where every track has one', async () => {
       const albums = {
         Parts: ['1', '2A', '2B', '3'],

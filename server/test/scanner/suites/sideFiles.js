@@ -12,8 +12,7 @@ const [EBB, FLOW] = TIDES;
 
 export const describeSideFiles = library =>
   describe('covers, lyrics and playlists beside the music', () => {
-    async function coverColour() {
-      const [{ artworkUrl }] = await library.list('albums');
+    async function coverColour({ artworkUrl }) {
       if (!artworkUrl) {
         return null;
       }
@@ -42,7 +41,37 @@ export const describeSideFiles = library =>
       for (const [change, colour] of steps) {
         await change();
         await library.scan();
-        assert.equal(await coverColour(), colour);
+        assert.equal(await coverColour(...(await library.albums())), colour);
+      }
+    });
+
+    it('shows each loose song its own picture, and never a stranger’s', async () => {
+      const [red, lime, blue] = await Promise.all(
+        ['red', 'lime', 'blue'].map(picture),
+      );
+      const songs = [
+        ['red', 'Saved/a', { artist: 'Ash', cover: red }],
+        ['lime', 'Saved/b', { artist: 'Ash', cover: lime }],
+        ['blue', 'Saved/c', { artist: 'Elm' }],
+        [null, 'Saved/d', { artist: 'Fir' }],
+        ['red', 'Oak/a', { artist: 'Oak', album: 'Singles', cover: red }],
+        ['blue', 'Oak/b', { artist: 'Oak', album: 'Singles', cover: blue }],
+        ['lime', 'Yew/Berry/01', {}],
+        ['lime', 'Yew/Berry/02', { cover: lime }],
+      ];
+      await library.write('Saved/c.jpg', blue);
+      await library.scan(
+        songs.map(([, title, tags]) => ({
+          path: `${title}.wav`,
+          title,
+          ...tags,
+        })),
+      );
+      const tracks = await library.list('tracks');
+      await library.scan([{ path: 'Saved/later.wav' }]);
+      for (const [colour, title] of songs) {
+        const track = tracks.find(each => each.title === title);
+        assert.equal(await coverColour(track), colour, title);
       }
     });
 
