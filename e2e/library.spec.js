@@ -79,7 +79,7 @@ test('Liked follows likes and their undoing', async ({ page, member }) => {
   await expect(shownText(page, 'Nothing liked yet')).toBeVisible();
   await button(page, 'Back').click();
   await item(page, 'Arcades').click();
-  await button(page, 'Like every track').click();
+  await chooseAction(page, 'Arcades', 'Like every track');
   await likedOnServer().toBe(4);
 
   await button(page, 'Back').click();

@@ -4,6 +4,7 @@ export const QUALITY_KBPS = { high: 256, normal: 128 };
 /** What `/stream` can convert to, for a device that lacks a file's codec. */
 export const STREAM_FORMATS = ['mp3', 'aac', 'alac', 'flac'];
 const LOSSLESS_FORMATS = ['alac', 'flac'];
+export const LOSSLESS_RATE_MAX = 96_000;
 const CONVERTED_EXTENSIONS = { aac: 'm4a', alac: 'm4a' };
 
 /** Why audio is asked for, most urgent first. The server converts in this order. */

@@ -1,6 +1,28 @@
+import { fitsQuality, lossyKbps } from './media.js';
+
 /** The rate of the browser's mix, and of every segment that is encoded afresh. */
 export const MIX_SAMPLE_RATE = 44_100;
 export const SEGMENT_MAX_SECONDS = 20;
+
+const COPIED_FORMATS = [
+  'mp3 in mp3',
+  'aac in mp4',
+  'aac in adts',
+  'opus in ogg',
+  'vorbis in ogg',
+];
+
+/** Whether a track's segments hold its own packets, `copied`. If not they are MP3 at `kbps`, or without that FLAC. */
+export function segmentEncoding(track, { quality, format, packets = true }) {
+  const isKept = !format && fitsQuality(track, quality);
+  const canBeCopied =
+    COPIED_FORMATS.includes(`${track.codec} in ${track.container}`) &&
+    !(track.channels > 2);
+  return {
+    copied: isKept && packets && canBeCopied,
+    kbps: isKept && track.lossless ? null : lossyKbps(track, quality),
+  };
+}
 
 // Each is a little-endian 32-bit number ahead of the encoded audio. That audio
 // decodes to leadFrames, the segment's own frameCount, then tailFrames.

@@ -9,6 +9,7 @@ import { dropWithdrawn } from './library/dropWithdrawn.js';
 import { createLibrary } from './library/library.js';
 import { librarySource } from './library/librarySource.js';
 import { createLikes } from './listening/likes.js';
+import { createMarks } from './listening/marks.js';
 import { createOutbox } from './listening/outbox.js';
 import { createPlayer } from './playback/player.js';
 import { createPlaylists } from './playlists/playlists.js';
@@ -40,7 +41,8 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
-  const likes = createLikes({ platform, api, tables, outbox, changes });
+  const marks = createMarks({ platform, api, tables, outbox, changes });
+  const likes = createLikes({ marks });
   outbox.onDelivered(changes.poll);
   const downloads = createDownloads({
     platform,
@@ -53,7 +55,7 @@ export function createListenerServices(device, signIn) {
     messages,
     changes,
     outbox,
-    likes,
+    marks,
     toasts,
     signal,
   });
@@ -65,6 +67,7 @@ export function createListenerServices(device, signIn) {
     soundSettings,
     reachability,
     outbox,
+    marks,
     likes,
     downloads,
     toasts,
@@ -84,8 +87,9 @@ export function createListenerServices(device, signIn) {
   const library = createLibrary({
     platform,
     storage,
-    source: librarySource({ api, queryClient, likes, downloads }),
+    source: librarySource({ api, queryClient, marks, downloads }),
     downloads,
+    marks,
     likes,
     player,
     toasts,
@@ -102,6 +106,7 @@ export function createListenerServices(device, signIn) {
     storage,
     toasts,
     outbox,
+    marks,
     likes,
     downloads,
     player,

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../protocol/server.js';
+import { createQueryClient } from '../../src/api/queryClient.js';
 import { createLibrary } from '../../src/library/library.js';
 import { librarySource } from '../../src/library/librarySource.js';
 import { createStore } from '../../src/storage/store.js';
@@ -12,6 +13,7 @@ test('an artist with more tracks than a page holds is queued whole', async () =>
   const rig = startPlayer();
   const source = librarySource({
     ...rig,
+    queryClient: createQueryClient(),
     downloads: { tracks: createStore(tracks), fallback: createStore(true) },
   });
   const library = createLibrary({ ...rig, source });

@@ -9,5 +9,5 @@ export const libraryOf = (tracks, { waveTracks = [], likedIds } = {}) =>
       playable: createStore([...tracks, ...waveTracks]),
       collectionOf: () => likedIds && { trackIds: likedIds },
     },
-    likes: { isLiked: track => track.liked },
+    marks: { track: { liked: { get: track => track.liked } } },
   });

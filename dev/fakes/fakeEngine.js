@@ -117,6 +117,13 @@ export function createFakeEngine({ clock, capabilities = EVERYTHING }) {
       isAwake = isNeeded;
     },
     capabilities: () => capabilities,
+    delivery: () =>
+      item && {
+        trackId: item.trackId,
+        isDownload: Boolean(item.source.localFiles),
+        query: { quality: item.source.quality },
+        gainDb: item.gainDb,
+      },
     prepare() {},
     unlock() {},
     downloadParts: (track, { quality }) => [

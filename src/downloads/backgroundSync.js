@@ -15,7 +15,7 @@ export function startBackgroundSync({
   platform,
   storage,
   changes,
-  likes,
+  marks,
   manifest,
   covers,
   lyrics,
@@ -93,26 +93,25 @@ export function startBackgroundSync({
     });
   }
 
-  /** Stored tracks carry their likes through a restart offline. */
-  function followLikes(trackIds) {
-    entries.change(
-      trackIds
-        .map(entries.get)
-        .filter(
-          entry => entry && entry.track.liked !== likes.isLiked(entry.track),
-        )
-        .map(({ track, ...entry }) => [
-          track.id,
-          { ...entry, track: { ...track, liked: !track.liked } },
-        ]),
+  /** Stored tracks carry their marks through a restart offline. */
+  const followMark = ([field, { get, subscribe }]) =>
+    subscribe(trackIds =>
+      entries.change(
+        trackIds
+          .map(entries.get)
+          .filter(entry => entry && entry.track[field] !== get(entry.track))
+          .map(({ track, ...entry }) => [
+            track.id,
+            { ...entry, track: { ...track, [field]: get(track) } },
+          ]),
+      ),
     );
-  }
 
   changes.on(['likes'], () => refreshAll(({ kind }) => kind === 'liked'));
   changes.on(['playlists', 'scan', 'account'], () => scheduleSync(SETTLE_MS));
   onAbort(
     signal,
-    likes.subscribe(followLikes),
+    ...Object.entries(marks.track).map(followMark),
     downloader.obstacle.subscribe(
       obstacle => obstacle || scheduleSync(SETTLE_MS),
     ),

@@ -72,6 +72,8 @@ export function createDownloadStatus({ manifest, covers, downloader }) {
         .filter(isDone)
         .map(({ track }) => track),
 
+    entryOf: entries.get,
+
     /** Of a chosen track: queued, downloading, done or failed. Otherwise null. */
     stateOf(trackId) {
       const entry = entries.get(trackId);

@@ -33,7 +33,7 @@ export function createDownloads({
   messages,
   changes,
   outbox,
-  likes,
+  marks,
   toasts,
   signal,
 }) {
@@ -94,7 +94,7 @@ export function createDownloads({
           platform,
           storage,
           changes,
-          likes,
+          marks,
           manifest,
           covers,
           lyrics,

@@ -12,6 +12,8 @@ const wordsOf = memoize(searchText);
 // Downloads keep no history, composers or labels.
 const SERVER_FILTERS = ['played', 'composer', 'work', 'label'];
 
+const SUBJECTS = { albums: 'album', artists: 'artist' };
+
 function initialOf(key) {
   if (key < 'a') {
     return '#';
@@ -20,13 +22,13 @@ function initialOf(key) {
 }
 
 /** Answers as libraryApi.js does, from the tracks on this device alone. */
-export function downloadedLibrary({ downloads, likes }) {
+export function downloadedLibrary({ downloads, marks }) {
   /** Those of the offline wave too. What was liked since Liked was downloaded comes first. */
   function likedTracks() {
     const trackIds = downloads.collectionOf(LIKED)?.trackIds ?? [];
     const places = new Map(trackIds.map((id, place) => [id, place]));
     return sortBy(
-      downloads.playable.get().filter(likes.isLiked),
+      downloads.playable.get().filter(marks.track.liked.get),
       ({ id }) => places.get(id) ?? -1,
     );
   }
@@ -36,7 +38,11 @@ export function downloadedLibrary({ downloads, likes }) {
       throw new ApiError('unreachable');
     }
     await downloads.ready;
-    return listOf(kind, liked ? likedTracks() : downloads.tracks.get(), query);
+    if (liked && kind === 'tracks') {
+      return listOf(kind, likedTracks(), query);
+    }
+    const all = listOf(kind, downloads.tracks.get(), query);
+    return liked ? all.filter(marks[SUBJECTS[kind]].liked.get) : all;
   }
 
   async function contentsOf(kind, id) {

@@ -21,6 +21,7 @@ export function createLibrary({
   storage,
   source,
   downloads,
+  marks,
   likes,
   player,
   toasts,
@@ -74,17 +75,33 @@ export function createLibrary({
       : playWhole(subject, options);
   }
 
-  async function likeAll(subject, liked) {
+  const offerUndo = (liked, count, undo) =>
+    toasts.show({
+      text: liked ? 'library:likedAll' : 'library:unliked',
+      values: { count },
+      undo,
+    });
+
+  const likeAll = showingFailure(async (subject, liked) => {
     const others = (tracks, wanted) =>
       tracks.filter(track => likes.isLiked(track) !== wanted);
     const tracks = await tracksOf(subject);
     const changed = others(tracks, liked);
     likes.toggleAll(changed);
-    toasts.show({
-      text: liked ? 'library:likedAll' : 'library:unlikedAll',
-      values: { count: tracks.length },
-      undo: () => likes.toggleAll(others(changed, !liked)),
-    });
+    offerUndo(liked, tracks.length, () =>
+      likes.toggleAll(others(changed, !liked)),
+    );
+  });
+
+  /** An album or an artist is liked in its own right. */
+  function like(subject, liked) {
+    const [[name, item]] = Object.entries(subject);
+    if (name === 'track') {
+      likeAll(subject, liked);
+    } else {
+      marks[name].liked.set(item, liked);
+      offerUndo(liked, 1, () => marks[name].liked.set(item, !liked));
+    }
   }
 
   return {
@@ -103,6 +120,7 @@ export function createLibrary({
       lists.playFrom(list, pageAround(page, place), { context }),
     playNext: queueing(player.playNext),
     addToQueue: queueing(player.add),
-    likeAll: showingFailure(likeAll),
+    like,
+    likeAll,
   };
 }

@@ -1,16 +1,19 @@
+import { MARKS } from '../../protocol/marks.js';
 import { downloadedLibrary } from './downloadedLibrary.js';
 import { serverLibrary } from './libraryApi.js';
 
 /** Where the library is read from: a store of the server or, while that does not answer, the downloads. */
-export function librarySource({ api, downloads, likes, queryClient }) {
+export function librarySource({ api, downloads, marks, queryClient }) {
   const named = {
     server: serverLibrary(api),
-    downloads: downloadedLibrary({ downloads, likes }),
+    downloads: downloadedLibrary({ downloads, marks }),
   };
   const refresh = group =>
     queryClient.invalidateQueries({ queryKey: [group, 'downloads'] });
   downloads.tracks.subscribe(() => ['library', 'listening'].forEach(refresh));
-  likes.subscribe(() => refresh('listening'));
+  for (const subject of MARKS.liked.subjects) {
+    marks[subject].liked.subscribe(() => refresh('listening'));
+  }
   return {
     named,
     get: () => (downloads.fallback.get() ? named.downloads : named.server),

@@ -1,25 +1,15 @@
-import { createTrackField } from './trackField.js';
-
-export function createLikes({ platform, api, tables, outbox, changes }) {
-  const liked = createTrackField({
-    field: 'liked',
-    choices: tables.inMemory('likes-1', row => 'liked' in row),
-    clock: platform.clock,
-    api,
-    outbox,
-  });
-  // The field reads every answer, so this one reaches each heart, in the queue and on any screen.
-  changes.on(['likes'], () =>
-    api.get('/marks/recent', { query: { field: 'liked' } }),
-  );
+/** Likes of tracks. Unlike other marks they are events of the history, which teach the wave. */
+export function createLikes({ marks }) {
+  const { liked } = marks.track;
 
   /** `moment` is the `{ positionMs, waveSessionId }` of a track that is playing. */
   const toggleAll = (tracks, moment) =>
-    liked.set(
+    liked.setAll(
       tracks.map(track => {
+        const { id } = track;
         const value = !liked.get(track);
         const kind = value ? 'like' : 'unlike';
-        return { value, event: { kind, trackId: track.id, ...moment } };
+        return { id, value, event: { kind, trackId: id, ...moment } };
       }),
     );
 

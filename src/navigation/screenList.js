@@ -41,8 +41,7 @@ const albumListScreens = () =>
   import('../screens/library/albumListScreens.jsx');
 const composerScreens = () => import('../screens/library/composerScreens.jsx');
 const genreScreens = () => import('../screens/library/genreScreens.jsx');
-const listeningScreens = () =>
-  import('../screens/library/listeningScreens.jsx');
+const likedScreens = () => import('../screens/library/likedScreens.jsx');
 
 /**
  * Pushed over the tabs. An `immersive` one slides up and hides the bars.
@@ -114,11 +113,19 @@ export const LISTENER_SCREENS = {
   },
   Liked: {
     path: 'liked',
-    component: lazyLoad(listeningScreens, { exportName: 'LikedScreen' }),
+    component: lazyLoad(likedScreens, { exportName: 'LikedScreen' }),
+  },
+  LikedAlbums: {
+    path: 'liked/albums',
+    component: lazyLoad(likedScreens, { exportName: 'LikedAlbumsScreen' }),
+  },
+  LikedArtists: {
+    path: 'liked/artists',
+    component: lazyLoad(likedScreens, { exportName: 'LikedArtistsScreen' }),
   },
   History: {
     path: 'history',
-    component: lazyLoad(listeningScreens, { exportName: 'HistoryScreen' }),
+    component: lazyLoad(() => import('../screens/library/HistoryScreen.jsx')),
   },
   Genres: {
     path: 'genres',

@@ -6,6 +6,7 @@ import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
 import { DevicesSheet } from '../overlays/DevicesSheet.jsx';
 import { HomeScreenSheet } from '../overlays/HomeScreenSheet.jsx';
+import { InfoSheet } from '../overlays/InfoSheet.jsx';
 import { InitialsSheet } from '../overlays/InitialsSheet.jsx';
 import { MemberSheet } from '../overlays/MemberSheet.jsx';
 import { NewInviteSheet } from '../overlays/NewInviteSheet.jsx';
@@ -29,6 +30,7 @@ const SHEETS = {
   deviceName: DeviceNameSheet,
   devices: DevicesSheet,
   homeScreen: HomeScreenSheet,
+  info: InfoSheet,
   initials: InitialsSheet,
   member: MemberSheet,
   newInvite: NewInviteSheet,

@@ -1,18 +1,15 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDownloadActions } from '../components/downloads/useDownloadActions.js';
-import { describeSubject } from '../components/library/facts.js';
 import {
   useGoToActions,
-  useLikeActions,
+  useMarkActions,
   usePlayActions,
 } from '../components/library/libraryActions.js';
+import { SubjectTitle } from '../components/library/SubjectTitle.jsx';
 import { usePartyActions } from '../components/party/useParty.js';
 import { usePlaylistActions } from '../components/playlists/usePlaylists.js';
-import { Cover } from '../components/ui/Cover.jsx';
 import { Row } from '../components/ui/Row.jsx';
-import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { useWaveActions } from '../components/wave/useWaveActions.js';
 
 /**
@@ -20,26 +17,19 @@ import { useWaveActions } from '../components/wave/useWaveActions.js';
  * title, onPress }`; `extraActions` come first, and replace any with the same key.
  */
 export function ActionSheet({ extraActions = [], close, ...subject }) {
-  const { t } = useTranslation();
-  const { title, caption, cover } = describeSubject(t, subject);
   const actions = [
     ...extraActions,
     ...usePartyActions(subject),
     ...usePlayActions(subject),
     ...usePlaylistActions(subject),
-    ...useLikeActions(subject),
+    ...useMarkActions(subject),
     ...useDownloadActions(subject),
     ...useGoToActions(subject),
     ...useWaveActions(subject),
   ];
   return (
     <>
-      <View style={styles.subject}>
-        <Cover {...cover} size={56} />
-        <View style={styles.words}>
-          <SheetTitle title={title} caption={caption} lines={3} />
-        </View>
-      </View>
+      <SubjectTitle subject={subject} />
       <View>
         {uniqBy(actions.filter(Boolean), 'key').map(
           ({ key, onPress, ...row }) => (
@@ -57,8 +47,3 @@ export function ActionSheet({ extraActions = [], close, ...subject }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  subject: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  words: { flex: 1 },
-});

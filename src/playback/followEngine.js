@@ -36,17 +36,19 @@ export function followEngine({ state, driver, playhead, transport, sleep }) {
       playhead.begin(used.inAtMs, startListening(used.inAtMs));
       state.change(transport.at(item));
     };
-    transport.leave(moveOn, { untilMs });
+    transport.leave(moveOn, { untilMs, hasEnded: true });
   });
 
   driver.on('ended', ({ positionMs }) => {
     const { current, repeat } = state.get();
     const play = !sleep.endsWithTrack();
     playhead.playTo(positionMs ?? current.track.durationMs);
-    transport.leave(() =>
-      repeat === 'one'
-        ? transport.open({}, { play })
-        : transport.advance({ play }),
+    transport.leave(
+      () =>
+        repeat === 'one'
+          ? transport.open({}, { play })
+          : transport.advance({ play }),
+      { hasEnded: true },
     );
     if (!play) {
       sleep.cancel();

@@ -1,4 +1,4 @@
-const FINISH_SHARE = 0.9;
+export const FINISH_SHARE = 0.9;
 const SKIP_BEFORE_MS = 30_000;
 const SKIP_BEFORE_SHARE = 0.5;
 
@@ -24,6 +24,10 @@ export function hear(listening, startMs, endMs) {
     ],
   };
 }
+
+/** What lies before a resume place was heard earlier, unless that already made a finish, which counts once. */
+export const resumeListening = (placeMs, durationMs) =>
+  hear(startListening(), 0, placeMs < FINISH_SHARE * durationMs ? placeMs : 0);
 
 /** A passage that was heard twice counts once. */
 export const heardMs = ({ spans }) =>

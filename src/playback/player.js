@@ -14,8 +14,10 @@ import { createPreloader } from './preloadNext.js';
 import { createQueueActions } from './queueActions.js';
 import { recoverFromErrors } from './recovery.js';
 import { createReplacedQueue } from './replacedQueue.js';
+import { createResumePlaces } from './resumePlaces.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createSnapshots } from './snapshot.js';
+import { soundPathOf } from './soundPath.js';
 import { createTransport } from './transport.js';
 import { createWinding } from './winding.js';
 
@@ -27,6 +29,7 @@ export function createPlayer({
   storage,
   soundSettings,
   outbox,
+  marks,
   likes,
   reachability,
   downloads,
@@ -52,7 +55,21 @@ export function createPlayer({
     canPlay: item => localCopies.canPlay(item) || driver.hasPrefetched(item),
   });
   const volume = createOutputVolume({ soundSettings, signal });
-  const transport = createTransport({ state, driver, playhead, report });
+  const places = createResumePlaces({
+    clock,
+    marks,
+    state,
+    driver,
+    playhead,
+    signal,
+  });
+  const transport = createTransport({
+    state,
+    driver,
+    playhead,
+    places,
+    report,
+  });
   const { play, pause, seek } = transport.controls;
   const sleep = createSleepTimer({
     clock,
@@ -63,7 +80,13 @@ export function createPlayer({
     pause,
     signal,
   });
-  const preloadNext = createPreloader({ state, driver, sleep, soundSettings });
+  const preloadNext = createPreloader({
+    state,
+    driver,
+    places,
+    sleep,
+    soundSettings,
+  });
   const snapshots = createSnapshots({ state, playhead, transport });
   const replacedQueue = createReplacedQueue({
     clock,
@@ -96,17 +119,27 @@ export function createPlayer({
 
   function report({ kind, item, positionMs }) {
     const { track, waveSessionId } = item;
-    outbox.record({ kind, trackId: track.id, positionMs, waveSessionId });
+    const place = outbox.record({
+      kind,
+      trackId: track.id,
+      positionMs,
+      waveSessionId,
+    });
+    if (kind === 'finish') {
+      marks.countPlay(track, place);
+    }
     events.emit('played', { kind, item, positionMs });
   }
 
-  function toggleLike() {
+  /** Of the playing track, unless another is given. */
+  function toggleLike(track = state.get().current?.track) {
     const { current } = state.get();
-    if (current) {
-      likes.toggle(current.track, {
+    if (track) {
+      const moment = track.id === current?.track.id && {
         positionMs: Math.round(playhead.positionMs()),
         waveSessionId: current.waveSessionId,
-      });
+      };
+      likes.toggle(track, moment);
     }
   }
 
@@ -165,9 +198,25 @@ export function createPlayer({
     seekBy: createWinding({ clock, state, driver, playhead, seek }),
     toggle: () => (state.get().wantsSound ? pause() : play()),
     unlock: driver.unlock,
-    prepare: driver.prepare,
+    prepare: (track, fromMs = places.placeOf(track)) =>
+      driver.prepare(track, fromMs),
     capabilities: driver.capabilities,
     on: events.on,
+
+    /** What is being done to a track's sound. Null unless it is the one that this device's own engine holds. */
+    soundPath(track) {
+      const engine = platform.audio;
+      const delivery = engine.delivery();
+      return delivery?.trackId === track.id
+        ? soundPathOf({
+            track,
+            engine,
+            delivery,
+            download: downloads.entryOf(track.id),
+            settings: soundSettings.get(),
+          })
+        : null;
+    },
 
     /** Carries on from the same place on another output, such as a speaker. */
     switchEngine(engine, { play: keepsPlaying = state.get().wantsSound } = {}) {

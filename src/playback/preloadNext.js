@@ -26,7 +26,13 @@ function wholeRunBehind({ queue, repeat, feed }, next, count) {
 }
 
 /** Keeps the engine told what follows the loaded track, and how. Returns the function that does so. */
-export function createPreloader({ state, driver, sleep, soundSettings }) {
+export function createPreloader({
+  state,
+  driver,
+  places,
+  sleep,
+  soundSettings,
+}) {
   function preloadNext() {
     if (!driver.isLoaded()) {
       return;
@@ -43,7 +49,10 @@ export function createPreloader({ state, driver, sleep, soundSettings }) {
       driver.setLater(wholeRunBehind(state.get(), item, count));
     } else {
       const settings = soundSettings.get();
-      const plan = planTransition(current.track, item.track, settings, engine);
+      const plan =
+        places.startMsOf(item) > 0
+          ? gaplessPlan(current.track)
+          : planTransition(current.track, item.track, settings, engine);
       const later = itemsBehind(queue, item, engine.prefetchMs);
       driver.setNext(item, plan);
       driver.setLater(later.filter(state.canPlay));

@@ -10,7 +10,7 @@ import { plannedEndMs } from './transitionPlan.js';
 const RESTART_AFTER_MS = 3000;
 
 /** Starts, stops and moves playback. `report` is told of each finish and skip. */
-export function createTransport({ state, driver, playhead, report }) {
+export function createTransport({ state, driver, playhead, places, report }) {
   // How far past the queue's end the listener has gone, while the feed is on its way.
   let pendingSteps = 0;
   const isAwaitingFeed = () => pendingSteps > 0;
@@ -24,7 +24,7 @@ export function createTransport({ state, driver, playhead, report }) {
   });
 
   /** Judges the current track, lets `moveOn` replace it, and then reports and returns the verdict. */
-  function leave(moveOn, { pressedNext = false, untilMs } = {}) {
+  function leave(moveOn, { pressedNext = false, hasEnded, untilMs } = {}) {
     const { current: item, context } = state.get();
     const positionMs = Math.round(playhead.positionMs());
     const plan = driver.nextPlan();
@@ -38,6 +38,7 @@ export function createTransport({ state, driver, playhead, report }) {
         // Giving up on a track that will not play says nothing about taste.
         pressedNext: pressedNext && item !== failedItem && !isAwaitingFeed(),
       });
+    places.save({ hasEnded });
     moveOn();
     if (kind && item.source !== 'party' && context.kind !== 'party') {
       report({ kind, item, positionMs });
@@ -63,14 +64,20 @@ export function createTransport({ state, driver, playhead, report }) {
   }
 
   /** Takes on `fields`, which change the current item. Paused, it loads nothing yet. */
-  function open(fields, { play = true, positionMs = 0, listening } = {}) {
+  function open(fields, { play = true, positionMs, listening } = {}) {
+    const { items, index } = fields.queue ?? state.get().queue;
     pendingSteps = 0;
+    places.save();
     if (play) {
       driver.release();
     } else {
       driver.stop();
     }
-    playhead.begin(positionMs, listening);
+    if (positionMs === undefined) {
+      places.begin(items[index]);
+    } else {
+      playhead.begin(positionMs, listening);
+    }
     state.change({
       status: play ? 'loading' : 'paused',
       wantsSound: play,
@@ -162,6 +169,7 @@ export function createTransport({ state, driver, playhead, report }) {
       return;
     }
     playhead.jumpTo(positionMs);
+    places.saveSoon();
     if (driver.isLoaded()) {
       driver.seek(positionMs);
     }

@@ -7,7 +7,7 @@ const safeName = id =>
 /** The folder of files, and the prefix of tables, for a server or for one user of it. */
 export const ownerPath = (...ids) => ids.map(safeName).join('/');
 
-function loadTable({ records, table, isValid, toasts, signal }) {
+function loadTable({ records, table, isValid, toasts, signal, unwatchers }) {
   const rows = new Map();
   const changedKeys = createStore([]);
   let changedWhileLoading = new Set();
@@ -32,7 +32,7 @@ function loadTable({ records, table, isValid, toasts, signal }) {
     return saved !== null;
   }
 
-  signal.addEventListener('abort', records.watch(table, apply));
+  unwatchers.push(records.watch(table, apply));
 
   return {
     loaded: load(),
@@ -59,11 +59,20 @@ function loadTable({ records, table, isValid, toasts, signal }) {
 export function openTables({ platform, serverId, user, toasts, signal }) {
   const { records } = platform;
   const path = ownerPath(serverId, user.id);
+  const unwatchers = [];
+  signal.addEventListener('abort', () => unwatchers.forEach(stop => stop()));
   return {
     path,
     /** Kept in step with other tabs. It is empty until `loaded` resolves, with false if the device could not read it. */
     inMemory: (name, isValid) =>
-      loadTable({ records, table: `${path}/${name}`, isValid, toasts, signal }),
+      loadTable({
+        records,
+        table: `${path}/${name}`,
+        isValid,
+        toasts,
+        signal,
+        unwatchers,
+      }),
     onDisk: name => ({
       get: key => records.get(`${path}/${name}`, key),
       read: limit => records.read(`${path}/${name}`, limit),

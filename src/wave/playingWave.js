@@ -23,7 +23,9 @@ export function watchPlayingWave({ player, outbox, fallback, toasts }) {
 
   // Once the server has heard of a skip or a like, it can pick better.
   outbox.onDelivered(
-    events => events.some(({ kind }) => kind !== 'finish') && replaceTail(),
+    events =>
+      events.some(({ kind }) => !['finish', 'mark'].includes(kind)) &&
+      replaceTail(),
   );
   // Offline, only what the engine has prefetched can stay. It also stays
   // once the server is back, since the next tunnel may be seconds away.

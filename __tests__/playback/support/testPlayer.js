@@ -1,10 +1,12 @@
 import { createFakeEngine } from '../../../dev/fakes/fakeEngine.js';
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform.js';
+import { createMarks } from '../../../src/listening/marks.js';
 import { createPlayer } from '../../../src/playback/player.js';
 import { createSoundSettings } from '../../../src/playback/soundSettings.js';
 import { createToasts } from '../../../src/shell/toasts.js';
 import { openSavedData } from '../../../src/storage/savedData.js';
 import { createStore } from '../../../src/storage/store.js';
+import { openTables } from '../../../src/storage/table.js';
 
 export const ALBUM = { kind: 'album', id: 'a1', name: 'Harbour Light' };
 
@@ -37,6 +39,22 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
   const online = createStore(true);
   const downloaded = createStore(downloadedIds);
   const events = [];
+  const sentMarks = [];
+  const marks = createMarks({
+    platform,
+    api: { observe() {} },
+    tables: openTables({
+      platform,
+      serverId: 'home',
+      user: { id: 'member' },
+      signal: lifetime.signal,
+    }),
+    outbox: {
+      recordAll: entries => sentMarks.push(...entries),
+      deliveredSequence: () => 0,
+    },
+    changes: { on() {} },
+  });
   const services = {
     platform: { ...platform, audio: engine },
     api: { mediaUrl: path => `/api${path}`, artworkUrl: url => url },
@@ -44,6 +62,7 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
     server: createStore({ converts: true }),
     soundSettings: createSoundSettings(storage),
     outbox: { record: event => events.push(event) },
+    marks,
     likes: {
       isLiked: track => track.liked,
       toggle: (track, details) =>
@@ -71,6 +90,7 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
     online,
     downloaded,
     events,
+    sentMarks,
     keyValue: platform.keyValue,
     signOut: () => lifetime.abort(),
     queuedIds: () => player.state.get().items.map(item => item.track.id),

@@ -3,10 +3,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isResumable } from '../../../protocol/marks.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
 import { clockTime } from '../../i18n/durations.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
+import { TimeLeft } from '../listening/TimeLeft.jsx';
 import { useLiked } from '../listening/useLiked.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -64,6 +66,11 @@ export const TrackRow = memo(function TrackRow({
     leading: <TrackNumber track={track} isCurrent={isCurrent} />,
     caption: track.artistName !== track.albumArtistName && track.artistName,
   };
+  const length = (wide || onAlbum) && (
+    <Text variant="time" tone="secondary">
+      {clockTime(track.durationMs)}
+    </Text>
+  );
   return (
     <SubjectRow
       subject={{ track }}
@@ -78,10 +85,10 @@ export const TrackRow = memo(function TrackRow({
           {isCurrent && !onAlbum && (
             <Icon glyph={AudioLines} size={18} tone="accent" />
           )}
-          {(wide || onAlbum) && (
-            <Text variant="time" tone="secondary">
-              {clockTime(track.durationMs)}
-            </Text>
+          {isResumable(track) ? (
+            <TimeLeft track={track}>{length}</TimeLeft>
+          ) : (
+            length
           )}
         </>
       }

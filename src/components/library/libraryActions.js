@@ -3,6 +3,8 @@ import Disc from 'lucide-react-native/icons/disc-3';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import HeartPlus from 'lucide-react-native/icons/heart-plus';
+import Info from 'lucide-react-native/icons/info';
 import ListEnd from 'lucide-react-native/icons/list-end';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Play from 'lucide-react-native/icons/play';
@@ -11,6 +13,7 @@ import User from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
+import { useMark } from '../listening/useMark.js';
 
 function useAction() {
   const { t } = useTranslation('library');
@@ -38,16 +41,17 @@ export function usePlayActions(subject) {
   ];
 }
 
-export function useLikeActions(subject) {
+export function useMarkActions(subject) {
   const action = useAction();
-  const { library, likes } = useListener();
-  const { track } = subject;
+  const { library, sheets } = useListener();
+  const [liked] = useMark(subject, 'liked');
   return [
-    track && likes.isLiked(track)
-      ? action('unlike', HeartOff, () => library.likeAll(subject, false))
-      : action(track ? 'like' : 'likeAll', Heart, () =>
-          library.likeAll(subject, true),
-        ),
+    liked
+      ? action('unlike', HeartOff, () => library.like(subject, false))
+      : action('like', Heart, () => library.like(subject, true)),
+    subject.track
+      ? action('info', Info, () => sheets.open('info', subject))
+      : action('likeAll', HeartPlus, () => library.likeAll(subject, true)),
   ];
 }
 

@@ -12,8 +12,11 @@ const MIN_INDEXED_ITEMS = 20;
 export const pageOf = position => Math.floor(position / PAGE_ITEMS);
 
 const isPersonal = query => query.liked || query.played;
-const topicsOf = ({ liked, played }) =>
-  ['library', liked && 'likes', played && 'plays'].filter(Boolean);
+const SORT_TOPICS = { rating: 'ratings', plays: 'plays' };
+const topicsOf = ({ liked, played, sort }) =>
+  ['library', liked && 'likes', played && 'plays', SORT_TOPICS[sort]].filter(
+    Boolean,
+  );
 
 function pageQuery(source, kind, query) {
   const personal = isPersonal(query);

@@ -6,7 +6,7 @@ import { IconButton } from '../ui/IconButton.jsx';
 import { toggleState } from '../ui/toggleState.js';
 import { useLiked } from './useLiked.js';
 
-/** Likes the playing track. `worded` makes it a pill. */
+/** `worded` makes it a pill. */
 export function LikeButton({ track, worded, style }) {
   const { t } = useTranslation('player');
   const { toggleLike } = usePlayer();
@@ -15,7 +15,7 @@ export function LikeButton({ track, worded, style }) {
     repeats: true,
     icon: Heart,
     label: t('like'),
-    onPress: toggleLike,
+    onPress: () => toggleLike(track),
     style,
     ...toggleState(isLiked),
   };

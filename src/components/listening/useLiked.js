@@ -1,7 +1,3 @@
-import { useSyncExternalStore } from 'react';
-import { useListener } from '../../hooks/useServices.js';
+import { useMark } from './useMark.js';
 
-export function useLiked(track) {
-  const { likes } = useListener();
-  return useSyncExternalStore(likes.subscribe, () => likes.isLiked(track));
-}
+export const useLiked = track => useMark({ track }, 'liked')[0];

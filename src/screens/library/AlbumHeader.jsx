@@ -1,6 +1,5 @@
-import Heart from 'lucide-react-native/icons/heart';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import {
@@ -8,32 +7,14 @@ import {
   describeSubject,
   describeTracks,
 } from '../../components/library/facts.js';
-import {
-  PlayButtons,
-  RingButton,
-} from '../../components/library/PlayButtons.jsx';
+import { PlayButtons } from '../../components/library/PlayButtons.jsx';
+import { LikeRing } from '../../components/listening/LikeRing.jsx';
+import { Stars } from '../../components/listening/Stars.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { firstYear } from '../../library/releases.js';
 import { AlbumArtists } from './AlbumArtists.jsx';
-
-function LikeAlbumButton({ album }) {
-  const { t } = useTranslation('library');
-  const { library, likes } = useListener();
-  const liked = useSyncExternalStore(likes.subscribe, () =>
-    album.tracks.every(likes.isLiked),
-  );
-  return (
-    <RingButton
-      icon={Heart}
-      filled={liked}
-      tone={liked ? 'accent' : 'text'}
-      label={t(liked ? 'actions.unlikeAll' : 'actions.likeAll')}
-      onPress={() => library.likeAll({ album }, !liked)}
-    />
-  );
-}
 
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');
@@ -58,14 +39,19 @@ export function AlbumHeader({ album }) {
       <Text variant="caption" tone="secondary">
         {describeTracks(t, album.tracks)}
       </Text>
+      <Stars subject={{ album }} starSize={20} style={styles.stars} />
       <PlayButtons
         playTitle={t('playAlbum')}
         shuffleLabel={t('shuffleAlbum')}
         onPlay={options => library.play({ album }, options)}
       >
-        <LikeAlbumButton album={album} />
+        <LikeRing subject={{ album }} />
         <DownloadButton subject={{ album }} />
       </PlayButtons>
     </DetailHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  stars: { marginTop: -2, marginBottom: -8 },
+});

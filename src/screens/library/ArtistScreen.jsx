@@ -4,6 +4,7 @@ import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { describeSubject } from '../../components/library/facts.js';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { useSorting } from '../../components/library/useLibrary.js';
+import { LikeRing } from '../../components/listening/LikeRing.jsx';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
 import { firstYear, shelfOf, SHELVES } from '../../library/releases.js';
@@ -39,6 +40,7 @@ export default function ArtistScreen({ navigation, route }) {
         <TracksPage
           heading={{ ...describeSubject(t, { artist }), label: t('artist') }}
           actions={<ActionsButton subject={{ artist }} />}
+          buttons={<LikeRing subject={{ artist }} />}
           shelves={
             <>
               {artist.biography && (

@@ -9,8 +9,19 @@ import { Section } from '../../components/ui/Section.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
 
-/** A page of the tracks that pass a filter. `heading` is its DetailHeader; `shelves` go above the tracks. */
-export function TracksPage({ heading, shelves, actions, download, ...list }) {
+/**
+ * A page of the tracks that pass a filter. `heading` is its DetailHeader, with more `buttons` beside
+ * Play. `shelves` go above the tracks, and with none they go too, unless `shelvesStandAlone`.
+ */
+export function TracksPage({
+  heading,
+  buttons,
+  shelves,
+  shelvesStandAlone,
+  actions,
+  download,
+  ...list
+}) {
   const { t } = useTranslation('library');
   const { library } = useListener();
   const { filter, sorting, context } = list;
@@ -25,11 +36,12 @@ export function TracksPage({ heading, shelves, actions, download, ...list }) {
             shuffleLabel={t('shuffleThese')}
             onPlay={playAll}
           >
+            {buttons}
             {download && <DownloadButton subject={download} />}
           </PlayButtons>
         )}
       </DetailHeader>
-      {shelves && total !== 0 && (
+      {shelves && (total !== 0 || shelvesStandAlone) && (
         <View style={styles.shelves}>
           {shelves}
           <Section title={t('tabs.tracks')} />

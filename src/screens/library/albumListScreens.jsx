@@ -10,7 +10,7 @@ import { PageFrame } from '../../components/ui/Page.jsx';
 import { filterOfShelf } from '../../library/releases.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';
 
-function AlbumsPage({ label, title, ...list }) {
+export function AlbumsPage({ label, title, ...list }) {
   const header = () => <DetailHeader label={label} title={title} />;
   return (
     <PageFrame>

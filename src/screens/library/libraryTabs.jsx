@@ -25,7 +25,13 @@ export function ArtistsTab() {
 }
 
 export function AlbumsTab() {
-  const sorting = useSorting('albums', ['title', 'artist', 'year', 'added']);
+  const sorting = useSorting('albums', [
+    'title',
+    'artist',
+    'year',
+    'added',
+    'rating',
+  ]);
   return <PagedAlbums sorting={sorting} {...AROUND_LIST} />;
 }
 
@@ -36,6 +42,8 @@ export function TracksTab() {
     'album',
     'year',
     'added',
+    'rating',
+    'plays',
   ]);
   return (
     <PagedTracks sorting={sorting} context={ALL_TRACKS} {...AROUND_LIST} />

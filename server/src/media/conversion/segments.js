@@ -1,5 +1,7 @@
-import { fitsQuality, lossyKbps } from '../../../../protocol/media.js';
-import { segmentOfCut } from '../../../../protocol/segments.js';
+import {
+  segmentEncoding,
+  segmentOfCut,
+} from '../../../../protocol/segments.js';
 import { isRefusedFile } from '../../ffmpeg/runFfmpeg.js';
 import { TAIL_SECONDS, cutEncoded, cutPackets } from './cuts.js';
 import { trueSeconds } from './trackLength.js';
@@ -8,14 +10,6 @@ import { trueSeconds } from './trackLength.js';
 const PACKET_MAX_SECONDS = 0.08;
 // Many MP3 files stop in mid-frame. A browser would drop that frame, and so miscount from the end.
 const MP3_FILLER = Buffer.alloc(1441);
-
-function chooseEncoding(track, { quality, packets, format }) {
-  const isKept = !format && fitsQuality(track, quality);
-  return {
-    copied: isKept && packets && !track.lossless,
-    kbps: isKept && track.lossless ? null : lossyKbps(track, quality),
-  };
-}
 
 async function lengthFrames(converter, track, span, cut, demand) {
   const fullSeconds = span.toSecond + TAIL_SECONDS - PACKET_MAX_SECONDS;
@@ -47,7 +41,7 @@ async function makeSegment(converter, track, span, { copied, kbps }, demand) {
 
 /** A span of a track for the browser's engine, as `{ recipe, bytes }`; the layout is in protocol/segments.js. */
 export async function segmentOf(converter, track, span, query, demand) {
-  const encoding = chooseEncoding(track, query);
+  const encoding = segmentEncoding(track, query);
   const kind = encoding.copied ? 'packets' : (encoding.kbps ?? 'lossless');
   const recipe = `${span.fromSecond}-${span.toSecond}.${kind}`;
   const bytes = await converter.bytesOf(track, recipe, demand, job =>

@@ -10,7 +10,7 @@ const stepHz = step => EQ_BANDS_HZ[0] * 2 ** ((step - 1) / STEPS_PER_OCTAVE);
 const STEPS = [...Array(EQ_BANDS_HZ.length * STEPS_PER_OCTAVE).keys()];
 
 /** Android's only limiter goes by the average of a block, so it lets a boosted peak clip. */
-const MAX_GAIN_DB = { ios: Infinity, android: 0 };
+export const MAX_GAIN_DB = { ios: Infinity, android: 0 };
 
 const EQUALIZER = {
   ios: eqDb => ({ centresHz: EQ_BANDS_HZ, gainsDb: eqDb, bandQ: EQ_Q }),

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { EQ_PRESETS } from '../../../playback/equalizer.js';
-import { nativeSound } from './nativeSound.js';
+import { MAX_GAIN_DB, nativeSound } from './nativeSound.js';
 
 const RAMP_STEP_MS = 50;
 const NO_EQUALIZER = { eqDb: EQ_PRESETS.flat, preampDb: 0 };
@@ -55,6 +55,8 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
       eq: mixerWorks && equalizerWorks,
       spatial: mixerWorks && mixer.canSpatialize(),
     }),
+    appliedGainDb: ({ gainDb }) =>
+      Math.min(gainDb, mixerWorks ? MAX_GAIN_DB[os] : 0),
     canOverlap: () => mixerWorks,
 
     setEffects(wanted) {

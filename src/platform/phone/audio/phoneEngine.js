@@ -105,6 +105,18 @@ export function createPhoneEngine(platform) {
 
     on: events.on,
 
+    delivery() {
+      const { current } = engineState;
+      return (
+        current && {
+          trackId: current.item.trackId,
+          isDownload: Boolean(current.item.source.localFiles),
+          query: current.audio.query,
+          gainDb: output.appliedGainDb(current),
+        }
+      );
+    },
+
     load(item, { positionMs = 0, play: wantsSound = true } = {}) {
       overlap.abandon();
       engineState.begin(item, positionMs);

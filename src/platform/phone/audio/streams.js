@@ -86,6 +86,7 @@ export function locateAudio({ os, files }, item, withOverlaps) {
   const seeksRoughly = !isConverted && ROUGH_STREAMS[os].includes(container);
   return {
     url: source.url('/stream', query),
+    query,
     isLocal: false,
     scanToSeek: seeksRoughly,
     seeksRoughly,
@@ -104,7 +105,7 @@ export function prefetchRequest(os, item, withOverlaps) {
   return {
     url: aheadUrl,
     name: `${item.trackId}.${streamExtension(track, query)}`,
-    audio: asFile(os, !isConverted && track.container === 'mp3'),
+    audio: { ...asFile(os, !isConverted && track.container === 'mp3'), query },
   };
 }
 

@@ -157,6 +157,7 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
   return {
     status: () => ({
       item,
+      gainDb,
       nextItem: next?.item,
       fading: fading?.voice.isStopped() ? null : fading,
       wantsSound,

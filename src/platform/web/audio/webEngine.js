@@ -7,6 +7,7 @@ import { downloadParts } from './tracks/deliveries.js';
 import { fetchAudio } from './tracks/fetchAudio.js';
 import { createTrackPool } from './tracks/trackPool.js';
 import { prefetchesFor } from './tracks/prefetches.js';
+import { FRAMES_PER_SECOND } from './units.js';
 
 const CAPABILITIES = { overlap: true, tempo: true, eq: true, spatial: true };
 const PREPARED_MAX = 3;
@@ -76,6 +77,21 @@ export function createWebEngine({ createContext, clock, fetch, files }) {
       const wanted = [{ item, fromMs }, ...streamed];
       prepared = uniqBy(wanted, 'item.trackId').slice(0, PREPARED_MAX);
       renewPrefetches();
+    },
+    delivery() {
+      const { item, gainDb } = deck.status();
+      if (!item) {
+        return null;
+      }
+      const { quality, serverConverts, localFiles } = item.source;
+      return {
+        trackId: item.trackId,
+        isDownload: Boolean(localFiles),
+        query: serverConverts ? { quality, ...pool.encodingOf(item) } : {},
+        inSegments: serverConverts,
+        mixRate: FRAMES_PER_SECOND,
+        gainDb,
+      };
     },
     capabilities: () => CAPABILITIES,
     downloadParts,

@@ -95,6 +95,7 @@ function streamedSegments({ format }, { fetchAudio }) {
   let encoding = segmentFormat(format);
   return {
     ...GROWING_SEGMENTS,
+    encoding: () => encoding,
     fetch(source, span, { purpose, signal }) {
       span.encoding = encoding;
       const query = { quality: source.quality, ...encoding, purpose };

@@ -141,6 +141,7 @@ export function createTrackAudio(firstSource, platform, decodedSpans) {
       }
       return Boolean(span?.piece);
     },
+    encoding: () => delivery.encoding?.(),
     close: () => delivery.close?.(),
     dropUnless: isWanted => spans.filter(span => !isWanted(span)).forEach(drop),
     /** A later item's source carries a fresher key. */

@@ -75,6 +75,8 @@ export function createTrackPool(platform) {
       return track.audio;
     },
 
+    encodingOf: item => tracks.get(keyOf(item))?.audio.encoding(),
+
     fetchedUntilMs(item, positionMs) {
       const second = Math.floor(positionMs / 1000);
       const until = tracks.get(keyOf(item))?.audio.fetchedUntil(second) ?? 0;

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '../ui/Cover.jsx';
+import { SheetTitle } from '../ui/SheetTitle.jsx';
+import { describeSubject } from './facts.js';
+
+/** The top of a sheet about a track, an album or an artist. */
+export function SubjectTitle({ subject, ...words }) {
+  const { t } = useTranslation();
+  const { title, caption, cover } = describeSubject(t, subject);
+  return (
+    <View style={styles.subject}>
+      <Cover {...cover} size={56} />
+      <View style={styles.words}>
+        <SheetTitle title={title} caption={caption} lines={3} {...words} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  words: { flex: 1 },
+});
