@@ -50,6 +50,7 @@ const SERVER_AREAS = [
   'devices',
   'party',
   'speakers',
+  'subsonic',
   'status',
   'discovery',
 ];

@@ -7838,5 +7838,156 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/app-secrets:
+    get:
+      summary: List the Subsonic apps that you have made a secret for
+      tags:
+        - app-secrets
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - createdAt
+                        - lastUsedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        createdAt:
+                          type: string
+                          format: date-time
+                        lastUsedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Make a secret for a Subsonic app. Only this answer shows it
+      tags:
+        - app-secrets
+      description: Not for guests or shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+              properties:
+                name:
+                  type: string
+                  maxLength: 60
+                  pattern: \S
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - createdAt
+                  - lastUsedAt
+                  - secret
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  createdAt:
+                    type: string
+                    format: date-time
+                  lastUsedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                  secret:
+                    type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/app-secrets/{id}:
+    delete:
+      summary: Revoke an app's secret
+      tags:
+        - app-secrets
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
 security:
   - token: []

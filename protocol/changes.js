@@ -10,6 +10,7 @@ export const CHANGE_TOPICS = [
   'keepOuts',
   'account',
   'sessions',
+  'appSecrets',
   'members',
   'invites',
 ];

@@ -33,7 +33,7 @@ async function openPage({ request }) {
   return (isOurs && (await matchPrecache('index.html'))) || asked;
 }
 
-registerRoute(new NavigationRoute(openPage, { denylist: [/\/api\//] }));
+registerRoute(new NavigationRoute(openPage, { denylist: [/\/(api|rest)\//] }));
 precacheAndRoute(self.__WB_MANIFEST);
 clientsClaim();
 

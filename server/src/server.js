@@ -29,6 +29,7 @@ import { listen, requireFreePort } from './startup/listen.js';
 import { ownAddress } from './startup/ownAddress.js';
 import { openServerKey } from './startup/serverKey.js';
 import { registerStatusRoutes } from './status/statusRoutes.js';
+import { registerSubsonic } from './subsonic/index.js';
 import { registerWave } from './wave/index.js';
 
 /** Each area adds its routes, stops its own work as the server closes, and returns what others may call. */
@@ -89,8 +90,9 @@ async function registerAreas(
     sendCover,
     sendStream,
   });
+  const subsonic = registerSubsonic(api, { db, serverKey });
   registerDiscovery(api, { db, log, settings });
-  return { scanner, analysis, sockets };
+  return { scanner, analysis, sockets, subsonic };
 }
 
 /** Wires the whole server and starts it. */
@@ -141,6 +143,7 @@ export async function startServer({
     },
     { prefix: '/api' },
   );
+  await app.register(areas.subsonic.serve, { prefix: '/rest' });
   await app.register(pages => serveApp(pages, { settings, log }));
   const ownerCode = await renewOwnerInvite(db);
   await listen(app, settings);

@@ -1,5 +1,7 @@
 import { tidyCode, usernameKey } from '../../../protocol/accounts.js';
+import { notifyDevices } from '../database/notifyDevices.js';
 import { Refusal, forbidden } from '../errors.js';
+import { deleteAppSecrets } from './appSecretQueries.js';
 import { LINK_CODE_LENGTH, createCode, hashSecret } from './codes.js';
 import { hashNewPassword, passwordMatches } from './passwords.js';
 import { deleteOtherSessions } from './sessionQueries.js';
@@ -19,11 +21,13 @@ export async function passwordIdOf(db, username) {
   return `${usernameKey(username)} ${user?.passwordHash}`;
 }
 
-// Whoever knew the old password is signed out with it.
+// Whoever knew the old password is signed out with it, also from the apps that they connected.
 async function replacePassword(tx, { userId, sessionId }, passwordHash) {
   await setPasswordHash(tx, userId, passwordHash);
   await cancelReset(tx, userId);
   await deleteOtherSessions(tx, userId, sessionId);
+  await deleteAppSecrets(tx, userId);
+  await notifyDevices(tx, 'appSecrets', { userId });
 }
 
 export async function changePassword(

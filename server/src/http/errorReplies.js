@@ -38,7 +38,8 @@ function toRefusal(error) {
 
 const FAULT = new Refusal(500, 'server_fault', 'The server hit a fault');
 
-export function replyWithError(error, request, reply) {
+/** What the caller is told of any error. A fault is logged. */
+export function refusalFor(error, request) {
   const refusal = toRefusal(error);
   if (!refusal) {
     // The route's pattern, not its URL, which can hold a key or a code.
@@ -46,7 +47,11 @@ export function replyWithError(error, request, reply) {
       `${request.method} ${request.routeOptions.url}: ${error.stack}`,
     );
   }
-  const { status, code, message, headers } = refusal ?? FAULT;
+  return refusal ?? FAULT;
+}
+
+export function replyWithError(error, request, reply) {
+  const { status, code, message, headers } = refusalFor(error, request);
   reply
     .code(status)
     .type('application/json')

@@ -8,6 +8,8 @@ import { waitForConnection } from './pipelining.js';
 import { senderOf } from './sender.js';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
+// Subsonic apps put a whole queue or playlist in the URL.
+const HEADER_LIMIT_BYTES = 256 * 1024;
 const ARRIVES_WITHIN_MS = 120_000;
 const PREFLIGHT_CACHE_SECONDS = 86_400;
 const COMPRESS_FROM_BYTES = 4096;
@@ -18,7 +20,8 @@ function withoutBasePath(url, basePath) {
   if (!url.startsWith(basePath) || !/^([/?]|$)/.test(rest)) {
     return url;
   }
-  return rest.startsWith('/') ? rest : `/${rest}`;
+  // An app that was given an address with a closing slash sends two.
+  return rest.replace(/^\/*/, '/');
 }
 
 function dropUnset(fields, { properties = {}, required = [] } = {}, unset) {
@@ -44,6 +47,7 @@ export async function createHttpServer({ settings, log }) {
     loggerInstance: log.child({}, { level: 'error' }),
     trustProxy: settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
+    http: { maxHeaderSize: HEADER_LIMIT_BYTES },
     requestTimeout: ARRIVES_WITHIN_MS,
     // A slow machine may take its time to start.
     pluginTimeout: 0,

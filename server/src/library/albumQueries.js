@@ -20,7 +20,7 @@ const hasTrack = (caller, condition) =>
 
 const byId = numberKey(sql`al.id`);
 const byTitle = textKey(sql`al.sort_title`);
-const firstYear = sql`coalesce(al.original_year, al.year, 0)`;
+export const firstYear = sql`coalesce(al.original_year, al.year, 0)`;
 
 export const ALBUM_ORDERS = {
   title: [byTitle, byId],
@@ -52,12 +52,12 @@ export function albumList(caller, choice) {
   };
 }
 
-const albumColumns = sql`
+export const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
   al.original_year as "originalYear", al.release_type as "releaseType", al.edition,
   ${artworkColumns}, coalesce(lk.liked, false) as liked, rt.rating`;
 
-const albumJoins = caller => sql`
+export const albumJoins = caller => sql`
   left join artworks art on art.id = al.artwork_id ${joinLike(caller, 'album')} ${joinRating(caller, 'album')}`;
 
 /** What a single Album has beyond a list's row. */

@@ -55,6 +55,9 @@ const portraitId = caller => sql`coalesce(
   (select min(al.artwork_id) from albums al where al.id = any(array(
     select t.album_id from tracks t where ${trackCredits(sql`ar.id`)} and ${trackIsVisible(caller)}))))`;
 
+export const joinPortrait = caller =>
+  sql`left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true`;
+
 /** Artists in the order of `ids`, without those who have no track that the caller may see. */
 export const findArtists = (db, caller, ids) =>
   db.rows(
@@ -62,7 +65,7 @@ export const findArtists = (db, caller, ids) =>
       select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, coalesce(lk.liked, false) as liked
       from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
       join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}
-      left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true
+      ${joinPortrait(caller)}
       where size.tracks > 0
       order by wanted.place`,
     'artists-by-id',

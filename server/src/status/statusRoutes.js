@@ -1,16 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { boolean, object, string } from '../http/schemas.js';
+import { SERVER_VERSION } from '../startup/serverVersion.js';
 import { findServerId } from './statusQueries.js';
-
-const { version } = JSON.parse(
-  readFileSync(new URL('../../package.json', import.meta.url)),
-);
 
 export async function registerStatusRoutes(api, { db, settings, ffmpegPath }) {
   const identity = {
     id: await findServerId(db),
     name: settings.serverName,
-    version,
+    version: SERVER_VERSION,
     demo: settings.demoMusicDir !== null,
     converts: ffmpegPath !== null,
   };

@@ -1,0 +1,4 @@
+export const APP_NAME_MAX = 60;
+
+/** How many other apps one listener can have a secret for. */
+export const APP_SECRETS_MAX = 50;

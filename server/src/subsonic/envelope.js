@@ -1,0 +1,36 @@
+import { SERVER_VERSION } from '../startup/serverVersion.js';
+import { writeElement } from './xml.js';
+
+const ROOT = 'subsonic-response';
+const NAMESPACE = 'http://subsonic.org/restapi';
+const IDENTITY = {
+  version: '1.16.1',
+  type: 'woodnote',
+  serverVersion: SERVER_VERSION,
+  openSubsonic: true,
+};
+
+const omitNull = (key, value) => value ?? undefined;
+
+const JSON_FORMAT = {
+  type: 'application/json; charset=utf-8',
+  write: answer => JSON.stringify({ [ROOT]: answer }, omitNull),
+};
+const XML_FORMAT = {
+  // DSub would play an error sent as application/xml.
+  type: 'text/xml; charset=utf-8',
+  write: answer =>
+    `<?xml version="1.0" encoding="UTF-8"?>${writeElement(ROOT, { xmlns: NAMESPACE, ...answer })}`,
+};
+
+/** Sends an answer's fields, or an `error`, in the format that the app asked for. */
+export function sendEnvelope(reply, params, fields = {}) {
+  const { type, write } =
+    params.text('f', 'xml') === 'json' ? JSON_FORMAT : XML_FORMAT;
+  const status = fields.error ? 'failed' : 'ok';
+  return reply
+    .code(200)
+    .type(type)
+    .header('cache-control', 'no-store')
+    .send(write({ status, ...IDENTITY, ...fields }));
+}

@@ -1,0 +1,24 @@
+import { browsingEndpoints } from './endpoints/browsing.js';
+import { systemEndpoints } from './endpoints/system.js';
+import { registerRestRoutes } from './restRoutes.js';
+import { registerAppSecretRoutes } from './secrets/appSecretRoutes.js';
+import { createSecretCipher } from './secrets/secretCipher.js';
+import { createSignIn } from './secrets/signIn.js';
+
+// Each takes what it needs by name, and gives its endpoints by name.
+const ENDPOINT_GROUPS = [systemEndpoints, browsingEndpoints];
+
+/** Adds the routes for app secrets to `api`. `serve` is the plugin for `/rest`. */
+export function registerSubsonic(api, { serverKey, ...parts }) {
+  const { db } = parts;
+  const cipher = createSecretCipher(serverKey);
+  const signIn = createSignIn({ db, cipher });
+  const endpoints = new Map(
+    ENDPOINT_GROUPS.flatMap(group => Object.entries(group(parts))),
+  );
+  registerAppSecretRoutes(api, { db, cipher });
+  return {
+    endpointNames: [...endpoints.keys()],
+    serve: rest => registerRestRoutes(rest, { endpoints, signIn }),
+  };
+}

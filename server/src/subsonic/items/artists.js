@@ -1,0 +1,20 @@
+import { commonFields, loaderOf, toArtistLink } from './fields.js';
+import { findArtistRows } from './itemQueries.js';
+
+const toArtist = artist => ({
+  ...toArtistLink(artist),
+  albumCount: artist.albumCount,
+  roles: artist.isAlbumArtist ? ['artist', 'albumartist'] : ['artist'],
+  ...commonFields(artist),
+});
+
+const toArtistDirectory = artist => ({
+  ...toArtistLink(artist),
+  starred: artist.likedAt,
+});
+
+export const loadArtists = loaderOf(findArtistRows, toArtist);
+export const loadArtistDirectories = loaderOf(
+  findArtistRows,
+  toArtistDirectory,
+);

@@ -1,0 +1,78 @@
+import sql from 'sql-template-tag';
+import {
+  albumColumns,
+  albumDetailColumns,
+  albumIsVisible,
+  albumJoins,
+} from '../../library/albumQueries.js';
+import { artistIsVisible, joinPortrait } from '../../library/artistQueries.js';
+import { joinLike, joinPlays } from '../../library/markTableQueries.js';
+import {
+  artistLinks,
+  artworkColumns,
+  trackColumns,
+  trackCredits,
+  trackDetailColumns,
+  trackJoins,
+} from '../../library/trackQueries.js';
+import { trackIsVisible } from '../../library/visibilityQueries.js';
+
+// Each finder gives its rows in the order of `ids`, repeats kept, without those the caller may not see.
+const wanted = ids =>
+  sql`unnest(${ids}::bigint[]) with ordinality as wanted (id, place)`;
+
+const likedAt = sql`case when lk.liked then lk.at end as "likedAt"`;
+
+export const findSongRows = (db, caller, ids) =>
+  db.rows(
+    sql`
+      select ${trackColumns}, ${trackDetailColumns}, ${likedAt},
+        ${artistLinks(sql`al.artist_ids`)} as "albumArtists", t.work_mbid as "workMusicBrainzId"
+      from ${wanted(ids)} join tracks t on t.id = wanted.id ${trackJoins(caller)}
+      where ${trackIsVisible(caller)}
+      order by wanted.place`,
+    'subsonic-songs',
+  );
+
+const tracksOfAlbum = sql`t.album_id = al.id and t.available`;
+
+const commonestFirst = column => sql`array(
+  select name from tracks t, unnest(${column}) as name
+  where ${tracksOfAlbum} group by name order by count(*) desc, name)`;
+
+export const findAlbumRows = (db, caller, ids) =>
+  db.rows(
+    sql`
+      select ${albumColumns}, ${albumDetailColumns}, ${likedAt}, al.added_at as "addedAt",
+        al.tag_release_types as "taggedReleaseTypes", totals.*,
+        ${commonestFirst(sql`t.genres`)} as genres, ${commonestFirst(sql`t.tag_moods`)} as moods
+      from ${wanted(ids)} join albums al on al.id = wanted.id ${albumJoins(caller)}
+      cross join lateral (
+        select count(*)::integer as "trackCount", coalesce(sum(t.duration_ms), 0)::float8 as "durationMs",
+          coalesce(sum(pt.plays), 0)::float8 as "playCount", max(pt.last_played_at) as "lastPlayedAt"
+        from tracks t ${joinPlays(caller)} where ${tracksOfAlbum}
+      ) totals
+      where ${albumIsVisible(caller)}
+      order by wanted.place`,
+    'subsonic-albums',
+  );
+
+/** The albums `al` that are the artist `ar`'s own. */
+export const ownAlbums = caller =>
+  sql`from albums al where al.artist_ids @> array[ar.id] and ${albumIsVisible(caller)}`;
+
+export const findArtistRows = (db, caller, ids) =>
+  db.rows(
+    sql`
+      select ar.id, ar.name, ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
+        ${artworkColumns}, ${likedAt}, own.count > 0 as "isAlbumArtist",
+        coalesce(nullif(own.count, 0), (
+          select count(distinct t.album_id) from tracks t
+          where ${trackCredits(sql`ar.id`)} and ${trackIsVisible(caller)}))::integer as "albumCount"
+      from ${wanted(ids)} join artists ar on ar.id = wanted.id
+      ${joinLike(caller, 'artist')} ${joinPortrait(caller)}
+      cross join lateral (select count(*) ${ownAlbums(caller)}) own
+      where ${artistIsVisible(caller)}
+      order by wanted.place`,
+    'subsonic-artists',
+  );
