@@ -37,6 +37,8 @@ components:
         - lossless
         - sampleRate
         - sizeBytes
+        - isExcerpt
+        - isJoined
         - trackGain
         - albumGain
         - bpm
@@ -120,6 +122,14 @@ components:
           nullable: true
         sizeBytes:
           type: integer
+        isExcerpt:
+          type: boolean
+          description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+            share
+        isJoined:
+          type: boolean
+          description: Its file is several recordings end to end, so ask for it in a
+            `format`
         trackGain:
           type: number
           nullable: true
@@ -2597,6 +2607,8 @@ paths:
                   - lossless
                   - sampleRate
                   - sizeBytes
+                  - isExcerpt
+                  - isJoined
                   - trackGain
                   - albumGain
                   - bpm
@@ -2701,6 +2713,14 @@ paths:
                     nullable: true
                   sizeBytes:
                     type: integer
+                  isExcerpt:
+                    type: boolean
+                    description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+                      share
+                  isJoined:
+                    type: boolean
+                    description: Its file is several recordings end to end, so ask for it in a
+                      `format`
                   trackGain:
                     type: number
                     nullable: true
@@ -4924,6 +4944,8 @@ paths:
                         - lossless
                         - sampleRate
                         - sizeBytes
+                        - isExcerpt
+                        - isJoined
                         - trackGain
                         - albumGain
                         - bpm
@@ -5009,6 +5031,14 @@ paths:
                           nullable: true
                         sizeBytes:
                           type: integer
+                        isExcerpt:
+                          type: boolean
+                          description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+                            share
+                        isJoined:
+                          type: boolean
+                          description: Its file is several recordings end to end, so ask for it in a
+                            `format`
                         trackGain:
                           type: number
                           nullable: true

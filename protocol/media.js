@@ -28,6 +28,9 @@ const CONTAINER_EXTENSIONS = {
 export const fileKbps = ({ sizeBytes, durationMs }) =>
   (sizeBytes * 8) / Math.max(1, durationMs);
 
+/** False where a track is only a part of its file, or where players would stop or stumble part-way through that. */
+export const isPlainFile = ({ isExcerpt, isJoined }) => !isExcerpt && !isJoined;
+
 /** True where the file is as small as `quality` asks, so that converting could only harm it. */
 export const fitsQuality = (track, quality) =>
   quality === 'original' ||
@@ -46,8 +49,10 @@ export function lossyKbps(track, quality) {
  * How `/stream` answers a query for a track: null for the file itself, else
  * `{ format, kbps }`. A lossless format is kept only for a lossless file that
  * fits the quality; anything else would grow several times over, so it is MP3.
+ * An excerpt has no file of its own, and is sent as if FLAC were asked for.
  */
-export function conversionFor(track, { quality = 'original', format }) {
+export function conversionFor(track, { quality = 'original', ...query }) {
+  const format = query.format ?? (track.isExcerpt && 'flac');
   const fits = fitsQuality(track, quality);
   if (fits && !format) {
     return null;

@@ -61,6 +61,8 @@ export const TRACKS = ALBUMS.flatMap(
       lossless: true,
       sampleRate: 32_000,
       sizeBytes: 4_000_000,
+      isExcerpt: false,
+      isJoined: false,
       hasLyrics: false,
       spoken: false,
       resumeMs: null,

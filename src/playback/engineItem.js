@@ -17,6 +17,8 @@ export const createTrackDescriber =
         lossless: track.lossless,
         sampleRate: track.sampleRate,
         sizeBytes: track.sizeBytes,
+        isExcerpt: track.isExcerpt,
+        isJoined: track.isJoined,
       },
       quality: streamingQuality(soundSettings.get(), network.get()),
       serverConverts: Boolean(server.get().converts),

@@ -2,7 +2,7 @@ import { withoutMp4Padding } from '../ffmpeg/mp4Padding.js';
 import { decode } from './decode.js';
 import { createSoundAnalyser } from './soundAnalyser.js';
 
-/** Everything that Woodnote measures of one file, from one pass of ffmpeg. */
+/** Everything that Woodnote measures of a file, or of its `options.excerpt`, from one pass of ffmpeg. */
 export async function analyseFile(ffmpegPath, file, options) {
   const analyser = createSoundAnalyser();
   const { lufs, isMp4, ...decoded } = await decode(ffmpegPath, file, {
@@ -10,12 +10,16 @@ export async function analyseFile(ffmpegPath, file, options) {
     onOutput: analyser.add,
   });
   const { features, ...music } = analyser.finish();
+  const skipped = Math.round(
+    (options?.excerpt?.startSecond ?? 0) * decoded.sampleRate,
+  );
+  const reached = { ...decoded, frames: skipped + decoded.frames };
   return {
     ...music,
     lufs,
     frameCount:
       isMp4 && decoded.frames
-        ? await withoutMp4Padding(file, decoded)
+        ? (await withoutMp4Padding(file, reached)) - skipped
         : decoded.frames,
     frameRate: decoded.sampleRate,
     features:

@@ -1,5 +1,6 @@
 import { endianness } from 'node:os';
 import { FfmpegFailure, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
+import { trimToExcerpt } from '../ffmpeg/trimToExcerpt.js';
 import { SAMPLE_RATE } from './sound/signal.js';
 
 const FILTERS = [
@@ -10,7 +11,7 @@ const FILTERS = [
   // Only there to count the frames, before their rate changes.
   'volumedetect',
   `aresample=${SAMPLE_RATE}`,
-].join(',');
+];
 
 const MP4_INPUT = /^Input #0, mov,/m;
 const FILE_RATE = /^ +Stream #0:.*: Audio: .*?, (\d+) Hz/gm;
@@ -46,15 +47,17 @@ function overallLufs(stretches) {
 }
 
 /**
- * Streams a file's sound to `options.onOutput`. Resolves with the loudness of all its
+ * Streams a file's sound, or an `excerpt` of it, to `onOutput`. Resolves with the loudness of all its
  * channels and the number and rate of its frames, each null where there is no one answer.
  */
-export async function decode(ffmpegPath, file, options) {
+export async function decode(ffmpegPath, file, { excerpt = {}, ...options }) {
+  const { input, filters } = trimToExcerpt(excerpt);
   const { log } = await runFfmpeg(ffmpegPath, {
     ...options,
     file,
+    input,
     output: [
-      ...['-map', '0:a:0', '-af', FILTERS],
+      ...['-map', '0:a:0', '-af', [...filters, ...FILTERS].join(',')],
       ...['-f', `s16${endianness().toLowerCase()}`, 'pipe:1'],
     ],
     logLevel: 'info',

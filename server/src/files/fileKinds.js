@@ -3,6 +3,7 @@ const EXTENSIONS = {
     'mp3 mp2 flac m4a m4b m4p aac ogg oga opus spx wav aif aiff aifc wma wv ape mpc mka weba dsf dff tta tak shn caf w64 ac3',
   image: 'jpg jpeg jpe jfif png webp gif',
   lyrics: 'lrc txt',
+  cueSheet: 'cue',
   playlist: 'm3u m3u8',
 };
 
@@ -17,7 +18,7 @@ export const extensionOf = name =>
 
 export const withoutExtension = name => name.slice(0, name.lastIndexOf('.'));
 
-/** `audio`, `image`, `lyrics`, `playlist` or `biography`; undefined for any other file. */
+/** `audio`, `image`, `lyrics`, `cueSheet`, `playlist` or `biography`; undefined for any other file. */
 export const kindOfFile = name =>
   KINDS.get(extensionOf(name)) ??
   (/(^|\/)artist\.nfo$/i.test(name) ? 'biography' : undefined);
@@ -26,6 +27,7 @@ export const isAboutArtist = name => /^artist\.\w+$/i.test(name);
 
 export const MAX_BYTES = {
   lyrics: 128 * 1024,
+  cueSheet: 256 * 1024,
   biography: 1024 * 1024,
   playlist: 4 * 1024 * 1024,
 };

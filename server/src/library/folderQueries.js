@@ -56,7 +56,7 @@ export const listExtraFolders = db =>
 
 export const sampleFiles = (db, folderId) =>
   db.rows(sql`
-    select path, size_bytes::float8 as "sizeBytes" from tracks
+    select path, coalesce(file_size_bytes, size_bytes)::float8 as "sizeBytes" from tracks
     where folder_id = ${folderId} order by available desc, hashint8(id) limit 40`);
 
 export const moveFolder = (db, id, path) =>

@@ -57,6 +57,16 @@ export const trackSchema = object({
   lossless: boolean,
   sampleRate: nullable(integer),
   sizeBytes: integer,
+  isExcerpt: {
+    ...boolean,
+    description:
+      'A cue sheet cuts it from a longer file, of which `sizeBytes` is its share',
+  },
+  isJoined: {
+    ...boolean,
+    description:
+      'Its file is several recordings end to end, so ask for it in a `format`',
+  },
   trackGain: nullable(number),
   albumGain: nullable(number),
   bpm: nullable(number),

@@ -21,6 +21,11 @@ export const artistLinks = ids => sql`(
 /** A loose song has a cover of its own. */
 export const trackArtworkId = sql`coalesce(t.artwork_id, al.artwork_id)`;
 
+/** What decides how the sound of a track `t` is sent: see protocol/media.js. */
+export const soundColumns = sql`
+  t.duration_ms as "durationMs", t.container, t.codec, t.lossless, t.sample_rate as "sampleRate",
+  t.size_bytes::float8 as "sizeBytes", t.start_second is not null as "isExcerpt", t.joined as "isJoined"`;
+
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
 export const trackColumns = sql`
   t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
@@ -29,8 +34,7 @@ export const trackColumns = sql`
   case when cardinality(t.artist_ids) > 1 then ${artistLinks(sql`t.artist_ids`)} end as credits,
   ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
-  t.year, t.original_year as "originalYear", t.genres, t.duration_ms as "durationMs",
-  t.container, t.codec, t.lossless, t.sample_rate as "sampleRate", t.size_bytes::float8 as "sizeBytes",
+  t.year, t.original_year as "originalYear", t.genres, ${soundColumns},
   coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
   coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain",
   coalesce(an.bpm, t.tag_bpm) as bpm, an.bpm_confidence as "bpmConfidence",

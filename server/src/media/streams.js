@@ -1,5 +1,6 @@
 import { conversionFor, streamExtension } from '../../../protocol/media.js';
 import { createReader } from '../files/createReader.js';
+import { noFfmpeg } from './refusals.js';
 import { contentTypeOf } from './contentTypes.js';
 import { openMp3Stream } from './conversion/mp3Stream.js';
 import { openWholeFile } from './conversion/wholeFile.js';
@@ -15,6 +16,9 @@ const fromFile = (handle, size) => ({
  * `sendAudio` takes. With no `converter` that is always the file itself.
  */
 export async function withStream(converter, track, query, demand, send) {
+  if (track.isExcerpt && !converter) {
+    throw noFfmpeg();
+  }
   const conversion = converter && conversionFor(track, query);
   const described = {
     contentType: contentTypeOf(streamExtension(track, converter ? query : {})),

@@ -19,9 +19,9 @@ function nullUnlessSilent(error) {
 async function openOnDisk(disks, track) {
   const { file, stats, ...handle } = await openMusicFile(disks, track);
   const { size, mtime, mtimeMs, ctimeMs, ino } = stats;
-  const version = `${size.toString(36)}-${Math.round(mtimeMs).toString(36)}`;
+  const fileVersion = `${size.toString(36)}-${Math.round(mtimeMs).toString(36)}`;
   const isAsScanned =
-    size === track.sizeBytes && Math.round(mtimeMs) === track.modifiedMs;
+    size === track.scannedSize && Math.round(mtimeMs) === track.modifiedMs;
   return {
     ...track,
     analysedSeconds: isAsScanned ? track.analysedSeconds : null,
@@ -29,7 +29,10 @@ async function openOnDisk(disks, track) {
     handle,
     size,
     mtime,
-    version,
+    fileVersion,
+    version: track.isExcerpt
+      ? [fileVersion, track.startSecond, track.endSecond].join('-')
+      : fileVersion,
     identity: `${ino} ${ctimeMs}`,
   };
 }

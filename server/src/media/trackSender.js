@@ -1,25 +1,10 @@
-import { Refusal, unavailable } from '../errors.js';
 import { segmentOf } from './conversion/segments.js';
 import { FfmpegFailure } from '../ffmpeg/runFfmpeg.js';
 import { watchOpenStreams } from './openStreams.js';
+import { conversionFailed, noFfmpeg } from './refusals.js';
 import { sendAudio } from './sendAudio.js';
 import { withStream } from './streams.js';
 import { createTrackFiles } from './trackFiles.js';
-
-// A stall says nothing about the file, so apps should try again.
-const conversionFailed = ({ hung }) =>
-  hung
-    ? unavailable(
-        'The conversion stalled, as when its disk does not answer',
-        'conversion_stalled',
-      )
-    : new Refusal(
-        422,
-        'conversion_failed',
-        'This track could not be converted',
-      );
-const noFfmpeg = () =>
-  new Refusal(409, 'no_ffmpeg', 'This server has no ffmpeg to cut segments');
 
 /** Answers requests for sound. What is `wanted` is `{ caller, trackId, query }`. */
 export function createTrackSender({ db, bus, log, disks, converter }) {

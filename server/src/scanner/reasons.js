@@ -17,6 +17,13 @@ export const REASONS = {
   badBiography:
     'This is not an artist’s description as Kodi or Jellyfin saves it: XML of up to 1 MB.',
   hugeLyrics: 'The lyrics file is larger than 128 KB',
+  hugeCueSheet: 'The cue sheet is larger than 256 KB',
+  brokenCueSheet:
+    'The cue sheet needs 1 to 999 tracks, each with an INDEX time later than the one before. Its music plays undivided',
+  unfitCueSheet:
+    'The music that this cue sheet describes is missing, or too short for its tracks',
+  cueSheetNeedsFfmpeg:
+    'The cue sheet needs ffmpeg installed. Until then, its music plays as one long track',
   scanFailed: 'The scan stopped on an error. The server’s log has the details',
 };
 

@@ -1,5 +1,7 @@
 import { isRefusedFile, runFfmpeg } from '../ffmpeg/runFfmpeg.js';
 
+const COUNTED_RATE = 8000;
+
 const outputFor = decode => [
   ...['-map', '0:a:0', ...(decode ? [] : ['-c', 'copy']), '-f', 'null', '-'],
   ...['-map_metadata', '0', '-map_metadata', '0:s:a:0', '-map_chapters', '-1'],
@@ -51,4 +53,15 @@ export async function askFfmpeg(ffmpegPath, file, { decode }) {
     }
     return { format: {}, native: {} };
   }
+}
+
+/** A file's length by a count of its sound, for where even its timestamps cannot be believed. */
+export async function decodedSeconds(ffmpegPath, file) {
+  let count = 0;
+  await runFfmpeg(ffmpegPath, {
+    file,
+    output: ['-map', '0:a:0', '-ac', 1, '-ar', COUNTED_RATE, '-f', 'u8', '-'],
+    onOutput: ({ length }) => (count += length),
+  });
+  return count / COUNTED_RATE;
 }

@@ -9,13 +9,17 @@ const digest = (...samples) =>
 
 // Measured from the end, because some tag editors rewrite the first frame.
 // The end alone is often silence, so a second sample comes from the middle.
-function digestSpan(file, { start, end }) {
+export function sampledPlaces({ start, end }) {
   const length = Math.max(2, end - start);
   const reach = 2 ** Math.floor(Math.log2(length * 0.7));
-  const sampleBytes = Math.min(SAMPLE_BYTES, reach);
+  return { middle: end - reach, sampleBytes: Math.min(SAMPLE_BYTES, reach) };
+}
+
+function digestSpan(file, span) {
+  const { middle, sampleBytes } = sampledPlaces(span);
   return digest(
-    file.bytesAt(end - reach, sampleBytes),
-    file.bytesAt(end - sampleBytes, sampleBytes),
+    file.bytesAt(middle, sampleBytes),
+    file.bytesAt(span.end - sampleBytes, sampleBytes),
   );
 }
 

@@ -23,7 +23,7 @@ const FRAME_TEXTS = {
 const textsOf = ({ field, value = '' }) =>
   typeof value === 'object'
     ? ((value && FRAME_TEXTS[field]?.(value)) ?? [])
-    : `${value}`.split('\0');
+    : `${value}`.split(field === 'cueSheet' ? /[\0\r\n]+/ : '\0');
 
 // Before ID3v2.4, a slash parts a list, unless the credit has it too.
 function splitAtSlashes(list, credit) {

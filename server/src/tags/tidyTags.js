@@ -143,6 +143,7 @@ export function tidyTags(native, codePage) {
     ratingAndPlays(tags, lookup),
     {
       mayBeCut,
+      cueLines: lookup.all('cueSheet'),
       hasLyrics: lyricsInTags(tags).length > 0 || undefined,
       codePageClues: codePageClues(lookup.eightBitTexts, { album, mayBeCut }),
     },

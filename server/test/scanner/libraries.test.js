@@ -3,6 +3,7 @@ import { setUpLibrary } from './scannedLibrary.js';
 import { describeAlbums } from './suites/albums.js';
 import { describeArtists } from './suites/artists.js';
 import { describeAwkwardLibraries } from './suites/awkwardLibraries.js';
+import { describeCueSheets } from './suites/cueSheets.js';
 import { describeDiscFolders } from './suites/discFolders.js';
 import { describeFormatCopies } from './suites/formatCopies.js';
 import { describeKeepingHistory } from './suites/keepingHistory.js';
@@ -19,6 +20,7 @@ describe('scanned libraries', () => {
   describeArtists(library);
   describeDiscFolders(library);
   describeFormatCopies(library);
+  describeCueSheets(library);
   describeNaming(library);
   describeSideFiles(library);
   describeLinks(library);

@@ -25,7 +25,7 @@ export async function analyseTrack({ db, ffmpegPath }, folder, track) {
     const file = await musicFilePath(folder.path, track.path);
     // To ffmpeg, a file that it may not read is just another damaged one.
     await access(file, constants.R_OK);
-    result = await analyseFile(ffmpegPath, file);
+    result = await analyseFile(ffmpegPath, file, { excerpt: track });
   } catch (error) {
     const retryInMs = isRefusedFile(error)
       ? retryOnce(track)

@@ -51,6 +51,7 @@ export const releaseAbandonedJobs = db =>
 export const findWaitingTrack = (db, folderId, trackId) =>
   db.row(sql`
     select t.id, t.path, t.audio_key as "audioKey", t.duration_ms as "durationMs",
+      t.start_second as "startSecond", t.end_second as "endSecond",
       1000 * date_part('epoch', an.retry_at - an.analysed_at) as "lastWaitMs"
     from tracks t ${analysisJoin}
     where t.id = ${trackId} and t.folder_id = ${folderId} and t.available and ${isWaiting}`);

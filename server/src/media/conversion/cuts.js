@@ -1,18 +1,13 @@
 import { fileKbps } from '../../../../protocol/media.js';
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
 import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
-import {
-  BARE_MP3_MUXER,
-  SOUND_ONLY,
-  asMp3,
-  decodeFrames,
-  seekTo,
-} from './ffmpegOptions.js';
+import { seekTo } from '../../ffmpeg/trimToExcerpt.js';
+import { decodeFrames } from './decodeFrames.js';
+import { BARE_MP3_MUXER, SOUND_ONLY, asMp3 } from './ffmpegOptions.js';
 import { readPacketList, writeAndListPackets } from './packetList.js';
-import { exactSource } from './wholeFile.js';
 
 // A cut is `{ bytes, sampleRate, startFrame, endFrame }`: encoded audio that
-// decodes to those frames of the track, which reach past the wanted span.
+// decodes to those frames of the file, which reach past the wanted span.
 export const TAIL_SECONDS = 0.2;
 // A decoder needs this long to settle after starting in mid-stream. At low bit
 // rates, MP3's reservoir and HE-AAC's headers reach further back.
@@ -32,11 +27,8 @@ const FIXED_LENGTH_MUXERS = [BARE_MP3_MUXER, 'adts'];
 // RFC 9639, 8.2: the low 32 bits of the stream's total samples.
 const FLAC_LENGTH_OFFSET = 22;
 
-async function runCut(converter, { muxer, second, ...options }, demand) {
-  const { bytes, log } = await converter.run(
-    { ...options, output: [...options.output, ...writeAndListPackets(muxer)] },
-    demand,
-  );
+/** The cut in what ffmpeg wrote to `muxer`, having started at a `second` of the file. */
+function readCut({ bytes, log }, muxer, second) {
   const { sampleRate, layout, packets } = readPacketList(log);
   const [first = { start: 0, length: 0 }] = packets;
   const last = packets.at(-1) ?? first;
@@ -54,25 +46,27 @@ async function runCut(converter, { muxer, second, ...options }, demand) {
 /** The file's own packets, so nothing is lost or added. Null where they cannot be used. */
 export async function cutPackets(converter, track, span, demand) {
   const muxer = PACKET_MUXERS[`${track.codec} in ${track.container}`];
-  if (!muxer) {
+  if (!muxer || track.isJoined) {
     return null;
   }
   const rate = fileKbps(track) < LOW_KBPS ? 'lowBitRate' : 'usual';
-  const second = Math.max(0, span.fromSecond - PACKET_LEAD_SECONDS[rate]);
+  const earliest = Math.max(0, span.fromSecond - PACKET_LEAD_SECONDS[rate]);
+  const second = Number(earliest.toFixed(1));
   const seconds = span.toSecond + TAIL_SECONDS - second;
   const output = [
     ...SOUND_ONLY,
     ...['-c', 'copy', '-t', seconds.toFixed(1)],
     ...(second > 0 ? ['-copypriorss', '0'] : []),
+    ...writeAndListPackets(muxer),
   ];
   const input = [
     // Applied in full, an edit list that was rounded down can hide the last packet.
     ...(track.container === 'mp4' ? ['-advanced_editlist', '0'] : []),
-    ...seekTo(second.toFixed(1)),
+    ...seekTo(second),
   ];
   try {
-    const options = { file: track.file, input, output, muxer, second };
-    const cut = await runCut(converter, options, demand);
+    const options = { file: track.file, input, output };
+    const cut = readCut(await converter.run(options, demand), muxer, second);
     return ['mono', 'stereo'].includes(cut.layout) ? cut : null;
   } catch (error) {
     if (error instanceof FfmpegFailure && !error.hung) {
@@ -85,16 +79,16 @@ export async function cutPackets(converter, track, span, demand) {
 /** The decoded sound, encoded afresh: as MP3 at `kbps`, or as FLAC without. */
 export async function cutEncoded(converter, track, span, kbps, demand) {
   const second = Math.max(0, span.fromSecond - ENCODED_LEAD_SECONDS);
-  const { file, canSeek } = await exactSource(converter, track, second, demand);
-  const { input, output } = decodeFrames({
+  const muxer = kbps ? BARE_MP3_MUXER : 'flac';
+  const encoded = await decodeFrames(converter, track, demand, {
     from: Math.round(second * MIX_SAMPLE_RATE),
     to: Math.round((span.toSecond + TAIL_SECONDS) * MIX_SAMPLE_RATE),
-    canSeek,
+    output: [
+      ...(kbps ? asMp3(kbps) : ['-c:a', 'flac']),
+      ...writeAndListPackets(muxer),
+    ],
   });
-  output.push(...(kbps ? asMp3(kbps) : ['-c:a', 'flac']));
-  const muxer = kbps ? BARE_MP3_MUXER : 'flac';
-  const options = { file, input, output, muxer, second };
-  const cut = await runCut(converter, options, demand);
+  const cut = readCut(encoded, muxer, second);
   if (!kbps) {
     // Through a pipe, ffmpeg cannot go back to fill this in.
     cut.bytes.writeUInt32BE(cut.endFrame - cut.startFrame, FLAC_LENGTH_OFFSET);

@@ -1,20 +1,20 @@
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
-import { BARE_MP3_MUXER, asMp3, decodeFrames } from './ffmpegOptions.js';
+import { decodeFrames } from './decodeFrames.js';
+import { ALWAYS_STEREO, BARE_MP3_MUXER, asMp3 } from './ffmpegOptions.js';
 import {
   SAMPLES_PER_FRAME,
   bytesOfFrames,
   framesForSamples,
   infoFrame,
 } from './mp3Frames.js';
-import { trueSeconds } from './trackLength.js';
-import { exactSource } from './wholeFile.js';
+import { endInFile } from './trackLength.js';
 
 // Padding repeats every 49 frames, so every full chunk has the same size.
 const CHUNK_FRAMES = 49 * 8;
 // Frames overlap their neighbours, so a chunk is encoded with some to spare on each side.
 const SPARE_FRAMES = 3;
-// Unlike ffmpeg's own upmix, this keeps the level of a mono track.
-const ALWAYS_STEREO = 'pan=stereo|FL=FL+FC|FR=FR+FC';
+
+const sampleAt = second => Math.round(second * MIX_SAMPLE_RATE);
 
 function chunkLayout(index, frameCount, kbps) {
   const first = index * CHUNK_FRAMES;
@@ -29,16 +29,18 @@ function chunkLayout(index, frameCount, kbps) {
 }
 
 async function encodeChunk(converter, track, layout, kbps, demand) {
-  const second = layout.from / MIX_SAMPLE_RATE;
-  const { file, canSeek } = await exactSource(converter, track, second, demand);
-  const { input, output } = decodeFrames({ ...layout, canSeek }, [
-    ALWAYS_STEREO,
-    `apad=whole_len=${layout.to - layout.from}`,
-  ]);
-  // With no bit reservoir, no frame depends on the bytes of another.
-  output.push(...asMp3(kbps), '-reservoir', '0');
-  output.push('-f', 'tee', `[f=${BARE_MP3_MUXER}]pipe:1`);
-  const { bytes } = await converter.run({ file, input, output }, demand);
+  const origin = sampleAt(track.startSecond);
+  const [from, to] = [origin + layout.from, origin + layout.to];
+  const { bytes } = await decodeFrames(converter, track, demand, {
+    from,
+    to,
+    filters: [ALWAYS_STEREO, `apad=whole_len=${to - from}`],
+    output: [
+      // With no bit reservoir, no frame depends on the bytes of another.
+      ...[...asMp3(kbps), '-reservoir', '0'],
+      ...['-f', 'tee', `[f=${BARE_MP3_MUXER}]pipe:1`],
+    ],
+  });
   return Buffer.concat([bytes.subarray(layout.startByte)], layout.size);
 }
 
@@ -48,8 +50,11 @@ async function encodeChunk(converter, track, layout, kbps, demand) {
  * be encoded when it is asked for. Gives `{ size, chunks(start, end) }`.
  */
 export async function openMp3Stream(converter, track, kbps, demand) {
-  const seconds = await trueSeconds(converter, track, demand);
-  const samples = Math.round(seconds * MIX_SAMPLE_RATE);
+  const endSecond = await endInFile(converter, track, demand);
+  const samples = Math.max(
+    0,
+    sampleAt(endSecond) - sampleAt(track.startSecond),
+  );
   const frameCount = framesForSamples(samples);
   const layoutOf = index => chunkLayout(index, frameCount, kbps);
   const chunkBytes = bytesOfFrames(CHUNK_FRAMES, kbps);

@@ -1,9 +1,11 @@
-import { SOUND_ONLY, seekTo, seeksExactly } from './ffmpegOptions.js';
+import { seekTo } from '../../ffmpeg/trimToExcerpt.js';
+import { exactSource } from './exactSource.js';
+import { SOUND_ONLY } from './ffmpegOptions.js';
 import { readPacketList } from './packetList.js';
 
 const ENDING_SECONDS = 3;
 // A longer file is measured from a seek even where that can be a few milliseconds out.
-const FULL_DECODE_MAX_MS = 15 * 60_000;
+const FULL_DECODE_MAX_SECONDS = 15 * 60;
 
 async function decodeEnding(converter, file, second, demand) {
   const counted = second === 0 ? ['-af', 'asetpts=N'] : [];
@@ -21,11 +23,13 @@ async function decodeEnding(converter, file, second, demand) {
   return { sampleRate, frames: second * sampleRate + start + length };
 }
 
-async function measure(converter, track, demand) {
-  const maySeek = seeksExactly(track) || track.durationMs > FULL_DECODE_MAX_MS;
-  const ending = Math.floor(track.durationMs / 1000) - ENDING_SECONDS;
+async function measureFile(converter, track, demand) {
+  const { file, canSeek } = await exactSource(converter, track, 0, demand);
+  const statedSeconds = track.startSecond + track.durationMs / 1000;
+  const maySeek = canSeek || statedSeconds > FULL_DECODE_MAX_SECONDS;
+  const ending = Math.floor(statedSeconds) - ENDING_SECONDS;
   const second = maySeek ? Math.max(0, ending) : 0;
-  const decoded = await decodeEnding(converter, track.file, second, demand);
+  const decoded = await decodeEnding(converter, file, second, demand);
   const frames =
     track.container === 'mp4'
       ? await converter.countMp4Frames(track, decoded)
@@ -34,14 +38,19 @@ async function measure(converter, track, demand) {
 }
 
 /**
- * A track's true length in seconds, exact to the frame and without the encoder's
+ * The second of its file at which a track ends, exact to the frame and without the encoder's
  * padding. The first answer is kept, since the size of an MP3 stream follows from it.
  */
-export async function trueSeconds(converter, track, demand) {
-  const text = await converter.bytesOf(track, 'seconds', demand, async job =>
-    Buffer.from(
-      String(track.analysedSeconds ?? (await measure(converter, track, job))),
-    ),
-  );
+export async function endInFile(converter, track, demand) {
+  const { startSecond, endSecond, analysedSeconds } = track;
+  if (endSecond) {
+    return endSecond;
+  }
+  const text = await converter.bytesOf(track, 'seconds', demand, async job => {
+    const second = analysedSeconds
+      ? startSecond + analysedSeconds
+      : await measureFile(converter, track, job);
+    return Buffer.from(String(second));
+  });
   return Number(text) || 0;
 }

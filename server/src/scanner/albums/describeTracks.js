@@ -1,5 +1,6 @@
 import { extensionOf, withoutExtension } from '../../files/fileKinds.js';
 import { groupBy } from '../../groupBy.js';
+import { oneFilePerTrack } from '../cues/excerpts.js';
 import { nameKey, usual } from '../names.js';
 import { isCountingTitle } from '../../tags/placeholders.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
@@ -59,11 +60,13 @@ function describeTrack(file, path, surroundings) {
   const { home, folderDisc, folderNames, numbering } = surroundings;
   const artist = trackCreditIn(tags);
   const album = splitDisc(tags.album ?? '');
-  const named = namesInFile(path, {
-    numbering,
-    artist: artist?.text ?? folderNames.artist,
-    album: tags.album ?? folderNames.album,
-  });
+  const named =
+    file.cueEntry ??
+    namesInFile(path, {
+      numbering,
+      artist: artist?.text ?? folderNames.artist,
+      album: tags.album ?? folderNames.album,
+    });
   const { disc, side, number } = placeOf(tags, named);
   return {
     file,
@@ -95,7 +98,9 @@ const cluesIn = files => ({
 /** A directory's playable files, named by their tags or else by their paths. */
 export function describeTracks(directory) {
   const findLyrics = createLyricsFinder(directory);
-  const playable = directory.files.filter(({ reading }) => reading?.tags);
+  const playable = oneFilePerTrack(
+    directory.files.filter(({ reading }) => reading?.tags),
+  );
   const subfolders = [...groupBy(playable, ({ name }) => parentOf(name))];
   const homes = albumHomes(directory.path, subfolders);
   return subfolders.flatMap(([, files], at) => {
@@ -110,7 +115,7 @@ export function describeTracks(directory) {
       const path = childPath(directory.path, file.name);
       const track = describeTrack(file, path, surroundings);
       track.directory = directory;
-      track.lyricsPath = findLyrics(file.name);
+      track.lyricsPath = file.excerpt ? undefined : findLyrics(file.name);
       return track;
     });
     return withArtistsFromTitles(withWholeAlbumTitles(tracks));

@@ -4,6 +4,8 @@ import { nameKey } from '../names.js';
 const UNNUMBERED = Number.MAX_SAFE_INTEGER;
 
 const discOf = track => track.disc ?? 1;
+// A disc's hidden first track has the number 0.
+const isNumbered = track => Number.isInteger(track.number);
 
 /** Equal for two tracks that cannot both be on one album. */
 export const slotOf = track =>
@@ -32,7 +34,7 @@ export const inPlayOrder = tracks =>
   tracks.toSorted(
     (one, other) =>
       discOf(one) - discOf(other) ||
-      !one.number - !other.number ||
+      isNumbered(other) - isNumbered(one) ||
       byName(one.side, other.side) ||
       (one.number ?? UNNUMBERED) - (other.number ?? UNNUMBERED) ||
       byName(one.path, other.path),

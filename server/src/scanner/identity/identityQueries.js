@@ -16,6 +16,7 @@ const knownTracks = (
 ) => sql`
   select t.id, t.folder_id as "folderId", f.kind = 'demo' as "isDemo", t.directory_id as "directoryId",
     t.path, t.available, t.audio_key as "audioKey", ${fingerprint} as fingerprint, t.duration_ms as "durationMs",
+    t.start_second as "startSecond",
     t.title, t.artist_name as "artistName", t.disc_number as disc, t.track_number as number, t.untagged,
     (extract(epoch from t.added_at) * 1000)::float8 as "addedMs", t.modified_ms::float8 as "modifiedMs",
     t.added_at > scan.first_scanned_at as "cameAfterFirstScan",

@@ -18,6 +18,7 @@ const describe = track => ({
   path: track.path,
   fingerprint: track.file.reading.fingerprint,
   durationMs: track.file.reading.durationMs,
+  startSecond: track.file.excerpt?.startSecond,
   untagged: !track.file.reading.tags.title,
   title: track.title,
   artistName: track.artist.text,

@@ -1,6 +1,7 @@
 import { searchTerms, sortKey } from '../../../../protocol/textKeys.js';
 import { withoutExtension } from '../../files/fileKinds.js';
 import { creditOf } from '../albums/credits.js';
+import { fileFingerprint } from '../cues/excerpts.js';
 import { nameOf } from '../storedPaths.js';
 
 // A file is a known track when they have the `same` clues and `when(known, file)`
@@ -14,6 +15,8 @@ const folder = track => track.folderId;
 // The demo folder's tracks and everyone else's are never taken for each other.
 const anyFolder = track => track.isDemo;
 const sound = track => track.fingerprint;
+const wholeSound = track => fileFingerprint(track.fingerprint);
+const isExcerpt = track => wholeSound(track) !== sound(track);
 const path = track => track.path;
 const stem = track => withoutExtension(track.path);
 const fileName = track => nameOf(track.path);
@@ -64,9 +67,26 @@ function isSameSong(known, file) {
     : likeLength(known, file);
 }
 
+// An album in one file is often named like its title track.
+function isPartAndWhole(known, file) {
+  const same = agreeOn(known, file);
+  return !same(isExcerpt) && (same(stem) || same(wholeSound));
+}
+
+/** Whether two excerpts of a file have most of their sound in common, as after a cue sheet's times were mended. */
+function overlap(known, file) {
+  const startsMs = [known, file].map(track => track.startSecond * 1000);
+  const endsMs = [known, file].map(
+    (track, at) => startsMs[at] + track.durationMs,
+  );
+  const sharedMs = Math.min(...endsMs) - Math.max(...startsMs);
+  return sharedMs > Math.max(known.durationMs, file.durationMs) / 2;
+}
+
 const rule = (same, when = likeLength) => ({
   same,
-  when: (known, file) => mayReturn(known, file) && when(known, file),
+  when: (known, file) =>
+    mayReturn(known, file) && !isPartAndWhole(known, file) && when(known, file),
 });
 
 const endsLike = (one, other) => path(one).endsWith(`/${path(other)}`);
@@ -93,6 +113,7 @@ export const LIKELY = [
   rule([folder, sound, title]),
   rule([folder, sound, fileName]),
   rule([folder, sound]),
+  rule([folder, wholeSound], overlap),
   rule([folder, stem, title], isSameSong),
   rule([folder, ...tags]),
   rule([folder, title, artist, album]),

@@ -18,7 +18,8 @@ export const findTrackPaths = (connection, folderId) =>
         where kind = 'track' and not exists (select from merges where kind = 'track' and from_id = m.to_id)
         union
         select m.from_id, heirs.to_id from heirs join merges m on m.kind = 'track' and m.to_id = heirs.from_id)
-      select coalesce(to_id, t.id) as id, path, former_paths as "formerPaths", available
+      select coalesce(to_id, t.id) as id, path, former_paths as "formerPaths", available,
+        start_second as "startSecond", cue_path as "cuePath", position
       from tracks t left join heirs on from_id = t.id where folder_id = ${folderId} order by t.id`,
   );
 

@@ -26,7 +26,7 @@ function pathsIn(line) {
   const written = line.replace(/^"(.*)"$/, '$1').replaceAll('\\', '/');
   const file = written.replace(/^file:\/*(localhost\/)?/i, '/');
   const isStream = /^(https?|rtsp|mms):/i.test(file);
-  return isStream || kindOfFile(file) !== 'audio'
+  return isStream || !['audio', 'cueSheet'].includes(kindOfFile(file))
     ? []
     : [...new Set([file, unescape(file)])];
 }
@@ -96,7 +96,8 @@ const fileNamesOf = file => [loosely, plainPart].map(key => key(nameOf(file)));
 export function couldBeNamedBy(lines) {
   const names = new Set(lines.flatMap(pathsIn).flatMap(fileNamesOf));
   return track =>
-    [track.path, ...track.formerPaths]
+    [track.path, track.cuePath, ...track.formerPaths]
+      .filter(Boolean)
       .flatMap(fileNamesOf)
       .some(name => names.has(name));
 }

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk.js';
 import { groupBy } from '../../groupBy.js';
 import { findDirectoryFiles } from '../save/directoryQueries.js';
 import { childPath } from '../storedPaths.js';
+import { splitLine, trackIdsIn, withDividedFiles } from './dividedFiles.js';
 import {
   findDirectoriesWithPlaylists,
   findTrackPaths,
@@ -27,18 +28,22 @@ async function readPlaylists(db, folderId) {
 }
 
 async function matchPlaylists(connection, folderId, playlists) {
-  const couldBeNamed = couldBeNamedBy(playlists.flatMap(({ lines }) => lines));
+  const couldBeNamed = couldBeNamedBy(
+    playlists.flatMap(({ lines }) => lines.map(line => splitLine(line).file)),
+  );
   const tracks = [];
   for await (const page of findTrackPaths(connection, folderId)) {
     tracks.push(...page.filter(couldBeNamed));
   }
-  const match = createLineMatcher(tracks);
+  const match = createLineMatcher(withDividedFiles(tracks));
   return playlists.map(({ path, lines }) => {
-    const ids = lines.map(line => match(path, line));
+    const ids = lines
+      .map(splitLine)
+      .map(line => trackIdsIn(match(path, line.file), line));
     return {
       path,
-      trackIds: ids.filter(Boolean),
-      unmatchedLines: lines.filter((_, index) => !ids[index]),
+      trackIds: ids.flat(),
+      unmatchedLines: lines.filter((_, index) => ids[index].length === 0),
     };
   });
 }

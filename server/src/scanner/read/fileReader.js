@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
 import { reasonForError, REASONS } from '../reasons.js';
@@ -5,6 +6,8 @@ import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
 import { isPicture } from '../../tags/picturesIn.js';
 import { isLoose } from '../../tags/placeholders.js';
+import { cleanText } from '../../tags/tagValues.js';
+import { decodeText } from '../../text/decodeText.js';
 import { readAudioFile } from './readAudioFile.js';
 
 async function readPlaylist(file) {
@@ -13,6 +16,17 @@ async function readPlaylist(file) {
   return lines.length > PLAYLIST_TRACKS_MAX
     ? { problem: REASONS.hugePlaylist }
     : { lines };
+}
+
+function readCueSheet(file) {
+  const bytes = file.bytesAt(0, file.fileInfo.size);
+  return {
+    cueLines: decodeText(bytes)
+      .split(/[\r\n]+/)
+      .map(cleanText),
+    // Rippers often save a second sheet for the letters that the first one lost.
+    isUnicode: isUtf8(bytes) && !isAscii(bytes),
+  };
 }
 
 async function readBiography(file) {
@@ -61,6 +75,7 @@ export function createFileReader() {
   const readers = {
     audio: readAudio,
     playlist: readPlaylist,
+    cueSheet: readCueSheet,
     biography: readBiography,
     image: file => ({ isPicture: isPicture(file.bytesAt(0, 12)) }),
   };

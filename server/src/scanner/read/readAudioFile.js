@@ -1,10 +1,11 @@
 import { crc32 } from 'node:zlib';
 import { REASONS } from '../reasons.js';
-import { askFfmpeg } from '../../tags/askFfmpeg.js';
+import { askFfmpeg, decodedSeconds } from '../../tags/askFfmpeg.js';
 import { describeFormat } from '../../tags/audioFormat.js';
 import { audioSpan } from '../../tags/audioSpan.js';
 import { hasCertainLength } from '../../tags/certainLength.js';
 import { fingerprintSound } from '../../tags/fingerprint.js';
+import { isJoinedFile } from '../../tags/joinedFiles.js';
 import { parseTags } from '../../tags/parseTags.js';
 import { picturesIn } from '../../tags/picturesIn.js';
 import { tidyTags } from '../../tags/tidyTags.js';
@@ -29,11 +30,19 @@ async function confirm(file, parsed, ffmpegPath) {
   const { native, content } = parsed;
   const withSpan = found => {
     const format = describeFormat(found);
-    return { format, span: audioSpan(file, format.container, content) };
+    const span = audioSpan(file, format.container, content);
+    format.isJoined = isJoinedFile(file, span, format) || undefined;
+    return { format, span };
   };
   const { format, span } = withSpan(parsed.format);
+  if (format.isJoined && ffmpegPath) {
+    const seconds = await decodedSeconds(ffmpegPath, file.fileInfo.path);
+    return { format: { ...format, seconds, bitrate: undefined }, span, native };
+  }
   const isCertain =
-    format.codec !== 'other' && hasCertainLength(file, span, format);
+    !format.isJoined &&
+    format.codec !== 'other' &&
+    hasCertainLength(file, span, format);
   if (isCertain && !mayHideTags(format, native)) {
     return { format, span, native };
   }
@@ -49,6 +58,12 @@ async function confirm(file, parsed, ffmpegPath) {
   };
 }
 
+/** The times in FLAC's cue sheet block. Chapters that come from tags have no `sampleOffset`. */
+const cueStartsIn = ({ container, chapters }) =>
+  /^(flac|ogg)/i.test(container) && chapters?.[1]?.sampleOffset
+    ? chapters.map(({ start }) => start)
+    : undefined;
+
 /** A file's format, length, fingerprint and tidied tags, or a `problem`. */
 export async function readAudioFile(
   file,
@@ -57,7 +72,13 @@ export async function readAudioFile(
   file.setPosition(0);
   const parsed = await parseTags(
     { tokenizer: file, bytesAt: file.bytesAt.bind(file) },
-    { skipCovers, duration: true, estimateCbrDuration: true },
+    {
+      skipCovers,
+      duration: true,
+      estimateCbrDuration: true,
+      // In an MP4, that would mean reading its whole table of samples.
+      includeChapters: file.textAt(4, 4) !== 'ftyp',
+    },
   );
   const { format, span, native, awaitsFfmpeg } = await confirm(
     file,
@@ -81,6 +102,8 @@ export async function readAudioFile(
     fingerprint: fingerprintSound(file, span, format),
     picture: skipCovers ? undefined : pictureRevision(picturesIn(parsed)),
     tags: tidyTags(native, codePage),
+    cueStarts: cueStartsIn(parsed.format),
+    isJoined: format.isJoined,
     codePage,
     awaitsFfmpeg,
   };

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import { applyCueSheets } from '../cues/applyCueSheets.js';
 import { REASONS } from '../reasons.js';
 import { childPath } from '../storedPaths.js';
 import { misreadFiles } from './misreadFiles.js';
@@ -76,4 +77,5 @@ export async function readDirectories({
   const read = files => Promise.all(chunk(files, FILES_PER_TASK).map(readSome));
   await read(unread);
   await read(directories.flatMap(misreadFiles));
+  directories.forEach(directory => applyCueSheets(directory, folder));
 }

@@ -1,14 +1,13 @@
 import sql from 'sql-template-tag';
 import { updateRows } from './bulkQueries.js';
 
-/** Makes the directories' other tracks unavailable, and gives the albums that they were on. */
-export async function retireTracksExcept(tx, directoryIds, keptIds) {
-  const rows = await tx.rows(sql`
+/** Makes the directories' other tracks unavailable, and gives them. */
+export const retireTracksExcept = (tx, directoryIds, keptIds) =>
+  tx.rows(sql`
     update tracks set available = false, spare = false
     where (available or spare) and directory_id = any(${directoryIds}::bigint[]) and id <> all(${keptIds}::bigint[])
-    returning album_id as id`);
-  return rows.map(({ id }) => id);
-}
+    returning album_id as "albumId", split_part(audio_key, '-', 1) as fingerprint,
+      (extract(epoch from added_at) * 1000)::float8 as "addedMs"`);
 
 /** These albums, their namesakes, and the albums with these keys. */
 export const findNamesakeAlbums = (tx, { albumIds, keys }) =>

@@ -8,8 +8,8 @@ import { READER_VERSION } from '../readerVersion.js';
 import { childPath } from '../storedPaths.js';
 
 // A first scan, or a better reader, finds old files. Only their dates then tell what is recent.
-const addedMsOf = ({ known, directory, file }, nowMs) =>
-  known?.addedMs ??
+const addedMsOf = ({ known, forerunner, directory, file }, nowMs) =>
+  (known ?? forerunner)?.addedMs ??
   (directory.folder.isNew || directory.folder.isOutdated
     ? Math.max(0, Math.min(file.modifiedMs, nowMs))
     : nowMs);
@@ -136,6 +136,11 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     directory_id: track.directory.id,
     path: track.path,
     size_bytes: file.size,
+    file_size_bytes: file.excerpt?.fileSize,
+    start_second: file.excerpt?.startSecond,
+    end_second: file.excerpt?.endSecond,
+    cue_path: file.cueName && childPath(track.directory.path, file.cueName),
+    joined: Boolean(reading.isJoined),
     modified_ms: file.modifiedMs,
     audio_key: audioKeyOf(track),
     container: reading.container,
@@ -223,10 +228,14 @@ export const directoryRow = ({ id, folder, path, signature, files }) => ({
 
 export const problemRows = ({ id, folder, path, files }) =>
   files
-    .filter(({ name, reading }) => reading?.problem && !name.startsWith('../'))
-    .map(({ name, reading }) => ({
+    .map(({ name, reading, cueProblem }) => ({
+      name,
+      reason: reading?.problem ?? cueProblem,
+    }))
+    .filter(({ name, reason }) => reason && !name.startsWith('../'))
+    .map(({ name, reason }) => ({
       folder_id: folder.id,
       directory_id: id,
       path: childPath(path, name),
-      reason: reading.problem,
+      reason,
     }));

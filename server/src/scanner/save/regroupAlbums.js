@@ -6,6 +6,9 @@ import { countEach } from '../names.js';
 import { findDirectoryFiles } from './directoryQueries.js';
 import { findNamesakeAlbums } from './libraryQueries.js';
 
+const placeOf = (directoryId, path, excerpt) =>
+  [directoryId, path, excerpt?.startSecond].join('/');
+
 /** The parts that these albums have in directories other than the ones being saved. */
 async function partsElsewhere(tx, albums, savedTrackIds) {
   if (albums.length === 0) {
@@ -17,7 +20,7 @@ async function partsElsewhere(tx, albums, savedTrackIds) {
   );
   const others = tracks.filter(({ id }) => !savedTrackIds.has(id));
   const byPlace = new Map(
-    others.map(known => [`${known.directoryId}/${known.path}`, known]),
+    others.map(known => [placeOf(known.directoryId, known.path, known), known]),
   );
   const directories = await findDirectoryFiles(tx, [
     ...new Set(others.map(({ directoryId }) => directoryId)),
@@ -29,7 +32,9 @@ async function partsElsewhere(tx, albums, savedTrackIds) {
       tracks: part.tracks
         .map(track => ({
           ...track,
-          known: byPlace.get(`${track.directory.id}/${track.path}`),
+          known: byPlace.get(
+            placeOf(track.directory.id, track.path, track.file.excerpt),
+          ),
         }))
         .filter(({ known }) => known),
     }))
@@ -40,7 +45,9 @@ const isReturning = ({ tracks }) =>
   tracks.some(({ known }) => known?.heirFingerprint);
 
 const earlierIdsOf = ({ tracks }) =>
-  tracks.flatMap(withSpares).map(({ known }) => known?.albumId);
+  tracks
+    .flatMap(withSpares)
+    .map(({ known, forerunner }) => (known ?? forerunner)?.albumId);
 
 // An album's id goes with most of its tracks, whatever it is called now.
 function inheritIds(albums, earlierAlbums) {

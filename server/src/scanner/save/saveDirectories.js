@@ -1,6 +1,7 @@
 import { tracksIn } from '../albums/albumParts.js';
 import { withSpares } from '../albums/formatCopies.js';
 import { saveArtistFolders } from '../artistFolders/saveArtistFolders.js';
+import { fileFingerprint } from '../cues/excerpts.js';
 import { assignIds, insertRows, updateRows } from './bulkQueries.js';
 import { forgetDirectories } from './directoryQueries.js';
 import {
@@ -67,7 +68,7 @@ async function saveTracks(tx, albums, lookups) {
   await insertRows(tx, 'tracks', rows(false));
 }
 
-/** Clears what the last scan left of these directories, and gives the albums that lost tracks. */
+/** Clears what the last scan left of these directories, and gives the tracks that are no more. */
 async function retireLeftovers(tx, directories) {
   const ids = directories.flatMap(({ id }) => id ?? []);
   if (ids.length === 0) {
@@ -80,12 +81,26 @@ async function retireLeftovers(tx, directories) {
   return retireTracksExcept(tx, ids, keptIds);
 }
 
+/** A file that a cue sheet divides anew is no new music: its tracks keep the album and the date of a `forerunner`. */
+function noteForerunners(directories, retired) {
+  const byFile = new Map(
+    retired.map(track => [fileFingerprint(track.fingerprint), track]),
+  );
+  for (const track of byFile.size > 0 ? directories.flatMap(tracksIn) : []) {
+    track.forerunner = byFile.get(
+      fileFingerprint(track.file.reading.fingerprint),
+    );
+  }
+}
+
 /**
  * Makes the library agree with these directories, within one transaction, so
  * that a scan can stop anywhere. A directory that is gone comes with no files.
  */
 export async function saveDirectories(tx, directories, nowMs) {
-  const thinnedAlbumIds = await retireLeftovers(tx, directories);
+  const retired = await retireLeftovers(tx, directories);
+  const thinnedAlbumIds = retired.map(({ albumId }) => albumId);
+  noteForerunners(directories, retired);
   const present = directories.filter(({ files }) => files.length > 0);
   await assignIds(tx, 'scanned_directories', present);
   await insertRows(tx, 'scanned_directories', present.map(directoryRow));

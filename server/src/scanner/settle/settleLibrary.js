@@ -1,4 +1,5 @@
 import { settleArtistFolders } from '../artistFolders/settleArtistFolders.js';
+import { settleDividedTracks } from '../cues/settleDividedTracks.js';
 import { settleSuccessors } from '../identity/successors.js';
 import { importPlaylists } from '../playlists/importPlaylists.js';
 import { settleNamesakes } from './namesakes.js';
@@ -9,6 +10,7 @@ import { settleTagTotals } from './tagTotals.js';
 /** The steps that need the whole library in view. Each can safely run twice. */
 export async function settleLibrary(db, changedFolders) {
   await settleSuccessors(db);
+  await db.transaction(settleDividedTracks);
   await db.transaction(settleNamesakes);
   await settleArtistNames(db);
   await settleArtistFolders(db);

@@ -17,6 +17,7 @@ import { judgeLink } from './links.js';
 
 const TOO_LARGE = {
   lyrics: REASONS.hugeLyrics,
+  cueSheet: REASONS.hugeCueSheet,
   playlist: REASONS.hugePlaylist,
   biography: REASONS.badBiography,
 };

@@ -1,4 +1,4 @@
-import { streamExtension } from '../../../../protocol/media.js';
+import { isPlainFile, streamExtension } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 
 /** DLNA's way to say that a stream can be sought by byte range, and held open while paused. */
@@ -38,7 +38,9 @@ export function chooseFormat(track, { mediaTypes, converts, hasFailed }) {
     return inFormat(null);
   }
   const better = [
-    !RARELY_DECODED.includes(track.codec) && inFormat(null),
+    isPlainFile(track) &&
+      !RARELY_DECODED.includes(track.codec) &&
+      inFormat(null),
     track.lossless && track.durationMs <= FLAC_MAX_MS && inFormat('flac'),
   ];
   return better.find(choice => choice.listed && !hasFailed) ?? inFormat('mp3');

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { trackArtworkId } from '../../library/trackQueries.js';
+import { soundColumns, trackArtworkId } from '../../library/trackQueries.js';
 import { trackIsPlayable } from '../../library/visibilityQueries.js';
 
 // Renewed for as long as the speaker holds the track.
@@ -26,6 +26,6 @@ export const findLink = (db, id) =>
 export const findLinkedTrack = (db, caller, trackId) =>
   db.row(sql`
     select t.id, t.title, t.artist_name as "artistName", al.title as "albumTitle", ${trackArtworkId} as "artworkId",
-      t.duration_ms as "durationMs", t.container, t.codec, t.lossless, t.size_bytes::float8 as "sizeBytes"
+      ${soundColumns}
     from tracks t join albums al on al.id = t.album_id
     where t.id = ${trackId} and ${trackIsPlayable(caller)}`);

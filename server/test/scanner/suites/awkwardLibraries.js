@@ -16,12 +16,6 @@ const NOT_YET_PASSING = [
   'm4a-cover-unmarked',
   'playlists-pls',
   'ripper-album-playlists',
-
-  'cue-sheet',
-  'cue-sheet-code-page',
-  'cue-sheet-embedded',
-  'chained-ogg',
-  'mp3-changes-midway',
 ];
 
 const casesDir = await makeScratchDir();

@@ -2,6 +2,7 @@ import {
   QUALITIES,
   conversionFor,
   fitsQuality,
+  isPlainFile,
   streamExtension,
 } from '../../../../protocol/media.js';
 
@@ -29,8 +30,10 @@ const LOSSLESS_FORMAT = { ios: 'alac', android: 'flac' };
 /** A lossless conversion is made whole before its first byte, which is too long a wait beyond this. */
 const LONGEST_OPTIONAL_CONVERSION_MS = 20 * 60_000;
 
-const formatToPlay = (os, { container, codec }) =>
-  PLAYABLE[os][container]?.includes(codec) ? undefined : LOSSLESS_FORMAT[os];
+const formatToPlay = (os, track) =>
+  isPlainFile(track) && PLAYABLE[os][track.container]?.includes(track.codec)
+    ? undefined
+    : LOSSLESS_FORMAT[os];
 
 // iOS misses by seconds when it seeks in streamed FLAC. Both systems miss in
 // variable-bit-rate MP3, which is heard when the second player takes over.

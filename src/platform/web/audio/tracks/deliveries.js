@@ -40,8 +40,15 @@ const segmentFormat = ({ codec, lossless }) =>
     : AS_MP3;
 const decodesFile = track =>
   decodes(FILE_TYPES[`${track.codec} in ${track.container}`]) &&
+  !track.isJoined &&
   track.sampleRate <= WHOLE_FILE_RATES.max &&
   fileKbps(track) <= WHOLE_FILE_MAX_KBPS;
+
+function decodesStream(track, quality) {
+  const { format } = conversionFor(track, { quality }) ?? {};
+  const sent = format ? { ...track, codec: format, container: format } : track;
+  return format === 'mp3' || decodesFile(sent);
+}
 
 const segmentPath = ({ fromSecond, toSecond }) =>
   `/segments/${fromSecond}-${toSecond}`;
@@ -57,11 +64,7 @@ export function downloadParts(track, { quality, serverConverts }) {
   if (!serverConverts) {
     return [{ subPath: '/stream', query: {}, extension: track.container }];
   }
-  const isConverted = conversionFor(track, { quality }) !== null;
-  if (
-    track.durationMs <= WHOLE_FILE_MAX_MS &&
-    (isConverted || decodesFile(track))
-  ) {
+  if (track.durationMs <= WHOLE_FILE_MAX_MS && decodesStream(track, quality)) {
     const query = { quality, purpose: 'download' };
     const extension = streamExtension(track, query);
     return [{ subPath: '/stream', query, extension }];
