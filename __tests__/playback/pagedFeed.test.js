@@ -11,7 +11,7 @@ describe.each(Object.entries(LISTS))('a long %s', (name, list) => {
     await rig.playAll(list, true);
     const playingId = (await rig.skipIds(3)).at(-1);
     rig.player.playNext(someTracks(1, 9000));
-    rig.player.setShuffle(false);
+    await rig.setShuffle(false);
     expect(rig.soundingId()).toBe(playingId);
     expect(await rig.skipIds()).toEqual(['9000', ...IDS.slice(playingId)]);
   });
@@ -19,7 +19,7 @@ describe.each(Object.entries(LISTS))('a long %s', (name, list) => {
   it('is mixed whole by shuffle, each track once', async () => {
     const rig = startLists(TRACKS);
     rig.tap(list, 0);
-    rig.player.setShuffle(true);
+    await rig.setShuffle(true);
     const heard = await rig.skipIds();
     expect(sorted(heard)).toEqual(IDS.slice(1));
     const fifths = heard.slice(0, 30).map(id => Math.ceil(id / 200));
@@ -64,29 +64,52 @@ describe.each(Object.entries(LISTS))('a long %s', (name, list) => {
     expect(await rig.skipIds(2)).toEqual(['121', '122']);
   });
 
-  it('keeps its queue through a shuffle with nothing to draw on, and mixes once the server is back', async () => {
-    const rig = startLists(TRACKS, { downloaded: [] });
+  it.each([
+    ['refuses', () => Promise.reject(new Error('unreachable'))],
+    ['is silent', () => new Promise(() => {})],
+  ])(
+    'keeps its queue through a shuffle while a server that seems online %s',
+    async (how, answer) => {
+      const rig = startLists(TRACKS, { downloaded: [] });
+      const working = { ...rig.server };
+      rig.tap(list, 0);
+      rig.server.answer = answer;
+      await rig.setShuffle(true);
+      expect(rig.queuedIds()).toEqual(IDS.slice(0, 100));
+
+      rig.online.set(false);
+      await rig.pass();
+      expect(rig.queuedIds()).toEqual(IDS.slice(0, 100));
+      expect(rig.toasts.current.get().text).toBe('player:orderWaitsForServer');
+
+      Object.assign(rig.server, working);
+      rig.online.set(true);
+      await rig.pass();
+      const heard = await rig.skipIds();
+      expect(heard).not.toEqual(IDS.slice(1));
+      expect(sorted(heard)).toEqual(IDS.slice(1));
+    },
+  );
+
+  it('keeps its order when shuffle is off again before the server has answered', async () => {
+    const rig = startLists(TRACKS);
     rig.tap(list, 0);
-    rig.online.set(false);
+    const { items } = rig.player.state.get();
     rig.player.setShuffle(true);
-    await rig.pass();
-    expect(rig.queuedIds()).toEqual(IDS.slice(0, 100));
-    rig.online.set(true);
-    const heard = await rig.skipIds();
-    expect(heard).not.toEqual(IDS.slice(1));
-    expect(sorted(heard)).toEqual(IDS.slice(1));
+    await rig.setShuffle(false);
+    expect(rig.player.state.get().items).toEqual(items);
   });
 
   it('brings back no removed or moved track with a shuffle, unless that was undone', async () => {
     const { player, tap, toasts, restart } = startLists(TRACKS);
     tap(list, 0);
     const [, second, third, fourth, fifth] = player.state.get().items;
-    player.remove(second.id);
     player.remove(third.id);
     toasts.undo();
+    player.remove(second.id);
     player.move(fifth.id, 1);
     const rig = restart();
-    rig.player.setShuffle(true);
+    await rig.setShuffle(true);
     expect(rig.queuedIds()).not.toContain(fourth.track.id);
     expect(sorted(await rig.skipIds())).toEqual(IDS.slice(2));
   });

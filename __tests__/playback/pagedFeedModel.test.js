@@ -39,9 +39,9 @@ const ACTIONS = {
     expect(heard.filter(key => !model.accept(key))).toEqual([]);
     expect(heard.length < count && model.hasNext()).toBe(false);
   },
-  shuffle({ player }, model) {
+  async shuffle(rig, model) {
     model.setShuffle(!model.shuffle);
-    player.setShuffle(model.shuffle);
+    await rig.setShuffle(model.shuffle);
   },
   repeat({ player }, model, pick) {
     model.repeat = ['all', 'all', 'off', 'one'][pick % 4];

@@ -31,7 +31,6 @@ export function createLibrary({
     player,
     readPage: (list, options) => readPage(source.get(), list, options),
     onlyDownloads: downloads.fallback,
-    isDownloaded: trackId => Boolean(downloads.localFiles(trackId)),
     toasts,
   });
   const showingFailure =

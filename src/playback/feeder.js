@@ -41,13 +41,8 @@ export function createFeeder({
   let failures = 0;
   let cancelRetry = null;
 
-  /** Swaps out the `replacing` items, but for those that came up or were moved since. */
-  function takeBatch(batch, replacing, replacement) {
+  function addBatch(batch, dropped, keptIds = []) {
     const { feed, context, queue } = state.get();
-    const isSwap = replacement && batch.tracks.length > 0;
-    const loose = isSwap ? replaceable(queue, replacement) : [];
-    const [dropped, kept] = partition(replacing, item => loose.includes(item));
-    const keptIds = kept.map(item => item.track.id);
     const added = toItems(batch.tracks, context, batch.itemFields).filter(
       item => !keptIds.includes(item.track.id),
     );
@@ -58,6 +53,15 @@ export function createFeeder({
       feed: batch.state ? { kind: feed.kind, state: batch.state } : null,
       context: batch.context ?? context,
     });
+  }
+
+  /** Swaps out the `replacing` items, but for those that came up or were moved since. */
+  function takeBatch(batch, replacing, replacement) {
+    const isSwap = replacement && batch.tracks.length > 0;
+    const loose = isSwap ? replaceable(state.get().queue, replacement) : [];
+    const [dropped, kept] = partition(replacing, item => loose.includes(item));
+    const keptIds = kept.map(item => item.track.id);
+    addBatch(batch, dropped, keptIds);
   }
 
   async function fetchBatch(replacement) {
@@ -142,6 +146,11 @@ export function createFeeder({
       abandon();
       state.change({ feed, queue: removeItems(state.get().queue, dropped) });
       supply({ isAsked: dropped.length > 0 });
+    },
+    /** Puts a batch that the feed has fetched by itself in place of the `dropped` items. */
+    swapInBatch(batch, dropped) {
+      abandon();
+      addBatch(batch, dropped);
     },
     replaceFeedTail({ keepNext = true, keepPrefetched = false } = {}) {
       if (state.get().feed) {

@@ -1,6 +1,8 @@
+import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
 import findLast from 'lodash/findLast.js';
 import isMatch from 'lodash/isMatch.js';
+import noop from 'lodash/noop.js';
 import pickBy from 'lodash/pickBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { SHUFFLE_SEED } from '../../protocol/shuffle.js';
@@ -14,6 +16,13 @@ const isFromList = item => !item.pinned;
 const keyOf = item => item?.key ?? item?.track.id ?? null;
 const placeOf = item => ({ round: item?.round ?? 0, after: keyOf(item) });
 const endOf = round => ({ round: round + 1, after: null, isAtEnd: true });
+
+/** The state that goes on behind the items that are `kept`. */
+const rewound = (state, kept) => ({
+  ...state,
+  ...placeOf(findLast(kept, isFromList)),
+  isAtEnd: false,
+});
 
 /** What the listener has taken out of the list: for good by removing it, for one round by moving it. */
 function omittedAfterEdit(omitted, now, before) {
@@ -38,9 +47,11 @@ export function createPagedFeed({
   player,
   readPage,
   onlyDownloads,
-  isDownloaded,
   toasts,
 }) {
+  let reordering = null;
+  let isShuffleUnanswered = false;
+
   const seedFor = shuffle =>
     shuffle ? Math.floor(random() * SHUFFLE_SEED.max) : null;
 
@@ -81,10 +92,32 @@ export function createPagedFeed({
 
   /** Takes `dropped` out of the queue, and goes on behind what stays. */
   function rewind(state, dropped, changes) {
-    const stays = item => isFromList(item) && !dropped.includes(item);
-    const place = placeOf(findLast(player.state.get().items, stays));
-    const rewound = { ...state, ...place, isAtEnd: false, ...changes };
-    player.resetFeed({ kind: KIND, state: rewound }, dropped);
+    const kept = difference(player.state.get().items, dropped);
+    const feed = { kind: KIND, state: { ...rewound(state, kept), ...changes } };
+    player.resetFeed(feed, dropped);
+  }
+
+  /** What is `coming` stays until a page in the new order is here, since the server may be gone. */
+  async function reorder({ feed, items, shuffle, repeat }, playing, coming) {
+    reordering?.abort();
+    reordering = new AbortController();
+    const { signal } = reordering;
+    const queued = difference(items, coming);
+    const state = {
+      ...rewound(feed.state, queued),
+      seed: seedFor(shuffle),
+      first: shuffle ? placeOf(playing) : null,
+    };
+    const batch = await more(state, { signal, repeat, queued }).catch(noop);
+    if (signal.aborted) {
+      return;
+    }
+    if (batch && (batch.tracks.length > 0 || !batch.state?.isPartial)) {
+      player.swapInBatch(batch, coming);
+    } else if (isShuffleUnanswered) {
+      toasts.show({ text: 'player:orderWaitsForServer' });
+    }
+    isShuffleUnanswered = false;
   }
 
   /** The shuffles of 0.1.0 had another order, so they start afresh rather than miss tracks. */
@@ -95,9 +128,6 @@ export function createPagedFeed({
     rewind({ ...state, omitted: [] }, [], place);
   }
 
-  const isInWantedOrder = ({ shuffle, feed }) =>
-    shuffle === (feed.state.seed !== null);
-
   /** Keeps what is upcoming true to shuffle, repeat and the server's reach. */
   function reviseUpcoming(now) {
     const { state } = now.feed;
@@ -105,19 +135,13 @@ export function createPagedFeed({
     const playing = findLast(now.items, isFromList, now.index);
     const { round } = placeOf(playing ?? coming[0]);
     const nextRounds = coming.filter(item => item.round > round);
-    // Without the server or downloads, nothing would take the place of what is queued.
-    const canReorder =
-      !onlyDownloads.get() ||
-      coming.length === 0 ||
-      coming.some(({ track }) => isDownloaded(track.id));
-    if (!isInWantedOrder(now) && canReorder) {
-      const first = now.shuffle ? placeOf(playing) : null;
-      rewind(state, coming, { seed: seedFor(now.shuffle), first });
+    if (now.repeat !== 'all' && nextRounds.length > 0) {
+      rewind(state, nextRounds, !state.isPartial && endOf(round));
+    } else if (now.shuffle !== (state.seed !== null)) {
+      reorder(now, playing, coming);
     } else if (state.isPartial && !onlyDownloads.get()) {
       const withGaps = coming.filter(item => item.isPartial);
       rewind({ ...state, isPartial: false }, withGaps);
-    } else if (now.repeat !== 'all' && nextRounds.length > 0) {
-      rewind(state, nextRounds, !state.isPartial && endOf(round));
     }
   }
 
@@ -154,23 +178,23 @@ export function createPagedFeed({
   }
 
   function followPlayer(now, before = now) {
+    reordering?.abort();
     if (now.feed?.kind === KIND) {
       // The feed's own changes to the queue come with a new state.
       if (now.feed === before.feed && now.items !== before.items) {
         noteEdits(now, before);
       }
+      isShuffleUnanswered ||= now.shuffle !== before.shuffle;
       reviseUpcoming(player.state.get());
-      if (
-        now.shuffle !== before.shuffle &&
-        !isInWantedOrder(player.state.get())
-      ) {
-        toasts.show({ text: 'player:orderWaitsForServer' });
-      }
     } else if (KINDS_OF_0_1_0.includes(now.feed?.kind)) {
       migrate(now);
     }
   }
-  player.state.subscribe(followPlayer);
+  player.state.subscribe((now, before) => {
+    if (['queue', 'feed', 'repeat'].some(name => now[name] !== before[name])) {
+      followPlayer(now, before);
+    }
+  });
   onlyDownloads.subscribe(() => followPlayer(player.state.get()));
   followPlayer(player.state.get());
   player.registerFeed(KIND, { more });

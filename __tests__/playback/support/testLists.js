@@ -25,14 +25,16 @@ export function startLists(tracks, { downloaded = tracks, ...parts } = {}) {
   const downloadedIds = downloaded.map(({ id }) => id);
   const rig = startPlayer({ downloadedIds, random: () => 0.37, ...parts });
   const { player, online, toasts, keyValue } = rig;
+  const server = { answer: read => read() };
   const feed = createPagedFeed({
     random: rig.platform.random,
     player,
     onlyDownloads: rig.downloads.fallback,
-    isDownloaded: trackId => downloadedIds.includes(trackId),
     toasts,
     readPage: (list, options) =>
-      readPage(sourceOf(online.get() ? tracks : downloaded), list, options),
+      online.get()
+        ? server.answer(() => readPage(sourceOf(tracks), list, options))
+        : readPage(sourceOf(downloaded), list, options),
   });
   const another = more => startLists(tracks, { downloaded, ...parts, ...more });
 
@@ -54,7 +56,12 @@ export function startLists(tracks, { downloaded = tracks, ...parts } = {}) {
 
   return {
     ...rig,
+    server,
     skip,
+    async setShuffle(isOn) {
+      player.setShuffle(isOn);
+      await rig.pass();
+    },
     skipIds: async (count = Infinity) =>
       (await skip(count)).map(item => item.track.id),
     playAll: (list, shuffle) => feed.playAll(list, { context, shuffle }),
