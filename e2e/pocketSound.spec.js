@@ -49,12 +49,14 @@ test('the music plays through a lock, waits out a call, and pauses for unplugged
 
   await phone('unplugIos');
   await expectPaused(page, sound);
-  await phone('startIosCall');
-  await phone('endIosCall');
-  await page.waitForFunction(
-    () => window.phone.contexts.at(-1).state === 'running',
-  );
-  await expectPaused(page, sound);
+  for (let calls = 0; calls < 2; calls++) {
+    await phone('startIosCall');
+    await phone('endIosCall');
+    await page.waitForFunction(
+      () => window.phone.contexts.at(-1).state === 'running',
+    );
+    await expectPaused(page, sound);
+  }
   await phone('press', 'play');
   await expectPlayingOn(page, sound);
 

@@ -47,7 +47,11 @@ export function createSystemSession({ deck, output, onCommand }) {
     refresh();
   }
 
-  output.on('stopped', onStopped);
+  output.on('stopped', ({ mayResume }) => {
+    onStopped();
+    // The end of a later call must not start what unplugged headphones have stopped.
+    isInterrupted &&= mayResume;
+  });
   output.on('resumed', onResumed);
 
   return {

@@ -34,18 +34,15 @@ export function createAudioOutput({ createContext, clock }) {
       sampleRate: FRAMES_PER_SECOND,
       latencyHint: 'balanced',
     });
-    let wasSuspended = false;
-    let isInterrupted = false;
+    let wasInterrupted = false;
     context.onstatechange = () => {
       const { state } = context;
-      if (state === 'running' && isInterrupted) {
+      if (state === 'running' && wasInterrupted) {
         events.emit('resumed');
       } else if (state !== 'running' && !isResting) {
-        events.emit('stopped');
+        events.emit('stopped', { mayResume: state === 'interrupted' });
       }
-      // The end of a call must not start what unplugged headphones had stopped before it.
-      isInterrupted = state === 'interrupted' && !wasSuspended;
-      wasSuspended = state === 'suspended';
+      wasInterrupted = state === 'interrupted';
     };
     return createMixer(context, settings);
   }
