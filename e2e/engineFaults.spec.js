@@ -178,6 +178,33 @@ test.describe('on a real audio device', () => {
     await sound.expectSound();
   });
 
+  test('stored segments that Web Audio cannot decode play offline, one after another', async ({
+    page,
+    studioServer,
+  }) => {
+    const sound = await tapSound(page);
+    const events = () => page.evaluate(() => window.studio.events);
+    await openUntouched(page, studioServer, async studio => {
+      BaseAudioContext.prototype.decodeAudioData = () =>
+        Promise.reject(new DOMException('No decoder', 'EncodingError'));
+      // No browser reads this container, so the track is stored as segments.
+      studio.item('long.flac').source.format.container = 'ape';
+      await studio.download('long.flac');
+      studio.network.up = false;
+      studio.play('long.flac', { positionMs: 39_000, isOffline: true });
+    });
+    await page.evaluate(() => window.studio.engine.play());
+    await expect
+      .poll(async () => lastProgress(await events()).positionMs)
+      .toBeGreaterThan(41_000);
+    await sound.expectSound();
+    await page.evaluate(() => window.studio.engine.seek(199_700));
+    await expect
+      .poll(async () => eventsNamed(await events(), 'ended'))
+      .toHaveLength(1);
+    expect(eventsNamed(await events(), 'error')).toEqual([]);
+  });
+
   test('a track too long to decode plays where the server has no ffmpeg', async ({
     page,
     studioServer,

@@ -23,6 +23,7 @@ export const createTrackDescriber =
       quality: streamingQuality(soundSettings.get(), network.get()),
       serverConverts: Boolean(server.get().converts),
       localFiles: localCopies.filesOf(track.id),
+      isOffline: downloads.fallback.get(),
     },
     durationMs: track.durationMs,
     gainDb: gainDb(track, soundSettings.get().normalization),

@@ -1,4 +1,4 @@
-import { canBeDecoded, comesInSegments } from './tracks/deliveries.js';
+import { canBeDecoded, suitsElement } from './tracks/deliveries.js';
 import { framesToMs, msToFrames } from './units.js';
 import { createBufferVoice } from './voices/bufferVoice.js';
 import { createElementVoice } from './voices/elementVoice.js';
@@ -140,7 +140,7 @@ export function createDeck({ output, pool, platform, emit, onTick }) {
   function recover({ name, kind }, waitingState) {
     if (name === 'NotAllowedError') {
       settle('blocked');
-    } else if (!kind && canBeDecoded(item) && !comesInSegments(item.source)) {
+    } else if (!kind && canBeDecoded(item) && suitsElement(item.source)) {
       // An audio element knows formats that Web Audio does not, and forgives more damage.
       item = { ...item, failedToDecode: true };
       cue(positionFrame(), waitingState);

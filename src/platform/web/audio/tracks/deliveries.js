@@ -4,7 +4,10 @@ import {
   fileKbps,
   streamExtension,
 } from '../../../../../protocol/media.js';
-import { readSegmentHeader } from '../../../../../protocol/segments.js';
+import {
+  readSegment,
+  readSegmentHeader,
+} from '../../../../../protocol/segments.js';
 import { WHOLE_FILE_RATES, decodeSegment } from './pieces.js';
 
 // Segments start short, so that sound comes at once, and double from there.
@@ -34,10 +37,9 @@ const FILE_TYPES = {
 };
 const decodes = memoize((type = '') => new Audio().canPlayType(type) !== '');
 /** A segment holds FLAC or the file's own packets, unless MP3 is asked for. */
-const segmentFormat = ({ codec, lossless }) =>
-  decodes(lossless ? FILE_TYPES['flac in flac'] : PACKET_TYPES[codec])
-    ? {}
-    : AS_MP3;
+const segmentType = ({ codec, lossless }) =>
+  lossless ? FILE_TYPES['flac in flac'] : PACKET_TYPES[codec];
+const segmentFormat = track => (decodes(segmentType(track)) ? {} : AS_MP3);
 const decodesFile = track =>
   decodes(FILE_TYPES[`${track.codec} in ${track.container}`]) &&
   !track.isJoined &&
@@ -159,10 +161,36 @@ function wholeFile({ localFiles }, { fetchAudio, files }) {
 export const comesInSegments = ({ localFiles, serverConverts }) =>
   localFiles ? localFiles[0].endsWith(STORED_EXTENSION) : serverConverts;
 
-/** False for a whole file that only an audio element can play. */
+/** False for what only an audio element can play. */
 export const canBeDecoded = ({ source, durationMs, failedToDecode }) =>
-  comesInSegments(source) ||
-  (durationMs <= WHOLE_FILE_MAX_MS && !failedToDecode);
+  !failedToDecode &&
+  (comesInSegments(source) || durationMs <= WHOLE_FILE_MAX_MS);
+
+/** An element leaves a gap between segments, so it gets them only where nothing can be streamed. */
+export const suitsElement = source =>
+  !comesInSegments(source) || Boolean(source.localFiles && source.isOffline);
+
+/**
+ * The `url` of a file for an audio element that holds the track's `second`,
+ * where in the track it starts, and from which second the next one takes over.
+ */
+export async function elementFileAt(source, { files }, second) {
+  if (!comesInSegments(source)) {
+    const url = source.localFiles
+      ? URL.createObjectURL(await files.read(source.localFiles[0]))
+      : source.url('/stream', {});
+    return { url, startSecond: 0, nextSecond: Infinity };
+  }
+  const segments = storedSegments(source, { files });
+  const span = segments.spanAt(second);
+  const segment = readSegment(await segments.fetch(source, span));
+  const type = segmentType(source.format);
+  return {
+    url: URL.createObjectURL(new Blob([segment.audio], { type })),
+    startSecond: span.fromSecond - segment.leadFrames / segment.sampleRate,
+    nextSecond: segment.isLast ? Infinity : span.toSecond,
+  };
+}
 
 /**
  * How a track's sound reaches this browser: the span of seconds to ask for
