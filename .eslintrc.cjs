@@ -188,6 +188,18 @@ module.exports = {
       },
     },
     {
+      // Android stops JavaScript's own timers in the background: use platform.clock.
+      files: [`src/{${SERVICES},api,storage,platform/phone}/**/*.js`],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...NOT_ON_PHONES.globals,
+          'setTimeout',
+          'setInterval',
+        ],
+      },
+    },
+    {
       files: [`src/{${SERVICES},api,storage}/**/*.js`],
       rules: forbid(PHONE_ONLY, REACT),
     },

@@ -8,7 +8,7 @@ const RESTORE_AFTER_MS = 500;
 
 /**
  * `timer` holds null, `{ endsAt }` or `{ endOfTrack: true }`. Timers stall while
- * a phone's screen is off, so every progress report checks the deadline too.
+ * a device sleeps, so every progress report checks the deadline too.
  */
 export function createSleepTimer({
   clock,

@@ -46,7 +46,7 @@ export function followInterruptions(
       resumesAfterwards = isInterrupted;
     },
     /** The listener's own play or pause decides what follows the interruption. */
-    noteWish(shouldPlay) {
+    noteCommand(shouldPlay) {
       systemPausedAt = -Infinity;
       resumesAfterwards = isInterrupted && shouldPlay;
     },

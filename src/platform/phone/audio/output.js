@@ -71,9 +71,6 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
       stepRamp();
     },
 
-    /** Timers can stall while the screen is off, so progress reports move a ramp on too. */
-    keepRamping: () => cancelStep && stepRamp(),
-
     /** Sends everything again for each play: a failed mixer gets another try, and iOS may have a new player. */
     async apply(play, next) {
       const sound = {

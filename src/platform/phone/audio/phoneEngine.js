@@ -66,7 +66,7 @@ export function createPhoneEngine(platform) {
   }
 
   function setWantsSound(wantsSound) {
-    interruptions.noteWish(wantsSound);
+    interruptions.noteCommand(wantsSound);
     engineState.wantsSound = wantsSound;
     sync();
   }

@@ -186,7 +186,6 @@ export function createPlayerSync(
 
   function followProgress({ track: index, position, buffered }) {
     const { current, wantsSound } = engineState;
-    output.keepRamping();
     if (
       wantsSound &&
       isSettled() &&

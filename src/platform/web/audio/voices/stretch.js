@@ -106,10 +106,10 @@ export function stretch(audio, startFrame, rate) {
       return null;
     }
     const mono = paddedMono(input.channels, inputCount);
-    const survey = { mono, attacks: findAttacks(mono), base };
+    const analysis = { mono, attacks: findAttacks(mono), base };
     const channels = input.channels.map(() => new Float32Array(frameCount));
     for (let offset = 0; offset < frameCount; offset += HOP) {
-      const place = nextPlace(survey, idealFor(fromFrame + offset));
+      const place = nextPlace(analysis, idealFor(fromFrame + offset));
       for (const [channel, samples] of input.channels.entries()) {
         for (let index = 0; index < HOP; index++) {
           const going = samples[natural - base + index] ?? 0;
