@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hear, heardMs, startListening } from '../../src/playback/listening.js';
+import { hear, heardMs, startListening } from '../../protocol/listening.js';
 import {
   ALBUM,
   aTrack,

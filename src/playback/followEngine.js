@@ -1,4 +1,4 @@
-import { startListening } from './listening.js';
+import { startListening } from '../../protocol/listening.js';
 import { gaplessPlan, plannedEndMs } from './transitionPlan.js';
 
 // The engine also pauses and resumes by itself: for a call, or unplugged headphones.

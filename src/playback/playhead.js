@@ -1,5 +1,5 @@
 import { createStore } from '../storage/store.js';
-import { hear, startListening } from './listening.js';
+import { hear, startListening } from '../../protocol/listening.js';
 
 /** Reports arrive unevenly, so a position may run this far ahead of the clock. */
 const REPORT_SLACK_MS = 2000;

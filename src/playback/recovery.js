@@ -1,4 +1,4 @@
-import { heardMs } from './listening.js';
+import { heardMs } from '../../protocol/listening.js';
 import { retryDelayMs } from './retry.js';
 
 /** With the server answering, a track that fails more often than this is at fault itself. */

@@ -1,6 +1,6 @@
 import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
-import { startListening } from './listening.js';
+import { startListening } from '../../protocol/listening.js';
 
 const KEPT_FOR_MS = 60 * 60 * 1000;
 

@@ -1,7 +1,7 @@
 import inRange from 'lodash/inRange.js';
 import { isResumable } from '../../protocol/marks.js';
 import { onAbort } from '../storage/events.js';
-import { FINISH_SHARE, resumeListening } from './listening.js';
+import { FINISH_SHARE, resumeListening } from '../../protocol/listening.js';
 
 const SAVE_STEP_MS = 20_000;
 // Winding seeks many times a second.

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import find from 'lodash/find.js';
 import merge from 'lodash/merge.js';
-import { classifyPlay } from './listening.js';
+import { classifyPlay } from '../../protocol/listening.js';
 import { NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem } from './queue.js';
 import { plannedEndMs } from './transitionPlan.js';

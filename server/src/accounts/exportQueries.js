@@ -42,7 +42,7 @@ export const exportMarks = (subject, field) => (db, caller) => {
 
 export const exportHistory = (db, caller) =>
   pagesOf(db, {
-    select: sql`e.at, e.kind, e.position_ms as "positionMs", ${trackInWords}`,
+    select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", ${trackInWords}`,
     from: sql`play_events e ${ownTrack(caller, sql`e.track_id`)}`,
     where: sql`e.user_id = ${caller.userId}`,
     keys: [sql`e.at`, sql`e.arrival`],

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { EVENT_KINDS } from '../../../protocol/events.js';
 import { lockUser } from '../accounts/userQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 import { timeOfChoice } from './markQueries.js';
@@ -14,17 +15,17 @@ export function insertEvents(db, { userId }, events, now) {
     await lockUser(tx, userId);
     return tx.row(sql`
       with known as (
-        select e.place, e.id, e."trackId", e."waveSessionId", e.kind, e."positionMs", e.teaches,
+        select e.place, e.id, e."trackId", e."waveSessionId", e.kind, e."positionMs", e.teaches, e."addsPlay",
           ${timeOfChoice({ claimed: sql`e.at`, stored: sql`l.at`, now })} as at
         from json_to_recordset(${JSON.stringify(rows)}) as e (
           place integer, id text, "trackId" bigint, "waveSessionId" text,
-          kind text, "positionMs" integer, at timestamptz, teaches boolean
+          kind text, "positionMs" integer, at timestamptz, teaches boolean, "addsPlay" boolean
         )
         left join likes l on l.user_id = ${userId} and l.track_id = e."trackId" and e.kind in ('like', 'unlike')
         join tracks t on t.id = e."trackId" and ${trackWasVisible({ userId })}
       ), stored as (
-        insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, teaches)
-        select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at,
+        insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, adds_play, teaches)
+        select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at, coalesce("addsPlay", true),
           -- A sleeper finishes everything.
           teaches and not (kind = 'finish' and exists(
             select from waves w
@@ -45,6 +46,8 @@ export function insertEvents(db, { userId }, events, now) {
   });
 }
 
+const isListed = sql`kind = any(${EVENT_KINDS})`;
+
 /** Newest first. `cursor` is the `arrival` of the last event of the page before. */
 export function findEventsPage(db, userId, { cursor, limit }) {
   const older = cursor
@@ -55,14 +58,14 @@ export function findEventsPage(db, userId, { cursor, limit }) {
     select id, arrival, track_id as "trackId", wave_session_id as "waveSessionId",
       kind, position_ms as "positionMs", at, teaches
     from play_events
-    where user_id = ${userId} ${older}
+    where user_id = ${userId} and ${isListed} ${older}
     order by at desc, arrival desc
     limit ${limit}`);
 }
 
 export async function countEvents(db, userId) {
   const { total } = await db.row(
-    sql`select count(*)::integer as total from play_events where user_id = ${userId}`,
+    sql`select count(*)::integer as total from play_events where user_id = ${userId} and ${isListed}`,
   );
   return total;
 }

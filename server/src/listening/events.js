@@ -3,13 +3,17 @@ import { countEvents, findEventsPage, insertEvents } from './eventQueries.js';
 import { inOrderUntil } from './inOrderUntil.js';
 
 const TOPICS = {
+  play: 'plays',
   finish: 'plays',
   skip: 'plays',
   like: 'likes',
   unlike: 'likes',
 };
 
-/** Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId? }`. Its id makes it count once. */
+/**
+ * Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId?, addsPlay? }`. Its id makes it
+ * count once. The kind `play` only counts a play, and a finish counts one too unless `addsPlay` is false.
+ */
 export async function recordEvents(db, caller, events) {
   const now = new Date();
   const counts = await insertEvents(db, caller, inOrderUntil(now, events), now);

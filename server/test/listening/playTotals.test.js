@@ -7,6 +7,7 @@ import { createThrowAwayDatabase } from '../../../dev/databases.js';
 import { EVENT_KINDS } from '../../../protocol/events.js';
 import { connectOrExplain } from '../../src/database/connectOrExplain.js';
 import { migrate } from '../../src/database/migrate.js';
+import { recordEvents } from '../../src/listening/events.js';
 import { mergeHistory } from '../../src/listening/mergeQueries.js';
 import { createLog } from '../../src/startup/log.js';
 import { run } from '../hosting/usedHousehold.js';
@@ -42,13 +43,13 @@ describe('the totals of each user and track', () => {
 
     assert.deepEqual(
       await server.db.rows(sql`
-        select plays, skips, teaching_plays, teaching_skips, last_played_at, last_skipped_at, first_heard_at
+        select plays, skips, teaching_finishes, teaching_skips, last_played_at, last_skipped_at, first_heard_at
         from play_totals where track_id = ${track.id}`),
       [
         {
           plays: 2,
           skips: 1,
-          teaching_plays: 1,
+          teaching_finishes: 1,
           teaching_skips: 1,
           last_played_at: new Date(last),
           last_skipped_at: new Date(skipped),
@@ -62,14 +63,22 @@ describe('the totals of each user and track', () => {
     const { db } = server;
     const user = await addListener(server);
     const tracks = await addTracks(db, user.folderId, [{}, {}, {}]);
-    const anyKind = fc.constantFrom(...EVENT_KINDS);
+    const anyKind = fc.constantFrom(...EVENT_KINDS, 'play');
     const anyEvent = fc.tuple(
       anyKind,
       fc.constantFrom(...tracks),
-      fc.record({ at: fc.nat(1000).map(minutesAgo), teaches: fc.boolean() }),
+      fc.record({
+        at: fc.nat(1000).map(minutes => new Date(minutesAgo(minutes))),
+        teaches: fc.boolean(),
+        addsPlay: fc.boolean(),
+      }),
     );
     const add = events => () =>
-      send(user, ...events.map(event => eventOf(...event)));
+      recordEvents(
+        db,
+        { userId: user.user.id },
+        events.map(event => eventOf(...event)),
+      );
     const remove = kind => () =>
       db.run(
         sql`delete from play_events where kind = ${kind} and arrival % 2 = 0`,

@@ -4,28 +4,30 @@ import { forEachPage } from '../cursorQueries.js';
 const inMs = time =>
   sql`coalesce(round(date_part('epoch', ${time}) * 1000), 0)`;
 const eventColumns = sql`e.track_id::integer as "trackId", e.kind, e.teaches, ${inMs(sql`e.at`)} as at`;
+const tasteEventsOf = userId =>
+  sql`play_events where user_id = ${userId} and kind <> 'play'`;
 
 /** The first `most` events to arrive `after` an arrival, in the order they happened, and whether each track `isLiked` now. */
 export const findEventsAfter = (db, userId, { after, most }) =>
   db.rows(sql`
     select ${eventColumns}, e.arrival::float8, lk.liked as "isLiked"
     from (
-      select * from play_events where user_id = ${userId} and arrival > ${after} order by arrival limit ${most}
+      select * from ${tasteEventsOf(userId)} and arrival > ${after} order by arrival limit ${most}
     ) e left join likes lk using (user_id, track_id)
     order by e.at, e.arrival`);
 
 const latestEvents = (userId, count) => sql`
   select track_id, kind, teaches, at, row_number() over (order by at desc, arrival desc)::integer as age
-  from play_events where user_id = ${userId} order by at desc, arrival desc limit ${count}`;
+  from ${tasteEventsOf(userId)} order by at desc, arrival desc limit ${count}`;
 
 // When a track was heard before the `latest` events is not kept, so its first time stands in until they are replayed.
 const totalsWithout = (userId, latest) => sql`
-  select track_id::integer as "trackId", plays - coalesce(since.finishes, 0) as finishes,
-    teaching_plays - coalesce(since.teaching_finishes, 0) as "teachingFinishes",
+  select track_id::integer as "trackId", pt.finishes - coalesce(since.finishes, 0) as finishes,
+    pt.teaching_finishes - coalesce(since.teaching_finishes, 0) as "teachingFinishes",
     pt.teaching_skips - coalesce(since.teaching_skips, 0) as "teachingSkips",
     ${inMs(sql`first_heard_at`)} as "firstPlayedAt",
-    ${inMs(sql`case when since.heard > 0 then first_heard_at else greatest(last_played_at, last_skipped_at) end`)} as "playedAt",
-    ${inMs(sql`case when since.finishes = plays then null when since.finishes > 0 then first_heard_at else last_played_at end`)} as "finishedAt"
+    ${inMs(sql`case when since.heard > 0 then first_heard_at else greatest(last_finished_at, last_skipped_at) end`)} as "playedAt",
+    ${inMs(sql`case when since.finishes = pt.finishes then null when since.finishes > 0 then first_heard_at else last_finished_at end`)} as "finishedAt"
   from play_totals pt left join (
     select track_id, count(*) as heard,
       count(*) filter (where kind = 'finish')::integer as finishes,
@@ -33,7 +35,7 @@ const totalsWithout = (userId, latest) => sql`
       count(*) filter (where kind = 'skip' and teaches)::integer as teaching_skips
     from (${latest}) e where kind in ('finish', 'skip') group by track_id
   ) since using (track_id)
-  where user_id = ${userId} and plays + skips > coalesce(since.heard, 0)
+  where user_id = ${userId} and pt.finishes + skips > coalesce(since.heard, 0)
   order by track_id`;
 
 const likesWithout = (userId, latest) => sql`

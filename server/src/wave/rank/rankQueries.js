@@ -20,8 +20,8 @@ export async function findFinishCounts(db, caller) {
   const { counts } = await db.row(sql`
     select coalesce(json_agg(json_build_array(id, finishes) order by finishes desc), '[]') as counts
     from (
-      select track_id as id, sum(teaching_plays) as finishes from play_totals
-      where teaching_plays > 0 group by track_id
+      select track_id as id, sum(teaching_finishes) as finishes from play_totals
+      where teaching_finishes > 0 group by track_id
     ) finished join tracks t using (id)
     where ${trackIsVisible(caller)}`);
   return counts;
