@@ -15,4 +15,5 @@ export function registerWave(api, { db, bus, log }) {
   registerWaveRoutes(api, { waves, recommender });
   registerKeepOutRoutes(api, { db, indexFor });
   registerExplainRoutes(api, { db, indexFor, modelFor });
+  return { recommender };
 }

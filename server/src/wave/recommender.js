@@ -1,8 +1,12 @@
-import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
+import {
+  DEFAULT_WAVE_SETTINGS,
+  WAVE_BATCH_SIZE,
+} from '../../../protocol/wave.js';
 import { notFound } from '../errors.js';
 import { findTracks } from '../library/trackQueries.js';
 import { explainPick } from './explain/reasons.js';
 import { findKeptOutTargets } from './keepOuts/keepOutQueries.js';
+import { soundAlikes, soundPath } from './rank/bySound.js';
 import { allowedFilter, settingsFilter } from './rank/filters.js';
 import { pickBatch } from './rank/pickBatch.js';
 import { pickOffline } from './rank/pickOffline.js';
@@ -13,7 +17,7 @@ import { findTrackIdsOf } from './rank/rankQueries.js';
 export function createRecommender({ db, indexFor, modelFor }) {
   const popularityIn = createPopularity({ db });
 
-  async function requestFor(caller, settings) {
+  async function requestFor(caller, settings = DEFAULT_WAVE_SETTINGS) {
     const index = await indexFor(caller);
     const isPopular = settings.character === 'popular-in-library';
     const [model, keptOut, popularity] = await Promise.all([
@@ -32,7 +36,7 @@ export function createRecommender({ db, indexFor, modelFor }) {
     };
   }
 
-  return {
+  const recommender = {
     async pick(caller, { settings, seed, createdAt }, servedIds) {
       const isOpening = servedIds.length === 0;
       const seedIds = seed ? await findTrackIdsOf(db, caller, seed) : [];
@@ -55,8 +59,36 @@ export function createRecommender({ db, indexFor, modelFor }) {
       }));
     },
 
+    /** The ids of a wave's next `count` tracks in one go, or fewer where they would begin to repeat. */
+    async pickMany(caller, wave, { servedIds, count }) {
+      const picked = new Set();
+      for (
+        let asked = 0;
+        picked.size === asked && asked < count;
+        asked += WAVE_BATCH_SIZE
+      ) {
+        const picks = await recommender.pick(caller, wave, [
+          ...servedIds,
+          ...picked,
+        ]);
+        picks.forEach(({ trackId }) => picked.add(trackId));
+      }
+      return [...picked].slice(0, count);
+    },
+
+    /** Whether a wave could still play all of these tracks. */
+    async allows(caller, trackIds) {
+      const { index, isAllowed } = await requestFor(caller);
+      return trackIds.map(index.rowOf).every(isAllowed);
+    },
+
+    soundAlikes: async (caller, wanted) =>
+      soundAlikes(await requestFor(caller), wanted),
+    soundPath: async (caller, wanted) =>
+      soundPath(await requestFor(caller), wanted),
+
     async pickOffline(caller, size) {
-      const request = await requestFor(caller, DEFAULT_WAVE_SETTINGS);
+      const request = await requestFor(caller);
       const { idOf, feels } = request.index;
       const picks = new Map(
         pickOffline(request, size).map(({ row, score }) => [
@@ -78,4 +110,5 @@ export function createRecommender({ db, indexFor, modelFor }) {
       return { fitting, total: rows.length, analysed: analysedCount };
     },
   };
+  return recommender;
 }
