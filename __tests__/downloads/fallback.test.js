@@ -55,6 +55,18 @@ describe('while the address hangs', () => {
     expect([sourceName(), wave().offline]).toEqual(['server', false]);
   });
 
+  it('opens a downloaded album in an app that was open, and waits for any other', async () => {
+    await phone.download({ album: ALBUMS[0] });
+    hang();
+    const sources = [];
+    for (const { id } of [ALBUMS[1], ALBUMS[0]]) {
+      phone.listener.library.tracksOf({ album: { id } }).catch(() => null);
+      await phone.wait(1000);
+      sources.push(sourceName());
+    }
+    expect(sources).toEqual(['server', 'downloads']);
+  });
+
   it('waits for the server where nothing is downloaded', async () => {
     const answer = hang();
     await phone.restart();

@@ -21,6 +21,7 @@ export function createReachability({
   /** The listener is waiting and the server has said nothing, though it does not count as offline yet. */
   const overdue = createStore(false);
   let failures = 0;
+  let checksUnderWay = 0;
   let cancelNextCheck;
   let cancelOverdue;
 
@@ -37,15 +38,23 @@ export function createReachability({
 
   /** Asks the server now, and resolves with whether it answered. */
   async function check() {
+    checksUnderWay += 1;
     await probe().catch(() => {
       failures += 1;
     });
+    checksUnderWay -= 1;
     scheduleCheck();
     return online.get();
   }
 
   function expectAnswer() {
-    cancelOverdue ??= clock.after(OVERDUE_MS, () => overdue.set(true));
+    cancelOverdue ??= clock.after(OVERDUE_MS, () => {
+      overdue.set(true);
+      // The awaited request may now be cancelled, and something has to settle the matter.
+      if (checksUnderWay === 0) {
+        check();
+      }
+    });
   }
 
   /** For a start or a new network, where the server's address may lead nowhere. */

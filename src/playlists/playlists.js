@@ -30,6 +30,10 @@ export function createPlaylists({
   const sources = {
     server: {
       ...server,
+      one(id, signal) {
+        downloads.fallback.noteOpening({ playlist: { id } });
+        return server.one(id, signal);
+      },
       // Or rows that were moved at once would jump back until the server had the edit.
       entries: (...page) => lastEdit.then(() => server.entries(...page)),
     },
