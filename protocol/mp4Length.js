@@ -1,37 +1,9 @@
-// An MP4 file is a tree of boxes (ISO/IEC 14496-12). All of this reads DataViews.
-const BOX_HEADER_BYTES = 8;
-const MAX_BOXES = 100;
-const MAX_INDEX_BYTES = 64 * 2 ** 20;
+import { boxesAt, bytesOf, part, readIndex, textOf } from './mp4Boxes.js';
+
 // Apple's gapless note: a zero, the priming, the padding and the true length.
 const ITUNES_LENGTH = /iTunSMPB[^]{16} ?(?:[\dA-F]{8} ){3}([\dA-F]{16})/i;
 const ITUNES_NOTE_BYTES = 80;
 const FIRST_EDIT_AT = 8;
-
-const bytesOf = view =>
-  new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
-const textOf = view => String.fromCharCode(...bytesOf(view));
-const part = ({ buffer, byteOffset, byteLength }, from, to) =>
-  new DataView(buffer, byteOffset + from, Math.min(to, byteLength) - from);
-
-const boxSize = header =>
-  header.getUint32(0) === 1
-    ? Number(header.getBigUint64(BOX_HEADER_BYTES))
-    : header.getUint32(0);
-const boxType = header => textOf(part(header, 4, BOX_HEADER_BYTES));
-
-/** The contents of every box that a path of types leads to. */
-function boxesAt(contents, [type, ...deeper]) {
-  const found = [];
-  for (let at = 0; at + BOX_HEADER_BYTES <= contents?.byteLength;) {
-    const rest = part(contents, at, Infinity);
-    const size = Math.max(BOX_HEADER_BYTES, boxSize(rest));
-    if (boxType(rest) === type) {
-      found.push(part(rest, BOX_HEADER_BYTES, size));
-    }
-    at += size;
-  }
-  return deeper.length ? found.flatMap(box => boxesAt(box, deeper)) : found;
-}
 
 // Version 1 of a box has 64-bit times.
 const isWide = box => box.getUint8(0) === 1;
@@ -82,31 +54,6 @@ function notedLength(index) {
     if (noted) {
       return parseInt(noted[1], 16);
     }
-  }
-  return null;
-}
-
-/** The contents of the `moov` box, which describes the file's tracks. */
-async function readIndex(fileBytes, read) {
-  for (
-    let count = 0, position = 0;
-    count < MAX_BOXES && position < fileBytes;
-    count++
-  ) {
-    const header = await read(position, 2 * BOX_HEADER_BYTES);
-    const size = boxSize(header);
-    if (size < BOX_HEADER_BYTES) {
-      break;
-    }
-    if (boxType(header) === 'moov') {
-      const length = Math.min(
-        size - BOX_HEADER_BYTES,
-        fileBytes,
-        MAX_INDEX_BYTES,
-      );
-      return read(position + BOX_HEADER_BYTES, length);
-    }
-    position += size;
   }
   return null;
 }

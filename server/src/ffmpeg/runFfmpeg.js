@@ -3,13 +3,15 @@ import { once } from 'node:events';
 import { open } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { findOuterTags } from '../files/outerTags.js';
+import { hasRawBytes, systemPath } from '../files/rawNames.js';
 
 // Demuxers that read one file. Playlists (hls, concat, dash) would open others.
 const AUDIO_DEMUXERS =
-  'aac,ac3,aiff,ape,asf,au,caf,dsf,dts,eac3,flac,iff,loas,matroska,mov,mp3,mpc,mpc8,ogg,shn,tak,tta,w64,wav,wv';
+  'aac,ac3,aiff,amr,ape,asf,au,avi,caf,dsf,dts,eac3,flac,flv,iff,loas,matroska,mov,mp3,mpc,mpc8,mpeg,ogg,shn,tak,tta,w64,wav,wv';
 const STALL_MS = 60_000;
 const LOG_MAX_CHARS = 1_000_000;
 const PROGRESS_FD = 3;
+const INPUT_FD = 4;
 
 /** ffmpeg could not do the job. `hung` and `crashed` mark causes outside the file. */
 export class FfmpegFailure extends Error {
@@ -89,6 +91,7 @@ async function runOnce(
   ffmpegPath,
   {
     file,
+    descriptor,
     input = [],
     output,
     onOutput,
@@ -98,7 +101,7 @@ async function runOnce(
     stallMs = STALL_MS,
   },
 ) {
-  const inputUrl = `file:${file}`;
+  const inputUrl = descriptor ? `file:/dev/fd/${INPUT_FD}` : `file:${file}`;
   const args = [
     ['-nostdin', '-hide_banner', '-nostats', '-loglevel', logLevel],
     ['-progress', `pipe:${PROGRESS_FD}`],
@@ -107,7 +110,7 @@ async function runOnce(
   ].flat();
   signal?.throwIfAborted();
   const child = spawn(ffmpegPath, args.map(String), {
-    stdio: ['ignore', 'pipe', 'pipe', 'pipe'],
+    stdio: ['ignore', 'pipe', 'pipe', 'pipe', descriptor ?? 'ignore'],
   });
   await once(child, 'spawn').catch(({ code }) => {
     throw new FfmpegFailure(`ffmpeg did not start (${code})`, {
@@ -121,7 +124,7 @@ async function runOnce(
 }
 
 async function leadingTagBytes(file) {
-  const handle = await open(file);
+  const handle = await open(systemPath(file));
   const bytesAt = async (position, length) =>
     (await handle.read(Buffer.alloc(length), { position })).buffer;
   const { start } = await findOuterTags(bytesAt, 0).finally(() =>
@@ -130,12 +133,7 @@ async function leadingTagBytes(file) {
   return start;
 }
 
-/**
- * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
- * standard output (unless `onOutput` takes the chunks) and standard error.
- * `input` holds the options before `-i`, `output` everything after the file.
- */
-export async function runFfmpeg(ffmpegPath, options) {
+async function runPastTags(ffmpegPath, options) {
   try {
     return await runOnce(ffmpegPath, options);
   } catch (error) {
@@ -150,4 +148,21 @@ export async function runFfmpeg(ffmpegPath, options) {
     const input = ['-skip_initial_bytes', tagBytes, ...(options.input ?? [])];
     return runOnce(ffmpegPath, { ...options, input });
   }
+}
+
+/**
+ * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
+ * standard output (unless `onOutput` takes the chunks) and standard error.
+ * `input` holds the options before `-i`, `output` everything after the file.
+ */
+export async function runFfmpeg(ffmpegPath, options) {
+  if (!hasRawBytes(options.file)) {
+    return runPastTags(ffmpegPath, options);
+  }
+  // Node passes arguments only as UTF-8, so such a file is handed over open.
+  const handle = await open(systemPath(options.file));
+  return runPastTags(ffmpegPath, {
+    ...options,
+    descriptor: handle.fd,
+  }).finally(() => handle.close());
 }

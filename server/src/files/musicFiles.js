@@ -1,6 +1,10 @@
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
-import { kindOfFile } from './fileKinds.js';
+import { kindOfFile, mayBeVideo } from './fileKinds.js';
+import { pathFromSystem, systemPath } from './rawNames.js';
+
+const resolve = async file =>
+  pathFromSystem(await realpath(systemPath(file), 'buffer'));
 
 export const liesWithin = (directory, file) =>
   path.join(file, path.sep).startsWith(path.join(directory, path.sep));
@@ -13,13 +17,13 @@ export function withParents(file) {
 
 /**
  * Whether a linked file may stand in for `link`. Audio may lie anywhere, since
- * the scan proves it to be music. Nothing proves that of a picture or a text.
+ * the scan proves it to be music. Nothing proves that of a picture, a video or a text.
  */
 export function mayFollowLink({ link, target, realRoot }) {
   const kind = kindOfFile(link);
   return (
     kind === kindOfFile(target) &&
-    (kind === 'audio' ||
+    ((kind === 'audio' && !mayBeVideo(target)) ||
       liesWithin(realRoot, target) ||
       liesWithin(path.dirname(link), target))
   );
@@ -31,13 +35,13 @@ export function mayFollowLink({ link, target, realRoot }) {
  */
 export async function musicFilePath(folderPath, storedPath) {
   const file = path.join(folderPath, storedPath);
-  const target = await realpath(file);
+  const target = await resolve(file);
   if (target === file) {
     return file;
   }
   const [realRoot, realDirectory] = await Promise.all([
-    realpath(folderPath),
-    realpath(path.dirname(file)),
+    resolve(folderPath),
+    resolve(path.dirname(file)),
   ]);
   const link = path.join(realDirectory, path.basename(file));
   if (!mayFollowLink({ link, target, realRoot })) {

@@ -14,6 +14,8 @@ function leadingTagBytes(header) {
   return size + (hasFooter ? 2 : 1) * ID3V2_HEADER_BYTES;
 }
 
+const endsLyrics3 = tail => tail.toString('latin1').endsWith('LYRICS200');
+
 function trailingTagBytes(tail) {
   const text = tail.toString('latin1');
   if (text.slice(-APE_FOOTER_BYTES).startsWith('APETAGEX')) {
@@ -21,7 +23,7 @@ function trailingTagBytes(tail) {
     const hasHeader = footer[23] & 0x80;
     return footer.readUInt32LE(12) + (hasHeader ? APE_FOOTER_BYTES : 0);
   }
-  if (text.endsWith('LYRICS200')) {
+  if (endsLyrics3(tail)) {
     return (
       parseInt(text.slice(-LYRICS3_FOOTER_BYTES), 10) + LYRICS3_FOOTER_BYTES
     );
@@ -31,11 +33,12 @@ function trailingTagBytes(tail) {
 
 /**
  * Taggers put an MP3's tags around any file. Finds the `leading` and `trailing`
- * ones, each as `[position, length]`, and the `start` and `end` of what lies between.
+ * ones, `lyrics3` among them, each as `[position, length]`, and the `start` and `end` of what lies between.
  */
 export async function findOuterTags(bytesAt, size) {
   const [leading, trailing] = [[], []];
   let [start, end] = [0, size];
+  let lyrics3;
   for (;;) {
     const length = leadingTagBytes(await bytesAt(start, ID3V2_HEADER_BYTES));
     if (length === 0) {
@@ -45,14 +48,16 @@ export async function findOuterTags(bytesAt, size) {
     start += length;
   }
   while (end >= ID3V1_BYTES) {
-    const length = trailingTagBytes(
-      await bytesAt(end - ID3V1_BYTES, ID3V1_BYTES),
-    );
+    const tail = await bytesAt(end - ID3V1_BYTES, ID3V1_BYTES);
+    const length = trailingTagBytes(tail);
     if (!(length > 0 && end - length >= start)) {
       break;
     }
     end -= length;
     trailing.push([end, length]);
+    if (endsLyrics3(tail)) {
+      lyrics3 = [end, length];
+    }
   }
-  return { leading, trailing, start, end };
+  return { leading, trailing, lyrics3, start, end };
 }

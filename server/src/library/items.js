@@ -1,4 +1,5 @@
 import { orNotFound } from '../errors.js';
+import { readablePath } from '../files/readableNames.js';
 import { findAlbumDetails, findAlbumsOfArtist } from './albumQueries.js';
 import {
   findArtistDetails,
@@ -8,7 +9,8 @@ import {
 import { findTrackDetails, findTracksOfAlbum } from './trackQueries.js';
 
 export async function getTrack(db, caller, id) {
-  return orNotFound(await findTrackDetails(db, caller, id), 'Track');
+  const track = orNotFound(await findTrackDetails(db, caller, id), 'Track');
+  return { ...track, path: readablePath(track.path) };
 }
 
 export async function getAlbum(db, caller, id) {

@@ -8,10 +8,11 @@ import { askFfmpeg } from '../tags/askFfmpeg.js';
 import { knownTags } from '../tags/tagFields.js';
 import { lyricsInTags } from '../tags/lyricsInTags.js';
 import { parseLyrics } from '../tags/parseLyrics.js';
+import { systemPath } from '../files/rawNames.js';
 
 async function fromSideFile(file) {
   const bytes = await buffer(
-    createReadStream(file, { end: MAX_BYTES.lyrics - 1 }),
+    createReadStream(systemPath(file), { end: MAX_BYTES.lyrics - 1 }),
   );
   return parseLyrics(decodeText(bytes));
 }

@@ -31,6 +31,7 @@ function formatIn(log) {
     numberOfChannels: channelsIn(layout),
     // As in "s16p" or "s32 (24 bit)".
     bitsPerSample: Number(samples.match(/\d+/g)?.at(-1)),
+    hasVideo: /^ +Stream #0:.*: Video: (?!.*attached pic)/m.test(log),
     duration: hours * 3600 + minutes * 60 + Number(seconds),
   };
 }

@@ -1,7 +1,8 @@
 // Each pattern knows both music-metadata's and ffmpeg's name.
 const CONTAINERS = Object.entries({
   adts: /^(adts|aac)/i,
-  mp3: /^(mpeg|mp3)$/i,
+  // In small letters, "mpeg" is ffmpeg's name for a video container.
+  mp3: /^(MPEG|mp3)$/,
   flac: /^flac/i,
   ogg: /^ogg/i,
   wavpack: /^(wavpack|wv)/i,
@@ -44,13 +45,15 @@ const LOSSLESS = new Set(
 const ourName = (table, name = '') =>
   table.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other';
 
+export const containerOf = ({ container }) => ourName(CONTAINERS, container);
+
 // Their columns hold 32 bits, and a damaged header can claim anything.
 const wholeNumber = value =>
   value >= 1 && value < 2 ** 31 - 1 ? Math.round(value) : undefined;
 
 /** A reader's description of a file, in the names that the API uses. */
 export function describeFormat(found) {
-  const container = ourName(CONTAINERS, found.container);
+  const container = containerOf(found);
   const codec = ONLY_CODEC[container] ?? ourName(CODECS, found.codec);
   const lossless = LOSSLESS.has(codec) || /lossless/i.test(found.codec);
   return {
@@ -65,3 +68,10 @@ export function describeFormat(found) {
     seconds: found.duration,
   };
 }
+
+// A cover or a chapter's picture can be a video track of a frame or so.
+const isMoving = ({ video, duration }) =>
+  video && !(video.frameRate < 1 || video.frameRate * duration < 2);
+
+export const hasMovingPicture = ({ hasVideo, trackInfo }) =>
+  hasVideo && (trackInfo?.some(isMoving) ?? true);

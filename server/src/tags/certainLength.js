@@ -25,6 +25,10 @@ const HEADER_CHECKS = {
   adts: startsWithFrame,
   // An unfinished download has its header, and zeros where the first frame should be.
   flac: startsWithFrame,
+  // The sound starts behind its own size, which counts 24 bytes of header.
+  asf: (file, { start, end }) =>
+    start < 24 ||
+    file.bytesAt(start - 8, 8).readBigUInt64LE() <= end - start + 24,
   ogg: (file, span, codec) => !isCutFromStream(file, codec),
 };
 

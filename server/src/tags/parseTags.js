@@ -1,8 +1,15 @@
 import { parseBuffer, parseFromTokenizer } from 'music-metadata';
 import { findOuterTags } from '../files/outerTags.js';
+import { lyrics3Tags } from './lyrics3.js';
+import { addMissedMp4Tags } from './missedMp4Tags.js';
 
 // The standard parts artists at slashes, and so cuts "HI/LO" in two.
 const WHOLE_NAMES = { id3v23Separator: '' };
+
+const STRAY_BYTES_MAX = 4096;
+// An ID3v2 header, or FLAC's mark and the header of its first block.
+// eslint-disable-next-line no-control-regex
+const TRUE_START = /ID3[\x02-\x04]\0|fLaC\0{3}"/;
 
 function nothingFound(error) {
   if (error.syscall) {
@@ -32,6 +39,20 @@ function letWin(first, parsed) {
   }
 }
 
+/** Where a file really starts, if a download or a tagger left stray bytes ahead of that. */
+async function startBehindStrayBytes({ format, content: { start } }, bytesAt) {
+  const isInDoubt =
+    !format.container ||
+    (/^(MPEG|ADTS)/.test(format.container) &&
+      (await bytesAt(start, 1))[0] !== 0xff);
+  const offset =
+    isInDoubt &&
+    (await bytesAt(start, STRAY_BYTES_MAX))
+      .toString('latin1')
+      .search(TRUE_START);
+  return offset > 0 && start + offset;
+}
+
 /**
  * What music-metadata finds in a file, which is nothing where it is damaged, and the
  * `content` between its outer tags. `bytesAt(position, length)` reads the same file as `tokenizer`.
@@ -42,17 +63,27 @@ export async function parseTags({ tokenizer, bytesAt }, wanted) {
     parseBuffer(await bytesAt(...place), 'audio/mpeg', options).catch(
       nothingFound,
     );
-  const { leading, trailing, ...content } = await findOuterTags(
+  const { leading, trailing, lyrics3, ...content } = await findOuterTags(
     bytesAt,
     tokenizer.fileInfo.size,
   );
-  const { format, native, common } = await parseFromTokenizer(
-    tokenizer,
-    options,
-  ).catch(nothingFound);
+  function parseFrom(position) {
+    tokenizer.setPosition(position);
+    return parseFromTokenizer(tokenizer, options).catch(nothingFound);
+  }
+  const { format, native, common } = await parseFrom(0);
   const parsed = { format, native, common, content };
   if (await isMistaken(format, content, bytesAt)) {
     parsed.format = {};
+  }
+  const trueStart = await startBehindStrayBytes(parsed, bytesAt);
+  if (trueStart) {
+    const behind = await parseFrom(trueStart);
+    letWin(parsed, behind);
+    parsed.native = behind.native;
+    parsed.format = behind.format;
+    common.picture ??= behind.common.picture;
+    parsed.hasStrayBytes = Boolean(behind.format.container);
   }
   if (leading.length > (common.title ? 1 : 0)) {
     letWin(await parseAlone(leading[0]), parsed);
@@ -63,5 +94,9 @@ export async function parseTags({ tokenizer, bytesAt }, wanted) {
     parsed.native = { ...alone.native, ...parsed.native };
     common.picture ??= alone.common.picture;
   }
+  if (lyrics3) {
+    parsed.native.Lyrics3 = lyrics3Tags(await bytesAt(...lyrics3));
+  }
+  await addMissedMp4Tags(parsed, bytesAt, options).catch(nothingFound);
   return parsed;
 }

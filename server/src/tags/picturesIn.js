@@ -5,11 +5,16 @@ const PICTURE_MAGIC = {
   'image/png': /^\x89PNG/,
   'image/gif': /^GIF8/,
   'image/webp': /^RIFF[^]{4}WEBP/,
+  'image/bmp': /^BM[^]{13}\0{3}/,
+  'image/tiff': /^(II\*\0|MM\0\*)/,
+  'image/avif': /^[^]{4}ftypavif/,
 };
+
+export const PICTURE_MAGIC_BYTES = 18;
 
 /** The content type of the picture that these bytes begin, if it is one that can be drawn. */
 export function pictureType(bytes) {
-  const start = String.fromCharCode(...bytes.subarray(0, 12));
+  const start = String.fromCharCode(...bytes.subarray(0, PICTURE_MAGIC_BYTES));
   return findKey(PICTURE_MAGIC, magic => magic.test(start));
 }
 

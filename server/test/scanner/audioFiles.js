@@ -23,6 +23,7 @@ export function setUpAudioFiles(files) {
   after(() => removeDir(directory));
 
   const contentOf = name => readFile(path.join(directory, name));
+  const write = (name, content) => writeInto(directory, name, content);
   async function read(name, ffmpegPath = 'ffmpeg') {
     const { size } = await stat(path.join(directory, name));
     return createFileReader()(
@@ -31,7 +32,7 @@ export function setUpAudioFiles(files) {
     );
   }
   async function readContent(content, ffmpegPath) {
-    await writeInto(directory, 'made.mp3', content);
+    await write('made.mp3', content);
     return read('made.mp3', ffmpegPath);
   }
   const rawTagsOf = (name = 'made.mp3') =>
@@ -41,5 +42,13 @@ export function setUpAudioFiles(files) {
     return Buffer.from(front.data);
   }
 
-  return { encode, contentOf, read, readContent, rawTagsOf, coverOfContent };
+  return {
+    encode,
+    write,
+    contentOf,
+    read,
+    readContent,
+    rawTagsOf,
+    coverOfContent,
+  };
 }

@@ -3,6 +3,8 @@ import { hash } from 'node:crypto';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { REASONS } from '../../src/scanner/reasons.js';
+import { lyricsInTags } from '../../src/tags/lyricsInTags.js';
+import { knownTags } from '../../src/tags/tagFields.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { FRONT_COVER, bigEndian, bytes, id3Tag } from '../support/id3Tag.js';
 import { jpeg, setUpAudioFiles } from './audioFiles.js';
@@ -31,19 +33,31 @@ const FORMATS = [
   ['rare.tta', '', 'other tta'],
   ['packed.wv', '', 'wavpack wavpack'],
   ['ripped.wma', '', 'asf wma'],
+  ['saved.mkv', '', 'matroska vorbis'],
+  ['saved.m4v', '', 'mp4 aac'],
+  ['saved.mov', '', 'mp4 aac'],
+  ['saved.3gp', '-c:a aac', 'mp4 aac'],
+  ['saved.flv', '', 'other mp3'],
 ];
 const UNTAGGED = ['bare.tta', 'bare.wv', 'bare.wav'];
 
 describe('reading audio files', needsFfmpeg, () => {
-  const { encode, contentOf, read, readContent, coverOfContent } =
-    setUpAudioFiles([
-      ...FORMATS.map(([name, options]) => ({
-        path: name,
-        options,
-        tags: { title: TITLE },
-      })),
-      ...UNTAGGED.map(name => ({ path: name, options: '-bitexact' })),
-    ]);
+  const {
+    encode,
+    write,
+    contentOf,
+    read,
+    readContent,
+    rawTagsOf,
+    coverOfContent,
+  } = setUpAudioFiles([
+    ...FORMATS.map(([name, options]) => ({
+      path: name,
+      options,
+      tags: { title: TITLE },
+    })),
+    ...UNTAGGED.map(name => ({ path: name, options: '-bitexact' })),
+  ]);
 
   for (const [name, , format] of FORMATS) {
     it(`knows ${name} by its content`, async () => {
@@ -53,6 +67,42 @@ describe('reading audio files', needsFfmpeg, () => {
     });
   }
 
+  it('passes over a video, but not sound with a still picture', async () => {
+    const withFrames = (name, count) => ({
+      path: name,
+      options: `-filter_complex color=s=32x32,trim=end_frame=${count}[${name}] -map [${name}] -map 0`,
+    });
+    const videos = ['clip.mp4', 'clip.webm', 'clip.flv', 'clip.mpg'];
+    const stills = ['still.mp4', 'still.mkv'];
+    await encode([
+      ...videos.map(name => withFrames(name, 50)),
+      ...stills.map(name => withFrames(name, 1)),
+    ]);
+    for (const name of videos) {
+      assert.deepEqual(await read(name), { isVideo: true }, name);
+    }
+    for (const name of stills) {
+      assert.equal(Math.round((await read(name)).durationMs / 1000), 2, name);
+    }
+  });
+
+  it('finds the cover of an M4A file, whatever it is marked as', async () => {
+    await encode([
+      {
+        path: 'covered.m4a',
+        options:
+          '-filter_complex color=s=32x32,trim=end_frame=1 -c:v bmp -disposition:v attached_pic',
+      },
+    ]);
+    const content = await contentOf('covered.m4a');
+    const typeAt = content.indexOf('covr') + 'covr'.length + 11;
+    for (const type of [0, 12, 13, 27]) {
+      content[typeAt] = type;
+      assert.ok((await readContent(content)).picture);
+      assert.equal((await coverOfContent()).toString('latin1', 0, 2), 'BM');
+    }
+  });
+
   it('does not believe a length header that the file belies', async () => {
     const whole = await contentOf('plain.mp3');
     const half = await readContent(whole.subarray(0, whole.length / 2));
@@ -61,6 +111,53 @@ describe('reading audio files', needsFfmpeg, () => {
       [half, twice].map(({ durationMs }) => Math.round(durationMs / 1000)),
       [1, 4],
     );
+  });
+
+  it('times a WMA file that was cut short', async () => {
+    const whole = await contentOf('ripped.wma');
+    const { durationMs } = await readContent(
+      whole.subarray(0, whole.length / 2),
+    );
+    assert.equal(Math.round(durationMs / 1000), 1);
+  });
+
+  it('finds the tags and the length behind stray bytes', async () => {
+    const strays = [
+      '\r\n',
+      Buffer.alloc(500),
+      bytes(id3Tag({ GENRE: 'Dub' }), 'junk'),
+    ];
+    for (const [source, name] of [
+      ['plain.mp3', 'stray.mp3'],
+      ['flac.mp3', 'stray.flac'],
+    ]) {
+      for (const stray of strays) {
+        await write(name, bytes(stray, await contentOf(source)));
+        const { tags, durationMs } = await read(name);
+        assert.deepEqual(
+          [tags.title, Math.round(durationMs / 500)],
+          [TITLE, 4],
+        );
+      }
+    }
+  });
+
+  it('reads the lyrics in a Lyrics3 block', async () => {
+    const block = 'LYRICSBEGININD0000211LYR00019[00:01]Out it goes\n';
+    const size = `${block.length}`.padStart(6, '0');
+    const { tags } = await readContent(
+      bytes(
+        await contentOf('plain.mp3'),
+        block,
+        size,
+        'LYRICS200',
+        id3v1Tag({ title: 'Ebb' }),
+      ),
+    );
+    assert.ok(tags.hasLyrics);
+    assert.deepEqual(lyricsInTags(knownTags((await rawTagsOf()).native)), [
+      { timeMs: 1000, text: 'Out it goes' },
+    ]);
   });
 
   it('times a piece of an Ogg stream that has a large cover', async () => {

@@ -7,6 +7,7 @@ import { describeCueSheets } from './suites/cueSheets.js';
 import { describeDiscFolders } from './suites/discFolders.js';
 import { describeFormatCopies } from './suites/formatCopies.js';
 import { describeKeepingHistory } from './suites/keepingHistory.js';
+import { describeLegacyNames } from './suites/legacyNames.js';
 import { describeLinks } from './suites/links.js';
 import { describeNaming } from './suites/naming.js';
 import { describeReturningFiles } from './suites/returningFiles.js';
@@ -22,6 +23,7 @@ describe('scanned libraries', () => {
   describeFormatCopies(library);
   describeCueSheets(library);
   describeNaming(library);
+  describeLegacyNames(library);
   describeSideFiles(library);
   describeLinks(library);
   describeKeepingHistory(library);

@@ -32,6 +32,28 @@ describe('playlist lines', () => {
     ]);
   });
 
+  it('are the same in every format of playlist', () => {
+    const expected = ['Ash/Hits/02 Été.mp3', 'Elm/Live/100% Wool #2.ogg'];
+    const [one, two] = expected;
+    const asUrl = path => path.split('/').map(encodeURIComponent).join('/');
+    for (const content of [
+      `[playlist]\r\nFile10=${two}\r\nTitle10=a.mp3\r\nfile2 = ${one}\r\nVersion=2`,
+      `\ufeff<?xml version="1.0"?><playlist xmlns="http://xspf.org/ns/0/"><location>Intro.mp3</location><trackList>
+        <track><title>R&amp;B</title><location> file:///m/${asUrl(one)} </location></track>
+        <track><location>../${asUrl(two)}</location><location>Intro.mp3</location></track></trackList></playlist>`,
+      `<?wpl version="1.0"?><smil><body><seq><media src="..\\Ash\\Hits\\02 &#201;té.mp3"/>
+        <!-- <media src="Intro.mp3"/> --><media tid="{1}" src="D:/${two}"/></seq></body></smil>`,
+      `<ASX version="3.0"><Entry><Title>R & B</Title><Ref HREF="${one}"/></ENTRY><entry><ref href="${two}"/></entry></asx>`,
+      `<WinampXML><playlist><entry Playstring="file:${one}"/><entry Playstring="file:${two}"/></playlist></WinampXML>`,
+    ]) {
+      assert.deepEqual(
+        playlistLines(Buffer.from(content)).map(match),
+        expected,
+        content,
+      );
+    }
+  });
+
   it('find their track from any computer, in any style', () => {
     const styles = [
       path => path,

@@ -3,6 +3,7 @@ import { isRefusedFile } from '../../ffmpeg/runFfmpeg.js';
 import { musicFilePath } from '../../files/musicFiles.js';
 import { analyseFile } from '../analyseFile.js';
 import { saveFailure, saveResult } from '../resultQueries.js';
+import { systemPath } from '../../files/rawNames.js';
 
 const FIRST_RETRY_MS = 60_000;
 const LAST_RETRY_MS = 30 * 24 * 3_600_000;
@@ -24,7 +25,7 @@ export async function analyseTrack({ db, ffmpegPath }, folder, track) {
   try {
     const file = await musicFilePath(folder.path, track.path);
     // To ffmpeg, a file that it may not read is just another damaged one.
-    await access(file, constants.R_OK);
+    await access(systemPath(file), constants.R_OK);
     result = await analyseFile(ffmpegPath, file, { excerpt: track });
   } catch (error) {
     const retryInMs = isRefusedFile(error)

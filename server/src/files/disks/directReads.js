@@ -1,5 +1,6 @@
 import { open, statfs } from 'node:fs/promises';
 import { createReader } from '../createReader.js';
+import { systemPath } from '../rawNames.js';
 
 // From linux/magic.h, and OpenZFS.
 const LOCAL_FILE_SYSTEMS = Object.values({
@@ -18,10 +19,12 @@ const LOCAL_FILE_SYSTEMS = Object.values({
 let freeThreads = 2;
 
 export const isOnLocalDisk = async file =>
-  LOCAL_FILE_SYSTEMS.includes((await statfs(file).catch(() => null))?.type);
+  LOCAL_FILE_SYSTEMS.includes(
+    (await statfs(systemPath(file)).catch(() => null))?.type,
+  );
 
 async function openAgain(file, { ino }) {
-  const handle = await open(file);
+  const handle = await open(systemPath(file));
   const isSame = (await handle.stat()).ino === ino;
   return { handle, read: isSame ? createReader(handle) : null };
 }

@@ -1,11 +1,14 @@
 import { realpath, stat } from 'node:fs/promises';
 import { diskTask } from './diskTask.js';
+import { systemPath } from '../rawNames.js';
 
 export const realPathOf = file => realpath(file);
 
 export const sizesOf = files =>
   Promise.all(
-    files.map(async file => (await stat(file).catch(() => {}))?.size),
+    files.map(
+      async file => (await stat(systemPath(file)).catch(() => {}))?.size,
+    ),
   );
 
 export const REAL_PATH_OF = diskTask(import.meta.url, realPathOf);

@@ -3,6 +3,7 @@ import { createReader } from '../createReader.js';
 import { musicFilePath } from '../musicFiles.js';
 import { isOnLocalDisk, openDirectly } from './directReads.js';
 import { diskTask } from './diskTask.js';
+import { systemPath } from '../rawNames.js';
 
 // By an id that the server chooses, so that it can close a file whose opening it gave up on.
 const openings = new Map();
@@ -11,7 +12,7 @@ let lastId = 0;
 
 async function openHandle(folderPath, path) {
   const file = await musicFilePath(folderPath, path);
-  const handle = await open(file);
+  const handle = await open(systemPath(file));
   return { file, handle, read: createReader(handle) };
 }
 

@@ -1,28 +1,20 @@
 import PQueue from 'p-queue';
-import sharp from 'sharp';
 import { CoverTooLarge } from './CoverTooLarge.js';
+import { openPicture } from './openPicture.js';
 
 const MAX_PIXELS = 10_000 * 10_000;
 // Room for a progressive JPEG of 6,000 pixels a side.
 const MAX_BYTES_HELD = 220e6;
 const ALONE_FROM_PIXELS = 3000 * 3000;
+const BYTES_PER_WHOLE_PIXEL = { webp: 4, gif: 4, tiff: 6, heif: 10, bmp: 10 };
 const JPEG_QUALITY = 82;
-
-// Each picture is read once, and one that is really a document, such as SVG, not at all.
-sharp.cache(false);
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map(
-    format => `VipsForeignLoad${format}`,
-  ),
-});
 
 const largePictures = new PQueue({ concurrency: 1 });
 
 /** A plain JPEG or PNG is decoded a few lines at a time. Any other picture is held whole. */
 function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
-  if (format === 'webp' || format === 'gif') {
-    return 4;
+  if (format in BYTES_PER_WHOLE_PIXEL) {
+    return BYTES_PER_WHOLE_PIXEL[format];
   }
   const bytesPerSample = format === 'png' && depth === 'uchar' ? 1 : 2;
   return isProgressive ? channels * bytesPerSample : 0;
@@ -30,20 +22,15 @@ function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
 
 /** A picture as a JPEG that fits a square of `size` pixels. Rejects if it cannot be read. */
 export async function scaleCover(bytes, size) {
-  const picture = sharp(bytes, {
-    failOn: 'none',
-    autoOrient: true,
-    limitInputPixels: false,
-  });
-  const { width, height, ...coding } = await picture.metadata();
+  const { width, height, load, ...coding } = await openPicture(bytes);
   const pixels = width * height;
   if (
     pixels > Math.min(MAX_PIXELS, MAX_BYTES_HELD / bytesHeldPerPixel(coding))
   ) {
     throw new CoverTooLarge(`it has ${width} by ${height} pixels`);
   }
-  const scale = () =>
-    picture
+  const scale = async () =>
+    (await load())
       .resize(size, size, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: JPEG_QUALITY })

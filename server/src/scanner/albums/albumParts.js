@@ -176,7 +176,6 @@ export function albumParts(directory) {
   const place = {
     folder: directory.folder,
     path: directory.path,
-    home: directory.path,
     pictures: directory.files.filter(({ reading }) => reading?.isPicture),
   };
   return groups(all, ({ home }) => home)

@@ -16,10 +16,10 @@ const liesIn = (subfolder, isWanted) =>
 function picturesNear(directory, { tracks, albumFolder }) {
   const subfolders = new Set(tracks.map(({ file }) => parentOf(file.name)));
   // Above "Title (Disc 1)" may lie the artist's folder, with the artist's picture.
-  const isHome = tracks[0].home === directory.home;
+  const [{ isAtHome }] = tracks;
   const isBeside = subfolder =>
     subfolders.has(subfolder) ||
-    (isHome && (subfolder === '' || (subfolder === '..' && albumFolder)));
+    (isAtHome && (subfolder === '' || (subfolder === '..' && albumFolder)));
   const [nearest] = subfolders.size === 1 ? subfolders : [''];
   const isNearest = ({ name }) => parentOf(name) === nearest;
   return directory.pictures

@@ -1,4 +1,5 @@
 import { extensionOf, withoutExtension } from '../../files/fileKinds.js';
+import { createPathReader } from '../../files/readableNames.js';
 import { groupBy } from '../../groupBy.js';
 import { oneFilePerTrack } from '../cues/excerpts.js';
 import { nameKey, usual } from '../names.js';
@@ -57,12 +58,12 @@ function titleOf({ title }, named) {
 
 function describeTrack(file, path, surroundings) {
   const { tags } = file.reading;
-  const { home, folderDisc, folderNames, numbering } = surroundings;
+  const { home, folderDisc, folderNames, numbering, readable } = surroundings;
   const artist = trackCreditIn(tags);
   const album = splitDisc(tags.album ?? '');
   const named =
     file.cueEntry ??
-    namesInFile(path, {
+    namesInFile(readable(path), {
       numbering,
       artist: artist?.text ?? folderNames.artist,
       album: tags.album ?? folderNames.album,
@@ -102,19 +103,29 @@ export function describeTracks(directory) {
     directory.files.filter(({ reading }) => reading?.tags),
   );
   const subfolders = [...groupBy(playable, ({ name }) => parentOf(name))];
-  const homes = albumHomes(directory.path, subfolders);
+  const readable = createPathReader([
+    directory.path,
+    ...playable.map(({ name }) => name),
+  ]);
+  const place = readable(directory.path);
+  const homes = albumHomes(
+    place,
+    subfolders.map(([name, files]) => [readable(name), files]),
+  );
   return subfolders.flatMap(([, files], at) => {
     const { home, disc } = homes[at];
     const surroundings = {
       home,
       folderDisc: disc,
       folderNames: namesInFolders(home, cluesIn(files)),
-      numbering: numberingOf(files.map(({ name }) => name)),
+      numbering: numberingOf(files.map(({ name }) => readable(name))),
+      readable,
     };
     const tracks = files.map(file => {
       const path = childPath(directory.path, file.name);
       const track = describeTrack(file, path, surroundings);
       track.directory = directory;
+      track.isAtHome = home === place;
       track.lyricsPath = file.excerpt ? undefined : findLyrics(file.name);
       return track;
     });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { kindOfFile, withoutExtension } from '../../files/fileKinds.js';
+import { spellingsOf } from '../../files/readableNames.js';
 import { cleanText } from '../../tags/tagValues.js';
 import { nameKey } from '../names.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
@@ -25,7 +26,11 @@ export function filesOfSheet(sheet, { fileName, isOnlyFile }, audioFiles) {
   const folder = parentOf(sheet.source.name);
   const written = fileName.replaceAll('\\', '/');
   const at = (place, part = name => name) =>
-    audioFiles.filter(({ name }) => keyOf(part(name)) === keyOf(part(place)));
+    audioFiles.filter(({ name }) =>
+      [name, ...spellingsOf(name)].some(
+        spelling => keyOf(part(spelling)) === keyOf(part(place)),
+      ),
+    );
   const guesses = [
     at(path.posix.join(folder, written)),
     at(childPath(folder, nameOf(written))),

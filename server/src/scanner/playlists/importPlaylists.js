@@ -6,12 +6,14 @@ import {
 import { adoptImportedPlaylists } from '../../accounts/memberQueries.js';
 import { HOUSEHOLD, notifyDevices } from '../../database/notifyDevices.js';
 import { withoutExtension } from '../../files/fileKinds.js';
+import { readablePath } from '../../files/readableNames.js';
 import { nameOf } from '../storedPaths.js';
 import {
   addImportedPlaylist,
   fillPlaylist,
   findFirstOwner,
   lockImportedPlaylists,
+  rememberSharing,
   setPlaylistsHidden,
   setPlaylistSource,
 } from './importQueries.js';
@@ -26,8 +28,28 @@ const haveSameContent = (one, other) =>
   isDeepStrictEqual(one.trackIds, other.trackIds) &&
   isDeepStrictEqual(one.unmatchedLines, other.unmatchedLines);
 
-async function importFolder(tx, folderId, files) {
+/** A file that only repeats an album counts only if a person has changed or shared its playlist. */
+function withoutAlbumPlaylists(files, imported) {
+  const paths = new Set(files.map(({ path }) => path));
+  const kept = imported.filter(one => one.isTakenOver || one.wasShared);
+  const keptPaths = new Set(kept.map(({ path }) => path));
+  const moved = kept.filter(({ path }) => !paths.has(path));
+  return files.filter(
+    file =>
+      !file.repeatsAlbum ||
+      keptPaths.has(file.path) ||
+      moved.some(
+        playlist =>
+          nameOf(playlist.path) === nameOf(file.path) &&
+          haveSameContent(playlist, file),
+      ),
+  );
+}
+
+async function importFolder(tx, folderId, allFiles) {
+  await rememberSharing(tx, folderId);
   const imported = await lockImportedPlaylists(tx, folderId);
+  const files = withoutAlbumPlaylists(allFiles, imported);
   const byPath = new Map(imported.map(playlist => [playlist.path, playlist]));
   const paths = new Set(files.map(({ path }) => path));
   const orphans = imported.filter(
@@ -43,7 +65,7 @@ async function importFolder(tx, folderId, files) {
       namesakes.find(orphan => haveSameContent(orphan, file)) ??
       namesakes.find(({ isHidden }) => !isHidden);
     if (!moved) {
-      const name = playlistName(file.path);
+      const name = playlistName(readablePath(file.path));
       return addImportedPlaylist(tx, { folderId, path: file.path, name });
     }
     orphans.splice(orphans.indexOf(moved), 1);
@@ -67,7 +89,7 @@ async function importFolder(tx, folderId, files) {
   );
 }
 
-/** Makes the owner's imported playlists agree with a music folder's .m3u files. */
+/** Makes the owner's imported playlists agree with a music folder's playlist files. */
 export async function importPlaylists(db, folderId) {
   const files = await findPlaylistFiles(db, folderId);
   await db.transaction(tx => importFolder(tx, folderId, files));

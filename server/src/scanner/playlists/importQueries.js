@@ -23,11 +23,25 @@ export const findTrackPaths = (connection, folderId) =>
       from tracks t left join heirs on from_id = t.id where folder_id = ${folderId} order by t.id`,
   );
 
+/** The album of each of these tracks, where it has track numbers, with its `tracks` in play order. */
+export const findAlbumsOpenedBy = (db, trackIds) =>
+  db.rows(sql`
+    select opener.id as "openerId", al.title, al.artist_name as "artistName", (
+      select json_agg(json_build_object('id', id::text, 'disc', disc_number, 'path', path) order by position)
+      from tracks where album_id = al.id and available) as tracks
+    from tracks opener join albums al on al.id = opener.album_id
+    where opener.id = any(${trackIds}::bigint[]) and opener.available and opener.track_number is not null`);
+
+export const rememberSharing = (tx, folderId) =>
+  tx.run(sql`
+    update playlists set once_shared = true where source_folder_id = ${folderId} and shared and not once_shared`);
+
 /** Locks them, so that nobody's edit lands between this look and the import. */
 export const lockImportedPlaylists = (tx, folderId) =>
   tx.rows(sql`
     select id, source_path as path, unmatched_lines as "unmatchedLines",
       deleted_by_scan as "isHidden", edited or (deleted and not deleted_by_scan) as "isTakenOver",
+      shared or once_shared as "wasShared",
       array(select track_id from playlist_entries where playlist_id = pl.id order by position) as "trackIds",
       exists (
         select from scan_problems p

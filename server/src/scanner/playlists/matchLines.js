@@ -5,6 +5,7 @@ import {
   kindOfFile,
   withoutExtension,
 } from '../../files/fileKinds.js';
+import { spellingsOf } from '../../files/readableNames.js';
 import { groupBy } from '../../groupBy.js';
 import { nameKey } from '../names.js';
 import { nameOf, parentOf } from '../storedPaths.js';
@@ -21,12 +22,13 @@ function isMostlyPlain(file) {
   return 2 * letterCount(plainPart(file)) > letterCount(loosely(file));
 }
 
+export const isStream = line => /^(https?|rtsp|mms):/i.test(line);
+
 /** The paths that a line may mean: as written, then with its %20 escapes undone. */
 function pathsIn(line) {
   const written = line.replace(/^"(.*)"$/, '$1').replaceAll('\\', '/');
   const file = written.replace(/^file:\/*(localhost\/)?/i, '/');
-  const isStream = /^(https?|rtsp|mms):/i.test(file);
-  return isStream || !['audio', 'cueSheet'].includes(kindOfFile(file))
+  return isStream(file) || !['audio', 'cueSheet'].includes(kindOfFile(file))
     ? []
     : [...new Set([file, unescape(file)])];
 }
@@ -64,19 +66,20 @@ function endingLike(wantedKey, namesakes) {
 /** Finds tracks by their paths, present or former, as `keyOf` spells them. */
 function createPathIndex(tracks, keyOf) {
   const entries = tracks.flatMap(({ id, available, ...track }) =>
-    [track.path, ...track.formerPaths].map((file, age) => {
-      const key = keyOf(file);
+    [track.path, ...track.formerPaths].flatMap((file, age) => {
       const rank = (available ? 0 : 2) + Math.min(age, 1);
-      return { id, file, key, steps: key.split('/'), rank };
+      return spellingsOf(file)
+        .map(keyOf)
+        .map(key => ({ id, file, key, steps: key.split('/'), rank }));
     }),
   );
   const byName = groupBy(entries, ({ key }) => nameOf(key));
   const byKey = groupBy(entries, ({ key }) => key);
 
   return (playlistPath, file) => {
-    const beside = path.posix.join(parentOf(playlistPath), file);
+    const beside = folder => byKey.get(keyOf(path.posix.join(folder, file)));
     const found =
-      byKey.get(keyOf(beside)) ??
+      spellingsOf(parentOf(playlistPath)).map(beside).find(Boolean) ??
       endingLike(keyOf(file), byName.get(nameOf(keyOf(file))) ?? []);
     const isExact = entry => extensionOf(entry.file) === extensionOf(file);
     const [best] = found.toSorted(
@@ -98,6 +101,7 @@ export function couldBeNamedBy(lines) {
   return track =>
     [track.path, track.cuePath, ...track.formerPaths]
       .filter(Boolean)
+      .flatMap(spellingsOf)
       .flatMap(fileNamesOf)
       .some(name => names.has(name));
 }

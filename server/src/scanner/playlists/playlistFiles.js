@@ -2,12 +2,13 @@ import chunk from 'lodash/chunk.js';
 import { groupBy } from '../../groupBy.js';
 import { findDirectoryFiles } from '../save/directoryQueries.js';
 import { childPath } from '../storedPaths.js';
+import { markAlbumPlaylists } from './albumPlaylists.js';
 import { splitLine, trackIdsIn, withDividedFiles } from './dividedFiles.js';
 import {
   findDirectoriesWithPlaylists,
   findTrackPaths,
 } from './importQueries.js';
-import { couldBeNamedBy, createLineMatcher } from './matchLines.js';
+import { couldBeNamedBy, createLineMatcher, isStream } from './matchLines.js';
 
 const DIRECTORIES_AT_ONCE = 100;
 const LINES_AT_ONCE = 30_000;
@@ -17,9 +18,11 @@ async function readPlaylists(db, folderId) {
   const allIds = await findDirectoriesWithPlaylists(db, folderId);
   for (const ids of chunk(allIds, DIRECTORIES_AT_ONCE)) {
     for (const { path, files } of await findDirectoryFiles(db, ids)) {
-      for (const { name, reading } of files) {
-        if (reading?.lines?.length > 0) {
-          playlists.push({ path: childPath(path, name), lines: reading.lines });
+      const liesWithMusic = files.some(({ reading }) => reading?.tags);
+      for (const { name, reading: { lines } = {} } of files) {
+        // A radio station's file has nothing that a playlist could hold.
+        if (lines && !lines.every(isStream)) {
+          playlists.push({ path: childPath(path, name), lines, liesWithMusic });
         }
       }
     }
@@ -36,19 +39,20 @@ async function matchPlaylists(connection, folderId, playlists) {
     tracks.push(...page.filter(couldBeNamed));
   }
   const match = createLineMatcher(withDividedFiles(tracks));
-  return playlists.map(({ path, lines }) => {
+  return playlists.map(playlist => {
+    const { path, lines } = playlist;
     const ids = lines
       .map(splitLine)
       .map(line => trackIdsIn(match(path, line.file), line));
     return {
-      path,
+      ...playlist,
       trackIds: ids.flat(),
       unmatchedLines: lines.filter((_, index) => ids[index].length === 0),
     };
   });
 }
 
-/** A music folder's playlist files, each as `{ path, trackIds, unmatchedLines }`. */
+/** A music folder's playlist files, each as `{ path, trackIds, unmatchedLines, repeatsAlbum }`. */
 export async function findPlaylistFiles(connection, folderId) {
   let lineCount = 0;
   const groups = groupBy(await readPlaylists(connection, folderId), file =>
@@ -56,7 +60,8 @@ export async function findPlaylistFiles(connection, folderId) {
   );
   const matched = [];
   for (const playlists of groups.values()) {
-    matched.push(await matchPlaylists(connection, folderId, playlists));
+    const files = await matchPlaylists(connection, folderId, playlists);
+    matched.push(await markAlbumPlaylists(connection, files));
   }
   return matched.flat();
 }

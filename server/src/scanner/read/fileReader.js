@@ -1,10 +1,11 @@
 import { isAscii, isUtf8 } from 'node:buffer';
 import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
+import { systemPath } from '../../files/rawNames.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
-import { isPicture } from '../../tags/picturesIn.js';
+import { isPicture, PICTURE_MAGIC_BYTES } from '../../tags/picturesIn.js';
 import { isLoose } from '../../tags/placeholders.js';
 import { cleanText } from '../../tags/tagValues.js';
 import { decodeText } from '../../text/decodeText.js';
@@ -36,13 +37,13 @@ async function readBiography(file) {
 }
 
 // The file may be fine where the disk or ffmpeg failed, so the next scan tries again.
-function readingOfFailure(error) {
+function readingOfFailure(error, kind) {
   if (error.hung || error.crashed) {
     return { problem: REASONS.ffmpegFailed, tryAgain: true };
   }
   return error.syscall
     ? { problem: reasonForError(error), tryAgain: true }
-    : { problem: REASONS.noAudio };
+    : { problem: kind === 'playlist' ? REASONS.badPlaylist : REASONS.noAudio };
 }
 
 /**
@@ -77,7 +78,9 @@ export function createFileReader() {
     playlist: readPlaylist,
     cueSheet: readCueSheet,
     biography: readBiography,
-    image: file => ({ isPicture: isPicture(file.bytesAt(0, 12)) }),
+    image: file => ({
+      isPicture: isPicture(file.bytesAt(0, PICTURE_MAGIC_BYTES)),
+    }),
   };
 
   return async (
@@ -88,7 +91,7 @@ export function createFileReader() {
     const onDisk = `${realRoot}/${path}`;
     let descriptor;
     try {
-      descriptor = openSync(onDisk, 'r');
+      descriptor = openSync(systemPath(onDisk), 'r');
       const file = new BlockTokenizer(
         descriptor,
         { size, path: onDisk },
@@ -96,7 +99,7 @@ export function createFileReader() {
       );
       return await readers[kind](file, { ffmpegPath, codePage });
     } catch (error) {
-      return readingOfFailure(error);
+      return readingOfFailure(error, kind);
     } finally {
       if (descriptor !== undefined) {
         closeSync(descriptor);

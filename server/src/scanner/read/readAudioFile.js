@@ -1,7 +1,8 @@
 import { crc32 } from 'node:zlib';
+import { mayBeVideo } from '../../files/fileKinds.js';
 import { REASONS } from '../reasons.js';
 import { askFfmpeg, decodedSeconds } from '../../tags/askFfmpeg.js';
-import { describeFormat } from '../../tags/audioFormat.js';
+import { describeFormat, hasMovingPicture } from '../../tags/audioFormat.js';
 import { audioSpan } from '../../tags/audioSpan.js';
 import { hasCertainLength } from '../../tags/certainLength.js';
 import { fingerprintSound } from '../../tags/fingerprint.js';
@@ -21,9 +22,9 @@ const bitRateKbps = ({ bitrate }, { start, end }, durationMs) =>
     bitrate / 1000 || Math.min((8 * (end - start)) / durationMs, 2 ** 30),
   );
 
-// music-metadata misses Matroska's album tags, and reads AIFF's own as ASCII.
-const mayHideTags = ({ container }, native) =>
-  container === 'matroska' || Object.keys(native).join() === 'AIFF';
+// music-metadata misses Matroska's album tags and QuickTime's tags, and reads AIFF's own as ASCII.
+const mayHideTags = ({ format, native }) =>
+  /^(EBML|qt)/.test(format.container) || Object.keys(native).join() === 'AIFF';
 
 /** What music-metadata found, with ffmpeg's word on whatever it left in doubt. */
 async function confirm(file, parsed, ffmpegPath) {
@@ -35,7 +36,7 @@ async function confirm(file, parsed, ffmpegPath) {
     return { format, span };
   };
   const { format, span } = withSpan(parsed.format);
-  if (format.isJoined && ffmpegPath) {
+  if ((format.isJoined || parsed.hasStrayBytes) && ffmpegPath) {
     const seconds = await decodedSeconds(ffmpegPath, file.fileInfo.path);
     return { format: { ...format, seconds, bitrate: undefined }, span, native };
   }
@@ -43,7 +44,7 @@ async function confirm(file, parsed, ffmpegPath) {
     !format.isJoined &&
     format.codec !== 'other' &&
     hasCertainLength(file, span, format);
-  if (isCertain && !mayHideTags(format, native)) {
+  if (isCertain && !mayHideTags(parsed)) {
     return { format, span, native };
   }
   if (!ffmpegPath) {
@@ -55,6 +56,7 @@ async function confirm(file, parsed, ffmpegPath) {
   return {
     ...(isCertain ? { format, span } : withSpan(answer.format)),
     native: { ...native, ...answer.native },
+    hasVideo: !parsed.format.container && answer.format.hasVideo,
   };
 }
 
@@ -64,7 +66,7 @@ const cueStartsIn = ({ container, chapters }) =>
     ? chapters.map(({ start }) => start)
     : undefined;
 
-/** A file's format, length, fingerprint and tidied tags, or a `problem`. */
+/** A file's format, length, fingerprint and tidied tags, or a `problem`, or `isVideo`. */
 export async function readAudioFile(
   file,
   { ffmpegPath, skipCovers, codePage },
@@ -80,11 +82,19 @@ export async function readAudioFile(
       includeChapters: file.textAt(4, 4) !== 'ftyp',
     },
   );
-  const { format, span, native, awaitsFfmpeg } = await confirm(
+  const isVideo = found =>
+    hasMovingPicture(found) && mayBeVideo(file.fileInfo.path);
+  if (isVideo(parsed.format)) {
+    return { isVideo: true };
+  }
+  const { format, span, native, awaitsFfmpeg, hasVideo } = await confirm(
     file,
     parsed,
     ffmpegPath,
   );
+  if (isVideo({ hasVideo })) {
+    return { isVideo: true };
+  }
   const durationMs = Math.round(1000 * format.seconds);
   if (!(durationMs > 0 && durationMs < 2 ** 31)) {
     const problem = awaitsFfmpeg ? REASONS.needsFfmpeg : REASONS.noAudio;

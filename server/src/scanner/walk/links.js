@@ -2,8 +2,12 @@ import { readlinkSync, realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { kindOfFile } from '../../files/fileKinds.js';
 import { liesWithin, mayFollowLink } from '../../files/musicFiles.js';
+import { pathFromSystem, systemPath } from '../../files/rawNames.js';
 import { REASONS } from '../reasons.js';
 import { isClutter } from './folderNames.js';
+
+const ask = (forPath, file) =>
+  pathFromSystem(forPath(systemPath(file), 'buffer'));
 
 const isScannedAnyway = (realRoot, target) =>
   liesWithin(realRoot, target) &&
@@ -15,7 +19,7 @@ const isScannedAnyway = (realRoot, target) =>
  * One that leaves the folder also has an `exit`: its `target`, and the path that it `names`.
  */
 export function judgeLink(file, { realRoot }) {
-  const stats = statSync(file, { throwIfNoEntry: false });
+  const stats = statSync(systemPath(file), { throwIfNoEntry: false });
   if (!stats) {
     return { reason: REASONS.brokenLink };
   }
@@ -23,9 +27,9 @@ export function judgeLink(file, { realRoot }) {
   if (!kind) {
     return {};
   }
-  const target = realpathSync.native(file);
+  const target = ask(realpathSync.native, file);
   const link = path.join(
-    realpathSync.native(path.dirname(file)),
+    ask(realpathSync.native, path.dirname(file)),
     path.basename(file),
   );
   if (liesWithin(target, link) || liesWithin(target, realRoot)) {
@@ -34,7 +38,7 @@ export function judgeLink(file, { realRoot }) {
   if (kind !== 'directory' && !mayFollowLink({ link, target, realRoot })) {
     return { reason: REASONS.foreignLink };
   }
-  const names = path.resolve(path.dirname(link), readlinkSync(file));
+  const names = path.resolve(path.dirname(link), ask(readlinkSync, file));
   const exit = !liesWithin(realRoot, target) && { target, names };
   if (kind === 'directory') {
     return isScannedAnyway(realRoot, target) ? {} : { directory: target, exit };

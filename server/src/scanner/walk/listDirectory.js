@@ -1,15 +1,17 @@
 import { hash } from 'node:crypto';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import {
   extensionOf,
   isAboutArtist,
   kindOfFile,
   MAX_BYTES,
 } from '../../files/fileKinds.js';
+import { systemPath } from '../../files/rawNames.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
 import { likeliestFront, withUsualName } from './coverNames.js';
 import { couldBeTitle, possibleDiscs, splitDisc } from './discNames.js';
+import { entriesAt } from './entriesAt.js';
 import { hintsFor } from './folderHints.js';
 import { isClutter, isCoverFolder } from './folderNames.js';
 import { folderRoles, isFolder, peersAmong } from './folderRoles.js';
@@ -24,12 +26,6 @@ const TOO_LARGE = {
 
 const belongsToParent = (name, parent) =>
   isCoverFolder(name) || (!parent && splitDisc(name).disc);
-
-const entriesAt = ({ realRoot }, path) =>
-  readdirSync(`${realRoot}/${path}`, { withFileTypes: true });
-
-// Node puts U+FFFD for bytes that are not UTF-8, and no file has the name that results.
-const hasBadName = file => file.includes('\ufffd') && !existsSync(file);
 
 function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
   const found = {
@@ -53,7 +49,7 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
   }
 
   function addFile(name, kind) {
-    const stats = statSync(onDisk(name), { throwIfNoEntry: false });
+    const stats = statSync(systemPath(onDisk(name)), { throwIfNoEntry: false });
     if (stats?.size > MAX_BYTES[kind]) {
       refuseHuge(name, kind);
     } else if (stats?.isFile()) {
@@ -88,8 +84,8 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
     if ((entry.isFile() && !kind) || isClutter(entry.name)) {
       return;
     }
-    if (hasBadName(onDisk(name))) {
-      refuse(name, REASONS.badName);
+    if (kind === 'unplayable' && !entry.isDirectory()) {
+      refuse(name, REASONS.unplayable);
     } else if (entry.isSymbolicLink()) {
       addLink(name, kind);
     } else if (entry.isDirectory() && belongsToParent(entry.name, parent)) {

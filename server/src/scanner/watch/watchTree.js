@@ -3,6 +3,7 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { kindOfFile } from '../../files/fileKinds.js';
 import { liesWithin } from '../../files/musicFiles.js';
+import { pathFromSystem, systemPath } from '../../files/rawNames.js';
 import { isClutter } from '../walk/folderNames.js';
 
 // Elsewhere Node imitates this with a watch for every file, clutter included.
@@ -46,20 +47,24 @@ export function watchTree({ root, ignoredDir, onChange }) {
 
   /** Watches before it lists, so that nothing falls between the two. */
   async function watchAndList(directory) {
+    const where = systemPath(directory.where);
     // A hung share should hold up this call, and not the next, which blocks.
-    await stat(directory.where);
+    await stat(where);
     const watcher = fs
-      .watch(directory.where, { recursive })
-      .on('change', (type, name) => notice(directory, type, name ?? ''))
+      .watch(where, { recursive, encoding: 'buffer' })
+      .on('change', (type, name) =>
+        notice(directory, type, name ? pathFromSystem(name) : ''),
+      )
       .on('error', () => notice(directory, 'rename', ''));
     directory.watcher?.close();
     directory.watcher = watcher;
     const entries = recursive
       ? []
-      : await readdir(directory.where, { withFileTypes: true });
+      : await readdir(where, { withFileTypes: true, encoding: 'buffer' });
     return entries
-      .filter(entry => entry.isDirectory() && !isIgnored(directory, entry.name))
-      .map(({ name }) => name);
+      .filter(entry => entry.isDirectory())
+      .map(({ name }) => pathFromSystem(name))
+      .filter(name => !isIgnored(directory, name));
   }
 
   async function update(directory, isWhole, failures) {

@@ -9,14 +9,6 @@ import { makeScratchDir, removeDir } from '../scannedLibrary.js';
 
 const ARCHIVES = ['libraries.tar.gz', 'collectors.tar.gz'];
 const NEED_FFMPEG = ['mp3-vbr-no-header', 'ogg-and-opus'];
-const NOT_YET_PASSING = [
-  'audio-only-video-extension',
-  'cover-bmp-tiff',
-  'file-names-not-utf8',
-  'm4a-cover-unmarked',
-  'playlists-pls',
-  'ripper-album-playlists',
-];
 
 const casesDir = await makeScratchDir();
 for (const name of ARCHIVES) {
@@ -30,9 +22,6 @@ export const describeAwkwardLibraries = library =>
     const checks = checksOf(library);
 
     for (const name of readdirSync(casesDir)) {
-      if (NOT_YET_PASSING.includes(name)) {
-        continue;
-      }
       const { why, ...expected } = JSON.parse(
         readFileSync(path.join(casesDir, name, 'expected.json')),
       );

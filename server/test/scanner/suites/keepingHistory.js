@@ -235,8 +235,13 @@ export const describeKeepingHistory = library =>
       await library.remove('inbox');
       await library.scan();
       assert.deepEqual(await library.ids(), { Ebb: rip });
-      const { fitting, total } = await library.get('wave/fit');
-      assert.deepEqual([fitting, total], [0, 1]);
+      const keepOuts = await library.server.db.rows(
+        sql`select target from wave_keep_outs`,
+      );
+      assert.deepEqual(
+        keepOuts.map(({ target }) => target),
+        [rip],
+      );
     });
 
     it('while its file is deleted, beside the same song on another album', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { encode } from 'bmp-ts';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
@@ -43,6 +44,35 @@ export const describeSideFiles = library =>
         await library.scan();
         assert.equal(await coverColour(...(await library.albums())), colour);
       }
+    });
+
+    it('draws covers that were saved as BMP, TIFF or AVIF', async () => {
+      const bitmap = bitPP =>
+        encode({
+          width: 9,
+          height: 9,
+          bitPP,
+          data: Buffer.alloc(4 * 81, '\0\0\0\xff', 'latin1'),
+        }).data;
+      const red = sharp(await picture('red'));
+      const covers = {
+        'a.bmp': bitmap(24),
+        'b.bmp': bitmap(32),
+        'c.tiff': await red.clone().tiff({ compression: 'lzw' }).toBuffer(),
+        'd.avif': await red.clone().avif().toBuffer(),
+      };
+      for (const [name, cover] of Object.entries(covers)) {
+        await library.write(`beside ${name}/${name}`, cover);
+        await library.add([
+          { path: `beside ${name}/1.wav` },
+          { path: `inside ${name}/1.wav`, cover },
+        ]);
+      }
+      await library.scan();
+      assert.deepEqual(
+        await Promise.all((await library.list('albums')).map(coverColour)),
+        Array(8).fill('red'),
+      );
     });
 
     it('shows each loose song its own picture, and never a stranger’s', async () => {
@@ -144,6 +174,62 @@ export const describeSideFiles = library =>
         await library.scan();
         assert.deepEqual(await library.playlists(), before);
       }
+    });
+
+    const playlistNames = async () =>
+      (await library.playlists()).map(({ name }) => name);
+
+    it('imports no playlist that only repeats the album it was ripped with', async () => {
+      const whole = '01 Ebb.wav\n02 Flow.wav';
+      for (const [name, content] of Object.entries({
+        'Reed Signal/Tides/00-rs-tides.m3u': whole,
+        'Reed Signal/Tides/Before tagging.m3u': 'Track01.wav\nTrack02.wav',
+        'Reed Signal/Tides/Both.m3u': '01 Ebb.flac\n01 Ebb.mp3\n02 Flow.mp3',
+        'Reed Signal/Tides.pls':
+          '[playlist]\nFile1=Tides/01 Ebb.wav\nFile2=Tides/02 Flow.wav',
+        'Lists/Reed Signal - Tides.m3u': `${EBB.path}\n${FLOW.path}`,
+        'Box/CD2/Second.m3u8': '01.wav',
+        'Radio.pls': '[playlist]\nFile1=http://radio.test/live.mp3',
+        'Reed Signal/Tides/Again.m3u': `${whole}\n01 Ebb.wav`,
+        'Reed Signal/Tides/Backwards.m3u': '02 Flow.wav\n01 Ebb.wav',
+        'Reed Signal/Tides/Best.m3u': '01 Ebb.wav',
+        'Lists/Sleep.m3u': `${EBB.path}\n${FLOW.path}`,
+      })) {
+        await library.write(name, content);
+      }
+      await library.scan([
+        ...TIDES,
+        { path: 'Box/CD1/01.wav' },
+        { path: 'Box/CD2/01.wav' },
+      ]);
+      assert.deepEqual(await playlistNames(), [
+        'Again',
+        'Backwards',
+        'Best',
+        'Sleep',
+      ]);
+    });
+
+    it('keeps such a playlist from 0.1.0 if it was edited or shared, also when it moves', async () => {
+      await library.scan(TIDES);
+      for (const name of ['Edited', 'Shared', 'Untouched']) {
+        const path = `Reed Signal/Tides/${name}.m3u`;
+        await library.write(path, '01 Ebb.wav\n02 Flow.wav');
+        await library.server.db.run(sql`
+          with imported as (
+            insert into playlists (name, source_folder_id, source_path, edited, shared)
+            select ${name}, min(folder_id), ${path}, ${name === 'Edited'}, ${name === 'Shared'} from tracks returning id)
+          insert into playlist_entries (playlist_id, track_id, position)
+          select imported.id, t.id, t.position from imported, tracks t`);
+      }
+      const ids = async () => (await library.playlists()).map(({ id }) => id);
+      const kept = (await ids()).slice(0, 2);
+      await library.scan();
+      assert.deepEqual(await playlistNames(), ['Edited', 'Shared']);
+      await library.server.db.run(sql`update playlists set shared = false`);
+      await library.move('Reed Signal', 'Archive');
+      await library.scan();
+      assert.deepEqual(await ids(), kept);
     });
 
     it('reports lyrics and playlists that are too large, but not a long text', async () => {

@@ -1,0 +1,21 @@
+// Old tags and file names hold whatever their computer used.
+export const CODE_PAGES = `
+  windows-1252 utf-8 windows-1250 windows-1251 windows-1253 windows-1255
+  windows-1256 koi8-r cp874 gb18030 big5 cp932 euc-jp cp949`.match(/\S+/g);
+export const [WESTERN] = CODE_PAGES;
+
+// What other text looks like as Latin-1, and "Björk" or "Déjà Vu" never does.
+const GARBLED = new RegExp(
+  [
+    // Control codes that Windows has no common punctuation for.
+    /[\x81-\x83\x86-\x90\x98\x9a\x9b\x9d-\x9f]/,
+    // A sign inside a word.
+    /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xf4][\x80-\xbf]{2}|[a-zA-Z][\xb3\xb9\xbe\xbf][a-zA-Z]/,
+    // Accents with no plain letter among them.
+    /[\xa1-\xff]{4}|(?<![a-zA-Z\x80-\xff])[\xa1-\xff]{2,3}(?![a-zA-Z\x80-\xff])/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+);
+
+export const looksGarbled = latin1Text => GARBLED.test(latin1Text);
