@@ -950,6 +950,7 @@ paths:
                   - ratings
                   - albumRatings
                   - resumePlaces
+                  - savedQueue
                   - history
                   - playlists
                 properties:
@@ -1108,6 +1109,29 @@ paths:
                           nullable: true
                         resumeMs:
                           type: integer
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                      additionalProperties: false
+                  savedQueue:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                      properties:
                         trackId:
                           type: string
                         title:

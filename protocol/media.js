@@ -66,10 +66,14 @@ export function conversionFor(track, { quality = 'original', ...query }) {
   };
 }
 
-/** The file extension of what `/stream` answers, without its dot. */
-export function streamExtension(track, query) {
-  const format = conversionFor(track, query)?.format;
+/** The file extension, without its dot, of a track as it is or after a `conversion`. */
+export function extensionOf(track, conversion) {
+  const format = conversion?.format;
   return format
     ? (CONVERTED_EXTENSIONS[format] ?? format)
     : (CONTAINER_EXTENSIONS[track.container] ?? track.container);
 }
+
+/** The file extension of what `/stream` answers. */
+export const streamExtension = (track, query) =>
+  extensionOf(track, conversionFor(track, query));

@@ -58,7 +58,7 @@ async function registerAreas(
     disks,
     ffmpegPath,
   });
-  const { sendCover } = registerLibrary(api, {
+  const { sendCover, paging, match } = registerLibrary(api, {
     db,
     log,
     settings,
@@ -78,7 +78,7 @@ async function registerAreas(
   });
   registerListening(api, { db });
   registerWave(api, { db, bus, log });
-  registerPlaylists(api, { db });
+  const { viewFor } = registerPlaylists(api, { db });
   const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });
   registerParty(api, { db, bus, settings, sockets });
   registerSpeakers(api, {
@@ -90,7 +90,20 @@ async function registerAreas(
     sendCover,
     sendStream,
   });
-  const subsonic = registerSubsonic(api, { db, serverKey });
+  const subsonic = registerSubsonic(api, {
+    db,
+    log,
+    disks,
+    folders,
+    ffmpegPath,
+    serverKey,
+    scanner,
+    paging,
+    match,
+    viewFor,
+    sendCover,
+    sendStream,
+  });
   registerDiscovery(api, { db, log, settings });
   return { scanner, analysis, sockets, subsonic };
 }

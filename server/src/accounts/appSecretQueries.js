@@ -35,6 +35,9 @@ const callersWhere = condition => sql`
 export const findCallerBySecretHash = (db, hash) =>
   db.row(callersWhere(sql`s.secret_hash = ${hash}`), 'caller-by-app-secret');
 
+export const findCallerBySecretId = (db, id) =>
+  db.row(callersWhere(sql`s.id = ${id}`));
+
 /** One caller for each of the user's secrets, the likeliest first. */
 export const findCallersByUsername = (db, username) =>
   db.rows(

@@ -48,6 +48,14 @@ export const exportHistory = (db, caller) =>
     keys: [sql`e.at`, sql`e.arrival`],
   });
 
+export const exportSavedQueue = (db, caller) =>
+  pagesOf(db, {
+    select: trackInWords,
+    from: sql`saved_queue_entries e ${ownTrack(caller, sql`e.track_id`)}`,
+    where: sql`e.user_id = ${caller.userId}`,
+    keys: [sql`e.place`],
+  });
+
 const exportEntries = (db, caller, playlistId) =>
   pagesOf(db, {
     select: trackInWords,

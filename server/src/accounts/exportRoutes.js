@@ -13,6 +13,7 @@ import {
   exportHistory,
   exportMarks,
   exportPlaylists,
+  exportSavedQueue,
 } from './exportQueries.js';
 
 const track = {
@@ -47,6 +48,7 @@ const SECTIONS = {
   ratings: marks('track', 'rating'),
   albumRatings: marks('album', 'rating'),
   resumePlaces: marks('track', 'resumeMs'),
+  savedQueue: { read: exportSavedQueue, fields: track },
   history: {
     read: exportHistory,
     fields: { at: time, kind: string, positionMs: integer, ...track },

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { notifyDevices } from '../database/notifyDevices.js';
 import { Refusal } from '../errors.js';
+import { findCallerBySecretId } from './appSecretQueries.js';
 import { hashSecret } from './codes.js';
 import { passwordMatches } from './passwords.js';
 import {
+  findCallerBySessionId,
   findCallerByTokenHash,
   insertSession,
   renewSession,
@@ -22,6 +24,12 @@ export async function callerForToken(db, token) {
     ? { ...caller, ...(await renewSession(db, caller.sessionId)) }
     : caller;
 }
+
+/** A caller as they are now, or undefined once their session or app secret has ended. */
+export const findCallerAgain = (db, { sessionId, appSecretId }) =>
+  appSecretId
+    ? findCallerBySecretId(db, appSecretId)
+    : findCallerBySessionId(db, sessionId);
 
 export const describeSession = caller => ({
   expiresAt: caller.expiresAt,

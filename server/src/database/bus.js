@@ -11,6 +11,8 @@ export const BUS_RECONNECTED = 'bus-reconnected';
 export const LIBRARY_CHANGED = 'library-changed';
 /** `{ userId, sessionId }`, from a trigger on the sessions table. */
 export const SESSION_ENDED = 'session-ended';
+/** `{ userId }`, from a trigger on the table of app secrets. */
+export const APP_SECRET_REVOKED = 'app-secret-revoked';
 /** `{ userId }`: an owner has chosen other music folders for this member. */
 export const FOLDERS_CHANGED = 'folders-changed';
 

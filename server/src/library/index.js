@@ -23,7 +23,7 @@ export function registerLibrary(
 ) {
   const paging = createPaging(db);
   const vocabularies = createVocabularies({ db, log, scanStatus });
-  const search = createSearch({ db, vocabularies, playlistNames });
+  const { match, search } = createSearch({ db, vocabularies, playlistNames });
   const { sendCover, close } = createCovers({
     db,
     log,
@@ -42,5 +42,5 @@ export function registerLibrary(
   registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });
-  return { sendCover };
+  return { sendCover, paging, match };
 }

@@ -51,11 +51,14 @@ export async function findMilestones(db, list, stride) {
   return rows.map(row => row.place);
 }
 
+/** The label of the A to Z index that a sort key falls under. */
+export const initialOf = name =>
+  sql`case when ${name} < 'a' then '#' when ${name} >= '{' then '…' else upper(left(${name}, 1)) end`;
+
 /** How many rows fall under each label of the A to Z index. */
 export function countByInitial(db, list) {
   const [{ value: name }] = list.keys;
   return db.rows(sql`
-    select case when ${name} < 'a' then '#' when ${name} >= '{' then '…' else upper(left(${name}, 1)) end as label,
-      count(*)::integer as count
+    select ${initialOf(name)} as label, count(*)::integer as count
     ${rowsOf(list)} group by 1 order by 1`);
 }

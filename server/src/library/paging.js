@@ -36,15 +36,17 @@ export function createPaging(db) {
     fetchMethod: (key, stale, { context: find }) => find(),
   });
 
+  // Likes and plays change a personal list without a new revision of the library.
+  const memoryFor = (list, name, totals) => (fact, find) =>
+    list.personal
+      ? find()
+      : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
+
   async function open(kind, caller, choice) {
     const name = JSON.stringify([kind, Object.entries(choice).sort()]);
     const totals = await findTotals(db, caller);
     const list = KINDS[kind].list(caller, choice, totals);
-    // Likes and plays change a personal list without a new revision of the library.
-    const remember = (fact, find) =>
-      list.personal
-        ? find()
-        : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
+    const remember = memoryFor(list, name, totals);
     const narrowedTo = ids =>
       KINDS[kind].list(caller, { ...choice, ids }, totals);
     return { list, name, totals, remember, narrowedTo };
@@ -99,6 +101,15 @@ export function createPaging(db) {
             : null,
         total,
       };
+    },
+
+    /** Only the ids of a page, for a `list` that need not be of one of those kinds. */
+    async idsAt(caller, list, { offset, limit }) {
+      const totals = await findTotals(db, caller);
+      const remember = memoryFor(list, JSON.stringify(list), totals);
+      const start = await startAt({ list, remember }, offset);
+      const places = await findPlaces(db, list, { ...start, limit });
+      return places.map(({ id }) => id);
     },
 
     /** Where each initial begins in an alphabetical list. */

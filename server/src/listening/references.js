@@ -20,6 +20,7 @@ export const REFERENCES = {
     'likes.track_id': onePerListener('likes', { latest: 'at' }),
     'track_ratings.track_id': onePerListener('ratings', { latest: 'at' }),
     'resume_places.track_id': onePerListener('places', { latest: 'at' }),
+    'saved_queue_entries.track_id': everyRow('places', ['user_id', 'id']),
     'wave_keep_outs.target': keepOuts('track'),
     // This follows play_events, by its triggers.
     'play_totals.track_id': NOT_HISTORY,

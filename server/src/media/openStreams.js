@@ -1,5 +1,6 @@
-import { findCallerBySessionId } from '../accounts/sessionQueries.js';
+import { findCallerAgain } from '../accounts/sessions.js';
 import {
+  APP_SECRET_REVOKED,
   BUS_RECONNECTED,
   FOLDERS_CHANGED,
   SESSION_ENDED,
@@ -16,7 +17,7 @@ export function watchOpenStreams({ db, bus }) {
   async function cutForbidden({ userId } = {}) {
     for (const [response, { caller, trackId }] of [...open]) {
       if (!userId || caller.userId === userId) {
-        const current = await findCallerBySessionId(db, caller.sessionId);
+        const current = await findCallerAgain(db, caller);
         if (!(current && (await findTrackFile(db, current, trackId)))) {
           response.destroy();
         }
@@ -24,7 +25,12 @@ export function watchOpenStreams({ db, bus }) {
     }
   }
 
-  for (const topic of [SESSION_ENDED, FOLDERS_CHANGED, BUS_RECONNECTED]) {
+  for (const topic of [
+    SESSION_ENDED,
+    APP_SECRET_REVOKED,
+    FOLDERS_CHANGED,
+    BUS_RECONNECTED,
+  ]) {
     bus.subscribe(topic, cutForbidden);
   }
 

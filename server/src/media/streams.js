@@ -1,4 +1,4 @@
-import { conversionFor, streamExtension } from '../../../protocol/media.js';
+import { conversionFor, extensionOf } from '../../../protocol/media.js';
 import { createReader } from '../files/createReader.js';
 import { noFfmpeg } from './refusals.js';
 import { contentTypeOf } from './contentTypes.js';
@@ -15,13 +15,14 @@ const fromFile = (handle, size) => ({
  * Calls `send` with a track's sound as the query asks for it, in the form that
  * `sendAudio` takes. With no `converter` that is always the file itself.
  */
-export async function withStream(converter, track, query, demand, send) {
+export async function withStream(converter, track, wanted, demand, send) {
+  const { query, chooseConversion = conversionFor } = wanted;
   if (track.isExcerpt && !converter) {
     throw noFfmpeg();
   }
-  const conversion = converter && conversionFor(track, query);
+  const conversion = converter && chooseConversion(track, query);
   const described = {
-    contentType: contentTypeOf(streamExtension(track, converter ? query : {})),
+    contentType: contentTypeOf(extensionOf(track, conversion)),
     etag: [track.version, ...Object.values(conversion ?? {})].join('-'),
     mtime: track.mtime,
   };
@@ -29,7 +30,7 @@ export async function withStream(converter, track, query, demand, send) {
     return send({ ...described, ...fromFile(track.handle, track.size) });
   }
   if (conversion.format === 'mp3') {
-    const mp3 = await openMp3Stream(converter, track, conversion.kbps, demand);
+    const mp3 = await openMp3Stream(converter, track, conversion, demand);
     return send({ ...described, ...mp3 });
   }
   const { handle } = await openWholeFile(converter, track, conversion, demand);

@@ -14,7 +14,7 @@ export const findTrackFile = (db, caller, trackId) =>
       select t.id, t.folder_id as "folderId", f.path as "folderPath", t.path, ${soundColumns},
         coalesce(t.start_second, 0) as "startSecond", t.end_second as "endSecond",
         coalesce(t.file_size_bytes, t.size_bytes)::float8 as "scannedSize", t.modified_ms::float8 as "modifiedMs",
-        ${analysedSeconds} as "analysedSeconds"
+        t.bit_rate_kbps as "bitRate", ${analysedSeconds} as "analysedSeconds"
       from tracks t join music_folders f on f.id = t.folder_id ${analysisJoin}
       where t.id = ${trackId} and ${trackIsPlayable(caller)}`,
     'track-file',

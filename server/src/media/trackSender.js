@@ -6,7 +6,7 @@ import { sendAudio } from './sendAudio.js';
 import { withStream } from './streams.js';
 import { createTrackFiles } from './trackFiles.js';
 
-/** Answers requests for sound. What is `wanted` is `{ caller, trackId, query }`. */
+/** Answers requests for sound. What is `wanted` is `{ caller, trackId, query, chooseConversion? }`. */
 export function createTrackSender({ db, bus, log, disks, converter }) {
   const withTrackFile = createTrackFiles({ db, bus, disks });
   const watchStream = watchOpenStreams({ db, bus });
@@ -45,7 +45,7 @@ export function createTrackSender({ db, bus, log, disks, converter }) {
     /** A `contentType` replaces the usual spelling, for a speaker that knows only another. */
     sendStream: (request, reply, { contentType, ...wanted }) =>
       forTrack(wanted, reply, (track, demand) =>
-        withStream(converter, track, wanted.query, demand, audio =>
+        withStream(converter, track, wanted, demand, audio =>
           sendAudio(request, reply, {
             ...audio,
             contentType: contentType ?? audio.contentType,

@@ -60,3 +60,12 @@ export const deleteVisibleEntries = (tx, caller, playlistId) =>
   tx.run(sql`
     delete from playlist_entries e using tracks t
     where e.playlist_id = ${playlistId} and t.id = e.track_id and ${trackIsVisible(caller)}`);
+
+export const deleteEntriesAt = (tx, caller, playlistId, indexes) =>
+  tx.run(sql`
+    delete from playlist_entries where id in (
+      select id from (
+        select e.id, row_number() over (order by e.position) - 1 as index
+        from playlist_entries e join tracks t on t.id = e.track_id
+        where e.playlist_id = ${playlistId} and ${trackIsVisible(caller)}
+      ) seen where index = any(${indexes}::float8[]))`);

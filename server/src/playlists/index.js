@@ -6,4 +6,5 @@ export function registerPlaylists(api, { db }) {
   const viewFor = createPlaylistViews(db);
   registerPlaylistRoutes(api, { db, viewFor });
   registerEntryRoutes(api, { db, viewFor });
+  return { viewFor };
 }

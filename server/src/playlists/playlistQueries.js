@@ -4,6 +4,7 @@ import { lockUser } from '../accounts/userQueries.js';
 // Lines of an imported file name paths, so they show only to an owner who has that folder.
 const visiblePlaylists = (caller, condition) => sql`
   select p.id, p.owner_id as "ownerId", u.username as "ownerName", p.name, p.shared,
+    p.comment, p.created_at as "createdAt",
     p.updated_at as "updatedAt", p.revision, p.revision - p.moves as "tallyRevision",
     case when p.owner_id = ${caller.userId} and p.source_folder_id = any(${caller.folderIds}::bigint[])
       then p.unmatched_lines else '{}' end as "unmatchedLines"
@@ -46,11 +47,18 @@ export const insertPlaylist = (tx, caller, { name, shared }) =>
 export const saveEdit = (
   tx,
   id,
-  { name = null, shared = null, edited = false, isMove = false },
+  {
+    name = null,
+    comment = null,
+    shared = null,
+    edited = false,
+    isMove = false,
+  },
 ) =>
   tx.row(sql`
     update playlists
     set name = coalesce(${name}, name), shared = coalesce(${shared}, shared), edited = edited or ${edited},
+      comment = coalesce(${comment}, comment),
       revision = revision + 1, moves = moves + ${Number(isMove)}, updated_at = now()
     where id = ${id} returning revision`);
 

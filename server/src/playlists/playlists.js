@@ -13,6 +13,7 @@ import {
   removeEntry,
   replaceEntries,
 } from './entries.js';
+import { deleteEntriesAt } from './entryEditQueries.js';
 import { findTrackIds } from './entryQueries.js';
 import {
   countOwnPlaylists,
@@ -82,7 +83,7 @@ export const changePlaylist = (
   db,
   caller,
   id,
-  { revision, trackIds, ...fields },
+  { revision, trackIds, comment, ...fields },
 ) =>
   withOwnPlaylist(db, caller, id, async (tx, playlist) => {
     if (revision !== undefined && revision !== playlist.revision) {
@@ -95,7 +96,12 @@ export const changePlaylist = (
     if (shared) {
       await notifyViewers(tx, caller, shared);
     }
-    await saveEdit(tx, id, { name, shared, edited: Boolean(name || trackIds) });
+    await saveEdit(tx, id, {
+      name,
+      comment,
+      shared,
+      edited: Boolean(name || trackIds),
+    });
     return findPlaylist(tx, caller, id);
   });
 
@@ -115,6 +121,13 @@ export const moveInPlaylist = (db, caller, id, entryId, afterEntryId) =>
 export const removeFromPlaylist = (db, caller, id, entryId) =>
   withOwnPlaylist(db, caller, id, async tx => {
     await removeEntry(tx, id, entryId);
+    return saveEdit(tx, id, { edited: true });
+  });
+
+/** For apps that know entries only by their places, from 0, in the list as the caller sees it. */
+export const removeAtIndexes = (db, caller, id, indexes) =>
+  withOwnPlaylist(db, caller, id, async tx => {
+    await deleteEntriesAt(tx, caller, id, indexes);
     return saveEdit(tx, id, { edited: true });
   });
 

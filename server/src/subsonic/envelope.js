@@ -12,6 +12,9 @@ const IDENTITY = {
 
 const omitNull = (key, value) => value ?? undefined;
 
+// Clementine, at 1.8, gives up its sync at the first element in an album that is not a song.
+const isOldClient = params => /^1\.\d(\.|$)/.test(params.text('v', ''));
+
 const JSON_FORMAT = {
   type: 'application/json; charset=utf-8',
   write: answer => JSON.stringify({ [ROOT]: answer }, omitNull),
@@ -19,8 +22,8 @@ const JSON_FORMAT = {
 const XML_FORMAT = {
   // DSub would play an error sent as application/xml.
   type: 'text/xml; charset=utf-8',
-  write: answer =>
-    `<?xml version="1.0" encoding="UTF-8"?>${writeElement(ROOT, { xmlns: NAMESPACE, ...answer })}`,
+  write: (answer, params) =>
+    `<?xml version="1.0" encoding="UTF-8"?>${writeElement(ROOT, { xmlns: NAMESPACE, ...answer }, isOldClient(params))}`,
 };
 
 /** Sends an answer's fields, or an `error`, in the format that the app asked for. */
@@ -29,8 +32,7 @@ export function sendEnvelope(reply, params, fields = {}) {
     params.text('f', 'xml') === 'json' ? JSON_FORMAT : XML_FORMAT;
   const status = fields.error ? 'failed' : 'ok';
   return reply
-    .code(200)
     .type(type)
     .header('cache-control', 'no-store')
-    .send(write({ status, ...IDENTITY, ...fields }));
+    .send(write({ status, ...IDENTITY, ...fields }, params));
 }

@@ -34,7 +34,8 @@ export function readId(text, kinds) {
 export const coverArtOf = ({ artworkId, artworkRevision } = {}) =>
   artworkId && writeId('cover', `${artworkId}-${artworkRevision}`);
 
-export function artworkOfCover(id) {
+export function artworkOfCover(coverArt) {
+  const { id } = readId(coverArt, ['cover']);
   const [artworkId, artworkRevision] = id.split(/-(.+)/);
   return { artworkId, artworkRevision };
 }

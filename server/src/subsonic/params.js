@@ -2,6 +2,8 @@ import { badRequest } from '../errors.js';
 import { missingParameter } from './errors.js';
 import { readId } from './ids.js';
 
+const COMMENT_MAX_CHARS = 2000;
+const POSITION_MAX_MS = 2 ** 31 - 1;
 const FLAGS = new Map([
   ['true', true],
   ['1', true],
@@ -55,4 +57,21 @@ export function readParams({ url, body = '' }) {
     id: (name, kind) => readId(text(name), [kind]).id,
     ids: (name, kind) => list(name).map(value => readId(value, [kind]).id),
   };
+}
+
+/** The `comment`: undefined where none is sent, and empty where it is to be cleared. */
+export function commentIn(params) {
+  const comment = params.text('comment', '');
+  if (comment.length > COMMENT_MAX_CHARS) {
+    throw badRequest(`A comment has at most ${COMMENT_MAX_CHARS} characters`);
+  }
+  return params.has('comment') ? comment : undefined;
+}
+
+export function positionIn(params, fallback) {
+  const positionMs = params.count('position', fallback);
+  if (positionMs > POSITION_MAX_MS) {
+    throw badRequest('That position lies beyond the end of any track');
+  }
+  return positionMs;
 }

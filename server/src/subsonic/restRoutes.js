@@ -9,7 +9,8 @@ const nameIn = url => /^\/rest\/([^?]*?)(\.view)?(\?|$)/.exec(url)?.[1];
 
 function replyWithEnvelope(error, request, reply) {
   const refusal = refusalFor(error, request);
-  reply.headers(refusal.headers);
+  // Errors are HTTP 200, but a download that resumes past the end would append this one to its file.
+  reply.code(refusal.status === 416 ? 416 : 200).headers(refusal.headers);
   sendEnvelope(reply, readParams(request), { error: toError(refusal) });
 }
 

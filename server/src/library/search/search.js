@@ -28,7 +28,8 @@ export function createSearch({ db, vocabularies, playlistNames }) {
       : NOTHING;
   }
 
-  return async function search(caller, { q: query, limit }) {
+  /** The best matches, with tracks, albums and artists as ids. */
+  async function match(caller, query, limit) {
     const terms = queryTerms(query);
     const exact =
       terms.length > 0
@@ -42,6 +43,16 @@ export function createSearch({ db, vocabularies, playlistNames }) {
     const playlists = bestMatches(exact.playlists, query).slice(0, limit);
     const isFuzzy = isEmpty({ ...exact, playlists }) && mayHoldTypo(terms);
     const found = isFuzzy ? await findDespiteTypo(caller, terms, limit) : exact;
+    const matches = { ...found, playlists };
+    return { ...matches, corrected: isFuzzy && !isEmpty(matches) };
+  }
+
+  async function search(caller, { q: query, limit }) {
+    const { playlists, corrected, ...found } = await match(
+      caller,
+      query,
+      limit,
+    );
     const load = (find, ids) => (ids.length > 0 ? find(db, caller, ids) : []);
     const [tracks, albums, artists] = await Promise.all([
       load(findTracks, found.tracks),
@@ -58,7 +69,9 @@ export function createSearch({ db, vocabularies, playlistNames }) {
       labels: tags('labels'),
       genres: tags('genres'),
       playlists,
-      corrected: isFuzzy && !isEmpty({ ...found, playlists }),
+      corrected,
     };
-  };
+  }
+
+  return { match, search };
 }

@@ -2,13 +2,16 @@ import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
 
 // ISO/IEC 11172-3, layer III, at 44.1 kHz in stereo.
 export const SAMPLES_PER_FRAME = 1152;
-const BITRATE_INDEXES = { 128: 9, 160: 10, 192: 11, 256: 13, 320: 14 };
+// A frame's header names its bit rate by its place here, counted from 1.
+export const MP3_KBPS = [
+  32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320,
+];
 const ENCODER_DELAY = 576;
 const DECODER_DELAY = 529;
 
 // Where the "Info" tag and its LAME extension keep each field.
 const TAG = { name: 36, flags: 40, frames: 44, bytes: 48 };
-const LAME = { version: 0, delayAndPadding: 21, bytes: 28 };
+const LAME = { version: 0, delayAndPadding: 21, bytes: 28, end: 36 };
 // A seek table is exact only to 1/256 of a track, yet ExoPlayer prefers it to the bit rate.
 const ALL_FIELDS_BUT_SEEK_TABLE = 0x0b;
 // ffmpeg reads the extension right after those fields, ExoPlayer where a table would put it.
@@ -33,12 +36,15 @@ export function infoFrame({ samples, audioBytes, kbps }) {
   const padding = frameCount * SAMPLES_PER_FRAME - ENCODER_DELAY - samples;
   const size = frame.length + audioBytes;
 
-  frame.set([0xff, 0xfb, BITRATE_INDEXES[kbps] << 4, 0x44]);
+  frame.set([0xff, 0xfb, (MP3_KBPS.indexOf(kbps) + 1) << 4, 0x44]);
   frame.write('Info', TAG.name);
   frame.writeUInt32BE(ALL_FIELDS_BUT_SEEK_TABLE, TAG.flags);
   frame.writeUInt32BE(frameCount, TAG.frames);
   frame.writeUInt32BE(size, TAG.bytes);
-  for (const offset of LAME_OFFSETS) {
+  // Below 64 kbit/s, a frame has room only for the first.
+  for (const offset of LAME_OFFSETS.filter(
+    at => at + LAME.end <= frame.length,
+  )) {
     const lame = frame.subarray(offset);
     lame.write('LAME3.100', LAME.version);
     lame.writeUIntBE((ENCODER_DELAY << 12) | padding, LAME.delayAndPadding, 3);

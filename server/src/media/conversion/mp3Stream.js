@@ -49,12 +49,14 @@ async function encodeChunk(converter, track, layout, kbps, demand) {
  * the place of every frame follow from the track's length, so any byte range can
  * be encoded when it is asked for. Gives `{ size, chunks(start, end) }`.
  */
-export async function openMp3Stream(converter, track, kbps, demand) {
+export async function openMp3Stream(converter, track, conversion, demand) {
+  const { kbps, fromSecond = 0 } = conversion;
   const endSecond = await endInFile(converter, track, demand);
-  const samples = Math.max(
-    0,
-    sampleAt(endSecond) - sampleAt(track.startSecond),
-  );
+  const part = {
+    ...track,
+    startSecond: Math.min(track.startSecond + fromSecond, endSecond),
+  };
+  const samples = sampleAt(endSecond) - sampleAt(part.startSecond);
   const frameCount = framesForSamples(samples);
   const layoutOf = index => chunkLayout(index, frameCount, kbps);
   const chunkBytes = bytesOfFrames(CHUNK_FRAMES, kbps);
@@ -70,9 +72,9 @@ export async function openMp3Stream(converter, track, kbps, demand) {
       if (offset >= end) {
         return yield pendingHeader;
       }
-      const recipe = `part${index}.${kbps}`;
+      const recipe = `from${fromSecond}.part${index}.${kbps}`;
       const bytes = await converter.bytesOf(track, recipe, demand, job =>
-        encodeChunk(converter, track, layoutOf(index), kbps, job),
+        encodeChunk(converter, part, layoutOf(index), kbps, job),
       );
       // The header waits for the first chunk, so that a failure is still an error reply.
       const wanted = bytes.subarray(Math.max(0, start - offset), end - offset);

@@ -1,7 +1,13 @@
 import { usernameKey } from '../../../../protocol/accounts.js';
 import { forbidden } from '../../errors.js';
 
-const EXTENSIONS = ['apiKeyAuthentication', 'formPost'];
+const EXTENSIONS = [
+  'apiKeyAuthentication',
+  'formPost',
+  'indexBasedQueue',
+  'songLyrics',
+  'topSongsByArtistId',
+];
 
 const ROLES = {
   scrobblingEnabled: true,
@@ -28,7 +34,7 @@ export function requireSelf({ caller, params }) {
   }
 }
 
-export const systemEndpoints = () => ({
+export const systemEndpoints = ({ ffmpegPath }) => ({
   ping: () => ({}),
 
   getLicense: () => ({ license: { valid: true } }),
@@ -36,7 +42,9 @@ export const systemEndpoints = () => ({
   getOpenSubsonicExtensions: {
     isPublic: true,
     answer: () => ({
-      openSubsonicExtensions: EXTENSIONS.map(name => ({ name, versions: [1] })),
+      openSubsonicExtensions: EXTENSIONS.concat(
+        ffmpegPath ? 'transcodeOffset' : [],
+      ).map(name => ({ name, versions: [1] })),
     }),
   },
 

@@ -76,3 +76,18 @@ export const findArtistRows = (db, caller, ids) =>
       order by wanted.place`,
     'subsonic-artists',
   );
+
+export async function findTrackIdsOfAlbum(db, albumId) {
+  const rows = await db.rows(
+    sql`select id from tracks where album_id = ${albumId} order by position, id`,
+    'track-ids-of-album',
+  );
+  return rows.map(({ id }) => id);
+}
+
+export const findTracksWithLyrics = (db, caller, titleKey) =>
+  db.rows(sql`
+    select t.id, t.title, t.artist_name as artist, t.artist_spellings as credited from tracks t
+    where (t.sort_title = ${titleKey} or t.plain_sort = ${titleKey}) and ${trackIsVisible(caller)}
+      and (t.has_lyrics or t.lyrics_path is not null)
+    order by t.id`);

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import round from 'lodash/round.js';
+import { fileKbps, streamExtension } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 import { writeId } from '../ids.js';
 import {
@@ -16,15 +17,23 @@ const REPLAY_GAIN_LUFS = -18;
 const gainOf = lufs =>
   lufs === null ? null : round(REPLAY_GAIN_LUFS - lufs, 2);
 
-const fileFields = track => ({
-  path: track.path,
-  suffix: path.extname(track.path).slice(1).toLowerCase(),
-  contentType: contentTypeOf(track.container),
+function fileFields(track) {
+  const extension = streamExtension(track, {});
+  // Apps file their downloads by path, and the tracks of a cue sheet share one.
+  const file = track.isExcerpt
+    ? track.path.replace(/\.\w+$/, ` - ${track.albumPosition}.${extension}`)
+    : track.path;
+  return {
+    path: file,
+    suffix: path.extname(file).slice(1).toLowerCase(),
+    contentType: contentTypeOf(extension),
+  };
+}
+
+const soundFields = track => ({
   size: track.sizeBytes,
   duration: toSeconds(track.durationMs),
-  bitRate:
-    track.bitRate ??
-    Math.round((track.sizeBytes * 8) / Math.max(1, track.durationMs)),
+  bitRate: track.bitRate ?? Math.round(fileKbps(track)),
   bitDepth: track.bitDepth ?? 0,
   samplingRate: track.sampleRate ?? 0,
   channelCount: track.channels ?? 0,
@@ -67,6 +76,7 @@ const toSong = track => ({
   },
   ...commonFields(track),
   ...fileFields(track),
+  ...soundFields(track),
   ...workFields(track),
 });
 
