@@ -86,6 +86,7 @@ const PHONE_ONLY = {
     'react-native-keychain',
     'react-native-mmkv',
     'react-native-share',
+    '@react-native-clipboard/clipboard',
     'react-native-track-player',
     'react-native-watch-connectivity',
     'react-native-zeroconf',

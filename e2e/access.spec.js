@@ -132,6 +132,7 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await check('A guest at a party');
   await visit('/party/add', button(page, `${track.title} is in the queue`));
   await visit('/settings/account', titled('Account'), /^Change password/);
+  await visit('/settings/other-apps', titled('Other apps'), /^Add an app/);
   await visit('/settings/members', titled('Members'));
   await checkSheets('Invite someone', 'Create invite', 'Your invite');
   await checkSheets(

@@ -44,6 +44,13 @@ export const OTHER_DEVICE = {
   lastUsedAt: MADE_AT,
 };
 
+export const OTHER_APP = {
+  id: '1',
+  name: 'In the car',
+  createdAt: MADE_AT,
+  lastUsedAt: MADE_AT,
+};
+
 export const ENTRIES = TRACKS.slice(0, 3).map((track, index) => ({
   ...track,
   entryId: String(index + 1),

@@ -6,6 +6,7 @@ import {
   FOLDER,
   INVITE,
   MEMBERS,
+  OTHER_APP,
   OTHER_DEVICE,
   PLAYLIST,
 } from './cannedHousehold.js';
@@ -153,6 +154,11 @@ export const SIGNED_IN_ROUTES = {
   'GET /invites': () => page([INVITE]),
   'POST /invites': () => INVITE,
   'GET /account/sessions': () => page([OTHER_DEVICE]),
+  'GET /app-secrets': () => page([OTHER_APP]),
+  'POST /app-secrets': () => ({
+    ...OTHER_APP,
+    secret: 'this-only-fits-demo-data-here',
+  }),
   'GET /marks/recent': () => ({ tracks: [], albums: [], artists: [] }),
   'POST /events': recordEvents,
   'GET /events': ({ events }) => page([...events.values()].reverse()),

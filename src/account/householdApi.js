@@ -21,6 +21,12 @@ export const signDeviceOut = (api, id) =>
 export const changePassword = (api, fields) =>
   api.postOnce('/account/password', fields);
 
+export const fetchAppSecrets = itemsAt('/app-secrets');
+export const createAppSecret = (api, name) =>
+  api.postOnce('/app-secrets', { name });
+export const revokeAppSecret = (api, id) =>
+  api.delete(`/app-secrets/${id}`).catch(unlessGone);
+
 // Years of listening take a small server minutes to send.
 const EXPORT_DEADLINE_MS = 10 * 60_000;
 export const fetchExport = api =>

@@ -62,3 +62,7 @@ export function readServerAddress(typed) {
 
 /** An address as it is shown to people. */
 export const shortAddress = url => url.replace(/^https?:\/\//, '');
+
+/** Such an address is of no use on any other machine. */
+export const isLoopback = url =>
+  /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])([:/]|$)/.test(url);

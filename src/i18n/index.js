@@ -9,6 +9,7 @@ import errors from './en/errors.json';
 import info from './en/info.json';
 import library from './en/library.json';
 import members from './en/members.json';
+import otherApps from './en/otherApps.json';
 import party from './en/party.json';
 import player from './en/player.json';
 import playlists from './en/playlists.json';
@@ -31,6 +32,7 @@ i18n.init({
       info,
       library,
       members,
+      otherApps,
       party,
       player,
       playlists,

@@ -173,6 +173,12 @@ export const LISTENER_SCREENS = {
     path: 'settings/account',
     component: lazyLoad(() => import('../screens/members/AccountScreen.jsx')),
   },
+  OtherApps: {
+    path: 'settings/other-apps',
+    component: lazyLoad(
+      () => import('../screens/otherApps/OtherAppsScreen.jsx'),
+    ),
+  },
   Members: {
     path: 'settings/members',
     component: lazyLoad(() => import('../screens/members/MembersScreen.jsx')),

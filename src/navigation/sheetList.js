@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { ActionSheet } from '../overlays/ActionSheet.jsx';
 import { AddToPlaylistSheet } from '../overlays/AddToPlaylistSheet.jsx';
+import { AppNameSheet } from '../overlays/AppNameSheet.jsx';
 import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
@@ -25,6 +26,7 @@ import { WaveSetupSheet } from '../overlays/WaveSetupSheet.jsx';
 const SHEETS = {
   actions: ActionSheet,
   addToPlaylist: AddToPlaylistSheet,
+  appName: AppNameSheet,
   changePassword: ChangePasswordSheet,
   choice: ChoiceSheet,
   deviceName: DeviceNameSheet,

@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isLoopback } from '../account/serverAddress.js';
 import { Button } from '../components/ui/Button.jsx';
 import { QrCode } from '../components/ui/QrCode.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Text } from '../components/ui/Text.jsx';
 import { FailureNote, FieldNote } from '../components/ui/TextField.jsx';
 import { useListener } from '../hooks/useServices.js';
-
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
 /** A link on this server to hand to one person: as a QR code, as text, and by its `code` if it has one. */
 export function SecretLinkSheet({ title, caption, code, path }) {
@@ -31,7 +30,7 @@ export function SecretLinkSheet({ title, caption, code, path }) {
           {link}
         </Text>
       </View>
-      <FieldNote hint={LOOPBACK.test(link) && t('secret.loopback')} />
+      <FieldNote hint={isLoopback(link) && t('secret.loopback')} />
       <FailureNote error={passing.error} />
       <Button
         title={t(

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
+  fetchAppSecrets,
   fetchInvites,
   fetchMembers,
   fetchSignedInDevices,
@@ -11,6 +12,7 @@ const LISTS = {
   members: { fetch: fetchMembers, changesWith: ['members', 'playlists'] },
   invites: { fetch: fetchInvites, changesWith: ['invites', 'members'] },
   devices: { fetch: fetchSignedInDevices, changesWith: ['sessions'] },
+  apps: { fetch: fetchAppSecrets, changesWith: ['appSecrets'] },
   folders: {
     fetch: async api => (await fetchFolders(api)).items,
     changesWith: ['scan', 'library', 'members', 'account'],

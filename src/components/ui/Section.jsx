@@ -4,7 +4,7 @@ import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { Tappable } from './Tappable.jsx';
 import { Heading, Text } from './Text.jsx';
 
-export function Section({ title, onSeeAll, children }) {
+export function Section({ title, onSeeAll, action, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.section}>
@@ -23,6 +23,7 @@ export function Section({ title, onSeeAll, children }) {
             </Text>
           </Tappable>
         )}
+        {action}
       </View>
       {children}
     </View>

@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, Dimensions, NativeModules, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
@@ -20,6 +21,7 @@ export const nativeLibraries = {
   os: Platform.OS,
   device: describePhone(Platform, Dimensions.get('screen')),
   appState: AppState,
+  clipboard: Clipboard,
   fileSystem: RNFS,
   keychain: Keychain,
   netInfo: NetInfo,

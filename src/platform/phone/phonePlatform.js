@@ -39,7 +39,11 @@ export function createPhonePlatform(libraries) {
     network,
     push: createSocketChannel(basics),
     files,
-    sharing: createPhoneSharing(libraries.share, fileSystem),
+    sharing: createPhoneSharing(
+      libraries.share,
+      libraries.clipboard,
+      fileSystem,
+    ),
     discovery: createPhoneDiscovery(libraries.Zeroconf, libraries.appState),
     outputPicker: createPhoneOutputPicker(libraries),
     audioOutputs: null,

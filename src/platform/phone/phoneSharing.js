@@ -2,7 +2,12 @@
 const plainName = name => name.replace(/[^\p{L}\p{N}.-]+/gu, '_');
 
 /** Text and files leave a phone through the system's share sheet. */
-export const createPhoneSharing = (Share, fs) => ({
+export const createPhoneSharing = (Share, clipboard, fs) => ({
+  async copy(text) {
+    clipboard.setString(text);
+    return true;
+  },
+
   way: 'share',
   passOn: message => Share.open({ message, failOnCancel: false }),
 

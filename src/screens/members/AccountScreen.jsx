@@ -1,17 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { fetchExport, signDeviceOut } from '../../account/householdApi.js';
 import { DEVICE_ICONS } from '../../components/account/deviceIcons.js';
+import { NotOnThisDevice } from '../../components/members/NotOnThisDevice.jsx';
 import {
   useHousehold,
   useHouseholdChange,
 } from '../../components/members/useHousehold.js';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { LoadingRows } from '../../components/ui/Loading.jsx';
-import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
@@ -66,11 +65,7 @@ export default function AccountScreen() {
   if (devices.error?.status === 403) {
     return (
       <Page narrow title={t('title')}>
-        <Notice
-          icon={Lock}
-          title={t('membersOnly')}
-          caption={t('membersOnlyHint')}
-        />
+        <NotOnThisDevice />
       </Page>
     );
   }

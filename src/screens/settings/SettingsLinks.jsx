@@ -5,8 +5,10 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
+import SquarePlay from 'lucide-react-native/icons/square-play';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { managesAccount } from '../../account/managesAccount.js';
 import { LinkRow } from '../../components/nav/LinkRow.jsx';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { useListener } from '../../hooks/useServices.js';
@@ -38,6 +40,13 @@ const LINKS = [
     screen: 'Party',
     icon: PartyPopper,
     words: 'party:link',
+  },
+  {
+    group: 'listening',
+    screen: 'OtherApps',
+    icon: SquarePlay,
+    words: 'otherApps:link',
+    isFor: managesAccount,
   },
   { group: 'listening', screen: 'KeptOut', icon: Ban, words: 'wave:keptOut' },
   {

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { managesAccount } from '../../account/managesAccount.js';
 import { ServerRow } from '../../components/account/ServerRow.jsx';
 import { DoNotDisturbSetting } from '../../components/companions/DoNotDisturbSetting.jsx';
 import { Button } from '../../components/ui/Button.jsx';
@@ -19,11 +20,10 @@ export default function SettingsScreen({ navigation }) {
   const { account, appearance, companions, toasts } = useServices();
   const { session, server } = useListener();
   const { user, sharedScreen } = useStore(session);
-  const opensAccount = user.role !== 'guest' &&
-    !sharedScreen && {
-      chevron: true,
-      onPress: () => navigation.navigate('Account'),
-    };
+  const opensAccount = managesAccount({ user, sharedScreen }) && {
+    chevron: true,
+    onPress: () => navigation.navigate('Account'),
+  };
   const { name: serverName } = useStore(server);
   const { list: servers } = useStore(account.servers);
   const { theme } = useStore(appearance);
