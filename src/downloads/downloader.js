@@ -9,7 +9,8 @@ const FETCHING_AT_ONCE = 4;
 const RUNNING_AT_ONCE = 8;
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
 const OUTDATED_RETRY_MS = 24 * 60 * 60 * 1000;
-const PROGRESS_STEPS = 25;
+// On a fast link a track arrives in less, and redraws nothing on its way.
+const PROGRESS_EVERY_MS = 250;
 const REASONS = [
   'no_space',
   'private_window',
@@ -98,18 +99,26 @@ export function createDownloader({
   async function download(entry) {
     const { id } = entry.track;
     const attempt = new AbortController();
+    let latestShare = 0;
+    let cancelShowing = null;
+    function showProgress() {
+      cancelShowing?.();
+      cancelShowing = null;
+      if (running.get(id) === attempt) {
+        progress.merge({ [id]: latestShare });
+      }
+    }
     function onProgress(share) {
-      const stepped =
-        Math.floor(Math.min(share, 1) * PROGRESS_STEPS) / PROGRESS_STEPS;
-      if (running.get(id) === attempt && stepped !== progress.get()[id]) {
-        progress.merge({ [id]: stepped });
-        if (stepped === 1) {
-          schedule();
-        }
+      latestShare = Math.min(share, 1);
+      if (latestShare < 1) {
+        cancelShowing ??= clock.after(PROGRESS_EVERY_MS, showProgress);
+      } else if (progress.get()[id] !== 1) {
+        showProgress();
+        schedule();
       }
     }
     running.set(id, attempt);
-    onProgress(0);
+    showProgress();
     await fetchTrack(entry.track, {
       signal: attempt.signal,
       onProgress,
