@@ -77,7 +77,7 @@ async function registerAreas(
     ffmpegPath,
   });
   registerListening(api, { db });
-  registerWave(api, { db, bus, log });
+  const { recommender } = registerWave(api, { db, bus, log });
   const { viewFor } = registerPlaylists(api, { db });
   const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });
   registerParty(api, { db, bus, settings, sockets });
@@ -100,6 +100,7 @@ async function registerAreas(
     scanner,
     paging,
     match,
+    recommender,
     viewFor,
     sendCover,
     sendStream,

@@ -30,6 +30,8 @@ export const REFERENCES = {
     'once_visible_tracks.track_id': NOT_HISTORY,
     // These name what a device is playing now, by the id that it was given.
     'wave_batches.track_ids': NOT_HISTORY,
+    'wave_playlists.track_ids': NOT_HISTORY,
+    'app_radios.track_ids': NOT_HISTORY,
     'parties.playing_track_id': NOT_HISTORY,
     'party_entries.track_id': NOT_HISTORY,
     'speaker_links.track_id': NOT_HISTORY,

@@ -1,4 +1,5 @@
 import upperFirst from 'lodash/upperFirst.js';
+import { MOODS } from '../../../protocol/wave.js';
 import { notFound } from '../errors.js';
 import { libraryId, uuid } from '../http/schemas.js';
 
@@ -13,6 +14,7 @@ const KINDS = {
   album: idsLike('al-', libraryId),
   artist: idsLike('ar-', libraryId),
   playlist: idsLike('pl-', uuid),
+  wave: idsLike('wv-', { pattern: `^(${MOODS.join('|')})$` }),
   cover: idsLike('co-', { pattern: '^[1-9][0-9]{0,17}-.+$' }),
 };
 

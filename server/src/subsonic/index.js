@@ -5,10 +5,12 @@ import { listEndpoints } from './endpoints/lists.js';
 import { lyricsEndpoints } from './endpoints/lyrics.js';
 import { markEndpoints } from './endpoints/marks.js';
 import { notOfferedEndpoints } from './endpoints/notOffered.js';
+import { playbackEndpoints } from './endpoints/playback.js';
 import { playlistEndpoints } from './endpoints/playlists.js';
 import { playQueueEndpoints } from './endpoints/playQueue.js';
 import { scanEndpoints } from './endpoints/scan.js';
 import { searchEndpoints } from './endpoints/search.js';
+import { similarEndpoints } from './endpoints/similar.js';
 import { streamEndpoints } from './endpoints/streams.js';
 import { systemEndpoints } from './endpoints/system.js';
 import { registerRestRoutes } from './restRoutes.js';
@@ -26,10 +28,12 @@ const ENDPOINT_GROUPS = [
   lyricsEndpoints,
   markEndpoints,
   notOfferedEndpoints,
+  playbackEndpoints,
   playlistEndpoints,
   playQueueEndpoints,
   scanEndpoints,
   searchEndpoints,
+  similarEndpoints,
   streamEndpoints,
 ];
 

@@ -56,6 +56,12 @@ async function addFanOfPrivateMusic() {
   await app.call('savePlayQueue', {
     id: Object.values(songs).map(song => song.id),
   });
+  await app.call('getPlaylists');
+  await app.call('reportPlayback', {
+    mediaId: id,
+    state: 'paused',
+    positionMs: 1,
+  });
   await finishInWoodnote(person, songs.private);
   return { ...app, userId: person.user.id };
 }

@@ -11,7 +11,7 @@ const onlyFor = (role, others) => ({ ...forAll(others), [role]: 'ok' });
 const rowsOf = (names, row) =>
   names.split(/\s+/).map(endpoint => ({ endpoint, ...row }));
 
-/** `params` takes the song of each folder in turn. */
+/** `params` takes the song of each folder in turn, and all the songs. */
 const inEachFolder = (names, params) =>
   Object.entries({
     main: forAll('ok'),
@@ -20,7 +20,7 @@ const inEachFolder = (names, params) =>
   }).flatMap(([folder, answers]) =>
     rowsOf(names, {
       about: `the ${folder} folder`,
-      params: ({ songs }) => params(songs[folder]),
+      params: ({ songs }) => params(songs[folder], songs),
       answers,
     }),
   );
@@ -57,7 +57,7 @@ const artist = 'private artist';
  */
 export const ACCESS_TABLE = [
   ...lists(`getMusicFolders getGenres getArtists getIndexes getRandomSongs getStarred getStarred2
-    getBookmarks getPlayQueue getPlayQueueByIndex search2 search3`),
+    getBookmarks getPlayQueue getPlayQueueByIndex getNowPlaying search2 search3`),
   ...['private', 'privtae'].flatMap(query =>
     lists('search2 search3', () => ({ query })),
   ),
@@ -69,6 +69,10 @@ export const ACCESS_TABLE = [
       toYear: 3000,
     })),
   ),
+  ...lists('getPlaylist', () => ({ id: 'wv-any' })),
+  ...lists('getSimilarSongs getSimilarSongs2', ({ songs }) => ({
+    id: songs.main.id,
+  })),
   ...lists('getSongsByGenre', () => ({ genre })),
   ...lists('getTopSongs', () => ({ artist })),
   ...lists('getTopSongs', ({ songs }) => ({ id: songs.private.artistId })),
@@ -101,6 +105,22 @@ export const ACCESS_TABLE = [
     ({ musicFolderId }) => ({ musicFolderId, type: 'newest', genre }),
   ),
   ...byId('getSong getLyricsBySongId stream download deleteBookmark', ['id']),
+  ...byId('scrobble getSonicSimilarTracks', ['id']),
+  ...byId('scrobble', ['id'], { submission: false }),
+  ...byId('getSimilarSongs getSimilarSongs2', ['id', 'albumId', 'artistId']),
+  ...inEachFolder('reportPlayback', ({ id }) => ({
+    mediaId: id,
+    state: 'paused',
+    positionMs: 1,
+  })),
+  ...inEachFolder('findSonicPath', ({ id }, { main }) => ({
+    startSongId: id,
+    endSongId: main.id,
+  })),
+  ...inEachFolder('findSonicPath', ({ id }, { main }) => ({
+    startSongId: main.id,
+    endSongId: id,
+  })),
   ...byId('createBookmark', ['id'], { position: 1 }),
   ...byId('getAlbum getMusicDirectory', ['albumId']),
   ...byId('getArtist getMusicDirectory', ['artistId']),
@@ -117,5 +137,14 @@ export const ACCESS_TABLE = [
   ...onPlaylists('getPlaylist getCoverArt', 'id', 'ok'),
   ...onPlaylists('createPlaylist updatePlaylist', 'playlistId', 50),
   ...onPlaylists('deletePlaylist', 'id', 50),
+  ...rowsOf('getCoverArt', {
+    params: () => ({ id: 'wv-any' }),
+    answers: forAll('ok'),
+  }),
+  ...rowsOf('createPlaylist updatePlaylist deletePlaylist', {
+    about: "the wave's",
+    params: () => ({ id: 'wv-any', playlistId: 'wv-any' }),
+    answers: forAll(50),
+  }),
   ...rowsOf('startScan', { answers: onlyFor('owner', 50) }),
 ];

@@ -109,7 +109,7 @@ describe('playlists', () => {
       [ours.name, ours.shared, ours.trackIds],
       ['Long road', false, [glaze, ferry, slip].map(ownId)],
     );
-    const [listed] = (await client.getPlaylists()).playlists.playlist;
+    const listed = (await client.getPlaylists()).playlists.playlist.at(-1);
     assert.deepEqual([listed.comment, listed.songCount], ['For the coast', 3]);
     assert.ok(listed.changed > listed.created);
   });

@@ -2,8 +2,9 @@ import { getPlaylist } from '../../playlists/playlists.js';
 import { orNotFound } from '../../errors.js';
 import { artworkOfCover, coverArtOf, readId } from '../ids.js';
 import { loadItem } from '../items/views.js';
+import { loadWavePlaylist } from '../items/wavePlaylists.js';
 
-export function coverEndpoints({ db, sendCover, viewFor }) {
+export function coverEndpoints({ db, recommender, sendCover, viewFor }) {
   /** Some apps ask by the id of what has the cover. */
   async function coverArtFor(caller, text) {
     const { kind, id } = readId(text, [
@@ -12,7 +13,11 @@ export function coverEndpoints({ db, sendCover, viewFor }) {
       'album',
       'artist',
       'playlist',
+      'wave',
     ]);
+    if (kind === 'wave') {
+      return (await loadWavePlaylist({ db, recommender }, caller, id)).coverArt;
+    }
     if (kind === 'playlist') {
       const { describe } = await viewFor(caller);
       const playlist = await getPlaylist(db, caller, id);

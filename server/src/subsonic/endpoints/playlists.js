@@ -1,3 +1,6 @@
+import omit from 'lodash/omit.js';
+import { MOODS } from '../../../../protocol/wave.js';
+import { forbidden } from '../../errors.js';
 import { listPlaylists } from '../../playlists/playlistQueries.js';
 import {
   addToPlaylist,
@@ -7,9 +10,10 @@ import {
   removeAtIndexes,
   removePlaylist,
 } from '../../playlists/playlists.js';
-import { coverArtOf, writeId } from '../ids.js';
+import { coverArtOf, readId, writeId } from '../ids.js';
 import { toSeconds } from '../items/fields.js';
 import { loadSongs } from '../items/songs.js';
+import { loadWavePlaylist } from '../items/wavePlaylists.js';
 import { commentIn } from '../params.js';
 import { requireSelf } from './system.js';
 
@@ -27,7 +31,21 @@ const toPlaylist = (caller, playlist) => ({
   coverArt: coverArtOf(playlist.artworks[0]),
 });
 
-export function playlistEndpoints({ db, viewFor }) {
+const playlistIn = (params, name) =>
+  readId(params.text(name), ['playlist', 'wave']);
+
+function idToEdit(params, name) {
+  const { kind, id } = playlistIn(params, name);
+  if (kind === 'wave') {
+    throw forbidden('The wave fills this playlist by itself');
+  }
+  return id;
+}
+
+export function playlistEndpoints({ db, recommender, viewFor }) {
+  const ofWave = (caller, mood) =>
+    loadWavePlaylist({ db, recommender }, caller, mood);
+
   async function withSongs(caller, found) {
     const playlist = await (await viewFor(caller)).describe(found);
     const entry = await loadSongs(db, caller, playlist.trackIds);
@@ -39,6 +57,9 @@ export function playlistEndpoints({ db, viewFor }) {
       requireSelf({ caller, params });
       const { describe } = await viewFor(caller);
       const playlist = [];
+      for (const mood of MOODS) {
+        playlist.push(omit(await ofWave(caller, mood), 'entry'));
+      }
       for (const found of await listPlaylists(db, caller)) {
         playlist.push(
           toPlaylist(caller, await describe(found, { trackIds: false })),
@@ -47,16 +68,17 @@ export function playlistEndpoints({ db, viewFor }) {
       return { playlists: { playlist } };
     },
 
-    getPlaylist: async ({ caller, params }) =>
-      withSongs(
-        caller,
-        await getPlaylist(db, caller, params.id('id', 'playlist')),
-      ),
+    async getPlaylist({ caller, params }) {
+      const { kind, id } = playlistIn(params, 'id');
+      return kind === 'wave'
+        ? { playlist: await ofWave(caller, id) }
+        : withSongs(caller, await getPlaylist(db, caller, id));
+    },
 
     async createPlaylist({ caller, params }) {
       const trackIds = params.ids('songId', 'track');
       const saving = params.text('playlistId', null)
-        ? changePlaylist(db, caller, params.id('playlistId', 'playlist'), {
+        ? changePlaylist(db, caller, idToEdit(params, 'playlistId'), {
             name: params.list('name')[0],
             trackIds,
           })
@@ -66,7 +88,7 @@ export function playlistEndpoints({ db, viewFor }) {
 
     updatePlaylist: ({ caller, params }) =>
       db.transaction(async tx => {
-        const id = params.id('playlistId', 'playlist');
+        const id = idToEdit(params, 'playlistId');
         const indexes = params.numbers('songIndexToRemove');
         const trackIds = params.ids('songIdToAdd', 'track');
         await changePlaylist(tx, caller, id, {
@@ -83,7 +105,7 @@ export function playlistEndpoints({ db, viewFor }) {
       }),
 
     async deletePlaylist({ caller, params }) {
-      await removePlaylist(db, caller, params.id('id', 'playlist'));
+      await removePlaylist(db, caller, idToEdit(params, 'id'));
     },
   };
 }

@@ -5,7 +5,9 @@ const EXTENSIONS = [
   'apiKeyAuthentication',
   'formPost',
   'indexBasedQueue',
+  'playbackReport',
   'songLyrics',
+  'sonicSimilarity',
   'topSongsByArtistId',
 ];
 
