@@ -51,6 +51,7 @@ components:
         - soundAtEnd
         - hasLyrics
         - spoken
+        - addedAt
         - liked
         - rating
         - resumeMs
@@ -164,6 +165,9 @@ components:
           type: boolean
         spoken:
           type: boolean
+        addedAt:
+          type: string
+          format: date-time
         liked:
           type: boolean
         rating:
@@ -197,6 +201,7 @@ components:
         - originalYear
         - releaseType
         - edition
+        - addedAt
         - artworkUrl
         - liked
         - rating
@@ -229,6 +234,9 @@ components:
         edition:
           type: string
           nullable: true
+        addedAt:
+          type: string
+          format: date-time
         artworkUrl:
           type: string
           nullable: true
@@ -1914,6 +1922,13 @@ paths:
           required: false
         - schema:
             type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+        - schema:
+            type: string
             maxLength: 1000
           in: query
           name: genre
@@ -1962,6 +1977,11 @@ paths:
             default: 0
           in: query
           name: seed
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
           required: false
         - schema:
             type: string
@@ -1987,12 +2007,13 @@ paths:
               - album
               - year
               - added
+              - length
               - liked
               - rating
               - played
               - plays
               - shuffle
-            default: title
+              - rules
           in: query
           name: sort
           required: false
@@ -2007,6 +2028,7 @@ paths:
                   - items
                   - nextCursor
                   - total
+                  - durationMs
                 properties:
                   items:
                     type: array
@@ -2017,6 +2039,9 @@ paths:
                     nullable: true
                   total:
                     type: integer
+                  durationMs:
+                    type: integer
+                    description: Of the whole list
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -2030,6 +2055,13 @@ paths:
       tags:
         - tracks
       parameters:
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
         - schema:
             type: string
             maxLength: 1000
@@ -2080,6 +2112,11 @@ paths:
             default: 0
           in: query
           name: seed
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
           required: false
         - schema:
             type: string
@@ -2146,6 +2183,13 @@ paths:
           required: false
         - schema:
             type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+        - schema:
+            type: string
             maxLength: 1000
           in: query
           name: genre
@@ -2197,6 +2241,11 @@ paths:
           required: false
           description: "With artistId: their own albums, or those that they only appear on"
         - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -2213,7 +2262,6 @@ paths:
               - added
               - liked
               - rating
-            default: title
           in: query
           name: sort
           required: false
@@ -2253,6 +2301,13 @@ paths:
       parameters:
         - schema:
             type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+        - schema:
+            type: string
             maxLength: 1000
           in: query
           name: genre
@@ -2303,6 +2358,11 @@ paths:
           name: own
           required: false
           description: "With artistId: their own albums, or those that they only appear on"
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
         - schema:
             type: string
             enum:
@@ -2371,6 +2431,11 @@ paths:
           name: liked
           required: false
         - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -2384,7 +2449,6 @@ paths:
               - name
               - size
               - liked
-            default: name
           in: query
           name: sort
           required: false
@@ -2426,6 +2490,11 @@ paths:
             type: boolean
           in: query
           name: liked
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
           required: false
         - schema:
             type: string
@@ -2489,6 +2558,11 @@ paths:
           name: cursor
           required: false
         - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
             type: integer
             minimum: 0
             maximum: 2147483647
@@ -2501,7 +2575,6 @@ paths:
             enum:
               - name
               - size
-            default: name
           in: query
           name: sort
           required: false
@@ -2549,6 +2622,11 @@ paths:
         - genres
       parameters:
         - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
             type: string
             enum:
               - name
@@ -2581,6 +2659,204 @@ paths:
                           type: integer
                         count:
                           type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/chips:
+    get:
+      summary: Count the tracks that each filter would leave
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+        - schema:
+            type: string
+            enum:
+              - genre
+              - decade
+              - label
+              - releaseType
+              - format
+              - lossless
+              - mood
+              - liked
+              - rating
+              - unplayed
+          in: query
+          name: kind
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - chips
+                properties:
+                  chips:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - value
+                        - count
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - genre
+                            - decade
+                            - label
+                            - releaseType
+                            - format
+                            - lossless
+                            - mood
+                            - liked
+                            - rating
+                            - unplayed
+                        value:
+                          description: A name, a number or true, as the kind has it
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/albums/chips:
+    get:
+      summary: Count the albums that each filter would leave
+      tags:
+        - albums
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: false
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+        - schema:
+            type: string
+            enum:
+              - genre
+              - decade
+              - label
+              - releaseType
+              - format
+              - lossless
+              - mood
+              - liked
+              - rating
+          in: query
+          name: kind
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - chips
+                properties:
+                  chips:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - value
+                        - count
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - genre
+                            - decade
+                            - label
+                            - releaseType
+                            - format
+                            - lossless
+                            - mood
+                            - liked
+                            - rating
+                            - unplayed
+                        value:
+                          description: A name, a number or true, as the kind has it
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/search/chips:
+    get:
+      summary: Find the filters that the words of a search name
+      tags:
+        - search
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          in: query
+          name: q
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - chips
+                properties:
+                  chips:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - value
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - genre
+                            - decade
+                            - label
+                            - releaseType
+                            - format
+                            - lossless
+                            - mood
+                            - liked
+                            - rating
+                            - unplayed
+                        value:
+                          description: A name, a number or true, as the kind has it
                       additionalProperties: false
                 additionalProperties: false
         4XX:
@@ -2645,6 +2921,7 @@ paths:
                   - soundAtEnd
                   - hasLyrics
                   - spoken
+                  - addedAt
                   - liked
                   - rating
                   - resumeMs
@@ -2658,7 +2935,6 @@ paths:
                   - labels
                   - catalogNumbers
                   - path
-                  - addedAt
                   - discSubtitle
                   - composers
                   - conductors
@@ -2779,6 +3055,9 @@ paths:
                     type: boolean
                   spoken:
                     type: boolean
+                  addedAt:
+                    type: string
+                    format: date-time
                   liked:
                     type: boolean
                   rating:
@@ -2838,9 +3117,6 @@ paths:
                   path:
                     type: string
                     description: Within its music folder
-                  addedAt:
-                    type: string
-                    format: date-time
                   discSubtitle:
                     type: string
                     nullable: true
@@ -2927,6 +3203,7 @@ paths:
                   - originalYear
                   - releaseType
                   - edition
+                  - addedAt
                   - artworkUrl
                   - liked
                   - rating
@@ -2968,6 +3245,9 @@ paths:
                   edition:
                     type: string
                     nullable: true
+                  addedAt:
+                    type: string
+                    format: date-time
                   artworkUrl:
                     type: string
                     nullable: true
@@ -3102,6 +3382,7 @@ paths:
                         - originalYear
                         - releaseType
                         - edition
+                        - addedAt
                         - artworkUrl
                         - liked
                         - rating
@@ -3135,6 +3416,9 @@ paths:
                         edition:
                           type: string
                           nullable: true
+                        addedAt:
+                          type: string
+                          format: date-time
                         artworkUrl:
                           type: string
                           nullable: true
@@ -4982,6 +5266,7 @@ paths:
                         - soundAtEnd
                         - hasLyrics
                         - spoken
+                        - addedAt
                         - liked
                         - rating
                         - resumeMs
@@ -5097,6 +5382,9 @@ paths:
                           type: boolean
                         spoken:
                           type: boolean
+                        addedAt:
+                          type: string
+                          format: date-time
                         liked:
                           type: boolean
                         rating:

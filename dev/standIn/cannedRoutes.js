@@ -95,7 +95,10 @@ export const SIGNED_IN_ROUTES = {
     analysis: IDLE,
     ffmpeg: false,
   }),
-  'GET /tracks': ({ query }) => page(TRACKS, query),
+  'GET /tracks': ({ query }) => ({
+    ...page(TRACKS, query),
+    durationMs: TRACKS.reduce((sum, track) => sum + track.durationMs, 0),
+  }),
   'GET /albums': ({ query }) => page(ALBUMS, query),
   'GET /artists': ({ query }) => page(ARTISTS, query),
   'GET /genres': ({ query }) => page(listOf('genres', TRACKS), query),

@@ -17,11 +17,12 @@ import { sweepStoredAnswers } from './http/idempotency.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
+import { createRuleBook } from './library/rules/ruleBook.js';
 import { registerListening } from './listening/index.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
 import { registerPlaylists } from './playlists/index.js';
-import { playlistNames } from './playlists/playlistQueries.js';
+import { findIncluded, playlistNames } from './playlists/playlistQueries.js';
 import { registerScanner } from './scanner/index.js';
 import { watchFolders } from './scanner/watchFolders.js';
 import { registerSpeakers } from './speakers/index.js';
@@ -58,6 +59,10 @@ async function registerAreas(
     disks,
     ffmpegPath,
   });
+  const ruleBook = createRuleBook({
+    findIncluded,
+    feelsFor: caller => feelsFor(caller),
+  });
   const { sendCover, paging, match } = registerLibrary(api, {
     db,
     log,
@@ -67,6 +72,7 @@ async function registerAreas(
     scanStatus: scanner.status,
     analysisStatus: analysis.status,
     playlistNames,
+    ruleBook,
   });
   const { sendStream } = registerMedia(api, {
     db,
@@ -77,7 +83,7 @@ async function registerAreas(
     ffmpegPath,
   });
   registerListening(api, { db });
-  const { recommender } = registerWave(api, { db, bus, log });
+  const { feelsFor, recommender } = registerWave(api, { db, bus, log });
   const { viewFor } = registerPlaylists(api, { db });
   const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });
   registerParty(api, { db, bus, settings, sockets });

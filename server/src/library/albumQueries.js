@@ -1,22 +1,24 @@
+import partition from 'lodash/partition.js';
 import sql from 'sql-template-tag';
-import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import {
   bestRated,
   joinLike,
   joinRating,
-  markFilters,
   recentlyLiked,
   withMarks,
 } from './markTableQueries.js';
+import { compileRule } from './rules/conditionQueries.js';
+import { isAboutAlbums, joinsNamed, joinsOf } from './rules/fieldQueries.js';
+import { filtersOf, followsLibraryAlone } from './rules/listFilters.js';
 import { artistLinks, artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 export const albumIsVisible = caller =>
   sql`(al.available and al.folder_id = any(${caller.folderIds}::bigint[]))`;
 
-const hasTrack = (caller, condition) =>
-  sql`al.id in (select t.album_id from tracks t where ${trackIsVisible(caller)} and ${condition})`;
+const hasTrack = (caller, condition, joins = []) => sql`al.id in (
+  select t.album_id from tracks t ${joinsNamed(joins, caller)} where ${trackIsVisible(caller)} and ${condition})`;
 
 const byId = numberKey(sql`al.id`);
 const byTitle = textKey(sql`al.sort_title`);
@@ -33,28 +35,41 @@ export const ALBUM_ORDERS = {
 
 const isOwnOf = artistId => sql`(${artistId} = any(al.artist_ids))`;
 
-export function albumList(caller, choice) {
-  const { sort, genre, artistId, own, label, releaseType } = choice;
-  const filters = [
-    genre && hasTrack(caller, trackHasGenre(genre)),
-    artistId && hasTrack(caller, trackCredits(artistId)),
-    artistId && own !== undefined && sql`${isOwnOf(artistId)} = ${own}`,
-    label && sql`${label} = any(al.labels)`,
-    releaseType && sql`al.release_type = ${releaseType}`,
-    ...markFilters(choice),
-  ];
+/** An album fits if one of its tracks does. */
+export function albumList(caller, choice, totals, scope = { caller }) {
+  const { chosenIds } = scope;
+  const filters = filtersOf('albums', choice);
+  const [ofAlbum, ofTrack] = partition(filters, isAboutAlbums).map(all => ({
+    all,
+  }));
+  const marks = joinsOf(ofAlbum).filter(name => name !== 'album');
+  const { from, personal } = withMarks(
+    sql`albums al ${joinsNamed(marks, caller)}`,
+    caller,
+    'album',
+    { sort: choice.sort },
+  );
   return {
     id: sql`al.id`,
-    ...withMarks(sql`albums al`, caller, 'album', choice),
-    conditions: [albumIsVisible(caller), ...filters],
-    keys: ALBUM_ORDERS[sort],
-    whole: !filters.some(Boolean),
+    from,
+    conditions: [
+      albumIsVisible(caller),
+      compileRule(ofAlbum, scope),
+      ofTrack.all.length > 0 &&
+        hasTrack(caller, compileRule(ofTrack, scope), joinsOf(ofTrack)),
+      chosenIds && hasTrack(caller, sql`t.id = any(${chosenIds}::bigint[])`),
+    ],
+    keys: ALBUM_ORDERS[choice.sort],
+    personal: Boolean(
+      personal || chosenIds || !followsLibraryAlone({ all: filters }),
+    ),
+    whole: filters.length === 0 && !chosenIds,
   };
 }
 
 export const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
-  al.original_year as "originalYear", al.release_type as "releaseType", al.edition,
+  al.original_year as "originalYear", al.release_type as "releaseType", al.edition, al.added_at as "addedAt",
   ${artworkColumns}, coalesce(lk.liked, false) as liked, rt.rating`;
 
 export const albumJoins = caller => sql`

@@ -1,12 +1,7 @@
 import sql from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import {
-  joinLike,
-  markFilters,
-  recentlyLiked,
-  withMarks,
-} from './markTableQueries.js';
+import { joinLike, recentlyLiked, withMarks } from './markTableQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
 import { artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
@@ -38,7 +33,7 @@ export const artistList = (caller, choice) => ({
     'artist',
     choice,
   ),
-  conditions: [artistIsVisible(caller), ...markFilters(choice)],
+  conditions: [artistIsVisible(caller), choice.liked && sql`lk.liked`],
   keys: ARTIST_ORDERS[choice.sort],
 });
 

@@ -2,8 +2,6 @@ import sql from 'sql-template-tag';
 import { numberKey, textKey } from './listQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
 
-export const trackHasGenre = genre => sql`t.genres @> array[${genre}::text]`;
-
 const byName = [
   textKey(sql`lower(normalize(g.name, nfd) collate "C")`),
   textKey(sql`g.name collate "C"`),

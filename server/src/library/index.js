@@ -1,5 +1,8 @@
 import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
 import { createCovers } from './artwork/covers.js';
+import { registerChipRoutes } from './chips/chipRoutes.js';
+import { createChips } from './chips/chips.js';
+import { createFacts } from './facts.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
 import { createPaging } from './paging.js';
@@ -19,9 +22,12 @@ export function registerLibrary(
     scanStatus,
     analysisStatus,
     playlistNames,
+    ruleBook,
   },
 ) {
-  const paging = createPaging(db);
+  const facts = createFacts();
+  const paging = createPaging({ db, ruleBook, facts });
+  const chips = createChips({ db, ruleBook, facts });
   const vocabularies = createVocabularies({ db, log, scanStatus });
   const { match, search } = createSearch({ db, vocabularies, playlistNames });
   const { sendCover, close } = createCovers({
@@ -38,7 +44,8 @@ export function registerLibrary(
     analysisStatus,
     vocabularies,
   });
-  registerListRoutes(api, { paging });
+  registerListRoutes(api, { db, ruleBook, paging });
+  registerChipRoutes(api, { db, ruleBook, chips });
   registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });

@@ -28,6 +28,12 @@ export const markValues = {
   ),
 };
 
+export const rulesText = {
+  ...string,
+  description:
+    'JSON in the shape of an .nsp file, such as {"all":[{"is":{"genre":"Jazz"}}]}',
+};
+
 const artistLinks = array(object({ id: string, name: string }));
 
 export const trackSchema = object({
@@ -79,6 +85,7 @@ export const trackSchema = object({
   soundAtEnd: nullable(boolean),
   hasLyrics: boolean,
   spoken: boolean,
+  addedAt: time,
   ...markValues,
   playCount: integer,
   lastPlayedAt: nullable(time),
@@ -105,7 +112,6 @@ export const trackDetailsSchema = object({
   ...trackSchema.properties,
   ...releaseDetails,
   path: { ...string, description: 'Within its music folder' },
-  addedAt: time,
   discSubtitle: nullable(string),
   composers: array(string),
   conductors: array(string),
@@ -133,6 +139,7 @@ const albumFields = {
   originalYear: nullable(integer),
   releaseType: oneOf(RELEASE_TYPES),
   edition: nullable(string),
+  addedAt: time,
   artworkUrl: nullable(string),
   liked: boolean,
   rating: markValues.rating,

@@ -1,11 +1,18 @@
 import sql, { join, raw } from 'sql-template-tag';
 
-// A list is `{ id, from, conditions, keys }`. Its keys ascend, and together they are unique.
+// A list is `{ id, from, conditions, keys }`. Its keys ascend unless it is `reversed`, and together they are unique.
 // A row's `place` is the values of its keys, as text.
 export const textKey = value => ({ value, type: 'text' });
 export const numberKey = value => ({ value, type: 'bigint' });
 
 const valuesOf = keys => join(keys.map(key => key.value));
+const ordered = (list, values) =>
+  join(values.map(value => (list.reversed ? sql`${value} desc` : value)));
+const orderOf = list =>
+  ordered(
+    list,
+    list.keys.map(key => key.value),
+  );
 const keyName = (key, at) => raw(`key${at}`);
 const namedKeys = keys =>
   join(keys.map((key, at) => sql`${key.value} as ${keyName(key, at)}`));
@@ -13,13 +20,14 @@ const placeOf = keys => sql`array[${join(keys.map(keyName))}]::text[]`;
 const rowsOf = (list, more = []) =>
   sql`from ${list.from} where ${join([...list.conditions, ...more].filter(Boolean), ' and ')}`;
 
-function beyond({ keys, indexedKeys }, place) {
+function beyond({ keys, indexedKeys, reversed }, place) {
+  const past = raw(reversed ? '<' : '>');
   const bounds = keys.map((key, at) => sql`${place[at]}::${raw(key.type)}`);
   return [
-    sql`(${valuesOf(keys)}) > (${join(bounds)})`,
+    sql`(${valuesOf(keys)}) ${past} (${join(bounds)})`,
     // Keys of two tables reach an index only when the first table's are compared alone.
     indexedKeys &&
-      sql`(${valuesOf(keys.slice(0, indexedKeys))}) >= (${join(bounds.slice(0, indexedKeys))})`,
+      sql`(${valuesOf(keys.slice(0, indexedKeys))}) ${past}= (${join(bounds.slice(0, indexedKeys))})`,
   ];
 }
 
@@ -29,22 +37,21 @@ export const findPlaces = (db, list, { after, skip, limit }) =>
     select id, ${placeOf(list.keys)} as place from (
       select ${list.id} as id, ${namedKeys(list.keys)}
       ${rowsOf(list, after && beyond(list, after))}
-      order by ${valuesOf(list.keys)} offset ${skip} limit ${limit}
+      order by ${orderOf(list)} offset ${skip} limit ${limit}
     ) page
-    order by ${join(list.keys.map(keyName))}`);
+    order by ${ordered(list, list.keys.map(keyName))}`);
 
-export async function countRows(db, list) {
-  const { total } = await db.row(
-    sql`select count(*)::integer as total ${rowsOf(list)}`,
-  );
-  return total;
-}
+/** The `total` of rows, and their `durationMs` where a row has a `length`. */
+export const tallyRows = (db, list) =>
+  db.row(sql`
+    select count(*)::integer as total, coalesce(sum(${list.length ?? sql`0`}), 0)::float8 as "durationMs"
+    ${rowsOf(list)}`);
 
 /** The place of every `stride`th row. */
 export async function findMilestones(db, list, stride) {
   const rows = await db.rows(sql`
     select ${placeOf(list.keys)} as place from (
-      select ${namedKeys(list.keys)}, row_number() over (order by ${valuesOf(list.keys)}) as number
+      select ${namedKeys(list.keys)}, row_number() over (order by ${orderOf(list)}) as number
       ${rowsOf(list)}
     ) numbered
     where number % ${stride} = 0 order by number`);
@@ -60,5 +67,5 @@ export function countByInitial(db, list) {
   const [{ value: name }] = list.keys;
   return db.rows(sql`
     select ${initialOf(name)} as label, count(*)::integer as count
-    ${rowsOf(list)} group by 1 order by 1`);
+    ${rowsOf(list)} group by 1 order by ${ordered(list, [sql`1`])}`);
 }

@@ -7,6 +7,7 @@ import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
 import {
   between,
   boolean,
+  integer,
   libraryId,
   object,
   oneOf,
@@ -23,12 +24,13 @@ import {
   genreSchema,
   indexSchema,
   rating,
+  rulesText,
   trackSchema,
 } from './librarySchemas.js';
 import { TRACK_ORDERS } from './trackListQueries.js';
 
 const tag = text(1000);
-const byTags = { genre: tag, artistId: libraryId };
+const byTags = { rules: rulesText, genre: tag, artistId: libraryId };
 
 const byMarks = { liked: boolean, minRating: rating };
 
@@ -54,6 +56,7 @@ export const BROWSED_KINDS = [
       seed: between({ ...SHUFFLE_SEED, default: 0 }),
     },
     pageOptions: { after },
+    tally: { durationMs: { ...integer, description: 'Of the whole list' } },
   },
   {
     name: 'albums',
@@ -85,29 +88,49 @@ export const BROWSED_KINDS = [
 ];
 
 const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
-const sortOf = sorts => ({ ...oneOf(sorts), default: sorts[0] });
 
-export function registerListRoutes(api, { paging }) {
-  for (const { name, schema, sorts, options, pageOptions } of BROWSED_KINDS) {
-    const fields = { ...pageQuery, ...options, ...pageOptions, offset };
+export function registerListRoutes(api, { db, ruleBook, paging }) {
+  for (const { name, schema, sorts, ...more } of BROWSED_KINDS) {
+    const options = { ...more.options, reverse: boolean };
+    const fields = { ...pageQuery, ...options, ...more.pageOptions, offset };
+
+    async function choiceOf({ caller, query }) {
+      const rules =
+        query.rules && (await ruleBook.accept(db, caller, query.rules));
+      const isOrdered = rules?.sort && sorts.includes('rules');
+      return {
+        sort: isOrdered ? 'rules' : sorts[0],
+        ...query,
+        ...(rules && { rules }),
+      };
+    }
+
     api.get(`/${name}`, {
       schema: {
         summary: `List ${name}`,
-        querystring: object({}, { ...fields, sort: sortOf(sorts) }),
-        response: { 200: page(schema) },
+        querystring: object({}, { ...fields, sort: oneOf(sorts) }),
+        response: {
+          200: object({ ...page(schema).properties, ...more.tally }),
+        },
       },
-      handler: ({ caller, query }) => paging.page(name, caller, query),
+      handler: async request =>
+        paging.page(name, request.caller, await choiceOf(request)),
     });
 
-    const sort = sortOf(sorts.filter(one => ALPHABETICAL_SORTS.includes(one)));
+    const indexed = sorts.filter(one => ALPHABETICAL_SORTS.includes(one));
+    const sort = { ...oneOf(indexed), default: indexed[0] };
     api.get(`/${name}/index`, {
       schema: {
         summary: `Find where each initial begins in a list of ${name}`,
         querystring: object({}, { ...options, sort }),
         response: { 200: indexSchema },
       },
-      handler: async ({ caller, query }) => ({
-        initials: await paging.index(name, caller, query),
+      handler: async request => ({
+        initials: await paging.index(
+          name,
+          request.caller,
+          await choiceOf(request),
+        ),
       }),
     });
   }

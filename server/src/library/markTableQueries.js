@@ -33,10 +33,12 @@ export function markTable({ subject, field }) {
 
 const ROWS = { track: raw('t'), album: raw('al'), artist: raw('ar') };
 
-const joinAs = (alias, field) => (caller, subject) => {
-  const { table, key } = markTable({ subject, field });
-  return sql`left join ${table} ${alias} on ${alias}.${key} = ${ROWS[subject]}.id and ${alias}.user_id = ${caller.userId}`;
-};
+const joinAs =
+  (usualAlias, field) =>
+  (caller, subject, alias = usualAlias) => {
+    const { table, key } = markTable({ subject, field });
+    return sql`left join ${table} ${alias} on ${alias}.${key} = ${ROWS[subject]}.id and ${alias}.user_id = ${caller.userId}`;
+  };
 
 // The caller's own mark on a track `t`, an album `al` or an artist `ar`.
 export const joinLike = joinAs(raw('lk'), 'liked');
@@ -46,26 +48,14 @@ export const joinResumePlace = joinAs(raw('rp'), 'resumeMs');
 export const joinPlays = caller =>
   sql`left join play_totals pt on pt.track_id = t.id and pt.user_id = ${caller.userId}`;
 
-/** The `from` of a list, with the marks that it is sorted or filtered by. With any, it is `personal`. */
-export function withMarks(
-  rows,
-  caller,
-  subject,
-  { sort, liked, minRating, played },
-) {
+/** The `from` of a list of albums or artists, with the marks that it needs. With any, it is `personal`. */
+export function withMarks(rows, caller, subject, { sort, liked }) {
   const joins = [
     (liked || sort === 'liked') && joinLike(caller, subject),
-    (minRating || sort === 'rating') && joinRating(caller, subject),
-    (played || ['played', 'plays'].includes(sort)) && joinPlays(caller),
+    sort === 'rating' && joinRating(caller, subject),
   ].filter(Boolean);
   return { from: join([rows, ...joins], ' '), personal: joins.length > 0 };
 }
-
-export const markFilters = ({ liked, minRating, played }) => [
-  liked && sql`lk.liked`,
-  minRating && sql`rt.rating >= ${minRating}`,
-  played && sql`pt.plays > 0`,
-];
 
 /** The key of a negative value, which puts the rows that have none last. */
 export const orLast = value => numberKey(sql`coalesce(${value}, 0)`);

@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import { isLimited } from '../../../protocol/rules/fields.js';
 import { PAGE_SIZE } from '../../../protocol/server.js';
 import { albumList, findAlbums } from './albumQueries.js';
 import { artistList, findArtists } from './artistQueries.js';
@@ -6,9 +6,9 @@ import { readCursor, writeCursor } from './cursors.js';
 import { findGenres, genreList } from './genreQueries.js';
 import {
   countByInitial,
-  countRows,
   findMilestones,
   findPlaces,
+  tallyRows,
 } from './listQueries.js';
 import { findTotals } from './totalsQueries.js';
 import { trackList } from './trackListQueries.js';
@@ -16,8 +16,6 @@ import { findTracks } from './trackQueries.js';
 
 // One for each page of the usual size, so that such a page skips no rows.
 const MILESTONE_ROWS = PAGE_SIZE.default;
-const REMEMBERED_FACTS = 200;
-const REMEMBERED_ROWS = 30_000;
 
 const KINDS = {
   tracks: { list: trackList, find: findTracks },
@@ -27,28 +25,37 @@ const KINDS = {
 };
 
 /** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
-export function createPaging(db) {
-  const facts = new LRUCache({
-    max: REMEMBERED_FACTS,
-    maxSize: REMEMBERED_ROWS,
-    sizeCalculation: fact => fact.length || 1,
-    ignoreFetchAbort: true,
-    fetchMethod: (key, stale, { context: find }) => find(),
-  });
-
+export function createPaging({ db, ruleBook, facts }) {
   // Likes and plays change a personal list without a new revision of the library.
   const memoryFor = (list, name, totals) => (fact, find) =>
     list.personal
       ? find()
-      : facts.fetch(`${totals.revision} ${fact} ${name}`, { context: find });
+      : facts.remember([totals.revision, fact, name], find);
+
+  /** Rules that set the order or a limit are worked out whole. Others become the list's conditions. */
+  async function prepare(caller, { rules = { all: [] }, sort }) {
+    return sort === 'rules' || isLimited(rules)
+      ? {
+          scope: {
+            caller,
+            chosenIds: await ruleBook.select(db, caller, rules),
+          },
+        }
+      : { scope: await ruleBook.scopeOf(db, caller, rules), rules };
+  }
 
   async function open(kind, caller, choice) {
     const name = JSON.stringify([kind, Object.entries(choice).sort()]);
-    const totals = await findTotals(db, caller);
-    const list = KINDS[kind].list(caller, choice, totals);
+    const [totals, { rules, scope }] = await Promise.all([
+      findTotals(db, caller),
+      prepare(caller, choice),
+    ]);
+    const narrowedTo = ids => ({
+      ...KINDS[kind].list(caller, { ...choice, rules, ids }, totals, scope),
+      reversed: choice.reverse,
+    });
+    const list = narrowedTo();
     const remember = memoryFor(list, name, totals);
-    const narrowedTo = ids =>
-      KINDS[kind].list(caller, { ...choice, ids }, totals);
     return { list, name, totals, remember, narrowedTo };
   }
 
@@ -86,11 +93,11 @@ export function createPaging(db) {
       const start = place
         ? { after: place, skip: offset }
         : await startAt(opened, offset);
-      const [places, total] = await Promise.all([
+      const [places, tally] = await Promise.all([
         findPlaces(db, list, { ...start, limit: limit + 1 }),
         list.whole
-          ? totals[kind]
-          : remember('total', () => countRows(db, list)),
+          ? { total: totals[kind], durationMs: totals.durationMs }
+          : remember('tally', () => tallyRows(db, list)),
       ]);
       const ids = places.slice(0, limit).map(({ id }) => id);
       return {
@@ -99,7 +106,7 @@ export function createPaging(db) {
           places.length > limit
             ? writeCursor(name, places[limit - 1].place)
             : null,
-        total,
+        ...tally,
       };
     },
 

@@ -4,11 +4,12 @@ import sql from 'sql-template-tag';
 export const inOwnFolders = caller =>
   sql`folder_id = any(${caller.folderIds}::bigint[])`;
 
-/** The caller's `tracks` and `albums`, and a `revision` that differs after any change to them. */
+/** The caller's `tracks`, their `durationMs`, and `albums`, and a `revision` that differs after any change to them. */
 export const findTotals = (db, caller) =>
   db.row(
     sql`
       select coalesce(sum(tracks), 0)::integer as tracks, coalesce(sum(albums), 0)::integer as albums,
+        coalesce(sum(duration_ms), 0)::float8 as "durationMs",
         coalesce(string_agg(folder_id || '.' || revision, '-' order by folder_id), '') as revision
       from folder_totals where ${inOwnFolders(caller)}`,
     'library-totals',

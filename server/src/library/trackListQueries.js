@@ -1,24 +1,31 @@
 import sql from 'sql-template-tag';
 import { ALBUM_ORDERS } from './albumQueries.js';
-import { trackHasGenre } from './genreQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import {
-  bestRated,
-  markFilters,
-  recentlyLiked,
-  orLast,
-  withMarks,
-} from './markTableQueries.js';
+import { bestRated, recentlyLiked, orLast } from './markTableQueries.js';
+import { compileRule } from './rules/conditionQueries.js';
+import { joinsNamed, joinsOf } from './rules/fieldQueries.js';
+import { filtersOf, followsLibraryAlone } from './rules/listFilters.js';
 import { shuffleOrder } from './shuffleQueries.js';
-import { trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 const byId = numberKey(sql`t.id`);
 
-const albumByAlbum = albumKeys => () => ({
-  from: sql`tracks t join albums al on al.id = t.album_id and al.available`,
-  keys: [...albumKeys, numberKey(sql`t.position`), byId],
-  indexedKeys: albumKeys.length,
+// An album plays from its first track, whichever way the list runs.
+const inPlayOrder = reverse =>
+  numberKey(reverse ? sql`-t.position` : sql`t.position`);
+
+const albumByAlbum =
+  albumKeys =>
+  ({ reverse }) => ({
+    joins: ['album'],
+    keys: [...albumKeys, inPlayOrder(reverse), byId],
+    indexedKeys: albumKeys.length,
+  });
+
+const byMark = (join, key) => () => ({
+  joins: [join],
+  keys: [key, byId],
+  personal: true,
 });
 
 export const TRACK_ORDERS = {
@@ -26,46 +33,52 @@ export const TRACK_ORDERS = {
   artist: albumByAlbum(ALBUM_ORDERS.artist),
   album: albumByAlbum(ALBUM_ORDERS.title),
   year: albumByAlbum(ALBUM_ORDERS.year),
-  added: () => ({
+  added: ({ reverse }) => ({
     keys: [
       numberKey(sql`newest_first(t.added_at)`),
       numberKey(sql`t.album_id`),
-      numberKey(sql`t.position`),
+      inPlayOrder(reverse),
       byId,
     ],
   }),
-  liked: () => ({ keys: [recentlyLiked, byId] }),
-  rating: () => ({ keys: [bestRated, byId] }),
-  played: () => ({
-    keys: [orLast(sql`newest_first(pt.last_played_at)`), byId],
-  }),
-  plays: () => ({ keys: [orLast(sql`-pt.plays`), byId] }),
+  length: () => ({ keys: [numberKey(sql`-t.duration_ms`), byId] }),
+  liked: byMark('like', recentlyLiked),
+  rating: byMark('rating', bestRated),
+  played: byMark('plays', orLast(sql`newest_first(pt.last_played_at)`)),
+  plays: byMark('plays', orLast(sql`-pt.plays`)),
   shuffle: shuffleOrder,
+  rules: () => ({ keys: [numberKey(sql`chosen.place`)] }),
 };
 
-export function trackList(caller, choice, totals) {
-  const { sort, seed, genre, artistId, composer, work, ids } = choice;
-  const filters = [
-    ...markFilters(choice),
-    genre && trackHasGenre(genre),
-    artistId && trackCredits(artistId),
-    // The first condition lets the planner use the index, which leaves other tracks out.
-    composer &&
-      sql`t.composers <> '{}' and t.composers @> array[${composer}::text]`,
-    work && sql`t.work = ${work}`,
-    ids && sql`t.id = any(${ids})`,
-  ];
-  const whole = !filters.some(Boolean);
+/** `scope` is what the choice's `rules` need. Rules with an order or a limit arrive worked out, as its `chosenIds`. */
+export function trackList(caller, choice, totals, scope = { caller }) {
+  const { sort, reverse, seed } = choice;
+  const { chosenIds } = scope;
+  const filter = { all: filtersOf('tracks', choice) };
+  const whole = filter.all.length === 0 && !chosenIds;
   const order = TRACK_ORDERS[sort]({
     seed,
-    wholeLibraryTracks: whole ? totals.tracks : 0,
+    reverse,
+    wholeLibraryTracks: whole && !choice.ids ? totals.tracks : 0,
   });
+  const rows = chosenIds
+    ? sql`unnest(${chosenIds}::bigint[]) with ordinality as chosen (id, place) join tracks t using (id)`
+    : sql`tracks t`;
+  const joins = [...(order.joins ?? []), ...joinsOf(filter)];
   return {
     id: sql`t.id`,
-    ...withMarks(order.from ?? sql`tracks t`, caller, 'track', choice),
-    conditions: [trackIsVisible(caller), ...filters],
+    from: sql`${order.from ?? rows} ${joinsNamed(joins, caller)}`,
+    conditions: [
+      trackIsVisible(caller),
+      compileRule(filter, scope),
+      choice.ids && sql`t.id = any(${choice.ids})`,
+    ],
     keys: order.keys,
     indexedKeys: order.indexedKeys,
+    length: sql`t.duration_ms`,
+    personal: Boolean(
+      order.personal || chosenIds || !followsLibraryAlone(filter),
+    ),
     whole,
   };
 }

@@ -41,7 +41,7 @@ export const trackColumns = sql`
   an.intro_end_ms as "introEndMs", an.outro_start_ms as "outroStartMs",
   an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
   an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",
-  t.has_lyrics as "hasLyrics", t.spoken,
+  t.has_lyrics as "hasLyrics", t.spoken, t.added_at as "addedAt",
   coalesce(lk.liked, false) as liked, rt.rating, rp.resume_ms as "resumeMs",
   coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
 
@@ -53,13 +53,15 @@ export const trackDetailColumns = sql`
   (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')
     from unnest(t.performers, t.performer_roles) as performer (name, role)) as performers,
   t.work, t.movement, t.movement_number as "movementNumber", t.tag_moods as moods, t.comment,
-  t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
+  t.recording_mbid as "musicBrainzId",
   t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels`;
+
+export const joinAnalysis = sql`left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
 
 export const trackJoins = caller => sql`
   join albums al on al.id = t.album_id
   left join artworks art on art.id = ${trackArtworkId}
-  left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
+  ${joinAnalysis}
   ${joinLike(caller, 'track')} ${joinRating(caller, 'track')}
   ${joinResumePlace(caller, 'track')} ${joinPlays(caller)}`;
 

@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
+import { userFolderIds } from '../accounts/sessionQueries.js';
 import { lockUser } from '../accounts/userQueries.js';
+import { uuid } from '../http/schemas.js';
 
 // Lines of an imported file name paths, so they show only to an owner who has that folder.
 const visiblePlaylists = (caller, condition) => sql`
@@ -7,7 +9,9 @@ const visiblePlaylists = (caller, condition) => sql`
     p.comment, p.created_at as "createdAt",
     p.updated_at as "updatedAt", p.revision, p.revision - p.moves as "tallyRevision",
     case when p.owner_id = ${caller.userId} and p.source_folder_id = any(${caller.folderIds}::bigint[])
-      then p.unmatched_lines else '{}' end as "unmatchedLines"
+      then p.unmatched_lines else '{}' end as "unmatchedLines",
+    p.rules, case when p.rules is not null then json_build_object(
+      'userId', u.id, 'role', u.role, 'folderIds', ${userFolderIds}::text[]) end as owner
   from playlists p join users u on u.id = p.owner_id
   where not p.deleted and ${condition}
     and (p.owner_id = ${caller.userId} or (p.shared and ${caller.role !== 'guest'}))`;
@@ -25,6 +29,10 @@ export const playlistNames = caller => sql`(
 
 export const findPlaylist = (db, caller, id) =>
   db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');
+
+/** For the id in a rule, which can be any text. */
+export const findIncluded = (db, caller, id) =>
+  new RegExp(uuid.pattern).test(id) ? findPlaylist(db, caller, id) : undefined;
 
 /** Edits take turns, so each sees what the one before it did. */
 export const lockPlaylist = (tx, caller, id) =>

@@ -1,4 +1,5 @@
 import { registerExplainRoutes } from './explain/explainRoutes.js';
+import { feelsById } from './index/feelsById.js';
 import { createIndexes } from './index/indexes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
 import { createModels } from './model/models.js';
@@ -15,5 +16,6 @@ export function registerWave(api, { db, bus, log }) {
   registerWaveRoutes(api, { waves, recommender });
   registerKeepOutRoutes(api, { db, indexFor });
   registerExplainRoutes(api, { db, indexFor, modelFor });
-  return { recommender };
+  const feelsFor = async caller => feelsById(await indexFor(caller));
+  return { feelsFor, recommender };
 }

@@ -33,18 +33,37 @@ async function walk(route, query, cursor) {
 
 for (const { name, sorts } of BROWSED_KINDS) {
   for (const sort of sorts) {
-    test(`cursors and offsets meet all ${name} once, by ${sort}`, async () => {
+    test(`cursors and offsets meet all ${name} once, by ${sort} either way round`, async () => {
       const route = `/${name}`;
       const { total } = await read(member, route, { sort, limit: 1 });
-      const all = await walk(route, { sort, limit: Math.ceil(total / 4) });
-      assert.deepEqual([all.length, new Set(all).size], [total, total]);
-      for (const offset of [3, 499, 500, 1001, total - 1, total, 5000]) {
-        const { items } = await read(member, route, { sort, offset, limit: 3 });
-        assert.deepEqual(ids(items), all.slice(offset, offset + 3));
+      for (const query of [{ sort }, { sort, reverse: true }]) {
+        const all = await walk(route, {
+          ...query,
+          limit: Math.ceil(total / 4),
+        });
+        assert.deepEqual([all.length, new Set(all).size], [total, total]);
+        for (const offset of [3, 499, 500, 1001, total - 1, total, 5000]) {
+          const { items } = await read(member, route, {
+            ...query,
+            offset,
+            limit: 3,
+          });
+          assert.deepEqual(ids(items), all.slice(offset, offset + 3));
+        }
       }
     });
   }
 }
+
+test('a reversed list runs backwards, and each album still from its first track', async () => {
+  const query = { limit: 1000, reverse: true };
+  const forwards = await walk('/tracks', { limit: 1000 });
+  assert.deepEqual(await walk('/tracks', query), forwards.toReversed());
+  const { items } = await read(member, '/tracks', { ...query, sort: 'album' });
+  const [first, second] = items;
+  assert.equal(first.albumTitle, 'Book 54');
+  assert.ok(first.albumPosition < second.albumPosition);
+});
 
 test('a shuffle is the same for one seed, and draws from the whole library', async () => {
   const start = async seed =>

@@ -43,7 +43,7 @@ const commonestFirst = column => sql`array(
 export const findAlbumRows = (db, caller, ids) =>
   db.rows(
     sql`
-      select ${albumColumns}, ${albumDetailColumns}, ${likedAt}, al.added_at as "addedAt",
+      select ${albumColumns}, ${albumDetailColumns}, ${likedAt},
         al.tag_release_types as "taggedReleaseTypes", totals.*,
         ${commonestFirst(sql`t.genres`)} as genres, ${commonestFirst(sql`t.tag_moods`)} as moods
       from ${wanted(ids)} join albums al on al.id = wanted.id ${albumJoins(caller)}

@@ -8,15 +8,21 @@ const oneOf = (list, idField) =>
   }));
 
 export const rows = [
-  ...['library', ...LISTS, ...LISTS.map(list => `${list}/index`)].map(path => ({
+  ...[
+    'library',
+    ...LISTS,
+    ...LISTS.map(list => `${list}/index`),
+    'tracks/chips',
+    'albums/chips',
+  ].map(path => ({
     route: `GET /api/${path}`,
     answers: forListeners(200),
   })),
-  {
-    route: 'GET /api/search',
-    request: () => ({ path: '/api/search?q=track' }),
+  ...['search', 'search/chips'].map(path => ({
+    route: `GET /api/${path}`,
+    request: () => ({ path: `/api/${path}?q=track` }),
     answers: forListeners(200),
-  },
+  })),
   {
     route: 'GET /api/artists/:id/successors',
     request: () => ({ path: '/api/artists/1/successors' }),
