@@ -15,7 +15,7 @@ import sharp from 'sharp';
 import { DEMO_PIECES } from '../../../dev/demoMusic/catalogue.js';
 import { composeDemoMusic } from '../../../dev/demoMusic/composeDemoMusic.js';
 // The dev server composes in a process where this has restricted sharp.
-import '../../src/library/artwork/drawCover.js';
+import '../../src/library/artwork/openPicture.js';
 
 const filesOf = piece =>
   [piece.path, piece.coverPath, piece.lyricsPath].filter(Boolean);

@@ -33,11 +33,11 @@ test('tags and length read back, and lyrics start with the tune', async () => {
   const expected = {
     title: 'Moth Hour',
     artist: 'Velvet Acre',
-    albumartist: 'Velvet Acre',
+    albumArtist: 'Velvet Acre',
     album: 'Dusk Garden',
     track: { no: 2, of: null },
     year: 2026,
-    genre: ['Dance'],
+    genres: ['Dance'],
     license: 'CC0-1.0',
     bpm: 960,
   };
