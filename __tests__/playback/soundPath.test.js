@@ -45,7 +45,7 @@ it.each([
   ['None', '', CD, BROWSER],
   ['None', '', file('flac', 'flac', 2800, 96_000), {}],
   [
-    'To FLAC · 44.1 kHz',
+    'Resampled to 44.1 kHz',
     'By your server',
     file('flac', 'flac', 2800, 96_000),
     BROWSER,

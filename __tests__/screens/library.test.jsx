@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import {
   fill,
@@ -32,6 +32,21 @@ describe('finding music, on a phone', () => {
     await press(new RegExp(`^${albumTitle}`));
     await press(artistName);
     expect(await findButton(`More for ${artistName}`)).toBeVisible();
+  });
+
+  it('shows the playing track’s Info, and rates it there', async () => {
+    const { standIn } = await renderApp({ username: 'member' });
+    await press(/^Overlap/);
+    await press('Play album');
+    await press('More for Second Summer');
+    await press('Info');
+    await findText('Unchanged by Woodnote');
+    await findText(/Second Summer.flac$/);
+    await userEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+    expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
+    await waitFor(() =>
+      expect(standIn.events()).toMatchObject([{ field: 'rating', value: 80 }]),
+    );
   });
 
   it('searches the server, and only the downloads once it is out of reach', async () => {

@@ -11,6 +11,7 @@ import { Stars } from '../components/listening/Stars.jsx';
 import { Blank, Loading } from '../components/ui/Loading.jsx';
 import { QueryResult } from '../components/ui/QueryResult.jsx';
 import { Text } from '../components/ui/Text.jsx';
+import { useLayout } from '../hooks/useLayout.js';
 import { useListener } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { clockTime } from '../i18n/durations.js';
@@ -53,6 +54,7 @@ function Details({ query, isOnline, onLeave }) {
 export function InfoSheet({ track: given, close }) {
   const { t } = useTranslation('info');
   const { library, reachability } = useListener();
+  const { cramped } = useLayout();
   const isOnline = useStore(reachability.online);
   const details = useQuery({
     queryKey: ['library', 'server', 'tracks', given.id],
@@ -77,7 +79,7 @@ export function InfoSheet({ track: given, close }) {
       />
       <View style={styles.marks}>
         <Stars subject={{ track }} />
-        <LikeButton worded track={track} />
+        <LikeButton worded={!cramped} track={track} />
       </View>
       <PlayFigures track={track} />
       <SoundPath track={track} />

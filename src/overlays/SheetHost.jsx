@@ -62,6 +62,7 @@ function Panel(panel) {
 /** Shows the open sheet. */
 export function SheetHost({ sheetList }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { sheets, tapGuard } = useServices();
   const current = useStore(sheets.current);
   const shown = useShownSheet(current);
@@ -71,7 +72,11 @@ export function SheetHost({ sheetList }) {
   const open = current !== null;
   const Content = sheetList[shown.name];
   return (
-    <SheetLayer open={open} sheetKey={shown.key}>
+    <SheetLayer
+      open={open}
+      sheetKey={shown.key}
+      label={t([`sheets.${shown.name}`, 'options'])}
+    >
       <GestureHandlerRootView aria-hidden={!open} style={styles.fill}>
         <Backdrop open={open} onPress={tapGuard.guard(sheets.close)} />
         <Panel key={shown.key} open={open} onClose={sheets.close}>

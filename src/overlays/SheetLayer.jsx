@@ -1,12 +1,10 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useServices } from '../hooks/useServices.js';
 import { TapShield } from './TapShield.jsx';
 
 /** A Modal is a window of its own, above the app's TapShield. */
-function PhoneLayer({ children }) {
-  const { t } = useTranslation();
+function PhoneLayer({ label, children }) {
   const { sheets } = useServices();
   return (
     <Modal
@@ -14,7 +12,7 @@ function PhoneLayer({ children }) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={t('options')}
+      aria-label={label}
       onRequestClose={sheets.close}
     >
       {children}
@@ -24,8 +22,7 @@ function PhoneLayer({ children }) {
 }
 
 /** Not a Modal, which would hold the keyboard and the pointer while the sheet slides away. */
-function BrowserLayer({ open, sheetKey, children }) {
-  const { t } = useTranslation();
+function BrowserLayer({ open, sheetKey, label, children }) {
   const { page } = useServices().platform;
   useLayoutEffect(
     () => (open ? page.focusSheet() : page.rescueFocus()),
@@ -37,7 +34,7 @@ function BrowserLayer({ open, sheetKey, children }) {
     <View
       role="dialog"
       aria-modal={open}
-      aria-label={t('options')}
+      aria-label={label}
       inert={!open}
       style={styles.overPage}
     >

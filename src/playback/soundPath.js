@@ -33,13 +33,13 @@ function conversionOf(track, request, mixRate) {
     toStereo: track.channels > 2 && Boolean(served ?? mixRate),
   };
   const changesSound = Object.values(changes).some(Boolean);
-  const byServer =
-    Boolean(served) && (changesSound || served.format !== track.codec);
+  const format = served?.format;
+  const isEncoded = Boolean(served?.kbps || (format && format !== track.codec));
   return {
     ...changes,
     changesSound,
-    byServer,
-    format: byServer && served.format,
+    format: isEncoded && format,
+    byServer: Boolean(served),
   };
 }
 

@@ -26,13 +26,20 @@ export function describeArtists(library) {
           `${name}: ${titlesOf(albums.filter(({ own }) => own)).sort()}`,
       )
       .sort();
-  const keepOut = async title => {
+  const mark = async title => {
     const { artistId: target } = await library.track(title);
     await library.owner.post('/api/wave/keep-outs', { kind: 'artist', target });
+    await library.owner.put(`/api/artists/${target}/like`);
     return target;
   };
   const namesOf = items => items.map(({ name }) => name).sort();
-  const keptOut = async () => namesOf(await library.list('wave/keep-outs'));
+  /** Those who are kept out, who must also be the ones that are liked. */
+  async function marked() {
+    const names = namesOf(await library.list('wave/keep-outs'));
+    const artists = await library.list('artists');
+    assert.deepEqual(namesOf(artists.filter(({ liked }) => liked)), names);
+    return names;
+  }
   const successors = async id =>
     namesOf((await library.get(`artists/${id}/successors`)).artists);
 
@@ -95,11 +102,11 @@ export function describeArtists(library) {
   describe('an artist who is split or renamed', () => {
     it('stays kept out as both halves of a duo, and under a later name', async () => {
       await library.scan(duo());
-      const id = await keepOut('Grove');
+      const id = await mark('Grove');
       await library.scan(duo({ ARTISTS: ['Ash', 'Elm'] }));
-      assert.deepEqual(await keptOut(), ['Ash', 'Elm']);
+      assert.deepEqual(await marked(), ['Ash', 'Elm']);
       await library.scan(duo({ ARTISTS: ['Ash', 'Fir'] }));
-      assert.deepEqual(await keptOut(), ['Ash', 'Fir']);
+      assert.deepEqual(await marked(), ['Ash', 'Fir']);
       assert.deepEqual(await successors(id), ['Ash', 'Fir']);
     });
 
@@ -108,12 +115,12 @@ export function describeArtists(library) {
         ...record('Ash', 'Barley'),
         ...record('Ash', 'Voltage'),
       ]);
-      await keepOut('Barley');
+      await mark('Barley');
       await library.scan([
         ...record('Ash', 'Barley', withId(1)),
         ...record('Ash', 'Voltage', withId(6)),
       ]);
-      assert.deepEqual(await keptOut(), ['Ash', 'Ash']);
+      assert.deepEqual(await marked(), ['Ash', 'Ash']);
     });
 
     it('takes nobody along for a corrected track or a namesake’s new album', async () => {
@@ -124,12 +131,12 @@ export function describeArtists(library) {
       await library.scan(
         inFolder('Techno', record('Ash', 'Voltage', withId(6))),
       );
-      const id = await keepOut('Barley');
+      const id = await mark('Barley');
       await library.scan([
         ...record('Ash', 'Stray', { artist: 'Elm' }),
         ...inFolder('Techno', record('Ash', 'Bootleg')),
       ]);
-      assert.deepEqual([await keptOut(), await successors(id)], [['Ash'], []]);
+      assert.deepEqual([await marked(), await successors(id)], [['Ash'], []]);
     });
   });
 
