@@ -17,7 +17,7 @@ export function segmentEncoding(track, { quality, format, packets = true }) {
   const isKept = !format && fitsQuality(track, quality);
   const canBeCopied =
     COPIED_FORMATS.includes(`${track.codec} in ${track.container}`) &&
-    !(track.channels > 2);
+    !(track.isJoined || track.channels > 2);
   return {
     copied: isKept && packets && canBeCopied,
     kbps: isKept && track.lossless ? null : lossyKbps(track, quality),

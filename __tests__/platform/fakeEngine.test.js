@@ -6,7 +6,7 @@ test.each(ENGINE_CONTRACT)('the fake engine $name', async scenario => {
   const clock = createFakeClock();
   const engine = createFakeEngine({ clock });
   engine.fail('broken', 'decode');
-  const item = key => ({ key, trackId: key, durationMs: TRACK_MS });
+  const item = key => ({ key, trackId: key, durationMs: TRACK_MS, source: {} });
   const seen = await scenario.play({ engine, item, advance: clock.advance });
   expect(seen).toEqual(scenario.expected);
 });

@@ -1,3 +1,4 @@
+import { EQ_PRESETS } from '../../src/playback/equalizer.js';
 import { planTransition } from '../../src/playback/transitionPlan.js';
 
 /** How long each track of a rig must last. */
@@ -55,6 +56,24 @@ const scenario = (name, expected, steps) => ({
  * for any key (one that cannot be decoded for `broken`), and a way to pass time.
  */
 export const ENGINE_CONTRACT = [
+  scenario(
+    'reports its gain for as long as it holds a track',
+    [-3, null],
+    async rig => {
+      rig.load('a');
+      await rig.wait(1);
+      rig.engine.setSound({
+        gainDb: -3,
+        eqDb: EQ_PRESETS.flat,
+        preampDb: 0,
+        spatial: false,
+      });
+      const { gainDb } = rig.engine.delivery();
+      rig.engine.stop();
+      return [gainDb, rig.engine.delivery()];
+    },
+  ),
+
   scenario('plays from the given position', 'a playing at 7 s', async rig => {
     rig.load('a', 5);
     await rig.wait(2);

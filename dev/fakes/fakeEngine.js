@@ -112,6 +112,7 @@ export function createFakeEngine({ clock, capabilities = EVERYTHING }) {
     },
     setSound(newSound) {
       sound = newSound;
+      item &&= { ...item, gainDb: sound.gainDb };
     },
     setAwake(isNeeded) {
       isAwake = isNeeded;

@@ -31,7 +31,7 @@ export function fileStep(t, track) {
       sampleRate && t('path.rate', inKilohertz(sampleRate)),
       channels && channels !== 2 && t('path.channels', { count: channels }),
     ),
-    aside: fileSize(t, track.sizeBytes),
+    aside: track.isExcerpt ? t('path.excerpt') : fileSize(t, track.sizeBytes),
   };
 }
 
