@@ -55,7 +55,7 @@ describe('finding music, on a phone', () => {
     await fill('Search', 'samph');
     await findButton('More for Samphire');
     act(() => platform.network.merge({ connected: false }));
-    await findText('Nothing matches “samph”');
+    await findText('Nothing downloaded matches “samph”');
     expect(screen.queryByText('Samphire')).toBeNull();
   });
 });

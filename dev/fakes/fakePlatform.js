@@ -49,7 +49,6 @@ export function createFakePlatform({
     network: createStore({ connected: true, metered: false }),
     push: createFakePushChannel(),
     discovery: createFakeDiscovery(),
-    sharing: { way: 'share', passOn: async () => true },
     outputPicker: null,
     audioOutputs: null,
     audio: createFakeEngine({ clock }),

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Folder from 'lucide-react-native/icons/folder';
-import Share from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useListener } from '../../hooks/useServices.js';
@@ -12,19 +11,15 @@ import { Icon } from '../ui/Icon.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Text } from '../ui/Text.jsx';
 
-const ICONS = { copy: Copy, copied: Check, share: Share };
-
 /** Where a file lies within its music folder. */
 export function FilePath({ path }) {
   const styles = useStyles();
   const { t } = useTranslation('info');
   const { platform, toasts } = useListener();
-  const { way, passOn } = platform.sharing;
-  const passing = useMutation({
-    mutationFn: () => passOn(path),
+  const copying = useMutation({
+    mutationFn: () => platform.sharing.copy(path),
     onError: error => toasts.showFailure(error),
   });
-  const state = way === 'copy' && passing.data ? 'copied' : way;
   return (
     <View style={styles.box}>
       <Icon glyph={Folder} size={17} tone="secondary" />
@@ -32,11 +27,11 @@ export function FilePath({ path }) {
         {path}
       </Text>
       <IconButton
-        icon={ICONS[state]}
+        icon={copying.data ? Check : Copy}
         iconSize={17}
         tone="accent"
-        label={t(`filePath.${state}`)}
-        onPress={() => passing.mutate()}
+        label={t(copying.data ? 'pathCopied' : 'copyPath')}
+        onPress={() => copying.mutate()}
       />
     </View>
   );
