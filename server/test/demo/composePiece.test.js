@@ -35,7 +35,7 @@ test('tags and length read back, and lyrics start with the tune', async () => {
     artist: 'Velvet Acre',
     albumArtist: 'Velvet Acre',
     album: 'Dusk Garden',
-    track: { no: 2, of: null },
+    trackNumber: 2,
     year: 2026,
     genres: ['Dance'],
     license: 'CC0-1.0',
