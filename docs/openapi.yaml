@@ -1776,6 +1776,7 @@ paths:
                         - path
                         - kind
                         - trackCount
+                        - spareCount
                         - memberCount
                         - unavailable
                         - unavailableReason
@@ -1793,6 +1794,8 @@ paths:
                             - main
                             - extra
                         trackCount:
+                          type: integer
+                        spareCount:
                           type: integer
                         memberCount:
                           type: integer

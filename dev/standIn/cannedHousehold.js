@@ -11,6 +11,7 @@ export const FOLDER = {
   path: '/srv/music',
   kind: 'main',
   trackCount: TRACKS.length,
+  spareCount: 0,
   memberCount: TEST_LOGINS.length,
   unavailable: false,
   unavailableReason: null,

@@ -2,10 +2,11 @@ import sql, { empty, raw } from 'sql-template-tag';
 import { pagesOf } from '../database/pageQueries.js';
 import { markTable } from '../library/markTableQueries.js';
 import { SUBJECTS } from '../library/subjectQueries.js';
+import { readableTrackPath } from '../library/trackQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 
 // Named in words, which outlast this server's ids. A track whose file is gone is still their history.
-const trackInWords = sql`t.id as "trackId", t.title, t.artist_name as artist, al.title as album, t.path`;
+const trackInWords = sql`t.id as "trackId", t.title, t.artist_name as artist, al.title as album, ${readableTrackPath} as path`;
 const ownTrack = (caller, trackId) => sql`
   join tracks t on t.id = ${trackId} and ${trackWasVisible(caller)}
   left join albums al on al.id = t.album_id`;

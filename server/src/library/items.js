@@ -1,5 +1,4 @@
 import { orNotFound } from '../errors.js';
-import { readablePath } from '../files/readableNames.js';
 import { findAlbumDetails, findAlbumsOfArtist } from './albumQueries.js';
 import {
   findArtistDetails,
@@ -9,8 +8,7 @@ import {
 import { findTrackDetails, findTracksOfAlbum } from './trackQueries.js';
 
 export async function getTrack(db, caller, id) {
-  const track = orNotFound(await findTrackDetails(db, caller, id), 'Track');
-  return { ...track, path: readablePath(track.path) };
+  return orNotFound(await findTrackDetails(db, caller, id), 'Track');
 }
 
 export async function getAlbum(db, caller, id) {

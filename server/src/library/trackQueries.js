@@ -18,6 +18,9 @@ export const artistLinks = ids => sql`(
   select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
   from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
 
+/** The path for people and other programs. `t.path` may hold bytes that are not UTF-8. */
+export const readableTrackPath = sql`coalesce(t.readable_path, t.path)`;
+
 /** A loose song has a cover of its own. */
 export const trackArtworkId = sql`coalesce(t.artwork_id, al.artwork_id)`;
 
@@ -47,7 +50,7 @@ export const trackColumns = sql`
 
 /** What a single Track has beyond `trackColumns`. */
 export const trackDetailColumns = sql`
-  ${artistLinks(sql`t.artist_ids[:t.own_artists]`)} as artists, t.sort_tag as "sortName", t.path,
+  ${artistLinks(sql`t.artist_ids[:t.own_artists]`)} as artists, t.sort_tag as "sortName", ${readableTrackPath} as path,
   t.release_date as date, t.original_date as "originalDate", t.disc_subtitle as "discSubtitle",
   al.labels, al.catalog_numbers as "catalogNumbers", t.composers, t.conductors,
   (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {
   artworkColumns,
+  readableTrackPath,
   trackArtworkId,
   trackColumns,
   trackJoins,
@@ -52,6 +53,6 @@ export function listEntries(db, caller, playlistId, { offset, limit, seed }) {
 
 export const listEntryFiles = (db, caller, playlistId) =>
   db.rows(sql`
-    select t.path, t.title, t.artist_name as "artistName", t.duration_ms as "durationMs",
+    select ${readableTrackPath} as path, t.title, t.artist_name as "artistName", t.duration_ms as "durationMs",
       t.start_second as "startSecond", t.end_second as "endSecond"
     from ${visibleEntries(caller, playlistId)} order by e.position`);

@@ -1,9 +1,7 @@
-import { readablePath } from '../files/readableNames.js';
-
 const oneLine = text => text.replace(/[\r\n]+/g, ' ');
 
 // A line that starts with # would be read as a comment.
-const pathLine = path => oneLine(readablePath(path)).replace(/^#/, './#');
+const pathLine = path => oneLine(path).replace(/^#/, './#');
 
 // M3U has no way of its own to name a part of a file.
 const excerptLines = ({ startSecond, endSecond }) =>

@@ -6,6 +6,7 @@ export const findFolderReports = db =>
   db.rows(sql`
     select f.id, f.kind, f.path, coalesce(total.tracks, 0) as "trackCount",
       (select count(*)::integer from folder_access where folder_id = f.id) as "memberCount",
+      (select count(*)::integer from tracks where spare and folder_id = f.id) as "spareCount",
       scan.unavailable_reason is not null as unavailable,
       scan.unavailable_reason as "unavailableReason", scan.scanned_at as "scannedAt"
     from music_folders f
@@ -24,5 +25,5 @@ export async function countProblems(db) {
 
 export const findProblems = (db, { offset, limit }) =>
   db.rows(sql`
-    select p.folder_id as "folderId", p.path, p.reason from ${problems}
+    select p.folder_id as "folderId", coalesce(p.readable_path, p.path) as path, p.reason from ${problems}
     order by p.folder_id, p.path offset ${offset} limit ${limit}`);

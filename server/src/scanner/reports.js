@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { readablePath } from '../files/readableNames.js';
 import { cursorAfter } from '../http/shortList.js';
 import {
   countProblems,
@@ -21,9 +20,8 @@ export async function listFolders(db) {
 export async function listProblems(db, { limit, cursor = 0 }) {
   const offset = Number(cursor);
   const total = await countProblems(db);
-  const problems = await findProblems(db, { offset, limit });
   return {
-    items: problems.map(one => ({ ...one, path: readablePath(one.path) })),
+    items: await findProblems(db, { offset, limit }),
     nextCursor: cursorAfter(offset + limit, total),
     total,
   };

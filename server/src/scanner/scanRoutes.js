@@ -25,6 +25,7 @@ const folderSchema = object({
   path: string,
   kind: oneOf(['main', 'extra']),
   trackCount: integer,
+  spareCount: integer,
   memberCount: integer,
   unavailable: boolean,
   unavailableReason: nullable(string),

@@ -11,6 +11,7 @@ function FolderRow({ folder }) {
     name,
     path,
     trackCount,
+    spareCount,
     scannedAt,
     unavailableReason: reason,
   } = folder;
@@ -31,6 +32,7 @@ function FolderRow({ folder }) {
   }
   const facts = joinFacts(
     t('count.tracks', { count: trackCount }),
+    spareCount > 0 && t('server.spares', { count: spareCount }),
     scannedAt && t('server.scannedAt', { time: new Date(scannedAt) }),
   );
   return <Row icon={Folder} title={name} caption={`${path}\n${facts}`} />;

@@ -72,6 +72,7 @@ function describeTrack(file, path, surroundings) {
   return {
     file,
     path,
+    readablePath: readable(path),
     home,
     folderNames,
     title: titleOf(tags, named),

@@ -94,10 +94,11 @@ function withTagsOf({ reading: { tags } }, file) {
 export const withCopies = tracks =>
   tracks.flatMap(track => [
     track,
-    ...(track.copies ?? []).map(({ file, path, lyricsPath }) => ({
+    ...(track.copies ?? []).map(({ file, path, readablePath, lyricsPath }) => ({
       ...track,
       file: withTagsOf(track.file, file),
       path,
+      readablePath,
       lyricsPath,
     })),
   ]);

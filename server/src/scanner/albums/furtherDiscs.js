@@ -1,9 +1,15 @@
 import sortBy from 'lodash/sortBy.js';
 import { groupBy } from '../../groupBy.js';
-import { mentions, nameKey } from '../names.js';
+import { countEach, mentions, nameKey } from '../names.js';
 import { nameOf, parentOf } from '../storedPaths.js';
-import { isBonusFolder, withoutBonusDisc } from '../walk/discNames.js';
-import { byName, haveOwnSlots } from './playOrder.js';
+import {
+  isBonusFolder,
+  mentionsBonus,
+  withoutBonusDisc,
+} from '../walk/discNames.js';
+import { VARIOUS_ARTISTS } from './credits.js';
+import { namesInFolders } from './namesInFolders.js';
+import { byName, haveOwnSlots, slotOf } from './playOrder.js';
 
 const NOTES = /(?<=.)(?: ?[([（【][^()[\]（【]*[)\]）】])+$/;
 
@@ -15,12 +21,16 @@ export const baseTitleKey = title =>
 export function albumFolderAbove(home, { title, artist }) {
   const parent = parentOf(home);
   const base = baseTitleKey(title);
-  // Above an album that is called like its artist may lie just the artist's folder.
-  return mentions(nameOf(parent), base) &&
-    !mentions(nameOf(home), base) &&
-    (!mentions(artist.text, base) || mentions(parentOf(parent), artist.text))
-    ? parent
-    : undefined;
+  if (!mentions(nameOf(parent), base)) {
+    return undefined;
+  }
+  // Not "Live Albums/1999 Live", nor the artist's folder above an album of that name.
+  const isShelf =
+    mentions(nameOf(home), base) &&
+    !mentions(base, baseTitleKey(namesInFolders(parent).album ?? ''));
+  const isArtists =
+    mentions(artist.text, base) && !mentions(parentOf(parent), artist.text);
+  return isShelf || isArtists ? undefined : parent;
 }
 
 const tracksOf = parts => parts.flatMap(({ tracks }) => tracks);
@@ -41,7 +51,9 @@ function areUnnumberedDiscs(parts) {
   const counts = parts.map(({ tracks }) => titleCount(tracks));
   const repeats =
     counts.reduce((sum, count) => sum + count) - titleCount(tracksOf(parts));
+  const years = countEach(parts.map(({ year }) => year));
   return (
+    (years.size <= 1 || parts[0].artist.text === VARIOUS_ARTISTS) &&
     discsOf(parts).length === 1 &&
     !haveOwnSlots(tracksOf(parts)) &&
     repeats <= Math.min(...counts) / 2
@@ -74,7 +86,12 @@ const isBonusDisc = parts =>
   withoutBonusDisc(parts[0].title) !== parts[0].title &&
   discsOf(parts).length === 1;
 
-const isLaterDisc = parts => isBonusDisc(parts) || !discsOf(parts).includes(1);
+const areBonusTracks = parts =>
+  mentionsBonus(parts[0].title) &&
+  tracksOf(parts).every(({ number }) => number > 1);
+
+const isLaterDisc = parts =>
+  isBonusDisc(parts) || areBonusTracks(parts) || !discsOf(parts).includes(1);
 
 function sharedStart(one, other) {
   let length = 0;
@@ -93,6 +110,16 @@ function nearest(albums, [disc]) {
   ])[0];
 }
 
+function followedBy(album, later) {
+  const discs = discsOf(album);
+  const needsNumber = isBonusDisc(later) && discs.includes(discsOf(later)[0]);
+  return [...album, ...later].map(part =>
+    withTracks(part, ({ disc = 1 }) => ({
+      disc: needsNumber && later.includes(part) ? Math.max(...discs) + 1 : disc,
+    })),
+  );
+}
+
 /**
  * Among releases with one base title, each a list of parts, puts "Title (Bonus Disc)"
  * and a "Title (Demos)" that is tagged as a later disc behind the discs of "Title".
@@ -102,22 +129,17 @@ export function withLaterDiscs(releases) {
   const strays = [];
   for (const later of releases.filter(isLaterDisc)) {
     const title = nameKey(later[0].title);
-    const hasRoom = album =>
-      !discsOf(later).some(disc => discsOf(album).includes(disc));
+    const slots = new Set(tracksOf(later).map(slotOf));
     const isContinued = album =>
       title !== nameKey(album[0].title) &&
       title.startsWith(nameKey(album[0].title)) &&
-      hasRoom(album);
+      !tracksOf(album).some(track => slots.has(slotOf(track)));
     const album = nearest(
       albums.filter(each => isBonusDisc(later) || isContinued(each)),
       later,
     );
     if (album) {
-      const next = !hasRoom(album) && Math.max(...discsOf(album)) + 1;
-      albums[albums.indexOf(album)] = [
-        ...album.map(part => withTracks(part, ({ disc = 1 }) => ({ disc }))),
-        ...later.map(part => withTracks(part, () => next && { disc: next })),
-      ];
+      albums[albums.indexOf(album)] = followedBy(album, later);
     } else {
       strays.push(later);
     }

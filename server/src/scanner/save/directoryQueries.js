@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { readablePath } from '../../files/readableNames.js';
 import { READER_VERSION } from '../readerVersion.js';
 import { insertRows } from './bulkQueries.js';
 
@@ -42,6 +43,7 @@ export const replaceListingProblems = (db, folderId, problems) =>
       problems.map(({ path, reason }) => ({
         folder_id: folderId,
         path,
+        readable_path: readablePath(path),
         reason,
       })),
     );

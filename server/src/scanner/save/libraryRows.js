@@ -1,4 +1,5 @@
 import { searchText, sortKey } from '../../../../protocol/textKeys.js';
+import { readablePath } from '../../files/readableNames.js';
 import { yearOf } from '../../tags/dates.js';
 import { isSpokenWord } from '../../tags/spokenWord.js';
 import { releaseFacts } from '../albums/releaseFacts.js';
@@ -135,6 +136,8 @@ export function trackRow({ track, album, index }, { artistId, nowMs }) {
     folder_id: track.directory.folder.id,
     directory_id: track.directory.id,
     path: track.path,
+    readable_path:
+      track.readablePath === track.path ? undefined : track.readablePath,
     size_bytes: file.size,
     file_size_bytes: file.excerpt?.fileSize,
     start_second: file.excerpt?.startSecond,
@@ -237,5 +240,6 @@ export const problemRows = ({ id, folder, path, files }) =>
       folder_id: folder.id,
       directory_id: id,
       path: childPath(path, name),
+      readable_path: readablePath(childPath(path, name)),
       reason,
     }));

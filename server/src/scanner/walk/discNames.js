@@ -83,11 +83,13 @@ const BONUS_NOTE = new RegExp(
   'iu',
 );
 
+export const mentionsBonus = title => HAS_BONUS.test(title);
+
 export const isBonusFolder = name => BONUS_FOLDER.test(name.normalize('NFC'));
 
 /** The "Title" of "Title (Bonus Disc)" or "Title - CD bonus". */
 export const withoutBonusDisc = title =>
-  (HAS_BONUS.test(title) && title.replace(BONUS_NOTE, '')) || title;
+  (mentionsBonus(title) && title.replace(BONUS_NOTE, '')) || title;
 
 /**
  * Those of a directory's folders that may be discs without saying so. Counted

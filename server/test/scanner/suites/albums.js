@@ -127,6 +127,25 @@ const LAYOUTS = {
       disc,
     }),
   ],
+  'bonus tracks that count on, under a title of their own': [
+    WHOLE,
+    (half, number) => ({
+      folder: 'rip',
+      album: ['Set', 'Set [Bonus Tracks]'][half - 1],
+      number: 2 * (half - 1) + number,
+    }),
+  ],
+  'discs that add a name to their album’s': [
+    WHOLE,
+    half => ({ folder: `Ash/Set/Set - ${['Dawn', 'Dusk'][half - 1]}` }),
+  ],
+  'namesakes of two years in a folder of that name': [
+    APART,
+    half => ({
+      folder: `Ash/Set/${['Oslo', 'Rome'][half - 1]}`,
+      year: 1990 + half,
+    }),
+  ],
   'two first discs, one with a note in its title': [
     ['Ash: Set (Demos): cd', 'Ash: Set: ab'],
     half => ({

@@ -112,5 +112,8 @@ export const describeFormatCopies = library =>
         { path: 'rip/Flow.wav', seconds: 9, ...tags },
       ]);
       assert.deepEqual(await shelf(), ['Ebb.pcm,Flow.mp3,Flow.pcm']);
+      const [{ trackCount, spareCount }] =
+        await library.list('library/folders');
+      assert.deepEqual([trackCount, spareCount], [3, 1]);
     });
   });
