@@ -47,7 +47,12 @@ function withoutAlbumPlaylists(files, imported) {
 }
 
 async function importFolder(tx, folderId, allFiles) {
-  await rememberSharing(tx, folderId);
+  // Or such a playlist would vanish once it is made private again.
+  await rememberSharing(
+    tx,
+    folderId,
+    allFiles.filter(file => file.repeatsAlbum).map(({ path }) => path),
+  );
   const imported = await lockImportedPlaylists(tx, folderId);
   const files = withoutAlbumPlaylists(allFiles, imported);
   const byPath = new Map(imported.map(playlist => [playlist.path, playlist]));

@@ -32,9 +32,10 @@ export const findAlbumsOpenedBy = (db, trackIds) =>
     from tracks opener join albums al on al.id = opener.album_id
     where opener.id = any(${trackIds}::bigint[]) and opener.available and opener.track_number is not null`);
 
-export const rememberSharing = (tx, folderId) =>
+export const rememberSharing = (tx, folderId, paths) =>
   tx.run(sql`
-    update playlists set once_shared = true where source_folder_id = ${folderId} and shared and not once_shared`);
+    update playlists set once_shared = true
+    where source_folder_id = ${folderId} and source_path = any(${paths}::text[]) and shared and not once_shared`);
 
 /** Locks them, so that nobody's edit lands between this look and the import. */
 export const lockImportedPlaylists = (tx, folderId) =>
