@@ -81,10 +81,11 @@ describe('a library that an older reader saved', () => {
   it('stays whole while it is read again, and goes on where it was stopped', async test => {
     const library = await scanWithOlderReader(test);
     const before = await findIdsAndHistory(library.db);
-    let readCount = 0;
+    // Batches are saved in order, but may be read in any.
+    const isFirstBatch = ({ items }) => items[0].path === 'Evening.m3u';
     const stoppedHalfway = {
       async map(task, job) {
-        if (task === 'readFile' && readCount++ > 0) {
+        if (task === 'readFile' && !isFirstBatch(job)) {
           await waitFor(
             async () => (await garbledPaths(library)).length < SHELF.length,
           );
