@@ -66,6 +66,10 @@ export function conversionFor(track, { quality = 'original', ...query }) {
   };
 }
 
+/** FLAC is an excerpt's original, so it is neither resampled nor mixed down as other conversions are. */
+export const keepsEverySample = (track, format) =>
+  format === 'flac' && Boolean(track.isExcerpt) && track.codec !== 'dsd';
+
 /** The file extension, without its dot, of a track as it is or after a `conversion`. */
 export function extensionOf(track, conversion) {
   const format = conversion?.format;

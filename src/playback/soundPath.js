@@ -1,5 +1,9 @@
 import clamp from 'lodash/clamp.js';
-import { conversionFor, LOSSLESS_RATE_MAX } from '../../protocol/media.js';
+import {
+  conversionFor,
+  keepsEverySample,
+  LOSSLESS_RATE_MAX,
+} from '../../protocol/media.js';
 import { MIX_SAMPLE_RATE, segmentEncoding } from '../../protocol/segments.js';
 import { EQ_PRESETS, preampDb } from './equalizer.js';
 
@@ -15,6 +19,9 @@ function downloadRequest(engine, track, { quality, fileNames }) {
 function servedAs(track, { query, inSegments }) {
   if (!inSegments) {
     const served = conversionFor(track, query);
+    if (keepsEverySample(track, served?.format)) {
+      return { ...served, sampleRate: track.sampleRate, keepsChannels: true };
+    }
     const highestRate = served?.kbps ? MIX_SAMPLE_RATE : LOSSLESS_RATE_MAX;
     const sampleRate = clamp(track.sampleRate, MIX_SAMPLE_RATE, highestRate);
     return served && { ...served, sampleRate };
@@ -30,7 +37,9 @@ function conversionOf(track, request, mixRate) {
   const changes = {
     kbps: served?.kbps,
     sampleRate: track.sampleRate && rate !== track.sampleRate && rate,
-    toStereo: track.channels > 2 && Boolean(served ?? mixRate),
+    toStereo:
+      track.channels > 2 &&
+      Boolean((served && !served.keepsChannels) || mixRate),
   };
   const changesSound = Object.values(changes).some(Boolean);
   const format = served?.format;

@@ -46,7 +46,7 @@ function readCut({ bytes, log }, muxer, second) {
 /** The file's own packets, so nothing is lost or added. Null where they cannot be used. */
 export async function cutPackets(converter, track, span, demand) {
   const muxer = PACKET_MUXERS[`${track.codec} in ${track.container}`];
-  if (!muxer || track.isJoined) {
+  if (!muxer) {
     return null;
   }
   const rate = fileKbps(track) < LOW_KBPS ? 'lowBitRate' : 'usual';

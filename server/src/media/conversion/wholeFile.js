@@ -1,3 +1,4 @@
+import { keepsEverySample } from '../../../../protocol/media.js';
 import { trimToExcerpt } from '../../ffmpeg/trimToExcerpt.js';
 import { encodeFile } from './encodeFile.js';
 import { exactSource } from './exactSource.js';
@@ -14,16 +15,12 @@ const ENCODINGS = {
     options: ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${kbps}k`, ...M4A],
   }),
   alac: () => ({ filters: FOR_ANY_DEVICE, options: ['-c:a', 'alac', ...M4A] }),
-  // This is an excerpt's original, so it keeps every sample that FLAC can hold.
-  flac: (_, { isExcerpt, codec }) => ({
-    filters: isExcerpt && codec !== 'dsd' ? [] : FOR_ANY_DEVICE,
-    options: AS_FLAC,
-  }),
+  flac: () => ({ filters: FOR_ANY_DEVICE, options: AS_FLAC }),
 };
 
 /** A complete converted track, as `{ file, handle }`. Close the handle. */
 export function openWholeFile(converter, track, { format, kbps }, demand) {
-  const encoding = ENCODINGS[format](kbps, track);
+  const encoding = ENCODINGS[format](kbps);
   const recipe = `whole${kbps ?? ''}.${format}`;
   return converter.openFile(track, recipe, demand, async (target, job) => {
     const { startSecond } = track;
@@ -39,7 +36,10 @@ export function openWholeFile(converter, track, { format, kbps }, demand) {
       job,
     );
     const trim = trimToExcerpt({ startSecond, endSecond }, canSeek);
-    const filters = [...trim.filters, ...encoding.filters];
+    const filters = [
+      ...trim.filters,
+      ...(keepsEverySample(track, format) ? [] : encoding.filters),
+    ];
     await encodeFile(
       converter,
       { ...encoding, file, input: trim.input, filters, target },

@@ -7,8 +7,9 @@ import { slotOf } from './playOrder.js';
 // Encoders pad a song by a few frames, and rippers differ over its gap.
 const SAME_LENGTH_MS = 2500;
 
-const formatOf = ({ file: { reading } }) =>
-  `${reading.container}/${reading.codec}`;
+// People keep a disc's image beside the files that they split it into.
+const formatOf = ({ file: { reading, excerpt } }) =>
+  `${reading.container}/${reading.codec}/${Boolean(excerpt)}`;
 const isSurround = ({ file }) => file.reading.channels > 2;
 const titleTagOf = ({ file }) => nameKey(file.reading.tags.title ?? '');
 
@@ -108,8 +109,13 @@ const QUALITIES = [
   ({ lossless }) => lossless,
   ({ bitDepth, sampleRate }) => (bitDepth > 8 ? bitDepth * sampleRate : 0),
   ({ codec }) => codec === 'flac',
+  (_, { excerpt }) => !excerpt,
   ({ bitRateKbps }) => bitRateKbps ?? 0,
-].map(quality => track => -quality(track.file.reading));
+].map(
+  quality =>
+    ({ file }) =>
+      -quality(file.reading, file),
+);
 
 /** One track for each song of an album: its best copy, with the others as its `spares`. */
 export const bestCopies = tracks =>

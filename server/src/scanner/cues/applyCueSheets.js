@@ -44,6 +44,7 @@ const MERITS = [
       ({ tags }) => tags.title && !isCountingTitle(tags.title),
     ),
   ({ sheet }) => !isEmbedded(sheet),
+  // Rippers often save a second sheet for the letters that the first one lost.
   ({ sheet }) => sheet.source.reading.isUnicode === true,
   ({ entries, file }) => entries.at(-1).fileName === nameOf(file.name),
   ({ sheet, file }) => stemOf(sheet.source.name) === stemOf(file.name),

@@ -1,13 +1,14 @@
 import sql, { raw } from 'sql-template-tag';
 
-/** Each track that was a whole file until a cue sheet divided it, with its entries and their album. */
+/** Each track that was a whole file until a cue sheet divided it, with its entries (or their better copies) and their album. */
 const divided = sql`
   divided as materialized (
     select distinct on (whole.id) whole.id, file.album_id, file.track_ids
     from (
       select folder_id, path, split_part(audio_key, '@', 1) as fingerprint,
-        min(album_id) as album_id, array_agg(id order by start_second) as track_ids
-      from tracks where available and start_second is not null group by 1, 2, 3
+        min(album_id) as album_id, array_agg(coalesce(
+          (select min(to_id) from merges where kind = 'track' and from_id = t.id), id) order by start_second) as track_ids
+      from tracks t where (available or spare) and start_second is not null group by 1, 2, 3
     ) file
     join tracks whole on not whole.available and whole.folder_id = file.folder_id
       and split_part(whole.audio_key, '-', 1) = file.fingerprint

@@ -1,4 +1,3 @@
-import { isAscii, isUtf8 } from 'node:buffer';
 import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
 import { systemPath } from '../../files/rawNames.js';
@@ -7,9 +6,8 @@ import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
 import { isPicture, PICTURE_MAGIC_BYTES } from '../../tags/picturesIn.js';
 import { isLoose } from '../../tags/placeholders.js';
-import { cleanText } from '../../tags/tagValues.js';
-import { decodeText } from '../../text/decodeText.js';
 import { readAudioFile } from './readAudioFile.js';
+import { readCueSheet } from './readCueSheet.js';
 
 async function readPlaylist(file) {
   const { playlistLines } = await import('../playlists/playlistLines.js');
@@ -17,17 +15,6 @@ async function readPlaylist(file) {
   return lines.length > PLAYLIST_TRACKS_MAX
     ? { problem: REASONS.hugePlaylist }
     : { lines };
-}
-
-function readCueSheet(file) {
-  const bytes = file.bytesAt(0, file.fileInfo.size);
-  return {
-    cueLines: decodeText(bytes)
-      .split(/[\r\n]+/)
-      .map(cleanText),
-    // Rippers often save a second sheet for the letters that the first one lost.
-    isUnicode: isUtf8(bytes) && !isAscii(bytes),
-  };
 }
 
 async function readBiography(file) {

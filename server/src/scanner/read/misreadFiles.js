@@ -2,9 +2,9 @@ import { groupBy } from '../../groupBy.js';
 import { findCodePage } from '../../tags/codePages.js';
 import { childPath, parentOf } from '../storedPaths.js';
 
-const cluesOf = ({ reading }) => reading?.tags?.codePageClues;
+const cluesOf = ({ reading }) => (reading?.tags ?? reading)?.codePageClues;
 
-/** The files whose tags were not read in the `codePage` that their folder turns out to have. */
+/** The files whose tags or cue sheets were not read in the `codePage` that their folder turns out to have. */
 export function misreadFiles({ path, files }) {
   const folders = groupBy(files.filter(cluesOf), ({ name }) => parentOf(name));
   return [...folders.values()].flatMap(neighbours => {

@@ -83,6 +83,44 @@ export const describeCueSheets = library =>
       });
     }
 
+    it('are read in the code page that they were saved in', async () => {
+      const titles = {
+        'windows-1252': ['Déjà Vu', 'Don’t'],
+        'windows-1250': ['Żółte liście', 'Piosenka o świcie'],
+        'koi8-r': ['Дорога на север', 'Старая мельница'],
+        gbk: ['月光下的城市', '春天的故事'],
+        shift_jis: ['夜の表', 'ソーダ水'],
+      };
+      for (const [codePage, [first, second]] of Object.entries(titles)) {
+        await library.add([{ ...IMAGE, path: `${codePage}/a.wav` }]);
+        const sheet = cueFile('a.wav', { [first]: 0, [second]: 2 });
+        await library.write(`${codePage}/a.cue`, iconv.encode(sheet, codePage));
+      }
+      await library.scan();
+      assert.deepEqual(
+        titlesOf(await library.list('tracks')).sort(),
+        Object.values(titles).flat().sort(),
+      );
+    });
+
+    it('play each song once where an image lies beside its split files', async () => {
+      await library.add(
+        albumOf('Ash', 'Tides', Object.keys(STARTS), { seconds: 3 }),
+      );
+      await scan({ 'Image.wav': {} });
+      const { Image: whole } = await library.ids();
+      await library.owner.post('/api/playlists', {
+        name: 'Walk',
+        trackIds: [whole],
+      });
+      await scan({ 'Image.cue': HEAD + cueFile('Image.wav', STARTS) });
+      assert.deepEqual(await albums(), [['1 Tides 3', '2 Ebb 3', '3 Flow 3']]);
+      assert.deepEqual(
+        (await library.playlists())[0].trackTitles,
+        Object.keys(STARTS),
+      );
+    });
+
     it('are read from a FLAC’s own block', async () => {
       await encodeMusic(library.musicDir, [{ path: 'Tides.flac' }], {
         seconds: 3,
