@@ -10,6 +10,7 @@ import { expect, test } from './support/audio/studioFixtures.js';
 import {
   ALBUM,
   ALBUM_FORMATS,
+  IMAGE_FORMATS,
   LONG_SWEEP,
   TONE_LEVEL,
 } from './support/audio/studioMusic.js';
@@ -67,6 +68,26 @@ for (const format of ALBUM_FORMATS) {
     }
   });
 }
+
+test('the entries of a cue sheet join with no gap, streamed and downloaded', async ({
+  record,
+  studioServer,
+}) => {
+  for (const image of IMAGE_FORMATS) {
+    const album = await decode(
+      `${studioServer.variables.MUSIC_DIR}/${image}.${image}`,
+    );
+    for (const offline of [false, true]) {
+      const options = { format: `image.${image}`, offline };
+      const join = await measureJoin(record, options, album);
+      const isEncodedAfresh = offline && image !== 'flac';
+      expect(join.gap, image).toBe(0);
+      expect(join.errorDb, image).toBeLessThan(
+        isEncodedAfresh ? -20 : ERROR_DB[image],
+      );
+    }
+  }
+});
 
 test('tracks join with no gap at the lowest quality', async ({ record }) => {
   for (const offline of [false, true]) {

@@ -26,12 +26,15 @@ export async function bundleStudio() {
 
 export async function tracksByPath(server, member) {
   const { items } = (await member.get('/api/tracks?limit=1000')).body;
-  return Object.fromEntries(
-    Object.entries(await trackIdsByPath(server.db)).map(([name, id]) => [
+  return Object.fromEntries([
+    ...Object.entries(await trackIdsByPath(server.db)).map(([name, id]) => [
       name,
       items.find(track => track.id === id),
     ]),
-  );
+    ...items
+      .filter(track => track.isExcerpt)
+      .map(track => [track.title, track]),
+  ]);
 }
 
 export const test = base.extend({

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { EQ_BANDS_HZ } from '../../../src/playback/equalizer.js';
 import {
   SAMPLE_RATE,
@@ -10,6 +11,7 @@ import {
 /** One sweep, cut in two at a frame that is no whole millisecond and ends no codec's packet. */
 export const ALBUM = { samples: signal(11, sweep), joinFrame: 147 * 2203 };
 export const ALBUM_FORMATS = ['flac', 'mp3', 'm4a', 'opus', 'ogg'];
+export const IMAGE_FORMATS = ['flac', 'mp3', 'opus'];
 export const LONG_SWEEP = signal(28, sweep);
 export const TONE_LEVEL = 0.25;
 export const BAND_LEVEL = 0.01;
@@ -32,12 +34,31 @@ const inEveryFormat = name =>
 const albumFiles = name =>
   `${inEveryFormat(name)} -ar 48000 ${name}.48k.flac -ar 96000 ${name}.96k.flac`;
 
-export function writeStudioMusic(folder) {
+/** The album in one file. Its tracks are known by their titles, as others are by their paths. */
+const writeCueSheet = (folder, format) =>
+  writeFile(
+    `${folder}/${format}.cue`,
+    `TITLE "${format} image"
+    FILE "${format}.${format}" WAVE
+    TRACK 01 AUDIO
+      TITLE "first.image.${format}"
+      INDEX 01 00:00:00
+    TRACK 02 AUDIO
+      TITLE "second.image.${format}"
+      INDEX 01 00:${ALBUM.joinFrame / SAMPLE_RATE}`,
+  );
+
+export async function writeStudioMusic(folder) {
+  await Promise.all(IMAGE_FORMATS.map(format => writeCueSheet(folder, format)));
   const beats = bpm =>
     signal(24, time => beat(bpm)(time) + sine(BEATS.toneHz, 0.1)(time));
   const files = [
     [ALBUM.samples.subarray(0, ALBUM.joinFrame), albumFiles('first')],
     [ALBUM.samples.subarray(ALBUM.joinFrame), albumFiles('second')],
+    [
+      ALBUM.samples,
+      IMAGE_FORMATS.map(format => `-b:a 128k ${format}.${format}`).join(' '),
+    ],
     [
       LONG_SWEEP,
       `${inEveryFormat('sweep')} sweep.wv -c:a alac alac.m4a -c:a flac sweep.mka`,

@@ -10,7 +10,7 @@ const GARBLED = new RegExp(
     // Control codes that Windows has no common punctuation for.
     /[\x81-\x83\x86-\x90\x98\x9a\x9b\x9d-\x9f]/,
     // A sign inside a word.
-    /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xf4][\x80-\xbf]{2}|[a-zA-Z][\xb3\xb9\xbe\xbf][a-zA-Z]/,
+    /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xf4][\x80-\xbf]{2}|[a-zA-Z\xf3][\xb3\xb9\xbe\xbf][a-zA-Z]/,
     // Accents with no plain letter among them.
     /[\xa1-\xff]{4}|(?<![a-zA-Z\x80-\xff])[\xa1-\xff]{2,3}(?![a-zA-Z\x80-\xff])/,
   ]
