@@ -51,6 +51,14 @@ test.each([
   },
 );
 
+test('a part of a file, or a joined file, is asked for in a format that this system seeks in', async () => {
+  const format = isIos ? 'alac' : 'flac';
+  const excerpt = { ...file('wav', 'pcm', 1411), isExcerpt: true };
+  const joined = { ...file('adts', 'aac', 128), isJoined: true };
+  expect(await askedFor(excerpt)).toMatchObject({ format });
+  expect(await askedFor(joined)).toMatchObject({ format });
+});
+
 test('a server without ffmpeg is asked for the file as it is', async () => {
   const track = file('flac', 'flac', 900);
   const options = { quality: 'normal', serverConverts: false };

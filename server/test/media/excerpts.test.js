@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-import { analyseFile } from '../../src/analysis/analyseFile.js';
+import sql from 'sql-template-tag';
+import { analyseTrack } from '../../src/analysis/queue/analyseTrack.js';
+import { findWaitingTrack } from '../../src/analysis/queue/jobQueries.js';
 import { REASONS } from '../../src/scanner/reasons.js';
 import { chooseFormat } from '../../src/speakers/links/formats.js';
 import { cueFile } from '../support/cueSheet.js';
@@ -19,7 +21,8 @@ import {
 } from './testSignals.js';
 
 const STARTS = { One: 0, Two: 1 + 1 / 75, Three: 3 + 38 / 75 };
-const SOUND = signal(4.5, sweep);
+const SECONDS = 4.5;
+const SOUND = signal(SECONDS, sweep);
 const IMAGES = {
   flac: 'flac.flac',
   wavpack: 'wavpack.wv',
@@ -111,19 +114,20 @@ describe('the tracks that a cue sheet cuts from a file', needsFfmpeg, () => {
   });
 
   it('are analysed each by its own sound', async () => {
-    const file = path.join(media.musicDir, IMAGES.aac);
-    const framesOf = async excerpt =>
-      (await analyseFile('ffmpeg', file, { excerpt })).frameCount;
-    const [two, three] = [STARTS.Two, STARTS.Three].map(second =>
-      Math.round(second * SAMPLE_RATE),
-    );
-    assert.equal(
-      await framesOf({ startSecond: STARTS.Two, endSecond: STARTS.Three }),
-      three - two,
-    );
-    assert.equal(
-      await framesOf({ startSecond: STARTS.Three }),
-      SOUND.length - three,
+    const { db, context } = media.server;
+    const [folder] = context.folders;
+    for (const { id } of await tracksOf(IMAGES.aac)) {
+      const track = await findWaitingTrack(db, folder.id, id);
+      await analyseTrack({ db, ffmpegPath: 'ffmpeg' }, folder, track);
+    }
+    const ends = await db.rows(sql`
+      select (sum(frame_count) over (order by position))::integer as frame
+      from track_analysis join tracks on id = track_id`);
+    assert.deepEqual(
+      ends.map(({ frame }) => frame),
+      [STARTS.Two, STARTS.Three, SECONDS].map(second =>
+        Math.round(second * SAMPLE_RATE),
+      ),
     );
   });
 

@@ -11,11 +11,11 @@ const PART_SECONDS = 3;
 const BARE = '-write_xing 0 -id3v2_version 0';
 /** ffmpeg's options for each part of a file. */
 const FILES = {
-  'rate.ogg': ['-ac 1', '-ar 22050 -ac 2'],
+  'resampled.ogg': ['-ac 1', '-ar 22050 -ac 2'],
   'chained.opus': ['-ac 1', '-ac 1'],
-  'chained.oga': ['-c:a flac', '-c:a flac'],
-  'rate.mp3': [`-ar 22050 -b:a 32k ${BARE}`, `-ac 2 -b:a 128k ${BARE}`],
-  'rate.aac': ['-ar 22050', '-ac 2'],
+  'lossless.oga': ['-c:a flac', '-c:a flac'],
+  'widened.mp3': [`-ar 22050 -b:a 32k ${BARE}`, `-ac 2 -b:a 128k ${BARE}`],
+  'radio.aac': ['-ar 22050', '-ac 2'],
   // Its mono part lies between the places that a scan looks at.
   'interlude.mp3': [2, 1, 2, 2, 2].map(
     count => `-ac ${count} -b:a 96k ${BARE}`,
