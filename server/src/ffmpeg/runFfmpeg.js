@@ -4,6 +4,7 @@ import { open } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { findOuterTags } from '../files/outerTags.js';
 import { hasRawBytes, systemPath } from '../files/rawNames.js';
+import { joinedInput } from './joinedInput.js';
 
 // Demuxers that read one file. Playlists (hls, concat, dash) would open others.
 const AUDIO_DEMUXERS =
@@ -92,6 +93,7 @@ async function runOnce(
   {
     file,
     descriptor,
+    isJoined = false,
     input = [],
     output,
     onOutput,
@@ -102,11 +104,20 @@ async function runOnce(
   },
 ) {
   const inputUrl = descriptor ? `file:/dev/fd/${INPUT_FD}` : `file:${file}`;
+  const { urls = [inputUrl], options = [] } = isJoined
+    ? await joinedInput(file, inputUrl)
+    : {};
+  const allowed = [
+    '-protocol_whitelist',
+    'file,subfile',
+    '-format_whitelist',
+    AUDIO_DEMUXERS,
+  ];
   const args = [
     ['-nostdin', '-hide_banner', '-nostats', '-loglevel', logLevel],
     ['-progress', `pipe:${PROGRESS_FD}`],
-    ['-protocol_whitelist', 'file', '-format_whitelist', AUDIO_DEMUXERS],
-    [...input, '-i', inputUrl, ...output],
+    urls.flatMap(url => [...allowed, ...input, '-i', url]),
+    [...options, ...output],
   ].flat();
   signal?.throwIfAborted();
   const child = spawn(ffmpegPath, args.map(String), {
@@ -154,6 +165,7 @@ async function runPastTags(ffmpegPath, options) {
  * Runs ffmpeg on one music file and resolves with `{ bytes, log }`: its
  * standard output (unless `onOutput` takes the chunks) and standard error.
  * `input` holds the options before `-i`, `output` everything after the file.
+ * With `isJoined` its sound comes mapped and filtered, and `output` must do neither.
  */
 export async function runFfmpeg(ffmpegPath, options) {
   if (!hasRawBytes(options.file)) {

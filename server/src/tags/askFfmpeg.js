@@ -56,12 +56,13 @@ export async function askFfmpeg(ffmpegPath, file, { decode }) {
   }
 }
 
-/** A file's length by a count of its sound, for where even its timestamps cannot be believed. */
+/** A joined file's length by a count of its sound, since even its timestamps cannot be believed. */
 export async function decodedSeconds(ffmpegPath, file) {
   let count = 0;
   await runFfmpeg(ffmpegPath, {
     file,
-    output: ['-map', '0:a:0', '-ac', 1, '-ar', COUNTED_RATE, '-f', 'u8', '-'],
+    isJoined: true,
+    output: ['-ac', 1, '-ar', COUNTED_RATE, '-f', 'u8', '-'],
     onOutput: ({ length }) => (count += length),
   });
   return count / COUNTED_RATE;

@@ -12,6 +12,7 @@ const BARE = '-write_xing 0 -id3v2_version 0';
 /** ffmpeg's options for each part of a file. */
 const FILES = {
   'resampled.ogg': ['-ac 1', '-ar 22050 -ac 2'],
+  'mixed.ogg': ['-c:a libvorbis', '-c:a libopus'],
   'chained.opus': ['-ac 1', '-ac 1'],
   'lossless.oga': ['-c:a flac', '-c:a flac'],
   'widened.mp3': [`-ar 22050 -b:a 32k ${BARE}`, `-ac 2 -b:a 128k ${BARE}`],

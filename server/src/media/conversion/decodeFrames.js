@@ -1,7 +1,8 @@
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
+import { MONO_OR_STEREO } from '../../ffmpeg/filters.js';
 import { seekTo, settlingSecond } from '../../ffmpeg/trimToExcerpt.js';
 import { exactSource } from './exactSource.js';
-import { MONO_OR_STEREO, SOUND_ONLY } from './ffmpegOptions.js';
+import { SOUND_ONLY } from './ffmpegOptions.js';
 
 // At a change of rate or channels, ffmpeg would quietly restart its filters, and their count of frames.
 const FAIL_AT_CHANGE = ['-reinit_filter', '0'];

@@ -1,21 +1,19 @@
 import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
 import { SOUND_ONLY } from './ffmpegOptions.js';
 
-/** Sends the sound of `file` through `filters`, and writes it to `target` as its `options` say. */
+/** Sends the sound of a source, as `runFfmpeg` takes it, through `filters`, and writes it to `target` as its `options` say. */
 export async function encodeFile(
   converter,
-  { file, input, filters, options, target },
+  { filters, options, target, ...source },
   demand,
 ) {
   const output = [
-    ...SOUND_ONLY,
-    '-af',
-    filters.join(','),
+    ...(source.isJoined ? [] : [...SOUND_ONLY, '-af', filters.join()]),
     ...options,
     `file:${target}`,
   ];
   const { log } = await converter.run(
-    { file, input, output, whole: true },
+    { ...source, output, whole: true },
     demand,
   );
   // ffmpeg ends with success even when it could not finish the file.

@@ -1,12 +1,7 @@
 import { hash } from 'node:crypto';
+import { HIGH_RATES, MONO_OR_STEREO } from '../../ffmpeg/filters.js';
 import { encodeFile } from './encodeFile.js';
-import {
-  ALWAYS_STEREO,
-  AS_FLAC,
-  HIGH_RATES,
-  MONO_OR_STEREO,
-  seeksExactly,
-} from './ffmpegOptions.js';
+import { AS_FLAC, seeksExactly } from './ffmpegOptions.js';
 
 // Up to here, decoding from the start is as quick as a seek.
 const OPENING_SECONDS = 10;
@@ -14,18 +9,17 @@ const OPENING_SECONDS = 10;
 /** All of a track's file as one even FLAC, which its excerpts share. */
 async function copyOfFile(converter, { file, fileVersion, isJoined }, demand) {
   const owner = { id: hash('sha1', file), version: fileVersion };
-  // The copy keeps the channels that it starts with, and a mono opening may have a stereo body.
-  const filters = [
-    MONO_OR_STEREO,
-    ...(isJoined ? [ALWAYS_STEREO] : []),
-    HIGH_RATES,
-  ];
+  const encoding = {
+    file,
+    isJoined,
+    filters: [MONO_OR_STEREO, HIGH_RATES],
+    options: AS_FLAC,
+  };
   const copy = await converter.openFile(
     owner,
     'exact.flac',
     demand,
-    (target, job) =>
-      encodeFile(converter, { file, filters, options: AS_FLAC, target }, job),
+    (target, job) => encodeFile(converter, { ...encoding, target }, job),
   );
   await copy.handle.close();
   return copy.file;

@@ -1,8 +1,4 @@
 export const SOUND_ONLY = ['-map', '0:a:0', '-map_metadata', '-1'];
-export const MONO_OR_STEREO = 'aformat=channel_layouts=mono|stereo';
-export const HIGH_RATES = 'aformat=sample_rates=44100|48000|88200|96000';
-// Unlike ffmpeg's own upmix, this keeps the level of a mono track.
-export const ALWAYS_STEREO = 'pan=stereo|FL=FL+FC|FR=FR+FC';
 export const AS_FLAC = ['-c:a', 'flac', '-f', 'flac'];
 export const BARE_MP3_MUXER = 'mp3:id3v2_version=0:write_xing=0';
 

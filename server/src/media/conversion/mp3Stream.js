@@ -1,6 +1,7 @@
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
+import { ALWAYS_STEREO } from '../../ffmpeg/filters.js';
 import { decodeFrames } from './decodeFrames.js';
-import { ALWAYS_STEREO, BARE_MP3_MUXER, asMp3 } from './ffmpegOptions.js';
+import { BARE_MP3_MUXER, asMp3 } from './ffmpegOptions.js';
 import {
   SAMPLES_PER_FRAME,
   bytesOfFrames,

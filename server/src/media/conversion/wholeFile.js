@@ -1,8 +1,9 @@
 import { keepsEverySample } from '../../../../protocol/media.js';
+import { HIGH_RATES, MONO_OR_STEREO } from '../../ffmpeg/filters.js';
 import { trimToExcerpt } from '../../ffmpeg/trimToExcerpt.js';
 import { encodeFile } from './encodeFile.js';
 import { exactSource } from './exactSource.js';
-import { AS_FLAC, HIGH_RATES, MONO_OR_STEREO } from './ffmpegOptions.js';
+import { AS_FLAC } from './ffmpegOptions.js';
 import { endInFile } from './trackLength.js';
 
 const M4A = ['-movflags', '+faststart', '-f', 'ipod'];
