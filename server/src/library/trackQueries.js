@@ -13,10 +13,11 @@ export const trackCredits = artistId =>
 /** For the cover joined as `art`. */
 export const artworkColumns = sql`art.id as "artworkId", art.revision as "artworkRevision"`;
 
-/** The `[{ id, name }]` of an array of artist ids. */
+/** The `[{ id, name }]` of an array of artist ids. A join would hash all artists for each row. */
 export const artistLinks = ids => sql`(
-  select coalesce(json_agg(json_build_object('id', id::text, 'name', name) order by place), '[]')
-  from unnest(${ids}) with ordinality as credited (id, place) join artists using (id))`;
+  select coalesce(json_agg(link), '[]') from (
+    select credited::text as id, (select name from artists where id = credited) from unnest(${ids}) credited
+  ) link)`;
 
 /** The path for people and other programs. `t.path` may hold bytes that are not UTF-8. */
 export const readableTrackPath = sql`coalesce(t.readable_path, t.path)`;
@@ -29,6 +30,10 @@ export const soundColumns = sql`
   t.duration_ms as "durationMs", t.container, t.codec, t.lossless, t.sample_rate as "sampleRate",
   t.size_bytes::float8 as "sizeBytes", t.start_second is not null as "isExcerpt", t.joined as "isJoined"`;
 
+export const measuredColumns = sql`
+  coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
+  coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain", coalesce(an.bpm, t.tag_bpm) as bpm`;
+
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
 export const trackColumns = sql`
   t.id, t.title, t.artist_id as "artistId", t.artist_name as "artistName",
@@ -38,9 +43,7 @@ export const trackColumns = sql`
   ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
   t.year, t.original_year as "originalYear", t.genres, ${soundColumns},
-  coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
-  coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain",
-  coalesce(an.bpm, t.tag_bpm) as bpm, an.bpm_confidence as "bpmConfidence",
+  ${measuredColumns}, an.bpm_confidence as "bpmConfidence",
   an.intro_end_ms as "introEndMs", an.outro_start_ms as "outroStartMs",
   an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
   an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",

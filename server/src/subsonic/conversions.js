@@ -7,7 +7,7 @@ import {
 import { MP3_KBPS } from '../media/conversion/mp3Frames.js';
 
 const isInFormat = (track, format) =>
-  !track.isExcerpt && [track.codec, extensionOf(track)].includes(format);
+  !format || [track.codec, extensionOf(track)].includes(format);
 
 function kbpsWithin(track, maxKbps) {
   const most = Math.min(maxKbps, lossyKbps(track));
@@ -20,11 +20,14 @@ function kbpsWithin(track, maxKbps) {
  */
 export function chooseConversion(track, { format, maxKbps, fromSecond }) {
   const fits = !fromSecond && (track.bitRate ?? fileKbps(track)) <= maxKbps;
-  if (format === 'raw' || (fits && (!format || isInFormat(track, format)))) {
+  if (
+    format === 'raw' ||
+    (fits && !track.isExcerpt && isInFormat(track, format))
+  ) {
     return conversionFor(track, {});
   }
-  if (fits && format === 'flac' && track.lossless) {
-    return conversionFor(track, { format });
+  if (fits && track.lossless && (!format || format === 'flac')) {
+    return conversionFor(track, { format: 'flac' });
   }
   return { format: 'mp3', kbps: kbpsWithin(track, maxKbps), fromSecond };
 }

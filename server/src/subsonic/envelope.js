@@ -1,3 +1,4 @@
+import isObject from 'lodash/isObject.js';
 import { SERVER_VERSION } from '../startup/serverVersion.js';
 import { writeElement } from './xml.js';
 
@@ -10,14 +11,27 @@ const IDENTITY = {
   openSubsonic: true,
 };
 
-const omitNull = (key, value) => value ?? undefined;
+// In place, since a replacer makes JSON.stringify several times as slow.
+function unsetNulls(fields) {
+  for (const key in fields) {
+    const value = fields[key];
+    if (value === null) {
+      fields[key] = undefined;
+    } else if (Array.isArray(value)) {
+      value.filter(isObject).forEach(unsetNulls);
+    } else if (isObject(value)) {
+      unsetNulls(value);
+    }
+  }
+  return fields;
+}
 
 // Clementine, at 1.8, gives up its sync at the first element in an album that is not a song.
 const isOldClient = params => /^1\.\d(\.|$)/.test(params.text('v', ''));
 
 const JSON_FORMAT = {
   type: 'application/json; charset=utf-8',
-  write: answer => JSON.stringify({ [ROOT]: answer }, omitNull),
+  write: answer => JSON.stringify({ [ROOT]: unsetNulls(answer) }),
 };
 const XML_FORMAT = {
   // DSub would play an error sent as application/xml.

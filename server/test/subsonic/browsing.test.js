@@ -79,6 +79,12 @@ describe('browsing by tags', () => {
     assert.equal(songs.Glaze.duration, 1);
   });
 
+  it("tells a song's own artists from its album's", () => {
+    const { artists, albumArtists, artistId } = songs['Night Ferry'];
+    assert.deepEqual(artists, [{ id: artistId, name: 'Meridian' }]);
+    assert.deepEqual(names(albumArtists), ['Various Artists']);
+  });
+
   it('counts the songs and albums of each genre', async () => {
     assert.deepEqual((await client.getGenres()).genres.genre, [
       { value: 'Jazz', songCount: 2, albumCount: 1 },

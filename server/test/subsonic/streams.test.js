@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { chooseConversion } from '../../src/subsonic/conversions.js';
 import { decodeBytes } from '../media/hearTrack.js';
 import { startMediaServer } from '../media/mediaServer.js';
 import {
@@ -20,6 +21,17 @@ import { addListener } from './sampleLibrary.js';
 
 // Longer than one chunk of an MP3, so that a join is heard.
 const SOUND = signal(12, sweep);
+
+it('keeps a lossy track of a cue sheet within the limit, although it must be encoded again', () => {
+  const track = {
+    isExcerpt: true,
+    codec: 'mp3',
+    bitRate: 128,
+    sizeBytes: 16_000,
+    durationMs: 1000,
+  };
+  assert.equal(chooseConversion(track, { maxKbps: 128 }).kbps, 128);
+});
 
 describe('streams for Subsonic apps', needsFfmpeg, () => {
   let media;

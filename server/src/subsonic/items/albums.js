@@ -1,7 +1,9 @@
 import upperFirst from 'lodash/upperFirst.js';
+import { countEach } from '../../scanner/names.js';
 import { writeId } from '../ids.js';
 import {
   commonFields,
+  genreFields,
   loaderOf,
   toArtistLink,
   toNamed,
@@ -17,6 +19,14 @@ function toItemDate(date) {
 // As MusicBrainz spells them.
 const toReleaseType = type => (type === 'ep' ? 'EP' : upperFirst(type));
 
+const commonestFirst = lists =>
+  [...countEach(lists?.flat() ?? [])]
+    .sort(
+      ([one, oneCount], [other, otherCount]) =>
+        otherCount - oneCount || one.localeCompare(other),
+    )
+    .map(([name]) => name);
+
 const albumFields = album => ({
   id: writeId('album', album.id),
   artist: album.artistName,
@@ -25,16 +35,14 @@ const albumFields = album => ({
   displayArtist: album.artistName,
   duration: toSeconds(album.durationMs),
   year: album.originalYear ?? album.year,
-  genre: album.genres[0],
-  genres: album.genres.map(toNamed),
-  moods: album.moods,
+  moods: commonestFirst(album.moods),
+  ...genreFields(commonestFirst(album.genres)),
   ...commonFields(album),
 });
 
 function toAlbum(album) {
   const types = new Set([...album.taggedReleaseTypes, album.releaseType]);
   return {
-    ...albumFields(album),
     name: album.title,
     version: album.edition ?? '',
     songCount: album.trackCount,
@@ -47,16 +55,17 @@ function toAlbum(album) {
       disc: number,
       title: subtitle,
     })),
+    ...albumFields(album),
   };
 }
 
 const toAlbumDirectory = album => ({
-  ...albumFields(album),
   parent: writeId('artist', album.artistId),
   isDir: true,
   mediaType: 'album',
   title: album.title,
   album: album.title,
+  ...albumFields(album),
 });
 
 export const loadAlbums = loaderOf(findAlbumRows, toAlbum);

@@ -7,6 +7,11 @@ export const toSeconds = ms =>
 
 export const toNamed = name => ({ name });
 
+export const genreFields = names => ({
+  genre: names[0],
+  genres: names.map(toNamed),
+});
+
 export const toArtistLink = ({ id, name }) => ({
   id: writeId('artist', id),
   name,

@@ -8,49 +8,60 @@ import {
 import { artistIsVisible, joinPortrait } from '../../library/artistQueries.js';
 import { joinLike, joinPlays } from '../../library/markTableQueries.js';
 import {
-  artistLinks,
   artworkColumns,
-  trackColumns,
+  measuredColumns,
+  soundColumns,
   trackCredits,
-  trackDetailColumns,
   trackJoins,
 } from '../../library/trackQueries.js';
 import { trackIsVisible } from '../../library/visibilityQueries.js';
 
 // Each finder gives its rows in the order of `ids`, repeats kept, without those the caller may not see.
+// Behind a subquery their number cannot sway the planner, which then plans only once.
 const wanted = ids =>
-  sql`unnest(${ids}::bigint[]) with ordinality as wanted (id, place)`;
+  sql`unnest((select ${ids}::bigint[])) with ordinality as wanted (id, place)`;
 
 const likedAt = sql`case when lk.liked then lk.at end as "likedAt"`;
+
+// Only what a song shows, since a sync reads these for a whole library.
+const songColumns = sql`
+  t.id, t.title, t.path, t.sort_tag as "sortName", t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
+  t.artist_id as "artistId", t.artist_name as "artistName",
+  t.artist_ids as "creditedIds", t.artist_spellings as "creditedNames", t.own_artists as "ownArtists",
+  t.album_id as "albumId", al.title as "albumTitle", al.artist_name as "albumArtistName",
+  al.artist_ids as "albumArtistIds",
+  t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
+  coalesce(t.original_year, t.year) as year, t.genres, t.tag_moods as moods, t.composers, t.comment,
+  t.work, t.work_mbid as "workMusicBrainzId", t.movement, t.movement_number as "movementNumber",
+  t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels,
+  ${soundColumns}, ${measuredColumns}, ${artworkColumns}, ${likedAt}, rt.rating, rp.resume_ms as "resumeMs",
+  coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
 
 export const findSongRows = (db, caller, ids) =>
   db.rows(
     sql`
-      select ${trackColumns}, ${trackDetailColumns}, ${likedAt},
-        ${artistLinks(sql`al.artist_ids`)} as "albumArtists", t.work_mbid as "workMusicBrainzId"
+      select ${songColumns}
       from ${wanted(ids)} join tracks t on t.id = wanted.id ${trackJoins(caller)}
       where ${trackIsVisible(caller)}
       order by wanted.place`,
     'subsonic-songs',
   );
 
-const tracksOfAlbum = sql`t.album_id = al.id and t.available`;
-
-const commonestFirst = column => sql`array(
-  select name from tracks t, unnest(${column}) as name
-  where ${tracksOfAlbum} group by name order by count(*) desc, name)`;
+// A list of the tracks' lists, or null.
+const allOf = column =>
+  sql`json_agg(${column}) filter (where ${column} <> '{}')`;
 
 export const findAlbumRows = (db, caller, ids) =>
   db.rows(
     sql`
       select ${albumColumns}, ${albumDetailColumns}, ${likedAt},
-        al.tag_release_types as "taggedReleaseTypes", totals.*,
-        ${commonestFirst(sql`t.genres`)} as genres, ${commonestFirst(sql`t.tag_moods`)} as moods
+        al.tag_release_types as "taggedReleaseTypes", totals.*
       from ${wanted(ids)} join albums al on al.id = wanted.id ${albumJoins(caller)}
       cross join lateral (
         select count(*)::integer as "trackCount", coalesce(sum(t.duration_ms), 0)::float8 as "durationMs",
-          coalesce(sum(pt.plays), 0)::float8 as "playCount", max(pt.last_played_at) as "lastPlayedAt"
-        from tracks t ${joinPlays(caller)} where ${tracksOfAlbum}
+          coalesce(sum(pt.plays), 0)::float8 as "playCount", max(pt.last_played_at) as "lastPlayedAt",
+          ${allOf(sql`t.genres`)} as genres, ${allOf(sql`t.tag_moods`)} as moods
+        from tracks t ${joinPlays(caller)} where t.album_id = al.id and t.available
       ) totals
       where ${albumIsVisible(caller)}
       order by wanted.place`,

@@ -1,13 +1,12 @@
 import path from 'node:path';
-import round from 'lodash/round.js';
 import { fileKbps, streamExtension } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 import { writeId } from '../ids.js';
 import {
   commonFields,
+  genreFields,
   loaderOf,
   toArtistLink,
-  toNamed,
   toSeconds,
 } from './fields.js';
 import { findSongRows } from './itemQueries.js';
@@ -15,7 +14,7 @@ import { findSongRows } from './itemQueries.js';
 const REPLAY_GAIN_LUFS = -18;
 
 const gainOf = lufs =>
-  lufs === null ? null : round(REPLAY_GAIN_LUFS - lufs, 2);
+  lufs === null ? null : Math.round((REPLAY_GAIN_LUFS - lufs) * 100) / 100;
 
 function fileFields(track) {
   const extension = streamExtension(track, {});
@@ -39,6 +38,15 @@ const soundFields = track => ({
   channelCount: track.channels ?? 0,
 });
 
+// A track credits its album's artists too.
+const creditsOf = ({ creditedIds, creditedNames, albumArtistName }, ids) =>
+  ids.map(id =>
+    toArtistLink({
+      id,
+      name: creditedNames[creditedIds.indexOf(id)] ?? albumArtistName,
+    }),
+  );
+
 const workFields = ({ work, workMusicBrainzId, movement, movementNumber }) => ({
   works: work ? [{ name: work, musicBrainzId: workMusicBrainzId }] : [],
   movements: movement ? [{ name: movement, number: movementNumber }] : [],
@@ -56,16 +64,14 @@ const toSong = track => ({
   albumId: writeId('album', track.albumId),
   artist: track.artistName,
   artistId: writeId('artist', track.artistId),
-  artists: track.artists.map(toArtistLink),
+  artists: creditsOf(track, track.creditedIds.slice(0, track.ownArtists)),
   displayArtist: track.artistName,
-  albumArtists: track.albumArtists.map(toArtistLink),
+  albumArtists: creditsOf(track, track.albumArtistIds),
   displayAlbumArtist: track.albumArtistName,
   displayComposer: track.composers.join(', '),
   track: track.trackNumber,
   discNumber: track.discNumber,
-  year: track.originalYear ?? track.year,
-  genre: track.genres[0],
-  genres: track.genres.map(toNamed),
+  year: track.year,
   moods: track.moods,
   bpm: Math.round(track.bpm ?? 0),
   comment: track.comment ?? '',
@@ -75,6 +81,7 @@ const toSong = track => ({
     albumGain: gainOf(track.albumGain),
   },
   ...commonFields(track),
+  ...genreFields(track.genres),
   ...fileFields(track),
   ...soundFields(track),
   ...workFields(track),
