@@ -320,6 +320,12 @@ components:
           type: array
           items:
             type: string
+        rules:
+          type: object
+          additionalProperties: true
+          description: In the shape of an .nsp file. With rules, `trackIds` are what fits
+            now
+          nullable: true
       additionalProperties: false
     NewSession:
       type: object
@@ -1192,12 +1198,16 @@ paths:
                       required:
                         - name
                         - shared
+                        - rules
                         - tracks
                       properties:
                         name:
                           type: string
                         shared:
                           type: boolean
+                        rules:
+                          type: object
+                          nullable: true
                         tracks:
                           type: array
                           items:
@@ -4991,6 +5001,11 @@ paths:
                     type: string
                     pattern: ^[1-9][0-9]{0,17}$
                   maxItems: 20000
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: In the shape of an .nsp file. With rules, `trackIds` are what fits
+                    now
                 shared:
                   type: boolean
               additionalProperties: false
@@ -5069,6 +5084,11 @@ paths:
                     type: string
                     pattern: ^[1-9][0-9]{0,17}$
                   maxItems: 20000
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: In the shape of an .nsp file. With rules, `trackIds` are what fits
+                    now
                 shared:
                   type: boolean
                 revision:
@@ -5577,6 +5597,63 @@ paths:
                     type: array
                     items:
                       type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/playlists/preview:
+    get:
+      summary: See what a smart playlist with these rules would hold
+      tags:
+        - playlists
+      parameters:
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: true
+          description: JSON in the shape of an .nsp file, such as
+            {"all":[{"is":{"genre":"Jazz"}}]}
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - trackCount
+                  - artistCount
+                  - durationMs
+                  - sizeBytes
+                  - artworkUrls
+                  - runningCounts
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  trackCount:
+                    type: integer
+                  artistCount:
+                    type: integer
+                  durationMs:
+                    type: integer
+                  sizeBytes:
+                    type: integer
+                  artworkUrls:
+                    type: array
+                    items:
+                      type: string
+                  runningCounts:
+                    type: array
+                    items:
+                      type: integer
+                    description: How many tracks fit the first rule, the first two, and so on
                 additionalProperties: false
         4XX:
           description: Default Response

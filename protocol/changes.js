@@ -3,6 +3,7 @@ export const CHANGE_TOPICS = [
   'library',
   'scan',
   'playlists',
+  'smartPlaylists',
   'likes',
   'ratings',
   'places',

@@ -123,6 +123,14 @@ export function partsOf(condition) {
 export const conditionsIn = rule =>
   groupOf(rule)?.members.flatMap(conditionsIn) ?? [partsOf(rule)];
 
+export const playlistIdsIn = rules => [
+  ...new Set(
+    conditionsIn(rules)
+      .filter(({ field }) => FIELDS[field].type === 'playlist')
+      .map(({ value }) => value),
+  ),
+];
+
 /** `sort` is field names with commas, or "random". A minus turns one round, and `order: 'desc'` all. */
 export const sortKeysOf = ({ sort, order }) =>
   (sort?.split(',') ?? []).map(key => ({
@@ -140,6 +148,9 @@ export const fieldsIn = rules =>
 export const topicsOf = rules => [
   ...new Set(fieldsIn(rules).flatMap(field => FIELDS[field].topic ?? [])),
 ];
+
+export const usesMarks = rules =>
+  topicsOf(rules).some(topic => topic !== 'playlists');
 
 export const isLimited = ({ limit, limitPercent, offset }) =>
   Boolean(limit || limitPercent || offset);

@@ -3,7 +3,7 @@ import { readNumber, valueReader } from './values.js';
 
 export const RULES_MAX = { depth: 6, rules: 100, chars: 8000, sortKeys: 5 };
 
-const AMOUNTS_MAX = { limit: 1e9, limitPercent: 100, offset: 1e9 };
+export const AMOUNTS_MAX = { limit: 1e9, limitPercent: 100, offset: 1e9 };
 const DATE_OPERATORS = { gt: 'after', lt: 'before' };
 const UNSORTED_TYPES = ['choice', 'folder', 'id', 'playlist'];
 // An .nsp file has these beside its rules.

@@ -1,4 +1,4 @@
-const TEXT_MAX_CHARS = 500;
+export const TEXT_MAX_CHARS = 500;
 const LIST_MAX = 50;
 const NUMBER_MAX = 1e12;
 const DAYS_MAX = 36_500;
@@ -17,7 +17,7 @@ export function spanOf(date) {
   return { from, until };
 }
 
-function readDate(value) {
+export function readDate(value) {
   const day = typeof value === 'string' && DATE.exec(value)?.[1];
   // Date reads 30 February as a day in March.
   const exists = day >= '1000' && new Date(day).toJSON()?.startsWith(day);

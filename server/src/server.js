@@ -39,9 +39,14 @@ async function registerAreas(
   { settings, log, db, bus, disks, folders, ffmpegPath, serverKey, watchMusic },
 ) {
   const mediaKeys = createMediaKeys(serverKey);
+  const ruleBook = createRuleBook({
+    findIncluded,
+    // The wave, which comes later, knows each track's mood.
+    feelsFor: caller => feelsFor(caller),
+  });
   guardRoutes(api, { db, mediaKeys });
   await registerStatusRoutes(api, { db, settings, ffmpegPath });
-  registerAccounts(api, { db, settings, mediaKeys });
+  registerAccounts(api, { db, settings, mediaKeys, ruleBook });
   const { scanner } = await registerScanner(api, {
     db,
     bus,
@@ -58,10 +63,6 @@ async function registerAreas(
     settings,
     disks,
     ffmpegPath,
-  });
-  const ruleBook = createRuleBook({
-    findIncluded,
-    feelsFor: caller => feelsFor(caller),
   });
   const { sendCover, paging, match } = registerLibrary(api, {
     db,
@@ -84,8 +85,20 @@ async function registerAreas(
   });
   registerListening(api, { db });
   const { feelsFor, recommender } = registerWave(api, { db, bus, log });
-  const { viewFor } = registerPlaylists(api, { db });
-  const sockets = registerDevices(api, { db, bus, log, settings, mediaKeys });
+  const { filled, viewFor } = registerPlaylists(api, {
+    db,
+    bus,
+    log,
+    ruleBook,
+  });
+  const sockets = registerDevices(api, {
+    db,
+    bus,
+    log,
+    settings,
+    mediaKeys,
+    filledPlaylist: filled,
+  });
   registerParty(api, { db, bus, settings, sockets });
   registerSpeakers(api, {
     db,

@@ -1,5 +1,6 @@
+import chunk from 'lodash/chunk.js';
 import sql, { empty, raw } from 'sql-template-tag';
-import { pagesOf } from '../database/pageQueries.js';
+import { PAGE_ROWS, pagesOf } from '../database/pageQueries.js';
 import { markTable } from '../library/markTableQueries.js';
 import { SUBJECTS } from '../library/subjectQueries.js';
 import { readableTrackPath } from '../library/trackQueries.js';
@@ -65,11 +66,24 @@ const exportEntries = (db, caller, playlistId) =>
     keys: [sql`e.position`, sql`e.id`],
   });
 
-export async function* exportPlaylists(db, caller) {
+async function* exportChosen(db, caller, rules, ruleBook) {
+  for (const ids of chunk(
+    await ruleBook.select(db, caller, rules),
+    PAGE_ROWS,
+  )) {
+    yield db.rows(sql`
+      select ${trackInWords} from unnest(${ids}::bigint[]) with ordinality as e (track_id, place)
+      ${ownTrack(caller, sql`e.track_id`)} order by place`);
+  }
+}
+
+export async function* exportPlaylists(db, caller, ruleBook) {
   const playlists = await db.rows(sql`
-    select id, name, shared from playlists where owner_id = ${caller.userId} and not deleted order by name`);
+    select id, name, shared, rules from playlists where owner_id = ${caller.userId} and not deleted order by name`);
   yield playlists.map(({ id, ...playlist }) => ({
     ...playlist,
-    tracks: exportEntries(db, caller, id),
+    tracks: playlist.rules
+      ? exportChosen(db, caller, playlist.rules, ruleBook)
+      : exportEntries(db, caller, id),
   }));
 }

@@ -55,11 +55,16 @@ const SECTIONS = {
   },
   playlists: {
     read: exportPlaylists,
-    fields: { name: string, shared: boolean, tracks: array(object(track)) },
+    fields: {
+      name: string,
+      shared: boolean,
+      rules: nullable({ type: 'object' }),
+      tracks: array(object(track)),
+    },
   },
 };
 
-export function registerExportRoutes(api, { db }) {
+export function registerExportRoutes(api, { db, ruleBook }) {
   api.get('/account/export', {
     config: { access: 'account' },
     schema: {
@@ -76,7 +81,7 @@ export function registerExportRoutes(api, { db }) {
       reply.type('application/json; charset=utf-8').send(
         jsonStream({
           username: caller.username,
-          ...mapValues(SECTIONS, ({ read }) => read(db, caller)),
+          ...mapValues(SECTIONS, ({ read }) => read(db, caller, ruleBook)),
         }),
       ),
   });

@@ -9,11 +9,11 @@ import { deleteExpired } from './userQueries.js';
 
 const SWEEP_EVERY_MS = 10 * 60 * 1000;
 
-export function registerAccounts(api, { db, settings, mediaKeys }) {
+export function registerAccounts(api, { db, settings, mediaKeys, ruleBook }) {
   limitGuests(api, { db });
   registerSignInRoutes(api, { db, settings, mediaKeys });
   registerAccountRoutes(api, { db });
-  registerExportRoutes(api, { db });
+  registerExportRoutes(api, { db, ruleBook });
   registerInviteRoutes(api, { db });
   registerMemberRoutes(api, { db });
 

@@ -1,6 +1,6 @@
 import sql, { empty, join } from 'sql-template-tag';
 
-const PAGE_ROWS = 500;
+export const PAGE_ROWS = 500;
 
 /**
  * All rows of a query, a page at a time, in the order of its `keys`, which together must be unique.

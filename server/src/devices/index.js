@@ -8,14 +8,14 @@ import { registerTvRoutes } from './tv/tvRoutes.js';
 
 export function registerDevices(
   api,
-  { db, bus, log, settings: { basePath }, mediaKeys },
+  { db, bus, log, settings: { basePath }, mediaKeys, filledPlaylist },
 ) {
   const sockets = openHub(api, { db, bus, log, basePath });
   const presence = trackPresence(api, { db, bus, sockets });
   relayChanges({ db, bus, sockets });
   relayTransfers({ db, sockets, basePath });
   registerDeviceRoutes(api, { db, presence });
-  registerCopyRoutes(api, { db });
+  registerCopyRoutes(api, { db, filledPlaylist });
   registerTvRoutes(api, { db, mediaKeys });
   return sockets;
 }

@@ -7,7 +7,7 @@ const EXTENSIONS = {
   image: 'jpg jpeg jpe jfif png webp gif bmp tif tiff avif',
   lyrics: 'lrc txt',
   cueSheet: 'cue',
-  playlist: 'm3u m3u8 pls xspf wpl zpl asx wax b4s',
+  playlist: 'm3u m3u8 pls xspf wpl zpl asx wax b4s nsp',
 };
 
 const KINDS = new Map(

@@ -14,6 +14,8 @@ export const uuid = {
   pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
 };
 
+export const isUuid = id => new RegExp(uuid.pattern).test(id);
+
 export const text = maxLength => ({ type: 'string', maxLength });
 export const oneOf = values => ({ type: 'string', enum: values });
 export const between = ({ min, max, ...rest }) => ({

@@ -30,7 +30,7 @@ const edited = {
   200: object({ revision: integer }, { entryIds: array(string) }),
 };
 
-export function registerEntryRoutes(api, { db, viewFor }) {
+export function registerEntryRoutes(api, { db, filled, viewFor }) {
   api.get('/playlists/:id/entries', {
     schema: {
       summary: "List a playlist's tracks, in order or shuffled by `seed`",
@@ -49,11 +49,11 @@ export function registerEntryRoutes(api, { db, viewFor }) {
       const offset = Number(query.cursor ?? query.offset);
       const [{ tally }, playlist] = await Promise.all([
         viewFor(caller),
-        getPlaylist(db, caller, params.id),
+        getPlaylist(db, caller, params.id).then(filled),
       ]);
       const [{ trackCount: total }, items] = await Promise.all([
         tally(playlist),
-        listEntries(db, caller, playlist.id, { ...query, offset }),
+        listEntries(db, caller, playlist, { ...query, offset }),
       ]);
       return {
         items,

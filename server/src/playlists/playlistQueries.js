@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { userFolderIds } from '../accounts/sessionQueries.js';
 import { lockUser } from '../accounts/userQueries.js';
-import { uuid } from '../http/schemas.js';
+import { isUuid } from '../http/schemas.js';
 
 // Lines of an imported file name paths, so they show only to an owner who has that folder.
 const visiblePlaylists = (caller, condition) => sql`
@@ -32,7 +32,13 @@ export const findPlaylist = (db, caller, id) =>
 
 /** For the id in a rule, which can be any text. */
 export const findIncluded = (db, caller, id) =>
-  new RegExp(uuid.pattern).test(id) ? findPlaylist(db, caller, id) : undefined;
+  isUuid(id) ? findPlaylist(db, caller, id) : undefined;
+
+export const listOwnRules = (db, userId) =>
+  db.rows(
+    sql`select rules, shared from playlists where owner_id = ${userId} and rules is not null and not deleted`,
+    'own-rules',
+  );
 
 /** Edits take turns, so each sees what the one before it did. */
 export const lockPlaylist = (tx, caller, id) =>
@@ -46,9 +52,9 @@ export async function countOwnPlaylists(tx, caller) {
   return count;
 }
 
-export const insertPlaylist = (tx, caller, { name, shared }) =>
+export const insertPlaylist = (tx, caller, { name, shared, rules = null }) =>
   tx.row(
-    sql`insert into playlists (owner_id, name, shared) values (${caller.userId}, ${name}, ${shared}) returning id`,
+    sql`insert into playlists (owner_id, name, shared, rules) values (${caller.userId}, ${name}, ${shared}, ${rules}) returning id`,
   );
 
 /** `edited` stops scans from refilling an imported playlist. */
@@ -59,6 +65,7 @@ export const saveEdit = (
     name = null,
     comment = null,
     shared = null,
+    rules = null,
     edited = false,
     isMove = false,
   },
@@ -66,13 +73,16 @@ export const saveEdit = (
   tx.row(sql`
     update playlists
     set name = coalesce(${name}, name), shared = coalesce(${shared}, shared), edited = edited or ${edited},
-      comment = coalesce(${comment}, comment),
+      comment = coalesce(${comment}, comment), rules = coalesce(${rules}, rules),
       revision = revision + 1, moves = moves + ${Number(isMove)}, updated_at = now()
     where id = ${id} returning revision`);
 
+export const deleteEntries = (tx, id) =>
+  tx.run(sql`delete from playlist_entries where playlist_id = ${id}`);
+
 /** An imported playlist leaves a mark, or the next scan would bring it back. */
 export async function deletePlaylist(tx, id) {
-  await tx.run(sql`delete from playlist_entries where playlist_id = ${id}`);
+  await deleteEntries(tx, id);
   await tx.run(
     sql`delete from playlists where id = ${id} and source_path is null`,
   );

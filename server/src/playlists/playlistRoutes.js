@@ -20,19 +20,32 @@ import {
   getPlaylist,
   removePlaylist,
 } from './playlists.js';
-import { playlistSchema, trackIdsSchema } from './playlistSchemas.js';
+import {
+  playlistSchema,
+  rulesSchema,
+  trackIdsSchema,
+} from './playlistSchemas.js';
 
 const onePlaylist = {
   params: object({ id: uuid }),
   response: { 200: playlistSchema },
 };
 const name = text(1000);
-const contents = { trackIds: trackIdsSchema, shared: boolean };
+const contents = {
+  trackIds: trackIdsSchema,
+  rules: rulesSchema,
+  shared: boolean,
+};
 const detail = {
   trackIds: { ...boolean, description: 'False leaves the track ids out' },
 };
 
-export function registerPlaylistRoutes(api, { db, viewFor }) {
+export function registerPlaylistRoutes(api, { db, ruleBook, filled, viewFor }) {
+  const fieldsOf = async (tx, { caller, params, body }) => ({
+    ...body,
+    rules:
+      body.rules && (await ruleBook.accept(tx, caller, body.rules, params.id)),
+  });
   const describing = find => async request =>
     (await viewFor(request.caller)).describe(
       await find(request),
@@ -69,8 +82,8 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
       response: onePlaylist.response,
     },
     handler: describing(request =>
-      runOnce(db, request, tx =>
-        createPlaylist(tx, request.caller, request.body),
+      runOnce(db, request, async tx =>
+        createPlaylist(tx, request.caller, await fieldsOf(tx, request)),
       ),
     ),
   });
@@ -94,8 +107,13 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
       body: object({}, { name, ...contents, revision: integer }),
       ...onePlaylist,
     },
-    handler: describing(({ caller, params, body }) =>
-      changePlaylist(db, caller, params.id, body),
+    handler: describing(async request =>
+      changePlaylist(
+        db,
+        request.caller,
+        request.params.id,
+        await fieldsOf(db, request),
+      ),
     ),
   });
 
@@ -106,11 +124,11 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
       headers: idempotencyHeaders,
       ...onePlaylist,
     },
-    handler: describing(request =>
-      runOnce(db, request, tx =>
-        copyPlaylist(tx, request.caller, request.params.id),
-      ),
-    ),
+    handler: describing(async request => {
+      const { caller, params } = request;
+      const playlist = await filled(await getPlaylist(db, caller, params.id));
+      return runOnce(db, request, tx => copyPlaylist(tx, caller, playlist));
+    }),
   });
 
   api.delete('/playlists/:id', {
@@ -133,8 +151,8 @@ export function registerPlaylistRoutes(api, { db, viewFor }) {
       response: { 200: string },
     },
     async handler({ caller, params }, reply) {
-      const playlist = await getPlaylist(db, caller, params.id);
-      const files = await listEntryFiles(db, caller, playlist.id);
+      const playlist = await filled(await getPlaylist(db, caller, params.id));
+      const files = await listEntryFiles(db, caller, playlist);
       return reply
         .type('audio/x-mpegurl; charset=utf-8')
         .send(toM3u8(playlist.name, files));

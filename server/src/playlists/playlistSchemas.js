@@ -4,6 +4,7 @@ import {
   boolean,
   integer,
   libraryId,
+  nullable,
   object,
   string,
   time,
@@ -13,6 +14,13 @@ import { trackSchema } from '../library/librarySchemas.js';
 export const trackIdsSchema = array(libraryId, {
   maxItems: PLAYLIST_TRACKS_MAX,
 });
+
+export const rulesSchema = {
+  type: 'object',
+  additionalProperties: true,
+  description:
+    'In the shape of an .nsp file. With rules, `trackIds` are what fits now',
+};
 
 export const playlistSchema = object(
   {
@@ -29,7 +37,7 @@ export const playlistSchema = object(
     artworkUrls: array(string),
     unmatchedLines: array(string),
   },
-  { trackIds: array(string) },
+  { trackIds: array(string), rules: nullable(rulesSchema) },
 );
 
 export const entrySchema = object({

@@ -17,6 +17,7 @@ import { deleteEntriesAt } from './entryEditQueries.js';
 import { findTrackIds } from './entryQueries.js';
 import {
   countOwnPlaylists,
+  deleteEntries,
   deletePlaylist,
   findPlaylist,
   insertPlaylist,
@@ -24,7 +25,7 @@ import {
   saveEdit,
 } from './playlistQueries.js';
 
-function checkFields(caller, { name, shared }) {
+function checkFields(caller, { name, shared, rules, trackIds }) {
   const problem = name !== undefined && playlistNameProblem(name);
   if (problem) {
     throw badRequest(
@@ -35,7 +36,19 @@ function checkFields(caller, { name, shared }) {
   if (shared && caller.role === 'guest') {
     throw forbidden('Guests cannot share playlists', 'members_only');
   }
-  return { name: name && tidyPlaylistName(name), shared };
+  if (rules && trackIds?.length) {
+    throw badRequest('A playlist takes rules or trackIds, not both');
+  }
+  return { name: name && tidyPlaylistName(name), shared, rules };
+}
+
+function refuseIfSmart({ rules }) {
+  if (rules) {
+    throw forbidden(
+      'A smart playlist is filled by its rules alone',
+      'playlist_is_smart',
+    );
+  }
 }
 
 export const getPlaylist = async (db, caller, id, find = findPlaylist) =>
@@ -57,12 +70,19 @@ const withOwnPlaylist = (db, caller, id, edit) =>
     return edit(tx, playlist);
   });
 
+const withOwnEntries = (db, caller, id, edit) =>
+  withOwnPlaylist(db, caller, id, (tx, playlist) => {
+    refuseIfSmart(playlist);
+    return edit(tx);
+  });
+
+/** Any `rules`, here and in `changePlaylist`, must come from the rule book's `accept`. */
 export async function createPlaylist(
   db,
   caller,
-  { name, shared = false, trackIds = [] },
+  { name, shared = false, trackIds = [], rules },
 ) {
-  const fields = checkFields(caller, { name, shared });
+  const fields = checkFields(caller, { name, shared, rules, trackIds });
   const most = PLAYLISTS_MAX[caller.role] ?? PLAYLISTS_MAX.member;
   return db.transaction(async tx => {
     if ((await countOwnPlaylists(tx, caller)) >= most) {
@@ -89,8 +109,14 @@ export const changePlaylist = (
     if (revision !== undefined && revision !== playlist.revision) {
       throw changedElsewhere();
     }
-    const { name, shared } = checkFields(caller, fields);
-    if (trackIds) {
+    const { name, shared, rules } = checkFields(caller, {
+      ...fields,
+      trackIds,
+    });
+    if (rules) {
+      await deleteEntries(tx, id);
+    } else if (trackIds) {
+      refuseIfSmart(playlist);
       await replaceEntries(tx, caller, id, trackIds);
     }
     if (shared) {
@@ -100,33 +126,34 @@ export const changePlaylist = (
       name,
       comment,
       shared,
-      edited: Boolean(name || trackIds),
+      rules,
+      edited: Boolean(name || trackIds || rules),
     });
     return findPlaylist(tx, caller, id);
   });
 
 // These edits name entries, not places, so those from two devices merge. Each gives the new `revision`.
 export const addToPlaylist = (db, caller, id, { trackIds, afterEntryId }) =>
-  withOwnPlaylist(db, caller, id, async tx => ({
+  withOwnEntries(db, caller, id, async tx => ({
     entryIds: await addEntries(tx, caller, id, { trackIds, afterEntryId }),
     ...(await saveEdit(tx, id, { edited: true })),
   }));
 
 export const moveInPlaylist = (db, caller, id, entryId, afterEntryId) =>
-  withOwnPlaylist(db, caller, id, async tx => {
+  withOwnEntries(db, caller, id, async tx => {
     await moveEntry(tx, id, entryId, afterEntryId);
     return saveEdit(tx, id, { edited: true, isMove: true });
   });
 
 export const removeFromPlaylist = (db, caller, id, entryId) =>
-  withOwnPlaylist(db, caller, id, async tx => {
+  withOwnEntries(db, caller, id, async tx => {
     await removeEntry(tx, id, entryId);
     return saveEdit(tx, id, { edited: true });
   });
 
 /** For apps that know entries only by their places, from 0, in the list as the caller sees it. */
 export const removeAtIndexes = (db, caller, id, indexes) =>
-  withOwnPlaylist(db, caller, id, async tx => {
+  withOwnEntries(db, caller, id, async tx => {
     await deleteEntriesAt(tx, caller, id, indexes);
     return saveEdit(tx, id, { edited: true });
   });
@@ -134,11 +161,12 @@ export const removeAtIndexes = (db, caller, id, indexes) =>
 export const removePlaylist = (db, caller, id) =>
   withOwnPlaylist(db, caller, id, tx => deletePlaylist(tx, id));
 
-/** The copy is private, and holds the tracks that the caller can see. */
-export async function copyPlaylist(db, caller, id) {
-  const { name } = await getPlaylist(db, caller, id);
-  return createPlaylist(db, caller, {
-    name,
-    ...(await findTrackIds(db, caller, id)),
-  });
+/** The copy is private. Another's rules would choose differently for the caller, so it then holds the tracks that they see. */
+export async function copyPlaylist(db, caller, playlist) {
+  const { name, rules, ownerId } = playlist;
+  const contents =
+    rules && ownerId === caller.userId
+      ? { rules }
+      : await findTrackIds(db, caller, playlist);
+  return createPlaylist(db, caller, { name, ...contents });
 }

@@ -14,6 +14,8 @@ export const REASONS = {
   foreignLink: 'This link leads to something other than this folder’s music',
   noMusic: 'The folder has no music in it now. Is its disk connected?',
   badPlaylist: 'The playlist is damaged',
+  badRules: 'Woodnote cannot follow this smart playlist',
+  foreignPlaylist: 'This smart playlist includes a playlist of another server',
   hugePlaylist: `The playlist has more than ${PLAYLIST_TRACKS_MAX} tracks or 4 MB`,
   badBiography:
     'This is not an artist’s description as Kodi or Jellyfin saves it: XML of up to 1 MB.',

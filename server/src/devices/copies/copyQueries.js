@@ -4,6 +4,7 @@ import {
   trackIsVisible,
   trackWasVisible,
 } from '../../library/visibilityQueries.js';
+import { entriesOf } from '../../playlists/entryQueries.js';
 
 /** As runs of ids, since a folder's tracks are numbered mostly in a row. */
 export const findWithdrawnRanges = (db, caller) =>
@@ -15,10 +16,14 @@ export const findWithdrawnRanges = (db, caller) =>
       where seen.user_id = ${caller.userId} and seen.withdrawn and not ${trackIsGiven(caller)}
     )) as ids`);
 
-/** For each track that the caller could ever see: whether they still can, like it, and find it in the playlist. */
-export const findTrackStates = (db, caller, ids, playlistId = null) =>
+/**
+ * For each track that the caller could ever see: whether they still can, like it, and find it in the playlist.
+ * Rules say nothing of a track whose file is away, so it counts as still in a smart one.
+ */
+export const findTrackStates = (db, caller, ids, playlist = { id: null }) =>
   db.rows(sql`
     select t.id, ${trackIsVisible(caller)} as available, coalesce(lk.liked, false) as liked,
-      t.id in (select track_id from playlist_entries where playlist_id = ${playlistId}) as "inPlaylist"
+      t.id in (select track_id from ${entriesOf(playlist)})
+        or ${Boolean(playlist.rules)} and not ${trackIsVisible(caller)} as "inPlaylist"
     from tracks t left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId}
     where t.id = any(${ids}::bigint[]) and ${trackWasVisible(caller)}`);

@@ -19,7 +19,7 @@ const stateSchema = object({
 });
 
 /** What a device asks before it deletes its copy of a track. */
-export function registerCopyRoutes(api, { db }) {
+export function registerCopyRoutes(api, { db, filledPlaylist }) {
   api.get('/tracks/withdrawn', {
     schema: {
       summary: 'The ids of the tracks whose folder an owner took away from you',
@@ -41,9 +41,9 @@ export function registerCopyRoutes(api, { db }) {
       response: { 200: object({ states: array(stateSchema) }) },
     },
     async handler({ caller, body: { ids, playlistId } }) {
-      const playlist =
-        playlistId && (await findPlaylist(db, caller, playlistId));
-      return { states: await findTrackStates(db, caller, ids, playlist?.id) };
+      const found = playlistId && (await findPlaylist(db, caller, playlistId));
+      const playlist = found && (await filledPlaylist(found));
+      return { states: await findTrackStates(db, caller, ids, playlist) };
     },
   });
 }

@@ -2,7 +2,11 @@ import sql, { empty, join } from 'sql-template-tag';
 import { RATING_PER_STAR } from '../../../../protocol/marks.js';
 import { WAVE_MOODS, fieldsIn } from '../../../../protocol/rules/fields.js';
 import { joinLike, joinPlays, joinRating } from '../markTableQueries.js';
-import { joinAnalysis, trackArtworkId } from '../trackQueries.js';
+import {
+  joinAnalysis,
+  readableTrackPath,
+  trackArtworkId,
+} from '../trackQueries.js';
 
 const JOINS = {
   album: () => sql`join albums al on al.id = t.album_id and al.available`,
@@ -110,8 +114,8 @@ export const COLUMNS = {
     sampleRate: one(sql`t.sample_rate`),
     channels: one(sql`t.channels`),
     size: one(sql`t.size_bytes`),
-    filePath: one(sql`t.path`),
-    folder: one(sql`t.path`),
+    filePath: one(readableTrackPath),
+    folder: one(readableTrackPath),
     dateAdded: one(sql`t.added_at`),
     dateModified: one(sql`to_timestamp(t.modified_ms / 1000::float8)`),
     artistLoved: one(({ caller }) =>

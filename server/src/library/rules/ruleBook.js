@@ -1,4 +1,4 @@
-import { FIELDS, conditionsIn } from '../../../../protocol/rules/fields.js';
+import { playlistIdsIn } from '../../../../protocol/rules/fields.js';
 import { RuleError, readRules } from '../../../../protocol/rules/readRules.js';
 import { badRequest, notFound } from '../../errors.js';
 import { needsFeels } from './fieldQueries.js';
@@ -16,13 +16,6 @@ function readGiven(given) {
       : error;
   }
 }
-
-const playlistIdsIn = rules =>
-  new Set(
-    conditionsIn(rules)
-      .filter(({ field }) => FIELDS[field].type === 'playlist')
-      .map(({ value }) => value),
-  );
 
 /**
  * Looks up what rules name beyond a track's own row. `findIncluded(db, caller, id)` gives a playlist

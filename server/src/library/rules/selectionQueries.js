@@ -1,6 +1,11 @@
 import { crc32 } from 'node:zlib';
+import sumBy from 'lodash/sumBy.js';
 import sql, { empty, join } from 'sql-template-tag';
-import { FIELDS, sortKeysOf } from '../../../../protocol/rules/fields.js';
+import {
+  FIELDS,
+  groupOf,
+  sortKeysOf,
+} from '../../../../protocol/rules/fields.js';
 import { trackIsVisible } from '../visibilityQueries.js';
 import { compileRule } from './conditionQueries.js';
 import { columnOf, joinsNamed, joinsOf } from './fieldQueries.js';
@@ -39,4 +44,26 @@ export async function selectTrackIds(db, rules, scope) {
       select t.id::text as track_id ${fitting} order by ${join([...keys, SHELF_ORDER])}
       offset ${offset} limit ${limit || (limitPercent ? share : null)})) as ids`);
   return ids;
+}
+
+/** How many tracks fit the first member of the rules, the first two, and so on. */
+export async function findRunningCounts(db, rules, scope) {
+  const { match, members } = groupOf(rules);
+  const verdict = match === 'all' ? sql`is not true` : sql`is true`;
+  const tests = members.map(
+    (member, at) =>
+      sql`when ${compileRule(member, scope)} ${verdict} then ${at}::integer`,
+  );
+  // A track is decided by the first member that leaves it out of `all`, or takes it into `any`.
+  const decided = await db.rows(sql`
+    select case ${join([...tests, sql`when true then ${members.length}::integer`], ' ')} end as "decidedBy",
+      count(*)::integer as count
+    from tracks t ${joinsNamed(joinsOf(rules), scope.caller)}
+    where ${trackIsVisible(scope.caller)} group by 1`);
+  return members.map((member, at) =>
+    sumBy(
+      decided.filter(({ decidedBy }) => decidedBy > at === (match === 'all')),
+      'count',
+    ),
+  );
 }

@@ -19,12 +19,15 @@ import {
 } from './importQueries.js';
 import { findPlaylistFiles } from './playlistFiles.js';
 
-function playlistName(path) {
-  const name = tidyPlaylistName(withoutExtension(nameOf(path))) || nameOf(path);
+function playlistName(file) {
+  const fileName = nameOf(readablePath(file.path));
+  const name =
+    tidyPlaylistName(file.name || withoutExtension(fileName)) || fileName;
   return [...name].slice(0, PLAYLIST_NAME_MAX).join('');
 }
 
 const haveSameContent = (one, other) =>
+  isDeepStrictEqual(one.rules ?? null, other.rules ?? null) &&
   isDeepStrictEqual(one.trackIds, other.trackIds) &&
   isDeepStrictEqual(one.unmatchedLines, other.unmatchedLines);
 
@@ -70,7 +73,7 @@ async function importFolder(tx, folderId, allFiles) {
       namesakes.find(orphan => haveSameContent(orphan, file)) ??
       namesakes.find(({ isHidden }) => !isHidden);
     if (!moved) {
-      const name = playlistName(readablePath(file.path));
+      const name = playlistName(file);
       return addImportedPlaylist(tx, { folderId, path: file.path, name });
     }
     orphans.splice(orphans.indexOf(moved), 1);
@@ -83,8 +86,11 @@ async function importFolder(tx, folderId, allFiles) {
     if (playlist.isHidden) {
       await setPlaylistsHidden(tx, [playlist.id], false);
     }
-    if (!playlist.isTakenOver && !haveSameContent(playlist, file)) {
-      await fillPlaylist(tx, playlist.id, file);
+    // Only a smart playlist's file holds a name.
+    const name = file.name ? playlistName(file) : playlist.name;
+    const isCurrent = haveSameContent(playlist, file) && name === playlist.name;
+    if (!playlist.isTakenOver && !isCurrent) {
+      await fillPlaylist(tx, playlist.id, { ...file, name });
     }
   }
   await setPlaylistsHidden(

@@ -40,7 +40,7 @@ export const rememberSharing = (tx, folderId, paths) =>
 /** Locks them, so that nobody's edit lands between this look and the import. */
 export const lockImportedPlaylists = (tx, folderId) =>
   tx.rows(sql`
-    select id, source_path as path, unmatched_lines as "unmatchedLines",
+    select id, source_path as path, unmatched_lines as "unmatchedLines", rules, name,
       deleted_by_scan as "isHidden", edited or (deleted and not deleted_by_scan) as "isTakenOver",
       shared or once_shared as "wasShared",
       array(select track_id from playlist_entries where playlist_id = pl.id order by position) as "trackIds",
@@ -59,7 +59,11 @@ export const addImportedPlaylist = (tx, { folderId, path, name }) =>
 export const setPlaylistSource = (tx, id, path) =>
   tx.run(sql`update playlists set source_path = ${path} where id = ${id}`);
 
-export const fillPlaylist = (tx, id, { trackIds, unmatchedLines }) =>
+export const fillPlaylist = (
+  tx,
+  id,
+  { trackIds, unmatchedLines, rules = null, name = null },
+) =>
   tx.run(sql`
     with emptied as (
       delete from playlist_entries where playlist_id = ${id}
@@ -67,7 +71,8 @@ export const fillPlaylist = (tx, id, { trackIds, unmatchedLines }) =>
       insert into playlist_entries (playlist_id, track_id, position)
       select ${id}::uuid, * from unnest(${trackIds}::bigint[]) with ordinality
     )
-    update playlists set unmatched_lines = ${unmatchedLines}, revision = revision + 1, updated_at = now()
+    update playlists set unmatched_lines = ${unmatchedLines}, rules = ${rules}, name = coalesce(${name}, name),
+      revision = revision + 1, updated_at = now()
     where id = ${id}`);
 
 /** A hidden playlist keeps its row, so its id and sharing return with its file. */

@@ -12,14 +12,23 @@ import { couldBeNamedBy, createLineMatcher, isStream } from './matchLines.js';
 
 const DIRECTORIES_AT_ONCE = 100;
 const LINES_AT_ONCE = 30_000;
+const UNLISTED = { trackIds: [], unmatchedLines: [] };
 
 async function readPlaylists(db, folderId) {
   const playlists = [];
+  const smartOnes = [];
   const allIds = await findDirectoriesWithPlaylists(db, folderId);
   for (const ids of chunk(allIds, DIRECTORIES_AT_ONCE)) {
     for (const { path, files } of await findDirectoryFiles(db, ids)) {
       const liesWithMusic = files.some(({ reading }) => reading?.tags);
-      for (const { name, reading: { lines } = {} } of files) {
+      for (const { name, reading: { lines, smart } = {} } of files) {
+        if (smart) {
+          smartOnes.push({
+            path: childPath(path, name),
+            ...smart,
+            ...UNLISTED,
+          });
+        }
         // A radio station's file has nothing that a playlist could hold.
         if (lines && !lines.every(isStream)) {
           playlists.push({ path: childPath(path, name), lines, liesWithMusic });
@@ -27,7 +36,7 @@ async function readPlaylists(db, folderId) {
       }
     }
   }
-  return playlists;
+  return { playlists, smartOnes };
 }
 
 async function matchPlaylists(connection, folderId, playlists) {
@@ -52,13 +61,14 @@ async function matchPlaylists(connection, folderId, playlists) {
   });
 }
 
-/** A music folder's playlist files, each as `{ path, trackIds, unmatchedLines, repeatsAlbum }`. */
+/** A music folder's playlist files, each as `{ path, trackIds, unmatchedLines, repeatsAlbum }`, a smart one with `rules` and `name`. */
 export async function findPlaylistFiles(connection, folderId) {
   let lineCount = 0;
-  const groups = groupBy(await readPlaylists(connection, folderId), file =>
+  const found = await readPlaylists(connection, folderId);
+  const groups = groupBy(found.playlists, file =>
     Math.floor((lineCount += file.lines.length) / LINES_AT_ONCE),
   );
-  const matched = [];
+  const matched = [found.smartOnes];
   for (const playlists of groups.values()) {
     const files = await matchPlaylists(connection, folderId, playlists);
     matched.push(await markAlbumPlaylists(connection, files));

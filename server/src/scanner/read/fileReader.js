@@ -1,5 +1,6 @@
 import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
+import { extensionOf } from '../../files/fileKinds.js';
 import { systemPath } from '../../files/rawNames.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
@@ -10,8 +11,14 @@ import { readAudioFile } from './readAudioFile.js';
 import { readCueSheet } from './readCueSheet.js';
 
 async function readPlaylist(file) {
+  const bytes = file.bytesAt(0, file.fileInfo.size);
+  if (extensionOf(file.fileInfo.path) === 'nsp') {
+    const { readSmartPlaylist } =
+      await import('../playlists/smartPlaylistFile.js');
+    return readSmartPlaylist(bytes);
+  }
   const { playlistLines } = await import('../playlists/playlistLines.js');
-  const lines = playlistLines(file.bytesAt(0, file.fileInfo.size));
+  const lines = playlistLines(bytes);
   return lines.length > PLAYLIST_TRACKS_MAX
     ? { problem: REASONS.hugePlaylist }
     : { lines };

@@ -23,11 +23,12 @@ const toPlaylist = (caller, playlist) => ({
   comment: playlist.comment,
   owner: playlist.ownerName,
   public: playlist.shared,
-  readonly: playlist.ownerId !== caller.userId,
+  readonly: playlist.ownerId !== caller.userId || Boolean(playlist.rules),
   songCount: playlist.trackCount,
   duration: toSeconds(playlist.durationMs),
   created: playlist.createdAt,
-  changed: playlist.updatedAt,
+  // Apps fetch a playlist again only once this has moved.
+  changed: playlist.rules ? new Date() : playlist.updatedAt,
   coverArt: coverArtOf(playlist.artworks[0]),
 });
 

@@ -51,6 +51,11 @@ const readOnlyForTv = row =>
     : { ...row, answers: { ...row.answers, tv: 403 } };
 
 export const rows = [
+  {
+    route: 'GET /api/playlists/preview',
+    request: () => ({ path: '/api/playlists/preview?rules={"all":[]}' }),
+    answers: forListeners(200),
+  },
   { route: 'GET /api/playlists', answers: forListeners(200) },
   ...inEachFolder('POST /api/playlists', track => ({
     body: { name: 'New', trackIds: [track.id] },
