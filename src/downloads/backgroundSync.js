@@ -108,6 +108,7 @@ export function startBackgroundSync({
     );
 
   changes.on(['likes'], () => refreshAll(({ kind }) => kind === 'liked'));
+  changes.on(['smartPlaylists'], () => refreshAll(({ isSmart }) => isSmart));
   changes.on(['playlists', 'scan', 'account'], () => scheduleSync(SETTLE_MS));
   onAbort(
     signal,

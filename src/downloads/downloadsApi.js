@@ -48,11 +48,15 @@ export function collectionFetchers({ api, outbox, settings }) {
       };
     },
     async playlist(id) {
-      const { name } = await one('playlists', id);
+      const { name, rules } = await one('playlists', id);
       const entries = await allTracks(
         `/playlists/${encodeURIComponent(id)}/entries`,
       );
-      return { name, tracks: entries.map(({ entryId, ...track }) => track) };
+      return {
+        name,
+        ...(rules && { isSmart: true }),
+        tracks: entries.map(({ entryId, ...track }) => track),
+      };
     },
     async liked() {
       await outbox.flush();

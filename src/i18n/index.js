@@ -13,6 +13,7 @@ import otherApps from './en/otherApps.json';
 import party from './en/party.json';
 import player from './en/player.json';
 import playlists from './en/playlists.json';
+import rules from './en/rules.json';
 import settings from './en/settings.json';
 import speakers from './en/speakers.json';
 import tv from './en/tv.json';
@@ -36,6 +37,7 @@ i18n.init({
       party,
       player,
       playlists,
+      rules,
       settings,
       speakers,
       tv,

@@ -169,6 +169,12 @@ export const LISTENER_SCREENS = {
       () => import('../screens/playlists/EditPlaylistScreen.jsx'),
     ),
   },
+  SmartPlaylist: {
+    path: 'smart-playlist/:id?',
+    component: lazyLoad(
+      () => import('../screens/playlists/smart/SmartPlaylistScreen.jsx'),
+    ),
+  },
   Account: {
     path: 'settings/account',
     component: lazyLoad(() => import('../screens/members/AccountScreen.jsx')),

@@ -40,7 +40,7 @@ export function AddToPlaylistSheet({ findTracks, close }) {
         <QueryResult query={usePlaylists()} loading={<LoadingRows count={2} />}>
           {all =>
             all
-              .filter(({ ownerId }) => ownerId === user.id)
+              .filter(({ ownerId, rules }) => ownerId === user.id && !rules)
               .map(playlist => (
                 <PlaylistRow
                   key={playlist.id}

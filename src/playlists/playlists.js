@@ -98,6 +98,7 @@ export function createPlaylists({
     },
     create: (name, tracks) =>
       send(null, () => server.create({ name, trackIds: idsOf(tracks) })),
+    createSmart: fields => send(null, () => server.create(fields)),
     copy: ({ id }) => send(null, () => server.copy(id)),
     change: (playlist, fields) =>
       send(playlist, () => server.change(playlist.id, fields)),

@@ -16,6 +16,8 @@ export const serverPlaylists = api => ({
   one: (id, signal) => api.get(pathOf(id), { query: BRIEF, signal }),
   entries: (id, query, signal) =>
     api.get(`${pathOf(id)}/entries`, { query, signal }),
+  preview: (rules, signal) =>
+    api.get('/playlists/preview', { query: { rules }, signal }),
   asM3u8: id => api.get(`${pathOf(id)}/m3u8`, { asText: true }),
   create: fields => api.postOnce('/playlists', fields),
   copy: id => api.postOnce(`${pathOf(id)}/copy`),

@@ -8,21 +8,15 @@ import { TOUCH_SIZE } from '../../theme/metrics.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { useMark } from './useMark.js';
 
-/** Rates a `{ track }` or an `{ album }`. Pressing the chosen star takes the rating back. */
-export function Stars({ subject, starSize = 24, style }) {
+/** Pressing the `chosen` star takes it back, which chooses 0. */
+export function StarPicker({ label, chosen, onChoose, starSize = 24, style }) {
   const { t } = useTranslation('info');
-  const { session } = useListener();
-  const [rating, setRating] = useMark(subject, 'rating');
-  const chosen = rating / RATING_PER_STAR;
-  if (session.get().sharedScreen) {
-    return null;
-  }
   // The first star lines up with the text above it.
   const bleed = { marginHorizontal: (starSize - TOUCH_SIZE) / 2 - 1 };
   return (
     <View
       role="radiogroup"
-      aria-label={t(subject.album ? 'albumRating' : 'rating')}
+      aria-label={label}
       style={[styles.stars, bleed, style]}
     >
       {range(1, STARS + 1).map(count => (
@@ -36,12 +30,25 @@ export function Stars({ subject, starSize = 24, style }) {
           filled={count <= chosen}
           tone={count <= chosen ? 'accent' : 'tertiary'}
           label={t('stars', { count })}
-          onPress={() =>
-            setRating(count === chosen ? null : count * RATING_PER_STAR)
-          }
+          onPress={() => onChoose(count === chosen ? 0 : count)}
         />
       ))}
     </View>
+  );
+}
+
+/** Rates a `{ track }` or an `{ album }`. */
+export function Stars({ subject, ...look }) {
+  const { t } = useTranslation('info');
+  const { session } = useListener();
+  const [rating, setRating] = useMark(subject, 'rating');
+  return session.get().sharedScreen ? null : (
+    <StarPicker
+      label={t(subject.album ? 'albumRating' : 'rating')}
+      chosen={rating / RATING_PER_STAR}
+      onChoose={count => setRating(count * RATING_PER_STAR || null)}
+      {...look}
+    />
   );
 }
 

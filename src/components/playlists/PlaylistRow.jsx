@@ -32,6 +32,7 @@ export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
       lines={1}
       title={playlist.name}
       caption={joinFacts(
+        playlist.rules && t('playlists:smartMark'),
         useSharingLabel(playlist),
         ...trackCounts(t, playlist),
       )}

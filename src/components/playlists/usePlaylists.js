@@ -7,7 +7,8 @@ import { useListener, useOnline } from '../../hooks/useServices.js';
 import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
 import { useLibrarySource } from '../library/useLibrary.js';
 
-const changesWith = ['playlists', 'library'];
+const EDITS = ['playlists', 'library'];
+const changesWith = [...EDITS, 'smartPlaylists'];
 
 function usePlaylistSource() {
   const { name } = useLibrarySource();
@@ -47,10 +48,11 @@ const loadedEntries = ({ pages }) =>
   );
 
 /** Its data is the entries loaded so far; `loadMore` brings the next page. */
-export function usePlaylistEntries(id) {
+export function usePlaylistEntries(id, { isSmart } = {}) {
   const { source, options } = usePlaylistSource();
   const query = useInfiniteQuery({
     ...options(id, 'entries'),
+    meta: { changesWith: isSmart ? changesWith : EDITS },
     queryFn: ({ pageParam, signal }) =>
       source.entries(
         id,

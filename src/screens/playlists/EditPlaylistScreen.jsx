@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +18,7 @@ import { Heading } from '../../components/ui/Text.jsx';
 import { usePagePadding } from '../../hooks/useLayout.js';
 import { useListener } from '../../hooks/useServices.js';
 import { READABLE_WIDTH } from '../../theme/metrics.js';
+import { DeletePlaylistButton } from './DeletePlaylistButton.jsx';
 import { NoEntries, PlaylistPage } from './PlaylistPage.jsx';
 import PlaylistScreen from './PlaylistScreen.jsx';
 
@@ -76,8 +75,7 @@ function NameAndSharing({ playlist }) {
 
 function Editor({ playlist, entries: { query, loadMore } }) {
   const { t } = useTranslation('playlists');
-  const navigation = useNavigation();
-  const { playlists, sheets } = useListener();
+  const { playlists } = useListener();
   const { paddingHorizontal, paddingBottom } = usePagePadding();
   const { id, name } = playlist;
 
@@ -107,30 +105,8 @@ function Editor({ playlist, entries: { query, loadMore } }) {
     [remove, t],
   );
 
-  const askToDelete = () =>
-    sheets.open('question', {
-      question: t('deleteQuestion', { name }),
-      detail: t('deleteDetail'),
-      verb: t('deleteVerb'),
-      async onConfirm() {
-        await playlists.remove(playlist);
-        navigation.popToTop();
-      },
-    });
-
   return (
-    <PageFrame
-      narrow
-      actions={
-        <IconButton
-          icon={Trash}
-          iconSize={20}
-          tone="danger"
-          label={t('delete')}
-          onPress={askToDelete}
-        />
-      }
-    >
+    <PageFrame narrow actions={<DeletePlaylistButton playlist={playlist} />}>
       <View style={styles.column}>
         <ScrollView
           style={query.data?.length > 0 && styles.overList}
@@ -167,7 +143,7 @@ export default function EditPlaylistScreen({ route }) {
   const { user } = useListener();
   const { data: playlist } = usePlaylist(route.params.id);
   const isOffline = useOnlyDownloads();
-  return playlist?.ownerId === user.id && !isOffline ? (
+  return playlist?.ownerId === user.id && !playlist.rules && !isOffline ? (
     <PlaylistPage id={playlist.id} Content={Editor} />
   ) : (
     <PlaylistScreen route={route} />

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usesMarks } from '../../../protocol/rules/fields.js';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
@@ -22,7 +23,8 @@ import { joinFacts } from '../../i18n/joinFacts.js';
 
 export function PlaylistHeader({ playlist, onPlay }) {
   const { t } = useTranslation('playlists');
-  const { name, trackCount, durationMs } = playlist;
+  const { user } = useListener();
+  const { name, trackCount, durationMs, rules, shared, ownerId } = playlist;
   const [available, unavailable] = trackCounts(t, playlist);
   const facts = joinFacts(
     available,
@@ -33,12 +35,19 @@ export function PlaylistHeader({ playlist, onPlay }) {
     <DetailHeader
       Picture={PlaylistCover}
       cover={{ playlist }}
-      label={t('kind')}
+      label={t(rules ? 'smart' : 'kind')}
       title={name}
     >
       <Text variant="caption" tone="secondary">
         {joinFacts(useSharingLabel(playlist), facts)}
       </Text>
+      {shared && rules && usesMarks(rules) && (
+        <Text variant="caption" tone="secondary">
+          {t(ownerId === user.id ? 'byYourMarks' : 'byTheirMarks', {
+            name: playlist.ownerName,
+          })}
+        </Text>
+      )}
       {trackCount > 0 && (
         <PlayButtons
           playTitle={t('play')}
@@ -69,7 +78,11 @@ export function PlaylistTools({ playlist, isOwn }) {
     ? {
         icon: Pencil,
         title: t('edit'),
-        onPress: () => navigation.navigate('EditPlaylist', { id: playlist.id }),
+        onPress: () =>
+          navigation.navigate(
+            playlist.rules ? 'SmartPlaylist' : 'EditPlaylist',
+            { id: playlist.id },
+          ),
       }
     : {
         icon: Copy,

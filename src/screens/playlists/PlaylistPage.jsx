@@ -13,8 +13,8 @@ import { QueriedPage } from '../library/ItemPage.jsx';
 /** Loads a playlist and its first entries side by side, then draws `Content` with them. */
 export function PlaylistPage({ id, Content }) {
   const { t } = useTranslation('playlists');
-  const entries = usePlaylistEntries(id);
   const query = usePlaylist(id);
+  const entries = usePlaylistEntries(id, { isSmart: query.data?.rules });
   if (!useOnlyDownloads() && query.error?.status === 404) {
     return (
       <Page refreshable>
@@ -34,7 +34,8 @@ export function NoEntries({ playlist, query }) {
   const hidden = useOnlyDownloads()
     ? 'library:notDownloaded'
     : 'allUnavailable';
-  const words = playlist.unavailableCount > 0 ? hidden : 'noTracks';
+  const empty = playlist.rules ? 'nothingFits' : 'noTracks';
+  const words = playlist.unavailableCount > 0 ? hidden : empty;
   return (
     <QueryResult query={query}>
       {() => (

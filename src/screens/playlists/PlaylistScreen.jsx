@@ -51,7 +51,9 @@ function Playlist({ playlist, entries: { query, loadMore } }) {
       track={item}
       index={index}
       onPlay={playFrom}
-      extraActions={isOwn && online ? [removal(item)] : undefined}
+      extraActions={
+        isOwn && online && !playlist.rules ? [removal(item)] : undefined
+      }
     />
   );
 
