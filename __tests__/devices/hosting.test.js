@@ -47,7 +47,8 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
     {
       api: ({ api }) => ({ ...api, ...routes }),
       outbox: ({ outbox }) => ({ ...outbox, flush: async () => {} }),
-      waveFeed: createWaveFeed,
+      waveFeed: ({ api, outbox, downloads: { fallback } }) =>
+        createWaveFeed({ api, outbox, fallback }),
       party: createParty,
     },
     options,

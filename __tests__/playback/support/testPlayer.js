@@ -1,5 +1,6 @@
 import { createFakeEngine } from '../../../dev/fakes/fakeEngine.js';
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform.js';
+import { createFallback } from '../../../src/downloads/fallback.js';
 import { createMarks } from '../../../src/listening/marks.js';
 import { createPlayer } from '../../../src/playback/player.js';
 import { createSoundSettings } from '../../../src/playback/soundSettings.js';
@@ -55,6 +56,11 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
     },
     changes: { on() {} },
   });
+  const reachability = {
+    online,
+    overdue: createStore(false),
+    check: async () => online.get(),
+  };
   const services = {
     platform: { ...platform, audio: engine },
     api: { mediaUrl: path => `/api${path}`, artworkUrl: url => url },
@@ -69,11 +75,14 @@ export function startPlayer({ downloadedIds = [], ...platformParts } = {}) {
         events.push({ kind: 'like', trackId: track.id, ...details }),
       subscribe: createStore().subscribe,
     },
-    reachability: { online, check: async () => online.get() },
+    reachability,
     toasts: createToasts(),
     downloads: {
       playable: downloaded,
-      fallback: { get: () => !online.get(), subscribe: online.subscribe },
+      fallback: createFallback({
+        reachability,
+        manifest: { onFilesChange() {} },
+      }),
       covers: { urlOf() {} },
       localFiles: trackId =>
         downloaded.get().includes(trackId) ? [`${trackId}.flac`] : null,
