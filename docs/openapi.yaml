@@ -1847,6 +1847,8 @@ paths:
                   - tracks
                   - albums
                   - artists
+                  - genres
+                  - composers
                   - revision
                   - emptyReason
                   - scan
@@ -1858,6 +1860,10 @@ paths:
                   albums:
                     type: integer
                   artists:
+                    type: integer
+                  genres:
+                    type: integer
+                  composers:
                     type: integer
                   revision:
                     type: string
@@ -1948,12 +1954,6 @@ paths:
           required: false
         - schema:
             type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: query
-          name: artistId
-          required: false
-        - schema:
-            type: string
             maxLength: 1000
           in: query
           name: composer
@@ -1964,6 +1964,31 @@ paths:
           in: query
           name: work
           required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: musicFolderId
+          required: false
+        - schema:
+            type: string
+            maxLength: 4096
+          in: query
+          name: directory
+          required: false
+          description: "With musicFolderId: a directory in it, such as Kiln/Arcades"
+        - schema:
+            type: boolean
+          in: query
+          name: deep
+          required: false
+          description: "With musicFolderId: also the tracks in directories beneath"
         - schema:
             type: boolean
           in: query
@@ -2020,6 +2045,7 @@ paths:
               - album
               - year
               - added
+              - path
               - length
               - liked
               - rating
@@ -2083,12 +2109,6 @@ paths:
           required: false
         - schema:
             type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: query
-          name: artistId
-          required: false
-        - schema:
-            type: string
             maxLength: 1000
           in: query
           name: composer
@@ -2099,6 +2119,31 @@ paths:
           in: query
           name: work
           required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: artistId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: musicFolderId
+          required: false
+        - schema:
+            type: string
+            maxLength: 4096
+          in: query
+          name: directory
+          required: false
+          description: "With musicFolderId: a directory in it, such as Kiln/Arcades"
+        - schema:
+            type: boolean
+          in: query
+          name: deep
+          required: false
+          description: "With musicFolderId: also the tracks in directories beneath"
         - schema:
             type: boolean
           in: query
@@ -2206,6 +2251,18 @@ paths:
             maxLength: 1000
           in: query
           name: genre
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: work
           required: false
         - schema:
             type: string
@@ -2324,6 +2381,18 @@ paths:
             maxLength: 1000
           in: query
           name: genre
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: work
           required: false
         - schema:
             type: string
@@ -2480,7 +2549,32 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Artist"
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - trackCount
+                        - artworkUrl
+                        - liked
+                        - artworkUrls
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        liked:
+                          type: boolean
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                          description: Up to four of their covers, unless they have a picture
+                      additionalProperties: false
                   nextCursor:
                     type: string
                     nullable: true
@@ -2610,11 +2704,17 @@ paths:
                       required:
                         - name
                         - trackCount
+                        - artworkUrls
                       properties:
                         name:
                           type: string
                         trackCount:
                           type: integer
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                          description: Up to four covers, for a mosaic
                       additionalProperties: false
                   nextCursor:
                     type: string
@@ -2634,6 +2734,288 @@ paths:
       tags:
         - genres
       parameters:
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/composers:
+    get:
+      summary: List composers
+      tags:
+        - composers
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+              - size
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                        - artworkUrls
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                          description: Up to four covers, for a mosaic
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/composers/index:
+    get:
+      summary: Find where each initial begins in a list of composers
+      tags:
+        - composers
+      parameters:
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+            default: name
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/works:
+    get:
+      summary: List works
+      tags:
+        - works
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 2000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
+        - schema:
+            type: boolean
+          in: query
+          name: reverse
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+        - schema:
+            type: string
+            enum:
+              - name
+              - size
+          in: query
+          name: sort
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - trackCount
+                        - recordingCount
+                      properties:
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                        recordingCount:
+                          type: integer
+                          description: The albums that it is on
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/works/index:
+    get:
+      summary: Find where each initial begins in a list of works
+      tags:
+        - works
+      parameters:
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: composer
+          required: false
         - schema:
             type: boolean
           in: query
@@ -2870,6 +3252,149 @@ paths:
                             - unplayed
                         value:
                           description: A name, a number or true, as the kind has it
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/directories:
+    get:
+      summary: List the directories in a directory that hold music
+      tags:
+        - directories
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: musicFolderId
+          required: false
+          description: "Without it: the caller's music folders, or what is in the only one"
+        - schema:
+            type: string
+            maxLength: 4096
+          in: query
+          name: path
+          required: false
+          description: "With musicFolderId: a directory in it, such as Kiln/Arcades"
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 2147483647
+            default: 0
+          in: query
+          name: offset
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - musicFolderId
+                  - ownTrackCount
+                  - items
+                  - total
+                properties:
+                  musicFolderId:
+                    type: string
+                    nullable: true
+                  ownTrackCount:
+                    type: integer
+                    description: In the directory itself
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - musicFolderId
+                        - path
+                        - name
+                        - trackCount
+                        - artworkUrls
+                      properties:
+                        musicFolderId:
+                          type: string
+                        path:
+                          type: string
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                          description: At any depth
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                          description: Up to four covers, for a mosaic
+                      additionalProperties: false
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/directories/index:
+    get:
+      summary: Find where each initial begins in a list of directories
+      tags:
+        - directories
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: musicFolderId
+          required: false
+          description: "Without it: the caller's music folders, or what is in the only one"
+        - schema:
+            type: string
+            maxLength: 4096
+          in: query
+          name: path
+          required: false
+          description: "With musicFolderId: a directory in it, such as Kiln/Arcades"
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - initials
+                properties:
+                  initials:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - label
+                        - offset
+                        - count
+                      properties:
+                        label:
+                          type: string
+                        offset:
+                          type: integer
+                        count:
+                          type: integer
                       additionalProperties: false
                 additionalProperties: false
         4XX:

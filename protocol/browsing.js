@@ -7,5 +7,7 @@ export const INDEX_LABELS = [...'#ABCDEFGHIJKLMNOPQRSTUVWXYZ…'];
 /** How many ids the `after` of a list of tracks may name. */
 export const AFTER_IDS_MAX = 100;
 
+export const MOSAIC_COVERS = 4;
+
 export const SEARCH_MAX_CHARS = 200;
 export const SEARCH_RESULTS = { default: 30, max: 200 };

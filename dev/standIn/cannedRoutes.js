@@ -89,6 +89,8 @@ export const SIGNED_IN_ROUTES = {
     tracks: TRACKS.length,
     albums: ALBUMS.length,
     artists: ARTISTS.length,
+    genres: listOf('genres', TRACKS).length,
+    composers: 0,
     revision: '1',
     emptyReason: null,
     scan: IDLE,
@@ -100,8 +102,20 @@ export const SIGNED_IN_ROUTES = {
     durationMs: TRACKS.reduce((sum, track) => sum + track.durationMs, 0),
   }),
   'GET /albums': ({ query }) => page(ALBUMS, query),
-  'GET /artists': ({ query }) => page(ARTISTS, query),
+  'GET /artists': ({ query }) =>
+    page(
+      ARTISTS.map(artist => ({ ...artist, artworkUrls: [] })),
+      query,
+    ),
   'GET /genres': ({ query }) => page(listOf('genres', TRACKS), query),
+  'GET /composers': () => page([]),
+  'GET /works': () => page([]),
+  'GET /directories': () => ({
+    musicFolderId: FOLDER.id,
+    ownTrackCount: TRACKS.length,
+    items: [],
+    total: 0,
+  }),
   'GET /tracks/:id': ({ id }) => byId(TRACK_DETAILS, id),
   'POST /tracks/lookup': ({ body }) => ({
     tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),

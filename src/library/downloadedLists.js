@@ -1,8 +1,9 @@
-import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { MOSAIC_COVERS } from '../../protocol/browsing.js';
 import { shuffleRank } from '../../protocol/shuffle.js';
 import { sortKey } from '../../protocol/textKeys.js';
 import { firstYear } from './releases.js';
@@ -43,6 +44,9 @@ const creditsOf = track =>
     'id',
   );
 
+const coversOf = items =>
+  uniq(items.flatMap(item => item.artworkUrl ?? [])).slice(0, MOSAIC_COVERS);
+
 const GROUP_INTO = {
   tracks: tracks => tracks,
   albums: tracks =>
@@ -65,12 +69,19 @@ const GROUP_INTO = {
     return Object.values(groupBy(credits, 'id')).map(own => ({
       ...own[0],
       trackCount: own.length,
+      artworkUrls: coversOf(own),
     }));
   },
-  genres: tracks =>
-    Object.entries(countBy(tracks.flatMap(track => track.genres))).map(
-      ([name, trackCount]) => ({ name, trackCount }),
-    ),
+  genres(tracks) {
+    const tagged = tracks.flatMap(({ genres, artworkUrl }) =>
+      genres.map(name => ({ name, artworkUrl })),
+    );
+    return Object.entries(groupBy(tagged, 'name')).map(([name, own]) => ({
+      name,
+      trackCount: own.length,
+      artworkUrls: coversOf(own),
+    }));
+  },
 };
 
 /** The list of `kind` that these tracks make, filtered and sorted as the server would. */

@@ -1,7 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import { joinLike, recentlyLiked, withMarks } from './markTableQueries.js';
+import { mosaicOf } from './mosaicQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
 import { artworkColumns, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
@@ -53,18 +54,29 @@ const portraitId = caller => sql`coalesce(
 export const joinPortrait = caller =>
   sql`left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true`;
 
+const artistsById = (caller, ids, moreColumns = empty) => sql`
+  select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, coalesce(lk.liked, false) as liked
+    ${moreColumns}
+  from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+  join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}
+  ${joinPortrait(caller)}
+  where size.tracks > 0
+  order by wanted.place`;
+
 /** Artists in the order of `ids`, without those who have no track that the caller may see. */
 export const findArtists = (db, caller, ids) =>
-  db.rows(
-    sql`
-      select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, coalesce(lk.liked, false) as liked
-      from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
-      join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}
-      ${joinPortrait(caller)}
-      where size.tracks > 0
-      order by wanted.place`,
-    'artists-by-id',
+  db.rows(artistsById(caller, ids), 'artists-by-id');
+
+/** As findArtists, with the covers of their albums for those who have no picture. */
+export function findListedArtists(db, caller, ids) {
+  const covers = mosaicOf(sql`
+    select al.artwork_id from albums al
+    where al.artist_id = ar.id and ${albumIsVisible(caller)} and ${fromOwnFolder(caller, sql`artwork_id`)} is null`);
+  return db.rows(
+    artistsById(caller, ids, sql`, ${covers} as artworks`),
+    'listed-artists',
   );
+}
 
 /** What a single Artist has beyond a list's row. */
 export const findArtistDetails = (db, caller, id) =>

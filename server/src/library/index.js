@@ -2,6 +2,8 @@ import { registerArtworkRoutes } from './artwork/artworkRoutes.js';
 import { createCovers } from './artwork/covers.js';
 import { registerChipRoutes } from './chips/chipRoutes.js';
 import { createChips } from './chips/chips.js';
+import { createDirectories } from './directories/directories.js';
+import { registerDirectoryRoutes } from './directories/directoryRoutes.js';
 import { createFacts } from './facts.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
@@ -46,6 +48,7 @@ export function registerLibrary(
   });
   registerListRoutes(api, { db, ruleBook, paging });
   registerChipRoutes(api, { db, ruleBook, chips });
+  registerDirectoryRoutes(api, { directories: createDirectories({ db }) });
   registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });
   registerArtworkRoutes(api, { sendCover });

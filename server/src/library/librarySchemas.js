@@ -10,6 +10,7 @@ import {
   object,
   oneOf,
   string,
+  text,
   time,
 } from '../http/schemas.js';
 
@@ -32,6 +33,13 @@ export const rulesText = {
   ...string,
   description:
     'JSON in the shape of an .nsp file, such as {"all":[{"is":{"genre":"Jazz"}}]}',
+};
+
+export const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
+
+export const directoryPath = {
+  ...text(4096),
+  description: 'With musicFolderId: a directory in it, such as Kiln/Arcades',
 };
 
 const artistLinks = array(object({ id: string, name: string }));
@@ -172,7 +180,26 @@ export const artistWithAlbumsSchema = object({
   ),
 });
 
-export const genreSchema = object({ name: string, trackCount: integer });
+export const artworkUrls = {
+  ...array(string),
+  description: 'Up to four covers, for a mosaic',
+};
+
+export const listedArtistSchema = object({
+  ...artistFields,
+  artworkUrls: {
+    ...artworkUrls,
+    description: 'Up to four of their covers, unless they have a picture',
+  },
+});
+
+const tagFields = { name: string, trackCount: integer };
+export const tagSchema = object(tagFields);
+export const picturedTagSchema = object({ ...tagFields, artworkUrls });
+export const workSchema = object({
+  ...tagFields,
+  recordingCount: { ...integer, description: 'The albums that it is on' },
+});
 
 export const indexSchema = object({
   initials: array(object({ label: string, offset: integer, count: integer })),
@@ -187,6 +214,8 @@ export const summarySchema = object({
   tracks: integer,
   albums: integer,
   artists: integer,
+  genres: integer,
+  composers: integer,
   revision: string,
   emptyReason: nullable(oneOf([...EMPTY_REASONS, null])),
   scan: jobSchema,

@@ -5,6 +5,10 @@ import sql, { join, raw } from 'sql-template-tag';
 export const textKey = value => ({ value, type: 'text' });
 export const numberKey = value => ({ value, type: 'bigint' });
 
+/** Sorts a name without regard to case, and "No. 2" before "No. 10". Too slow for every track. */
+export const naturalKey = name => sql`regexp_replace(regexp_replace(
+  lower(normalize(${name}, nfd) collate "C"), '[0-9]+', '00000\\&', 'g'), '0*([0-9]{6,})', '\\1', 'g')`;
+
 const valuesOf = keys => join(keys.map(key => key.value));
 const ordered = (list, values) =>
   join(values.map(value => (list.reversed ? sql`${value} desc` : value)));

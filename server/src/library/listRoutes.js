@@ -17,20 +17,29 @@ import {
 } from '../http/schemas.js';
 import { ALBUM_ORDERS } from './albumQueries.js';
 import { ARTIST_ORDERS } from './artistQueries.js';
-import { GENRE_ORDERS } from './genreQueries.js';
 import {
   albumSchema,
-  artistSchema,
-  genreSchema,
+  directoryPath,
   indexSchema,
+  listedArtistSchema,
+  offset,
+  picturedTagSchema,
   rating,
   rulesText,
   trackSchema,
+  workSchema,
 } from './librarySchemas.js';
+import { TAG_ORDERS } from './tagQueries.js';
 import { TRACK_ORDERS } from './trackListQueries.js';
 
 const tag = text(1000);
-const byTags = { rules: rulesText, genre: tag, artistId: libraryId };
+const byTags = {
+  rules: rulesText,
+  genre: tag,
+  composer: tag,
+  work: tag,
+  artistId: libraryId,
+};
 
 const byMarks = { liked: boolean, minRating: rating };
 
@@ -49,8 +58,13 @@ export const BROWSED_KINDS = [
     sorts: Object.keys(TRACK_ORDERS),
     options: {
       ...byTags,
-      composer: tag,
-      work: tag,
+      musicFolderId: libraryId,
+      directory: directoryPath,
+      deep: {
+        ...boolean,
+        description:
+          'With musicFolderId: also the tracks in directories beneath',
+      },
       ...byMarks,
       played: boolean,
       seed: between({ ...SHUFFLE_SEED, default: 0 }),
@@ -76,18 +90,27 @@ export const BROWSED_KINDS = [
   },
   {
     name: 'artists',
-    schema: artistSchema,
+    schema: listedArtistSchema,
     sorts: Object.keys(ARTIST_ORDERS),
     options: { liked: boolean },
   },
   {
     name: 'genres',
-    schema: genreSchema,
-    sorts: Object.keys(GENRE_ORDERS),
+    schema: picturedTagSchema,
+    sorts: Object.keys(TAG_ORDERS),
+  },
+  {
+    name: 'composers',
+    schema: picturedTagSchema,
+    sorts: Object.keys(TAG_ORDERS),
+  },
+  {
+    name: 'works',
+    schema: workSchema,
+    sorts: Object.keys(TAG_ORDERS),
+    options: { composer: tag },
   },
 ];
-
-const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
 
 export function registerListRoutes(api, { db, ruleBook, paging }) {
   for (const { name, schema, sorts, ...more } of BROWSED_KINDS) {

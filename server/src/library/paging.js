@@ -1,15 +1,15 @@
 import { isLimited } from '../../../protocol/rules/fields.js';
 import { PAGE_SIZE } from '../../../protocol/server.js';
 import { albumList, findAlbums } from './albumQueries.js';
-import { artistList, findArtists } from './artistQueries.js';
+import { artistList, findListedArtists } from './artistQueries.js';
 import { readCursor, writeCursor } from './cursors.js';
-import { findGenres, genreList } from './genreQueries.js';
 import {
   countByInitial,
   findMilestones,
   findPlaces,
   tallyRows,
 } from './listQueries.js';
+import { composers, genres, works } from './tagQueries.js';
 import { findTotals } from './totalsQueries.js';
 import { trackList } from './trackListQueries.js';
 import { findTracks } from './trackQueries.js';
@@ -20,8 +20,10 @@ const MILESTONE_ROWS = PAGE_SIZE.default;
 const KINDS = {
   tracks: { list: trackList, find: findTracks },
   albums: { list: albumList, find: findAlbums },
-  artists: { list: artistList, find: findArtists },
-  genres: { list: genreList, find: findGenres },
+  artists: { list: artistList, find: findListedArtists },
+  genres,
+  composers,
+  works,
 };
 
 /** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
@@ -101,7 +103,7 @@ export function createPaging({ db, ruleBook, facts }) {
       ]);
       const ids = places.slice(0, limit).map(({ id }) => id);
       return {
-        items: await KINDS[kind].find(db, caller, ids),
+        items: await KINDS[kind].find(db, caller, ids, choice),
         nextCursor:
           places.length > limit
             ? writeCursor(name, places[limit - 1].place)

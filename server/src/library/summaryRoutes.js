@@ -1,6 +1,6 @@
 import { findEmptyReason } from './folderQueries.js';
 import { summarySchema } from './librarySchemas.js';
-import { countArtists, findTotals } from './totalsQueries.js';
+import { countNames, findTotals } from './totalsQueries.js';
 
 export function registerSummaryRoutes(
   api,
@@ -14,9 +14,9 @@ export function registerSummaryRoutes(
     async handler({ caller }) {
       // Asked first, so that an idle scan never stands beside counts from before its end.
       const scan = await scanStatus(caller.folderIds);
-      const [totals, artists, analysis] = await Promise.all([
+      const [totals, names, analysis] = await Promise.all([
         findTotals(db, caller),
-        countArtists(db, caller),
+        countNames(db, caller),
         analysisStatus(caller.folderIds),
       ]);
       // Apps ask this as they open and after each change, well before anyone searches.
@@ -25,7 +25,7 @@ export function registerSummaryRoutes(
       }
       return {
         ...totals,
-        artists,
+        ...names,
         emptyReason:
           totals.tracks > 0 ? null : await findEmptyReason(db, caller),
         scan,

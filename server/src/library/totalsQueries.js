@@ -15,12 +15,16 @@ export const findTotals = (db, caller) =>
     'library-totals',
   );
 
-export async function countArtists(db, caller) {
-  const { artists } = await db.row(
+/** How many `artists`, `genres` and `composers` the caller has. */
+export const countNames = (db, caller) =>
+  db.row(
     sql`
-      select count(distinct artist_id)::integer as artists
-      from artist_totals where tracks > 0 and ${inOwnFolders(caller)}`,
-    'artist-total',
+      select
+        (select count(distinct artist_id)::integer from artist_totals
+          where tracks > 0 and ${inOwnFolders(caller)}) as artists,
+        (select count(distinct genre collate "C")::integer from genre_totals
+          where tracks > 0 and ${inOwnFolders(caller)}) as genres,
+        (select count(distinct name collate "C")::integer from tag_totals
+          where kind = 'composers' and ${inOwnFolders(caller)}) as composers`,
+    'name-totals',
   );
-  return artists;
-}

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { ALBUM_ORDERS } from './albumQueries.js';
+import { byPath, isInDirectory } from './directories/directoryQueries.js';
 import { numberKey, textKey } from './listQueries.js';
 import { bestRated, recentlyLiked, orLast } from './markTableQueries.js';
 import { compileRule } from './rules/conditionQueries.js';
@@ -41,6 +42,7 @@ export const TRACK_ORDERS = {
       byId,
     ],
   }),
+  path: () => ({ keys: [...byPath, inPlayOrder(), byId] }),
   length: () => ({ keys: [numberKey(sql`-t.duration_ms`), byId] }),
   liked: byMark('like', recentlyLiked),
   rating: byMark('rating', bestRated),
@@ -55,7 +57,7 @@ export function trackList(caller, choice, totals, scope = { caller }) {
   const { sort, reverse, seed } = choice;
   const { chosenIds } = scope;
   const filter = { all: filtersOf('tracks', choice) };
-  const whole = filter.all.length === 0 && !chosenIds;
+  const whole = filter.all.length === 0 && !chosenIds && !choice.musicFolderId;
   const order = TRACK_ORDERS[sort]({
     seed,
     reverse,
@@ -71,6 +73,7 @@ export function trackList(caller, choice, totals, scope = { caller }) {
     conditions: [
       trackIsVisible(caller),
       compileRule(filter, scope),
+      choice.musicFolderId && isInDirectory(choice),
       choice.ids && sql`t.id = any(${choice.ids})`,
     ],
     keys: order.keys,

@@ -92,10 +92,14 @@ test('the index says where each initial begins', async () => {
 });
 
 test('spellings of one genre are listed and filtered as one', async () => {
-  assert.deepEqual((await read(member, '/genres')).items, [
-    { name: 'Folk', trackCount: 3 },
-    { name: 'Hip-Hop', trackCount: 3 },
-  ]);
+  const { items } = await read(member, '/genres');
+  assert.deepEqual(
+    items.map(({ artworkUrls, ...genre }) => genre),
+    [
+      { name: 'Folk', trackCount: 3 },
+      { name: 'Hip-Hop', trackCount: 3 },
+    ],
+  );
   const genre = 'Hip-Hop';
   assert.deepEqual(await listed(member, '/albums', { genre }), [
     'Arcades',

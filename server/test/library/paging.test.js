@@ -15,6 +15,7 @@ const server = await startLibraryServer({
     album: `Book ${index % 55}`,
     artist: `Band ${index % 11}`,
     genre: `Style ${index % 5}`,
+    tags: { COMPOSER: `Writer ${index % 6}`, WORK: `Suite ${index % 13}` },
     year: index % 5 && 1990 + (index % 5),
     seconds: 0.05,
   })),

@@ -10,7 +10,8 @@ export function addArtworkUrls(answer, basePath) {
   Object.values(answer).forEach(part => addArtworkUrls(part, basePath));
   if ('artworkId' in answer) {
     answer.artworkUrl = urlOf(answer, basePath);
-  } else if (answer.artworks) {
+  }
+  if (answer.artworks) {
     answer.artworkUrls = answer.artworks.map(({ artworkUrl }) => artworkUrl);
   }
   return answer;

@@ -14,11 +14,11 @@ import {
 import {
   albumSchema,
   artistSchema,
-  genreSchema,
+  tagSchema,
   trackSchema,
 } from '../librarySchemas.js';
 
-const counted = genreSchema.properties;
+const counted = tagSchema.properties;
 
 export function registerSearchRoutes(api, { search }) {
   api.get('/search', {
@@ -36,7 +36,7 @@ export function registerSearchRoutes(api, { search }) {
           composers: array(object(counted)),
           works: array(object({ ...counted, composer: nullable(string) })),
           labels: array(object(counted)),
-          genres: array(genreSchema),
+          genres: array(tagSchema),
           playlists: array(
             object({ id: string, name: string, ownerName: string }),
           ),

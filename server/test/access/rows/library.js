@@ -1,6 +1,14 @@
 import { forListeners, inEachFolder } from '../answers.js';
 
-const LISTS = ['tracks', 'albums', 'artists', 'genres'];
+const LISTS = [
+  'tracks',
+  'albums',
+  'artists',
+  'genres',
+  'composers',
+  'works',
+  'directories',
+];
 
 const oneOf = (list, idField) =>
   inEachFolder(`GET /api/${list}/:id`, track => ({

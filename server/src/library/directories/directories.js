@@ -1,0 +1,62 @@
+import countBy from 'lodash/countBy.js';
+import { createFacts } from '../facts.js';
+import { findTotals } from '../totalsQueries.js';
+import {
+  findContents,
+  findMosaics,
+  findMusicFolders,
+} from './directoryQueries.js';
+
+/** The library as it lies on disk. It is worked out from the tracks' paths, so no request touches a disk. */
+export function createDirectories({ db }) {
+  // Their own, since one large directory would push out what is known of the other lists.
+  const facts = createFacts();
+
+  async function contentsOf(caller, { musicFolderId, path }) {
+    const { revision } = await findTotals(db, caller);
+    const rows = await facts.remember([revision, musicFolderId, path], () =>
+      findContents(db, caller, { musicFolderId, path }),
+    );
+    const own = rows[0]?.name === '' ? rows[0] : null;
+    return {
+      musicFolderId,
+      ownTrackCount: own?.trackCount ?? 0,
+      directories: own ? rows.slice(1) : rows,
+    };
+  }
+
+  /** The top is the caller's music folders, or what is in the only one. */
+  async function open(caller, { musicFolderId, path = '' }) {
+    if (musicFolderId) {
+      return contentsOf(caller, { musicFolderId, path });
+    }
+    const directories = await findMusicFolders(db, caller);
+    return directories.length === 1
+      ? contentsOf(caller, directories[0])
+      : { musicFolderId: null, ownTrackCount: 0, directories };
+  }
+
+  return {
+    async page(caller, { offset, limit, ...place }) {
+      const { directories, ...about } = await open(caller, place);
+      const shown = directories.slice(offset, offset + limit);
+      const mosaics = await findMosaics(db, caller, shown);
+      return {
+        ...about,
+        items: shown.map((directory, at) => ({ ...directory, ...mosaics[at] })),
+        total: directories.length,
+      };
+    },
+
+    async index(caller, place) {
+      const { directories } = await open(caller, place);
+      return Object.entries(countBy(directories, 'initial')).map(
+        ([label, count]) => ({
+          label,
+          count,
+          offset: directories.findIndex(({ initial }) => initial === label),
+        }),
+      );
+    },
+  };
+}
