@@ -44,6 +44,11 @@ const inWords = ({ kind, trackId, addsPlay = true }) =>
 
 const CASES = [
   [
+    'a track resumed near its end is no skip',
+    { 0: notice('a'), 1: scrobble('a'), 40: notice('b') },
+    'play a',
+  ],
+  [
     'a track heard out is one play and a finish',
     { 0: notice('a'), 100: scrobble('a', 0), 201: notice('b') },
     'play a, finish a',

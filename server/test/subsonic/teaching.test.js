@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, it } from 'node:test';
 import { startTestServer } from '../support/testServer.js';
+import { seedRandom } from '../wave/seedRandom.js';
 import { startWave } from '../wave/waveLibrary.js';
 import { connectApp } from './connectApp.js';
 import { addTwoStyles } from './twoStyles.js';
@@ -29,6 +30,7 @@ describe('listening in another app', () => {
     server = await startTestServer();
   });
   after(() => server.close());
+  beforeEach(seedRandom);
 
   it('counts a scrobble at once, and the finish inferred from it adds no play', async () => {
     const {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, it } from 'node:test';
 import intersection from 'lodash/intersection.js';
 import sql from 'sql-template-tag';
 import { startTestServer } from '../support/testServer.js';
+import { seedRandom } from '../wave/seedRandom.js';
 import { addListener, addTracks, startWave } from '../wave/waveLibrary.js';
 import { connectApp } from './connectApp.js';
 import { addTwoStyles, songIdsOf } from './twoStyles.js';
@@ -12,6 +13,7 @@ before(async () => {
   server = await startTestServer();
 });
 after(() => server.close());
+beforeEach(seedRandom);
 
 const listed = async app => (await app.call('getPlaylists')).playlists.playlist;
 const opened = async (app, id = 'wv-any') =>

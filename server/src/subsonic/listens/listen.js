@@ -73,12 +73,14 @@ export function outcomeOf(listen, { gaveWay, now }) {
   const overrunMs = Math.max(0, reachedMs - durationMs);
   // An app that went silent without ever counting the play was probably stopped.
   const heardMs = overrunMs < OVERRUN_MS || countedAt ? reachedMs : furthestMs;
+  // A scrobble shows that the clock is behind, as after a seek or a resumed queue.
+  const isAheadOfClock = countedAt && furthestMs === 0;
   const kind = classifyPlay({
     listening: hear(startListening(), 0, heardMs),
     durationMs,
     untilMs: durationMs,
     positionMs: reachedMs,
-    pressedNext: gaveWay,
+    pressedNext: gaveWay && !isAheadOfClock,
   });
   const endedAt = (isOpen(listen) ? now : updatedAt) - overrunMs;
   const at = Math.max(listen.startedAt, endedAt);

@@ -1,14 +1,17 @@
 import clamp from 'lodash/clamp.js';
 import sortBy from 'lodash/sortBy.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
-/** The analysed tracks that may play, other than the `excluded` rows. */
-const poolOf = ({ index, isAllowed }, excluded) =>
-  index.rows.filter(
-    row => index.isAnalysed(row) && isAllowed(row) && !excluded.includes(row),
-  );
+/** Passes the analysed tracks that may play, other than the `excluded` rows. */
+const eligibleFilter =
+  ({ index, isAllowed }, excluded) =>
+  row =>
+    index.isAnalysed(row) && isAllowed(row) && !excluded.includes(row);
 
 const cosinesTo = ({ embeddings }, row, pool) =>
-  Float32Array.from(pool, other => embeddings.cosine(row, other));
+  new Float32Array(pool.length).map((_, at) =>
+    embeddings.cosine(row, pool[at]),
+  );
 
 const hasSound = (index, row) => index.has(row) && index.isAnalysed(row);
 
@@ -32,20 +35,29 @@ const toMatches = (index, fromId, trackIds) =>
 export function soundAlikes(request, { fromId, count }) {
   const { index } = request;
   const from = index.rowOf(fromId);
-  const pool =
-    hasSound(index, from) && count > 0 ? poolOf(request, [from]) : [];
-  const cosines = cosinesTo(index, from, pool);
-  const least = cosines.toSorted().at(-count) ?? -Infinity;
-  const nearest = sortBy(
-    pool.filter((_, at) => cosines[at] >= least),
-    row => -index.embeddings.cosine(from, row),
+  const isEligible = eligibleFilter(request, [from]);
+  const nearest = [];
+  for (const row of hasSound(index, from) ? index.rows : []) {
+    const distance = 1 - index.embeddings.cosine(from, row);
+    if (
+      distance < (nearest[count - 1]?.distance ?? Infinity) &&
+      isEligible(row)
+    ) {
+      const match = { trackId: index.idOf(row), distance };
+      nearest.splice(sortedIndexBy(nearest, match, 'distance'), 0, match);
+      nearest.splice(count);
+    }
+  }
+  return toMatches(
+    index,
+    fromId,
+    nearest.map(match => match.trackId),
   );
-  return toMatches(index, fromId, nearest.slice(0, count).map(index.idOf));
 }
 
 /** Up to `steps` rows: for each of as many points on the line between two sounds, the nearest not yet taken. */
 function rowsBetween(request, [from, to], steps) {
-  const pool = poolOf(request, [from, to]);
+  const pool = request.index.rows.filter(eligibleFilter(request, [from, to]));
   const toStart = cosinesTo(request.index, from, pool);
   const toEnd = cosinesTo(request.index, to, pool);
   const points = Math.min(steps, pool.length);
