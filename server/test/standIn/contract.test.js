@@ -118,6 +118,7 @@ describe('the contract that the stand-in shares with the real server', () => {
         'POST /tracks/lookup': { body: { ids: [track.id] } },
         'POST /tracks/states': { body: { ids: [track.id] } },
         'POST /wave': { body: {} },
+        'POST /app-secrets': { body: { name: 'Car' } },
         'POST /events': { body: { events: [] } },
       };
       for (const route of Object.keys(SIGNED_IN_ROUTES)) {
