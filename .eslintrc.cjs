@@ -46,6 +46,7 @@ const SERVER_AREAS = [
   'analysis',
   'media',
   'scanner',
+  'imports',
   'wave',
   'devices',
   'party',

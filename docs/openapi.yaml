@@ -49,12 +49,11 @@ components:
         - outroBeatMs
         - soundAtStart
         - soundAtEnd
-        - hasLyrics
-        - spoken
-        - addedAt
         - liked
         - rating
         - resumeMs
+        - spoken
+        - addedAt
         - playCount
         - lastPlayedAt
       properties:
@@ -161,13 +160,6 @@ components:
         soundAtEnd:
           type: boolean
           nullable: true
-        hasLyrics:
-          type: boolean
-        spoken:
-          type: boolean
-        addedAt:
-          type: string
-          format: date-time
         liked:
           type: boolean
         rating:
@@ -183,6 +175,11 @@ components:
           maximum: 2147483647
           description: Where it was left
           nullable: true
+        spoken:
+          type: boolean
+        addedAt:
+          type: string
+          format: date-time
         playCount:
           type: integer
         lastPlayedAt:
@@ -244,10 +241,7 @@ components:
           type: boolean
         rating:
           type: integer
-          minimum: 20
-          maximum: 100
-          multipleOf: 20
-          description: 20 for each star
+          description: 20 for each star. An imported one may have half stars
           nullable: true
       additionalProperties: false
     Artist:
@@ -3457,12 +3451,11 @@ paths:
                   - outroBeatMs
                   - soundAtStart
                   - soundAtEnd
-                  - hasLyrics
-                  - spoken
-                  - addedAt
                   - liked
                   - rating
                   - resumeMs
+                  - spoken
+                  - addedAt
                   - playCount
                   - lastPlayedAt
                   - sortName
@@ -3589,13 +3582,6 @@ paths:
                   soundAtEnd:
                     type: boolean
                     nullable: true
-                  hasLyrics:
-                    type: boolean
-                  spoken:
-                    type: boolean
-                  addedAt:
-                    type: string
-                    format: date-time
                   liked:
                     type: boolean
                   rating:
@@ -3611,6 +3597,11 @@ paths:
                     maximum: 2147483647
                     description: Where it was left
                     nullable: true
+                  spoken:
+                    type: boolean
+                  addedAt:
+                    type: string
+                    format: date-time
                   playCount:
                     type: integer
                   lastPlayedAt:
@@ -3793,10 +3784,7 @@ paths:
                     type: boolean
                   rating:
                     type: integer
-                    minimum: 20
-                    maximum: 100
-                    multipleOf: 20
-                    description: 20 for each star
+                    description: 20 for each star. An imported one may have half stars
                     nullable: true
                   sortName:
                     type: string
@@ -3964,10 +3952,7 @@ paths:
                           type: boolean
                         rating:
                           type: integer
-                          minimum: 20
-                          maximum: 100
-                          multipleOf: 20
-                          description: 20 for each star
+                          description: 20 for each star. An imported one may have half stars
                           nullable: true
                         own:
                           type: boolean
@@ -5812,12 +5797,11 @@ paths:
                         - outroBeatMs
                         - soundAtStart
                         - soundAtEnd
-                        - hasLyrics
-                        - spoken
-                        - addedAt
                         - liked
                         - rating
                         - resumeMs
+                        - spoken
+                        - addedAt
                         - playCount
                         - lastPlayedAt
                       properties:
@@ -5926,13 +5910,6 @@ paths:
                         soundAtEnd:
                           type: boolean
                           nullable: true
-                        hasLyrics:
-                          type: boolean
-                        spoken:
-                          type: boolean
-                        addedAt:
-                          type: string
-                          format: date-time
                         liked:
                           type: boolean
                         rating:
@@ -5948,6 +5925,11 @@ paths:
                           maximum: 2147483647
                           description: Where it was left
                           nullable: true
+                        spoken:
+                          type: boolean
+                        addedAt:
+                          type: string
+                          format: date-time
                         playCount:
                           type: integer
                         lastPlayedAt:
@@ -6179,6 +6161,1091 @@ paths:
                     items:
                       type: integer
                     description: How many tracks fit the first rule, the first two, and so on
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports:
+    post:
+      summary: Upload an export or its ZIP, as application/octet-stream, to preview it
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            maxLength: 255
+            default: Upload
+          in: query
+          name: name
+          required: false
+        - schema:
+            type: string
+            enum:
+              - playlists
+              - likes
+          in: query
+          name: as
+          required: false
+          description: What playlist files become
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    get:
+      summary: List your imports, newest first
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - source
+                        - state
+                        - undoing
+                        - progress
+                        - matched
+                        - unsure
+                        - missing
+                        - sameLength
+                        - totals
+                        - kinds
+                        - notes
+                        - problem
+                        - message
+                        - createdAt
+                        - appliedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        source:
+                          type: string
+                          nullable: true
+                        state:
+                          type: string
+                          enum:
+                            - reading
+                            - ready
+                            - applying
+                            - applied
+                            - undone
+                            - failed
+                        undoing:
+                          type: boolean
+                          description: While it is being undone, `state` is applying
+                        progress:
+                          type: number
+                          description: From 0 to 1, while reading or applying
+                        matched:
+                          type: integer
+                        unsure:
+                          type: integer
+                        missing:
+                          type: integer
+                        sameLength:
+                          type: integer
+                          description: Unsure tracks as long as their closest one
+                        totals:
+                          type: object
+                          required:
+                            - plays
+                            - likes
+                            - ratings
+                            - playlists
+                          properties:
+                            plays:
+                              type: integer
+                            likes:
+                              type: integer
+                            ratings:
+                              type: integer
+                            playlists:
+                              type: integer
+                          additionalProperties: false
+                          description: What the matched tracks bring, and once it is applied the agreed
+                            ones too
+                        kinds:
+                          type: array
+                          items:
+                            type: string
+                            enum:
+                              - plays
+                              - likes
+                              - ratings
+                              - playlists
+                          description: Those that were applied
+                        notes:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - code
+                            properties:
+                              code:
+                                type: string
+                              name:
+                                type: string
+                              count:
+                                type: integer
+                            additionalProperties: false
+                        problem:
+                          type: string
+                          nullable: true
+                          description: Why reading, applying or undoing failed
+                        message:
+                          type: string
+                          nullable: true
+                        createdAt:
+                          type: string
+                          format: date-time
+                        appliedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/{id}:
+    get:
+      summary: Get an import's state and counts
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Cancel or forget an import that is not applied
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/{id}/tracks:
+    get:
+      summary: List an import's matched, unsure or missing tracks, most played first
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - matched
+              - unsure
+              - missing
+          in: query
+          name: verdict
+          required: true
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artist
+                        - album
+                        - path
+                        - durationMs
+                        - plays
+                        - liked
+                        - rating
+                        - track
+                        - doubt
+                        - sameLength
+                        - taken
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                          nullable: true
+                        artist:
+                          type: string
+                          nullable: true
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                          nullable: true
+                        durationMs:
+                          type: integer
+                          nullable: true
+                        plays:
+                          type: integer
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          nullable: true
+                        track:
+                          type: object
+                          required:
+                            - id
+                            - title
+                            - artistId
+                            - artistName
+                            - albumId
+                            - albumTitle
+                            - albumArtistId
+                            - albumArtistName
+                            - credits
+                            - artworkUrl
+                            - discNumber
+                            - trackNumber
+                            - albumPosition
+                            - year
+                            - originalYear
+                            - genres
+                            - durationMs
+                            - container
+                            - codec
+                            - lossless
+                            - sampleRate
+                            - sizeBytes
+                            - isExcerpt
+                            - isJoined
+                            - trackGain
+                            - albumGain
+                            - bpm
+                            - bpmConfidence
+                            - introEndMs
+                            - outroStartMs
+                            - introBeatMs
+                            - outroBeatMs
+                            - soundAtStart
+                            - soundAtEnd
+                            - liked
+                            - rating
+                            - resumeMs
+                            - spoken
+                            - addedAt
+                            - playCount
+                            - lastPlayedAt
+                          properties:
+                            id:
+                              type: string
+                            title:
+                              type: string
+                            artistId:
+                              type: string
+                            artistName:
+                              type: string
+                            albumId:
+                              type: string
+                            albumTitle:
+                              type: string
+                            albumArtistId:
+                              type: string
+                            albumArtistName:
+                              type: string
+                            credits:
+                              type: array
+                              items:
+                                type: object
+                                required:
+                                  - id
+                                  - name
+                                properties:
+                                  id:
+                                    type: string
+                                  name:
+                                    type: string
+                                additionalProperties: false
+                              description: Every artist of the track and of its album, where there are several
+                              nullable: true
+                            artworkUrl:
+                              type: string
+                              nullable: true
+                            discNumber:
+                              type: integer
+                              nullable: true
+                            trackNumber:
+                              type: integer
+                              nullable: true
+                            albumPosition:
+                              type: integer
+                            year:
+                              type: integer
+                              nullable: true
+                            originalYear:
+                              type: integer
+                              nullable: true
+                            genres:
+                              type: array
+                              items:
+                                type: string
+                            durationMs:
+                              type: integer
+                            container:
+                              type: string
+                            codec:
+                              type: string
+                            lossless:
+                              type: boolean
+                            sampleRate:
+                              type: integer
+                              nullable: true
+                            sizeBytes:
+                              type: integer
+                            isExcerpt:
+                              type: boolean
+                              description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+                                share
+                            isJoined:
+                              type: boolean
+                              description: Its file is several recordings end to end, so ask for it in a
+                                `format`
+                            trackGain:
+                              type: number
+                              nullable: true
+                            albumGain:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                            bpmConfidence:
+                              type: number
+                              nullable: true
+                            introEndMs:
+                              type: integer
+                              nullable: true
+                            outroStartMs:
+                              type: integer
+                              nullable: true
+                            introBeatMs:
+                              type: integer
+                              nullable: true
+                            outroBeatMs:
+                              type: integer
+                              nullable: true
+                            soundAtStart:
+                              type: boolean
+                              nullable: true
+                            soundAtEnd:
+                              type: boolean
+                              nullable: true
+                            liked:
+                              type: boolean
+                            rating:
+                              type: integer
+                              minimum: 20
+                              maximum: 100
+                              multipleOf: 20
+                              description: 20 for each star
+                              nullable: true
+                            resumeMs:
+                              type: integer
+                              minimum: 0
+                              maximum: 2147483647
+                              description: Where it was left
+                              nullable: true
+                            spoken:
+                              type: boolean
+                            addedAt:
+                              type: string
+                              format: date-time
+                            playCount:
+                              type: integer
+                            lastPlayedAt:
+                              type: string
+                              format: date-time
+                              nullable: true
+                          additionalProperties: false
+                          nullable: true
+                          description: The match, or the closest track
+                        doubt:
+                          type: string
+                          enum:
+                            - artist
+                            - title
+                            - length
+                            - album
+                            - several
+                            - null
+                          nullable: true
+                        sameLength:
+                          type: boolean
+                        taken:
+                          type: boolean
+                          description: Matched, or agreed to when it was applied
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/{id}/missing.csv:
+    get:
+      summary: Save what an import did not find, for a spreadsheet
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: string
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/{id}/apply:
+    post:
+      summary: Bring in the matched tracks, and any unsure ones agreed to
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                agreed:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[0-9]{1,9}$
+                  default: []
+                  description: Unsure items to take
+                agreeSameLength:
+                  type: boolean
+                  default: false
+                  description: Takes every unsure item of the same length, but those `declined`
+                declined:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[0-9]{1,9}$
+                  default: []
+                kinds:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                  default:
+                    - plays
+                    - likes
+                    - ratings
+                    - playlists
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/{id}/undo:
+    post:
+      summary: Take back what an import added
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
                 additionalProperties: false
         4XX:
           description: Default Response

@@ -12,6 +12,7 @@ export const CHANGE_TOPICS = [
   'account',
   'sessions',
   'appSecrets',
+  'imports',
   'members',
   'invites',
 ];

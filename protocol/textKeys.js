@@ -22,7 +22,8 @@ const asHiragana = kana => String.fromCharCode(kana.charCodeAt(0) - 0x60);
 const firstChars = (text, count) =>
   text.length > count ? [...text].slice(0, count).join('') : text;
 
-function fold(text) {
+/** Lower case, without accents. */
+export function fold(text) {
   if (/^[ -~]*$/.test(text)) {
     return text.toLowerCase();
   }

@@ -14,6 +14,7 @@ import { refuseOverlap } from './files/refuseOverlap.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers, createHttpServer } from './http/httpServer.js';
 import { sweepStoredAnswers } from './http/idempotency.js';
+import { registerImports } from './imports/index.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
@@ -91,6 +92,7 @@ async function registerAreas(
     log,
     ruleBook,
   });
+  await registerImports(api, { db, log, settings });
   const sockets = registerDevices(api, {
     db,
     bus,

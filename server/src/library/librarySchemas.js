@@ -21,6 +21,11 @@ export const rating = between({
   description: `${RATING_PER_STAR} for each star`,
 });
 
+const heldRating = nullable({
+  ...integer,
+  description: `${RATING_PER_STAR} for each star. An imported one may have half stars`,
+});
+
 export const markValues = {
   liked: boolean,
   rating: nullable(rating),
@@ -91,7 +96,8 @@ export const trackSchema = object({
   outroBeatMs: nullable(integer),
   soundAtStart: nullable(boolean),
   soundAtEnd: nullable(boolean),
-  hasLyrics: boolean,
+  ...markValues,
+  rating: heldRating,
   spoken: boolean,
   addedAt: time,
   ...markValues,
@@ -150,7 +156,7 @@ const albumFields = {
   addedAt: time,
   artworkUrl: nullable(string),
   liked: boolean,
-  rating: markValues.rating,
+  rating: heldRating,
 };
 export const albumSchema = object(albumFields);
 export const albumWithTracksSchema = object({

@@ -16,13 +16,15 @@ const keepOuts = kind =>
 export const REFERENCES = {
   track: {
     'play_events.track_id': everyRow('plays', ['user_id', 'id']),
+    'undated_plays.track_id': everyRow('plays', ['user_id', 'id']),
+    'import_items.track_id': everyRow('imports', ['import_id', 'number']),
     'playlist_entries.track_id': everyRow('playlists', ['playlist_id', 'id']),
     'likes.track_id': onePerListener('likes', { latest: 'at' }),
     'track_ratings.track_id': onePerListener('ratings', { latest: 'at' }),
     'resume_places.track_id': onePerListener('places', { latest: 'at' }),
     'saved_queue_entries.track_id': everyRow('places', ['user_id', 'id']),
     'wave_keep_outs.target': keepOuts('track'),
-    // This follows play_events, by its triggers.
+    // This follows play_events and undated_plays, by their triggers.
     'play_totals.track_id': NOT_HISTORY,
     // This describes a file's sound, and stays with the file.
     'track_analysis.track_id': NOT_HISTORY,
@@ -39,6 +41,7 @@ export const REFERENCES = {
   album: {
     'album_likes.album_id': onePerListener('likes', { latest: 'at' }),
     'album_ratings.album_id': onePerListener('ratings', { latest: 'at' }),
+    'import_items.album_id': everyRow('imports', ['import_id', 'number']),
     'wave_keep_outs.target': keepOuts('album'),
     'tracks.album_id': NOT_HISTORY,
   },

@@ -25,7 +25,7 @@ function isMostlyPlain(file) {
 export const isStream = line => /^(https?|rtsp|mms):/i.test(line);
 
 /** The paths that a line may mean: as written, then with its %20 escapes undone. */
-function pathsIn(line) {
+export function pathsIn(line) {
   const written = line.replace(/^"(.*)"$/, '$1').replaceAll('\\', '/');
   const file = written.replace(/^file:\/*(localhost\/)?/i, '/');
   return isStream(file) || !['audio', 'cueSheet'].includes(kindOfFile(file))

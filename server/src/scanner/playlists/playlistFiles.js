@@ -11,7 +11,7 @@ import {
 import { couldBeNamedBy, createLineMatcher, isStream } from './matchLines.js';
 
 const DIRECTORIES_AT_ONCE = 100;
-const LINES_AT_ONCE = 30_000;
+export const LINES_AT_ONCE = 30_000;
 const UNLISTED = { trackIds: [], unmatchedLines: [] };
 
 async function readPlaylists(db, folderId) {
@@ -39,20 +39,28 @@ async function readPlaylists(db, folderId) {
   return { playlists, smartOnes };
 }
 
-async function matchPlaylists(connection, folderId, playlists) {
-  const couldBeNamed = couldBeNamedBy(
-    playlists.flatMap(({ lines }) => lines.map(line => splitLine(line).file)),
-  );
+/** Returns a function from a playlist's path and one of these `lines` to the ids of the tracks that it names. */
+export async function loadLineMatcher(connection, folderIds, lines) {
+  const couldBeNamed = couldBeNamedBy(lines.map(line => splitLine(line).file));
   const tracks = [];
-  for await (const page of findTrackPaths(connection, folderId)) {
-    tracks.push(...page.filter(couldBeNamed));
+  for (const folderId of folderIds) {
+    for await (const page of findTrackPaths(connection, folderId)) {
+      tracks.push(...page.filter(couldBeNamed));
+    }
   }
   const match = createLineMatcher(withDividedFiles(tracks));
+  return (playlistPath, line) => {
+    const named = splitLine(line);
+    return trackIdsIn(match(playlistPath, named.file), named);
+  };
+}
+
+async function matchPlaylists(connection, folderId, playlists) {
+  const allLines = playlists.flatMap(({ lines }) => lines);
+  const match = await loadLineMatcher(connection, [folderId], allLines);
   return playlists.map(playlist => {
     const { path, lines } = playlist;
-    const ids = lines
-      .map(splitLine)
-      .map(line => trackIdsIn(match(path, line.file), line));
+    const ids = lines.map(line => match(path, line));
     return {
       ...playlist,
       trackIds: ids.flat(),

@@ -22,7 +22,7 @@ export const commonFields = row => ({
   coverArt: coverArtOf(row),
   created: row.addedAt,
   starred: row.likedAt,
-  userRating: row.rating && row.rating / RATING_PER_STAR,
+  userRating: row.rating && Math.ceil(row.rating / RATING_PER_STAR),
   playCount: row.playCount,
   played: row.lastPlayedAt,
   musicBrainzId: row.musicBrainzId ?? '',

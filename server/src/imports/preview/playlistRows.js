@@ -1,0 +1,66 @@
+import chunk from 'lodash/chunk.js';
+import { isBlank } from '../../../../protocol/blankText.js';
+import {
+  PLAYLIST_NAME_MAX,
+  PLAYLIST_TRACKS_MAX,
+  tidyPlaylistName,
+} from '../../../../protocol/playlists.js';
+import { FIELDS, conditionsIn } from '../../../../protocol/rules/fields.js';
+import { RuleError, readRules } from '../../../../protocol/rules/readRules.js';
+
+const namesById = ({ field }) =>
+  ['id', 'playlist'].includes(FIELDS[field].type);
+
+/** Null for rules that Woodnote lacks a field for, or that hold another server's ids. */
+function usableRules(given) {
+  try {
+    const rules = readRules(given);
+    return conditionsIn(rules).some(namesById) ? null : JSON.stringify(rules);
+  } catch (error) {
+    if (error instanceof RuleError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+function nameOfPart(given = '', index) {
+  const name = isBlank(given) ? 'Playlist' : tidyPlaylistName(given);
+  const suffix = index > 0 ? ` (${index + 1})` : '';
+  const kept = [...name].slice(0, PLAYLIST_NAME_MAX - suffix.length);
+  return kept.join('').trim() + suffix;
+}
+
+/** The `rows` of import_playlists, with `notes` on those that cannot come as they were. */
+export function playlistRows(importId, playlists) {
+  const [rows, notes] = [[], []];
+  for (const playlist of playlists) {
+    const rules = playlist.rules ? usableRules(playlist.rules) : null;
+    const numbers = playlist.entries.flatMap(entry => entry.itemNumbers);
+    const parts = rules ? [] : chunk(numbers, PLAYLIST_TRACKS_MAX);
+    const name = nameOfPart(playlist.name, 0);
+    const hasLostRules = playlist.rules && !rules;
+    if (hasLostRules && parts.length === 0) {
+      notes.push({ code: 'playlist_left_out', name });
+      continue;
+    }
+    if (hasLostRules) {
+      notes.push({ code: 'rules_became_tracks', name });
+    }
+    if (parts.length > 1) {
+      notes.push({ code: 'playlist_divided', name, count: parts.length });
+    }
+    (parts.length > 0 ? parts : [[]]).forEach((part, index) =>
+      rows.push({
+        import_id: importId,
+        number: rows.length + 1,
+        name: nameOfPart(name, index),
+        comment: playlist.comment,
+        shared: playlist.shared,
+        rules,
+        item_numbers: part.map(String),
+      }),
+    );
+  }
+  return { rows, notes };
+}

@@ -1,0 +1,36 @@
+import throttle from 'lodash/throttle.js';
+import { DatabaseOutage, openDatabase } from '../../database/database.js';
+import { Refusal } from '../../errors.js';
+import { lowerPriority } from '../../lowerPriority.js';
+import { INTERRUPTED } from '../problems.js';
+
+const PROGRESS_EVERY_MS = 200;
+
+// Only reading needs the parsers.
+const WORK = {
+  reading: async () =>
+    (await import('../preview/previewImport.js')).previewImport,
+  applying: async () => (await import('../write/applyImport.js')).applyImport,
+  undoing: async () => (await import('../write/applyImport.js')).undoImport,
+};
+
+async function run({ databaseUrl, ...job }) {
+  const db = openDatabase(databaseUrl, { debug() {}, warn() {} });
+  const report = progress => process.send({ progress: Math.min(progress, 1) });
+  try {
+    const work = await WORK[job.work]();
+    await work(db, job, throttle(report, PROGRESS_EVERY_MS));
+    return {};
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return { problem: { code: error.code, message: error.message } };
+    }
+    const fault = error instanceof DatabaseOutage ? undefined : error.stack;
+    return { problem: INTERRUPTED, fault };
+  }
+}
+
+lowerPriority();
+process
+  .once('message', async job => process.send({ outcome: await run(job) }))
+  .on('disconnect', () => process.exit());

@@ -1,0 +1,93 @@
+import { on } from 'node:events';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import iconv from 'iconv-lite';
+import sumBy from 'lodash/sumBy.js';
+import yauzl from 'yauzl';
+import { IMPORT_MAX } from '../../../../protocol/imports.js';
+import { decodeText, detectEncoding } from '../../text/decodeText.js';
+import { tooMany, tooManyBytes } from '../problems.js';
+
+const SAMPLE_BYTES = 128 * 1024;
+const HEAD_BYTES = 8192;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+// Folders, and the shadow that macOS packs for each file.
+const NOT_A_FILE = /\/$|(^|\/)\._/;
+
+async function sampleOf(stream) {
+  const chunks = [];
+  for await (const chunk of stream) {
+    chunks.push(chunk);
+    if (sumBy(chunks, 'length') >= SAMPLE_BYTES) {
+      break;
+    }
+  }
+  return Buffer.concat(chunks);
+}
+
+async function describe({ name, size, open }, onBytes) {
+  const sample = await sampleOf(await open());
+  const encoding = detectEncoding(sample);
+  const head = Buffer.from(sample.subarray(0, HEAD_BYTES));
+
+  async function* bytes() {
+    for await (const chunk of await open()) {
+      onBytes(chunk.length);
+      yield chunk;
+    }
+  }
+
+  async function* text() {
+    const decoder = iconv.getDecoder(encoding);
+    for await (const chunk of bytes()) {
+      yield decoder.write(chunk);
+    }
+    yield decoder.end() ?? '';
+  }
+
+  const start = decodeText(head, encoding).trimStart();
+  return { name, size, head, start, bytes, text };
+}
+
+/** yauzl fails an entry that unpacks to more than it declares, so the declared sizes can be trusted. */
+async function filesInZip(path) {
+  const options = { lazyEntries: true, autoClose: false };
+  const zip = await promisify(yauzl.open)(path, options);
+  if (zip.entryCount > IMPORT_MAX.files) {
+    throw tooMany('files', IMPORT_MAX.files);
+  }
+  const files = [];
+  const entries = on(zip, 'entry', { close: ['end'] });
+  zip.readEntry();
+  for await (const [entry] of entries) {
+    files.push({
+      name: entry.fileName,
+      size: entry.uncompressedSize,
+      open: () => promisify(zip.openReadStream).call(zip, entry),
+    });
+    zip.readEntry();
+  }
+  if (sumBy(files, 'size') > IMPORT_MAX.unpackedBytes) {
+    throw tooManyBytes('Unpacked, this ZIP', IMPORT_MAX.unpackedBytes);
+  }
+  return files.filter(({ name }) => !NOT_A_FILE.test(name));
+}
+
+/**
+ * The uploaded file, or those in it if it is a ZIP. Each has its `name` and `size`, its first bytes as `head` and
+ * as the text `start`, and gives all of itself in chunks with `bytes()` or `text()`. Nothing is unpacked to disk.
+ */
+export async function openUpload({ path, name }, onBytes) {
+  const { size } = await stat(path);
+  const open = () => createReadStream(path);
+  const upload = await describe({ name, size, open }, onBytes);
+  if (upload.head.indexOf(ZIP_SIGNATURE) !== 0) {
+    return [upload];
+  }
+  const files = [];
+  for (const file of await filesInZip(path)) {
+    files.push(await describe(file, onBytes));
+  }
+  return files;
+}

@@ -1,0 +1,22 @@
+import { iTunes } from './iTunes.js';
+import { lastFmCsv } from './lastFmCsv.js';
+import { lastFmJson } from './lastFmJson.js';
+import { listenBrainz } from './listenBrainz.js';
+import { playlistFiles } from './playlistFiles.js';
+import { spotifyFiles } from './spotify.js';
+import { woodnote } from './woodnote.js';
+
+/**
+ * A reader is `{ source, recognises?(file), read({ files, scratchDir, add, progress, db, caller, options }) }`.
+ * It hands `add` the records of read/records.js. Each uploaded file goes to the first reader that
+ * recognises it. A reader of no file is started by its `source`, and reports `progress` from 0 to 1.
+ */
+export const READERS = [
+  woodnote,
+  iTunes,
+  ...spotifyFiles,
+  listenBrainz,
+  lastFmJson,
+  lastFmCsv,
+  playlistFiles,
+];

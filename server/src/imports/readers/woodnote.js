@@ -1,0 +1,69 @@
+import { EVENT_KINDS } from '../../../../protocol/events.js';
+import { jsonReader } from '../read/json.js';
+
+const trackOf = ({
+  title,
+  artist,
+  album,
+  path,
+  durationMs,
+  musicBrainzId,
+}) => ({
+  title,
+  artist,
+  album,
+  path,
+  durationMs,
+  mbid: musicBrainzId,
+});
+const albumOf = row => ({
+  title: row.album,
+  artist: row.artist,
+  mbid: row.musicBrainzId,
+});
+const artistOf = row => ({ name: row.artist, mbid: row.musicBrainzId });
+
+const like = row => ({ liked: true, likedAt: Date.parse(row.at) });
+const rating = row => ({ rating: row.rating, ratedAt: Date.parse(row.at) });
+
+function event(row) {
+  const { kind, positionMs, teaches, isPlay } = row;
+  const listen = {
+    at: Date.parse(row.at),
+    kind,
+    positionMs,
+    ...(teaches === false && { teaches }),
+    ...(kind === 'finish' && isPlay === false && { addsPlay: false }),
+  };
+  return (
+    [...EVENT_KINDS, 'play'].includes(kind) && { track: trackOf(row), listen }
+  );
+}
+
+const SECTIONS = {
+  likes: row => ({ track: trackOf(row), ...like(row) }),
+  albumLikes: row => ({ album: albumOf(row), ...like(row) }),
+  artistLikes: row => ({ artist: artistOf(row), ...like(row) }),
+  ratings: row => ({ track: trackOf(row), ...rating(row) }),
+  albumRatings: row => ({ album: albumOf(row), ...rating(row) }),
+  resumePlaces: row => ({
+    track: trackOf(row),
+    resumeMs: row.resumeMs,
+    resumedAt: Date.parse(row.at),
+  }),
+  playCounts: row => ({
+    track: trackOf(row),
+    playCount: row.playCount,
+    skipCount: row.skipCount,
+    lastPlayedAt: Date.parse(row.lastPlayedAt),
+  }),
+  history: event,
+  playlists: row => ({ playlist: { ...row, tracks: row.tracks.map(trackOf) } }),
+};
+
+export const woodnote = jsonReader({
+  source: 'woodnote',
+  keys: ['username', 'likes'],
+  paths: Object.keys(SECTIONS).map(section => `$.${section}.*`),
+  recordOf: (row, section) => SECTIONS[section](row),
+});
