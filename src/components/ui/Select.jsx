@@ -117,6 +117,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
   },
   pill: {
+    minWidth: 80,
     paddingLeft: 16,
     paddingRight: 12,
     borderRadius: RADIUS.pill,

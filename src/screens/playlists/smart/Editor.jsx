@@ -8,6 +8,7 @@ import { RowCard } from '../../../components/ui/Card.jsx';
 import { PageFrame } from '../../../components/ui/Page.jsx';
 import { QueryResult } from '../../../components/ui/QueryResult.jsx';
 import { SwitchRow } from '../../../components/ui/SwitchRow.jsx';
+import { Text } from '../../../components/ui/Text.jsx';
 import { usePagePadding } from '../../../hooks/useLayout.js';
 import { useListener } from '../../../hooks/useServices.js';
 import { useSize } from '../../../hooks/useSize.js';
@@ -106,6 +107,11 @@ export function Editor({ playlist, start = playlist }) {
   );
   const actions = (
     <>
+      {!sideBySide && query.data && (
+        <Text variant="caption" tone="secondary" lines={1} style={styles.count}>
+          {t('library:count.tracks', { count: query.data.trackCount })}
+        </Text>
+      )}
       {playlist && (
         <DeletePlaylistButton playlist={playlist} onDeleted={allowLeaving} />
       )}
@@ -124,12 +130,13 @@ export function Editor({ playlist, start = playlist }) {
   };
   return (
     <PageFrame actions={actions}>
+      {sideBySide && <View style={{ paddingHorizontal }}>{header}</View>}
       <View
         onLayout={onLayout}
         style={[styles.columns, width === 0 && styles.unmeasured]}
       >
         <ScrollView ref={scroller} style={styles.rules} {...scrolling}>
-          {header}
+          {!sideBySide && header}
           <RuleCard
             group={draft.root}
             counts={counts}
@@ -168,5 +175,6 @@ const styles = StyleSheet.create({
   options: { marginTop: 12 },
   beneath: { marginTop: SECTION_GAP },
   outdated: { opacity: 0.6 },
+  count: { flex: 1 },
   save: { marginLeft: 8, marginRight: 14 },
 });

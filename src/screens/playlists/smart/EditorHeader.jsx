@@ -9,7 +9,7 @@ import {
 import { PlaylistCover } from '../../../components/playlists/PlaylistCover.jsx';
 import { Icon } from '../../../components/ui/Icon.jsx';
 import { IconTile } from '../../../components/ui/Row.jsx';
-import { Heading } from '../../../components/ui/Text.jsx';
+import { Heading, Text } from '../../../components/ui/Text.jsx';
 import { FieldNote } from '../../../components/ui/TextField.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { TEXT_VARIANTS, largestScaleOf } from '../../../theme/typography.js';
@@ -24,6 +24,7 @@ export function EditorHeader({
   const { t } = useTranslation('rules');
   const { wide } = useLayout();
   const problem = showsProblems && playlistNameProblem(name);
+  const variant = wide ? 'page' : 'headline';
   const size = wide ? 84 : 68;
   return (
     <View style={styles.header}>
@@ -40,6 +41,9 @@ export function EditorHeader({
           </Heading>
         </View>
         <View style={styles.box}>
+          <Text aria-hidden variant={variant} lines={1} style={styles.measure}>
+            {name || t('nameIt')}
+          </Text>
           <BoxedInput
             label={t('common:name')}
             invalid={Boolean(problem)}
@@ -48,7 +52,11 @@ export function EditorHeader({
             maxFontSizeMultiplier={largestScaleOf('page')}
             value={name}
             onChangeText={onName}
-            style={[TEXT_VARIANTS[wide ? 'page' : 'headline'], styles.name]}
+            style={[
+              TEXT_VARIANTS[variant],
+              StyleSheet.absoluteFill,
+              styles.name,
+            ]}
           />
           <View style={styles.pencil}>
             <Icon glyph={Pencil} size={18} tone="secondary" />
@@ -69,11 +77,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 18,
   },
-  words: { flex: 1, maxWidth: 460, gap: 2 },
+  words: { flex: 1, gap: 2 },
   kind: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  box: { justifyContent: 'center' },
+  box: { maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center' },
+  // An input does not grow with its text, so an unseen copy sets its size.
+  measure: { paddingRight: 52, paddingVertical: 7, opacity: 0 },
   name: {
-    marginLeft: -9,
+    width: '100%',
+    left: -9,
     paddingLeft: 8,
     paddingRight: 36,
     paddingVertical: 4,

@@ -3,7 +3,7 @@ import without from 'lodash/without.js';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { TEXT_MAX_CHARS } from '../../../../protocol/rules/values.js';
 import { Icon } from '../../../components/ui/Icon.jsx';
 import { Tappable } from '../../../components/ui/Tappable.jsx';
@@ -75,11 +75,16 @@ export function NamesInput({ condition, onChange, label, invalid }) {
           style={styles.input}
         />
       </View>
-      <View style={styles.names}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.offered}
+      >
         {suggestions.map(name => (
           <Name key={name} name={name} onPress={() => add(name)} />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
@@ -87,6 +92,7 @@ export function NamesInput({ condition, onChange, label, invalid }) {
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  offered: { gap: 5 },
   box: {
     paddingHorizontal: 7,
     borderRadius: RADIUS.input,

@@ -55,7 +55,7 @@ function Group({ group, counts = {}, isRoot, onChange, form, children }) {
       <View style={styles.buttons}>
         <Button
           compact
-          kind="quiet"
+          kind={isRoot ? 'quiet' : 'link'}
           icon={Plus}
           title={t('addRule')}
           onPress={() => add(newCondition('genre'))}
@@ -111,7 +111,8 @@ const useStyles = themedStyles(colors => ({
   inner: {
     marginHorizontal: -8,
     padding: 8,
-    paddingVertical: 12,
+    paddingTop: 12,
+    paddingBottom: 4,
     paddingLeft: 18,
     gap: 12,
     borderRadius: RADIUS.input,

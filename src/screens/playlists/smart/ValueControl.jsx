@@ -91,6 +91,7 @@ const StarCount = ({ condition, onChange, label }) => (
   <StarPicker
     label={label}
     starSize={20}
+    style={styles.stars}
     chosen={condition.stars}
     onChoose={stars => onChange({ stars })}
   />
@@ -160,4 +161,7 @@ export function ValueControl(control) {
   return <Control {...control} />;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stars: { marginHorizontal: 0 },
+});
