@@ -8,12 +8,27 @@ export function createFacts() {
   const facts = new LRUCache({
     max: REMEMBERED_FACTS,
     maxSize: REMEMBERED_ROWS,
-    sizeCalculation: fact => fact.length || fact.size || 1,
+    sizeCalculation: fact => (fact.ids ?? fact).length || fact.size || 1,
     ignoreFetchAbort: true,
     fetchMethod: (key, stale, { context: find }) => find(),
   });
   return {
     remember: (about, find) =>
       facts.fetch(JSON.stringify(about), { context: find }),
+  };
+}
+
+/**
+ * `memoryFor(totals, { personal })` gives a `remember` that adds the library's revision. Likes and
+ * plays change a personal fact too, so that lasts only for the totals' moment.
+ */
+export function createMemories() {
+  const lasting = createFacts();
+  const passing = createFacts();
+  return function memoryFor({ revision, moment }, { personal } = {}) {
+    return (about, find) =>
+      personal
+        ? passing.remember([revision, moment, about], find)
+        : lasting.remember([revision, about], find);
   };
 }

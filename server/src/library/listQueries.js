@@ -1,5 +1,8 @@
 import sql, { join, raw } from 'sql-template-tag';
 
+// Looking this many up is quicker than walking an order's index until a page of them has turned up.
+const FEW_ROWS = 1500;
+
 // A list is `{ id, from, conditions, keys }`. Its keys ascend unless it is `reversed`, and together they are unique.
 // A row's `place` is the values of its keys, as text.
 export const textKey = value => ({ value, type: 'text' });
@@ -35,20 +38,33 @@ function beyond({ keys, indexedKeys, reversed }, place) {
   ];
 }
 
-/** The `{ id, place }` of the rows that follow the place `after`, or of the first ones. */
-export const findPlaces = (db, list, { after, skip, limit }) =>
-  db.rows(sql`
+/**
+ * The `{ id, place }` of the rows that follow the place `after`, or of the first ones. Where no one index
+ * has a list's order, it names `parts` that follow each other, each with its `condition` and the `keys` that vary in it.
+ */
+export function findPlaces(db, list, { after, skip, limit, fewIds }) {
+  const conditions = [
+    ...(after ? beyond(list, after) : []),
+    fewIds && sql`${list.id} = any(${fewIds})`,
+  ];
+  const parts = ((!fewIds && list.parts) || [list]).map(
+    ({ condition, keys }) => sql`(
+      select ${list.id} as id, ${namedKeys(list.keys)} ${rowsOf(list, [...conditions, condition])}
+      order by ${orderOf({ ...list, keys })} limit ${limit && skip + limit})`,
+  );
+  return db.rows(sql`
     select id, ${placeOf(list.keys)} as place from (
-      select ${list.id} as id, ${namedKeys(list.keys)}
-      ${rowsOf(list, after && beyond(list, after))}
-      order by ${orderOf(list)} offset ${skip} limit ${limit}
+      select * from (${join(list.reversed ? parts.toReversed() : parts, ' union all ')}) parts
+      offset ${skip} limit ${limit}
     ) page
     order by ${ordered(list, list.keys.map(keyName))}`);
+}
 
-/** The `total` of rows, and their `durationMs` where a row has a `length`. */
+/** The `total` of rows, their `durationMs` where a row has a `length`, and their `ids` if they are few. */
 export const tallyRows = (db, list) =>
   db.row(sql`
-    select count(*)::integer as total, coalesce(sum(${list.length ?? sql`0`}), 0)::float8 as "durationMs"
+    select count(*)::integer as total, coalesce(sum(${list.length ?? sql`0`}), 0)::float8 as "durationMs",
+      case when count(*) <= ${FEW_ROWS} then coalesce(array_agg(${list.id}), '{}') end as ids
     ${rowsOf(list)}`);
 
 /** The place of every `stride`th row. */

@@ -27,45 +27,37 @@ const KINDS = {
 };
 
 /** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
-export function createPaging({ db, ruleBook, facts }) {
-  // Likes and plays change a personal list without a new revision of the library.
-  const memoryFor = (list, name, totals) => (fact, find) =>
-    list.personal
-      ? find()
-      : facts.remember([totals.revision, fact, name], find);
-
+export function createPaging({ db, ruleBook, memoryFor }) {
   /** Rules that set the order or a limit are worked out whole. Others become the list's conditions. */
-  async function prepare(caller, { rules = { all: [] }, sort }) {
-    return sort === 'rules' || isLimited(rules)
-      ? {
-          scope: {
-            caller,
-            chosenIds: await ruleBook.select(db, caller, rules),
-          },
-        }
-      : { scope: await ruleBook.scopeOf(db, caller, rules), rules };
+  async function prepare(caller, { rules = { all: [] }, sort }, totals) {
+    if (sort !== 'rules' && !isLimited(rules)) {
+      return { scope: await ruleBook.scopeOf(db, caller, rules), rules };
+    }
+    const remember = memoryFor(totals, { personal: true });
+    const chosenIds = await remember(rules, () =>
+      ruleBook.select(db, caller, rules),
+    );
+    return { scope: { caller, chosenIds } };
   }
 
   async function open(kind, caller, choice) {
     const name = JSON.stringify([kind, Object.entries(choice).sort()]);
-    const [totals, { rules, scope }] = await Promise.all([
-      findTotals(db, caller),
-      prepare(caller, choice),
-    ]);
+    const totals = await findTotals(db, caller);
+    const { rules, scope } = await prepare(caller, choice, totals);
     const narrowedTo = ids => ({
       ...KINDS[kind].list(caller, { ...choice, rules, ids }, totals, scope),
       reversed: choice.reverse,
     });
     const list = narrowedTo();
-    const remember = memoryFor(list, name, totals);
+    const remember = memoryFor(totals, list);
     return { list, name, totals, remember, narrowedTo };
   }
 
-  async function startAt({ list, remember }, offset) {
+  async function startAt({ list, name, remember }, offset) {
     if (offset < MILESTONE_ROWS || list.personal) {
       return { skip: offset };
     }
-    const milestones = await remember('milestones', () =>
+    const milestones = await remember(['milestones', name], () =>
       findMilestones(db, list, MILESTONE_ROWS),
     );
     const passed = Math.min(
@@ -95,12 +87,15 @@ export function createPaging({ db, ruleBook, facts }) {
       const start = place
         ? { after: place, skip: offset }
         : await startAt(opened, offset);
-      const [places, tally] = await Promise.all([
-        findPlaces(db, list, { ...start, limit: limit + 1 }),
-        list.whole
-          ? { total: totals[kind], durationMs: totals.durationMs }
-          : remember('tally', () => tallyRows(db, list)),
-      ]);
+      const { sort, reverse, seed, ...filter } = choice;
+      const { ids: fewIds, ...tally } = list.whole
+        ? { total: totals[kind], durationMs: totals.durationMs }
+        : await remember(['tally', kind, filter], () => tallyRows(db, list));
+      const places = await findPlaces(db, list, {
+        ...start,
+        fewIds,
+        limit: limit + 1,
+      });
       const ids = places.slice(0, limit).map(({ id }) => id);
       return {
         items: await KINDS[kind].find(db, caller, ids, choice),
@@ -115,16 +110,19 @@ export function createPaging({ db, ruleBook, facts }) {
     /** Only the ids of a page, for a `list` that need not be of one of those kinds. */
     async idsAt(caller, list, { offset, limit }) {
       const totals = await findTotals(db, caller);
-      const remember = memoryFor(list, JSON.stringify(list), totals);
-      const start = await startAt({ list, remember }, offset);
+      const remember = memoryFor(totals, list);
+      const name = JSON.stringify(list);
+      const start = await startAt({ list, name, remember }, offset);
       const places = await findPlaces(db, list, { ...start, limit });
       return places.map(({ id }) => id);
     },
 
     /** Where each initial begins in an alphabetical list. */
     async index(kind, caller, choice) {
-      const { list, remember } = await open(kind, caller, choice);
-      const initials = await remember('index', () => countByInitial(db, list));
+      const { list, name, remember } = await open(kind, caller, choice);
+      const initials = await remember(['index', name], () =>
+        countByInitial(db, list),
+      );
       let passed = 0;
       return initials.map(({ label, count }) => {
         passed += count;

@@ -23,9 +23,17 @@ const albumByAlbum =
     indexedKeys: albumKeys.length,
   });
 
-const byMark = (join, key) => () => ({
+// The marked tracks come from the marks' own index, and then the others by id.
+const byMark = (join, isMarked, key) => () => ({
   joins: [join],
   keys: [key, byId],
+  parts: [
+    { condition: sql`${isMarked} and ${key.value} < 0`, keys: [key, byId] },
+    {
+      condition: sql`(${isMarked} and ${key.value} < 0) is not true`,
+      keys: [byId],
+    },
+  ],
   personal: true,
 });
 
@@ -44,10 +52,14 @@ export const TRACK_ORDERS = {
   }),
   path: () => ({ keys: [...byPath, inPlayOrder(), byId] }),
   length: () => ({ keys: [numberKey(sql`-t.duration_ms`), byId] }),
-  liked: byMark('like', recentlyLiked),
-  rating: byMark('rating', bestRated),
-  played: byMark('plays', orLast(sql`newest_first(pt.last_played_at)`)),
-  plays: byMark('plays', orLast(sql`-pt.plays`)),
+  liked: byMark('like', sql`lk.liked`, recentlyLiked),
+  rating: byMark('rating', sql`rt.rating > 0`, bestRated),
+  played: byMark(
+    'plays',
+    sql`pt.plays > 0`,
+    orLast(sql`newest_first(pt.last_played_at)`),
+  ),
+  plays: byMark('plays', sql`pt.plays > 0`, orLast(sql`-pt.plays`)),
   shuffle: shuffleOrder,
   rules: () => ({ keys: [numberKey(sql`chosen.place`)] }),
 };
@@ -77,6 +89,7 @@ export function trackList(caller, choice, totals, scope = { caller }) {
       choice.ids && sql`t.id = any(${choice.ids})`,
     ],
     keys: order.keys,
+    parts: order.parts,
     indexedKeys: order.indexedKeys,
     length: sql`t.duration_ms`,
     personal: Boolean(

@@ -34,12 +34,12 @@ export function createPlaylistViews({ db, ruleBook }) {
       const trackIds = await ruleBook.select(db, owner, rules);
       return { trackIds, digest: hash('sha1', trackIds.join()) };
     }
-    const { trackIds, digest } = followsLibraryAlone(rules)
-      ? await remembered(
-          [id, revision, (await findTotals(db, owner)).revision],
-          choose,
-        )
-      : await choose();
+    const library = await findTotals(db, owner);
+    const moment = followsLibraryAlone(rules) || library.moment;
+    const { trackIds, digest } = await remembered(
+      [id, revision, library.revision, moment],
+      choose,
+    );
     return { ...playlist, chosenIds: trackIds, digest };
   }
 

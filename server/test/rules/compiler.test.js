@@ -216,6 +216,30 @@ test('rules bring their own order, offset and limit', async () => {
   }
 });
 
+test('a sort by marks runs on from the marked tracks to the others, either way round', async () => {
+  const sorts = { liked: 'dateLoved', rating: 'rating', plays: 'playCount' };
+  for (const [sort, field] of Object.entries(sorts)) {
+    const expected = tracks
+      .toSorted((a, b) => b[field] - a[field])
+      .map(track => track.trackId);
+    for (const reverse of [false, true]) {
+      const page = more =>
+        read(listener, '/tracks', { sort, reverse, limit: 25, ...more });
+      const walked = [];
+      for (let cursor = ''; cursor !== null;) {
+        const next = await page({ cursor });
+        assert.deepEqual(
+          idsOf(await page({ offset: walked.length })),
+          idsOf(next),
+        );
+        walked.push(...idsOf(next));
+        cursor = next.nextCursor;
+      }
+      assert.deepEqual(reverse ? walked.toReversed() : walked, expected, sort);
+    }
+  }
+});
+
 test('names go in any case, and values as people write them', async () => {
   const plain = [
     { is: { loved: true } },

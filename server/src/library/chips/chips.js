@@ -36,7 +36,7 @@ const inOfferOrder = (kind, chips) =>
     ? orderBy(chips, 'value', 'desc')
     : orderBy(chips, ['count', 'value'], ['desc']);
 
-export function createChips({ db, ruleBook, facts }) {
+export function createChips({ db, ruleBook, memoryFor }) {
   /** The chips that can narrow a list under `rules`, kind by kind, each with how many it leaves. */
   async function chipsOf(
     list,
@@ -44,20 +44,20 @@ export function createChips({ db, ruleBook, facts }) {
     { rules = NO_RULES, kinds = Object.keys(CHIPS[list]) },
   ) {
     const [personal, tagged] = partition(kinds, kind => kind in PERSONAL);
-    const [{ revision }, scope] = await Promise.all([
-      findTotals(db, caller),
-      ruleBook.scopeOf(db, caller, rules),
-    ]);
+    const totals = await findTotals(db, caller);
+    const scope = await ruleBook.scopeOf(db, caller, rules);
     if (kinds.includes('mood')) {
       scope.feels ??= await ruleBook.feelsFor(caller);
     }
-    const count = some =>
-      some.length > 0 ? countChips(db, list, some, rules, scope) : [];
+    const count = (some, lifetime) =>
+      some.length > 0
+        ? memoryFor(totals, lifetime)([list, some, rules], () =>
+            countChips(db, list, some, rules, scope),
+          )
+        : [];
     const counted = await Promise.all([
-      followsLibraryAlone(rules)
-        ? facts.remember([revision, list, tagged, rules], () => count(tagged))
-        : count(tagged),
-      count(personal),
+      count(tagged, { personal: !followsLibraryAlone(rules) }),
+      count(personal, { personal: true }),
     ]);
     const byKind = groupBy(counted.flat(), chip => chip.kind);
     return kinds.flatMap(kind =>
@@ -66,8 +66,8 @@ export function createChips({ db, ruleBook, facts }) {
   }
 
   async function namedIn(caller, query) {
-    const { revision } = await findTotals(db, caller);
-    const byName = await facts.remember([revision, 'chip names'], async () => {
+    const remember = memoryFor(await findTotals(db, caller));
+    const byName = await remember('chip names', async () => {
       const kinds = Object.keys(CHIPS.tracks).filter(kind => !PERSONAL[kind]);
       return chipsByName([
         ...(await chipsOf('tracks', caller, { kinds })),

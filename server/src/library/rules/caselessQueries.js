@@ -12,9 +12,11 @@ function foldedFor(wanted, value) {
   const letters = [...new Set(wanted + wanted.toUpperCase())]
     .filter(letter => letter > '\x7f')
     .join('');
+  const plain = sql`lower(${value} collate "C")`;
   return letters
-    ? sql`translate(lower(normalize(${value}) collate "C"), ${`${letters}ς`}, ${`${lowered(letters)}σ`})`
-    : sql`lower(${value} collate "C")`;
+    ? sql`case when octet_length(${value}) = length(${value}) then ${plain}
+        else translate(lower(normalize(${value}) collate "C"), ${`${letters}ς`}, ${`${lowered(letters)}σ`}) end`
+    : plain;
 }
 
 /** A test of whether a value is like any of the `texts`, each within `pattern(text)`, whatever the case. */

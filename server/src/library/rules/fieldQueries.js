@@ -47,13 +47,23 @@ const several = values => ({
 });
 
 // Most rows have one artist, and are spared the walk through an array.
-const someArtistIn = (ids, wanted) => sql`((${ids})[1] in (${wanted})
-  or cardinality(${ids}) > 1 and exists (select from unnest(${ids}) as one where one in (${wanted})))`;
+const someArtistIn = (
+  { first, ids, count },
+  wanted,
+) => sql`(${first} in (${wanted})
+  or ${count} > 1 and exists (select from unnest(${ids}[:${count}]) as one where one in (${wanted})))`;
+
+const artistsOf = (row, count = sql`cardinality(${row}.artist_ids)`) => ({
+  name: sql`${row}.artist_name`,
+  first: sql`${row}.artist_id`,
+  ids: sql`${row}.artist_ids`,
+  count,
+});
 
 /** Goes by the credit as it is written, and by each artist in it. */
-const credit = (name, ids, sort) => ({
+const credit = (artists, sort) => ({
   some: test =>
-    sql`(${test(name)} or ${someArtistIn(ids, sql`select id from artists where ${test(sql`name`)}`)})`,
+    sql`(${test(artists.name)} or ${someArtistIn(artists, sql`select id from artists where ${test(sql`name`)}`)})`,
   sort,
 });
 
@@ -78,8 +88,7 @@ export const COLUMNS = {
   ...from([], {
     title: one(sql`t.title`, { sort: sql`t.sort_title` }),
     artist: credit(
-      sql`t.artist_name`,
-      sql`t.artist_ids[:t.own_artists]`,
+      artistsOf(sql`t`, sql`t.own_artists`),
       sql`(select sort_name from artists where id = t.artist_id)`,
     ),
     genre: {
@@ -120,7 +129,7 @@ export const COLUMNS = {
     dateModified: one(sql`to_timestamp(t.modified_ms / 1000::float8)`),
     artistLoved: one(({ caller }) =>
       someArtistIn(
-        sql`t.artist_ids`,
+        artistsOf(sql`t`),
         sql`select artist_id from artist_likes where user_id = ${caller.userId} and liked`,
       ),
     ),
@@ -135,11 +144,7 @@ export const COLUMNS = {
   }),
   ...from(['album'], {
     album: one(sql`al.title`, { sort: sql`al.sort_title` }),
-    albumArtist: credit(
-      sql`al.artist_name`,
-      sql`al.artist_ids`,
-      sql`al.sort_artist`,
-    ),
+    albumArtist: credit(artistsOf(sql`al`), sql`al.sort_artist`),
     albumArtistId: several(sql`al.artist_ids`),
     label: several(sql`al.labels`),
     catalogNumber: several(sql`al.catalog_numbers`),
