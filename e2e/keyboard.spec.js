@@ -59,7 +59,8 @@ test('arrows pass over the rows of a choice, and Space takes one', async ({
 test('arrows choose among tabs that a key reached, and seek after a click on one', async ({
   page,
 }) => {
-  await page.setViewportSize(COMPUTER.viewport);
+  // Wide enough for the player bar, and too narrow for the sidebar.
+  await page.setViewportSize({ width: 1000, height: 900 });
   await page.goto('/library?tab=tracks');
   await item(page, 'Copper Stairs').click();
   await button(page, 'Pause').click();
@@ -87,7 +88,7 @@ test('Space is for the music after a click, also on an icon that changed or in a
   await pressAll(page, 'Space');
   await expect(button(page, 'Play')).toBeVisible();
 
-  await button(page, 'Library').click();
+  await button(page, 'Albums').click();
   await item(page.getByRole('main'), 'Arcades').click();
   await chooseAction(page, 'Arcades', 'Add to queue');
   await pressAll(page, 'Space');

@@ -1,6 +1,10 @@
 import { writeMusic } from '../server/test/support/music.js';
 import { expect, test as base } from './support/fixtures.js';
-import { chooseAction, expectPlaying, item } from './support/librarySteps.js';
+import {
+  chooseTileAction,
+  expectPlaying,
+  item,
+} from './support/librarySteps.js';
 import { button, shownText, signIn } from './support/steps.js';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPRSTUVWXYZ'];
@@ -32,7 +36,7 @@ test('hundreds of likes at once all reach the server', async ({
   longLibrary: { server, member },
 }) => {
   await page.goto(`${server.origin}/library?tab=artists`);
-  await chooseAction(page, 'Kiln', 'Like every track');
+  await chooseTileAction(page, 'Kiln', 'Like every track');
   await expect
     .poll(async () => (await member.get('/api/tracks?liked=true')).body.total)
     .toBe(TRACKS.length);

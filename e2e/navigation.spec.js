@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { chooseAction, item, tab } from './support/librarySteps.js';
+import { chooseTileAction, item } from './support/librarySteps.js';
 import {
   button,
   COMPUTER,
@@ -26,8 +26,9 @@ test.describe('signed in', () => {
       'Downloads',
       'Party',
       'Settings',
-      'Library',
-      'Library',
+      'Tracks',
+      'Albums',
+      'Albums',
     ]) {
       await go(page, name);
     }
@@ -39,7 +40,8 @@ test.describe('signed in', () => {
       'Downloads',
       'Join a party',
       'Settings',
-      'Library',
+      'Tracks',
+      'Albums',
       'Arcades',
     ];
     for (const [step, titles] of [
@@ -55,7 +57,9 @@ test.describe('signed in', () => {
     }
     await page.goBack();
     await button(page, 'Back').click();
-    await expect(page).toHaveURL('/library');
+    await expect(page).toHaveURL('/library?tab=albums');
+    await page.goBack();
+    await expectScreen(page, 'Tracks');
     await page.goBack();
     await expectScreen(page, 'Settings');
     await expect(button(page, 'Pause')).toBeVisible();
@@ -86,13 +90,13 @@ test.describe('signed in', () => {
       await expectScreen(opened, title);
       await opened.close();
     }
-    await go(page, 'Library');
+    await go(page, 'Albums');
     await expectNewTab('Arcades', () =>
       item(page, 'Arcades').click({ modifiers: ['ControlOrMeta'] }),
     );
-    await tab(page, 'Artists').click();
+    await go(page, 'Artists');
     await expectNewTab('Kiln', () =>
-      chooseAction(page, 'Kiln', 'Open in a new tab'),
+      chooseTileAction(page, 'Kiln', 'Open in a new tab'),
     );
     await expect(page).toHaveURL('/library?tab=artists');
 

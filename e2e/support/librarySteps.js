@@ -8,10 +8,20 @@ export const item = (page, title) =>
   buttonOrLink(page, new RegExp(`^${title}( |$)`));
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
-export async function chooseAction(page, title, action) {
-  await button(page, MENU_PREFIX + title).click();
+async function chooseInMenu(page, action) {
   await buttonOrLink(page.getByRole('dialog'), action).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function chooseAction(page, title, action) {
+  await button(page, MENU_PREFIX + title).click();
+  await chooseInMenu(page, action);
+}
+
+/** A tile has no button for its menu. */
+export async function chooseTileAction(page, title, action) {
+  await item(page, title).click({ button: 'right' });
+  await chooseInMenu(page, action);
 }
 
 export const expectPlaying = (page, title) =>

@@ -6,6 +6,7 @@ import companions from './en/companions.json';
 import devices from './en/devices.json';
 import downloads from './en/downloads.json';
 import errors from './en/errors.json';
+import filters from './en/filters.json';
 import info from './en/info.json';
 import library from './en/library.json';
 import members from './en/members.json';
@@ -30,6 +31,7 @@ i18n.init({
       devices,
       downloads,
       errors,
+      filters,
       info,
       library,
       members,

@@ -1,16 +1,19 @@
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { bestMatches } from '../../protocol/bestMatches.js';
 import { searchText } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
 import { LIKED } from '../downloads/subjects.js';
+import { downloadedFilters } from './downloadedFilters.js';
 import { hasOrder, listOf, offsetAfter, orderOf } from './downloadedLists.js';
 
 const wordsOf = memoize(searchText);
 
-// Downloads keep no history, composers or labels.
-const SERVER_FILTERS = ['played', 'composer', 'work', 'label'];
+// Downloads keep no history, composers, labels or paths.
+const SERVER_FILTERS = ['played', 'composer', 'work', 'label', 'musicFolderId'];
+const SERVER_LISTS = ['composers', 'works', 'directories'];
 
 const SUBJECTS = { albums: 'album', artists: 'artist' };
 
@@ -33,15 +36,22 @@ export function downloadedLibrary({ downloads, marks }) {
     );
   }
 
+  const filters = downloadedFilters(marks);
+  const canFilter = query =>
+    !SERVER_FILTERS.some(filter => query[filter]) &&
+    (!query.rules || filters.canApply(JSON.parse(query.rules)));
+
   async function list(kind, { liked, ...query } = {}) {
-    if (SERVER_FILTERS.some(filter => query[filter])) {
+    if (SERVER_LISTS.includes(kind) || !canFilter(query)) {
       throw new ApiError('unreachable');
     }
     await downloads.ready;
+    const passing = tracks =>
+      query.rules ? filters.apply(JSON.parse(query.rules), tracks) : tracks;
     if (liked && kind === 'tracks') {
-      return listOf(kind, likedTracks(), query);
+      return listOf(kind, passing(likedTracks()), query);
     }
-    const all = listOf(kind, downloads.tracks.get(), query);
+    const all = listOf(kind, passing(downloads.tracks.get()), query);
     return liked ? all.filter(marks[SUBJECTS[kind]].liked.get) : all;
   }
 
@@ -60,6 +70,11 @@ export function downloadedLibrary({ downloads, marks }) {
         ? Boolean(downloads.collectionOf(LIKED))
         : hasOrder(sort),
 
+    canFilter,
+    chips: async (kind, { rules }) => ({
+      chips: filters.chips(kind, await list('tracks', { rules })),
+    }),
+
     async page(kind, { offset = 0, cursor = 0, after, limit, ...query }) {
       const all = await list(kind, query);
       const start = after
@@ -70,6 +85,7 @@ export function downloadedLibrary({ downloads, marks }) {
         items: all.slice(end - limit, end),
         nextCursor: end < all.length ? String(end) : null,
         total: all.length,
+        ...(kind === 'tracks' && { durationMs: sumBy(all, 'durationMs') }),
       };
     },
 

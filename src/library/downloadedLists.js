@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -22,6 +23,7 @@ const ORDERS = {
   artist: [albumArtist, item => firstYear(item) ?? 0, ...IN_ALBUM],
   album: [albumTitle, ...IN_ALBUM],
   year: [item => -firstYear(item), albumTitle, ...IN_ALBUM],
+  length: [item => -item.durationMs],
   size: [item => -item.trackCount, ownName],
 };
 export const hasOrder = sort => sort in ORDERS;
@@ -85,14 +87,20 @@ const GROUP_INTO = {
 };
 
 /** The list of `kind` that these tracks make, filtered and sorted as the server would. */
-export function listOf(kind, tracks, { sort, seed, genre, artistId } = {}) {
+export function listOf(
+  kind,
+  tracks,
+  { sort, reverse, seed, genre, artistId } = {},
+) {
   const passing = tracks.filter(
     track =>
       (!genre || track.genres.includes(genre)) &&
       (!artistId || creditsOf(track).some(({ id }) => id === artistId)),
   );
-  return sortBy(
-    GROUP_INTO[kind](passing),
-    sort === 'shuffle' ? ({ id }) => shuffleRank(id, seed) : orderOf(sort),
-  );
+  const keys =
+    sort === 'shuffle' ? [({ id }) => shuffleRank(id, seed)] : orderOf(sort);
+  const items = GROUP_INTO[kind](passing);
+  // An album plays from its first track, whichever way the list runs.
+  const turned = keys.map(key => (key === 'albumPosition' ? 'asc' : 'desc'));
+  return reverse ? orderBy(items.reverse(), keys, turned) : sortBy(items, keys);
 }

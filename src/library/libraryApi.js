@@ -1,10 +1,12 @@
 export const lookUpTracks = (api, ids, signal) =>
   api.post('/tracks/lookup', { ids }, { signal });
 
-/** The server's library. `kind` is tracks, albums, artists or genres. */
+/** The server's library. `kind` is one of its lists, such as tracks or albums. */
 export const serverLibrary = api => ({
   name: 'server',
   canSort: () => true,
+  canFilter: () => true,
+  chips: (kind, query, signal) => api.get(`/${kind}/chips`, { query, signal }),
   page: (kind, query, signal) => api.get(`/${kind}`, { query, signal }),
   index: (kind, query, signal) => api.get(`/${kind}/index`, { query, signal }),
   one: (kind, id, signal) =>

@@ -45,7 +45,7 @@ export async function readPage(source, list, { seed, after = [], signal }) {
   }
   const query = {
     ...list,
-    ...(seed !== null && { sort: 'shuffle', seed }),
+    ...(seed !== null && { sort: 'shuffle', seed, reverse: undefined }),
     after: after.slice(0, AFTER_IDS_MAX).join() || undefined,
     limit: PAGE_TRACKS,
   };

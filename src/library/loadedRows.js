@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 
-const keyOf = item => item?.id ?? item?.name;
+// Two music folders can have one name.
+const keyOf = item =>
+  item?.id ?? (item && [item.musicFolderId, item.name].join());
 
 /**
  * The rows of a list's loaded pages, each `{ offset, page, loadedAtMs }`. Pages loaded on

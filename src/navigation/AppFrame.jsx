@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { RequestedScreen } from '../components/companions/RequestedScreen.jsx';
 import { OfflineBanner } from '../components/downloads/OfflineBanner.jsx';
-import { RunningJob } from '../components/library/RunningJob.jsx';
 import {
   FloatingHeader,
   HeaderButton,
@@ -20,7 +19,8 @@ import { useLayout } from '../hooks/useLayout.js';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { themedStyles } from '../theme/theme.js';
 import { BrowserPageSync } from './BrowserPageSync.jsx';
-import { RAIL_DESTINATIONS, TABS } from './destinations.js';
+import { RAIL, TABS } from './destinations.js';
+import { useMenu } from './useMenu.js';
 import { LISTENER_SCREENS } from './screenList.js';
 import { currentTab } from './visitHistory.js';
 
@@ -34,12 +34,9 @@ const showsBars = name =>
   name === 'Tabs' ||
   (name in LISTENER_SCREENS && !LISTENER_SCREENS[name].immersive);
 
-/** The destination to highlight: the topmost open screen that is one, else the tab beneath. */
-function currentDestination({ routes }, destinations) {
-  const isDestination = route =>
-    destinations.some(({ name }) => name === route.name);
-  return routes.findLast(isDestination)?.name ?? currentTab(routes);
-}
+// The Library has a header of its own.
+const showsHeader = ({ routes }) =>
+  routes.at(-1).name === 'Tabs' && currentTab(routes) !== 'Library';
 
 /** The bars around the screens. `children` keeps its place in the tree as they come and go. */
 export function AppFrame({ state, navigation, children }) {
@@ -55,27 +52,14 @@ export function AppFrame({ state, navigation, children }) {
   const screenKey = `${state.routes.at(-1).key} ${currentTab(state.routes)}`;
 
   const search = () => navigation.navigate('Search');
-  const menuOf = destinations => ({
-    destinations,
-    currentName: currentDestination(state, destinations),
-    onOpen: destination =>
-      TABS.includes(destination)
-        ? navigation.navigate(
-            'Tabs',
-            { screen: destination.name, merge: true },
-            { pop: true },
-          )
-        : navigation.navigate(destination.name, undefined, { pop: true }),
-  });
+  const menu = useMenu(state, navigation);
 
   return (
     <SafeAreaView edges={EDGES[bars]} style={styles.ground}>
       {listener && <OfflineBanner underStatusBar={bars !== 'wide'} />}
       <View style={styles.columns}>
-        {bars === 'wide' && (
-          <SideRail {...menuOf(RAIL_DESTINATIONS)} footer={<RunningJob />} />
-        )}
-        {bars === 'phone' && topName === 'Tabs' && (
+        {bars === 'wide' && <SideRail destinations={RAIL} menu={menu} />}
+        {bars === 'phone' && showsHeader(state) && (
           <FloatingHeader>
             <HeaderButton icon={Search} label={t('search')} onPress={search} />
             <HeaderButton
@@ -90,7 +74,7 @@ export function AppFrame({ state, navigation, children }) {
         </View>
         {bars === 'wide' && roomy && <UpNextColumn />}
         {bars === 'phone' && (
-          <TabDock {...menuOf(TABS)} leading={<DockDisc />} />
+          <TabDock destinations={TABS} menu={menu} leading={<DockDisc />} />
         )}
       </View>
       {bars === 'wide' && <PlayerBar />}

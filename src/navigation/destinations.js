@@ -1,9 +1,17 @@
-import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import House from 'lucide-react-native/icons/house';
 import Library from 'lucide-react-native/icons/library';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings-2';
+import {
+  DOWNLOADED,
+  HISTORY,
+  LIKED,
+  MAIN_LISTS,
+  PLAYLISTS,
+  WAYS_IN,
+} from '../components/nav/places.js';
 import HomeScreen from '../screens/home/HomeScreen.jsx';
 import LibraryScreen from '../screens/library/LibraryScreen.jsx';
 import SettingsScreen from '../screens/settings/SettingsScreen.jsx';
@@ -19,11 +27,26 @@ export const TABS = [
   },
 ];
 
+const [HOME, LIBRARY, SETTINGS] = TABS;
+const SEARCH = { name: 'Search', icon: Search, shortcut: '/' };
+const DOWNLOADS = { name: 'Downloads', icon: HardDriveDownload };
+const PARTY = { name: 'Party', icon: PartyPopper };
+
 /** The side rail has room for more than the tabs. */
-export const RAIL_DESTINATIONS = [
-  { name: 'Search', icon: Search, shortcut: '/' },
-  ...TABS.slice(0, -1),
-  { name: 'Downloads', icon: CircleArrowDown },
-  { name: 'Party', icon: PartyPopper },
-  ...TABS.slice(-1),
+export const RAIL = {
+  slim: [SEARCH, HOME, LIBRARY, DOWNLOADS, PARTY, SETTINGS],
+  top: [SEARCH, HOME, HISTORY, PARTY],
+  foot: [DOWNLOADS, SETTINGS],
+};
+
+/** All that the sidebar can mark as open. */
+export const SIDEBAR = [
+  ...RAIL.top,
+  ...MAIN_LISTS,
+  ...WAYS_IN,
+  DOWNLOADED,
+  PLAYLISTS,
+  LIKED,
+  { name: 'Playlist' },
+  ...RAIL.foot,
 ];

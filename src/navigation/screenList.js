@@ -139,6 +139,18 @@ export const LISTENER_SCREENS = {
     path: 'genres/:genre/albums',
     component: lazyLoad(albumListScreens, { exportName: 'GenreAlbumsScreen' }),
   },
+  Folders: {
+    path: 'folders',
+    component: lazyLoad(() => import('../screens/library/FoldersScreen.jsx')),
+  },
+  Composers: {
+    path: 'composers',
+    component: lazyLoad(composerScreens, { exportName: 'ComposersScreen' }),
+  },
+  ComposerWorks: {
+    path: 'composers/:composer/works',
+    component: lazyLoad(composerScreens, { exportName: 'ComposerWorksScreen' }),
+  },
   Composer: {
     path: 'composers/:composer/tracks',
     component: lazyLoad(composerScreens, { exportName: 'ComposerScreen' }),

@@ -6,6 +6,7 @@ import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
 import { DevicesSheet } from '../overlays/DevicesSheet.jsx';
+import { FilterSheet } from '../overlays/FilterSheet.jsx';
 import { HomeScreenSheet } from '../overlays/HomeScreenSheet.jsx';
 import { InfoSheet } from '../overlays/InfoSheet.jsx';
 import { InitialsSheet } from '../overlays/InitialsSheet.jsx';
@@ -20,6 +21,7 @@ import { ServerAddressSheet } from '../overlays/ServerAddressSheet.jsx';
 import { SheetHost } from '../overlays/SheetHost.jsx';
 import { ShortcutsSheet } from '../overlays/ShortcutsSheet.jsx';
 import { SleepTimerSheet } from '../overlays/SleepTimerSheet.jsx';
+import { SortSheet } from '../overlays/SortSheet.jsx';
 import { WaveSetupSheet } from '../overlays/WaveSetupSheet.jsx';
 
 /** What `sheets.open(name, props)` can show. Each also gets `close`. */
@@ -31,6 +33,7 @@ const SHEETS = {
   choice: ChoiceSheet,
   deviceName: DeviceNameSheet,
   devices: DevicesSheet,
+  filter: FilterSheet,
   homeScreen: HomeScreenSheet,
   info: InfoSheet,
   initials: InitialsSheet,
@@ -44,6 +47,7 @@ const SHEETS = {
   serverAddress: ServerAddressSheet,
   shortcuts: ShortcutsSheet,
   sleepTimer: SleepTimerSheet,
+  sort: SortSheet,
   waveSetup: WaveSetupSheet,
 };
 

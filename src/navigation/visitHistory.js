@@ -3,9 +3,17 @@ import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 
 /** The tab that shows at the bottom of these routes. */
-export function currentTab([{ state }]) {
-  return state?.routes[state.index ?? 0].name ?? 'Home';
-}
+export const currentTabRoute = ([{ state }]) =>
+  state?.routes[state.index ?? 0] ?? { name: 'Home' };
+
+export const currentTab = routes => currentTabRoute(routes).name;
+
+const sameParams = (one, other) => isEqual(pickBy(one), pickBy(other));
+
+/** Whether a tab shows, with its `params` if any are given: each section of the Library is a visit of its own. */
+const showsTab = (routes, { screen, params } = {}) =>
+  screen === currentTab(routes) &&
+  (!params || sameParams(params, currentTabRoute(routes).params));
 
 /** The stack as each earlier visit left it. A link's screens count as visited in turn. */
 const earlierVisits = ({ history, routes }) =>
@@ -23,18 +31,17 @@ function isShowing({ routes }, { name, params }) {
   return (
     name === top.name &&
     (name === 'Tabs'
-      ? params?.screen === currentTab(routes)
-      : isEqual(pickBy(params), pickBy(top.params)))
+      ? showsTab(routes, params)
+      : sameParams(params, top.params))
   );
 }
 
 /** The tabs are switched rather than put back, so that their lists keep their places. */
 function returnTo(left, { routes }) {
-  const screen = currentTab(left);
-  const first =
-    screen === currentTab(routes)
-      ? routes[0]
-      : { ...routes[0], params: { screen, merge: true } };
+  const { name: screen, params = {} } = currentTabRoute(left);
+  const first = showsTab(routes, { screen, params })
+    ? routes[0]
+    : { ...routes[0], params: { screen, params } };
   return [first, ...left.slice(1)];
 }
 

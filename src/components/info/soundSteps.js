@@ -4,18 +4,11 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import Speaker from 'lucide-react-native/icons/speaker';
 import { fileSize } from '../../i18n/fileSize.js';
+import { codecName } from '../../i18n/codecName.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 
 // A step is `{ name, icon, value, aside, changesSound }`.
 
-const CODEC_NAMES = {
-  opus: 'Opus',
-  vorbis: 'Vorbis',
-  speex: 'Speex',
-  wavpack: 'WavPack',
-  musepack: 'Musepack',
-};
-const codecName = codec => CODEC_NAMES[codec] ?? codec.toUpperCase();
 const inKilohertz = hertz => ({ kilohertz: hertz / 1000 });
 
 export function fileStep(t, track) {

@@ -2,7 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useSize } from '../../hooks/useSize.js';
 import { Section } from '../ui/Section.jsx';
-import { AlbumTile, BlankTile, fitTiles, TILE_GAP } from './AlbumTile.jsx';
+import { AlbumTile } from './AlbumTile.jsx';
+import { BlankTile, fitTiles, TILE_GAP } from './Tile.jsx';
 
 export const SHELF_ALBUMS = 12;
 const SWIPED = { columns: SHELF_ALBUMS, size: 136 };

@@ -78,10 +78,10 @@ export function EmptyLibrary() {
 }
 
 /** A list's own empty notice, unless the cause lies with the whole library. */
-export function EmptyList({ children }) {
+export function EmptyList({ offline = <NotDownloaded />, children }) {
   const isLibraryEmpty = useLibrarySummary().data?.tracks === 0;
   if (useOnlyDownloads()) {
-    return <NotDownloaded />;
+    return offline;
   }
   return isLibraryEmpty ? <EmptyLibrary /> : children;
 }

@@ -1,6 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
 import { useServices } from '../../hooks/useServices.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { Icon } from '../ui/Icon.jsx';
@@ -10,7 +12,7 @@ import { Text } from '../ui/Text.jsx';
 // A new sort mounts the list anew, and a browser's focus comes back by this name.
 const SORT_CONTROL = { focusName: 'sort' };
 
-function Tool({ title, icon, ...press }) {
+export function Tool({ title, icon, ...press }) {
   return (
     <Tappable style={styles.tool} {...press}>
       <Text variant="label" tone="accent">
@@ -21,36 +23,46 @@ function Tool({ title, icon, ...press }) {
   );
 }
 
-/** A list's count, its A to Z jump, and its `sorting` (from useSorting). */
-export function ListToolbar({ kind, total, sorting, onJump }) {
+function SortTool({ sorting }) {
   const { t } = useTranslation('library');
   const { sheets } = useServices();
-  const sortName = sort => t(`sorts.${sort}`);
-  const chooseSort = () =>
-    sheets.open('choice', {
-      title: t('sortBy'),
-      caption: sorting.lacksSome ? t('otherSortsNeedServer') : undefined,
-      options: sorting.sorts.map(value => ({ value, title: sortName(value) })),
-      value: sorting.sort,
-      onChoose: sorting.choose,
-    });
+  const { sort, reverse } = sorting;
+  const title = t(`sorts.${sort}`, {
+    context: reverse ? 'reversed' : undefined,
+  });
+  const ascends = ALPHABETICAL_SORTS.includes(sort) !== reverse;
+  return (
+    <Tool
+      icon={ascends ? ArrowUp : ArrowDown}
+      title={title}
+      label={t('sortedBy', { sort: title })}
+      dataSet={SORT_CONTROL}
+      onPress={() => sheets.open('sort', { sorting })}
+    />
+  );
+}
+
+/**
+ * A list's count, its A to Z jump, and its `sorting` (from useSorting). `leading` takes the
+ * count's place and stays when the list is empty; `tools` go before the jump.
+ */
+export function ListToolbar({ kind, total, sorting, onJump, leading, tools }) {
+  const { t } = useTranslation('library');
+  if (total === 0) {
+    return leading && <View style={styles.bar}>{leading}</View>;
+  }
   return (
     <View style={styles.bar}>
-      <Text variant="label" tone="secondary" style={styles.count}>
-        {total > 0 && t(`count.${kind}`, { count: total })}
-      </Text>
+      {leading ?? (
+        <Text variant="label" tone="secondary" style={styles.count}>
+          {total > 0 && t(`count.${kind}`, { count: total })}
+        </Text>
+      )}
+      {tools}
       {onJump && (
         <Tool title={t('aToZ')} label={t('jumpFromAToZ')} onPress={onJump} />
       )}
-      {sorting.sorts?.length > 0 && (
-        <Tool
-          icon={ChevronDown}
-          title={sortName(sorting.sort)}
-          label={t('sortedBy', { sort: sortName(sorting.sort) })}
-          dataSet={SORT_CONTROL}
-          onPress={chooseSort}
-        />
-      )}
+      {sorting.sorts?.length > 0 && <SortTool sorting={sorting} />}
     </View>
   );
 }

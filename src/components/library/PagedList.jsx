@@ -11,7 +11,7 @@ import { ListToolbar } from './ListToolbar.jsx';
 import { ScrollControls } from './ScrollControls.jsx';
 import { BlankRow } from './SubjectRow.jsx';
 import { useKeepPlace } from './useKeepPlace.js';
-import { useOnlyDownloads } from './useLibrary.js';
+import { orderOf, useOnlyDownloads } from './useLibrary.js';
 import { usePagedList } from './usePagedList.js';
 import { usePositions } from './usePositions.js';
 import { useScrollPosition } from './useScrollPosition.js';
@@ -25,6 +25,7 @@ function SortedList({
   kind,
   query,
   sorting,
+  toolbar,
   header,
   empty,
   loading,
@@ -99,15 +100,14 @@ function SortedList({
         ListHeaderComponent={
           <>
             {drawnHeader}
-            {total !== 0 && (
-              <ListToolbar
-                kind={kind}
-                total={total}
-                sorting={sorting}
-                // Gone once out of sight, or a browser would scroll back to return its focus.
-                onJump={canJump && !scrolled && chooseInitial}
-              />
-            )}
+            <ListToolbar
+              kind={kind}
+              total={total}
+              sorting={sorting}
+              // Gone once out of sight, or a browser would scroll back to return its focus.
+              onJump={canJump && !scrolled && chooseInitial}
+              {...toolbar}
+            />
           </>
         }
         ListEmptyComponent={
@@ -122,15 +122,16 @@ function SortedList({
 
 /**
  * A library list of any length that can be scrolled to any place, and loads only what is near.
- * `header(total)` scrolls with it. A new filter or sort starts it again at the top.
+ * `header(total)` scrolls with it, and `toolbar` adds to its ListToolbar.
+ * A new filter or sort starts it again at the top.
  */
-export function PagedList({ filter, empty, ...list }) {
+export function PagedList({ filter, empty, emptyOffline, ...list }) {
   const onlyDownloads = useOnlyDownloads();
-  const query = { ...filter, sort: list.sorting.sort };
+  const query = { ...filter, ...orderOf(list.sorting) };
   return (
     <SortedList
       key={JSON.stringify([query, onlyDownloads])}
-      empty={<EmptyList>{empty}</EmptyList>}
+      empty={<EmptyList offline={emptyOffline}>{empty}</EmptyList>}
       query={query}
       {...list}
     />

@@ -19,7 +19,12 @@ export function PagedTracks({ context, ...list }) {
       ref={paged}
       kind="tracks"
       renderItem={(track, position) => (
-        <TrackRow track={track} index={position} onPlay={playFrom} />
+        <TrackRow
+          track={track}
+          index={position}
+          onPlay={playFrom}
+          sort={list.sorting.sort}
+        />
       )}
       {...list}
     />

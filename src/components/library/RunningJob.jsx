@@ -10,11 +10,11 @@ import {
 } from './useLibrary.js';
 
 /** How far the server's `scan` or `analysis` has come. */
-function JobProgress({ name, job: { done, total } }) {
+function JobProgress({ name, job: { done, total }, style }) {
   const { t } = useTranslation('library');
   const title = t(`jobs.${name}`);
   return (
-    <View style={styles.job}>
+    <View style={[styles.job, style]}>
       <Text variant="caption" tone="secondary">
         {joinFacts(title, total > 0 && t('jobs.progress', { done, total }))}
       </Text>
@@ -24,11 +24,11 @@ function JobProgress({ name, job: { done, total } }) {
 }
 
 /** The first of `jobs` that is running, if any is. */
-export function RunningJob({ jobs = ['scan', 'analysis'] }) {
+export function RunningJob({ jobs = ['scan', 'analysis'], style }) {
   const summary = useLibrarySummary().data;
   const name = jobs.find(job => isUnderWay(summary, job));
   return !useOnlyDownloads() && name ? (
-    <JobProgress name={name} job={summary[name]} />
+    <JobProgress name={name} job={summary[name]} style={style} />
   ) : null;
 }
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { Cover } from '../ui/Cover.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Blank } from '../ui/Loading.jsx';
@@ -28,8 +29,8 @@ export function ActionsButton({ subject, extraActions, style }) {
   );
 }
 
-/** A track, album or artist in a list. Its actions open by their button or by a long press. */
-export function SubjectRow({ subject, extraActions, ...row }) {
+/** A track, album or artist in a list, with `lead` before its caption. Its actions open by their button or by a long press. */
+export function SubjectRow({ subject, lead, extraActions, ...row }) {
   const { t } = useTranslation();
   const { sheets } = useServices();
   const { title, caption, cover } = describeSubject(t, subject);
@@ -37,7 +38,7 @@ export function SubjectRow({ subject, extraActions, ...row }) {
     <Row
       lines={1}
       title={title}
-      caption={caption}
+      caption={lead ? joinFacts(lead, caption) : caption}
       leading={<Cover {...cover} size={COVER_SIZE} />}
       action={
         <ActionsButton

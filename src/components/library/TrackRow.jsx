@@ -12,6 +12,7 @@ import { TimeLeft } from '../listening/TimeLeft.jsx';
 import { useLiked } from '../listening/useLiked.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { sortedValue } from './sortedValue.js';
 import { SubjectRow } from './SubjectRow.jsx';
 
 function TrackNumber({ track, isCurrent }) {
@@ -45,8 +46,10 @@ export const TrackRow = memo(function TrackRow({
   index,
   onPlay,
   onAlbum,
+  sort,
   ...row
 }) {
+  const { t } = useTranslation();
   const { wide } = useLayout();
   const isCurrent = usePlayerState(
     state => state.current?.track.id === track.id,
@@ -74,6 +77,7 @@ export const TrackRow = memo(function TrackRow({
   return (
     <SubjectRow
       subject={{ track }}
+      lead={sortedValue(t, track, sort)}
       tone={isCurrent ? 'accent' : 'text'}
       aria-current={isCurrent}
       onPointerDown={prepareOnMouseDown}

@@ -1,6 +1,7 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
+import { topicsOf as topicsOfRules } from '../../../protocol/rules/fields.js';
 import { loadedRows } from '../../library/loadedRows.js';
 import { useLibrarySource } from './useLibrary.js';
 
@@ -11,12 +12,19 @@ const MIN_INDEXED_ITEMS = 20;
 
 export const pageOf = position => Math.floor(position / PAGE_ITEMS);
 
-const isPersonal = query => query.liked || query.played;
+const ruleTopics = ({ rules }) =>
+  rules ? topicsOfRules(JSON.parse(rules)) : [];
+const isPersonal = query =>
+  query.liked || query.played || ruleTopics(query).length > 0;
 const SORT_TOPICS = { rating: 'ratings', plays: 'plays' };
-const topicsOf = ({ liked, played, sort }) =>
-  ['library', liked && 'likes', played && 'plays', SORT_TOPICS[sort]].filter(
-    Boolean,
-  );
+const topicsOf = query =>
+  [
+    'library',
+    query.liked && 'likes',
+    query.played && 'plays',
+    SORT_TOPICS[query.sort],
+    ...ruleTopics(query),
+  ].filter(Boolean);
 
 function pageQuery(source, kind, query) {
   const personal = isPersonal(query);
@@ -37,6 +45,10 @@ export function useFirstPage(kind, query, { saved } = {}) {
     meta: { ...meta, saved: saved && source.name === 'server' },
   });
 }
+
+/** The `{ total }` of a list, and for tracks their `durationMs`, once known. */
+export const useTally = (kind, filter) =>
+  useFirstPage(kind, { ...filter, limit: 1 }).data;
 
 function indexQuery(source, kind, query) {
   const whole = pageQuery(source, kind, query);

@@ -7,27 +7,28 @@ import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
-import { Text } from '../ui/Text.jsx';
+import { Heading, Text } from '../ui/Text.jsx';
 
-/** The phone's top bar. Its children are HeaderButtons. */
-export function FloatingHeader({ children }) {
+/** The phone's top bar. It bears the app's name, or a screen's `title`. Its children are HeaderButtons. */
+export function FloatingHeader({ title, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const Name = title ? Heading : Text;
   const { top } = useSafeAreaInsets();
   return (
     <>
       <View style={[styles.underStatusBar, { height: top }]} />
       <FrostedPanel
-        role="banner"
+        role={title ? undefined : 'banner'}
         style={[styles.bar, { top: top + BAR.topGap }]}
       >
-        <Text
+        <Name
           variant="section"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.name}
         >
-          {t('appName')}
-        </Text>
+          {title ?? t('appName')}
+        </Name>
         {children}
       </FrostedPanel>
     </>

@@ -12,7 +12,7 @@ import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
 
 /** The phone's bottom bar. `leading` is the playing track's disc. */
-export function TabDock({ destinations, currentName, onOpen, leading }) {
+export function TabDock({ destinations, menu, leading }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const bottom = useSafeAreaInsets().bottom + BAR.bottomGap;
@@ -26,13 +26,13 @@ export function TabDock({ destinations, currentName, onOpen, leading }) {
         style={styles.capsule}
       >
         {destinations.map(destination => {
-          const current = destination.name === currentName;
+          const current = menu.isCurrent(destination);
           const tone = current ? 'accent' : 'secondary';
           return (
             <Tappable
               key={destination.name}
               aria-current={current && 'page'}
-              onPress={() => onOpen(destination)}
+              onPress={() => menu.open(destination)}
               style={styles.tab}
             >
               <Icon glyph={destination.icon} size={21} tone={tone} />

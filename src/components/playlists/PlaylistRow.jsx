@@ -23,19 +23,23 @@ export const trackCounts = (t, { trackCount, unavailableCount }) => [
     t('playlists:unavailable', { count: unavailableCount }),
 ];
 
+export function usePlaylistCaption(playlist) {
+  const { t } = useTranslation();
+  return joinFacts(
+    playlist.rules && t('playlists:smartMark'),
+    useSharingLabel(playlist),
+    ...trackCounts(t, playlist),
+  );
+}
+
 /** Opens the playlist, unless given another `onPress`. */
 export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
-  const { t } = useTranslation('library');
   const link = useLink('Playlist', { id: playlist.id });
   return (
     <Row
       lines={1}
       title={playlist.name}
-      caption={joinFacts(
-        playlist.rules && t('playlists:smartMark'),
-        useSharingLabel(playlist),
-        ...trackCounts(t, playlist),
-      )}
+      caption={usePlaylistCaption(playlist)}
       leading={<PlaylistCover playlist={playlist} size={coverSize} />}
       {...(onPress ? { onPress } : link)}
       {...row}

@@ -9,6 +9,7 @@ import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useDownloads } from '../../components/downloads/useDownloads.js';
+import { SectionHead } from '../library/LibraryHead.jsx';
 import { CollectionRow, KINDS_WITH_A_PAGE } from './downloadRows.jsx';
 import { usePlayDownloads } from './usePlayDownloads.js';
 
@@ -65,38 +66,41 @@ export function DownloadedTab() {
   );
 
   return (
-    <PageList
-      data={rows}
-      getItemType={typeOf}
-      keyExtractor={keyOf}
-      renderItem={({ item: { type, item } }) => (
-        <ListRow type={type} item={item} onPlay={play} />
-      )}
-      ListHeaderComponent={
-        rows.length > 0 ? (
-          <View style={styles.buttons}>
-            <Button
-              compact
-              kind="quiet"
-              icon={Shuffle}
-              title={t('shuffle')}
-              disabled={tracks.length === 0}
-              onPress={() => play()}
-            />
+    <>
+      <SectionHead title={t('library:tabs.downloaded')} />
+      <PageList
+        data={rows}
+        getItemType={typeOf}
+        keyExtractor={keyOf}
+        renderItem={({ item: { type, item } }) => (
+          <ListRow type={type} item={item} onPlay={play} />
+        )}
+        ListHeaderComponent={
+          rows.length > 0 ? (
+            <View style={styles.buttons}>
+              <Button
+                compact
+                kind="quiet"
+                icon={Shuffle}
+                title={t('shuffle')}
+                disabled={tracks.length === 0}
+                onPress={() => play()}
+              />
+              {manage}
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Notice
+            icon={CircleArrowDown}
+            title={t('empty')}
+            caption={t('emptyHint')}
+          >
             {manage}
-          </View>
-        ) : null
-      }
-      ListEmptyComponent={
-        <Notice
-          icon={CircleArrowDown}
-          title={t('empty')}
-          caption={t('emptyHint')}
-        >
-          {manage}
-        </Notice>
-      }
-    />
+          </Notice>
+        }
+      />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { describeSubject } from '../../components/library/facts.js';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
-import { useSorting } from '../../components/library/useLibrary.js';
+import { useTrackSorting } from '../../components/library/useLibrary.js';
 import { LikeRing } from '../../components/listening/LikeRing.jsx';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
@@ -33,7 +33,7 @@ function Shelves({ artist: { id, albums }, onSeeAll }) {
 export default function ArtistScreen({ navigation, route }) {
   const { t } = useTranslation('library');
   const { id } = route.params;
-  const sorting = useSorting('artistTracks', ['year', 'title', 'plays']);
+  const sorting = useTrackSorting('artistTracks', 'year');
   return (
     <ItemPage kind="artists" id={id}>
       {artist => (

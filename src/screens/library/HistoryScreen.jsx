@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useSorting } from '../../components/library/useLibrary.js';
+import { useTrackSorting } from '../../components/library/useLibrary.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { TracksPage } from './TracksPage.jsx';
 
@@ -10,7 +10,7 @@ export default function HistoryScreen() {
     <TracksPage
       heading={{ title: t('history.title') }}
       filter={{ played: true }}
-      sorting={useSorting('history', ['played', 'plays'])}
+      sorting={useTrackSorting('history', 'played', 'plays')}
       context={{ kind: 'library', nameKeys: ['library:history.title'] }}
       empty={
         <Notice

@@ -4,6 +4,7 @@ import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedTracks } from '../../components/library/PagedTracks.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
+import { orderOf } from '../../components/library/useLibrary.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { useListener } from '../../hooks/useServices.js';
@@ -20,13 +21,17 @@ export function TracksPage({
   shelvesStandAlone,
   actions,
   download,
+  onPlayAll,
   ...list
 }) {
   const { t } = useTranslation('library');
   const { library } = useListener();
   const { filter, sorting, context } = list;
   const playAll = options =>
-    library.playAll({ ...filter, sort: sorting.sort }, { context, ...options });
+    library.playAll(
+      { ...filter, ...orderOf(sorting) },
+      { context, ...options },
+    );
   const header = total => (
     <>
       <DetailHeader {...heading}>
@@ -34,7 +39,7 @@ export function TracksPage({
           <PlayButtons
             playTitle={t('playAll')}
             shuffleLabel={t('shuffleThese')}
-            onPlay={playAll}
+            onPlay={onPlayAll ?? playAll}
           >
             {buttons}
             {download && <DownloadButton subject={download} />}

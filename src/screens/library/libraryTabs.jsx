@@ -1,51 +1,85 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
-import { PagedList } from '../../components/library/PagedList.jsx';
 import { PagedTracks } from '../../components/library/PagedTracks.jsx';
-import { PageRow } from '../../components/library/SubjectRow.jsx';
-import { useSorting } from '../../components/library/useLibrary.js';
-import { Shortcuts } from './Shortcuts.jsx';
+import { Tile } from '../../components/library/Tile.jsx';
+import { PagedGrid } from '../../components/library/TileGrid.jsx';
+import {
+  orderOf,
+  useSorting,
+  useTrackSorting,
+} from '../../components/library/useLibrary.js';
+import { useLink } from '../../hooks/useLink.js';
+import { useServices } from '../../hooks/useServices.js';
+import { FilteredTab } from './FilteredTab.jsx';
+import { SectionHead } from './LibraryHead.jsx';
+import { shortcutsOver } from './Shortcuts.jsx';
 
-export const ALL_TRACKS = { kind: 'library', nameKeys: ['library:allTracks'] };
+const ALBUM_SORTS = ['title', 'artist', 'year', 'added', 'rating'];
 
-const AROUND_LIST = {
-  header: total => total !== 0 && <Shortcuts />,
-  empty: <EmptyLibrary />,
-};
+const ArtistTile = memo(({ artist, size }) => {
+  const { t } = useTranslation('library');
+  const { sheets } = useServices();
+  return (
+    <Tile
+      round
+      title={artist.name}
+      caption={t('count.tracks', { count: artist.trackCount })}
+      artworkUrl={artist.artworkUrl}
+      artworkUrls={artist.artworkUrls}
+      size={size}
+      {...useLink('Artist', { id: artist.id })}
+      onLongPress={() => sheets.open('actions', { artist })}
+    />
+  );
+});
 
 export function ArtistsTab() {
+  const { t } = useTranslation('library');
   return (
-    <PagedList
-      kind="artists"
-      sorting={useSorting('artists', ['name', 'size'])}
-      renderItem={artist => <PageRow artist={artist} />}
-      {...AROUND_LIST}
-    />
+    <>
+      <SectionHead title={t('tabs.artists')} />
+      <PagedGrid
+        round
+        kind="artists"
+        sorting={useSorting('artists', ['name', 'size'])}
+        renderTile={(artist, size) => (
+          <ArtistTile artist={artist} size={size} />
+        )}
+        header={shortcutsOver}
+        empty={<EmptyLibrary />}
+      />
+    </>
   );
 }
 
 export function AlbumsTab() {
-  const sorting = useSorting('albums', [
-    'title',
-    'artist',
-    'year',
-    'added',
-    'rating',
-  ]);
-  return <PagedAlbums sorting={sorting} {...AROUND_LIST} />;
+  const sorting = useSorting('albums', ALBUM_SORTS);
+  const { sort, reverse } = sorting;
+  // Tracks have a title and a rating of their own, which would take the albums apart.
+  const playOrder = orderOf({
+    sort: ['title', 'rating'].includes(sort) ? 'album' : sort,
+    reverse,
+  });
+  return (
+    <FilteredTab
+      list="albums"
+      List={PagedAlbums}
+      sorting={sorting}
+      playOrder={playOrder}
+    />
+  );
 }
 
 export function TracksTab() {
-  const sorting = useSorting('tracks', [
-    'title',
-    'artist',
-    'album',
-    'year',
-    'added',
-    'rating',
-    'plays',
-  ]);
+  const sorting = useTrackSorting('tracks', 'title');
   return (
-    <PagedTracks sorting={sorting} context={ALL_TRACKS} {...AROUND_LIST} />
+    <FilteredTab
+      list="tracks"
+      List={PagedTracks}
+      sorting={sorting}
+      playOrder={orderOf(sorting)}
+    />
   );
 }

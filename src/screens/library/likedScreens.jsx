@@ -8,7 +8,10 @@ import {
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedList } from '../../components/library/PagedList.jsx';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
-import { useSorting } from '../../components/library/useLibrary.js';
+import {
+  useSorting,
+  useTrackSorting,
+} from '../../components/library/useLibrary.js';
 import { useFirstPage } from '../../components/library/usePagedList.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
@@ -74,13 +77,7 @@ export function LikedScreen({ navigation }) {
       shelvesStandAlone
       filter={LIKED}
       download={LIKED}
-      sorting={useSorting('liked', [
-        'liked',
-        'title',
-        'artist',
-        'plays',
-        'rating',
-      ])}
+      sorting={useTrackSorting('liked', 'liked')}
       context={{ kind: 'library', nameKeys: ['library:liked.title'] }}
       empty={<NothingLiked kind={shelves ? 'tracks' : 'all'} />}
     />

@@ -1,49 +1,102 @@
 import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Tile, TILE_GAP } from '../../components/library/Tile.jsx';
+import {
+  GridCell,
+  LoadingTiles,
+  TileGrid,
+} from '../../components/library/TileGrid.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
-import { NewPlaylistRow } from '../../components/playlists/NewPlaylistRow.jsx';
-import { PlaylistRow } from '../../components/playlists/PlaylistRow.jsx';
+import { usePlaylistCaption } from '../../components/playlists/PlaylistRow.jsx';
+import { useNewPlaylist } from '../../components/playlists/useNewPlaylist.js';
 import { usePlaylists } from '../../components/playlists/usePlaylists.js';
+import { Chip, WrappedChips } from '../../components/ui/Chip.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
+import { SectionHead } from '../library/LibraryHead.jsx';
+
+const FROM_OTHERS = { id: 'fromOthers' };
+
+const typeOf = item => (item === FROM_OTHERS ? 'heading' : 'playlist');
+
+function spanHeading(layout, item, index, columns) {
+  layout.span = item === FROM_OTHERS ? columns : 1;
+}
+
+function PlaylistTile({ playlist, size }) {
+  return (
+    <GridCell>
+      <Tile
+        title={playlist.name}
+        caption={usePlaylistCaption(playlist)}
+        artworkUrls={playlist.artworkUrls}
+        size={size}
+        {...useLink('Playlist', { id: playlist.id })}
+      />
+    </GridCell>
+  );
+}
+
+function NewPlaylistChips() {
+  const { t } = useTranslation('playlists');
+  const navigation = useNavigation();
+  return (
+    <WrappedChips style={styles.overTiles}>
+      <Chip icon={Plus} title={t('new')} onPress={useNewPlaylist()} />
+      <Chip
+        icon={Sparkles}
+        title={t('newSmart')}
+        onPress={() => navigation.navigate('SmartPlaylist')}
+      />
+    </WrappedChips>
+  );
+}
 
 export function PlaylistsTab() {
   const { t } = useTranslation('playlists');
-  const navigation = useNavigation();
-  const { playlists, user } = useListener();
+  const { gutter } = useLayout();
+  const { user } = useListener();
   const online = !useOnlyDownloads();
   const query = usePlaylists();
-  const firstOfOthers =
-    online && query.data?.find(({ ownerId }) => ownerId !== user.id);
+  const [own, others] = partition(
+    query.data,
+    ({ ownerId }) => !online || ownerId === user.id,
+  );
   const empty = online ? 'empty' : 'emptyOffline';
 
-  async function create(name) {
-    const { id } = await playlists.create(name, []);
-    navigation.navigate('Playlist', { id });
-  }
-
-  const renderPlaylist = ({ item }) => (
-    <>
-      {item === firstOfOthers && (
-        <GroupHeading style={styles.label}>{t('fromOthers')}</GroupHeading>
-      )}
-      <PlaylistRow playlist={item} />
-    </>
-  );
-
-  return (
+  const renderGrid = ({ columns, size }) => (
     <PageList
-      data={query.data}
-      renderItem={renderPlaylist}
+      data={others.length > 0 ? [...own, FROM_OTHERS, ...others] : own}
+      numColumns={columns}
+      getItemType={typeOf}
+      overrideItemLayout={spanHeading}
       keyExtractor={({ id }) => id}
-      ListHeaderComponent={online ? <NewPlaylistRow onName={create} /> : null}
+      renderItem={({ item }) =>
+        item === FROM_OTHERS ? (
+          <GroupHeading style={styles.overTiles}>
+            {t('fromOthers')}
+          </GroupHeading>
+        ) : (
+          <PlaylistTile playlist={item} size={size} />
+        )
+      }
+      contentContainerStyle={{ paddingRight: gutter - TILE_GAP }}
+      ListHeaderComponent={online ? <NewPlaylistChips /> : null}
       ListEmptyComponent={
-        <QueryResult query={query}>
+        <QueryResult
+          query={query}
+          loading={<LoadingTiles columns={columns} size={size} />}
+        >
           {() => (
             <Notice
               icon={ListMusic}
@@ -55,8 +108,13 @@ export function PlaylistsTab() {
       }
     />
   );
+
+  return (
+    <>
+      <SectionHead title={t('title')} />
+      <TileGrid>{renderGrid}</TileGrid>
+    </>
+  );
 }
 
-const styles = StyleSheet.create({
-  label: { paddingTop: 22, paddingBottom: 6 },
-});
+const styles = StyleSheet.create({ overTiles: { paddingBottom: 12 } });

@@ -18,6 +18,7 @@ import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { NamedFilters } from './NamedFilters.jsx';
 import { NAME_KINDS, NameRow } from './NameRow.jsx';
 
 // A browser would drop the field's focus at any scroll, our own to the top included.
@@ -134,6 +135,7 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
           value={kind}
           onChange={onTabChange}
         />
+        <NamedFilters key={text} text={text} onOpen={onChoose} />
         {note && (
           <Text role="status" variant="caption" tone="secondary">
             {t(`search.${note}`)}

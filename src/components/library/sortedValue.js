@@ -1,0 +1,25 @@
+import once from 'lodash/once.js';
+import { RATING_PER_STAR } from '../../../protocol/marks.js';
+import { clockTime } from '../../i18n/durations.js';
+import { firstYear } from '../../library/releases.js';
+
+const dayFormat = once(
+  () => new Intl.DateTimeFormat('en', { dateStyle: 'medium' }),
+);
+const day = time => time && dayFormat().format(new Date(time));
+
+const VALUES = {
+  artist: ({ artistName, albumArtistName }) =>
+    albumArtistName !== artistName && albumArtistName,
+  year: firstYear,
+  added: ({ addedAt }) => day(addedAt),
+  played: ({ lastPlayedAt }) => day(lastPlayedAt),
+  length: ({ durationMs }) => clockTime(durationMs),
+  plays: ({ playCount }, t) => t('library:count.plays', { count: playCount }),
+  rating: ({ rating }, t) =>
+    rating && t('info:stars', { count: rating / RATING_PER_STAR }),
+};
+
+/** What a track or an album is sorted by, in words. Nothing where its title and caption already say it. */
+export const sortedValue = (t, item, sort) =>
+  VALUES[sort]?.(item, t) || undefined;

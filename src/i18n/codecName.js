@@ -1,0 +1,8 @@
+const CODEC_NAMES = {
+  opus: 'Opus',
+  vorbis: 'Vorbis',
+  speex: 'Speex',
+  wavpack: 'WavPack',
+  musepack: 'Musepack',
+};
+export const codecName = codec => CODEC_NAMES[codec] ?? codec.toUpperCase();

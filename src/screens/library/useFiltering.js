@@ -1,0 +1,50 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import truncate from 'lodash/truncate.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLAYLIST_NAME_MAX } from '../../../protocol/playlists.js';
+import { rulesOfChips } from '../../../protocol/rules/chips.js';
+import { describeChips } from '../../components/filters/chipWords.js';
+import { useListener } from '../../hooks/useServices.js';
+import { chipsIn, filterOf, paramsOf } from '../../library/chips.js';
+
+const ALL_TRACKS = { kind: 'library', nameKeys: ['library:allTracks'] };
+
+/** The filters on a `list` of the Library. They live in the route, so a reload or a shared link keeps them. */
+export function useFiltering(list) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { library, playlists, sheets, toasts } = useListener();
+  const chips = chipsIn(list, useRoute().params);
+  const filter = filterOf(list, chips);
+  const name = describeChips(t, chips);
+  const context = useMemo(
+    () => (name ? { kind: 'library', name } : ALL_TRACKS),
+    [name],
+  );
+  const change = next => navigation.setParams(paramsOf(next));
+  const saving = useMutation({
+    mutationFn: () =>
+      playlists.createSmart({
+        name: truncate(name, { length: PLAYLIST_NAME_MAX, omission: '…' }),
+        rules: rulesOfChips(list, chips),
+      }),
+    onError: toasts.showFailure,
+  });
+  const openSaved = ({ id }) => navigation.navigate('Playlist', { id });
+  return {
+    list,
+    chips,
+    isOn: chips.length > 0,
+    filter,
+    context,
+    change,
+    clear: () => change([]),
+    choose: () => sheets.open('filter', { list, chips, onChange: change }),
+    play: order => library.playAll({ ...filter, ...order }, { context }),
+    shuffle: () => library.playAll(filter, { context, shuffle: true }),
+    save: () => saving.mutate(undefined, { onSuccess: openSaved }),
+    isSaving: saving.isPending,
+  };
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CHIPS } from '../../../protocol/rules/chips.js';
+import { ChipChoices } from '../../components/filters/ChipChoices.jsx';
+import { useNamedChips } from '../../components/filters/useChips.js';
+import { Tool } from '../../components/library/ListToolbar.jsx';
+import { useTally } from '../../components/library/usePagedList.js';
+import {
+  chipKey,
+  filterOf,
+  paramsOf,
+  toggleChip,
+} from '../../library/chips.js';
+
+function ListLink({ list, chips, onOpen }) {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const tally = useTally(list, filterOf(list, chips));
+  const amount = tally && t(`count.${list}`, { count: tally.total });
+  function open() {
+    onOpen();
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Library', params: { tab: list, ...paramsOf(chips) } },
+      { pop: true },
+    );
+  }
+  return (
+    amount && (
+      <Tool
+        icon={ChevronRight}
+        title={amount}
+        label={t('filters:show', { amount })}
+        disabled={tally.total === 0}
+        onPress={open}
+      />
+    )
+  );
+}
+
+/** The filters that the words of a search name, and the way to the tracks and albums that they leave. */
+export function NamedFilters({ text, onOpen }) {
+  const { t } = useTranslation('filters');
+  const [dropped, setDropped] = useState([]);
+  const offer = useNamedChips(text).map(chip => ({
+    ...chip,
+    chosen: !dropped.map(chipKey).includes(chipKey(chip)),
+  }));
+  const chips = offer.filter(({ chosen }) => chosen);
+  const lists = Object.keys(CHIPS).filter(
+    list => chips.length > 0 && chips.every(({ kind }) => kind in CHIPS[list]),
+  );
+  return (
+    offer.length > 0 && (
+      <ChipChoices
+        label={t('named')}
+        offer={offer}
+        onToggle={chip => setDropped(toggleChip(dropped, chip))}
+      >
+        {lists.map(list => (
+          <ListLink key={list} list={list} chips={chips} onOpen={onOpen} />
+        ))}
+      </ChipChoices>
+    )
+  );
+}
