@@ -960,6 +960,7 @@ paths:
                   - resumePlaces
                   - savedQueue
                   - history
+                  - playCounts
                   - playlists
                 properties:
                   username:
@@ -975,6 +976,8 @@ paths:
                         - artist
                         - album
                         - path
+                        - durationMs
+                        - musicBrainzId
                       properties:
                         at:
                           type: string
@@ -991,6 +994,11 @@ paths:
                           nullable: true
                         path:
                           type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
                       additionalProperties: false
                   albumLikes:
                     type: array
@@ -1051,6 +1059,8 @@ paths:
                         - artist
                         - album
                         - path
+                        - durationMs
+                        - musicBrainzId
                       properties:
                         at:
                           type: string
@@ -1069,6 +1079,11 @@ paths:
                           nullable: true
                         path:
                           type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
                       additionalProperties: false
                   albumRatings:
                     type: array
@@ -1110,6 +1125,8 @@ paths:
                         - artist
                         - album
                         - path
+                        - durationMs
+                        - musicBrainzId
                       properties:
                         at:
                           type: string
@@ -1128,6 +1145,11 @@ paths:
                           nullable: true
                         path:
                           type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
                       additionalProperties: false
                   savedQueue:
                     type: array
@@ -1139,6 +1161,8 @@ paths:
                         - artist
                         - album
                         - path
+                        - durationMs
+                        - musicBrainzId
                       properties:
                         trackId:
                           type: string
@@ -1151,6 +1175,11 @@ paths:
                           nullable: true
                         path:
                           type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
                       additionalProperties: false
                   history:
                     type: array
@@ -1160,11 +1189,15 @@ paths:
                         - at
                         - kind
                         - positionMs
+                        - isPlay
+                        - teaches
                         - trackId
                         - title
                         - artist
                         - album
                         - path
+                        - durationMs
+                        - musicBrainzId
                       properties:
                         at:
                           type: string
@@ -1173,6 +1206,10 @@ paths:
                           type: string
                         positionMs:
                           type: integer
+                        isPlay:
+                          type: boolean
+                        teaches:
+                          type: boolean
                         trackId:
                           type: string
                         title:
@@ -1184,6 +1221,52 @@ paths:
                           nullable: true
                         path:
                           type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  playCounts:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - playCount
+                        - skipCount
+                        - lastPlayedAt
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                        - durationMs
+                        - musicBrainzId
+                      properties:
+                        playCount:
+                          type: integer
+                        skipCount:
+                          type: integer
+                        lastPlayedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
                       additionalProperties: false
                   playlists:
                     type: array
@@ -1191,12 +1274,16 @@ paths:
                       type: object
                       required:
                         - name
+                        - comment
                         - shared
                         - rules
                         - tracks
                       properties:
                         name:
                           type: string
+                        comment:
+                          type: string
+                          nullable: true
                         shared:
                           type: boolean
                         rules:
@@ -1212,6 +1299,8 @@ paths:
                               - artist
                               - album
                               - path
+                              - durationMs
+                              - musicBrainzId
                             properties:
                               trackId:
                                 type: string
@@ -1224,6 +1313,11 @@ paths:
                                 nullable: true
                               path:
                                 type: string
+                              durationMs:
+                                type: integer
+                              musicBrainzId:
+                                type: string
+                                nullable: true
                             additionalProperties: false
                       additionalProperties: false
                 additionalProperties: false

@@ -1,6 +1,11 @@
 export const playingWave = ({ feed }) =>
   feed?.kind === 'wave' ? feed.state : null;
 
+const changesPicks = ({ kind, subject, field }) =>
+  kind === 'mark'
+    ? subject === 'track' && field === 'rating'
+    : kind !== 'finish';
+
 /** Replaces a playing wave's upcoming tracks when they are out of date, and says when the wave has widened. */
 export function watchPlayingWave({ player, outbox, fallback, toasts }) {
   let widenedWaveId = null;
@@ -21,12 +26,8 @@ export function watchPlayingWave({ player, outbox, fallback, toasts }) {
     }
   }
 
-  // Once the server has heard of a skip or a like, it can pick better.
-  outbox.onDelivered(
-    events =>
-      events.some(({ kind }) => !['finish', 'mark'].includes(kind)) &&
-      replaceTail(),
-  );
+  // Once the server has heard of a skip, a like or a rating, it can pick better.
+  outbox.onDelivered(events => events.some(changesPicks) && replaceTail());
   // Offline, only what the engine has prefetched can stay. It also stays
   // once the server is back, since the next tunnel may be seconds away.
   fallback.subscribe(isActive =>

@@ -7,7 +7,8 @@ import { readableTrackPath } from '../library/trackQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 
 // Named in words, which outlast this server's ids. A track whose file is gone is still their history.
-const trackInWords = sql`t.id as "trackId", t.title, t.artist_name as artist, al.title as album, ${readableTrackPath} as path`;
+const trackInWords = sql`t.id as "trackId", t.title, t.artist_name as artist, al.title as album, ${readableTrackPath} as path,
+  t.duration_ms as "durationMs", t.recording_mbid as "musicBrainzId"`;
 const ownTrack = (caller, trackId) => sql`
   join tracks t on t.id = ${trackId} and ${trackWasVisible(caller)}
   left join albums al on al.id = t.album_id`;
@@ -44,10 +45,20 @@ export const exportMarks = (subject, field) => (db, caller) => {
 
 export const exportHistory = (db, caller) =>
   pagesOf(db, {
-    select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", ${trackInWords}`,
+    select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", e.teaches, ${trackInWords}`,
     from: sql`play_events e ${ownTrack(caller, sql`e.track_id`)}`,
     where: sql`e.user_id = ${caller.userId}`,
     keys: [sql`e.at`, sql`e.arrival`],
+  });
+
+/** The totals of tracks that have more plays than their history shows, from a player that only counted. */
+export const exportPlayCounts = (db, caller) =>
+  pagesOf(db, {
+    select: sql`pt.plays as "playCount", pt.skips as "skipCount", pt.last_played_at as "lastPlayedAt", ${trackInWords}`,
+    from: sql`play_totals pt ${ownTrack(caller, sql`pt.track_id`)}`,
+    where: sql`
+      pt.user_id = ${caller.userId} and exists (select from undated_plays where (user_id, track_id) = (pt.user_id, t.id))`,
+    keys: [sql`pt.track_id`],
   });
 
 export const exportSavedQueue = (db, caller) =>
@@ -79,7 +90,7 @@ async function* exportChosen(db, caller, rules, ruleBook) {
 
 export async function* exportPlaylists(db, caller, ruleBook) {
   const playlists = await db.rows(sql`
-    select id, name, shared, rules from playlists where owner_id = ${caller.userId} and not deleted order by name`);
+    select id, name, comment, shared, rules from playlists where owner_id = ${caller.userId} and not deleted order by name`);
   yield playlists.map(({ id, ...playlist }) => ({
     ...playlist,
     tracks: playlist.rules

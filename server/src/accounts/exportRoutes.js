@@ -12,6 +12,7 @@ import {
 import {
   exportHistory,
   exportMarks,
+  exportPlayCounts,
   exportPlaylists,
   exportSavedQueue,
 } from './exportQueries.js';
@@ -22,6 +23,8 @@ const track = {
   artist: string,
   album: nullable(string),
   path: string,
+  durationMs: integer,
+  musicBrainzId: nullable(string),
 };
 
 const artist = { artist: string, musicBrainzId: nullable(string) };
@@ -51,12 +54,29 @@ const SECTIONS = {
   savedQueue: { read: exportSavedQueue, fields: track },
   history: {
     read: exportHistory,
-    fields: { at: time, kind: string, positionMs: integer, ...track },
+    fields: {
+      at: time,
+      kind: string,
+      positionMs: integer,
+      isPlay: boolean,
+      teaches: boolean,
+      ...track,
+    },
+  },
+  playCounts: {
+    read: exportPlayCounts,
+    fields: {
+      playCount: integer,
+      skipCount: integer,
+      lastPlayedAt: nullable(time),
+      ...track,
+    },
   },
   playlists: {
     read: exportPlaylists,
     fields: {
       name: string,
+      comment: nullable(string),
       shared: boolean,
       rules: nullable({ type: 'object' }),
       tracks: array(object(track)),

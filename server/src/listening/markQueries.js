@@ -46,6 +46,12 @@ export function upsertMarks(db, caller, marks, now) {
     select (select count(*) from known)::integer as known, (select count(*) from received)::integer as accepted`);
 }
 
+/** Makes the wave read this listener's ratings again, in every server process. */
+export const noteRatingsChanged = (db, { userId }) =>
+  db.run(
+    sql`update users set ratings_revision = ratings_revision + 1 where id = ${userId}`,
+  );
+
 export const forgetOldMarkIds = (db, { userId }) =>
   db.run(sql`
     delete from received_marks where user_id = ${userId} and received_at < now() - ${REMEMBER_IDS}::interval`);

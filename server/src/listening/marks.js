@@ -14,6 +14,7 @@ import {
   findRecentMarks,
   forgetOldMarkIds,
   insertImportedMarks,
+  noteRatingsChanged,
   upsertMarks,
 } from './markQueries.js';
 
@@ -45,6 +46,9 @@ export async function recordMarks(db, caller, marks) {
       counts.known += known;
       counts.accepted += accepted;
       await notifyDevices(tx, MARKS[some[0].field].topic, caller);
+    }
+    if (allowed.some(({ field }) => field === 'rating')) {
+      await noteRatingsChanged(tx, caller);
     }
     return counts;
   });

@@ -98,6 +98,11 @@ export const PRIOR = {
   minPseudoShare: 0.05,
   // Makes the prior the last few hundred finishes.
   decayPerFinish: 0.997,
+  // Totals, likes and ratings have no sessions to replay, so at most this many of them start the prior.
+  favouritesDrawn: 200,
+  finishesPerLike: 5,
+  // A favourite says as much of a style as a session of this many finishes.
+  favouriteSharpness: 3,
 };
 
 export const INTENT = {
@@ -138,7 +143,12 @@ export const AFFINITY = {
   // p × (1 − p), at a typical probability of a finish.
   informationPerPlay: 0.15,
   likeBonus: { track: 0.6, album: 0.25, artist: 0.15 },
+  // For five stars. One star takes as much away.
+  ratingBonus: { track: 1, album: 0.25, artist: 0.15 },
 };
+
+// A rating leans from -1 at one star, which never plays, through 0 at three to 1 at five.
+export const RATING = { neutral: 60, span: 40 };
 
 export const CALIBRATION = {
   neutralRelevance: -1.5,

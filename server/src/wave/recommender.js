@@ -30,7 +30,7 @@ export function createRecommender({ db, indexFor, modelFor }) {
       model,
       settings,
       popularity,
-      isAllowed: allowedFilter(index, keptOut),
+      isAllowed: allowedFilter(index, model.history, keptOut),
       now: Date.now(),
       random: Math.random,
     };

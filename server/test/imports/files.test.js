@@ -28,7 +28,7 @@ import {
 const server = await startTestServer();
 after(() => server.close());
 
-describe('exported files', { concurrency: true }, () => {
+describe('exported files', { concurrency: 2 }, () => {
   it('brings an iTunes library, with no invented dates', async () => {
     const person = await listenerWithMusic(server);
     const played = { 'Play Count': 12, 'Play Date UTC': new Date(march(5)) };

@@ -26,7 +26,7 @@ function reasonLabels(t, reason, english) {
   const key = `wave:reasons.${reason.kind}`;
   const values = {
     ...reason,
-    context: reason.seedKind,
+    context: reason.seedKind ?? (reason.lastAt ? undefined : 'undated'),
     lastAt: reason.lastAt && new Date(reason.lastAt),
     setting: reason.setting && t(settingKey(reason.setting, reason.value)),
   };

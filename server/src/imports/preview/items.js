@@ -36,12 +36,13 @@ export function groupIntoItems(entries) {
 
 /** Within one source, two copies of a song were played apart, and a listen that is listed twice happened once. */
 function addUp(entries, durationMs) {
-  const all = entries
-    .flatMap(entry => entry.listens)
-    .map(listen => classifyListen(listen, durationMs))
-    .filter(Boolean);
-  const [dated, undated] = partition(all, 'at');
-  const listens = uniqBy(dated, ({ at, kind }) => (kind ? kind + at : at));
+  const all = entries.flatMap(entry => entry.listens);
+  // Woodnote's own events are distinct even within one millisecond.
+  const distinct = uniqBy(all, listen => (!listen.kind && listen.at) || listen);
+  const [listens, undated] = partition(
+    distinct.flatMap(listen => classifyListen(listen, durationMs) ?? []),
+    'at',
+  );
   const total = (kind, field) =>
     Math.max(
       sumBy(entries, field) ?? 0,

@@ -22,8 +22,8 @@ export async function forEachInJson(file, paths, onValue) {
 }
 
 /** The reader of JSON files that begin with `keys`, and have a record in each value at one of `paths`. */
-export const jsonReader = ({ source, keys, paths, recordOf }) => ({
-  source,
+export const jsonReader = ({ keys, paths, recordOf, ...reader }) => ({
+  ...reader,
   recognises: file => startsWithKeys(file, keys),
   async read({ files, add }) {
     for (const file of files) {

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import sumBy from 'lodash/sumBy.js';
 import { DatabaseOutage } from '../../database/database.js';
 import { Refusal } from '../../errors.js';
@@ -21,7 +22,9 @@ async function readUpload(upload, run, progress) {
   }
   total = sumBy([...byReader.values()].flat(), 'size');
   for (const [reader, itsFiles] of byReader) {
-    await run(reader, { files: itsFiles, scratchDir: upload.dir });
+    for (const some of reader.isWhole ? chunk(itsFiles) : [itsFiles]) {
+      await run(reader, { files: some, scratchDir: upload.dir });
+    }
   }
 }
 
@@ -33,8 +36,7 @@ export async function readSource(db, job, progress) {
 
   function run(reader, input) {
     source ??= reader.source;
-    const place = READERS.indexOf(reader);
-    const add = record => collection.add(place, record);
+    const add = collection.addSource();
     return reader.read({ db, caller, options, add, progress, ...input });
   }
 

@@ -82,7 +82,13 @@ function noteFacts(entry, record) {
 export function createCollection() {
   const entries = new Map();
   const playlists = [];
-  const counts = { tracks: 0, listens: 0, playlistEntries: 0, unnamed: 0 };
+  const counts = {
+    sources: 0,
+    tracks: 0,
+    listens: 0,
+    playlistEntries: 0,
+    unnamed: 0,
+  };
 
   function count(what, added = 1, words = what) {
     if ((counts[what] += added) > IMPORT_MAX[what]) {
@@ -134,13 +140,16 @@ export function createCollection() {
   }
 
   return {
-    /** Passes over a falsy `record`. Listens from another `source` may be the same ones, timed differently. */
-    add(source, record) {
-      if (record?.playlist) {
-        addPlaylist(source, record.playlist);
-      } else if (record) {
-        addHistory(source, record);
-      }
+    /** Gives the source its `add`, which passes over a falsy record. Two sources may tell of the same listens. */
+    addSource() {
+      const source = counts.sources++;
+      return record => {
+        if (record?.playlist) {
+          addPlaylist(source, record.playlist);
+        } else if (record) {
+          addHistory(source, record);
+        }
+      };
     },
 
     /** Leaves out tracks of which the source says nothing but their names. */

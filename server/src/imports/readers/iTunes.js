@@ -72,9 +72,6 @@ async function readLibrary(file, add) {
 export const iTunes = {
   source: 'itunes',
   recognises: ({ start }) => /<plist[^]*<key>Tracks<\/key>/.test(start),
-  async read({ files, add }) {
-    for (const file of files) {
-      await readLibrary(file, add);
-    }
-  },
+  isWhole: true,
+  read: ({ files: [file], add }) => readLibrary(file, add),
 };

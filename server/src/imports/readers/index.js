@@ -7,9 +7,10 @@ import { spotifyFiles } from './spotify.js';
 import { woodnote } from './woodnote.js';
 
 /**
- * A reader is `{ source, recognises?(file), read({ files, scratchDir, add, progress, db, caller, options }) }`.
+ * A reader is `{ source, recognises?(file), isWhole?, read({ files, scratchDir, add, progress, db, caller, options }) }`.
  * It hands `add` the records of read/records.js. Each uploaded file goes to the first reader that
- * recognises it. A reader of no file is started by its `source`, and reports `progress` from 0 to 1.
+ * recognises it, with the others of its kind unless each `isWhole`: a history of its own, which the next may repeat.
+ * A reader of no file is started by its `source`, and reports `progress` from 0 to 1.
  */
 export const READERS = [
   woodnote,

@@ -131,9 +131,6 @@ async function readListens(file, add) {
 export const lastFmCsv = {
   source: 'lastfm',
   recognises: layoutOf,
-  async read({ files, add }) {
-    for (const file of files) {
-      await readListens(file, add);
-    }
-  },
+  isWhole: true,
+  read: ({ files: [file], add }) => readListens(file, add),
 };

@@ -63,6 +63,7 @@ const SECTIONS = {
 
 export const woodnote = jsonReader({
   source: 'woodnote',
+  isWhole: true,
   keys: ['username', 'likes'],
   paths: Object.keys(SECTIONS).map(section => `$.${section}.*`),
   recordOf: (row, section) => SECTIONS[section](row),

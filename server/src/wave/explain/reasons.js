@@ -82,7 +82,9 @@ function fromHistory({ model, settings, now }, { row, position }) {
   const isLifted =
     settings.character === 'familiar' ||
     model.affinities.part('track', row, now) > minLift;
-  const lastAt = new Date(history.finishedAt(row)).toISOString();
+  // An imported count may have no date.
+  const finishedAt = history.finishedAt(row);
+  const lastAt = finishedAt ? new Date(finishedAt).toISOString() : undefined;
   return [
     history.likedAt.has(row) && { kind: 'liked' },
     isLifted && { kind: 'finished', count: history.finishesOf(row), lastAt },

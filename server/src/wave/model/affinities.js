@@ -3,10 +3,12 @@ import { createTable } from '../index/table.js';
 import { AFFINITY, DAY_MS } from '../parameters.js';
 import { sigmoid } from '../probability.js';
 
-const { informationPerPlay, likeBonus, cohortDays } = AFFINITY;
+const { informationPerPlay, likeBonus, ratingBonus, cohortDays } = AFFINITY;
 
 const logBucket = (amount, max) =>
   Math.min(max, Math.ceil(Math.log2(1 + Math.max(amount, 0))));
+
+const diminishing = sum => Math.sign(sum) * Math.log2(1 + Math.abs(sum));
 
 /** A weight for each key, such as each artist. Over `lifeDays` it decays to zero, and its variance back to the prior's. */
 function createTerm(keyOf, { variance, lifeDays }) {
@@ -88,14 +90,27 @@ export function createAffinities({ tracks }, history, streak) {
   );
 
   // Counted and not learnt, so that an unlike undoes it at once.
-  const fromLikes = row =>
-    (history.likedAt.has(row) ? likeBonus.track : 0) +
-    likeBonus.album * Math.log2(1 + history.albumLikes.of(keys.album(row))) +
-    likeBonus.artist * Math.log2(1 + history.artistLikes.of(keys.artist(row)));
+  const counted = (bonus, ownOf, albums, artists) => row =>
+    bonus.track * ownOf(row) +
+    bonus.album * diminishing(albums.of(keys.album(row))) +
+    bonus.artist * diminishing(artists.of(keys.artist(row)));
+  const fromLikes = counted(
+    likeBonus,
+    row => Number(history.likedAt.has(row)),
+    history.albumLikes,
+    history.artistLikes,
+  );
+  const fromRatings = counted(
+    ratingBonus,
+    row => history.leanings.get(row) ?? 0,
+    history.albumLeanings,
+    history.artistLeanings,
+  );
 
   return {
     /** The listener's affinity for a track, in log-odds of a finish. */
-    total: (row, at) => sumOf(ofTrack, row, at) + fromLikes(row),
+    total: (row, at) =>
+      sumOf(ofTrack, row, at) + fromLikes(row) + fromRatings(row),
     /** The part of that which is owed to plays of the `track`, the `album` or the `artist`. */
     part: (name, row, at) => sumOf(terms[name], row, at),
     /** Takes the blame for runs of skips and restless days, and never ranks a track. */
@@ -104,11 +119,11 @@ export function createAffinities({ tracks }, history, streak) {
     /** `error` is one play's outcome, 1 for a finish, less its predicted probability. */
     learn: (row, at, error) => correct(all, row, at, { error, plays: 1 }),
 
-    learnTotals({ row, playedAt, teachingFinishes, teachingSkips }) {
+    learnTotals({ row, taughtAt, teachingFinishes, teachingSkips }) {
       const plays = teachingFinishes + teachingSkips;
-      const expected = plays * sigmoid(sumOf(ofTotals, row, playedAt));
+      const expected = plays * sigmoid(sumOf(ofTotals, row, taughtAt));
       const error = teachingFinishes - expected;
-      correct(ofTotals, row, playedAt, { error, plays });
+      correct(ofTotals, row, taughtAt, { error, plays });
     },
   };
 }

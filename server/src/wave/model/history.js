@@ -1,4 +1,5 @@
 import { createTable } from '../index/table.js';
+import { RATING } from '../parameters.js';
 
 function createCounter() {
   const counts = new Map();
@@ -19,6 +20,7 @@ export function createHistory({ tracks, genresOf }) {
     return record < 0 ? 0 : records[name][record];
   };
   const likedAt = new Map();
+  const leanings = new Map();
   const knownRows = [];
 
   const history = {
@@ -27,7 +29,11 @@ export function createHistory({ tracks, genresOf }) {
     genreFinishes: createCounter(),
     albumLikes: createCounter(),
     artistLikes: createCounter(),
+    albumLeanings: createCounter(),
+    artistLeanings: createCounter(),
     likedAt,
+    /** How each rated row leans, from -1 to 1. */
+    leanings,
     knownRows,
     finishesOf: field('finishes'),
     finishedAt: field('finishedAt'),
@@ -35,9 +41,28 @@ export function createHistory({ tracks, genresOf }) {
     firstPlayedAt: field('firstPlayedAt'),
     wasLastSkipped: row => history.playedAt(row) > history.finishedAt(row),
     isPlayed: row => records.rowOf(row) >= 0,
-    isKnown: row => history.finishesOf(row) > 0 || likedAt.has(row),
-    isNew: row => !history.isPlayed(row) && !likedAt.has(row),
+    isKnown: row =>
+      history.finishesOf(row) > 0 || likedAt.has(row) || leanings.get(row) >= 0,
+    isNew: row =>
+      !history.isPlayed(row) && !likedAt.has(row) && !leanings.has(row),
+    isRatedOut: row => leanings.get(row) <= -1,
     notePlays,
+
+    /** A `rating` of null takes it back. */
+    noteRating({ row, rating }) {
+      const wasKnown = history.isKnown(row);
+      const leaning =
+        ((rating ?? RATING.neutral) - RATING.neutral) / RATING.span;
+      const change = leaning - (leanings.get(row) ?? 0);
+      history.albumLeanings.add(tracks.albumId[row], change);
+      history.artistLeanings.add(tracks.artistId[row], change);
+      if (rating) {
+        leanings.set(row, leaning);
+      } else {
+        leanings.delete(row);
+      }
+      updateKnownRows(row, wasKnown);
+    },
 
     note({ row, kind, at }) {
       if (kind === 'like' || kind === 'unlike') {

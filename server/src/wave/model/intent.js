@@ -1,4 +1,5 @@
 import remove from 'lodash/remove.js';
+import times from 'lodash/times.js';
 import { INTENT, PRIOR } from '../parameters.js';
 
 function normalise(weights) {
@@ -127,6 +128,16 @@ export function createIntent(index) {
         prior.noteSkip(likelihoods);
       }
       return predicted;
+    },
+
+    /** Leans the prior towards music like a track, as `count` finishes would. */
+    noteFavourite(row, count = 1) {
+      anchors.forEach((anchor, at) => {
+        likelihoods[at] =
+          index.similarity.likelihood(anchor, row) ** PRIOR.favouriteSharpness;
+      });
+      normalise(likelihoods);
+      times(count, () => prior.noteFinish(likelihoods));
     },
 
     undoLike(row) {

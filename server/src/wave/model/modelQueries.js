@@ -21,12 +21,15 @@ const latestEvents = (userId, count) => sql`
   from ${tasteEventsOf(userId)} order by at desc, arrival desc limit ${count}`;
 
 // When a track was heard before the `latest` events is not kept, so its first time stands in until they are replayed.
+const lastHeard = sql`case when since.heard > 0 then first_heard_at else greatest(last_finished_at, last_skipped_at) end`;
+
+// Imported counts may have no time at all. They teach as of now, since what is taught decays.
 const totalsWithout = (userId, latest) => sql`
   select track_id::integer as "trackId", pt.finishes - coalesce(since.finishes, 0) as finishes,
     pt.teaching_finishes - coalesce(since.teaching_finishes, 0) as "teachingFinishes",
     pt.teaching_skips - coalesce(since.teaching_skips, 0) as "teachingSkips",
     ${inMs(sql`first_heard_at`)} as "firstPlayedAt",
-    ${inMs(sql`case when since.heard > 0 then first_heard_at else greatest(last_finished_at, last_skipped_at) end`)} as "playedAt",
+    ${inMs(lastHeard)} as "playedAt", ${inMs(sql`coalesce(${lastHeard}, now())`)} as "taughtAt",
     ${inMs(sql`case when since.finishes = pt.finishes then null when since.finishes > 0 then first_heard_at else last_finished_at end`)} as "finishedAt"
   from play_totals pt left join (
     select track_id, count(*) as heard,
@@ -43,16 +46,37 @@ const likesWithout = (userId, latest) => sql`
   where user_id = ${userId} and liked and track_id not in (select track_id from (${latest}) e where kind = 'like')
   order by likes.at`;
 
+/** `history` rises when an import is applied or undone, and `ratings` when the user rates. */
+export const findRevisions = (db, userId) =>
+  db.row(
+    sql`select history_revision as history, ratings_revision as ratings from users where id = ${userId}`,
+    'taste-revisions',
+  );
+
+const ratingsOf = userId =>
+  sql`select track_id::integer as "trackId", rating from track_ratings where user_id = ${userId}`;
+
+/** With those that were taken back, as null. */
+export const readRatings = (db, userId, onRatings) =>
+  db.transaction(tx => forEachPage(tx, ratingsOf(userId), onRatings));
+
 /**
- * Hands over the user's whole history as of one moment: totals and standing likes from before their last
+ * Hands over the user's whole history as of one moment: ratings, and totals and standing likes from before their last
  * `count` events, then those events in order, each with its `age` in events. Returns the last arrival.
  */
-export const readHistory = (db, userId, count, { onTotals, onEvents }) =>
+export const readHistory = (
+  db,
+  userId,
+  count,
+  { onRatings, onTotals, onEvents, beforeReplay },
+) =>
   db.transaction(async tx => {
     await tx.run(sql`set transaction isolation level repeatable read`);
     const latest = latestEvents(userId, count);
     await forEachPage(tx, totalsWithout(userId, latest), onTotals);
     await forEachPage(tx, likesWithout(userId, latest), onEvents);
+    await readRatings(tx, userId, onRatings);
+    beforeReplay();
     await forEachPage(
       tx,
       sql`select ${eventColumns}, age from (${latest}) e order by age desc`,

@@ -4,7 +4,12 @@ import PQueue from 'p-queue';
 import { forEachYielding } from '../forEachYielding.js';
 import { keepWhileUsed } from '../keepWhileUsed.js';
 import { INTENT, TRAINING } from '../parameters.js';
-import { findEventsAfter, readHistory } from './modelQueries.js';
+import {
+  findEventsAfter,
+  findRevisions,
+  readHistory,
+  readRatings,
+} from './modelQueries.js';
 import { createTasteModel } from './tasteModel.js';
 
 const MODELS_KEPT = 500;
@@ -24,16 +29,24 @@ const train = (state, events) =>
     state.lastAt = Math.max(state.lastAt, at);
   });
 
+const rate =
+  ({ index, model }) =>
+  ratings =>
+    forEachInIndex(index, ratings, model.history.noteRating);
+
 /** Trains a new model on the user's totals and latest events, so the cost is bounded however long the log is. */
 async function retrain(db, userId, index) {
   const model = createTasteModel(index);
   const { version } = index;
-  const state = { model, index, version, lastAt: 0, lateAllowed: 0 };
+  const revisions = await findRevisions(db, userId);
+  const state = { model, index, version, revisions, lastAt: 0, lateAllowed: 0 };
   state.arrival = await readHistory(db, userId, TRAINING.eventsReplayed, {
     onTotals(totals) {
       state.lateAllowed += totals.length / TRAINING.tracksPerLateEvent;
       return forEachInIndex(index, totals, model.learnTotals);
     },
+    onRatings: rate(state),
+    beforeReplay: model.learnFavourites,
     onEvents: events => train(state, events),
   });
   return state;
@@ -47,11 +60,23 @@ async function catchUp(db, userId, index, state) {
     return retrain(db, userId, index);
   }
   const page = { after: state.arrival, most: INTENT.eventsReplayed };
-  const events = await findEventsAfter(db, userId, page);
+  const [events, revisions] = await Promise.all([
+    findEventsAfter(db, userId, page),
+    findRevisions(db, userId),
+  ]);
   // A model learns in order of time. The more it knows, the less a few events out of order matter.
   const late = events.filter(({ at }) => at < state.lastAt);
-  if (events.length === page.most || late.length > state.lateAllowed) {
+  const isRewritten = revisions?.history !== state.revisions?.history;
+  if (
+    isRewritten ||
+    events.length === page.most ||
+    late.length > state.lateAllowed
+  ) {
     return retrain(db, userId, index);
+  }
+  if (revisions?.ratings !== state.revisions?.ratings) {
+    await readRatings(db, userId, rate(state));
+    state.revisions = revisions;
   }
   await train(state, difference(events, late.filter(isOverruled)));
   state.lateAllowed -= late.length;

@@ -1,5 +1,6 @@
-import { SESSION } from '../parameters.js';
-import { logit, sigmoid } from '../probability.js';
+import sum from 'lodash/sum.js';
+import { PRIOR, SESSION } from '../parameters.js';
+import { drawWeighted, logit, sigmoid } from '../probability.js';
 import { createAffinities } from './affinities.js';
 import { createCalibration } from './calibration.js';
 import { createHistory } from './history.js';
@@ -16,6 +17,7 @@ export function createTasteModel(index) {
   const calibration = createCalibration();
   const streak = { kind: 'finish', length: 0 };
   const affinities = createAffinities(index, history, streak);
+  const taughtFinishes = new Map();
   let session = createSession();
   let lastEventAt = -Infinity;
 
@@ -68,6 +70,29 @@ export function createTasteModel(index) {
     learnTotals(totals) {
       history.notePlays(totals);
       affinities.learnTotals(totals);
+      taughtFinishes.set(totals.row, totals.teachingFinishes);
+    },
+
+    /** Starts the prior from the totals, likes and ratings noted so far. Comes before the first event. */
+    learnFavourites() {
+      const rows = history.knownRows.filter(index.has);
+      const fondness = row =>
+        Math.max(
+          Number(history.likedAt.has(row)),
+          history.leanings.get(row) ?? 0,
+        );
+      const weights = rows.map(
+        row =>
+          (taughtFinishes.get(row) ?? 0) +
+          PRIOR.finishesPerLike * fondness(row),
+      );
+      const count = Math.min(PRIOR.favouritesDrawn, Math.floor(sum(weights)));
+      for (const { at, hits } of count > 0
+        ? drawWeighted(weights, count, 0.5)
+        : []) {
+        intent.noteFavourite(rows[at], hits);
+      }
+      taughtFinishes.clear();
     },
 
     /** Intent costs a hundred times the rest, so retraining marks only the last events `isRecent`. */

@@ -1,5 +1,9 @@
-/** The hard filter: a track's file is there, and none of the `keptOut` targets covers it. */
-export function allowedFilter({ tracks, genres, genresOf, has }, keptOut) {
+/** The hard filter: a track's file is there, it has not one star, and none of the `keptOut` targets covers it. */
+export function allowedFilter(
+  { tracks, genres, genresOf, has },
+  { isRatedOut },
+  keptOut,
+) {
   const targets = (kind, read) =>
     new Set(
       keptOut
@@ -14,7 +18,8 @@ export function allowedFilter({ tracks, genres, genresOf, has }, keptOut) {
     trackIds.has(tracks.id[row]) ||
     albumIds.has(tracks.albumId[row]) ||
     genresOf(row).some(code => genreCodes.has(code));
-  return keptOut.length === 0 ? has : row => has(row) && !isKeptOut(row);
+  return row =>
+    has(row) && !isRatedOut(row) && !(keptOut.length > 0 && isKeptOut(row));
 }
 
 /** Whether a track `isInCharacter`, and the smallest `pool` of rows that holds all such tracks. */
