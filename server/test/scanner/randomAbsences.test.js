@@ -39,6 +39,10 @@ const MARKS = {
   place: ({ userId, id, at }) => sql`
     insert into playlist_entries (playlist_id, track_id, position)
     select id, ${id}, ${Number(at)} from playlists where owner_id = ${userId} and source_path is null`,
+  queued: ({ userId, id, at }) => sql`
+    with queue as (insert into saved_queues values (${userId}, 0, 0, ${at}, '') on conflict do nothing)
+    insert into saved_queue_entries (user_id, place, track_id) values (${userId}, ${Number(at)}, ${id})
+    on conflict do nothing`,
   keepOut: ({ userId, id }) => sql`
     insert into wave_keep_outs (user_id, kind, target, name) values (${userId}, 'track', ${id}, ${id})
     on conflict do nothing`,

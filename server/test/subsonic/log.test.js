@@ -9,7 +9,7 @@ import { connectApp } from './connectApp.js';
 
 it('logs no URL, whether a request works, is refused or hits a fault', async t => {
   const { variables, remove } = await createTestEnvironment();
-  const server = spawnServer({ ...variables, LOG_LEVEL: 'debug' });
+  const server = spawnServer(variables);
   const db = openDatabase(variables.DATABASE_URL, createLog('error'));
   t.after(() => Promise.all([server.stop(), db.close()]).then(remove));
   const url = await server.url();

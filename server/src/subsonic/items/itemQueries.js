@@ -10,6 +10,7 @@ import { joinLike, joinPlays } from '../../library/markTableQueries.js';
 import {
   artworkColumns,
   measuredColumns,
+  readableTrackPath,
   soundColumns,
   trackCredits,
   trackJoins,
@@ -25,7 +26,8 @@ const likedAt = sql`case when lk.liked then lk.at end as "likedAt"`;
 
 // Only what a song shows, since a sync reads these for a whole library.
 const songColumns = sql`
-  t.id, t.title, t.path, t.sort_tag as "sortName", t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
+  t.id, t.title, ${readableTrackPath} as path,
+  t.sort_tag as "sortName", t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
   t.artist_id as "artistId", t.artist_name as "artistName",
   t.artist_ids as "creditedIds", t.artist_spellings as "creditedNames", t.own_artists as "ownArtists",
   t.album_id as "albumId", al.title as "albumTitle", al.artist_name as "albumArtistName",
