@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Woodnote
-  version: 0.1.0
+  version: 0.2.0-alpha
 components:
   securitySchemes:
     token:
