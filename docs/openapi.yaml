@@ -49,11 +49,13 @@ components:
         - outroBeatMs
         - soundAtStart
         - soundAtEnd
+        - hasLyrics
+        - spoken
+        - addedAt
         - liked
         - rating
         - resumeMs
-        - spoken
-        - addedAt
+        - likedAt
         - playCount
         - lastPlayedAt
       properties:
@@ -160,14 +162,18 @@ components:
         soundAtEnd:
           type: boolean
           nullable: true
+        hasLyrics:
+          type: boolean
+        spoken:
+          type: boolean
+        addedAt:
+          type: string
+          format: date-time
         liked:
           type: boolean
         rating:
           type: integer
-          minimum: 20
-          maximum: 100
-          multipleOf: 20
-          description: 20 for each star
+          description: 20 for each star. An imported one may have half stars
           nullable: true
         resumeMs:
           type: integer
@@ -175,11 +181,10 @@ components:
           maximum: 2147483647
           description: Where it was left
           nullable: true
-        spoken:
-          type: boolean
-        addedAt:
+        likedAt:
           type: string
           format: date-time
+          nullable: true
         playCount:
           type: integer
         lastPlayedAt:
@@ -201,6 +206,7 @@ components:
         - addedAt
         - artworkUrl
         - liked
+        - likedAt
         - rating
       properties:
         id:
@@ -239,6 +245,10 @@ components:
           nullable: true
         liked:
           type: boolean
+        likedAt:
+          type: string
+          format: date-time
+          nullable: true
         rating:
           type: integer
           description: 20 for each star. An imported one may have half stars
@@ -252,6 +262,7 @@ components:
         - trackCount
         - artworkUrl
         - liked
+        - likedAt
       properties:
         id:
           type: string
@@ -264,6 +275,10 @@ components:
           nullable: true
         liked:
           type: boolean
+        likedAt:
+          type: string
+          format: date-time
+          nullable: true
       additionalProperties: false
     Playlist:
       type: object
@@ -2644,6 +2659,7 @@ paths:
                         - trackCount
                         - artworkUrl
                         - liked
+                        - likedAt
                         - artworkUrls
                       properties:
                         id:
@@ -2657,6 +2673,10 @@ paths:
                           nullable: true
                         liked:
                           type: boolean
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
                         artworkUrls:
                           type: array
                           items:
@@ -3393,12 +3413,17 @@ paths:
                 type: object
                 required:
                   - musicFolderId
+                  - musicFolderName
                   - ownTrackCount
                   - items
                   - total
                 properties:
                   musicFolderId:
                     type: string
+                    nullable: true
+                  musicFolderName:
+                    type: string
+                    description: Where the caller has several
                     nullable: true
                   ownTrackCount:
                     type: integer
@@ -3545,11 +3570,13 @@ paths:
                   - outroBeatMs
                   - soundAtStart
                   - soundAtEnd
+                  - hasLyrics
+                  - spoken
+                  - addedAt
                   - liked
                   - rating
                   - resumeMs
-                  - spoken
-                  - addedAt
+                  - likedAt
                   - playCount
                   - lastPlayedAt
                   - sortName
@@ -3676,14 +3703,18 @@ paths:
                   soundAtEnd:
                     type: boolean
                     nullable: true
+                  hasLyrics:
+                    type: boolean
+                  spoken:
+                    type: boolean
+                  addedAt:
+                    type: string
+                    format: date-time
                   liked:
                     type: boolean
                   rating:
                     type: integer
-                    minimum: 20
-                    maximum: 100
-                    multipleOf: 20
-                    description: 20 for each star
+                    description: 20 for each star. An imported one may have half stars
                     nullable: true
                   resumeMs:
                     type: integer
@@ -3691,11 +3722,10 @@ paths:
                     maximum: 2147483647
                     description: Where it was left
                     nullable: true
-                  spoken:
-                    type: boolean
-                  addedAt:
+                  likedAt:
                     type: string
                     format: date-time
+                    nullable: true
                   playCount:
                     type: integer
                   lastPlayedAt:
@@ -3829,6 +3859,7 @@ paths:
                   - addedAt
                   - artworkUrl
                   - liked
+                  - likedAt
                   - rating
                   - sortName
                   - musicBrainzId
@@ -3876,6 +3907,10 @@ paths:
                     nullable: true
                   liked:
                     type: boolean
+                  likedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
                   rating:
                     type: integer
                     description: 20 for each star. An imported one may have half stars
@@ -3964,6 +3999,7 @@ paths:
                   - trackCount
                   - artworkUrl
                   - liked
+                  - likedAt
                   - sortName
                   - musicBrainzId
                   - biography
@@ -3980,6 +4016,10 @@ paths:
                     nullable: true
                   liked:
                     type: boolean
+                  likedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
                   sortName:
                     type: string
                     nullable: true
@@ -4005,6 +4045,7 @@ paths:
                         - addedAt
                         - artworkUrl
                         - liked
+                        - likedAt
                         - rating
                         - own
                       properties:
@@ -4044,6 +4085,10 @@ paths:
                           nullable: true
                         liked:
                           type: boolean
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
                         rating:
                           type: integer
                           description: 20 for each star. An imported one may have half stars
@@ -5891,11 +5936,13 @@ paths:
                         - outroBeatMs
                         - soundAtStart
                         - soundAtEnd
+                        - hasLyrics
+                        - spoken
+                        - addedAt
                         - liked
                         - rating
                         - resumeMs
-                        - spoken
-                        - addedAt
+                        - likedAt
                         - playCount
                         - lastPlayedAt
                       properties:
@@ -6004,14 +6051,18 @@ paths:
                         soundAtEnd:
                           type: boolean
                           nullable: true
+                        hasLyrics:
+                          type: boolean
+                        spoken:
+                          type: boolean
+                        addedAt:
+                          type: string
+                          format: date-time
                         liked:
                           type: boolean
                         rating:
                           type: integer
-                          minimum: 20
-                          maximum: 100
-                          multipleOf: 20
-                          description: 20 for each star
+                          description: 20 for each star. An imported one may have half stars
                           nullable: true
                         resumeMs:
                           type: integer
@@ -6019,11 +6070,10 @@ paths:
                           maximum: 2147483647
                           description: Where it was left
                           nullable: true
-                        spoken:
-                          type: boolean
-                        addedAt:
+                        likedAt:
                           type: string
                           format: date-time
+                          nullable: true
                         playCount:
                           type: integer
                         lastPlayedAt:
@@ -6845,11 +6895,13 @@ paths:
                             - outroBeatMs
                             - soundAtStart
                             - soundAtEnd
+                            - hasLyrics
+                            - spoken
+                            - addedAt
                             - liked
                             - rating
                             - resumeMs
-                            - spoken
-                            - addedAt
+                            - likedAt
                             - playCount
                             - lastPlayedAt
                           properties:
@@ -6956,14 +7008,18 @@ paths:
                             soundAtEnd:
                               type: boolean
                               nullable: true
+                            hasLyrics:
+                              type: boolean
+                            spoken:
+                              type: boolean
+                            addedAt:
+                              type: string
+                              format: date-time
                             liked:
                               type: boolean
                             rating:
                               type: integer
-                              minimum: 20
-                              maximum: 100
-                              multipleOf: 20
-                              description: 20 for each star
+                              description: 20 for each star. An imported one may have half stars
                               nullable: true
                             resumeMs:
                               type: integer
@@ -6971,11 +7027,10 @@ paths:
                               maximum: 2147483647
                               description: Where it was left
                               nullable: true
-                            spoken:
-                              type: boolean
-                            addedAt:
+                            likedAt:
                               type: string
                               format: date-time
+                              nullable: true
                             playCount:
                               type: integer
                             lastPlayedAt:

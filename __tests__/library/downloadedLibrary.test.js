@@ -1,3 +1,4 @@
+import { chipsIn, filterOf } from '../../src/library/chips.js';
 import { aTrack } from '../playback/support/testPlayer.js';
 import { libraryOf } from './someLibrary.js';
 
@@ -35,6 +36,7 @@ const library = libraryOf([
   }),
 ]);
 const names = items => items.map(item => item.title ?? item.name);
+const filtered = (list, params) => filterOf(list, chipsIn(list, params));
 
 test.each([
   [
@@ -48,6 +50,25 @@ test.each([
     ['9 Coins', '雨の図書館', 'Attic Crème'],
   ],
   ['tracks', { sort: 'liked', liked: true }, ['Attic Crème']],
+  [
+    'tracks',
+    { sort: 'year', reverse: true },
+    ['雨の図書館', 'Attic Crème', '9 Coins', 'Crème Brûlée'],
+  ],
+  [
+    'tracks',
+    filtered('tracks', {
+      genre: 'rock',
+      decade: ['1980', '1990'],
+      liked: 'true',
+    }),
+    ['Attic Crème'],
+  ],
+  [
+    'albums',
+    filtered('albums', { decade: ['2010', 'soon'], mood: 'x' }),
+    ['Sampler'],
+  ],
   ['albums', { sort: 'artist' }, ['Rooms', 'Sampler']],
   ['albums', { sort: 'added', genre: 'Rock' }, ['Rooms']],
   ['artists', { sort: 'name' }, ['HI/LO', 'The Kiln', 'Various Artists']],
@@ -57,6 +78,30 @@ test.each([
   const { items, total } = await library.page(kind, { ...query, limit: 10 });
   expect([names(items), total]).toEqual([expected, expected.length]);
 });
+
+test('counts the chips that downloads can answer', async () => {
+  const { chips } = await library.chips(
+    'tracks',
+    filtered('tracks', { genre: 'Rock' }),
+  );
+  expect(
+    chips.filter(({ kind }) => !['format', 'lossless'].includes(kind)),
+  ).toEqual([
+    { kind: 'genre', value: 'Rock', count: 2 },
+    { kind: 'decade', value: 1990, count: 2 },
+    { kind: 'liked', value: true, count: 1 },
+  ]);
+});
+
+test.each([
+  ['tracks', filtered('tracks', { genre: 'Rock', label: 'Lantern' })],
+  ['tracks', { musicFolderId: '1', directory: 'Kiln' }],
+  ['composers', {}],
+])('needs the server to list %s for %j', (kind, query) =>
+  expect(library.page(kind, query)).rejects.toMatchObject({
+    code: 'unreachable',
+  }),
+);
 
 test('lists each artist of a shared credit', async () => {
   const credits = [

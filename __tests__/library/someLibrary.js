@@ -9,5 +9,10 @@ export const libraryOf = (tracks, { waveTracks = [], likedIds } = {}) =>
       playable: createStore([...tracks, ...waveTracks]),
       collectionOf: () => likedIds && { trackIds: likedIds },
     },
-    marks: { track: { liked: { get: track => track.liked } } },
+    marks: {
+      track: {
+        liked: { get: track => track.liked },
+        rating: { get: track => track.rating },
+      },
+    },
   });

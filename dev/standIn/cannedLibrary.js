@@ -27,6 +27,7 @@ export const ALBUMS = CHOSEN.map(({ title, artist, year }, index) => ({
   addedAt: `${year}-01-01T12:00:00.000Z`,
   artworkUrl: `/api/artwork/${index + 1}?v=1`,
   liked: false,
+  likedAt: null,
   rating: null,
 }));
 
@@ -37,6 +38,7 @@ export const ARTISTS = ALBUMS.map(
     trackCount: CHOSEN[index].pieces.length,
     artworkUrl,
     liked: false,
+    likedAt: null,
   }),
 );
 

@@ -30,6 +30,7 @@ const page = (items, { offset } = {}) => ({
   nextCursor: null,
   total: items.length,
 });
+const noChips = () => ({ chips: [] });
 const byId = (items, wanted) => items.find(({ id }) => id === wanted);
 
 function waveBatch(batch) {
@@ -112,10 +113,14 @@ export const SIGNED_IN_ROUTES = {
   'GET /works': () => page([]),
   'GET /directories': () => ({
     musicFolderId: FOLDER.id,
+    musicFolderName: null,
     ownTrackCount: TRACKS.length,
     items: [],
     total: 0,
   }),
+  'GET /tracks/chips': noChips,
+  'GET /albums/chips': noChips,
+  'GET /search/chips': noChips,
   'GET /tracks/:id': ({ id }) => byId(TRACK_DETAILS, id),
   'POST /tracks/lookup': ({ body }) => ({
     tracks: TRACKS.filter(({ id }) => body.ids.includes(id)),

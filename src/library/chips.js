@@ -2,7 +2,22 @@ import castArray from 'lodash/castArray.js';
 import mapValues from 'lodash/mapValues.js';
 import uniq from 'lodash/uniq.js';
 import xorBy from 'lodash/xorBy.js';
+import { RELEASE_TYPES } from '../../protocol/library.js';
 import { CHIPS, rulesOfChips } from '../../protocol/rules/chips.js';
+import { WAVE_MOODS } from '../../protocol/rules/fields.js';
+
+const oneOf = values => new RegExp(`^(${values.join('|')})$`);
+
+// An address can be mistyped. The other kinds take any name.
+const VALUE_PATTERNS = {
+  decade: /^\d{0,3}0$/,
+  rating: /^[1-5]$/,
+  releaseType: oneOf(RELEASE_TYPES),
+  mood: oneOf(WAVE_MOODS),
+  lossless: oneOf([true, false]),
+  liked: oneOf([true]),
+  unplayed: oneOf([true]),
+};
 
 /** A value is text once it has been through an address. */
 export const chipKey = ({ kind, value }) => `${kind} ${value}`.toLowerCase();
@@ -13,7 +28,7 @@ export const toggleChip = (chips, chip) => xorBy(chips, [chip], chipKey);
 export const chipsIn = (list, params) =>
   Object.keys(CHIPS[list] ?? {}).flatMap(kind =>
     uniq(castArray(params?.[kind]))
-      .filter(Boolean)
+      .filter(value => value && (VALUE_PATTERNS[kind]?.test(value) ?? true))
       .map(value => ({ kind, value })),
   );
 

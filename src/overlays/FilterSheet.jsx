@@ -25,7 +25,7 @@ const ofKind = (kind, shown) => ({
 
 const GROUPS = [
   { name: 'only', kinds: ['liked', 'unplayed', 'lossless'] },
-  ofKind('genre', 8),
+  ofKind('genre', 12),
   ofKind('decade'),
   ofKind('label', 6),
   ...['mood', 'rating', 'releaseType', 'format'].map(kind => ofKind(kind)),

@@ -4,6 +4,7 @@ import { numberKey, textKey } from './listQueries.js';
 import {
   bestRated,
   joinLike,
+  likeColumns,
   joinRating,
   recentlyLiked,
   withMarks,
@@ -70,7 +71,7 @@ export function albumList(caller, choice, totals, scope = { caller }) {
 export const albumColumns = sql`
   al.id, al.title, al.artist_id as "artistId", al.artist_name as "artistName", al.year,
   al.original_year as "originalYear", al.release_type as "releaseType", al.edition, al.added_at as "addedAt",
-  ${artworkColumns}, coalesce(lk.liked, false) as liked, rt.rating`;
+  ${artworkColumns}, ${likeColumns}, rt.rating`;
 
 export const albumJoins = caller => sql`
   left join artworks art on art.id = al.artwork_id ${joinLike(caller, 'album')} ${joinRating(caller, 'album')}`;

@@ -1,7 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey } from './listQueries.js';
-import { joinLike, recentlyLiked, withMarks } from './markTableQueries.js';
+import {
+  joinLike,
+  likeColumns,
+  recentlyLiked,
+  withMarks,
+} from './markTableQueries.js';
 import { mosaicOf } from './mosaicQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
 import { artworkColumns, trackCredits } from './trackQueries.js';
@@ -55,7 +60,7 @@ export const joinPortrait = caller =>
   sql`left join lateral (select * from artworks where id = ${portraitId(caller)} limit 1) art on true`;
 
 const artistsById = (caller, ids, moreColumns = empty) => sql`
-  select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, coalesce(lk.liked, false) as liked
+  select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, ${likeColumns}
     ${moreColumns}
   from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
   join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}

@@ -96,11 +96,12 @@ export const trackSchema = object({
   outroBeatMs: nullable(integer),
   soundAtStart: nullable(boolean),
   soundAtEnd: nullable(boolean),
-  ...markValues,
-  rating: heldRating,
+  hasLyrics: boolean,
   spoken: boolean,
   addedAt: time,
   ...markValues,
+  rating: heldRating,
+  likedAt: nullable(time),
   playCount: integer,
   lastPlayedAt: nullable(time),
 });
@@ -156,6 +157,7 @@ const albumFields = {
   addedAt: time,
   artworkUrl: nullable(string),
   liked: boolean,
+  likedAt: nullable(time),
   rating: heldRating,
 };
 export const albumSchema = object(albumFields);
@@ -172,6 +174,7 @@ const artistFields = {
   trackCount: integer,
   artworkUrl: nullable(string),
   liked: boolean,
+  likedAt: nullable(time),
 };
 export const artistSchema = object(artistFields);
 export const artistWithAlbumsSchema = object({

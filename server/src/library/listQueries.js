@@ -8,9 +8,12 @@ const FEW_ROWS = 1500;
 export const textKey = value => ({ value, type: 'text' });
 export const numberKey = value => ({ value, type: 'bigint' });
 
-/** Sorts a name without regard to case, and "No. 2" before "No. 10". Too slow for every track. */
+const withoutAccents = name =>
+  sql`regexp_replace(normalize(${name}, nfd) collate "C", '[\\u0300-\\u036f]', '', 'g')`;
+
+/** Sorts a name without regard to case or accents, and "No. 2" before "No. 10". Too slow for every track. */
 export const naturalKey = name => sql`regexp_replace(regexp_replace(
-  lower(normalize(${name}, nfd) collate "C"), '[0-9]+', '00000\\&', 'g'), '0*([0-9]{6,})', '\\1', 'g')`;
+  lower(${withoutAccents(name)}), '[0-9]+', '00000\\&', 'g'), '0*([0-9]{6,})', '\\1', 'g')`;
 
 const valuesOf = keys => join(keys.map(key => key.value));
 const ordered = (list, values) =>

@@ -63,3 +63,7 @@ export const recentlyLiked = orLast(
   sql`case when lk.liked then newest_first(lk.at) end`,
 );
 export const bestRated = orLast(sql`-rt.rating`);
+
+/** For a like joined as `lk`. One that came without a date has the epoch. */
+export const likeColumns = sql`
+  coalesce(lk.liked, false) as liked, case when lk.liked then nullif(lk.at, 'epoch') end as "likedAt"`;

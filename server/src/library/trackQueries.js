@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {
   joinLike,
+  likeColumns,
   joinPlays,
   joinRating,
   joinResumePlace,
@@ -48,7 +49,7 @@ export const trackColumns = sql`
   an.intro_beat_ms as "introBeatMs", an.outro_beat_ms as "outroBeatMs",
   an.sound_at_start as "soundAtStart", an.sound_at_end as "soundAtEnd",
   t.has_lyrics as "hasLyrics", t.spoken, t.added_at as "addedAt",
-  coalesce(lk.liked, false) as liked, rt.rating, rp.resume_ms as "resumeMs",
+  ${likeColumns}, rt.rating, rp.resume_ms as "resumeMs",
   coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
 
 /** What a single Track has beyond `trackColumns`. */

@@ -105,7 +105,11 @@ test('a music folder shows only to those who have it', async () => {
     [['EXTRA_MUSIC_DIRS', 'MUSIC_DIR'], null],
   );
   const place = { musicFolderId: extra.id, path: 'Kiln' };
-  assert.deepEqual(await listed(both, '/directories', place), ['Private']);
+  const { items, musicFolderName } = await read(both, '/directories', place);
+  assert.deepEqual(
+    [names(items), musicFolderName],
+    [['Private'], 'EXTRA_MUSIC_DIRS'],
+  );
   assert.deepEqual(await listed(member, '/directories', place), []);
   assert.deepEqual(
     await listed(member, '/tracks', { musicFolderId: extra.id, deep: true }),

@@ -21,6 +21,7 @@ const server = await startLibraryServer({
     ...['One', 'Two', 'Three'].map(album =>
       piece('Moth', album, 'Élan', 'Quartet No. 2'),
     ),
+    piece('Moth', 'One', 'Evans', 'Trio'),
     { path: 'Moth/artist.png', content: cover },
   ],
   EXTRA_MUSIC_DIRS: [
@@ -37,9 +38,13 @@ const coverCounts = async route =>
   ]);
 
 test("composers lead to their works, and a work to its recordings, within the listener's folders", async () => {
-  assert.deepEqual(await listed(member, '/composers'), ['Élan', 'Sorrel']);
+  assert.deepEqual(await listed(member, '/composers'), [
+    'Élan',
+    'Evans',
+    'Sorrel',
+  ]);
   const { composers, genres } = await read(member, '/library');
-  assert.deepEqual([composers, genres], [2, 1]);
+  assert.deepEqual([composers, genres], [3, 1]);
   const composer = 'Sorrel';
   assert.deepEqual((await read(member, '/works', { composer })).items, [
     { name: 'Quartet No. 2', trackCount: 2, recordingCount: 2 },
@@ -55,6 +60,7 @@ test("a mosaic has up to four of the listener's covers, and gives way to an arti
   assert.deepEqual(await coverCounts('/genres'), [['Chamber', 4]]);
   assert.deepEqual(await coverCounts('/composers'), [
     ['Élan', 3],
+    ['Evans', 1],
     ['Sorrel', 2],
   ]);
   assert.deepEqual(await coverCounts('/artists'), [

@@ -114,6 +114,7 @@ describe('the contract that the stand-in shares with the real server', () => {
       };
       const inputs = {
         'GET /search': { query: '?q=low' },
+        'GET /search/chips': { query: '?q=folk' },
         'GET /wave/:id/next': { query: `?cursor=${wave.nextCursor}` },
         'POST /tracks/lookup': { body: { ids: [track.id] } },
         'POST /tracks/states': { body: { ids: [track.id] } },

@@ -46,13 +46,21 @@ function SortTool({ sorting }) {
  * A list's count, its A to Z jump, and its `sorting` (from useSorting). `leading` takes the
  * count's place and stays when the list is empty; `tools` go before the jump.
  */
-export function ListToolbar({ kind, total, sorting, onJump, leading, tools }) {
+export function ListToolbar({
+  kind,
+  total,
+  sorting,
+  onJump,
+  leading,
+  tools,
+  style,
+}) {
   const { t } = useTranslation('library');
   if (total === 0) {
     return leading && <View style={styles.bar}>{leading}</View>;
   }
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, style]}>
       {leading ?? (
         <Text variant="label" tone="secondary" style={styles.count}>
           {total > 0 && t(`count.${kind}`, { count: total })}
@@ -72,6 +80,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     marginRight: -10,
   },

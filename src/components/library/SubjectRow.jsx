@@ -54,14 +54,14 @@ export function SubjectRow({ subject, lead, extraActions, ...row }) {
 }
 
 /** A row for an `album` or an `artist`, which leads to its page. */
-export const PageRow = memo(function PageRow({ album, artist, onOpen }) {
+export const PageRow = memo(function PageRow({ album, artist, lead, onOpen }) {
   const subject = album ? { album } : { artist };
   const link = usePageLink(subject);
   function open(event) {
     onOpen?.();
     link.onPress(event);
   }
-  return <SubjectRow subject={subject} {...link} onPress={open} />;
+  return <SubjectRow subject={subject} lead={lead} {...link} onPress={open} />;
 });
 
 /** As high as a SubjectRow at any text size, so that a list keeps its place when rows arrive. */

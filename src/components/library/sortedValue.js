@@ -13,6 +13,7 @@ const VALUES = {
     albumArtistName !== artistName && albumArtistName,
   year: firstYear,
   added: ({ addedAt }) => day(addedAt),
+  liked: ({ likedAt }) => day(likedAt),
   played: ({ lastPlayedAt }) => day(lastPlayedAt),
   length: ({ durationMs }) => clockTime(durationMs),
   plays: ({ playCount }, t) => t('library:count.plays', { count: playCount }),
@@ -20,6 +21,6 @@ const VALUES = {
     rating && t('info:stars', { count: rating / RATING_PER_STAR }),
 };
 
-/** What a track or an album is sorted by, in words. Nothing where its title and caption already say it. */
+/** What an item is sorted by, in words. Nothing where its title and caption already say it. */
 export const sortedValue = (t, item, sort) =>
   VALUES[sort]?.(item, t) || undefined;

@@ -49,22 +49,28 @@ export function WrappedChips({ style, ...view }) {
   return <View style={[styles.row, styles.wrapped, style]} {...view} />;
 }
 
-/** One line of chips inside a page's gutters, which is swiped past them where it does not fit. */
-export function ChipRow({ children }) {
+/** One line of chips inside a page's gutters. On a phone it is swiped where it does not fit, and `pinned` stays at its end. */
+export function ChipRow({ pinned, children }) {
   const styles = useStyles();
   const { wide, gutter } = useLayout();
   return wide ? (
-    <WrappedChips>{children}</WrappedChips>
-  ) : (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
-    >
+    <WrappedChips>
       {children}
-    </ScrollView>
+      {pinned}
+    </WrappedChips>
+  ) : (
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={[{ marginLeft: -gutter }, !pinned && { marginRight: -gutter }]}
+        contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
+      >
+        {children}
+      </ScrollView>
+      {pinned}
+    </View>
   );
 }
 

@@ -25,7 +25,7 @@ import { useFiltering } from './useFiltering.js';
 // A new filter mounts the list anew, and a browser's focus comes back by this name.
 const FILTER_CONTROL = { focusName: 'filter' };
 
-function Head({ filtering: { list, filter, isOn, play }, playOrder }) {
+function Head({ filtering: { list, filter, isOn, play } }) {
   const { t } = useTranslation('library');
   const whole = useTally(list, {});
   const { total: count, durationMs } = useTally(list, filter) ?? {};
@@ -53,20 +53,21 @@ function Head({ filtering: { list, filter, isOn, play }, playOrder }) {
         icon={Play}
         title={t('playAll')}
         disabled={count === 0}
-        onPress={() => play(playOrder)}
+        onPress={play}
       />
     </SectionHead>
   );
 }
 
-function Save({ as: Control, filtering: { isOn, isSaving, save } }) {
+function Save({ as: Control, filtering: { isOn, isSaving, save }, title }) {
   const { t } = useTranslation('filters');
   return (
     !useOnlyDownloads() &&
     isOn && (
       <Control
         icon={Sparkles}
-        title={t('save')}
+        title={title}
+        label={t('save')}
         disabled={isSaving}
         onPress={save}
       />
@@ -92,22 +93,24 @@ function ChipsInLine({ filtering: { chips, isOn, change, choose, clear } }) {
 }
 
 function ChipsAbove({ filtering }) {
+  const { t } = useTranslation();
   return (
     <View style={{ paddingHorizontal: useLayout().gutter }}>
-      <ChipRow>
+      <ChipRow
+        pinned={<Save as={Chip} filtering={filtering} title={t('save')} />}
+      >
         <ChosenChips chips={filtering.chips} onChange={filtering.change} />
-        <Save as={Chip} filtering={filtering} />
       </ChipRow>
     </View>
   );
 }
 
-/** The tab of a `list` that takes filters, drawn by `List`. Play all goes by `playOrder`. */
-export function FilteredTab({ list, List, sorting, playOrder }) {
+/** The tab of a `list` that takes filters, drawn by `List`. */
+export function FilteredTab({ list, List, sorting, trackOrder }) {
   const { t } = useTranslation('filters');
   const { fullRail } = useLayout();
-  const filtering = useFiltering(list);
-  const { filter, isOn, context, choose, clear } = filtering;
+  const filtering = useFiltering(list, trackOrder);
+  const { chips, filter, isOn, context, choose, clear } = filtering;
   const canFilter = useLibrarySource().canFilter(filter);
   const notice = (icon, title, caption) => (
     <Notice icon={icon} title={t(title)} caption={t(caption)}>
@@ -123,13 +126,14 @@ export function FilteredTab({ list, List, sorting, playOrder }) {
   const toolbar = fullRail
     ? {
         leading: <ChipsInLine filtering={filtering} />,
-        tools: <Save as={Tool} filtering={filtering} />,
+        tools: <Save as={Tool} filtering={filtering} title={t('save')} />,
+        style: styles.toolbar,
       }
     : {
         tools: (
           <Tool
             icon={ListFilter}
-            title={t('title')}
+            title={isOn ? t('on', { count: chips.length }) : t('title')}
             label={t('add')}
             dataSet={FILTER_CONTROL}
             onPress={choose}
@@ -138,7 +142,7 @@ export function FilteredTab({ list, List, sorting, playOrder }) {
       };
   return (
     <>
-      {fullRail && <Head filtering={filtering} playOrder={playOrder} />}
+      {fullRail && <Head filtering={filtering} />}
       {isOn && !(fullRail && canFilter) && <ChipsAbove filtering={filtering} />}
       {canFilter ? (
         <List
@@ -156,4 +160,7 @@ export function FilteredTab({ list, List, sorting, playOrder }) {
   );
 }
 
-const styles = StyleSheet.create({ inLine: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  inLine: { flexGrow: 1, flexShrink: 1 },
+  toolbar: { marginBottom: 10 },
+});

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact.js';
+import split from 'lodash/split.js';
 import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +18,7 @@ import { IconTile, Row } from '../../components/ui/Row.jsx';
 import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
 import { GoneNotice } from './ItemPage.jsx';
+import { SectionPage } from './SectionPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
 
 const BY_NAME = { sort: 'name' };
@@ -87,22 +90,14 @@ function Contents({ heading, place, contents, onlyTracks }) {
     name: t('folders.ownTracks'),
     trackCount: ownTrackCount,
   };
-  const header = () => (
-    <>
-      <DetailHeader {...heading}>
-        {place.musicFolderId && (
-          <PlayButtons
-            playTitle={t('playAll')}
-            shuffleLabel={t('shuffleThese')}
-            onPlay={playAll}
-          />
-        )}
-      </DetailHeader>
-      {ownTrackCount > 0 && <FolderRow folder={own} show="tracks" />}
-    </>
-  );
-  return (
-    <PageFrame>
+  const listUnder = top => {
+    const header = () => (
+      <>
+        {top}
+        {ownTrackCount > 0 && <FolderRow folder={own} show="tracks" />}
+      </>
+    );
+    return (
       <PagedList
         kind="directories"
         filter={place}
@@ -110,7 +105,24 @@ function Contents({ heading, place, contents, onlyTracks }) {
         header={header}
         renderItem={renderFolder}
       />
+    );
+  };
+  return place.musicFolderId ? (
+    <PageFrame>
+      {listUnder(
+        <DetailHeader {...heading}>
+          <PlayButtons
+            playTitle={t('playAll')}
+            shuffleLabel={t('shuffleThese')}
+            onPlay={playAll}
+          />
+        </DetailHeader>,
+      )}
     </PageFrame>
+  ) : (
+    <SectionPage title={heading.title}>
+      {header => listUnder(header?.())}
+    </SectionPage>
   );
 }
 
@@ -127,7 +139,11 @@ export default function FoldersScreen({ route }) {
     limit: PAGE_ITEMS,
   });
   const contents = query.data;
-  const names = [t('folders.title'), ...(path ? String(path).split('/') : [])];
+  const names = compact([
+    t('folders.title'),
+    contents?.musicFolderName,
+    ...split(path, '/'),
+  ]);
   const heading = {
     label: names.slice(0, -1).join(' / '),
     title: names.at(-1),

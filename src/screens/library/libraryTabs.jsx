@@ -58,7 +58,7 @@ export function AlbumsTab() {
   const sorting = useSorting('albums', ALBUM_SORTS);
   const { sort, reverse } = sorting;
   // Tracks have a title and a rating of their own, which would take the albums apart.
-  const playOrder = orderOf({
+  const trackOrder = orderOf({
     sort: ['title', 'rating'].includes(sort) ? 'album' : sort,
     reverse,
   });
@@ -67,7 +67,7 @@ export function AlbumsTab() {
       list="albums"
       List={PagedAlbums}
       sorting={sorting}
-      playOrder={playOrder}
+      trackOrder={trackOrder}
     />
   );
 }
@@ -79,7 +79,7 @@ export function TracksTab() {
       list="tracks"
       List={PagedTracks}
       sorting={sorting}
-      playOrder={orderOf(sorting)}
+      trackOrder={orderOf(sorting)}
     />
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '../../components/library/AlbumShelf.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedList } from '../../components/library/PagedList.jsx';
+import { sortedValue } from '../../components/library/sortedValue.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import {
   useSorting,
@@ -105,6 +106,7 @@ export function LikedAlbumsScreen() {
 
 export function LikedArtistsScreen() {
   const { t } = useTranslation('library');
+  const sorting = useSorting('likedArtists', ['liked', 'name']);
   const header = () => (
     <DetailHeader label={t('liked.title')} title={t('tabs.artists')} />
   );
@@ -114,8 +116,13 @@ export function LikedArtistsScreen() {
         kind="artists"
         header={header}
         filter={LIKED}
-        sorting={useSorting('likedArtists', ['liked', 'name'])}
-        renderItem={artist => <PageRow artist={artist} />}
+        sorting={sorting}
+        renderItem={artist => (
+          <PageRow
+            artist={artist}
+            lead={sortedValue(t, artist, sorting.sort)}
+          />
+        )}
         empty={<NothingLiked kind="artists" />}
       />
     </PageFrame>

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import truncate from 'lodash/truncate.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
 import { PLAYLIST_NAME_MAX } from '../../../protocol/playlists.js';
 import { rulesOfChips } from '../../../protocol/rules/chips.js';
 import { describeChips } from '../../components/filters/chipWords.js';
@@ -11,8 +12,28 @@ import { chipsIn, filterOf, paramsOf } from '../../library/chips.js';
 
 const ALL_TRACKS = { kind: 'library', nameKeys: ['library:allTracks'] };
 
-/** The filters on a `list` of the Library. They live in the route, so a reload or a shared link keeps them. */
-export function useFiltering(list) {
+const RULE_SORTS = {
+  title: 'title',
+  artist: 'albumArtist',
+  album: 'album',
+  year: 'firstYear',
+  added: 'dateAdded',
+  rating: 'rating',
+  plays: 'playCount',
+  length: 'duration',
+};
+
+/** A list's order in the words of a smart playlist's rules. */
+const asRules = ({ sort, reverse = false }) => ({
+  sort: RULE_SORTS[sort],
+  order: ALPHABETICAL_SORTS.includes(sort) === reverse ? 'desc' : 'asc',
+});
+
+/**
+ * The filters on a `list` of the Library. They live in the route, so a reload or a shared link keeps them.
+ * What they leave is played and saved in `trackOrder`.
+ */
+export function useFiltering(list, trackOrder) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { library, playlists, sheets, toasts } = useListener();
@@ -28,7 +49,7 @@ export function useFiltering(list) {
     mutationFn: () =>
       playlists.createSmart({
         name: truncate(name, { length: PLAYLIST_NAME_MAX, omission: '…' }),
-        rules: rulesOfChips(list, chips),
+        rules: { ...rulesOfChips(list, chips), ...asRules(trackOrder) },
       }),
     onError: toasts.showFailure,
   });
@@ -42,7 +63,7 @@ export function useFiltering(list) {
     change,
     clear: () => change([]),
     choose: () => sheets.open('filter', { list, chips, onChange: change }),
-    play: order => library.playAll({ ...filter, ...order }, { context }),
+    play: () => library.playAll({ ...filter, ...trackOrder }, { context }),
     shuffle: () => library.playAll(filter, { context, shuffle: true }),
     save: () => saving.mutate(undefined, { onSuccess: openSaved }),
     isSaving: saving.isPending,

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CHIPS } from '../../../protocol/rules/chips.js';
 import { ChipChoices } from '../../components/filters/ChipChoices.jsx';
-import { useNamedChips } from '../../components/filters/useChips.js';
 import { Tool } from '../../components/library/ListToolbar.jsx';
 import { useTally } from '../../components/library/usePagedList.js';
+import { WrappedChips } from '../../components/ui/Chip.jsx';
 import {
   chipKey,
   filterOf,
@@ -41,10 +42,10 @@ function ListLink({ list, chips, onOpen }) {
 }
 
 /** The filters that the words of a search name, and the way to the tracks and albums that they leave. */
-export function NamedFilters({ text, onOpen }) {
+export function NamedFilters({ named, onOpen }) {
   const { t } = useTranslation('filters');
   const [dropped, setDropped] = useState([]);
-  const offer = useNamedChips(text).map(chip => ({
+  const offer = named.map(chip => ({
     ...chip,
     chosen: !dropped.map(chipKey).includes(chipKey(chip)),
   }));
@@ -59,10 +60,14 @@ export function NamedFilters({ text, onOpen }) {
         offer={offer}
         onToggle={chip => setDropped(toggleChip(dropped, chip))}
       >
-        {lists.map(list => (
-          <ListLink key={list} list={list} chips={chips} onOpen={onOpen} />
-        ))}
+        <WrappedChips style={styles.links}>
+          {lists.map(list => (
+            <ListLink key={list} list={list} chips={chips} onOpen={onOpen} />
+          ))}
+        </WrappedChips>
       </ChipChoices>
     )
   );
 }
+
+const styles = StyleSheet.create({ links: { columnGap: 0 } });

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
+import { useNamedChips } from '../../components/filters/useChips.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
 import {
@@ -68,7 +69,9 @@ function NothingFound({ kind, text }) {
         onlyDownloads && kind === 'all' ? 'noDownloads' : `none.${kind}`,
         { text },
       )}
-      caption={t(onlyDownloads ? 'noDownloadsHint' : 'noneHint')}
+      caption={t(onlyDownloads ? 'noDownloadsHint' : 'noneHint', {
+        context: kind,
+      })}
     />
   );
 }
@@ -84,6 +87,7 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
     limit: SEARCH_RESULTS[kind === 'all' ? 'default' : 'max'],
   });
   const found = search.data;
+  const named = useNamedChips(text);
   const note = useOnlyDownloads()
     ? 'onlyDownloads'
     : found?.corrected && 'corrected';
@@ -135,7 +139,7 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
           value={kind}
           onChange={onTabChange}
         />
-        <NamedFilters key={text} text={text} onOpen={onChoose} />
+        <NamedFilters key={text} named={named} onOpen={onChoose} />
         {note && (
           <Text role="status" variant="caption" tone="secondary">
             {t(`search.${note}`)}
@@ -150,7 +154,12 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
         keyboardDismissMode={KEYBOARD_DISMISS}
         ListEmptyComponent={
           <QueryResult query={search.isPlaceholderData ? {} : search}>
-            {() => <NothingFound kind={kind} text={text} />}
+            {() => (
+              <NothingFound
+                kind={named.length > 0 ? 'names' : kind}
+                text={text}
+              />
+            )}
           </QueryResult>
         }
       />

@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy.js';
+import find from 'lodash/find.js';
 import { createFacts } from '../facts.js';
 import { findTotals } from '../totalsQueries.js';
 import {
@@ -27,13 +28,21 @@ export function createDirectories({ db }) {
 
   /** The top is the caller's music folders, or what is in the only one. */
   async function open(caller, { musicFolderId, path = '' }) {
-    if (musicFolderId) {
-      return contentsOf(caller, { musicFolderId, path });
+    const folders = await findMusicFolders(db, caller);
+    if (!musicFolderId && folders.length !== 1) {
+      return {
+        musicFolderId: null,
+        musicFolderName: null,
+        ownTrackCount: 0,
+        directories: folders,
+      };
     }
-    const directories = await findMusicFolders(db, caller);
-    return directories.length === 1
-      ? contentsOf(caller, directories[0])
-      : { musicFolderId: null, ownTrackCount: 0, directories };
+    const place = musicFolderId ? { musicFolderId, path } : folders[0];
+    const named = folders.length > 1 && find(folders, { musicFolderId });
+    return {
+      musicFolderName: named?.name ?? null,
+      ...(await contentsOf(caller, place)),
+    };
   }
 
   return {

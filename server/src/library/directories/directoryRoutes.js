@@ -25,6 +25,10 @@ const place = {
 
 const contentsSchema = object({
   musicFolderId: nullable(string),
+  musicFolderName: nullable({
+    ...string,
+    description: 'Where the caller has several',
+  }),
   ownTrackCount: { ...integer, description: 'In the directory itself' },
   items: array(
     object({
