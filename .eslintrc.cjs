@@ -8,6 +8,7 @@ const SERVICES = [
   'listening',
   'playback',
   'playlists',
+  'selection',
   'shell',
   'wave',
 ];

@@ -6157,6 +6157,82 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/playlists/{id}/entries/remove:
+    post:
+      summary: Remove many entries, and learn where each would go back
+      tags:
+        - playlists
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - entryIds
+              properties:
+                entryIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                  - removed
+                properties:
+                  revision:
+                    type: integer
+                  removed:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - entryId
+                        - trackId
+                        - afterEntryId
+                      properties:
+                        entryId:
+                          type: string
+                        trackId:
+                          type: string
+                        afterEntryId:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                          nullable: true
+                          description: Null means at the start
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/playlists/{id}/entries/{entryId}:
     patch:
       summary: Move an entry

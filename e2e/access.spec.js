@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import { expect, test } from './support/fixtures.js';
-import { item } from './support/librarySteps.js';
+import { item, menuItem, row } from './support/librarySteps.js';
 import { COMPUTER, button, field, heading, signIn } from './support/steps.js';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -145,6 +145,16 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await visit('/settings/kept-out', titled('Kept out of my wave'));
 
   await page.setViewportSize(COMPUTER.viewport);
+  await visit(
+    '/library?tab=tracks',
+    row(page, track.title),
+    'Columns',
+    `More for ${track.title}`,
+  );
+  await button(page, 'Queue').click();
+  await row(page, track.title).click();
+  await button(page, 'Clear selection').hover();
+  await check('A selection beside the queue');
   await visit('/settings', titled('Settings'), /^Change the address/);
   await visit('/tv', button(page, 'Start a party'));
   await button(page, 'Start a party').click();
@@ -176,7 +186,7 @@ test('keys alone lead to music, with the focus following from screen to screen',
   await button(page, 'Play album').press('Enter');
   await expect(page).toHaveTitle('Copper Stairs · Kiln · Woodnote');
   await button(page, 'More for Arcades').press('Enter');
-  await button(page, 'Add to queue').press('Escape');
+  await menuItem(page, 'Add to queue').press('Escape');
   await expect(button(page, 'More for Arcades')).toBeFocused();
   await button(page, 'Back').press('Enter');
   await expect(item(page, 'Arcades')).toBeFocused();

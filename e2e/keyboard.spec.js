@@ -62,7 +62,7 @@ test('arrows choose among tabs that a key reached, and seek after a click on one
   // Wide enough for the player bar, and too narrow for the sidebar.
   await page.setViewportSize({ width: 1000, height: 900 });
   await page.goto('/library?tab=tracks');
-  await item(page, 'Copper Stairs').click();
+  await button(page, 'Play Copper Stairs').click();
   await button(page, 'Pause').click();
   await page.getByRole('slider', { name: 'Position' }).press('Home');
 

@@ -92,7 +92,7 @@ test.describe('signed in', () => {
     }
     await go(page, 'Albums');
     await expectNewTab('Arcades', () =>
-      item(page, 'Arcades').click({ modifiers: ['ControlOrMeta'] }),
+      item(page, 'Arcades').click({ button: 'middle' }),
     );
     await go(page, 'Artists');
     await expectNewTab('Kiln', () =>

@@ -115,6 +115,7 @@ export function createListenerServices(device, signIn) {
     playlists: createPlaylists({
       platform,
       api,
+      user,
       queryClient,
       library,
       downloads,

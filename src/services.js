@@ -1,6 +1,7 @@
 import { createAccount } from './account/account.js';
 import { createListenerServices } from './listenerServices.js';
 import { createSoundSettings } from './playback/soundSettings.js';
+import { createSelection } from './selection/selection.js';
 import { createAppearance } from './shell/appearance.js';
 import { createSheets } from './shell/sheets.js';
 import { createTapGuard } from './shell/tapGuard.js';
@@ -20,10 +21,12 @@ export function createServices(platform) {
     storage,
     toasts,
     sheets,
+    selection: createSelection(),
     tapGuard: createTapGuard(platform.clock),
     appearance: createAppearance(storage),
     // True while the TV layout shows.
     isTvLayout: createStore(false),
+    isSideQueueOpen: createStore(false),
     soundSettings: createSoundSettings(storage),
   };
 

@@ -43,6 +43,23 @@ a {
   -webkit-touch-callout: none;
 }
 
+/* What rows look like under the pointer, on their way to a playlist or the queue. */
+.dragged {
+  position: fixed;
+  bottom: 100%;
+  max-width: 280px;
+  padding: 7px 14px;
+  overflow: hidden;
+  border-radius: 12px;
+  background: #2a221c;
+  color: #f0e8dc;
+  font:
+    500 14px/20px HankenGrotesk-Medium,
+    sans-serif;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 /* Each control sets the ring's colour from the theme. */
 :focus-visible {
   outline-style: solid;
@@ -68,7 +85,9 @@ main * {
   scroll-padding-block: min(140px, 25%);
 }
 
+/* A table shows its focus on a row. */
 main:focus,
+[role='grid']:focus,
 [aria-modal]:focus {
   outline: none;
 }

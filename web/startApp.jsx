@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App.jsx';
-import { preloadAll } from '../src/navigation/lazyLoad.jsx';
+import { preloadAll } from '../src/components/ui/lazyLoad.jsx';
 import { keepPageAboveKeyboard } from '../src/platform/web/aboveKeyboard.js';
 import { loadCutter } from '../src/platform/web/audio/tracks/deliveries.js';
 import { createServices } from '../src/services.js';

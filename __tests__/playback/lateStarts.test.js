@@ -18,7 +18,7 @@ const PARTY = {
 const STARTS = {
   album: ({ library }) => library.play({ album: { id: ALBUMS[0].id } }),
   artist: ({ library }) => library.play({ artist: { id: '1' } }),
-  playlist: ({ playlists }) => playlists.playAll(PLAYLIST, {}),
+  playlist: ({ library }) => library.play({ playlist: PLAYLIST }),
   wave: ({ wave }) => wave.start(),
   party: ({ party }) => party.host(),
 };

@@ -79,13 +79,12 @@ test('a move puts the item at the index and keeps the order of the rest', () => 
   );
 });
 
-test('a removed item is restored to its place', () => {
+test('removed items are restored to their places', () => {
   check(
-    fc.property(queues, fc.nat(), (queue, pick) => {
-      const item = itemAt(queue, pick);
-      const preceding = queue.items.slice(0, queue.items.indexOf(item));
+    fc.property(queues, fc.array(fc.nat()), (queue, picks) => {
+      const items = picks.map(pick => itemAt(queue, pick));
       expect(
-        restoreItems(removeItems(queue, [item]), [item], preceding),
+        restoreItems(removeItems(queue, items), items, queue.items),
       ).toEqual(queue);
     }),
   );

@@ -63,7 +63,7 @@ describe('offline', () => {
     await press(named(album));
     await press('Download album');
     await findButton('Remove download');
-    await userEvent.longPress(await findButton(named(TRACKS[1])));
+    await press(`More for ${TRACKS[1].title}`);
     await findButton('Add to Liked');
     await userEvent.press(screen.getByText('Remove download'));
     await findText('3 of 4 downloaded');
@@ -82,7 +82,7 @@ describe('offline', () => {
 
   it('a like made offline reaches the server once', async () => {
     const { platform, standIn, requests } = await boardWithAnAlbum();
-    await userEvent.longPress(await findButton(named(TRACKS[1])));
+    await press(`More for ${TRACKS[1].title}`);
     await press('Add to Liked');
     await act(settle);
     expect(standIn.events()).toEqual([]);

@@ -6,10 +6,17 @@ const MENU_PREFIX = 'More for ';
 /** A row or tile, whose name runs on with its caption. */
 export const item = (page, title) =>
   buttonOrLink(page, new RegExp(`^${title}( |$)`));
+/** A row of a table, once it has loaded. */
+export const row = (page, title) =>
+  page.getByRole('row').filter({ has: button(page, MENU_PREFIX + title) });
+export const menuItem = (page, name) =>
+  page.getByRole('menuitem', { name, exact: true });
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 async function chooseInMenu(page, action) {
-  await buttonOrLink(page.getByRole('dialog'), action).click();
+  await buttonOrLink(page.getByRole('dialog'), action)
+    .or(menuItem(page, action))
+    .click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

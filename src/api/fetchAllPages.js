@@ -11,3 +11,13 @@ export async function fetchAllPages(fetchPage) {
   } while (cursor);
   return items;
 }
+
+/** The items at the positions `from` to `to`. `fetchPage` is given an `{ offset, limit }`. */
+export async function fetchSpan(fetchPage, { from, to }) {
+  const items = [];
+  for (let offset = from; offset <= to; offset += PAGE_SIZE.max) {
+    const limit = Math.min(PAGE_SIZE.max, to - offset + 1);
+    items.push(...(await fetchPage({ offset, limit })).items);
+  }
+  return items;
+}

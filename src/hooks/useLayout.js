@@ -7,6 +7,7 @@ import {
   SECTION_GAP,
   WIDE_GUTTER,
 } from '../theme/metrics.js';
+import { useServices } from './useServices.js';
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
@@ -19,6 +20,12 @@ export function useLayout() {
     roomy: wide && width >= BREAKPOINTS.roomy,
     gutter: wide ? WIDE_GUTTER : GUTTER,
   };
+}
+
+/** A wide window with a mouse and keys, which gets tables and popovers. A tablet keeps what suits a finger. */
+export function useIsComputer() {
+  const { device } = useServices().platform;
+  return useLayout().wide && device.kind === 'computer';
 }
 
 /** The padding that keeps a page's content clear of the floating bars. */

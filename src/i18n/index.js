@@ -15,6 +15,7 @@ import party from './en/party.json';
 import player from './en/player.json';
 import playlists from './en/playlists.json';
 import rules from './en/rules.json';
+import selection from './en/selection.json';
 import settings from './en/settings.json';
 import speakers from './en/speakers.json';
 import tv from './en/tv.json';
@@ -40,6 +41,7 @@ i18n.init({
       player,
       playlists,
       rules,
+      selection,
       settings,
       speakers,
       tv,

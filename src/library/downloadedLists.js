@@ -9,7 +9,7 @@ import { shuffleRank } from '../../protocol/shuffle.js';
 import { sortKey } from '../../protocol/textKeys.js';
 import { firstYear } from './releases.js';
 
-const nameKey = memoize(sortKey);
+export const nameKey = memoize(sortKey);
 const ownName = item => nameKey(item.title ?? item.name);
 const albumTitle = item => nameKey(item.albumTitle ?? item.title);
 const albumArtist = item => nameKey(item.albumArtistName ?? item.artistName);

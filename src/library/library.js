@@ -1,21 +1,33 @@
-import { fetchAllPages } from '../api/fetchAllPages.js';
 import { createPagedFeed } from '../playback/pagedFeed.js';
 import { pageAround, readPage } from './listPages.js';
-
-const artistTracksQuery = artist => ({
-  artistId: artist.id,
-  sort: 'year',
-});
+import { createMarking, markedBy } from './marking.js';
+import { artistTracksQuery, createSubjectContents } from './subjectContents.js';
 
 /** What the player says that a subject is playing from. */
-export function playContext({ album, artist }) {
+export function playContext({ album, artist, playlist, several }) {
+  if (playlist) {
+    return { kind: 'playlist', id: playlist.id, name: playlist.name };
+  }
   if (album) {
     return { kind: 'album', id: album.id, name: album.title };
   }
-  return artist && { kind: 'artist', id: artist.id, name: artist.name };
+  return artist
+    ? { kind: 'artist', id: artist.id, name: artist.name }
+    : several?.context;
 }
 
-/** What a listener can do with a subject: a `{ track }`, an `{ album }` or an `{ artist }`. */
+/** The list by which a subject plays a page at a time, however long it is. */
+function pagedListOf({ artist, playlist, several }) {
+  if (playlist) {
+    return { playlistId: playlist.id };
+  }
+  return artist ? artistTracksQuery(artist) : several?.query;
+}
+
+/**
+ * What a listener can do with a subject: a `{ track }`, an `{ album }`, an `{ artist }`, a `{ playlist }`,
+ * or `{ several }` tracks or albums from selection/selection.js.
+ */
 export function createLibrary({
   platform,
   storage,
@@ -38,20 +50,13 @@ export function createLibrary({
     (...given) =>
       action(...given).catch(toasts.showFailure);
 
-  async function tracksOf({ track, album, artist }) {
-    if (artist) {
-      const { page } = source.get();
-      return fetchAllPages(place =>
-        page('tracks', { ...artistTracksQuery(artist), ...place }),
-      );
-    }
-    if (album) {
-      return (
-        album.tracks ?? (await source.get().one('albums', album.id)).tracks
-      );
-    }
-    return [track];
-  }
+  const { itemsOf, tracksOf } = createSubjectContents({ source, toasts });
+  const markAll = createMarking({
+    clock: platform.clock,
+    marks,
+    likes,
+    toasts,
+  });
 
   const queueing = add =>
     showingFailure(async subject => {
@@ -69,48 +74,36 @@ export function createLibrary({
 
   function play(subject, { shuffle } = {}) {
     const options = { context: playContext(subject), shuffle };
-    return subject.artist
-      ? playAll(artistTracksQuery(subject.artist), options)
-      : playWhole(subject, options);
+    const list = pagedListOf(subject);
+    return list ? playAll(list, options) : playWhole(subject, options);
   }
 
-  const offerUndo = (liked, count, undo) =>
-    toasts.show({
-      text: liked ? 'library:likedAll' : 'library:unliked',
-      values: { count },
-      undo,
+  /** An album or an artist is marked in its own right. */
+  const marking = field =>
+    showingFailure(async (subject, value) => {
+      const { name, items } = markedBy(subject);
+      markAll(
+        name,
+        subject.several ? await itemsOf(subject.several) : items,
+        field,
+        value,
+      );
     });
-
-  const likeAll = showingFailure(async (subject, liked) => {
-    const others = (tracks, wanted) =>
-      tracks.filter(track => likes.isLiked(track) !== wanted);
-    const tracks = await tracksOf(subject);
-    const changed = others(tracks, liked);
-    likes.toggleAll(changed);
-    offerUndo(liked, tracks.length, () =>
-      likes.toggleAll(others(changed, !liked)),
-    );
-  });
-
-  /** An album or an artist is liked in its own right. */
-  function like(subject, liked) {
-    const [[name, item]] = Object.entries(subject);
-    if (name === 'track') {
-      likeAll(subject, liked);
-    } else {
-      marks[name].liked.set(item, liked);
-      offerUndo(liked, 1, () => marks[name].liked.set(item, !liked));
-    }
-  }
 
   return {
     source,
     sorts: storage.store('library-sorts', { version: 1, initial: {} }),
+    hiddenColumns: storage.store('hidden-columns', {
+      version: 1,
+      initial: ['genre', 'added', 'played'],
+      isValid: Array.isArray,
+    }),
     recentSearches: storage.store('recent-searches', {
       version: 1,
       initial: [],
       isValid: Array.isArray,
     }),
+    itemsOf,
     tracksOf,
     play,
     playAll,
@@ -119,7 +112,12 @@ export function createLibrary({
       lists.playFrom(list, pageAround(page, place), { context }),
     playNext: queueing(player.playNext),
     addToQueue: queueing(player.add),
-    like,
-    likeAll,
+    queueBefore: (itemId, subject) =>
+      queueing(tracks => player.addBefore(itemId, tracks))(subject),
+    like: marking('liked'),
+    rate: marking('rating'),
+    likeAll: showingFailure(async (subject, liked) =>
+      markAll('track', await tracksOf(subject), 'liked', liked),
+    ),
   };
 }

@@ -2,7 +2,11 @@ import { MARKS } from '../../protocol/marks.js';
 import { downloadedLibrary } from './downloadedLibrary.js';
 import { serverLibrary } from './libraryApi.js';
 
-const SUBJECT_OF = { tracks: 'track', albums: 'album', artists: 'artist' };
+export const SUBJECT_OF = {
+  tracks: 'track',
+  albums: 'album',
+  artists: 'artist',
+};
 
 /** Where the library is read from: a store of the server or, while that does not answer, the downloads. */
 export function librarySource({ api, downloads, marks, queryClient }) {

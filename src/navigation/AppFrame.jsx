@@ -14,12 +14,13 @@ import { TabDock } from '../components/nav/TabDock.jsx';
 import { DockDisc } from '../components/player/DockDisc.jsx';
 import { KeyboardShortcuts } from '../components/player/KeyboardShortcuts.jsx';
 import { PlayerBar } from '../components/player/PlayerBar.jsx';
-import { UpNextColumn } from '../components/player/UpNextColumn.jsx';
 import { useLayout } from '../hooks/useLayout.js';
 import { useListener, useServices } from '../hooks/useServices.js';
+import { useStore } from '../hooks/useStore.js';
 import { themedStyles } from '../theme/theme.js';
 import { BrowserPageSync } from './BrowserPageSync.jsx';
 import { RAIL, TABS } from './destinations.js';
+import { OpenSideQueue, SelectionBars } from './onRequest.jsx';
 import { useMenu } from './useMenu.js';
 import { LISTENER_SCREENS } from './screenList.js';
 import { currentTab } from './visitHistory.js';
@@ -38,16 +39,29 @@ const showsBars = name =>
 const showsHeader = ({ routes }) =>
   routes.at(-1).name === 'Tabs' && currentTab(routes) !== 'Library';
 
+function useBars(areShown) {
+  const { wide, roomy } = useLayout();
+  const size = wide ? 'wide' : 'phone';
+  const bars = areShown ? size : 'none';
+  // The selection's bars take the place of a phone's own.
+  const isSelecting = useStore(useServices().selection.current, Boolean);
+  return {
+    bars,
+    hasDock: bars === 'phone' && !isSelecting,
+    hasSideQueue: bars === 'wide' && roomy,
+  };
+}
+
 /** The bars around the screens. `children` keeps its place in the tree as they come and go. */
 export function AppFrame({ state, navigation, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { companions, sheets } = useServices();
   const listener = useListener();
-  const { wide, roomy } = useLayout();
   const topName = state.routes.at(-1).name;
-  const size = wide ? 'wide' : 'phone';
-  const bars = listener && showsBars(topName) ? size : 'none';
+  const { bars, hasDock, hasSideQueue } = useBars(
+    listener && showsBars(topName),
+  );
 
   const screenKey = `${state.routes.at(-1).key} ${currentTab(state.routes)}`;
 
@@ -59,7 +73,7 @@ export function AppFrame({ state, navigation, children }) {
       {listener && <OfflineBanner underStatusBar={bars !== 'wide'} />}
       <View style={styles.columns}>
         {bars === 'wide' && <SideRail destinations={RAIL} menu={menu} />}
-        {bars === 'phone' && showsHeader(state) && (
+        {hasDock && showsHeader(state) && (
           <FloatingHeader>
             <HeaderButton icon={Search} label={t('search')} onPress={search} />
             <HeaderButton
@@ -71,14 +85,17 @@ export function AppFrame({ state, navigation, children }) {
         )}
         <View role="main" style={styles.screens}>
           {children}
+          <SelectionBars screenKey={screenKey} overPlayer={bars === 'none'} />
         </View>
-        {bars === 'wide' && roomy && <UpNextColumn />}
-        {bars === 'phone' && (
+        {hasSideQueue && <OpenSideQueue />}
+        {hasDock && (
           <TabDock destinations={TABS} menu={menu} leading={<DockDisc />} />
         )}
       </View>
-      {bars === 'wide' && <PlayerBar />}
-      {listener && topName !== 'Tv' && <KeyboardShortcuts />}
+      {bars === 'wide' && <PlayerBar hasSideQueue={hasSideQueue} />}
+      {listener && topName !== 'Tv' && (
+        <KeyboardShortcuts hasSideQueue={hasSideQueue} />
+      )}
       <BrowserPageSync screenKey={screenKey} />
       {companions && (
         <RequestedScreen

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
-import { lazyLoad } from './lazyLoad.jsx';
+import { lazyLoad } from '../components/ui/lazyLoad.jsx';
 
 const ListedSheets = lazyLoad(() => import('./sheetList.js'), {
   fallback: null,

@@ -3,7 +3,7 @@ import SignInScreen from '../screens/account/SignInScreen.jsx';
 import AlbumScreen from '../screens/library/AlbumScreen.jsx';
 import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import SearchScreen from '../screens/search/SearchScreen.jsx';
-import { lazyLoad } from './lazyLoad.jsx';
+import { lazyLoad } from '../components/ui/lazyLoad.jsx';
 
 /** Open with or without a sign-in, since a listener can add another server. */
 export const AUTH_SCREENS = {

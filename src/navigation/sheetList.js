@@ -4,6 +4,7 @@ import { AddToPlaylistSheet } from '../overlays/AddToPlaylistSheet.jsx';
 import { AppNameSheet } from '../overlays/AppNameSheet.jsx';
 import { ChangePasswordSheet } from '../overlays/ChangePasswordSheet.jsx';
 import { ChoiceSheet } from '../overlays/ChoiceSheet.jsx';
+import { ColumnsSheet } from '../overlays/ColumnsSheet.jsx';
 import { DeviceNameSheet } from '../overlays/DeviceNameSheet.jsx';
 import { DevicesSheet } from '../overlays/DevicesSheet.jsx';
 import { FilterSheet } from '../overlays/FilterSheet.jsx';
@@ -31,6 +32,7 @@ const SHEETS = {
   appName: AppNameSheet,
   changePassword: ChangePasswordSheet,
   choice: ChoiceSheet,
+  columns: ColumnsSheet,
   deviceName: DeviceNameSheet,
   devices: DevicesSheet,
   filter: FilterSheet,
@@ -51,6 +53,16 @@ const SHEETS = {
   waveSetup: WaveSetupSheet,
 };
 
+/** On a computer these open as popovers, at the pointer. */
+const MENUS = [
+  'actions',
+  'addToPlaylist',
+  'choice',
+  'columns',
+  'initials',
+  'sort',
+];
+
 export default function ListedSheets() {
-  return createElement(SheetHost, { sheetList: SHEETS });
+  return createElement(SheetHost, { sheetList: SHEETS, menus: MENUS });
 }

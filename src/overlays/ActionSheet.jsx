@@ -1,49 +1,72 @@
-import uniqBy from 'lodash/uniqBy.js';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDownloadActions } from '../components/downloads/useDownloadActions.js';
-import {
-  useGoToActions,
-  useMarkActions,
-  usePlayActions,
-} from '../components/library/libraryActions.js';
 import { SubjectTitle } from '../components/library/SubjectTitle.jsx';
-import { usePartyActions } from '../components/party/useParty.js';
-import { usePlaylistActions } from '../components/playlists/usePlaylists.js';
+import { useActions } from '../components/library/useActions.js';
+import { StarPicker } from '../components/listening/Stars.jsx';
+import { InPopover } from '../components/ui/InPopover.js';
 import { Row } from '../components/ui/Row.jsx';
-import { useWaveActions } from '../components/wave/useWaveActions.js';
+import { themedStyles } from '../theme/theme.js';
 
-/**
- * What can be done with a `track`, an `album` or an `artist`. An action is `{ key, icon,
- * title, onPress }`; `extraActions` come first, and replace any with the same key.
- */
-export function ActionSheet({ extraActions = [], close, ...subject }) {
-  const actions = [
-    ...extraActions,
-    ...usePartyActions(subject),
-    ...usePlayActions(subject),
-    ...usePlaylistActions(subject),
-    ...useMarkActions(subject),
-    ...useDownloadActions(subject),
-    ...useGoToActions(subject),
-    ...useWaveActions(subject),
-  ];
+const STARS_IN_MENU = { inMenu: true, starSize: 16, buttonSize: 24 };
+
+/** What can be done with a subject. `onAct` hears that something was chosen. */
+export function ActionSheet({ extraActions, onAct, close, ...subject }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isMenu = useContext(InPopover);
+
+  const closing = act => given => {
+    close();
+    onAct?.();
+    act?.(given);
+  };
+  const renderAction = ({ key, onPress, stars, onRate, ...row }) =>
+    onRate ? (
+      <Row
+        key={key}
+        {...row}
+        aria-hidden={isMenu}
+        action={
+          <StarPicker
+            label={row.title}
+            chosen={stars}
+            starSize={20}
+            onChoose={closing(onRate)}
+            style={styles.stars}
+            {...(isMenu && STARS_IN_MENU)}
+          />
+        }
+      />
+    ) : (
+      <Row
+        key={key}
+        {...row}
+        {...(isMenu && { role: 'menuitem' })}
+        onPress={closing(onPress)}
+      />
+    );
+
   return (
     <>
       <SubjectTitle subject={subject} />
-      <View>
-        {uniqBy(actions.filter(Boolean), 'key').map(
-          ({ key, onPress, ...row }) => (
-            <Row
-              key={key}
-              {...row}
-              onPress={event => {
-                close();
-                onPress?.(event);
-              }}
-            />
-          ),
-        )}
+      <View {...(isMenu && { role: 'menu', 'aria-label': t('options') })}>
+        {useActions(subject, extraActions).map((group, index) => (
+          <View key={group[0].key} style={isMenu && index > 0 && styles.ruled}>
+            {group.map(renderAction)}
+          </View>
+        ))}
       </View>
     </>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  stars: { alignSelf: 'center' },
+  ruled: {
+    marginTop: 5,
+    paddingTop: 5,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

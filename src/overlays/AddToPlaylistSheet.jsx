@@ -1,31 +1,23 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NewPlaylistRow } from '../components/playlists/NewPlaylistRow.jsx';
 import { PlaylistRow } from '../components/playlists/PlaylistRow.jsx';
 import { usePlaylists } from '../components/playlists/usePlaylists.js';
+import { InPopover } from '../components/ui/InPopover.js';
 import { LoadingRows } from '../components/ui/Loading.jsx';
 import { QueryResult } from '../components/ui/QueryResult.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { useListener } from '../hooks/useServices.js';
 
-export function AddToPlaylistSheet({ findTracks, close }) {
+export function AddToPlaylistSheet({ subject, close }) {
   const { t } = useTranslation('playlists');
-  const { playlists, toasts, user } = useListener();
-
-  async function addWith(name, save) {
-    const tracks = await findTracks();
-    await save(tracks);
-    toasts.show({
-      text: 'playlists:added',
-      values: { name, count: tracks.length },
-    });
-  }
+  const { playlists } = useListener();
+  const coverSize = useContext(InPopover) ? 32 : undefined;
 
   function addTo(playlist) {
     close();
-    addWith(playlist.name, tracks => playlists.add(playlist, tracks)).catch(
-      toasts.showFailure,
-    );
+    playlists.addSubject(playlist, subject);
   }
 
   return (
@@ -33,18 +25,18 @@ export function AddToPlaylistSheet({ findTracks, close }) {
       <SheetTitle title={t('addTo')} />
       <View>
         <NewPlaylistRow
-          onName={name =>
-            addWith(name, tracks => playlists.create(name, tracks))
-          }
+          coverSize={coverSize}
+          onName={name => playlists.createFrom(name, subject)}
         />
         <QueryResult query={usePlaylists()} loading={<LoadingRows count={2} />}>
           {all =>
             all
-              .filter(({ ownerId, rules }) => ownerId === user.id && !rules)
+              .filter(playlists.takesTracks)
               .map(playlist => (
                 <PlaylistRow
                   key={playlist.id}
                   playlist={playlist}
+                  coverSize={coverSize}
                   onPress={() => addTo(playlist)}
                 />
               ))

@@ -9,11 +9,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { RenderFailure } from '../components/ui/RenderFailure.jsx';
-import { useLayout } from '../hooks/useLayout.js';
+import { useIsComputer, useLayout } from '../hooks/useLayout.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { TIMING } from '../theme/motion.js';
 import { themedStyles } from '../theme/theme.js';
+import { Popover } from './Popover.jsx';
 import { SheetLayer } from './SheetLayer.jsx';
 import { CentredPanel, RisingPanel } from './SheetPanel.jsx';
 
@@ -32,14 +33,14 @@ function useShownSheet(current) {
   return current ?? last;
 }
 
-function Backdrop({ open, onPress }) {
+function Backdrop({ dims, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const opacity = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: opacity.value }));
   useEffect(() => {
-    opacity.value = withTiming(open ? 1 : 0, TIMING.leave);
-  }, [opacity, open]);
+    opacity.value = withTiming(dims ? 1 : 0, TIMING.leave);
+  }, [opacity, dims]);
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fade]}>
       <Pressable
@@ -47,6 +48,12 @@ function Backdrop({ open, onPress }) {
         aria-label={t('dismiss')}
         tabIndex={Platform.select({ web: -1 })}
         onPress={onPress}
+        onContextMenu={event => {
+          event.preventDefault();
+          if (event.button === 2) {
+            onPress(event);
+          }
+        }}
         style={styles.backdrop}
       />
     </Animated.View>
@@ -54,18 +61,24 @@ function Backdrop({ open, onPress }) {
 }
 
 /** Keeps the shape that it opened in, so that turning a tablet loses nothing typed. */
-function Panel(panel) {
+function Panel({ isPopover, ...panel }) {
+  const { page } = useServices().platform;
+  const [anchor] = useState(() => isPopover && page.sheetAnchor());
   const [isCentred] = useState(useLayout().wide);
+  if (anchor) {
+    return <Popover anchor={anchor} {...panel} />;
+  }
   return isCentred ? <CentredPanel {...panel} /> : <RisingPanel {...panel} />;
 }
 
-/** Shows the open sheet. */
-export function SheetHost({ sheetList }) {
+/** Shows the open sheet. On a computer those named in `menus` are popovers. */
+export function SheetHost({ sheetList, menus }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { sheets, tapGuard } = useServices();
   const current = useStore(sheets.current);
   const shown = useShownSheet(current);
+  const isPopover = useIsComputer() && menus.includes(shown?.name);
   if (!shown) {
     return null;
   }
@@ -78,8 +91,16 @@ export function SheetHost({ sheetList }) {
       label={t([`sheets.${shown.name}`, 'options'])}
     >
       <GestureHandlerRootView aria-hidden={!open} style={styles.fill}>
-        <Backdrop open={open} onPress={tapGuard.guard(sheets.close)} />
-        <Panel key={shown.key} open={open} onClose={sheets.close}>
+        <Backdrop
+          dims={open && !isPopover}
+          onPress={tapGuard.guard(sheets.close)}
+        />
+        <Panel
+          key={shown.key}
+          isPopover={isPopover}
+          open={open}
+          onClose={sheets.close}
+        >
           <ErrorBoundary FallbackComponent={RenderFailure}>
             <Content {...shown.props} close={sheets.close} />
           </ErrorBoundary>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBarClearance } from '../components/selection/useBarClearance.js';
 import { Button } from '../components/ui/Button.jsx';
 import { FadeIn } from '../components/ui/FadeIn.jsx';
 import { FrostedPanel } from '../components/ui/FrostedPanel.jsx';
@@ -20,7 +21,8 @@ export function ToastHost() {
   const errorText = useErrorText();
   const { toasts, platform } = useServices();
   const toast = useStore(toasts.current);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_THE_BARS;
+  const bottom =
+    useSafeAreaInsets().bottom + ABOVE_THE_BARS + useBarClearance();
   const words =
     toast &&
     (toast.error ? errorText(toast.error) : t(toast.text, toast.values));

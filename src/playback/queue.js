@@ -74,13 +74,27 @@ export function removeItems(queue, unwanted) {
   );
 }
 
-/** Puts removed items back behind the nearest of those that once preceded them. */
-export function restoreItems(queue, removed, preceding) {
-  const present = new Set(queue.items.map(item => item.id));
-  const anchor = preceding.filter(item => present.has(item.id)).pop();
-  const at = indexOfItem(queue, anchor?.id) + 1;
-  const missing = removed.filter(item => !present.has(item.id));
-  return arrange(queue, spliced(queue.items, at, missing));
+/** Puts each removed item back behind the nearest that preceded it in `earlier`, and is still there. */
+export function restoreItems(queue, removed, earlier) {
+  const removedIds = new Set(removed.map(item => item.id));
+  const runs = new Map(queue.items.map(item => [item.id, [item]]));
+  const leading = [];
+  let run = leading;
+  for (const item of earlier) {
+    if (runs.has(item.id)) {
+      run = runs.get(item.id);
+    } else if (removedIds.has(item.id)) {
+      run.push(item);
+    }
+  }
+  return arrange(queue, [leading, ...runs.values()].flat());
+}
+
+/** Lines up other items behind the current one. */
+export function moveNext(queue, moved) {
+  const rest = removeItems(queue, moved);
+  const pinned = moved.map(item => ({ ...item, pinned: true }));
+  return arrange(rest, spliced(rest.items, rest.index + 1, pinned));
 }
 
 /** The current item and those lined up next come first; all others are mixed. */

@@ -7,6 +7,7 @@ import {
   indexOfItem,
   insertItems,
   moveItem,
+  moveNext,
   removeItems,
   restoreItems,
   upcoming,
@@ -14,6 +15,9 @@ import {
 } from './queue.js';
 
 const HAND_PICKED = { kind: 'queue' };
+const UNDONE_IN_QUEUE = ['added', 'playingNext', 'removed', 'cleared'].map(
+  name => `player:${name}`,
+);
 
 /** What a listener can do to the queue. */
 export function createQueueActions({
@@ -54,13 +58,14 @@ export function createQueueActions({
       const fields = { ...itemFields, pinned: true };
       const items = toItems(tracks, HAND_PICKED, fields);
       edit(queue => insertItems(queue, at, items));
-      toasts.show({ text, values: { count: tracks.length } });
+      const added = state.get().items.slice(at, at + items.length);
+      const undo = () => edit(queue => removeItems(queue, added));
+      toasts.show({ text, values: { count: tracks.length }, undo });
     }
   }
 
   function removeWithUndo(removed, { endsFeed = false, ...toast }) {
     const { queue, feed } = state.get();
-    const preceding = queue.items.slice(0, indexOfItem(queue, removed[0].id));
     state.change({
       queue: removeItems(queue, removed),
       feed: endsFeed ? null : feed,
@@ -69,7 +74,7 @@ export function createQueueActions({
     function undo() {
       const now = state.get();
       state.change({
-        queue: restoreItems(now.queue, removed, preceding),
+        queue: restoreItems(now.queue, removed, queue.items),
         feed: endsFeed ? feed : now.feed,
       });
     }
@@ -78,7 +83,7 @@ export function createQueueActions({
 
   state.subscribe((now, before) => {
     if (now.queueId !== before.queueId || !now.current) {
-      toasts.withdraw('player:removed', 'player:cleared');
+      toasts.withdraw(...UNDONE_IN_QUEUE);
     }
   });
 
@@ -95,6 +100,20 @@ export function createQueueActions({
   }
 
   const find = itemId => state.get().items.find(item => item.id === itemId);
+
+  function findOthers(itemIds) {
+    const { items, current } = state.get();
+    const ids = new Set(itemIds);
+    return items.filter(item => ids.has(item.id) && item !== current);
+  }
+
+  /** Leaves the current item. */
+  function removeAll(itemIds) {
+    const items = findOthers(itemIds);
+    if (items.length > 0) {
+      removeWithUndo(items, { text: 'player:removed', addsUp: true });
+    }
+  }
 
   return {
     playTracks,
@@ -122,6 +141,13 @@ export function createQueueActions({
       insert(tracks, itemFields, at, 'player:added');
     },
 
+    /** Nothing goes ahead of the current item, where it would not be heard. */
+    addBefore(itemId, tracks) {
+      const { queue, index } = state.get();
+      const at = Math.max(indexOfItem(queue, itemId), index + 1);
+      insert(tracks, undefined, at, 'player:added');
+    },
+
     /**
      * Replaces what is lined up ahead of the feed by `wanted`, each `{ track, …itemFields }`.
      * Leading items that already match stay, so the engine keeps what it preloaded.
@@ -145,15 +171,16 @@ export function createQueueActions({
 
     move: (itemId, toIndex) => edit(queue => moveItem(queue, itemId, toIndex)),
 
+    moveNext: itemIds => edit(queue => moveNext(queue, findOthers(itemIds))),
+
     remove(itemId) {
       if (itemId === state.get().current?.id) {
         moveOff(find(itemId));
       }
-      const item = find(itemId);
-      if (item) {
-        removeWithUndo([item], { text: 'player:removed', addsUp: true });
-      }
+      removeAll([itemId]);
     },
+
+    removeAll,
 
     /** Removes items for good, with no Undo. Returns whether there were any. */
     dropItems(isUnwanted) {

@@ -6,7 +6,7 @@ const command = (name, key) => ({
   run: ({ player }) => PLAYER_COMMANDS[name](player),
 });
 
-/** Each `run` is handed the listener's services and `open(screenName)`. */
+/** Each `run` is handed the listener's services, `open(screenName)` and `openQueue()`. */
 export const SHORTCUTS = [
   command('toggle', 'Space'),
   command('next', 'Shift+ArrowRight'),
@@ -20,7 +20,7 @@ export const SHORTCUTS = [
   command('shuffle', 'S'),
   command('repeat', 'R'),
   { name: 'nowPlaying', key: 'N', run: ({ open }) => open('NowPlaying') },
-  { name: 'queue', key: 'Q', run: ({ open }) => open('Queue') },
+  { name: 'queue', key: 'Q', run: ({ openQueue }) => openQueue() },
   { name: 'lyrics', key: 'Y', run: ({ open }) => open('Lyrics') },
   { name: 'search', key: '/', run: ({ open }) => open('Search') },
   { name: 'undo', key: 'Z', run: ({ toasts }) => toasts.undo() },

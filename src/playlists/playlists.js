@@ -1,4 +1,7 @@
 import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import remove from 'lodash/remove.js';
+import { playContext } from '../library/library.js';
 import { downloadedPlaylists } from './downloadedPlaylists.js';
 import { serverPlaylists } from './playlistsApi.js';
 
@@ -13,11 +16,11 @@ export const playlistsKey = (sourceName, ...rest) => [
 ];
 
 const idsOf = tracks => tracks.map(({ id }) => id);
-const contextOf = ({ id, name }) => ({ kind: 'playlist', id, name });
 
 export function createPlaylists({
   platform,
   api,
+  user,
   queryClient,
   library,
   downloads,
@@ -83,30 +86,60 @@ export function createPlaylists({
   };
   const idBefore = (entries, index) => entries[index - 1]?.entryId ?? null;
 
+  const create = (name, tracks) =>
+    send(null, () => server.create({ name, trackIds: idsOf(tracks) }));
+
+  const offerUndo = (playlist, tracks, request) =>
+    toasts.show({
+      text: 'playlists:added',
+      values: { name: playlist.name, count: tracks.length },
+      undo: () => send(playlist, request).catch(toasts.showFailure),
+    });
+
+  async function addSubject(playlist, subject) {
+    const tracks = await library.tracksOf(subject);
+    const { entryIds } = await send(playlist, () =>
+      server.addEntries(playlist.id, { trackIds: idsOf(tracks) }),
+    );
+    offerUndo(playlist, tracks, () =>
+      server.removeEntries(playlist.id, entryIds),
+    );
+  }
+
+  /** Those that stood together go back together. */
+  async function putBack(id, { removed }) {
+    for (const run of Object.values(groupBy(removed, 'afterEntryId'))) {
+      const [{ afterEntryId }] = run;
+      const { entryIds } = await server.addEntries(id, {
+        trackIds: run.map(({ trackId }) => trackId),
+        afterEntryId: restoredAs.get(afterEntryId) ?? afterEntryId,
+      });
+      run.forEach(({ entryId }, at) => restoredAs.set(entryId, entryIds[at]));
+    }
+  }
+
   return {
     sources,
-    playAll: (playlist, { shuffle }) =>
-      library.playAll(
-        { playlistId: playlist.id },
-        { context: contextOf(playlist), shuffle },
-      ),
     /** Starts at once on one of the loaded `items`, which begin at the first entry. */
     playFrom(playlist, items, index) {
       const page = { items, total: playlist.trackCount };
-      const context = contextOf(playlist);
+      const context = playContext({ playlist });
       library.playFrom({ playlistId: playlist.id }, { page, index, context });
     },
-    create: (name, tracks) =>
-      send(null, () => server.create({ name, trackIds: idsOf(tracks) })),
+    create,
     createSmart: fields => send(null, () => server.create(fields)),
     copy: ({ id }) => send(null, () => server.copy(id)),
     change: (playlist, fields) =>
       send(playlist, () => server.change(playlist.id, fields)),
     remove: playlist => send(playlist, () => server.remove(playlist.id)),
-    add: (playlist, tracks) =>
-      send(playlist, () =>
-        server.addEntries(playlist.id, { trackIds: idsOf(tracks) }),
-      ),
+    takesTracks: ({ ownerId, rules }) => ownerId === user.id && !rules,
+    addSubject: (...given) => addSubject(...given).catch(toasts.showFailure),
+
+    async createFrom(name, subject) {
+      const tracks = await library.tracksOf(subject);
+      const playlist = await create(name, tracks);
+      offerUndo(playlist, tracks, () => server.remove(playlist.id));
+    },
 
     moveEntry(id, entry, toIndex) {
       const afterEntryId = showAtOnce(id, entries => {
@@ -119,28 +152,26 @@ export function createPlaylists({
       }).catch(toasts.showFailure);
     },
 
-    removeEntry(id, entry) {
-      const afterEntryId = showAtOnce(id, entries =>
-        idBefore(entries, takeOut(entries, entry)),
+    removeEntries(id, unwanted) {
+      const entryIds = new Set(unwanted.map(({ entryId }) => entryId));
+      const shown = showAtOnce(id, entries =>
+        remove(entries, ({ entryId }) => entryIds.has(entryId)),
       );
       const removal = send(
         { id },
-        () => server.removeEntry(id, entry.entryId),
-        { shown: true },
+        () => server.removeEntries(id, [...entryIds]),
+        {
+          shown: shown.length === entryIds.size,
+        },
       );
-      async function putBack() {
-        const { entryIds } = await server.addEntries(id, {
-          trackIds: [entry.id],
-          afterEntryId: restoredAs.get(afterEntryId) ?? afterEntryId,
-        });
-        restoredAs.set(entry.entryId, entryIds[0]);
-      }
       toasts.show({
         text: 'playlists:removed',
-        values: { count: 1 },
+        values: { count: entryIds.size },
         addsUp: true,
         undo: () =>
-          send({ id }, () => removal.then(putBack)).catch(toasts.showFailure),
+          send({ id }, async () => putBack(id, await removal)).catch(
+            toasts.showFailure,
+          ),
       });
       removal.catch(toasts.showFailure);
     },

@@ -26,5 +26,6 @@ export const serverPlaylists = api => ({
   addEntries: (id, fields) => api.postOnce(`${pathOf(id)}/entries`, fields),
   moveEntry: (id, entryId, afterEntryId) =>
     api.patch(`${pathOf(id)}/entries/${entryId}`, { afterEntryId }),
-  removeEntry: (id, entryId) => api.delete(`${pathOf(id)}/entries/${entryId}`),
+  removeEntries: (id, entryIds) =>
+    api.postOnce(`${pathOf(id)}/entries/remove`, { entryIds }),
 });

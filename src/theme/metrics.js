@@ -18,7 +18,7 @@ export const BAR = { height: 52, inset: 14, topGap: 10, bottomGap: 16 };
 
 /**
  * Under `ordinary` a phone is cramped. From `wide` the dock becomes a slim side rail,
- * which widens at `fullRail`; from `roomy` the queue shows beside the page.
+ * which widens at `fullRail`; from `roomy` the queue can open beside the page.
  */
 export const BREAKPOINTS = {
   ordinary: 360,

@@ -56,6 +56,22 @@ export const deleteEntry = (tx, playlistId, entryId) =>
     sql`delete from playlist_entries where id = ${entryId} and playlist_id = ${playlistId}`,
   );
 
+/** Returns them in order, each with the nearest entry before it that stays. */
+export const deleteChosenEntries = (tx, playlistId, entryIds) =>
+  tx.rows(sql`
+    with gone as (
+      delete from playlist_entries
+      where playlist_id = ${playlistId} and id = any(${entryIds}::bigint[])
+      returning id
+    ), runs as (
+      select id, e.track_id, e.position, gone.id is not null as is_gone,
+        count(*) filter (where gone.id is null) over (order by e.position) as run
+      from playlist_entries e left join gone using (id) where e.playlist_id = ${playlistId}
+    )
+    select id as "entryId", track_id as "trackId", after as "afterEntryId"
+    from (select *, min(id) filter (where not is_gone) over (partition by run) as after from runs) placed
+    where is_gone order by position`);
+
 export const deleteVisibleEntries = (tx, caller, playlistId) =>
   tx.run(sql`
     delete from playlist_entries e using tracks t

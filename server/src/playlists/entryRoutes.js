@@ -1,3 +1,4 @@
+import { PLAYLIST_TRACKS_MAX } from '../../../protocol/playlists.js';
 import { SHUFFLE_SEED } from '../../../protocol/shuffle.js';
 import { idempotencyHeaders, runOnce } from '../http/idempotency.js';
 import {
@@ -17,6 +18,7 @@ import {
   addToPlaylist,
   getPlaylist,
   moveInPlaylist,
+  removeAllFromPlaylist,
   removeFromPlaylist,
 } from './playlists.js';
 import { entrySchema, trackIdsSchema } from './playlistSchemas.js';
@@ -75,6 +77,35 @@ export function registerEntryRoutes(api, { db, filled, viewFor }) {
     handler: request =>
       runOnce(db, request, tx =>
         addToPlaylist(tx, request.caller, request.params.id, request.body),
+      ),
+  });
+
+  api.post('/playlists/:id/entries/remove', {
+    config: { access: 'ownDevice' },
+    schema: {
+      summary: 'Remove many entries, and learn where each would go back',
+      headers: idempotencyHeaders,
+      params: object({ id: uuid }),
+      body: object({
+        entryIds: array(libraryId, { maxItems: PLAYLIST_TRACKS_MAX }),
+      }),
+      response: {
+        200: object({
+          revision: integer,
+          removed: array(
+            object({ entryId: string, trackId: string, afterEntryId }),
+          ),
+        }),
+      },
+    },
+    handler: request =>
+      runOnce(db, request, tx =>
+        removeAllFromPlaylist(
+          tx,
+          request.caller,
+          request.params.id,
+          request.body.entryIds,
+        ),
       ),
   });
 

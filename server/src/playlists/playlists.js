@@ -13,7 +13,7 @@ import {
   removeEntry,
   replaceEntries,
 } from './entries.js';
-import { deleteEntriesAt } from './entryEditQueries.js';
+import { deleteChosenEntries, deleteEntriesAt } from './entryEditQueries.js';
 import { findTrackIds } from './entryQueries.js';
 import {
   countOwnPlaylists,
@@ -150,6 +150,13 @@ export const removeFromPlaylist = (db, caller, id, entryId) =>
     await removeEntry(tx, id, entryId);
     return saveEdit(tx, id, { edited: true });
   });
+
+/** Passes over those that are gone already. */
+export const removeAllFromPlaylist = (db, caller, id, entryIds) =>
+  withOwnEntries(db, caller, id, async tx => ({
+    removed: await deleteChosenEntries(tx, id, entryIds),
+    ...(await saveEdit(tx, id, { edited: true })),
+  }));
 
 /** For apps that know entries only by their places, from 0, in the list as the caller sees it. */
 export const removeAtIndexes = (db, caller, id, indexes) =>

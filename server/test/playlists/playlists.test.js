@@ -38,6 +38,23 @@ describe('playlists', () => {
   });
   after(() => household.close());
 
+  it('remove many entries at once, but none of another playlist, and say where each stood', async () => {
+    const path = await make({ trackIds: [a, b, c, a, b] });
+    const other = await make({ trackIds: [a] });
+    const ids = await entryIdsOf(path);
+    const entryIds = [ids[3], ids[0], ids[2], ...(await entryIdsOf(other))];
+    const remove = async () =>
+      (await member.post(`${path}/entries/remove`, { entryIds })).body.removed;
+    assert.deepEqual(await remove(), [
+      { entryId: ids[0], trackId: a, afterEntryId: null },
+      { entryId: ids[2], trackId: c, afterEntryId: ids[1] },
+      { entryId: ids[3], trackId: a, afterEntryId: ids[1] },
+    ]);
+    assert.deepEqual(await remove(), []);
+    assert.deepEqual(await entryIdsOf(path), [ids[1], ids[4]]);
+    assert.deepEqual((await read(other)).trackIds, [a]);
+  });
+
   it('take names of 1 to 100 characters in any script, as text', async () => {
     for (const name of [
       'x',

@@ -1,12 +1,16 @@
 import { useListener } from '../../hooks/useServices.js';
 
-/** `downloads.add`, with advice ahead of the first download in a tab that may lose it. */
-export function useAddDownload() {
+/** Calls `onDownload`, with advice ahead of the first download in a tab that may lose it. */
+export function useDownloadAdvice() {
   const { platform, sheets, downloads } = useListener();
-  return async subject => {
-    const onDownload = () => downloads.add(subject);
-    return platform.files.needsHomeScreen && downloads.totals().total === 0
+  return async onDownload =>
+    platform.files.needsHomeScreen && downloads.totals().total === 0
       ? sheets.open('homeScreen', { onDownload })
       : onDownload();
-  };
+}
+
+export function useAddDownload() {
+  const { downloads } = useListener();
+  const afterAdvice = useDownloadAdvice();
+  return subject => afterAdvice(() => downloads.add(subject));
 }

@@ -7,6 +7,7 @@ import { useOnline, useListener } from '../../hooks/useServices.js';
 import { nameOf } from './downloadLabels.js';
 import { useAddDownload } from './useAddDownload.js';
 import { useDownloads } from './useDownloads.js';
+import { useSeveralDownloads } from './useSeveralDownloads.js';
 
 /** Menu entries `{ key, icon, title, onPress }` for a subject. */
 export function useDownloadActions(subject) {
@@ -15,6 +16,10 @@ export function useDownloadActions(subject) {
   const online = useOnline();
   const addDownload = useAddDownload();
   const removeDownload = useRemoveDownload();
+  const forSeveral = useSeveralDownloads(subject.several);
+  if (forSeveral) {
+    return forSeveral;
+  }
   const { track } = subject;
   const trackState = track && downloads.stateOf(track.id);
   const counts = track ? null : downloads.countsOf(subject);

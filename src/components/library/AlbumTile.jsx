@@ -1,16 +1,19 @@
 import { memo } from 'react';
 import { useLink } from '../../hooks/useLink.js';
 import { useServices } from '../../hooks/useServices.js';
-import { Tile } from './Tile.jsx';
+import { SelectableTile } from '../selection/SelectableTile.jsx';
 
 export const AlbumTile = memo(function AlbumTile({
   album,
+  index,
   size,
   caption = album.artistName,
 }) {
   const { sheets } = useServices();
   return (
-    <Tile
+    <SelectableTile
+      item={album}
+      index={index}
       title={album.title}
       caption={caption}
       artworkUrl={album.artworkUrl}

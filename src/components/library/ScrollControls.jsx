@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePagePadding } from '../../hooks/useLayout.js';
 import { useStore } from '../../hooks/useStore.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
+import { useBarClearance } from '../selection/useBarClearance.js';
 import { Button } from '../ui/Button.jsx';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
@@ -17,7 +18,8 @@ export function ScrollControls({
   onRetry,
 }) {
   const { t } = useTranslation('library');
-  const bottom = usePagePadding().paddingBottom - SECTION_GAP / 2;
+  const bottom =
+    usePagePadding().paddingBottom - SECTION_GAP / 2 + useBarClearance();
   const initial = useStore(
     topPosition,
     position => initials?.findLast(({ offset }) => offset <= position)?.label,

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
+import { SelectionMark } from '../selection/SelectionMark.jsx';
+import { useSelectable } from '../selection/useSelectable.js';
 import { Cover } from '../ui/Cover.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Blank } from '../ui/Loading.jsx';
@@ -13,8 +15,8 @@ import { usePageLink } from './libraryActions.js';
 
 const COVER_SIZE = 48;
 
-/** Opens the actions for a subject. `extraActions` are those of one place, such as a playlist. */
-export function ActionsButton({ subject, extraActions, style }) {
+/** Opens the actions for a subject. */
+export function ActionsButton({ subject, onPress, style }) {
   const { t } = useTranslation('library');
   const { sheets } = useServices();
   return (
@@ -23,45 +25,71 @@ export function ActionsButton({ subject, extraActions, style }) {
       iconSize={20}
       tone="secondary"
       label={t('actionsFor', { title: describeSubject(t, subject).title })}
-      onPress={() => sheets.open('actions', { ...subject, extraActions })}
+      onPress={onPress ?? (() => sheets.open('actions', subject))}
       style={style}
     />
   );
 }
 
-/** A track, album or artist in a list, with `lead` before its caption. Its actions open by their button or by a long press. */
-export function SubjectRow({ subject, lead, extraActions, ...row }) {
+/** A track, album or artist in a list, with `lead` before its caption. With its `index` in a SelectableList it can be selected. */
+export function SubjectRow({ subject, lead, index, leading, ...row }) {
   const { t } = useTranslation();
   const { sheets } = useServices();
   const { title, caption, cover } = describeSubject(t, subject);
+  const { press, isSelecting, isSelected, openMenu } = useSelectable(
+    subject.track ?? subject.album,
+    index,
+    { onLongPress: () => sheets.open('actions', subject), ...row },
+  );
   return (
     <Row
       lines={1}
       title={title}
       caption={lead ? joinFacts(lead, caption) : caption}
-      leading={<Cover {...cover} size={COVER_SIZE} />}
-      action={
-        <ActionsButton
-          subject={subject}
-          extraActions={extraActions}
-          style={styles.atEdge}
-        />
+      isTinted={isSelected}
+      leading={
+        <>
+          {isSelecting && <SelectionMark isSelected={isSelected} />}
+          {leading ?? <Cover {...cover} size={COVER_SIZE} />}
+        </>
       }
-      onLongPress={() => sheets.open('actions', { ...subject, extraActions })}
-      {...row}
+      action={
+        !isSelecting && (
+          <ActionsButton
+            subject={subject}
+            onPress={openMenu}
+            style={styles.atEdge}
+          />
+        )
+      }
+      {...press}
     />
   );
 }
 
 /** A row for an `album` or an `artist`, which leads to its page. */
-export const PageRow = memo(function PageRow({ album, artist, lead, onOpen }) {
+export const PageRow = memo(function PageRow({
+  album,
+  artist,
+  lead,
+  index,
+  onOpen,
+}) {
   const subject = album ? { album } : { artist };
   const link = usePageLink(subject);
   function open(event) {
     onOpen?.();
     link.onPress(event);
   }
-  return <SubjectRow subject={subject} lead={lead} {...link} onPress={open} />;
+  return (
+    <SubjectRow
+      subject={subject}
+      lead={lead}
+      index={index}
+      {...link}
+      onPress={open}
+    />
+  );
 });
 
 /** As high as a SubjectRow at any text size, so that a list keeps its place when rows arrive. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isResumable } from '../../../protocol/marks.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
 import { clockTime } from '../../i18n/durations.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
 import { TimeLeft } from '../listening/TimeLeft.jsx';
@@ -14,6 +14,7 @@ import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
 import { sortedValue } from './sortedValue.js';
 import { SubjectRow } from './SubjectRow.jsx';
+import { usePrepareOnMouseDown } from './usePrepareOnMouseDown.js';
 
 function TrackNumber({ track, isCurrent }) {
   return (
@@ -54,15 +55,6 @@ export const TrackRow = memo(function TrackRow({
   const isCurrent = usePlayerState(
     state => state.current?.track.id === track.id,
   );
-  const player = usePlayer();
-
-  // A click takes about as long as the first sound does to arrive. A finger may only be scrolling.
-  function prepareOnMouseDown({ nativeEvent: { pointerType, button } }) {
-    if (pointerType === 'mouse' && button === 0) {
-      player.prepare(track);
-    }
-  }
-
   const albumLook = onAlbum && {
     // Movements of one work differ only at the end of their titles.
     lines: 3,
@@ -78,9 +70,10 @@ export const TrackRow = memo(function TrackRow({
     <SubjectRow
       subject={{ track }}
       lead={sortedValue(t, track, sort)}
+      index={index}
       tone={isCurrent ? 'accent' : 'text'}
       aria-current={isCurrent}
-      onPointerDown={prepareOnMouseDown}
+      onPointerDown={usePrepareOnMouseDown(track)}
       onPress={() => onPlay(index)}
       trailing={
         <>

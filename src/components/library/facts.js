@@ -22,8 +22,27 @@ export const describeRelease = (
     catalogNumbers?.join(', '),
   );
 
-/** The words and picture that stand for a `{ track }`, an `{ album }` or an `{ artist }`. */
-export function describeSubject(t, { track, album, artist }) {
+/** The words and picture that stand for a subject: see library/library.js. */
+export function describeSubject(
+  t,
+  { track, album, artist, playlist, several },
+) {
+  if (several) {
+    const { kind, count, durationMs } = several;
+    return {
+      title: t(`library:count.${kind}`, { count }),
+      caption: durationMs && roughLength(t, durationMs),
+    };
+  }
+  if (playlist) {
+    const { name, trackCount: count, artworkUrls } = playlist;
+    const caption = t('library:count.tracks', { count });
+    return {
+      title: name,
+      caption,
+      cover: { name, artworkUrl: artworkUrls[0] },
+    };
+  }
   if (artist) {
     const caption = t('library:count.tracks', { count: artist.trackCount });
     const { name, artworkUrl } = artist;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash/uniq.js';
 import Disc from 'lucide-react-native/icons/disc-3';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Heart from 'lucide-react-native/icons/heart';
@@ -9,18 +10,20 @@ import ListEnd from 'lucide-react-native/icons/list-end';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { RATING_PER_STAR } from '../../../protocol/marks.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
-import { useMark } from '../listening/useMark.js';
+import { markedBy } from '../../library/marking.js';
 
 function useAction() {
   const { t } = useTranslation('library');
-  return (key, icon, onPress) => ({
+  return (key, icon, onPress, words = key) => ({
     key,
     icon,
-    title: t(`actions.${key}`),
+    title: t(`actions.${words}`),
     onPress,
   });
 }
@@ -43,15 +46,34 @@ export function usePlayActions(subject) {
 
 export function useMarkActions(subject) {
   const action = useAction();
-  const { library, sheets } = useListener();
-  const [liked] = useMark(subject, 'liked');
+  const { library, marks, session, sheets } = useListener();
+  const { name, items } = markedBy(subject);
+  const { liked, rating } = marks[name] ?? {};
+
+  /** Nothing where they differ. */
+  function shared(mark) {
+    const values = uniq(items.map(mark.get));
+    return values.length === 1 ? values[0] : null;
+  }
+  const rateAction = () => ({
+    ...action('rate', Star),
+    stars: shared(rating) / RATING_PER_STAR,
+    onRate: stars => library.rate(subject, stars * RATING_PER_STAR || null),
+  });
+  const like = isLiked => () => library.like(subject, isLiked);
+  // Rows that are not loaded may be liked or not.
+  const likes =
+    items.length > 0
+      ? items.map(item => liked && Boolean(liked.get(item)))
+      : [true, false];
   return [
-    liked
-      ? action('unlike', HeartOff, () => library.like(subject, false))
-      : action('like', Heart, () => library.like(subject, true)),
-    subject.track
-      ? action('info', Info, () => sheets.open('info', subject))
-      : action('likeAll', HeartPlus, () => library.likeAll(subject, true)),
+    likes.includes(false) &&
+      action('like', Heart, like(true), subject.several && 'likeSeveral'),
+    likes.includes(true) && action('unlike', HeartOff, like(false)),
+    name !== 'track' &&
+      action('likeAll', HeartPlus, () => library.likeAll(subject, true)),
+    rating && !session.get().sharedScreen && rateAction(),
+    subject.track && action('info', Info, () => sheets.open('info', subject)),
   ];
 }
 
@@ -75,6 +97,7 @@ export function useGoToActions({ track, album, artist }) {
   return [
     useGoToAction('Album', track?.albumId, Disc),
     useGoToAction('Artist', (track ?? album)?.artistId, User),
-    !track && href && { ...action('openInNewTab', ExternalLink), ...inNewTab },
+    (album || artist) &&
+      href && { ...action('openInNewTab', ExternalLink), ...inNewTab },
   ];
 }

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { shiftBetween } from '../../library/loadedRows.js';
 
-/** Scrolls a FlashList along with the rows in view when others come or go above them. At its top it stays put. */
+/** Scrolls a list along with the rows in view when others come or go above them. At its top it stays put. */
 export function useKeepPlace(
   scroller,
   { rows, topPosition, columns, scrolled },
@@ -12,14 +12,7 @@ export function useKeepPlace(
     const lines = Math.trunc(shift / columns);
     lastRows.current = rows;
     if (scrolled && lines !== 0) {
-      const list = scroller.current;
-      const measured = Math.min(topPosition.get(), list.props.data.length - 1);
-      list.scrollToOffset({
-        offset:
-          list.getAbsoluteLastScrollOffset() +
-          lines * list.getLayout(measured).height,
-        animated: false,
-      });
+      scroller.current.byLines(lines);
     }
   }, [scroller, rows, topPosition, columns, scrolled]);
 }

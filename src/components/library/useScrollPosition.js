@@ -1,15 +1,14 @@
 import debounce from 'lodash/debounce.js';
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from '../../hooks/useStore.js';
 import { createStore } from '../../storage/store.js';
 import { pageOf } from './usePagedList.js';
 
-const SEEN_AT_ONCE = { minimumViewTime: 0, itemVisiblePercentThreshold: 60 };
 const SCROLLED_FROM_ROW = 2;
 // Pages that a dragged scroll bar flies past are not fetched.
 const SETTLE_MS = 100;
 
-/** Follows a FlashList that is given `listProps`. `topPosition` is a store, so that a scroll redraws little. */
+/** Follows a list that sets `topPosition`. That is a store, so that a scroll redraws little. */
 export function useScrollPosition(columns) {
   const [topPosition] = useState(() => createStore(null));
   const [nearPage, setNearPage] = useState(0);
@@ -25,20 +24,12 @@ export function useScrollPosition(columns) {
     });
   }, [topPosition]);
 
-  const onViewableItemsChanged = useCallback(
-    ({ viewableItems: [top] }) =>
-      top && topPosition.set(top.index + columns - 1),
-    [topPosition, columns],
-  );
-
   return {
     topPosition,
     nearPage,
-    hasRows: useStore(topPosition, position => position !== null),
     scrolled: useStore(
       topPosition,
       position => position >= SCROLLED_FROM_ROW * columns,
     ),
-    listProps: { viewabilityConfig: SEEN_AT_ONCE, onViewableItemsChanged },
   };
 }

@@ -9,23 +9,32 @@ import { IconButton } from '../ui/IconButton.jsx';
 import { useMark } from './useMark.js';
 
 /** Pressing the `chosen` star takes it back, which chooses 0. */
-export function StarPicker({ label, chosen, onChoose, starSize = 24, style }) {
+export function StarPicker({
+  label,
+  chosen,
+  onChoose,
+  starSize = 24,
+  buttonSize = TOUCH_SIZE,
+  inMenu,
+  style,
+}) {
   const { t } = useTranslation('info');
   // The first star lines up with the text above it.
-  const bleed = { marginHorizontal: (starSize - TOUCH_SIZE) / 2 - 1 };
+  const bleed = { marginHorizontal: (starSize - buttonSize) / 2 - 1 };
   return (
     <View
-      role="radiogroup"
+      role={inMenu ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.stars, bleed, style]}
     >
       {range(1, STARS + 1).map(count => (
         <IconButton
           key={count}
-          role="radio"
+          role={inMenu ? 'menuitemradio' : 'radio'}
           aria-checked={count === chosen}
           accessibilityHint={count === chosen ? t('unrate') : undefined}
           icon={Star}
+          size={buttonSize}
           iconSize={starSize}
           filled={count <= chosen}
           tone={count <= chosen ? 'accent' : 'tertiary'}

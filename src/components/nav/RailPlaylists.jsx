@@ -5,12 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useListener } from '../../hooks/useServices.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { useOnlyDownloads } from '../library/useLibrary.js';
 import { PlaylistCover } from '../playlists/PlaylistCover.jsx';
 import { useNewPlaylist } from '../playlists/useNewPlaylist.js';
 import { usePlaylists } from '../playlists/usePlaylists.js';
+import { useDropTarget } from '../selection/useDragging.js';
 import { Icon } from '../ui/Icon.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
@@ -21,10 +23,23 @@ import { RAIL_PICTURE_SIZE, RailItem, useRailRowHeight } from './RailItem.jsx';
 // Those changed last. The heading leads to them all.
 const SHOWN_PLAYLISTS = 30;
 
+/** A RailItem on which rows can be dropped, if it has an `onDrop`. */
+function DropItem({ onDrop, ...item }) {
+  const styles = useStyles();
+  const { ref, isOver } = useDropTarget(onDrop);
+  return <RailItem ref={ref} style={isOver && styles.over} {...item} />;
+}
+
 function RailPlaylist({ playlist, menu }) {
+  const { playlists, sheets } = useListener();
+  const takesTracks = !useOnlyDownloads() && playlists.takesTracks(playlist);
   const { id, name, rules } = playlist;
   return (
-    <RailItem
+    <DropItem
+      onDrop={
+        takesTracks && (subject => playlists.addSubject(playlist, subject))
+      }
+      onLongPress={() => sheets.open('actions', { playlist })}
       destination={{
         name: 'Playlist',
         params: { id },
@@ -44,6 +59,7 @@ export function RailPlaylists({ menu }) {
   const { t } = useTranslation('playlists');
   const { data: all = [] } = usePlaylists();
   const latest = orderBy(all, 'updatedAt', 'desc').slice(0, SHOWN_PLAYLISTS);
+  const { library } = useListener();
   const minHeight = useRailRowHeight();
   const create = useNewPlaylist();
   const isCurrent = menu.isCurrent(PLAYLISTS);
@@ -72,7 +88,11 @@ export function RailPlaylists({ menu }) {
           />
         )}
       </View>
-      <RailItem destination={LIKED} menu={menu} />
+      <DropItem
+        destination={LIKED}
+        menu={menu}
+        onDrop={subject => library.like(subject, true)}
+      />
       {intersection(all, latest).map(playlist => (
         <RailPlaylist key={playlist.id} playlist={playlist} menu={menu} />
       ))}
@@ -89,6 +109,10 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 3,
     borderRadius: RADIUS.pill,
+  },
+  over: {
+    backgroundColor: colors.tinted,
+    boxShadow: `inset 0 0 0 2px ${colors.accent}`,
   },
   current: { backgroundColor: colors.tinted },
 }));

@@ -19,7 +19,7 @@ import { TransportButtons } from './TransportButtons.jsx';
 import { MuteButton, VolumeControl } from './VolumeControl.jsx';
 
 /** The player along the foot of a wide screen. */
-export function PlayerBar() {
+export function PlayerBar({ hasSideQueue }) {
   const { t } = useTranslation('player');
   const open = useOpenScreen();
   const { roomy } = useLayout();
@@ -53,7 +53,7 @@ export function PlayerBar() {
       <View style={styles.tools}>
         <HowPickedButton />
         {roomy && <LyricsButton />}
-        <QueueButton />
+        <QueueButton opensBeside={hasSideQueue} />
         <OutputButton />
         <DevicesButton />
         {roomy && <SleepButton />}

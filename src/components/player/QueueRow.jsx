@@ -1,67 +1,154 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { usePlayer } from '../../hooks/usePlayer.js';
+import { View } from 'react-native';
+import { useIsComputer } from '../../hooks/useLayout.js';
+import { useListener } from '../../hooks/useServices.js';
 import { clockTime } from '../../i18n/durations.js';
+import { RADIUS } from '../../theme/metrics.js';
+import { themedStyles } from '../../theme/theme.js';
+import { ActionsButton } from '../library/SubjectRow.jsx';
+import { SelectionMark } from '../selection/SelectionMark.jsx';
+import { useDropTarget } from '../selection/useDragging.js';
+import { heldKeys, useSelectable } from '../selection/useSelectable.js';
 import { Cover } from '../ui/Cover.jsx';
 import { Icon } from '../ui/Icon.jsx';
-import { IconButton } from '../ui/IconButton.jsx';
 import { Row } from '../ui/Row.jsx';
+import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
-import { useQueueItemMenu } from './useQueueItemMenu.js';
 
 const TONES = { past: 'tertiary', current: 'accent', upcoming: 'text' };
+const COVER_SIZE = 44;
 
-/** One item of the queue. `place` is one of TONES. */
+function PlayOverCover({ title, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation('selection');
+  return (
+    <Tappable
+      tabIndex={-1}
+      label={t('table.play', { title })}
+      onPress={onPress}
+      style={styles.overCover}
+    >
+      {({ hovered }) =>
+        hovered && (
+          <View style={styles.shade}>
+            <Icon glyph={Play} size={18} tone="accent" filled />
+          </View>
+        )
+      }
+    </Tappable>
+  );
+}
+
+/** The item at `index` in the queue. `place` is one of TONES. */
 export const QueueRow = memo(function QueueRow({
   item,
-  place = 'upcoming',
+  index,
+  place,
   withLength,
-  style,
 }) {
-  const { t } = useTranslation('library');
-  const player = usePlayer();
-  const openMenu = useQueueItemMenu(item);
+  const styles = useStyles();
+  const { library, player, selection } = useListener();
+  const isComputer = useIsComputer();
   const { track } = item;
   const isCurrent = place === 'current';
+  const play = () => (isCurrent ? player.toggle() : player.jumpTo(item.id));
+  // Its own swipe and grip are what a mouse drags.
+  const { press, isSelecting, isSelected, choose, openMenu } = useSelectable(
+    item,
+    index,
+    { onPress: play },
+    { canDrag: false },
+  );
+  const drop = useDropTarget(subject => library.queueBefore(item.id, subject));
+
+  /** As in a table, a click selects, and a double click or Enter plays. */
+  function click({ nativeEvent }) {
+    const held = heldKeys(nativeEvent);
+    if (nativeEvent.detail === 1 || held.adds || held.extends) {
+      choose(held);
+    } else if (nativeEvent.detail <= 2) {
+      selection.clear();
+      play();
+    }
+  }
+
   const length = withLength && (
     <Text variant="time" tone="secondary">
       {clockTime(track.durationMs)}
     </Text>
   );
-  return (
-    <Row
-      title={track.title}
-      caption={track.artistName}
-      lines={1}
-      tone={TONES[place]}
-      aria-current={isCurrent}
-      leading={
-        <Cover
-          artworkUrl={track.artworkUrl}
-          name={track.albumTitle}
-          size={44}
-          style={place === 'past' && styles.past}
-        />
-      }
-      trailing={
-        isCurrent ? <Icon glyph={AudioLines} size={19} tone="accent" /> : length
-      }
-      action={
-        <IconButton
-          icon={Ellipsis}
-          iconSize={19}
-          tone="secondary"
-          label={t('actionsFor', { title: track.title })}
-          onPress={openMenu}
-        />
-      }
-      onPress={() => (isCurrent ? player.toggle() : player.jumpTo(item.id))}
-      style={style}
+  const cover = (
+    <Cover
+      artworkUrl={track.artworkUrl}
+      name={track.albumTitle}
+      size={COVER_SIZE}
+      style={place === 'past' && styles.past}
     />
+  );
+  const mark = (isComputer ? isSelected : isSelecting) && (
+    <View style={styles.overCover}>
+      <SelectionMark isSelected={isSelected} />
+    </View>
+  );
+  return (
+    <View ref={drop.ref} style={drop.isOver && styles.dropLine}>
+      <Row
+        title={track.title}
+        caption={track.artistName}
+        lines={1}
+        tone={TONES[place]}
+        aria-current={isCurrent}
+        isTinted={isSelected}
+        leading={
+          <View>
+            {cover}
+            {mark}
+          </View>
+        }
+        trailing={
+          isCurrent ? (
+            <Icon glyph={AudioLines} size={19} tone="accent" />
+          ) : (
+            length
+          )
+        }
+        action={
+          <>
+            {isComputer && !isCurrent && (
+              <PlayOverCover title={track.title} onPress={play} />
+            )}
+            <ActionsButton subject={{ track }} onPress={openMenu} />
+          </>
+        }
+        {...press}
+        {...(isComputer && { repeats: true, onPress: click })}
+      />
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ past: { opacity: 0.55 } });
+const centred = { alignItems: 'center', justifyContent: 'center' };
+
+const useStyles = themedStyles(colors => ({
+  past: { opacity: 0.55 },
+  overCover: {
+    ...centred,
+    position: 'absolute',
+    left: 0,
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    overflow: 'hidden',
+    pointerEvents: 'box-only',
+    borderRadius: RADIUS.thumb,
+  },
+  shade: {
+    ...centred,
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.scrim,
+  },
+  dropLine: { boxShadow: `0 -2px 0 ${colors.accent}` },
+}));

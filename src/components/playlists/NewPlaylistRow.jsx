@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, Row } from '../ui/Row.jsx';
 import { useNewPlaylist } from './useNewPlaylist.js';
 
-export function NewPlaylistRow({ onName }) {
+export function NewPlaylistRow({ onName, coverSize = 50 }) {
   const { t } = useTranslation('playlists');
   return (
     <Row
       title={t('new')}
-      leading={<IconTile icon={Plus} size={50} />}
+      leading={<IconTile icon={Plus} size={coverSize} />}
       onPress={useNewPlaylist(onName)}
     />
   );

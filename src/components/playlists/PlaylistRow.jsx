@@ -32,9 +32,18 @@ export function usePlaylistCaption(playlist) {
   );
 }
 
+/** Props for a control that leads to a playlist, and has its actions behind a long press. */
+export function usePlaylistLink(playlist) {
+  const { sheets } = useListener();
+  return {
+    ...useLink('Playlist', { id: playlist.id }),
+    onLongPress: () => sheets.open('actions', { playlist }),
+  };
+}
+
 /** Opens the playlist, unless given another `onPress`. */
 export function PlaylistRow({ playlist, coverSize = 50, onPress, ...row }) {
-  const link = useLink('Playlist', { id: playlist.id });
+  const link = usePlaylistLink(playlist);
   return (
     <Row
       lines={1}

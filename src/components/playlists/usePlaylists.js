@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useTranslation } from 'react-i18next';
+import { fetchAllPages } from '../../api/fetchAllPages.js';
 import { useListener, useOnline } from '../../hooks/useServices.js';
 import { ENTRIES_PER_PAGE, playlistsKey } from '../../playlists/playlists.js';
 import { useLibrarySource } from '../library/useLibrary.js';
@@ -73,17 +74,27 @@ export function usePlaylistEntries(id, { isSmart } = {}) {
   };
 }
 
-/** "Add to playlist" for a track, an album or some `{ tracks }`; nothing while offline. */
+/** All its entries at once, for as long as they are `wanted`. */
+export function useWholePlaylist(id, wanted) {
+  const { source, options } = usePlaylistSource();
+  return useQuery({
+    ...options(id, 'whole'),
+    queryFn: ({ signal }) =>
+      fetchAllPages(place => source.entries(id, place, signal)),
+    enabled: wanted,
+  });
+}
+
+/** "Add to playlist" for a subject or some `{ tracks }`; nothing while offline. */
 export function usePlaylistActions(subject) {
   const { t } = useTranslation('playlists');
-  const { library, sheets } = useListener();
+  const { sheets } = useListener();
   const online = useOnline();
-  const findTracks = async () => subject.tracks ?? library.tracksOf(subject);
   const action = {
     key: 'addToPlaylist',
     icon: ListMusic,
     title: t('addTo'),
-    onPress: () => sheets.open('addToPlaylist', { findTracks }),
+    onPress: () => sheets.open('addToPlaylist', { subject }),
   };
   return online && !subject.artist ? [action] : [];
 }

@@ -1,15 +1,25 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
 import { IconButton } from './IconButton.jsx';
+import { InPopover } from './InPopover.js';
 import { Tappable } from './Tappable.jsx';
 import { TappableOver } from './TappableOver.jsx';
 import { Text } from './Text.jsx';
 
 const BLEED = 10;
+
+function RowIcon({ icon, tone }) {
+  return useContext(InPopover) ? (
+    <Icon glyph={icon} size={17} tone={tone} />
+  ) : (
+    <IconTile icon={icon} tone={tone} />
+  );
+}
 
 /**
  * A title over a caption. `icon` or `leading` goes before them and `trailing`
@@ -24,6 +34,7 @@ export function Row({
   leading,
   trailing,
   chevron,
+  isTinted,
   action,
   onPress,
   style,
@@ -31,15 +42,21 @@ export function Row({
 }) {
   const styles = useStyles();
   const Control = press.label ? TappableOver : Tappable;
+  const isDense = useContext(InPopover);
   const Body = onPress ? Control : View;
   return (
     <View style={[styles.row, style]}>
+      {isTinted && <View style={styles.tint} />}
       <Body
         onPress={onPress}
-        style={[styles.body, action && styles.beforeAction]}
+        style={[
+          styles.body,
+          isDense && styles.dense,
+          action && styles.beforeAction,
+        ]}
         {...press}
       >
-        {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+        {icon ? <RowIcon icon={icon} tone={tone} /> : leading}
         <View style={styles.words}>
           <Text variant="row" tone={tone} lines={lines}>
             {title}
@@ -104,6 +121,16 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 12,
     borderRadius: RADIUS.input,
+  },
+  dense: { minHeight: 34, paddingVertical: 5, borderRadius: RADIUS.cover },
+  tint: {
+    position: 'absolute',
+    top: 1,
+    bottom: 1,
+    left: -BLEED,
+    right: -BLEED,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.tinted,
   },
   beforeAction: { marginRight: 0 },
   atEdge: { marginRight: -12 },

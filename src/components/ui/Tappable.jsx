@@ -5,12 +5,13 @@ import { useStore } from '../../hooks/useStore.js';
 import { themedStyles } from '../../theme/theme.js';
 
 // react-native-web presses on Space only for buttons, though these need it as much.
-const SPACE_ROLES = ['radio', 'switch', 'checkbox', 'tab'];
+const SPACE_ROLES = /^(radio|switch|checkbox|tab|menuitem.*)$/;
 
 /**
  * The base of every control. `feedback` is `shrink` for shapes with a fill of
  * their own, and `tint` for rows and bare icons. A double tap presses it once,
- * unless it `repeats`, as Next, a stepper and a switch do.
+ * unless it `repeats`, as Next, a stepper and a switch do. A right click or the
+ * menu key calls `onMenu`, or else does what a long press does.
  */
 export function Tappable({
   label,
@@ -19,6 +20,8 @@ export function Tappable({
   repeats,
   disabled,
   onPress,
+  onLongPress,
+  onMenu = onLongPress,
   style,
   ...rest
 }) {
@@ -35,11 +38,11 @@ export function Tappable({
     }
   }
 
-  // A right click or the menu key does what a long press does. A finger's own already has.
+  // A finger that asks for the menu has already made its long press.
   function openMenu(event) {
     if (event.nativeEvent.pointerType !== 'touch') {
       event.preventDefault();
-      rest.onLongPress();
+      onMenu();
     }
   }
   return (
@@ -52,8 +55,9 @@ export function Tappable({
       }
       disabled={disabled}
       onPress={repeats ? onPress : onPress && tapGuard.guard(onPress, id)}
-      onContextMenu={rest.onLongPress && openMenu}
-      onKeyDown={SPACE_ROLES.includes(role) ? pressOnSpace : undefined}
+      onLongPress={onLongPress}
+      onContextMenu={onMenu && openMenu}
+      onKeyDown={SPACE_ROLES.test(role) ? pressOnSpace : undefined}
       style={({ pressed, hovered }) => [
         styles.base,
         (hovered || isShielded) && styles[`${feedback}Hovered`],

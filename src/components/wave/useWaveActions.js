@@ -15,9 +15,10 @@ function subjectsOf({ track, album, artist }) {
       ...track.genres.map(name => ({ kind: 'genre', id: name, name })),
     ];
   }
-  return album
-    ? [{ kind: 'album', id: album.id, name: album.title }]
-    : [{ kind: 'artist', id: artist.id, name: artist.name }];
+  if (album) {
+    return [{ kind: 'album', id: album.id, name: album.title }];
+  }
+  return artist ? [{ kind: 'artist', id: artist.id, name: artist.name }] : [];
 }
 
 /** Menu entries `{ key, icon, title, onPress }` for `{ track }`, `{ album }` or `{ artist }`. */
@@ -54,7 +55,7 @@ export function useWaveActions(about) {
     onPress:
       subjects.length > 1 ? askWhatToKeepOut : () => wave.keepOut(subject),
   };
-  if (!online) {
+  if (!online || !subject) {
     return [];
   }
   return session.get().sharedScreen ? [start] : [start, keepOut];

@@ -11,8 +11,8 @@ const PLAY = {
   track: ({ library }, track) => library.play({ track }),
   album: ({ library }, album, shuffle) => library.play({ album }, { shuffle }),
   artist: ({ library }, artist) => library.play({ artist }, { shuffle: true }),
-  playlist: ({ playlists }, playlist, shuffle) =>
-    playlists.playAll(playlist, { shuffle }),
+  playlist: ({ library }, playlist, shuffle) =>
+    library.play({ playlist }, { shuffle }),
   genre: ({ library }, { name }) =>
     library.playAll(
       { genre: name },

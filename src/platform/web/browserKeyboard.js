@@ -3,9 +3,9 @@ import { isInSheet } from './pageLayers.js';
 
 const TYPING = 'input, textarea, select, [contenteditable]';
 const PRESSED_BY_SPACE =
-  'button, [role=button], [role=radio], [role=switch], [role=checkbox], [role=tab]';
+  'button, [role=button], [role=radio], [role=switch], [role=checkbox], [role=tab], [role=grid]';
 
-function nameOf({ key, shiftKey }) {
+function keyName({ key, shiftKey }) {
   if (key === ' ') {
     return 'Space';
   }
@@ -15,9 +15,13 @@ function nameOf({ key, shiftKey }) {
     : `${shiftKey ? 'Shift+' : ''}${key}`;
 }
 
+// A Mac's Command counts as Ctrl.
+const nameOf = event =>
+  `${event.ctrlKey || event.metaKey ? 'Ctrl+' : ''}${keyName(event)}`;
+
 const isUnclaimed = event =>
   !event.target.closest?.(TYPING) &&
-  !(event.ctrlKey || event.metaKey || event.altKey || event.defaultPrevented) &&
+  !(event.altKey || event.defaultPrevented) &&
   (!event.repeat || event.key.startsWith('Arrow'));
 
 /** Keys that no field or control has a use for. A handler returns true for one that it took. */

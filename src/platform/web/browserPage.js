@@ -1,5 +1,7 @@
+import { viewportOf } from './browserScrolling.js';
 import { keptOnReload } from './browserStorage.js';
 import { placeTabStops } from './choiceGroups.js';
+import { watchMenuAnchor } from './menuAnchor.js';
 import { isShown, openSheet } from './pageLayers.js';
 import { putRowsInOrder } from './rowOrder.js';
 
@@ -29,6 +31,8 @@ export function createBrowserPage() {
   const leftAt = new Map();
   let screenKey;
   let sheetOpener;
+  let sheetAnchor;
+  const menuAnchor = watchMenuAnchor();
 
   // Only keys are remembered: after a click, Space is meant for the music.
   document.addEventListener('focusin', ({ target }) => {
@@ -52,6 +56,9 @@ export function createBrowserPage() {
 
   return {
     keptOnReload,
+    viewportOf,
+    /** Where the open sheet was asked for. */
+    sheetAnchor: () => sheetAnchor,
     setTitle(title) {
       document.title = title;
     },
@@ -69,6 +76,7 @@ export function createBrowserPage() {
     /** Notes which control opens a sheet, and lets Escape close it. */
     followSheets({ current, close }) {
       current.subscribe((sheet, before) => {
+        sheetAnchor = menuAnchor();
         if (!before) {
           sheetOpener = new WeakRef(document.activeElement);
         }

@@ -1,7 +1,9 @@
-const GROUP = '[role=radiogroup], [role=tablist]';
-const CHOICE =
-  '[role=radio]:not([aria-disabled=true]), [role=tab]:not([aria-disabled=true])';
-const CHOSEN = '[aria-checked=true], [aria-selected=true]';
+const GROUP = '[role=radiogroup], [role=tablist], [role=menu]';
+const MENU_ITEM = '[role^=menuitem]';
+const CHOICE = ['[role=radio]', '[role=tab]', MENU_ITEM]
+  .map(role => `${role}:not([aria-disabled=true])`)
+  .join();
+const CHOSEN = '[role=radio][aria-checked=true], [aria-selected=true]';
 
 const after = index => index + 1;
 const before = index => index - 1;
@@ -16,7 +18,7 @@ const MOVES = {
 
 const choicesIn = group => [...group.querySelectorAll(CHOICE)];
 
-/** Makes each group of radios or tabs one stop for Tab: its focused choice, or else its chosen one. */
+/** Makes each group of radios, tabs or menu items one stop for Tab: its focused choice, or else its chosen one. */
 export function placeTabStops() {
   for (const choices of [...document.querySelectorAll(GROUP)].map(choicesIn)) {
     const stop =
@@ -27,7 +29,7 @@ export function placeTabStops() {
   }
 }
 
-/** Follows a key from a radio or a tab to another of its group. False if that key leads nowhere. */
+/** Follows a key from one choice to another of its group. False if that key leads nowhere. */
 export function moveInGroup(from, key) {
   if (!(key in MOVES && from.matches(CHOICE))) {
     return false;
@@ -35,7 +37,7 @@ export function moveInGroup(from, key) {
   const choices = choicesIn(from.closest(GROUP));
   const to = choices.at(MOVES[key](choices.indexOf(from)) % choices.length);
   to.focus();
-  if (!to.matches(`${CHOSEN}, [data-needs-press]`)) {
+  if (!to.matches(`${CHOSEN}, ${MENU_ITEM}, [data-needs-press]`)) {
     to.click();
   }
   return true;

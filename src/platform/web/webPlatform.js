@@ -3,6 +3,7 @@ import { createSocketChannel } from '../../api/socketChannel.js';
 import { platformBasics } from '../basics.js';
 import { createWebEngine } from './audio/webEngine.js';
 import { describeBrowser } from './browserDevice.js';
+import { createDragging } from './browserDragging.js';
 import { createKeyboard } from './browserKeyboard.js';
 import { createBrowserFiles } from './browserFiles.js';
 import { watchNetwork } from './browserNetwork.js';
@@ -24,6 +25,7 @@ export function createWebPlatform() {
     device: describeBrowser(),
     keyboard: createKeyboard(),
     page: createBrowserPage(),
+    dragging: createDragging(),
     loadRemoteControl: once(() => import('./remoteControl.js')),
     basePath,
     ownServerUrl: origin + basePath,

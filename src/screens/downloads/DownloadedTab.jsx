@@ -1,39 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TrackRow } from '../../components/library/TrackRow.jsx';
+import {
+  TrackList,
+  useColumnSorting,
+} from '../../components/library/TrackList.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
-import { PageList } from '../../components/ui/PageList.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useDownloads } from '../../components/downloads/useDownloads.js';
 import { SectionHead } from '../library/LibraryHead.jsx';
 import { CollectionRow, KINDS_WITH_A_PAGE } from './downloadRows.jsx';
 import { usePlayDownloads } from './usePlayDownloads.js';
 
-const typeOf = row => row.type;
-const keyOf = row => row.key;
+const heading = (key, item) => ({ type: 'heading', key, item });
 
-const section = (title, type, items) =>
-  items.length === 0
-    ? []
-    : [
-        { type: 'heading', key: type, item: title },
-        ...items.map(item => ({ type, key: item.key ?? item.id, item })),
-      ];
-
-function ListRow({ type, item, onPlay }) {
-  if (type === 'track') {
-    return <TrackRow track={item} onPlay={() => onPlay(item)} />;
-  }
-  return type === 'collection' ? (
+const renderAbove = ({ type, item }) =>
+  type === 'collection' ? (
     <CollectionRow collection={item} />
   ) : (
     <GroupHeading style={styles.heading}>{item}</GroupHeading>
   );
-}
 
 /** The Library's tab of what the listener chose to keep on this device. */
 export function DownloadedTab() {
@@ -42,18 +32,18 @@ export function DownloadedTab() {
   const downloads = useDownloads();
   const play = usePlayDownloads();
   const tracks = downloads.tracks.get();
+  const collections = downloads.collections(...KINDS_WITH_A_PAGE);
   const rows = [
-    ...section(
-      t('lists.collections'),
-      'collection',
-      downloads.collections(...KINDS_WITH_A_PAGE),
-    ),
-    ...section(
-      t('library:count.tracks', { count: tracks.length }),
-      'track',
-      tracks,
-    ),
-  ];
+    collections.length > 0 && heading('collections', t('lists.collections')),
+    ...collections.map(item => ({ type: 'collection', key: item.key, item })),
+    tracks.length > 0 &&
+      heading('tracks', t('library:count.tracks', { count: tracks.length })),
+  ].filter(Boolean);
+  const sorting = useColumnSorting();
+  const playFrom = useCallback(
+    (sorted, index) => play(sorted[index], sorting.isOwn ? undefined : sorted),
+    [play, sorting],
+  );
 
   const manage = (
     <Button
@@ -68,13 +58,12 @@ export function DownloadedTab() {
   return (
     <>
       <SectionHead title={t('library:tabs.downloaded')} />
-      <PageList
-        data={rows}
-        getItemType={typeOf}
-        keyExtractor={keyOf}
-        renderItem={({ item: { type, item } }) => (
-          <ListRow type={type} item={item} onPlay={play} />
-        )}
+      <TrackList
+        tracks={tracks}
+        sorting={sorting}
+        above={rows}
+        renderAbove={renderAbove}
+        onPlay={playFrom}
         ListHeaderComponent={
           rows.length > 0 ? (
             <View style={styles.buttons}>

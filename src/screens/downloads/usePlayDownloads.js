@@ -3,12 +3,13 @@ import { useListener } from '../../hooks/useServices.js';
 
 const CONTEXT = { kind: 'downloads' };
 
-/** Plays the downloads from the given track on, or shuffled without one. */
+/** Plays the downloads from the given track on, newest first unless `sorted`, or shuffled without one. */
 export function usePlayDownloads() {
   const { downloads, player } = useListener();
   return useCallback(
-    track => {
-      const tracks = downloads.chosenEntries().map(entry => entry.track);
+    (track, sorted) => {
+      const tracks =
+        sorted ?? downloads.chosenEntries().map(entry => entry.track);
       const start = track
         ? { index: tracks.findIndex(({ id }) => id === track.id) }
         : { shuffle: true };

@@ -1,17 +1,19 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
-import { TrackRow } from '../../components/library/TrackRow.jsx';
+import { TrackList } from '../../components/library/TrackList.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
-import { PageList } from '../../components/ui/PageList.jsx';
-import { GroupHeading } from '../../components/ui/Text.jsx';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
 import { AlbumHeader } from './AlbumHeader.jsx';
 import { ItemPage } from './ItemPage.jsx';
 
+// The head of the page says these.
+const SAID_ABOVE = ['album', 'year', 'genre', 'added'];
+const BY_ONE_ARTIST = [...SAID_ABOVE, 'artist'];
+
+const hasGuest = track => track.artistName !== track.albumArtistName;
 const discOf = track => track && (track.discNumber ?? 1);
 
 function Album({ album }) {
@@ -29,26 +31,26 @@ function Album({ album }) {
   useEffect(() => {
     tracks.slice(0, 1).forEach(track => player.prepare(track));
   }, [player, tracks]);
-  const playFrom = index =>
-    player.playTracks(tracks, { index, context: playContext({ album }) });
-
-  const renderTrack = ({ item: track, index }) => (
-    <>
-      {hasDiscs && discOf(track) !== discOf(tracks[index - 1]) && (
-        <GroupHeading style={styles.disc}>
-          {discHeading(discOf(track))}
-        </GroupHeading>
-      )}
-      <TrackRow onAlbum track={track} index={index} onPlay={playFrom} />
-    </>
+  const whole = useMemo(() => ({ context: playContext({ album }) }), [album]);
+  const playFrom = useCallback(
+    (sorted, index) => player.playTracks(sorted, { index, ...whole }),
+    [player, whole],
+  );
+  const discs = tracks.flatMap((track, position) =>
+    hasDiscs && discOf(track) !== discOf(tracks[position - 1])
+      ? { position, title: discHeading(discOf(track)) }
+      : [],
   );
 
   return (
     <PageFrame actions={<ActionsButton subject={{ album }} />}>
-      <PageList
-        data={tracks}
-        renderItem={renderTrack}
-        keyExtractor={track => track.id}
+      <TrackList
+        onAlbum
+        tracks={tracks}
+        whole={whole}
+        groups={discs}
+        withoutColumns={tracks.some(hasGuest) ? SAID_ABOVE : BY_ONE_ARTIST}
+        onPlay={playFrom}
         ListHeaderComponent={<AlbumHeader album={album} />}
       />
     </PageFrame>
@@ -62,7 +64,3 @@ export default function AlbumScreen({ route }) {
     </ItemPage>
   );
 }
-
-const styles = StyleSheet.create({
-  disc: { paddingTop: 16, paddingBottom: 4 },
-});

@@ -2,36 +2,48 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { QueueRow } from '../../components/player/QueueRow.jsx';
+import { useQueueActions } from '../../components/player/useQueueActions.js';
+import {
+  SelectableList,
+  useSelectableList,
+} from '../../components/selection/useSelectableList.js';
 import { ReorderableList } from '../../components/ui/ReorderableList.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { listOfItems } from '../../selection/picks.js';
+
+const PLACES = ['past', 'current', 'upcoming'];
 
 const keyOf = item => String(item.id);
 const titleOf = item => item.track.title;
 
-export function QueueList() {
+/** The queue, on its own screen or beside another. */
+export function QueueList({ isBeside }) {
+  const withLengths = !useLayout().cramped && !isBeside;
   const { t } = useTranslation('player');
   const player = usePlayer();
-  const { cramped } = useLayout();
-  const { items, index } = usePlayerState(state => state.queue);
-  const currentId = items[index].id;
-  const pastIds = useMemo(
-    () => new Set(items.slice(0, index).map(item => item.id)),
-    [items, index],
+  const queue = usePlayerState(state => state.queue);
+  const { items, index } = queue;
+  const currentId = items[index]?.id;
+  const actionsFor = useQueueActions();
+  const list = useMemo(
+    () => ({ kind: 'tracks', ...listOfItems(queue.items), actionsFor }),
+    [queue, actionsFor],
   );
 
   const renderRow = useCallback(
     item => {
-      const place = pastIds.has(item.id) ? 'past' : 'upcoming';
+      const position = list.positionOf(item);
       return (
         <QueueRow
-          withLength={!cramped}
           item={item}
-          place={item.id === currentId ? 'current' : place}
+          index={position}
+          place={PLACES[Math.sign(position - index) + 1]}
+          withLength={withLengths}
         />
       );
     },
-    [cramped, currentId, pastIds],
+    [withLengths, list, index],
   );
   const canRemove = useCallback(item => item.id !== currentId, [currentId]);
   const move = useCallback(
@@ -41,19 +53,21 @@ export function QueueList() {
   const remove = useCallback(item => player.remove(item.id), [player]);
 
   return (
-    <ReorderableList
-      label={t('queue.list')}
-      items={items}
-      keyOf={keyOf}
-      titleOf={titleOf}
-      renderRow={renderRow}
-      highlightedKey={String(currentId)}
-      initialIndex={index - 1}
-      canRemove={canRemove}
-      onMove={move}
-      onRemove={remove}
-      contentContainerStyle={styles.rows}
-    />
+    <SelectableList value={useSelectableList(list, { main: !isBeside })}>
+      <ReorderableList
+        label={t('queue.list')}
+        items={items}
+        keyOf={keyOf}
+        titleOf={titleOf}
+        renderRow={renderRow}
+        highlightedKey={String(currentId)}
+        initialIndex={index - 1}
+        canRemove={canRemove}
+        onMove={move}
+        onRemove={remove}
+        contentContainerStyle={styles.rows}
+      />
+    </SelectableList>
   );
 }
 

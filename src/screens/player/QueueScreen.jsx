@@ -1,92 +1,13 @@
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Undo from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeTracks } from '../../components/library/facts.js';
 import {
   RepeatButton,
   ShuffleButton,
 } from '../../components/player/TransportButtons.jsx';
-import { useContextLabel } from '../../components/player/useContextLabel.js';
-import { usePlaylistActions } from '../../components/playlists/usePlaylists.js';
-import { Button } from '../../components/ui/Button.jsx';
-import { IconButton } from '../../components/ui/IconButton.jsx';
-import { Row } from '../../components/ui/Row.jsx';
-import { Heading, Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
-import { useStore } from '../../hooks/useStore.js';
-import { joinFacts } from '../../i18n/joinFacts.js';
-import { GUTTER, READABLE_WIDTH } from '../../theme/metrics.js';
+import { READABLE_WIDTH } from '../../theme/metrics.js';
 import { PlayerPage } from './PlayerPage.jsx';
 import { QueueList } from './QueueList.jsx';
-
-function SaveQueueButton() {
-  const { t } = useTranslation('playlists');
-  const { items } = usePlayerState(state => state.queue);
-  const [action] = usePlaylistActions({
-    tracks: items.map(({ track }) => track),
-  });
-  return action ? (
-    <IconButton
-      icon={ListPlus}
-      label={t('addQueue')}
-      onPress={action.onPress}
-    />
-  ) : null;
-}
-
-function ReplacedQueueRow() {
-  const { t } = useTranslation('player');
-  const { replacedQueue } = usePlayer();
-  const kept = useStore(replacedQueue.kept);
-  const tracks = kept?.items.slice(kept.index).map(item => item.track);
-  return (
-    kept && (
-      <Row
-        icon={Undo}
-        lines={1}
-        title={t('queue.restore')}
-        caption={joinFacts(tracks[0].title, describeTracks(t, tracks))}
-        onPress={() => replacedQueue.restore()}
-        style={styles.wayBack}
-      />
-    )
-  );
-}
-
-function Summary() {
-  const { t } = useTranslation('player');
-  const { clearUpcoming } = usePlayer();
-  const { items, index } = usePlayerState(state => state.queue);
-  const hasMore = usePlayerState(state => state.hasMore);
-  const { kind, name } = useContextLabel();
-  const tracks = items.map(item => item.track);
-  const facts = joinFacts(
-    kind,
-    name,
-    describeTracks(t, tracks),
-    hasMore && t('queue.continues'),
-  );
-  return (
-    <View style={styles.summary}>
-      <View style={styles.titleRow}>
-        <Heading>{t('queue.title')}</Heading>
-        <Button
-          compact
-          kind="quiet"
-          title={t('queue.clear')}
-          disabled={index === items.length - 1}
-          onPress={clearUpcoming}
-        />
-      </View>
-      <Text variant="caption" tone="secondary" lines={2}>
-        {facts}
-      </Text>
-      <ReplacedQueueRow />
-    </View>
-  );
-}
+import { QueueSummary, SaveQueueButton } from './QueueSummary.jsx';
 
 export default function QueueScreen() {
   // On a roomy screen the player bar has these two.
@@ -102,7 +23,7 @@ export default function QueueScreen() {
     <PlayerPage plain headerActions={actions}>
       {() => (
         <View style={styles.column}>
-          <Summary />
+          <QueueSummary />
           <QueueList />
         </View>
       )}
@@ -117,18 +38,5 @@ const styles = StyleSheet.create({
     maxWidth: READABLE_WIDTH,
     marginBottom: 6,
     alignSelf: 'center',
-  },
-  summary: {
-    paddingHorizontal: GUTTER,
-    paddingTop: 4,
-    paddingBottom: 12,
-    gap: 2,
-  },
-  wayBack: { marginTop: 10 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
   },
 });

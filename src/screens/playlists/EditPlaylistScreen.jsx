@@ -84,7 +84,7 @@ function Editor({ playlist, entries: { query, loadMore } }) {
     [playlists, id],
   );
   const remove = useCallback(
-    entry => playlists.removeEntry(id, entry),
+    entry => playlists.removeEntries(id, [entry]),
     [playlists, id],
   );
   const renderRow = useCallback(

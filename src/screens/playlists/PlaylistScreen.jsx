@@ -1,13 +1,20 @@
 import ListMinus from 'lucide-react-native/icons/list-minus';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TrackRow } from '../../components/library/TrackRow.jsx';
+import { fetchSpan } from '../../api/fetchAllPages.js';
+import { ActionsButton } from '../../components/library/SubjectRow.jsx';
+import {
+  TrackList,
+  useColumnSorting,
+} from '../../components/library/TrackList.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
+import { useWholePlaylist } from '../../components/playlists/usePlaylists.js';
 import { Card } from '../../components/ui/Card.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
-import { PageList } from '../../components/ui/PageList.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
+import { playContext } from '../../library/library.js';
 import { PlaylistHeader, PlaylistTools } from './PlaylistHeader.jsx';
 import { NoEntries, PlaylistPage } from './PlaylistPage.jsx';
 
@@ -29,44 +36,80 @@ function UnmatchedLines({ lines }) {
   );
 }
 
-function Playlist({ playlist, entries: { query, loadMore } }) {
+/** What a selection needs to know of the playlist beyond the entries that are loaded. */
+function useWhole(playlist, { isInOrder, isPartial }) {
   const { t } = useTranslation('playlists');
-  const { playlists, user } = useListener();
-  const online = !useOnlyDownloads();
-  const isOwn = playlist.ownerId === user.id;
-  const playFrom = index => playlists.playFrom(playlist, query.data, index);
-  const play = ({ shuffle }) =>
-    query.data && !shuffle
-      ? playFrom(0)
-      : playlists.playAll(playlist, { shuffle });
+  const { playlists, toasts } = useListener();
+  const canEdit = !useOnlyDownloads() && playlists.takesTracks(playlist);
+  return useMemo(() => {
+    const { id, trackCount, durationMs } = playlist;
+    const removal = ({ read }) => ({
+      key: 'remove',
+      icon: ListMinus,
+      title: t('remove'),
+      onPress: () =>
+        read().then(
+          entries => playlists.removeEntries(id, entries),
+          toasts.showFailure,
+        ),
+    });
+    return {
+      ...(isPartial && { total: trackCount }),
+      durationMs,
+      query: isInOrder ? { playlistId: id } : undefined,
+      context: playContext({ playlist }),
+      read: span =>
+        fetchSpan(place => playlists.sources.server.entries(id, place), span),
+      actionsFor: picked => (canEdit ? [removal(picked)] : []),
+    };
+  }, [playlist, isInOrder, isPartial, canEdit, playlists, toasts, t]);
+}
 
-  const removal = entry => ({
-    key: 'remove',
-    icon: ListMinus,
-    title: t('remove'),
-    onPress: () => playlists.removeEntry(playlist.id, entry),
-  });
-  const renderEntry = ({ item, index }) => (
-    <TrackRow
-      track={item}
-      index={index}
-      onPlay={playFrom}
-      extraActions={
-        isOwn && online && !playlist.rules ? [removal(item)] : undefined
-      }
-    />
+function Playlist({ playlist, entries: { query: paged, loadMore } }) {
+  const { library, player, playlists, user } = useListener();
+  const sorting = useColumnSorting();
+  const isInOrder = sorting.isOwn;
+  // Only all of it can be sorted.
+  const needsAll = !isInOrder && paged.hasNextPage;
+  const all = useWholePlaylist(playlist.id, needsAll);
+  const query = needsAll ? all : paged;
+  const isPartial = isInOrder && paged.hasNextPage;
+
+  const playFrom = useCallback(
+    (entries, index) =>
+      isInOrder
+        ? playlists.playFrom(playlist, entries, index)
+        : player.playTracks(entries, {
+            index,
+            context: playContext({ playlist }),
+          }),
+    [isInOrder, player, playlists, playlist],
   );
+  const play = ({ shuffle }) =>
+    paged.data && !shuffle
+      ? playlists.playFrom(playlist, paged.data, 0)
+      : library.play({ playlist }, { shuffle });
 
   return (
     <PageFrame
-      actions={online && <PlaylistTools playlist={playlist} isOwn={isOwn} />}
+      actions={
+        <>
+          <ActionsButton subject={{ playlist }} />
+          {!useOnlyDownloads() && (
+            <PlaylistTools
+              playlist={playlist}
+              isOwn={playlist.ownerId === user.id}
+            />
+          )}
+        </>
+      }
     >
-      <PageList
-        data={query.data}
-        renderItem={renderEntry}
-        keyExtractor={({ entryId }) => entryId}
-        onEndReached={loadMore}
-        onEndReachedThreshold={3}
+      <TrackList
+        tracks={query.data}
+        whole={useWhole(playlist, { isInOrder, isPartial })}
+        sorting={sorting}
+        onPlay={playFrom}
+        onEndReached={isPartial ? loadMore : undefined}
         ListHeaderComponent={
           <PlaylistHeader playlist={playlist} onPlay={play} />
         }

@@ -12,7 +12,10 @@ import {
   TileGrid,
 } from '../../components/library/TileGrid.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
-import { usePlaylistCaption } from '../../components/playlists/PlaylistRow.jsx';
+import {
+  usePlaylistCaption,
+  usePlaylistLink,
+} from '../../components/playlists/PlaylistRow.jsx';
 import { useNewPlaylist } from '../../components/playlists/useNewPlaylist.js';
 import { usePlaylists } from '../../components/playlists/usePlaylists.js';
 import { Chip, WrappedChips } from '../../components/ui/Chip.jsx';
@@ -21,7 +24,6 @@ import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useLink } from '../../hooks/useLink.js';
 import { useListener } from '../../hooks/useServices.js';
 import { SectionHead } from '../library/LibraryHead.jsx';
 
@@ -41,7 +43,7 @@ function PlaylistTile({ playlist, size }) {
         caption={usePlaylistCaption(playlist)}
         artworkUrls={playlist.artworkUrls}
         size={size}
-        {...useLink('Playlist', { id: playlist.id })}
+        {...usePlaylistLink(playlist)}
       />
     </GridCell>
   );

@@ -1,24 +1,28 @@
 import union from 'lodash/union.js';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SEARCH_RESULTS } from '../../../protocol/browsing.js';
 import { useNamedChips } from '../../components/filters/useChips.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
-import { TrackRow } from '../../components/library/TrackRow.jsx';
+import { TrackList } from '../../components/library/TrackList.jsx';
 import {
   useOnlyDownloads,
   useSearch,
 } from '../../components/library/useLibrary.js';
+import {
+  SelectableList,
+  useSelectableList,
+} from '../../components/selection/useSelectableList.js';
 import { Notice } from '../../components/ui/Notice.jsx';
-import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { TabStrip } from '../../components/ui/TabStrip.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { listOfItems } from '../../selection/picks.js';
 import { NamedFilters } from './NamedFilters.jsx';
 import { NAME_KINDS, NameRow } from './NameRow.jsx';
 
@@ -95,15 +99,27 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [text, kind]);
 
-  function playFrom(index) {
+  const { above, tracks, albums } = useMemo(() => {
+    const rows = found ? resultRows(found, kind) : [];
+    const shown = type =>
+      rows.filter(row => row.type === type).map(row => row.item);
+    return {
+      above: rows.filter(row => row.type !== 'tracks'),
+      tracks: shown('tracks'),
+      albums: { kind: 'albums', ...listOfItems(shown('albums')) },
+    };
+  }, [found, kind]);
+  const albumList = useSelectableList(albums, { main: tracks.length === 0 });
+
+  function playFrom(sorted, index) {
     onChoose();
-    player.playTracks(found.tracks, {
+    player.playTracks(union(sorted, found.tracks), {
       index,
       context: { kind: 'search', name: text },
     });
   }
 
-  function renderRow({ item: row }) {
+  function renderRow(row) {
     if (row.type === 'heading') {
       return (
         <View style={styles.heading}>
@@ -116,10 +132,12 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
     }
     const { type, item, index } = row;
     switch (type) {
-      case 'tracks':
-        return <TrackRow track={item} index={index} onPlay={playFrom} />;
       case 'albums':
-        return <PageRow album={item} onOpen={onChoose} />;
+        return (
+          <SelectableList value={albumList}>
+            <PageRow album={item} index={index} onOpen={onChoose} />
+          </SelectableList>
+        );
       case 'artists':
         return <PageRow artist={item} onOpen={onChoose} />;
       default:
@@ -146,11 +164,12 @@ export function SearchResults({ text, tab, onTabChange, onChoose }) {
           </Text>
         )}
       </View>
-      <PageList
+      <TrackList
         ref={list}
-        data={found ? resultRows(found, kind) : []}
-        getItemType={row => row.type}
-        renderItem={renderRow}
+        tracks={tracks}
+        above={above}
+        renderAbove={renderRow}
+        onPlay={playFrom}
         keyboardDismissMode={KEYBOARD_DISMISS}
         ListEmptyComponent={
           <QueryResult query={search.isPlaceholderData ? {} : search}>

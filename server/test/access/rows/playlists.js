@@ -73,6 +73,10 @@ export const rows = [
     others: 403,
     body: { trackIds: [] },
   }),
+  ...onEachPlaylist('POST /api/playlists/:id/entries/remove', {
+    others: 403,
+    body: { entryIds: [] },
+  }),
   ...onEachPlaylist('PATCH /api/playlists/:id/entries/:entryId', {
     others: 403,
     body: { afterEntryId: null },

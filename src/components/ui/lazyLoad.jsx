@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { LoadingRows } from '../components/ui/Loading.jsx';
-import { Page } from '../components/ui/Page.jsx';
+import { LoadingRows } from './Loading.jsx';
+import { Page } from './Page.jsx';
 
 const LOADING_PAGE = (
   <Page>
