@@ -12,10 +12,10 @@ const rowsOf = (names, row) =>
   names.split(/\s+/).map(endpoint => ({ endpoint, ...row }));
 
 /** `params` takes the song of each folder in turn, and all the songs. */
-const inEachFolder = (names, params) =>
+const inEachFolder = (names, params, inPrivate) =>
   Object.entries({
     main: forAll('ok'),
-    private: onlyFor('member', 70),
+    private: { ...onlyFor('member', 70), ...inPrivate },
     demo: forAll(70),
   }).flatMap(([folder, answers]) =>
     rowsOf(names, {
@@ -28,6 +28,10 @@ const byId = (names, fields, more) =>
   fields.flatMap(field =>
     inEachFolder(names, song => ({ id: song[field], ...more })),
   );
+
+/** A play is taken from anyone who once had the track, and its answer holds nothing. */
+const plays = (names, params) =>
+  inEachFolder(names, params, { formerMember: 'ok' });
 
 /** A list that everyone gets, and in which `member` finds something private. */
 const lists = (names, params) =>
@@ -105,10 +109,11 @@ export const ACCESS_TABLE = [
     ({ musicFolderId }) => ({ musicFolderId, type: 'newest', genre }),
   ),
   ...byId('getSong getLyricsBySongId stream download deleteBookmark', ['id']),
-  ...byId('scrobble getSonicSimilarTracks', ['id']),
-  ...byId('scrobble', ['id'], { submission: false }),
+  ...byId('getSonicSimilarTracks', ['id']),
   ...byId('getSimilarSongs getSimilarSongs2', ['id', 'albumId', 'artistId']),
-  ...inEachFolder('reportPlayback', ({ id }) => ({
+  ...plays('scrobble', ({ id }) => ({ id })),
+  ...plays('scrobble', ({ id }) => ({ id, submission: false })),
+  ...plays('reportPlayback', ({ id }) => ({
     mediaId: id,
     state: 'paused',
     positionMs: 1,

@@ -104,6 +104,16 @@ const CASES = [
     'play a',
   ],
   [
+    'so may one without a listen, which counts again only when it could have played again',
+    { 0: scrobble('a'), 9: [scrobble('b'), scrobble('a')], 200: scrobble('a') },
+    'play+finish a, play+finish b, play+finish a',
+  ],
+  [
+    'a scrobble alone leaves what is playing',
+    { 0: notice('a'), 5: scrobble('b'), 9: notice('c') },
+    'play+finish b, skip a',
+  ],
+  [
     'each round on repeat is a play',
     { 0: notice('a'), 200: [scrobble('a'), notice('a')], 400: scrobble('a') },
     'play a, finish a, play a',

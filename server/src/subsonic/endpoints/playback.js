@@ -3,7 +3,6 @@ import keyBy from 'lodash/keyBy.js';
 import uniq from 'lodash/uniq.js';
 import { lockUser } from '../../accounts/userQueries.js';
 import { badRequest, orNotFound } from '../../errors.js';
-import { findTracks } from '../../library/trackQueries.js';
 import { recordEvents } from '../../listening/events.js';
 import { missingParameter } from '../errors.js';
 import { loadSongs } from '../items/songs.js';
@@ -12,6 +11,7 @@ import { isUnderWay, positionAt } from '../listens/listen.js';
 import {
   findLastListens,
   findListens,
+  findPlayedTracks,
   saveListens,
 } from '../listens/listenQueries.js';
 import { markHeard } from '../wave/wavePlaylistQueries.js';
@@ -52,7 +52,7 @@ const playingFields = ({ appSecretId, appName, listen }, now) => ({
 export function playbackEndpoints({ db }) {
   /** Runs `tell(app, tracksById)` on the app's recent listens, and stores what follows. */
   async function follow({ caller, params }, trackIds, tell) {
-    const tracks = await findTracks(db, caller, uniq(trackIds));
+    const tracks = await findPlayedTracks(db, caller, trackIds);
     orNotFound(tracks.length, 'Track');
     await db.transaction(async tx => {
       await lockUser(tx, caller.userId);
@@ -88,7 +88,7 @@ export function playbackEndpoints({ db }) {
       const times = params
         .numbers('time')
         .map(time => (time >= EARLIEST_TIME ? time : undefined));
-      // An app sends its offline plays until they are taken, so a track that has gone must not block the rest.
+      // An app sends its offline plays until they are taken, so an unknown track must not block the rest.
       return follow(request, trackIds, (app, tracks) =>
         trackIds.forEach(
           (id, place) => tracks[id] && app.scrobble(tracks[id], times[place]),

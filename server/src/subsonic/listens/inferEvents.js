@@ -13,6 +13,12 @@ const LISTENS_KEPT = 5;
 // The calls that one press of Next causes arrive within this, in any order.
 const SAME_MOMENT_MS = 5000;
 const CLOCK_SKEW_MS = 5 * 60_000;
+// Kept only to know the scrobble if it comes again.
+const ONLY_SCROBBLED = {
+  state: 'stopped',
+  isJudged: true,
+  isOnlyScrobbled: true,
+};
 
 // These count a play after seconds, so their scrobbles say nothing of taste.
 const SCROBBLES_EARLY = /^(bonob|sublime)/i;
@@ -24,7 +30,7 @@ const ANNOUNCES_AHEAD = /^bonob/i;
  * `result` gives those to keep with the events that follow. `client` is the name that the app sends.
  */
 export function inferEvents(recent, { client, now }) {
-  const listens = structuredClone(recent);
+  let listens = structuredClone(recent);
   const events = [];
   const add = ({ at = now, ...event }) =>
     events.push({ positionMs: 0, teaches: true, ...event, at: new Date(at) });
@@ -62,6 +68,13 @@ export function inferEvents(recent, { client, now }) {
     return listens.at(-1);
   }
 
+  /** The end of a track that was never announced leaves alone what is playing. */
+  function addUnannounced(track, fields) {
+    const listen = { ...openListen(track, now), ...fields };
+    listens = listens.toSpliced(-1, 0, listen).slice(-LISTENS_KEPT);
+    return listen;
+  }
+
   function listenFor(track, report) {
     const listen = listens.findLast(({ trackId }) => trackId === track.id);
     if (listen && !isForgotten(listen, now)) {
@@ -73,13 +86,7 @@ export function inferEvents(recent, { client, now }) {
         return listen;
       }
     }
-    if (report.state !== 'stopped') {
-      return start(track);
-    }
-    // The end of a track that was never announced leaves alone what is playing.
-    const unannounced = openListen(track, now);
-    listens.splice(-1, 0, unannounced);
-    return unannounced;
+    return report.state === 'stopped' ? addUnannounced(track) : start(track);
   }
 
   /** An app may count one play both ways, or send a scrobble again without a time to know it by. */
@@ -123,13 +130,19 @@ export function inferEvents(recent, { client, now }) {
           at > each.startedAt - CLOCK_SKEW_MS &&
           !isForgotten(each, at),
       );
-      if (!listen) {
-        const finish = { kind: 'finish', positionMs: track.durationMs };
-        add(SCROBBLES_EARLY.test(client) ? play : { ...play, ...finish });
-      } else if (!isCountedAlready(listen, time)) {
+      if (listen && isCountedAlready(listen, time)) {
+        return;
+      }
+      if (listen && !listen.isOnlyScrobbled) {
         listen.countedAt = now;
         add(play);
         judge(listen);
+        return;
+      }
+      const finish = { kind: 'finish', positionMs: track.durationMs };
+      add(SCROBBLES_EARLY.test(client) ? play : { ...play, ...finish });
+      if (time === undefined) {
+        addUnannounced(track, { ...ONLY_SCROBBLED, countedAt: now });
       }
     },
 

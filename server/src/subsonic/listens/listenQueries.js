@@ -1,4 +1,11 @@
 import sql from 'sql-template-tag';
+import { trackWasVisible } from '../../library/visibilityQueries.js';
+
+/** As with Woodnote's own events, a play counts although its file has gone since. */
+export const findPlayedTracks = (db, caller, ids) =>
+  db.rows(sql`
+    select t.id, t.duration_ms as "durationMs" from tracks t
+    where t.id = any(${ids}::bigint[]) and ${trackWasVisible(caller)}`);
 
 export async function findListens(db, { appSecretId }) {
   const row = await db.row(
