@@ -972,6 +972,7 @@ paths:
                   - artistLikes
                   - ratings
                   - albumRatings
+                  - artistRatings
                   - resumePlaces
                   - savedQueue
                   - history
@@ -1128,6 +1129,31 @@ paths:
                           type: string
                           nullable: true
                       additionalProperties: false
+                  artistRatings:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - rating
+                        - artistId
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        rating:
+                          type: integer
+                        artistId:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
                   resumePlaces:
                     type: array
                     items:
@@ -1135,6 +1161,7 @@ paths:
                       required:
                         - at
                         - resumeMs
+                        - comment
                         - trackId
                         - title
                         - artist
@@ -1149,6 +1176,9 @@ paths:
                           nullable: true
                         resumeMs:
                           type: integer
+                        comment:
+                          type: string
+                          nullable: true
                         trackId:
                           type: string
                         title:
@@ -4650,6 +4680,45 @@ paths:
       summary: Rate this album, or take its rating back with null
       tags:
         - albums
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - rating
+              properties:
+                rating:
+                  type: integer
+                  minimum: 20
+                  maximum: 100
+                  multipleOf: 20
+                  description: 20 for each star
+                  nullable: true
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists/{id}/rating:
+    put:
+      summary: Rate this artist, or take its rating back with null
+      tags:
+        - artists
       description: Not for shared screens.
       requestBody:
         required: true

@@ -5,7 +5,7 @@ export const RATING_PER_STAR = 20;
 /** The fields that a listener sets for themselves: the kinds of thing that have each, and the topic of its changes. */
 export const MARKS = {
   liked: { subjects: ['track', 'album', 'artist'], topic: 'likes' },
-  rating: { subjects: ['track', 'album'], topic: 'ratings' },
+  rating: { subjects: ['track', 'album', 'artist'], topic: 'ratings' },
   resumeMs: { subjects: ['track'], topic: 'places' },
 };
 

@@ -35,8 +35,9 @@ export const exportMarks = (subject, field) => (db, caller) => {
     field === 'liked'
       ? [empty, sql`m.liked`]
       : [sql`m.${column} as "${raw(field)}",`, sql`m.${column} is not null`];
+  const comment = field === 'resumeMs' ? sql`m.comment,` : empty;
   return pagesOf(db, {
-    select: sql`nullif(m.at, 'epoch') as at, ${value} ${words}`,
+    select: sql`nullif(m.at, 'epoch') as at, ${value} ${comment} ${words}`,
     from: sql`${table} m join ${from} on ${id} = m.${key} and ${wasVisible(caller)} ${join}`,
     where: sql`m.user_id = ${caller.userId} and ${stands}`,
     keys: [sql`m.at`, sql`m.${key}`],

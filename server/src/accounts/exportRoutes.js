@@ -39,6 +39,7 @@ const marks = (subject, field) => ({
   fields: {
     at: nullable(time),
     ...(field !== 'liked' && { [field]: integer }),
+    ...(field === 'resumeMs' && { comment: nullable(string) }),
     ...IN_WORDS[subject],
   },
 });
@@ -50,6 +51,7 @@ const SECTIONS = {
   artistLikes: marks('artist', 'liked'),
   ratings: marks('track', 'rating'),
   albumRatings: marks('album', 'rating'),
+  artistRatings: marks('artist', 'rating'),
   resumePlaces: marks('track', 'resumeMs'),
   savedQueue: { read: exportSavedQueue, fields: track },
   history: {

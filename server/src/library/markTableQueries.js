@@ -10,7 +10,11 @@ const FIELDS = {
   rating: {
     column: 'rating',
     type: 'smallint',
-    tables: { track: 'track_ratings', album: 'album_ratings' },
+    tables: {
+      track: 'track_ratings',
+      album: 'album_ratings',
+      artist: 'artist_ratings',
+    },
   },
   resumeMs: {
     column: 'resume_ms',

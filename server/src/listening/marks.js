@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { MARKS } from '../../../protocol/marks.js';
 import { PAGE_SIZE } from '../../../protocol/server.js';
@@ -30,6 +31,15 @@ const mayMark = (caller, { field }) =>
 export const isTrackLike = ({ subject, field }) =>
   subject === 'track' && field === 'liked';
 
+const toLikeEvent = ({ id, at, subjectId, value }) => ({
+  id,
+  at,
+  trackId: subjectId,
+  kind: value ? 'like' : 'unlike',
+  positionMs: 0,
+  teaches: true,
+});
+
 /** Each mark also has an `id`, which makes it count once, and an `at`: of two choices the later holds. */
 export async function recordMarks(db, caller, marks) {
   const now = new Date();
@@ -54,19 +64,22 @@ export async function recordMarks(db, caller, marks) {
   });
 }
 
-/** Sets any mark as of now. */
+/** Sets any marks as of now, on subjects that the caller is known to see. */
+export async function setMarks(db, caller, marks) {
+  // Pulled back to the moment of storing, which no earlier choice can pass.
+  const [likes, others] = partition(
+    marks.map(mark => ({ ...mark, id: randomUUID(), at: Infinity })),
+    isTrackLike,
+  );
+  if (likes.length > 0) {
+    await recordEvents(db, caller, likes.map(toLikeEvent));
+  }
+  await recordMarks(db, caller, others);
+}
+
 export async function setMark(db, caller, mark) {
   orNotFound(await findSubject(db, caller, mark), upperFirst(mark.subject));
-  // Pulled back to the moment of storing, which no earlier choice can pass.
-  const entry = { id: randomUUID(), at: Infinity };
-  if (isTrackLike(mark)) {
-    const kind = mark.value ? 'like' : 'unlike';
-    await recordEvents(db, caller, [
-      { ...entry, trackId: mark.subjectId, kind, positionMs: 0, teaches: true },
-    ]);
-  } else {
-    await recordMarks(db, caller, [{ ...mark, ...entry }]);
-  }
+  await setMarks(db, caller, [mark]);
 }
 
 /** The latest choices of one field, as `{ tracks, albums, artists }` of `{ id, [field], at }`. */

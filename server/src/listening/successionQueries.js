@@ -30,6 +30,7 @@ const MARKS = {
   artist: [
     followKeepOuts('artist', sql`select id, name, null from artists`),
     followMark('artist', 'liked'),
+    followMark('artist', 'rating'),
   ],
   album: [
     followKeepOuts('album', sql`select id, title, artist_name from albums`),

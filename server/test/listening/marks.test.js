@@ -160,7 +160,7 @@ describe('the listener’s own marks', () => {
       { artist: 'Unseen' },
     ]);
     const bad = [
-      mark('artist', one.artistId, 'rating', 20),
+      mark('artist', one.artistId, 'resumeMs', 20),
       mark('track', one.id, 'rating', 30),
       mark('track', one.id, 'resumeMs', 2 ** 31),
       mark('track', one.id, 'constructor', 1),
@@ -225,6 +225,7 @@ describe('the listener’s own marks', () => {
       mark('album', two.albumId, 'rating', 20, minutesAgo(2)),
       mark('album', two.albumId, 'liked', true),
       mark('artist', one.artistId, 'liked', true),
+      mark('artist', one.artistId, 'rating', 40),
     );
     const gone = (field, from, to) => ({
       fromId: from[field],
@@ -255,6 +256,7 @@ describe('the listener’s own marks', () => {
     assert.deepEqual(section('albumRatings', 'album', 'rating'), [
       [three.album, 60],
     ]);
+    assert.deepEqual(section('artistRatings', 'rating'), [[40], [40]]);
     assert.deepEqual(section('albumLikes', 'album'), [[three.album]]);
     assert.deepEqual(section('artistLikes', 'artist').sort(), [
       [two.artist],

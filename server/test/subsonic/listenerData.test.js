@@ -37,8 +37,8 @@ describe('stars, ratings and bookmarks', () => {
   it('makes a star a like, once however often it is sent, and tells the open app', async () => {
     const { person, client } = await addListener(server);
     const socket = await connectAs(person, server.url);
-    await client.star(items);
-    await client.star(items);
+    await Promise.all([client.star(items), client.star(items)]);
+    await client.star({ id: idsOf(glaze, glaze) });
     await socket.latest('changed', message =>
       JSON.stringify(message).includes('likes'),
     );
@@ -70,6 +70,25 @@ describe('stars, ratings and bookmarks', () => {
     assert.equal(await outcome('setRating', { id: glaze.id, rating: 6 }), 0);
   });
 
+  it('rates an artist, in both views of the library', async () => {
+    const { person, client } = await addListener(server);
+    const id = glaze.artistId;
+    await client.setRating({ id, rating: 3 });
+    const { index } = (await client.getIndexes()).indexes;
+    const listed = index
+      .flatMap(({ artist }) => artist)
+      .find(artist => artist.id === id);
+    const [exported] = (await read(person, '/account/export')).artistRatings;
+    assert.deepEqual(
+      [
+        (await client.getArtist({ id })).artist.userRating,
+        listed.userRating,
+        exported.rating,
+      ],
+      [3, 3, 60],
+    );
+  });
+
   it('makes a bookmark the place that Woodnote resumes from', async () => {
     const { person, client } = await addListener(server);
     await client.createBookmark({
@@ -84,6 +103,8 @@ describe('stars, ratings and bookmarks', () => {
       [61_500, 'Part two', 'Glaze'],
     );
     assert.equal((await inWoodnote(person, 'resumeMs'))[0], 61_500);
+    const { resumePlaces } = await read(person, '/account/export');
+    assert.equal(resumePlaces[0].comment, 'Part two');
     await client.deleteBookmark(items);
     assert.deepEqual((await client.getBookmarks()).bookmarks.bookmark, []);
   });
@@ -112,6 +133,8 @@ describe('playlists', () => {
     const listed = (await client.getPlaylists()).playlists.playlist.at(-1);
     assert.deepEqual([listed.comment, listed.songCount], ['For the coast', 3]);
     assert.ok(listed.changed > listed.created);
+    const { playlists } = await read(person, '/account/export');
+    assert.equal(playlists[0].comment, 'For the coast');
   });
 
   for (const post of [false, true]) {
@@ -195,4 +218,13 @@ describe('the saved queue', () => {
       .playlist;
     assert.deepEqual(names(entry), ['Slip']);
   });
+});
+
+it('counts an offline play of a song whose file has gone since', async () => {
+  const { person, call } = await addListener(server);
+  await rm(path.join(server.variables.MUSIC_DIR, ferry.path));
+  await rescan(server);
+  await call('scrobble', { id: ferry.id, time: Date.now() - 60_000 });
+  const { history } = await read(person, '/account/export');
+  assert.deepEqual(names(history), ['Night Ferry']);
 });

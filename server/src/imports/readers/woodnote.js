@@ -46,6 +46,7 @@ const SECTIONS = {
   artistLikes: row => ({ artist: artistOf(row), ...like(row) }),
   ratings: row => ({ track: trackOf(row), ...rating(row) }),
   albumRatings: row => ({ album: albumOf(row), ...rating(row) }),
+  artistRatings: row => ({ artist: artistOf(row), ...rating(row) }),
   resumePlaces: row => ({
     track: trackOf(row),
     resumeMs: row.resumeMs,

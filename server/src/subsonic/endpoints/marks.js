@@ -1,6 +1,8 @@
+import uniq from 'lodash/uniq.js';
 import { RATING_PER_STAR, STARS } from '../../../../protocol/marks.js';
+import { lockUser } from '../../accounts/userQueries.js';
 import { badRequest } from '../../errors.js';
-import { setMark } from '../../listening/marks.js';
+import { setMark, setMarks } from '../../listening/marks.js';
 import { missingParameter } from '../errors.js';
 import { readId, writeId } from '../ids.js';
 import {
@@ -8,37 +10,49 @@ import {
   saveBookmarkComment,
 } from '../items/bookmarkQueries.js';
 import { loadSongs } from '../items/songs.js';
-import { loadItem } from '../items/views.js';
+import { loadItems } from '../items/views.js';
+import { PAGE_ITEMS_MAX } from '../lists/scope.js';
 import { commentIn, positionIn } from '../params.js';
 
-const mark = (db, caller, { kind, id }, field, value) =>
-  setMark(db, caller, { subject: kind, subjectId: id, field, value });
+const KINDS = ['track', 'album', 'artist'];
+
+const toMark = ({ kind, id }, field, value) => ({
+  subject: kind,
+  subjectId: id,
+  field,
+  value,
+});
 
 export function markEndpoints({ db }) {
   const setStars =
     isLiked =>
     ({ caller, params }) => {
-      const items = ['id', 'albumId', 'artistId']
-        .flatMap(params.list)
-        .map(id => readId(id, ['track', 'album', 'artist']));
-      if (items.length === 0) {
+      const ids = uniq(['id', 'albumId', 'artistId'].flatMap(params.list));
+      if (ids.length === 0) {
         throw missingParameter('id');
       }
+      if (ids.length > PAGE_ITEMS_MAX) {
+        throw badRequest(`Star at most ${PAGE_ITEMS_MAX} items at a time`);
+      }
       return db.transaction(async tx => {
-        for (const item of items) {
-          const { starred } = await loadItem(tx, caller, item);
-          // A star that is sent again must not teach the wave again.
-          if (Boolean(starred) !== isLiked) {
-            await mark(tx, caller, item, 'liked', isLiked);
-          }
-        }
+        await lockUser(tx, caller.userId);
+        const items = await loadItems(
+          tx,
+          caller,
+          ids.map(id => readId(id, KINDS)),
+        );
+        // A star that is sent again must not teach the wave again.
+        const marks = items
+          .filter(({ starred }) => Boolean(starred) !== isLiked)
+          .map(({ id }) => toMark(readId(id, KINDS), 'liked', isLiked));
+        await setMarks(tx, caller, marks);
       });
     };
 
   const setBookmark = ({ caller, params }, positionMs, comment) =>
     db.transaction(async tx => {
       const track = readId(params.text('id'), ['track']);
-      await mark(tx, caller, track, 'resumeMs', positionMs);
+      await setMark(tx, caller, toMark(track, 'resumeMs', positionMs));
       await saveBookmarkComment(tx, caller, track.id, comment);
     });
 
@@ -47,15 +61,13 @@ export function markEndpoints({ db }) {
     unstar: setStars(false),
 
     setRating({ caller, params }) {
-      const item = readId(params.text('id'), ['track', 'album', 'artist']);
+      const item = readId(params.text('id'), KINDS);
       const stars = params.number('rating');
-      if (item.kind === 'artist') {
-        throw badRequest('An artist can be starred, but not rated');
-      }
       if (!Number.isInteger(stars) || stars < 0 || stars > STARS) {
         throw badRequest(`A rating is 1 to ${STARS} stars, or 0 for none`);
       }
-      return mark(db, caller, item, 'rating', stars * RATING_PER_STAR || null);
+      const rating = stars * RATING_PER_STAR || null;
+      return setMark(db, caller, toMark(item, 'rating', rating));
     },
 
     createBookmark: request =>

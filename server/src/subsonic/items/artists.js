@@ -1,4 +1,4 @@
-import { commonFields, loaderOf, toArtistLink } from './fields.js';
+import { commonFields, loaderOf, markFields, toArtistLink } from './fields.js';
 import { findArtistRows } from './itemQueries.js';
 
 const toArtist = artist => ({
@@ -10,7 +10,7 @@ const toArtist = artist => ({
 
 const toArtistDirectory = artist => ({
   ...toArtistLink(artist),
-  starred: artist.likedAt,
+  ...markFields(artist),
 });
 
 export const loadArtists = loaderOf(findArtistRows, toArtist);

@@ -17,12 +17,16 @@ export const toArtistLink = ({ id, name }) => ({
   name,
 });
 
+export const markFields = ({ likedAt, rating }) => ({
+  starred: likedAt,
+  userRating: rating && rating / RATING_PER_STAR,
+});
+
 /** What songs, albums and artists share. OpenSubsonic's own fields must be sent even when empty. */
 export const commonFields = row => ({
   coverArt: coverArtOf(row),
   created: row.addedAt,
-  starred: row.likedAt,
-  userRating: row.rating && Math.ceil(row.rating / RATING_PER_STAR),
+  ...markFields(row),
   playCount: row.playCount,
   played: row.lastPlayedAt,
   musicBrainzId: row.musicBrainzId ?? '',

@@ -6,7 +6,11 @@ import {
   albumJoins,
 } from '../../library/albumQueries.js';
 import { artistIsVisible, joinPortrait } from '../../library/artistQueries.js';
-import { joinLike, joinPlays } from '../../library/markTableQueries.js';
+import {
+  joinLike,
+  joinPlays,
+  joinRating,
+} from '../../library/markTableQueries.js';
 import {
   artworkColumns,
   measuredColumns,
@@ -78,12 +82,12 @@ export const findArtistRows = (db, caller, ids) =>
   db.rows(
     sql`
       select ar.id, ar.name, ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
-        ${artworkColumns}, ${likedAt}, own.count > 0 as "isAlbumArtist",
+        ${artworkColumns}, ${likedAt}, rt.rating, own.count > 0 as "isAlbumArtist",
         coalesce(nullif(own.count, 0), (
           select count(distinct t.album_id) from tracks t
           where ${trackCredits(sql`ar.id`)} and ${trackIsVisible(caller)}))::integer as "albumCount"
       from ${wanted(ids)} join artists ar on ar.id = wanted.id
-      ${joinLike(caller, 'artist')} ${joinPortrait(caller)}
+      ${joinLike(caller, 'artist')} ${joinRating(caller, 'artist')} ${joinPortrait(caller)}
       cross join lateral (select count(*) ${ownAlbums(caller)}) own
       where ${artistIsVisible(caller)}
       order by wanted.place`,

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+import upperFirst from 'lodash/upperFirst.js';
 import { orNotFound } from '../../errors.js';
 import { loadAlbumDirectories, loadAlbums } from './albums.js';
 import { loadArtistDirectories, loadArtists } from './artists.js';
@@ -15,12 +17,23 @@ export const BY_DIRECTORY = {
   track: loadSongs,
 };
 
-const NAMES = { artist: 'Artist', album: 'Album', track: 'Track' };
-
-export async function loadItem(db, caller, { kind, id }) {
-  const [item] = await BY_TAGS[kind](db, caller, [id]);
-  return orNotFound(item, NAMES[kind]);
+/** Those that `wanted` names as `{ kind, id }`, by kind. Refuses unless the caller sees them all. */
+export async function loadItems(db, caller, wanted) {
+  const items = [];
+  for (const [kind, some] of Object.entries(groupBy(wanted, 'kind'))) {
+    const found = await BY_TAGS[kind](
+      db,
+      caller,
+      some.map(({ id }) => id),
+    );
+    orNotFound(found.length === some.length, upperFirst(kind));
+    items.push(found);
+  }
+  return items.flat();
 }
+
+export const loadItem = async (db, caller, wanted) =>
+  (await loadItems(db, caller, [wanted]))[0];
 
 /** An answer that lists all three kinds, from their ids. */
 export async function loadAllKinds(db, caller, view, ids) {

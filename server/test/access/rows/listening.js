@@ -21,7 +21,7 @@ export const rows = [
     request: () => ({ path: '/api/marks/recent?field=liked' }),
     answers: forListeners(200),
   },
-  ...['tracks', 'albums']
+  ...['tracks', 'albums', 'artists']
     .flatMap(list => marking('PUT', list, 'rating', { rating: 80 }))
     .map(notOnTv),
   ...['albums', 'artists'].flatMap(list => [
