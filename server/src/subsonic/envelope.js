@@ -1,4 +1,3 @@
-import isObject from 'lodash/isObject.js';
 import { SERVER_VERSION } from '../startup/serverVersion.js';
 import { writeElement } from './xml.js';
 
@@ -12,18 +11,19 @@ const IDENTITY = {
 };
 
 // In place, since a replacer makes JSON.stringify several times as slow.
-function unsetNulls(fields) {
-  for (const key in fields) {
-    const value = fields[key];
-    if (value === null) {
-      fields[key] = undefined;
-    } else if (Array.isArray(value)) {
-      value.filter(isObject).forEach(unsetNulls);
-    } else if (isObject(value)) {
-      unsetNulls(value);
+function unsetNulls(value) {
+  if (Array.isArray(value)) {
+    value.forEach(unsetNulls);
+  } else if (typeof value === 'object') {
+    for (const key in value) {
+      if (value[key] === null) {
+        value[key] = undefined;
+      } else if (typeof value[key] === 'object') {
+        unsetNulls(value[key]);
+      }
     }
   }
-  return fields;
+  return value;
 }
 
 // Clementine, at 1.8, gives up its sync at the first element in an album that is not a song.

@@ -2,6 +2,7 @@ import isNil from 'lodash/isNil.js';
 
 // XML 1.0, 2.2: the other control characters cannot be written at all, so they are dropped.
 const SPECIAL = /[&<>"\p{Cc}\uFFFE\uFFFF]/gu;
+const HAS_SPECIAL = new RegExp(SPECIAL, 'u');
 const ESCAPES = {
   '&': '&amp;',
   '<': '&lt;',
@@ -20,7 +21,7 @@ const escapeChar = char => ESCAPES[char] ?? '';
 
 function writeScalar(value) {
   if (typeof value === 'string') {
-    return value.replace(SPECIAL, escapeChar);
+    return HAS_SPECIAL.test(value) ? value.replace(SPECIAL, escapeChar) : value;
   }
   return value instanceof Date ? value.toISOString() : value;
 }

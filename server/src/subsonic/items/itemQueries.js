@@ -26,12 +26,16 @@ import { trackIsVisible } from '../../library/visibilityQueries.js';
 const wanted = ids =>
   sql`unnest((select ${ids}::bigint[])) with ordinality as wanted (id, place)`;
 
-const likedAt = sql`case when lk.liked then lk.at end as "likedAt"`;
+// As toISOString writes it. Reading a Date and writing it again would be a seventh of a sync's work in Node.
+const isoTime = time =>
+  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const likedAt = sql`case when lk.liked then ${isoTime(sql`lk.at`)} end as "likedAt"`;
 
 // Only what a song shows, since a sync reads these for a whole library.
 const songColumns = sql`
   t.id, t.title, ${readableTrackPath} as path,
-  t.sort_tag as "sortName", t.recording_mbid as "musicBrainzId", t.added_at as "addedAt",
+  t.sort_tag as "sortName", t.recording_mbid as "musicBrainzId", ${isoTime(sql`t.added_at`)} as "addedAt",
   t.artist_id as "artistId", t.artist_name as "artistName",
   t.artist_ids as "creditedIds", t.artist_spellings as "creditedNames", t.own_artists as "ownArtists",
   t.album_id as "albumId", al.title as "albumTitle", al.artist_name as "albumArtistName",
@@ -41,7 +45,7 @@ const songColumns = sql`
   t.work, t.work_mbid as "workMusicBrainzId", t.movement, t.movement_number as "movementNumber",
   t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels,
   ${soundColumns}, ${measuredColumns}, ${artworkColumns}, ${likedAt}, rt.rating, rp.resume_ms as "resumeMs",
-  coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
+  coalesce(pt.plays, 0) as "playCount", ${isoTime(sql`pt.last_played_at`)} as "lastPlayedAt"`;
 
 export const findSongRows = (db, caller, ids) =>
   db.rows(
