@@ -7547,6 +7547,586 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/imports/server:
+    get:
+      summary: Get the household's former server. Only owners see its address
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - server
+                properties:
+                  server:
+                    type: object
+                    required:
+                      - id
+                      - kind
+                    properties:
+                      id:
+                        type: string
+                      kind:
+                        type: string
+                        enum:
+                          - subsonic
+                          - jellyfin
+                          - plex
+                      url:
+                        type: string
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    put:
+      summary: Name the Subsonic, Jellyfin or Plex server that members may import from
+      tags:
+        - imports
+      description: Owners only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - address
+              properties:
+                address:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - server
+                properties:
+                  server:
+                    type: object
+                    required:
+                      - id
+                      - kind
+                    properties:
+                      id:
+                        type: string
+                      kind:
+                        type: string
+                        enum:
+                          - subsonic
+                          - jellyfin
+                          - plex
+                      url:
+                        type: string
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Forget the former server
+      tags:
+        - imports
+      description: Owners only.
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/server/read:
+    post:
+      summary: Sign in to the former server, to preview your data there. For Plex the
+        password is a token. Neither is kept
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - serverId
+                - password
+              properties:
+                serverId:
+                  type: string
+                  pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                password:
+                  type: string
+                  maxLength: 4000
+                username:
+                  type: string
+                  maxLength: 1000
+                  default: ""
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/navidrome-users:
+    get:
+      summary: List the users of the Navidrome database that was uploaded last
+      tags:
+        - imports
+      description: Owners only.
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - totals
+                        - memberId
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        totals:
+                          type: object
+                          required:
+                            - plays
+                            - likes
+                            - playlists
+                          properties:
+                            plays:
+                              type: integer
+                            likes:
+                              type: integer
+                            playlists:
+                              type: integer
+                          additionalProperties: false
+                        memberId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Forget those users. Previews that were handed over stay
+      tags:
+        - imports
+      description: Owners only.
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/navidrome-users/{id}:
+    put:
+      summary: Hand a Navidrome user's data to a member, who gets its preview, or to
+        nobody
+      tags:
+        - imports
+      description: Owners only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - memberId
+              properties:
+                memberId:
+                  type: string
+                  pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                  nullable: true
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/tags:
+    get:
+      summary: Count your tracks whose tags hold a rating or a play count
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                properties:
+                  tracks:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/tags/read:
+    post:
+      summary: Preview the ratings and play counts in tags as your own
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - source
+                  - state
+                  - undoing
+                  - progress
+                  - matched
+                  - unsure
+                  - missing
+                  - sameLength
+                  - totals
+                  - kinds
+                  - notes
+                  - problem
+                  - message
+                  - createdAt
+                  - appliedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  source:
+                    type: string
+                    nullable: true
+                  state:
+                    type: string
+                    enum:
+                      - reading
+                      - ready
+                      - applying
+                      - applied
+                      - undone
+                      - failed
+                  undoing:
+                    type: boolean
+                    description: While it is being undone, `state` is applying
+                  progress:
+                    type: number
+                    description: From 0 to 1, while reading or applying
+                  matched:
+                    type: integer
+                  unsure:
+                    type: integer
+                  missing:
+                    type: integer
+                  sameLength:
+                    type: integer
+                    description: Unsure tracks as long as their closest one
+                  totals:
+                    type: object
+                    required:
+                      - plays
+                      - likes
+                      - ratings
+                      - playlists
+                    properties:
+                      plays:
+                        type: integer
+                      likes:
+                        type: integer
+                      ratings:
+                        type: integer
+                      playlists:
+                        type: integer
+                    additionalProperties: false
+                    description: What the matched tracks bring, and once it is applied the agreed
+                      ones too
+                  kinds:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - plays
+                        - likes
+                        - ratings
+                        - playlists
+                    description: Those that were applied
+                  notes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - code
+                      properties:
+                        code:
+                          type: string
+                        name:
+                          type: string
+                        count:
+                          type: integer
+                      additionalProperties: false
+                  problem:
+                    type: string
+                    nullable: true
+                    description: Why reading, applying or undoing failed
+                  message:
+                    type: string
+                    nullable: true
+                  createdAt:
+                    type: string
+                    format: date-time
+                  appliedAt:
+                    type: string
+                    format: date-time
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/imports/offer:
+    get:
+      summary: Whether Home still offers you to import, and whether a preview waits
+        for you
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - isOpen
+                  - hasPreview
+                properties:
+                  isOpen:
+                    type: boolean
+                  hasPreview:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Close Home's offer to import, on all your devices
+      tags:
+        - imports
+      description: Not for guests or shared screens.
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/devices:
     get:
       summary: List your devices that are online, with what they play

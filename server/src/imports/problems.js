@@ -15,7 +15,7 @@ export const tooMany = (what, most) =>
 
 export const unknownKind = () =>
   badRequest(
-    'This kind of file is unknown. Woodnote reads playlist files and the exports of iTunes, Apple Music, Last.fm, ListenBrainz, Spotify and Woodnote',
+    'This kind of file is unknown. Woodnote reads playlist files, Navidrome’s database and the exports of iTunes, Apple Music, Last.fm, ListenBrainz, Spotify and Woodnote',
     'unknown_kind',
   );
 

@@ -103,7 +103,9 @@ export function zipOf(files) {
   for (const [name, content] of Object.entries(files)) {
     zip.addBuffer(
       Buffer.from(
-        typeof content === 'string' ? content : JSON.stringify(content),
+        typeof content === 'string' || Buffer.isBuffer(content)
+          ? content
+          : JSON.stringify(content),
       ),
       name,
     );

@@ -30,14 +30,22 @@ async function readUpload(upload, run, progress) {
 
 /** Runs the readers that know the job's `upload`, or else the one of its `source`, and gives what they found. */
 export async function readSource(db, job, progress) {
-  const { caller, options, upload } = job;
+  const { id: importId, caller, options, upload } = job;
   const collection = createCollection();
   let { source } = job;
 
   function run(reader, input) {
     source ??= reader.source;
     const add = collection.addSource();
-    return reader.read({ db, caller, options, add, progress, ...input });
+    return reader.read({
+      db,
+      caller,
+      importId,
+      options,
+      add,
+      progress,
+      ...input,
+    });
   }
 
   if (upload) {

@@ -1,3 +1,6 @@
+import { serverReaders } from '../formerServer/kinds.js';
+import { navidromeReader } from '../navidrome/navidromeReader.js';
+import { tagReader } from '../tags/tagReader.js';
 import { iTunes } from './iTunes.js';
 import { lastFmCsv } from './lastFmCsv.js';
 import { lastFmJson } from './lastFmJson.js';
@@ -7,12 +10,15 @@ import { spotifyFiles } from './spotify.js';
 import { woodnote } from './woodnote.js';
 
 /**
- * A reader is `{ source, recognises?(file), isWhole?, read({ files, scratchDir, add, progress, db, caller, options }) }`.
+ * A reader is `{ source, recognises?(file), isWhole?, read({ files, scratchDir, add, progress, db, caller, importId, options }) }`.
  * It hands `add` the records of read/records.js. Each uploaded file goes to the first reader that
  * recognises it, with the others of its kind unless each `isWhole`: a history of its own, which the next may repeat.
  * A reader of no file is started by its `source`, and reports `progress` from 0 to 1.
  */
 export const READERS = [
+  ...serverReaders,
+  tagReader,
+  navidromeReader,
   woodnote,
   iTunes,
   ...spotifyFiles,

@@ -1,24 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { readBounded } from '../../http/readBounded.js';
 
 const ANSWER_MAX_BYTES = 256 * 1024;
 const DEADLINE_MS = 3000;
 
 /** No usable answer came: the speaker is off, slow, or not a speaker. */
 export class SpeakerSilent extends Error {}
-
-async function readBounded(response) {
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of response) {
-    size += chunk.length;
-    if (size > ANSWER_MAX_BYTES) {
-      throw new Error('The answer is too long');
-    }
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks).toString();
-}
 
 async function exchange(url, { body, headers, signal }) {
   // A connection for each call, since small devices drop kept ones without a word.
@@ -34,7 +22,7 @@ async function exchange(url, { body, headers, signal }) {
   return {
     status: response.statusCode,
     localAddress,
-    text: await readBounded(response),
+    text: await readBounded(response, ANSWER_MAX_BYTES),
   };
 }
 
