@@ -134,6 +134,7 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await visit('/party/add', button(page, `${track.title} is in the queue`));
   await visit('/settings/account', titled('Account'), /^Change password/);
   await visit('/settings/other-apps', titled('Other apps'), /^Add an app/);
+  await visit('/settings/bring-your-history', titled('Bring your history'));
   await visit('/settings/members', titled('Members'));
   await checkSheets('Invite someone', 'Create invite', 'Your invite');
   await checkSheets(

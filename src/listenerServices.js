@@ -5,6 +5,7 @@ import { createParty } from './devices/party/party.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
+import { SAVED_CHOICES } from './imports/choices.js';
 import { dropWithdrawn } from './library/dropWithdrawn.js';
 import { createLibrary } from './library/library.js';
 import { librarySource } from './library/librarySource.js';
@@ -121,6 +122,7 @@ export function createListenerServices(device, signIn) {
       downloads,
       toasts,
     }),
+    importChoices: storage.store('import-choices', SAVED_CHOICES),
     devices: watchDevices({ platform, messages, player, signal }),
     transfers: createTransfers({
       platform,

@@ -49,6 +49,7 @@ export function createFakePlatform({
     network: createStore({ connected: true, metered: false }),
     push: createFakePushChannel(),
     discovery: createFakeDiscovery(),
+    filePicker: null,
     outputPicker: null,
     audioOutputs: null,
     audio: createFakeEngine({ clock }),

@@ -176,6 +176,11 @@ export const SIGNED_IN_ROUTES = {
   'GET /invites': () => page([INVITE]),
   'POST /invites': () => INVITE,
   'GET /account/sessions': () => page([OTHER_DEVICE]),
+  'GET /imports': () => page([]),
+  'GET /imports/offer': () => ({ isOpen: false, hasPreview: false }),
+  'GET /imports/server': () => ({ server: null }),
+  'GET /imports/tags': () => ({ tracks: 0 }),
+  'GET /imports/navidrome-users': () => page([]),
   'GET /app-secrets': () => page([OTHER_APP]),
   'POST /app-secrets': () => ({
     ...OTHER_APP,

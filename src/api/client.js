@@ -34,7 +34,7 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
   async function exchange(
     method,
     path,
-    { query, body, signal, key, mode, deadlineMs = DEADLINE_MS },
+    { query, body, file, signal, key, mode, deadlineMs = DEADLINE_MS },
   ) {
     const request = new AbortController();
     const abort = () => request.abort();
@@ -52,8 +52,9 @@ export function createApiClient({ platform, serverUrl, token, onOutcome }) {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(key && { 'Idempotency-Key': key }),
           ...(body && { 'Content-Type': 'application/json' }),
+          ...(file && { 'Content-Type': 'application/octet-stream' }),
         },
-        body: body && JSON.stringify(body),
+        body: file ?? (body && JSON.stringify(body)),
       });
       return { status: response.status, text: await response.text() };
     } catch (cause) {

@@ -7,6 +7,7 @@ import devices from './en/devices.json';
 import downloads from './en/downloads.json';
 import errors from './en/errors.json';
 import filters from './en/filters.json';
+import imports from './en/imports.json';
 import info from './en/info.json';
 import library from './en/library.json';
 import members from './en/members.json';
@@ -33,6 +34,7 @@ i18n.init({
       downloads,
       errors,
       filters,
+      imports,
       info,
       library,
       members,

@@ -197,6 +197,12 @@ export const LISTENER_SCREENS = {
       () => import('../screens/otherApps/OtherAppsScreen.jsx'),
     ),
   },
+  BringHistory: {
+    path: 'settings/bring-your-history',
+    component: lazyLoad(
+      () => import('../screens/imports/BringHistoryScreen.jsx'),
+    ),
+  },
   Members: {
     path: 'settings/members',
     component: lazyLoad(() => import('../screens/members/MembersScreen.jsx')),

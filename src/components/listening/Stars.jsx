@@ -1,5 +1,6 @@
 import range from 'lodash/range.js';
 import Star from 'lucide-react-native/icons/star';
+import StarHalf from 'lucide-react-native/icons/star-half';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RATING_PER_STAR, STARS } from '../../../protocol/marks.js';
@@ -7,6 +8,16 @@ import { useListener } from '../../hooks/useServices.js';
 import { TOUCH_SIZE } from '../../theme/metrics.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { useMark } from './useMark.js';
+
+// Only a rating that was imported has a half.
+const HalfStar = glyph => (
+  <View>
+    <Star {...glyph} fill="none" />
+    <View style={StyleSheet.absoluteFill}>
+      <StarHalf {...glyph} />
+    </View>
+  </View>
+);
 
 /** Pressing the `chosen` star takes it back, which chooses 0. */
 export function StarPicker({
@@ -33,11 +44,11 @@ export function StarPicker({
           role={inMenu ? 'menuitemradio' : 'radio'}
           aria-checked={count === chosen}
           accessibilityHint={count === chosen ? t('unrate') : undefined}
-          icon={Star}
+          icon={count - 1 < chosen && chosen < count ? HalfStar : Star}
           size={buttonSize}
           iconSize={starSize}
-          filled={count <= chosen}
-          tone={count <= chosen ? 'accent' : 'tertiary'}
+          filled={count - 1 < chosen}
+          tone={count - 1 < chosen ? 'accent' : 'tertiary'}
           label={t('stars', { count })}
           onPress={() => onChoose(count === chosen ? 0 : count)}
         />

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../ui/Row.jsx';
 
 /** A Row that leads to a `screen`. `words` is a translation key that holds a title and a caption. */
-export function LinkRow({ screen, icon, words }) {
+export function LinkRow({ screen, icon, words, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t(`${words}.title`);
   return (
     <Row
-      chevron
+      chevron={!action}
+      action={action}
       icon={icon}
       label={title}
       title={title}

@@ -44,6 +44,7 @@ export function createPhonePlatform(libraries) {
       libraries.clipboard,
       fileSystem,
     ),
+    filePicker: null,
     discovery: createPhoneDiscovery(libraries.Zeroconf, libraries.appState),
     outputPicker: createPhoneOutputPicker(libraries),
     audioOutputs: null,

@@ -5,6 +5,7 @@ import { createWebEngine } from './audio/webEngine.js';
 import { describeBrowser } from './browserDevice.js';
 import { createDragging } from './browserDragging.js';
 import { createKeyboard } from './browserKeyboard.js';
+import { filePicker } from './browserFilePicker.js';
 import { createBrowserFiles } from './browserFiles.js';
 import { watchNetwork } from './browserNetwork.js';
 import { createBrowserOutputs } from './browserOutputs.js';
@@ -34,6 +35,7 @@ export function createWebPlatform() {
     secrets,
     files,
     sharing,
+    filePicker,
     discovery: null,
     outputPicker: null,
     audioOutputs,

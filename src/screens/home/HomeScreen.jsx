@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ElsewhereCard } from '../../components/devices/ElsewhereCard.jsx';
 import { DownloadsRow } from '../../components/downloads/DownloadsRow.jsx';
+import { ImportOffer } from '../../components/imports/ImportOffer.jsx';
 import { RecentAlbums } from '../../components/library/RecentAlbums.jsx';
 import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { PlaylistShelf } from '../../components/playlists/PlaylistShelf.jsx';
@@ -32,6 +33,7 @@ export default function HomeScreen() {
       </Heading>
       <WaveCard disabled={libraryIsEmpty} />
       <ElsewhereCard />
+      <ImportOffer />
       <RecentAlbums />
       <PlaylistShelf />
       <DownloadsRow />

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Import from 'lucide-react-native/icons/import';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
@@ -46,6 +47,13 @@ const LINKS = [
     screen: 'OtherApps',
     icon: SquarePlay,
     words: 'otherApps:link',
+    isFor: managesAccount,
+  },
+  {
+    group: 'listening',
+    screen: 'BringHistory',
+    icon: Import,
+    words: 'imports:link',
     isFor: managesAccount,
   },
   { group: 'listening', screen: 'KeptOut', icon: Ban, words: 'wave:keptOut' },

@@ -1,0 +1,23 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { managesAccount } from '../../account/managesAccount.js';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+import { closeOffer, fetchOffer } from '../../imports/offerApi.js';
+
+const queryKey = ['imports', 'offer'];
+
+export function useImportOffer() {
+  const { api, queryClient, session, toasts } = useListener();
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => fetchOffer(api),
+    enabled: useStore(session, managesAccount),
+    meta: { changesWith: ['imports'] },
+  });
+  const { mutate: close } = useMutation({
+    mutationFn: () => closeOffer(api),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    onError: toasts.showFailure,
+  });
+  return { ...data, close };
+}
