@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {
   ENTRIES,
   INVITE,
@@ -18,6 +23,23 @@ const bodySent = (requests, method, path) =>
     requests.findLast(each => each.method === method && each.url.endsWith(path))
       .body,
   );
+
+test('a smart playlist is written on a phone, with a sheet for each choice', async () => {
+  const { requests } = await renderApp({ username: 'member' });
+  await press('Library');
+  await userEvent.press(await screen.findByRole('tab', { name: 'Playlists' }));
+  await press('New smart playlist');
+  await fill('Name', 'Often');
+  await press('Field');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Plays' }));
+  await fill('Plays', '10');
+  await press('Save playlist');
+  expect(bodySent(requests, 'POST', '/playlists')).toEqual({
+    name: 'Often',
+    shared: false,
+    rules: { all: [{ gt: { playCount: 10 } }] },
+  });
+});
 
 describe('a shared playlist, on a phone', () => {
   it('plays for another member, who can copy it but not edit it', async () => {
