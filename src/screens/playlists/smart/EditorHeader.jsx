@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderColor: 'transparent',
   },
-  pencil: { position: 'absolute', right: 10, pointerEvents: 'none' },
+  pencil: { position: 'absolute', right: 20, pointerEvents: 'none' },
 });

@@ -81,7 +81,7 @@ function InnerGroup({ node, count, onRemove, ...group }) {
     <View role="group" aria-label={t('group')} style={styles.inner}>
       <Group group={node} {...group}>
         <View style={styles.end}>
-          <TrackCount count={count} />
+          {count !== undefined && <TrackCount count={count} />}
           <RowButton icon={X} label={t('removeGroup')} onPress={onRemove} />
         </View>
       </Group>
