@@ -1,6 +1,6 @@
 import partition from 'lodash/partition.js';
 import sql from 'sql-template-tag';
-import { numberKey, textKey } from './listQueries.js';
+import { numberKey, textKey, wantedIds } from './listQueries.js';
 import {
   bestRated,
   joinLike,
@@ -100,7 +100,7 @@ export const findAlbums = (db, caller, ids) =>
   db.rows(
     sql`
       select ${albumColumns}
-      from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+      from ${wantedIds(ids)}
       join albums al using (id) ${albumJoins(caller)}
       where ${albumIsVisible(caller)}
       order by wanted.place`,

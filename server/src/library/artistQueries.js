@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { albumIsVisible } from './albumQueries.js';
-import { numberKey, textKey } from './listQueries.js';
+import { numberKey, textKey, wantedIds } from './listQueries.js';
 import {
   joinLike,
   likeColumns,
@@ -62,7 +62,7 @@ export const joinPortrait = caller =>
 const artistsById = (caller, ids, moreColumns = empty) => sql`
   select ar.id, ar.name, size.tracks as "trackCount", ${artworkColumns}, ${likeColumns}
     ${moreColumns}
-  from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+  from ${wantedIds(ids)}
   join artists ar using (id) ${withSize(caller)} ${joinLike(caller, 'artist')}
   ${joinPortrait(caller)}
   where size.tracks > 0

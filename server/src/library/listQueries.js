@@ -15,6 +15,10 @@ const withoutAccents = name =>
 export const naturalKey = name => sql`regexp_replace(regexp_replace(
   lower(${withoutAccents(name)}), '[0-9]+', '00000\\&', 'g'), '0*([0-9]{6,})', '\\1', 'g')`;
 
+/** The rows `wanted (id, place)`. The subquery hides their number, for which PostgreSQL would plan each call anew. */
+export const wantedIds = ids =>
+  sql`unnest((select ${ids}::bigint[])) with ordinality as wanted (id, place)`;
+
 const valuesOf = keys => join(keys.map(key => key.value));
 const ordered = (list, values) =>
   join(values.map(value => (list.reversed ? sql`${value} desc` : value)));

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { wantedIds } from './listQueries.js';
 import {
   joinLike,
   likeColumns,
@@ -77,7 +78,7 @@ export function findTracks(db, caller, ids) {
   return db.rows(
     sql`
       select ${trackColumns}
-      from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+      from ${wantedIds(ids)}
       join tracks t on t.id = wanted.id
       ${trackJoins(caller)}
       where ${trackIsVisible(caller)}

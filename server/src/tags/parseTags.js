@@ -3,9 +3,6 @@ import { findOuterTags } from '../files/outerTags.js';
 import { lyrics3Tags } from './lyrics3.js';
 import { addMissedMp4Tags } from './missedMp4Tags.js';
 
-// The standard parts artists at slashes, and so cuts "HI/LO" in two.
-const WHOLE_NAMES = { id3v23Separator: '' };
-
 const STRAY_BYTES_MAX = 4096;
 // An ID3v2 header, or FLAC's mark and the header of its first block.
 // eslint-disable-next-line no-control-regex
@@ -15,7 +12,7 @@ function nothingFound(error) {
   if (error.syscall) {
     throw error;
   }
-  return { format: {}, native: {}, common: {} };
+  return { format: {}, native: {}, common: {}, quality: { warnings: [] } };
 }
 
 // Bytes of a format that music-metadata does not know can pass for a few MPEG frames.
@@ -58,21 +55,27 @@ async function startBehindStrayBytes({ format, content: { start } }, bytesAt) {
  * `content` between its outer tags. `bytesAt(position, length)` reads the same file as `tokenizer`.
  */
 export async function parseTags({ tokenizer, bytesAt }, wanted) {
-  const options = { ...WHOLE_NAMES, ...wanted };
+  const { leading, trailing, lyrics3, start, end } = await findOuterTags(
+    bytesAt,
+    tokenizer.fileInfo.size,
+  );
+  const content = { start, end };
+  const options = {
+    // The standard parts artists at slashes, and so cuts "HI/LO" in two.
+    id3v23Separator: '',
+    skipPostHeaders: leading.length > 0 && trailing.length === 0,
+    ...wanted,
+  };
   const parseAlone = async place =>
     parseBuffer(await bytesAt(...place), 'audio/mpeg', options).catch(
       nothingFound,
     );
-  const { leading, trailing, lyrics3, ...content } = await findOuterTags(
-    bytesAt,
-    tokenizer.fileInfo.size,
-  );
   function parseFrom(position) {
     tokenizer.setPosition(position);
     return parseFromTokenizer(tokenizer, options).catch(nothingFound);
   }
-  const { format, native, common } = await parseFrom(0);
-  const parsed = { format, native, common, content };
+  const { format, native, common, quality } = await parseFrom(0);
+  const parsed = { format, native, common, quality, content };
   if (await isMistaken(format, content, bytesAt)) {
     parsed.format = {};
   }

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { extensionOf } from '../files/fileKinds.js';
 import { genreKey } from './genres.js';
 
@@ -20,8 +21,10 @@ const WHOLE_NAMES = anyOf(
   radio play, radio plays, stand-up, lesung, vortrag, sprache, parlato, речь`,
 );
 const SPOKEN = new RegExp(`${UNMISTAKABLE}|^(${WHOLE_NAMES})$`);
+const meansSpeech = memoize(name => SPOKEN.test(genreKey(name)));
 
 /** Whether a track is an audiobook, a podcast or other speech, by its genres, its release's types or its kind of file. */
 export const isSpokenWord = (path, { genres = [], releaseTypes = [] }) =>
   extensionOf(path) === 'm4b' ||
-  [...genres, ...releaseTypes].some(name => SPOKEN.test(genreKey(name)));
+  genres.some(meansSpeech) ||
+  releaseTypes.some(meansSpeech);

@@ -47,11 +47,12 @@ function readingOfFailure(error, kind) {
 export function createFileReader() {
   let pictured = {};
 
-  async function readAudio(file, options) {
+  async function readAudio(file, { ffmpegPath, codePage }) {
     if (file.fileInfo.size === 0) {
       return { problem: REASONS.empty };
     }
-    const read = skipCovers => readAudioFile(file, { ...options, skipCovers });
+    const read = skipCovers =>
+      readAudioFile(file, { ffmpegPath, codePage, skipCovers });
     const albumOf = ({ tags }) =>
       !isLoose(tags) && `${tags.album}/${tags.albumArtist ?? tags.artist}`;
     const directory = parentOf(file.fileInfo.path);
