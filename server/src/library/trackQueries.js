@@ -107,6 +107,7 @@ export const findTracksOfAlbum = (db, caller, albumId) =>
 
 export const findLyricsSources = (db, caller, id) =>
   db.row(sql`
-    select f.path as "folderPath", t.path, t.lyrics_path as "lyricsPath", t.has_lyrics as "hasLyrics"
+    select f.path as "folderPath", t.path, t.lyrics_path as "lyricsPath", t.has_lyrics as "hasLyrics",
+      round(1000 * t.start_second) as "startMs", t.duration_ms as "durationMs"
     from tracks t join music_folders f on f.id = t.folder_id
     where t.id = ${id} and ${trackIsPlayable(caller)}`);

@@ -19,12 +19,13 @@ function createLyricsFinder({ path, files }) {
       .filter(({ kind, size }) => kind === 'lyrics' && size > 0)
       .map(({ name }) => [nameKey(name), childPath(path, name)]),
   );
-  return name => {
+  return ({ name, excerpt }) => {
     if (paths.size === 0) {
       return undefined;
     }
     const stem = nameKey(withoutExtension(name));
-    return ['lrc', `${extensionOf(name)}.lrc`, 'txt']
+    // Only times tell which of a file's lines are an excerpt's.
+    return ['lrc', `${extensionOf(name)}.lrc`, ...(excerpt ? [] : ['txt'])]
       .map(ending => paths.get(`${stem}.${ending}`))
       .find(Boolean);
   };
@@ -127,7 +128,7 @@ export function describeTracks(directory) {
       const track = describeTrack(file, path, surroundings);
       track.directory = directory;
       track.isAtHome = home === place;
-      track.lyricsPath = file.excerpt ? undefined : findLyrics(file.name);
+      track.lyricsPath = findLyrics(file);
       return track;
     });
     return withArtistsFromTitles(withWholeAlbumTitles(tracks));

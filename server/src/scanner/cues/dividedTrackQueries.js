@@ -42,6 +42,18 @@ export const moveKeepOutsToAlbums = tx =>
     select user_id, 'album', id::text, title, artist_name from taken join albums on id = album_id
     on conflict do nothing`);
 
+/** A play of the whole was one of each entry. Its event stays, as what the listener did, and counts no more. */
+export const spreadPlays = tx =>
+  tx.run(sql`
+    with ${divided}, taken as (
+      update play_events e set adds_play = false from divided
+      where track_id = divided.id and is_play(kind, adds_play)
+      returning user_id, e.id, at, import_id, track_ids)
+    insert into play_events (user_id, id, track_id, kind, position_ms, at, import_id)
+    select user_id, id || '/' || track_id, track_id, 'play', 0, at, import_id
+    from taken, unnest(track_ids) as track_id
+    on conflict do nothing`);
+
 /** The entries share the room between the whole track's place and the next. */
 export const spreadPlaylistPlaces = tx =>
   tx.run(sql`

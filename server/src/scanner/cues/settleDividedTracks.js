@@ -4,6 +4,7 @@ import {
   moveKeepOutsToAlbums,
   moveMarksToAlbums,
   spreadPlaylistPlaces,
+  spreadPlays,
 } from './dividedTrackQueries.js';
 
 const HAND_ON = {
@@ -20,6 +21,7 @@ const HAND_ON = {
       column: 'rating',
     }),
   keepOuts: moveKeepOutsToAlbums,
+  plays: spreadPlays,
   playlists: spreadPlaylistPlaces,
 };
 

@@ -264,6 +264,8 @@ export const describeCueSheets = library =>
       const { Tides: whole, Ring: other } = await library.ids();
       const albumIds = await library.ids('albums');
       await library.send('like', whole);
+      await library.send('finish', whole);
+      await library.send('finish', whole);
       await library.owner.put(`/api/tracks/${whole}/rating`, { rating: 80 });
       await library.owner.post('/api/playlists', {
         name: 'Walk',
@@ -280,6 +282,23 @@ export const describeCueSheets = library =>
         'Ring',
         ...titles,
       ]);
+      await scan({ 'Tides.cue': `REM edited\r\n${SHEET}` });
+      for (const title of titles) {
+        assert.equal((await library.track(title)).playCount, 2);
+      }
+    });
+
+    it('give each entry its stretch of the file’s timed lyrics', async () => {
+      await scan({
+        'Tides.wav': {},
+        'Tides.cue': SHEET,
+        'Tides.lrc': '[00:01]In\n[00:02.5]Out\n[00:05]In again',
+      });
+      const { id, hasLyrics } = await library.track('Ebb');
+      assert.deepEqual(
+        [hasLyrics, await library.get(`tracks/${id}/lyrics`)],
+        [true, { lines: [{ timeMs: 500, text: 'Out' }] }],
+      );
     });
 
     it('are followed in playlist files, our own exports too', async () => {
