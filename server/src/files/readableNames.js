@@ -3,7 +3,7 @@ import { decodeText, detectEncoding } from '../text/decodeText.js';
 import { hasRawBytes, systemPath } from './rawNames.js';
 
 // Zip files and FAT disks have their names in the code pages of DOS.
-const NAME_CODE_PAGES = [...CODE_PAGES, 'cp850', 'cp866'];
+const NAME_CODE_PAGES = [...CODE_PAGES, 'cp850'];
 
 const spelledIn = (path, codePage) =>
   path.replace(/[^/]+/g, name =>

@@ -5,6 +5,7 @@ import { diskTask } from '../files/disks/diskTask.js';
 import { MAX_BYTES } from '../files/fileKinds.js';
 import { musicFilePath } from '../files/musicFiles.js';
 import { askFfmpeg } from '../tags/askFfmpeg.js';
+import { inOwnCodePage } from '../tags/codePages.js';
 import { knownTags } from '../tags/tagFields.js';
 import { lyricsInTags } from '../tags/lyricsInTags.js';
 import { parseLyrics } from '../tags/parseLyrics.js';
@@ -20,7 +21,7 @@ async function fromSideFile(file) {
 async function fromTags(file, ffmpegPath) {
   const { readRawTags } = await import('../tags/readRawTags.js');
   const linesIn = ({ native, format }) =>
-    lyricsInTags(knownTags(native), format.sampleRate);
+    lyricsInTags(knownTags(native), format.sampleRate, inOwnCodePage);
   const lines = linesIn(await readRawTags(file, { skipCovers: true }));
   return lines.length > 0 || !ffmpegPath
     ? lines

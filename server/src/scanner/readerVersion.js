@@ -1,2 +1,2 @@
 /** Raise this when a scan would make something else of the same files. Each library is then read again. */
-export const READER_VERSION = 9;
+export const READER_VERSION = 10;

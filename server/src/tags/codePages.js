@@ -41,3 +41,11 @@ export function findCodePage(clues) {
       garbled.length > 0 ? detectEncoding(sample, CODE_PAGES) : undefined,
   };
 }
+
+/** Texts that are long enough to tell their own code page, such as a song's lines, read in it. */
+export function inOwnCodePage(texts) {
+  const { codePage } = findCodePage([{ texts: texts.filter(isEightBit) }]);
+  return texts.map(text =>
+    isEightBit(text) ? inCodePage(text, codePage) : text,
+  );
+}

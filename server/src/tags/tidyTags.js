@@ -49,9 +49,19 @@ function placeFields({ first }) {
   };
 }
 
+// Some taggers write the year alone, and the whole date under another name.
+function fullestDate(first, field) {
+  const date = first(field, parseDate);
+  const fuller = text => {
+    const other = parseDate(text);
+    return other?.startsWith(`${date}-`) ? other : undefined;
+  };
+  return date && (first(field, fuller) ?? date);
+}
+
 function dateFields({ first }) {
-  const originalDate = first('originalDate', parseDate);
-  const tagged = first('date', parseDate) ?? originalDate;
+  const originalDate = fullestDate(first, 'originalDate');
+  const tagged = fullestDate(first, 'date') ?? originalDate;
   // ID3v2.3 keeps the rest of a date in a frame of its own, as DDMM.
   const completed =
     tagged?.length === 4 &&

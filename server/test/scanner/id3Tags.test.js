@@ -46,6 +46,17 @@ describe('ID3 tags as taggers write them', needsFfmpeg, () => {
     assert.deepEqual(tags.artists, ['HI/LO', 'Elm']);
   });
 
+  it('reads the short frame names of ID3v2.2 in a later tag', async () => {
+    const frame = bytes('TT2\0', bigEndian(4), [0, 0, 0], 'Ebb');
+    for (const version of [3, 4]) {
+      const tag = bytes('ID3', [version, 0, 0], bigEndian(frame.length), frame);
+      const { tags } = await readContent(
+        bytes(tag, await contentOf('bare.mp3')),
+      );
+      assert.equal(tags.title, 'Ebb');
+    }
+  });
+
   it('loses no lyrics after a slash in a custom ID3v2.3 frame', async () => {
     const tag = id3Tag(
       { UNSYNCEDLYRICS: '[00:01]In / out\n[00:02]home' },

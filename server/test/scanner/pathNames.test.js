@@ -122,6 +122,7 @@ describe('names in paths', () => {
   it('tells a catalogue number from a disc', () => {
     for (const code of [
       '[LTR CD06]',
+      '[4LT CD 3]',
       '(LTR-CD-6)',
       '(Loft CD21)',
       '{LTR CD 06}',

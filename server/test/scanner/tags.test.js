@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { creditOf } from '../../src/scanner/albums/credits.js';
+import { creditOf, trackCreditIn } from '../../src/scanner/albums/credits.js';
 import { genreKey } from '../../src/tags/genres.js';
 import { tidyTags } from '../../src/tags/tidyTags.js';
 
@@ -147,6 +147,24 @@ describe('tidying tags', () => {
     assert.deepEqual([title, year, album], ['Current', 1991, 'Only here']);
   });
 
+  it('completes a year from another tag, if that agrees', () => {
+    const dateWith = RELEASEDATE => tidy({ DATE: '2004', RELEASEDATE }).date;
+    assert.deepEqual(['2004-11-02', '2013-01-05'].map(dateWith), [
+      '2004-11-02',
+      '2004',
+    ]);
+  });
+
+  it('parts a duo on a track where the album lists them one by one', () => {
+    const names = tags =>
+      trackCreditIn(tidy(tags)).artists.map(({ name }) => name);
+    for (const tag of ['ALBUMARTIST', 'ALBUMARTISTS']) {
+      const namesIn = ARTIST => names({ ARTIST, [tag]: 'Ash\0Elm' });
+      assert.deepEqual(namesIn('Elm & Ash feat. Oak'), ['Elm', 'Ash', 'Oak']);
+      assert.deepEqual(namesIn('Ash & Sons'), ['Ash & Sons']);
+    }
+  });
+
   it('finds the artists in a credit, and keeps band names whole', () => {
     const names = credit => creditOf([credit]).artists.map(({ name }) => name);
     for (const credit of [
@@ -170,11 +188,13 @@ describe('tidying tags', () => {
       '50 Ft. Fern',
       '森の音、',
       'アッシュ・バーチ',
+      'アッシュ&白樺',
       ';',
     ]) {
       assert.deepEqual(names(credit), [credit]);
     }
     assert.deepEqual(names('白桦/青松'), ['白桦', '青松']);
+    assert.deepEqual(names('白桦＆青松'), ['白桦', '青松']);
     assert.deepEqual(names('Ash; Ft. Alder Brass'), ['Ash', 'Ft. Alder Brass']);
   });
 

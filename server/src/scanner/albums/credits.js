@@ -7,7 +7,10 @@ const CREDIT_MAX_CHARS = 500;
 const FORT_OR_FEET = String.raw`(?<=(?:^| )(?:the|of|at|and|with|[&+]|\d+0)|,) ft\.`;
 // Chinese, Japanese and Korean list names with these marks, and hardly spell one with them.
 const EAST_ASIAN_NAME = String.raw`[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]{2}`;
-const LISTING_MARK = `[、､，／](?=.)|(?<=${EAST_ASIAN_NAME}) ?[,/] ?(?=${EAST_ASIAN_NAME})`;
+// Japanese duos are named with an ampersand, and in kana.
+const NAME_WITHOUT_KANA = String.raw`[\u3400-\u9fff\uac00-\ud7af]{2}`;
+const between = (name, marks) => `(?<=${name}) ?[${marks}] ?(?=${name})`;
+const LISTING_MARK = `[、､，／](?=.)|${between(EAST_ASIAN_NAME, ',/')}|${between(NAME_WITHOUT_KANA, '&＆')}`;
 // Elsewhere slashes, commas and ampersands are parts of too many real names to split at.
 const SEPARATOR = new RegExp(
   String.raw`[;；؛] ?|${LISTING_MARK}|\\\\|(?!${FORT_OR_FEET}) [([]?(?:feat\.|ft\.|featuring )| [([](?:feat|ft) `,
@@ -15,7 +18,7 @@ const SEPARATOR = new RegExp(
 );
 // With a capital and no full stop, the word may well be part of a name.
 const BARE_FEATURING = / (?:feat|ft) /;
-// These part a credit only into as many names as it has MusicBrainz ids.
+// These part a credit only into as many names as it has MusicBrainz ids, or into its album's artists.
 const JOINERS = [
   /, | ?\/ ?/,
   / (?:with|meets|vs\.?|[x×+]) /i,
@@ -39,11 +42,19 @@ function splitCredit(credit) {
     : names.map(name => name.replace(/^([^([]*)[)\]]$/, '$1').trim());
 }
 
-function namesIn(values, { listed, mbids }) {
+function splitIntoKnown(name, known) {
+  const parted = known.length > 1 && name.split(JOINERS.at(-1));
+  return parted && parted.every(part => known.includes(part)) ? parted : name;
+}
+
+function namesIn(values, { listed, mbids, known }) {
   if (listed && listed.length === mbids.length) {
     return listed;
   }
-  const names = (listed ?? values).flatMap(splitCredit).filter(Boolean);
+  const names = (listed ?? values)
+    .flatMap(splitCredit)
+    .flatMap(name => splitIntoKnown(name, known))
+    .filter(Boolean);
   const oneForEachId =
     names.length < mbids.length &&
     JOINERS.map(joiner =>
@@ -65,14 +76,18 @@ function sortTagsOf(names, text, sorts) {
 
 /**
  * The `text` to show for an artist tag's values, its `sortTag`, its `artists` as
- * `{ name, mbid, sortTag }`, and the `key` of the first. `listed` names them one by one.
+ * `{ name, mbid, sortTag }`, and the `key` of the first. `listed` names them one by one,
+ * and `known` names artists who may be among them.
  */
-export function creditOf(values, { listed, mbids = [], sorts = [] } = {}) {
+export function creditOf(
+  values,
+  { listed, known = [], mbids = [], sorts = [] } = {},
+) {
   const text = values.join(', ').slice(0, CREDIT_MAX_CHARS).toWellFormed();
   if (/^(various( artists?)?|v[./]?a\.?)$/i.test(text)) {
     return wholeCredit(VARIOUS_ARTISTS);
   }
-  const names = namesIn(values, { listed, mbids });
+  const names = namesIn(values, { listed, mbids, known });
   if (names.length === 0) {
     return wholeCredit(text);
   }
@@ -103,6 +118,7 @@ export function trackCreditIn(tags) {
     values &&
     creditOf(values, {
       listed: tags.artists ?? album.albumArtists,
+      known: tags.albumArtists ?? tags.albumArtist,
       mbids: tags.artistMbids ?? album.albumArtistMbids,
       sorts: tags.artistSort,
     })

@@ -22,9 +22,14 @@ const bitRateKbps = ({ bitrate }, { start, end }, durationMs) =>
     bitrate / 1000 || Math.min((8 * (end - start)) / durationMs, 2 ** 30),
   );
 
-// music-metadata misses Matroska's album tags and QuickTime's tags, and reads AIFF's own as ASCII.
-const mayHideTags = ({ format, native }) =>
-  /^(EBML|qt)/.test(format.container) || Object.keys(native).join() === 'AIFF';
+// music-metadata misses Matroska's album tags, QuickTime's tags and the frames of ID3v2.2
+// in an ID3v2.4 tag, and reads AIFF's own tags as ASCII.
+const mayHideTags = ({ format, native, quality }) =>
+  /^(EBML|qt)/.test(format.container) ||
+  Object.keys(native).join() === 'AIFF' ||
+  quality.warnings.some(({ message }) =>
+    message.includes('ID3v2.4 frame-header-ID: T'),
+  );
 
 /** What music-metadata found, with ffmpeg's word on whatever it left in doubt. */
 async function confirm(file, parsed, ffmpegPath) {

@@ -26,7 +26,7 @@ const DISC_PATTERNS = [
 // A label's code and its "CD06", as in "[LTR CD6]", "(Loft CD06)", "LTR-CD06" and "- LTR CD06".
 const CATALOGUE_NUMBER = new RegExp(
   [
-    String.raw`[([{](?:[^()[\]{}]* )?(?!BONUS|DELUXE|EDITION|LIVE|OST)[A-Z]{2,}[ ._-]CD[ .-]?\d+`,
+    String.raw`[([{](?:[^()[\]{}]* )?(?!\d+CD|BONUS|DELUXE|EDITION|LIVE|OST)\d*[A-Z]{2,}[ ._-]CD[ .-]?\d+`,
     String.raw`[([{](?![^()[\]{}]*(?:Bonus|Box|Deluxe|Edition|Live|Remaster))[^()[\]{}]*\w[ ._-]CD[ .-]?\d\d`,
     String.raw` (?!OST)[A-Z]{2,}-CD-?\d\d`,
     String.raw` - (?!OST)[A-Z]{2,5} CD\d\d`,
