@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 
 export const findKeepOuts = (db, userId) =>
   db.rows(sql`
-    select id, kind, name, detail from wave_keep_outs where user_id = ${userId} order by id desc`);
+    select id, kind, target, name, detail from wave_keep_outs where user_id = ${userId} order by id desc`);
 
 /** Keeping something out twice gives the first entry again. */
 export const insertKeepOut = (db, userId, { kind, target, name, detail }) =>

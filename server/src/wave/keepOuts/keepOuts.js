@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
 import { notFound } from '../../errors.js';
 import { libraryId } from '../../http/schemas.js';
@@ -13,6 +14,11 @@ import {
 
 const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
+const labelOf = ({ title, name, artistName = null }) => ({
+  name: title ?? name,
+  detail: artistName,
+});
+
 async function describe({ db, indexFor }, caller, { kind, target }) {
   if (kind === 'genre') {
     const { genres } = await indexFor(caller);
@@ -21,13 +27,7 @@ async function describe({ db, indexFor }, caller, { kind, target }) {
   }
   const isId = new RegExp(libraryId.pattern).test(target);
   const [found] = isId ? await FINDERS[kind](db, caller, [target]) : [];
-  return (
-    found && {
-      target,
-      name: found.title ?? found.name,
-      detail: found.artistName ?? null,
-    }
-  );
+  return found && { target, ...labelOf(found) };
 }
 
 export async function keepOut(context, caller, { kind, target }) {
@@ -41,8 +41,18 @@ export async function keepOut(context, caller, { kind, target }) {
   return entry;
 }
 
+/** Each under today's name. What the caller can no longer see keeps the name that it had. */
 export async function listKeepOuts(db, caller) {
   const items = await findKeepOuts(db, caller.userId);
+  for (const [kind, find] of Object.entries(FINDERS)) {
+    const byTarget = keyBy(
+      items.filter(item => item.kind === kind),
+      'target',
+    );
+    for (const found of await find(db, caller, Object.keys(byTarget))) {
+      Object.assign(byTarget[found.id], labelOf(found));
+    }
+  }
   return { items, nextCursor: null, total: items.length };
 }
 

@@ -110,6 +110,19 @@ export function describeArtists(library) {
       assert.deepEqual(await successors(id), ['Ash', 'Fir']);
     });
 
+    it('has a kept-out album listed under its new names', async () => {
+      const [track] = record('Ash', 'Barley');
+      await library.scan([track]);
+      const { albumId: target } = await library.track('Barley');
+      await library.owner.post('/api/wave/keep-outs', {
+        kind: 'album',
+        target,
+      });
+      await library.scan([{ ...track, artist: 'Rowan', album: 'Rye' }]);
+      const [{ name, detail }] = await library.list('wave/keep-outs');
+      assert.deepEqual([name, detail], ['Rye', 'Rowan']);
+    });
+
     it('stays kept out as both namesakes', async () => {
       await library.scan([
         ...record('Ash', 'Barley'),
