@@ -9,6 +9,12 @@ import { SHORTCUTS } from '../playback/shortcuts.js';
 import { RADIUS } from '../theme/metrics.js';
 import { themedStyles } from '../theme/theme.js';
 
+// Lists answer to these themselves, also with the shortcuts off.
+const LIST_KEYS = [
+  { name: 'selectAll', key: 'Ctrl+A' },
+  { name: 'rowMenu', key: '.' },
+];
+
 export function ShortcutsSheet() {
   const styles = useStyles();
   const { t } = useTranslation('player', { keyPrefix: 'shortcuts' });
@@ -18,7 +24,7 @@ export function ShortcutsSheet() {
     <>
       <SheetTitle title={t('title')} />
       <View role="list" style={styles.list}>
-        {SHORTCUTS.map(({ name, key }) => (
+        {[...SHORTCUTS, ...LIST_KEYS].map(({ name, key }) => (
           <View key={name} role="listitem" style={styles.shortcut}>
             <Text style={styles.name}>{t(name)}</Text>
             {key.split('+').map(part => (

@@ -11,6 +11,11 @@ import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { Text } from '../ui/Text.jsx';
 
+/** The page fades out behind a bar that is `bottom` above its foot, so that no scraps of it show round the edges. */
+export function DockFade({ bottom }) {
+  return <View style={[useStyles().fade, { bottom: -bottom }]} />;
+}
+
 /** The phone's bottom bar. `leading` is the playing track's disc. */
 export function TabDock({ destinations, menu, leading }) {
   const styles = useStyles();
@@ -18,7 +23,7 @@ export function TabDock({ destinations, menu, leading }) {
   const bottom = useSafeAreaInsets().bottom + BAR.bottomGap;
   return (
     <View style={[styles.dock, { bottom }]}>
-      <View style={[styles.fade, { bottom: -bottom }]} />
+      <DockFade bottom={bottom} />
       {leading}
       <FrostedPanel
         role="navigation"
@@ -62,7 +67,6 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
   },
-  // The page fades out behind the dock, so that no scraps of it show round the edges.
   fade: {
     position: 'absolute',
     pointerEvents: 'none',

@@ -120,9 +120,14 @@ export const QueueRow = memo(function QueueRow({
             {isComputer && !isCurrent && (
               <PlayOverCover title={track.title} onPress={play} />
             )}
-            <ActionsButton subject={{ track }} onPress={openMenu} />
+            <ActionsButton
+              subject={{ track }}
+              onPress={openMenu}
+              style={styles.atEdge}
+            />
           </>
         }
+        style={styles.row}
         {...press}
         {...(isComputer && { repeats: true, onPress: click })}
       />
@@ -133,6 +138,9 @@ export const QueueRow = memo(function QueueRow({
 const centred = { alignItems: 'center', justifyContent: 'center' };
 
 const useStyles = themedStyles(colors => ({
+  // Leaves room for the tint of a selected row.
+  row: { marginRight: 10 },
+  atEdge: { marginRight: -10 },
   past: { opacity: 0.55 },
   overCover: {
     ...centred,

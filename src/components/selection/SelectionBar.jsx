@@ -16,6 +16,7 @@ import { PALETTES } from '../../theme/palettes.js';
 import { ThemeContext, themedStyles, useTheme } from '../../theme/theme.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { useActions } from '../library/useActions.js';
+import { DockFade } from '../nav/TabDock.jsx';
 import { Button } from '../ui/Button.jsx';
 import { FadeIn } from '../ui/FadeIn.jsx';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
@@ -115,30 +116,34 @@ function Toolbar(panel) {
 function PhoneBars({ state }) {
   const styles = useStyles();
   const { t } = useTranslation('selection');
-  const { top, bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + BAR.bottomGap;
   return (
     <>
-      <View style={[styles.head, { paddingTop: top + BAR.topGap }]}>
+      <View style={[styles.head, { paddingTop: insets.top + BAR.topGap }]}>
         <FrostedPanel style={styles.headBar}>
           <Clear />
           <Count {...state} style={styles.fill} />
           <SelectAll {...state} />
         </FrostedPanel>
       </View>
-      <Toolbar style={[styles.dock, { bottom: bottom + BAR.bottomGap }]}>
-        {useButtons(ON_PHONE).map(({ key, icon, ...press }) => (
-          <Tappable key={key} style={styles.docked} {...press}>
-            <Icon glyph={icon} size={21} />
-            <Text
-              variant="small"
-              lines={1}
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            >
-              {t(`short.${key}`)}
-            </Text>
-          </Tappable>
-        ))}
-      </Toolbar>
+      <View style={[styles.foot, { bottom }]}>
+        <DockFade bottom={bottom} />
+        <Toolbar style={styles.dock}>
+          {useButtons(ON_PHONE).map(({ key, icon, ...press }) => (
+            <Tappable key={key} style={styles.docked} {...press}>
+              <Icon glyph={icon} size={21} />
+              <Text
+                variant="small"
+                lines={1}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {t(`short.${key}`)}
+              </Text>
+            </Tappable>
+          ))}
+        </Toolbar>
+      </View>
     </>
   );
 }
@@ -227,8 +232,8 @@ const useStyles = themedStyles(colors => ({
   },
   headBar: { ...inLine, height: BAR.height, paddingHorizontal: 5, gap: 2 },
   fill: { flex: 1 },
+  foot: across,
   dock: {
-    ...across,
     height: 64,
     paddingHorizontal: 8,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 
 /** The selection's bar floats over this much of a wide page's foot. On a phone it takes the dock's place. */
-export const BAR_CLEARANCE = 64;
+const BAR_CLEARANCE = 64;
 
 /** How far something that floats must rise to clear that bar. */
 export function useBarClearance() {

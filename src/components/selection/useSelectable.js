@@ -28,7 +28,9 @@ export function useListRow(item, position, { canDrag = true } = {}) {
     choose: how => selection.choose(handle, position, how),
     openMenu() {
       const { subject, extraActions } = target();
-      const onAct = isSelected ? selection.clear : undefined;
+      const onAct = selection.has(handle, position)
+        ? selection.clear
+        : undefined;
       sheets.open('actions', { ...subject, extraActions, onAct });
     },
   };
@@ -57,7 +59,7 @@ export function useSelectable(item, position, press, options) {
       event.preventDefault?.();
       choose({ ...held, adds: true });
     } else {
-      press.onPress(event);
+      press.onPress?.(event);
     }
   }
   // Either keeps its element in a browser, where a new one would lose the finger that is still on it.

@@ -34,17 +34,21 @@ function SortingHeading({ column, sort, sorting, lastPressed }) {
   const rises = RISING_SORTS.includes(sort) !== Boolean(sorting.reverse);
   const direction = rises ? 'ascending' : 'descending';
 
-  // A new sort can mount the list anew, at the top of its page.
+  // A new sort can mount the list anew, at the top of its page. The focus brings the heading back in sight.
   useEffect(() => {
-    if (lastPressed?.current === sort) {
-      lastPressed.current = null;
+    if (lastPressed?.current?.sort === sort) {
       button.current.focus();
+      // After a click, Space is meant for the music.
+      if (lastPressed.current.wasClick) {
+        button.current.blur();
+      }
+      lastPressed.current = null;
     }
   }, [lastPressed, sort]);
 
-  function choose() {
+  function choose({ detail }) {
     if (lastPressed) {
-      lastPressed.current = sort;
+      lastPressed.current = { sort, wasClick: detail > 0 };
     }
     sorting.choose(sort);
   }

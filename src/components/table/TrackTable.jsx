@@ -14,9 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { useListener } from '../../hooks/useServices.js';
 import { useSize } from '../../hooks/useSize.js';
 import { useStore } from '../../hooks/useStore.js';
-import { BAR_CLEARANCE } from '../selection/useBarClearance.js';
 import { GroupHeading } from '../ui/Text.jsx';
-import { fitColumns, ROW_HEIGHT } from './columns.js';
+import { fitColumns, FOOT_CLEARANCE, ROW_HEIGHT } from './columns.js';
 import { TableHead } from './TableHead.jsx';
 import { TableRow } from './TableRow.jsx';
 import { useLinesInView } from './useLinesInView.js';
@@ -161,7 +160,7 @@ export default function TrackTable({
 
 const styles = StyleSheet.create({
   // Covers line up with the page's edge.
-  table: { marginHorizontal: -8, marginBottom: BAR_CLEARANCE },
+  table: { marginHorizontal: -8, marginBottom: FOOT_CLEARANCE },
   group: {
     position: 'absolute',
     left: 8,

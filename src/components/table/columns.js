@@ -2,6 +2,8 @@ import sumBy from 'lodash/sumBy.js';
 
 export const ROW_HEIGHT = 32;
 export const HEAD_HEIGHT = 34;
+/** The selection's bar, and the scroll controls above it, float over this much of a page's foot. */
+export const FOOT_CLEARANCE = 128;
 
 /** `width` is the least that a column needs, and `grow` its share of the rest. Its heading offers the first of `sorts` that the list has. */
 const COLUMNS = [

@@ -1,7 +1,6 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../hooks/useServices.js';
-import { BAR_CLEARANCE } from '../selection/useBarClearance.js';
-import { HEAD_HEIGHT, ROW_HEIGHT } from './columns.js';
+import { FOOT_CLEARANCE, HEAD_HEIGHT, ROW_HEIGHT } from './columns.js';
 
 /** Which lines of the `table` can be seen under its headings: the `first`, and their `count`. `scroll` moves to others. */
 export function useLinesInView(table) {
@@ -30,7 +29,7 @@ export function useLinesInView(table) {
         const { read, scrollBy } = viewport.current;
         const { top, height } = read();
         const toTop = line * ROW_HEIGHT - top;
-        const room = height - HEAD_HEIGHT - ROW_HEIGHT - BAR_CLEARANCE;
+        const room = height - HEAD_HEIGHT - ROW_HEIGHT - FOOT_CLEARANCE;
         scrollBy(Math.min(toTop, Math.max(0, toTop - room)));
       },
     }),

@@ -5,7 +5,7 @@ import { heldKeys, useListRow } from '../selection/useSelectable.js';
 import { SelectableList } from '../selection/useSelectableList.js';
 
 // Rows that stay in sight when a page is turned, or lie under the headings and the bar.
-const PAGE_OVERLAP = 4;
+const PAGE_OVERLAP = 7;
 
 /**
  * The row that the keys act on, and what keys and clicks do. The focus stays on the table itself,

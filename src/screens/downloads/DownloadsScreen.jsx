@@ -1,7 +1,11 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import {
+  SelectableList,
+  useSelectableList,
+} from '../../components/selection/useSelectableList.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { RowCard } from '../../components/ui/Card.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
@@ -12,6 +16,7 @@ import { GroupHeading, Heading, Text } from '../../components/ui/Text.jsx';
 import { useDownloads } from '../../components/downloads/useDownloads.js';
 import { useListener } from '../../hooks/useServices.js';
 import { fileSize } from '../../i18n/fileSize.js';
+import { listOfItems } from '../../selection/picks.js';
 import { DownloadOptions } from './DownloadOptions.jsx';
 import { CollectionRow, EntryRow, KINDS_WITH_A_PAGE } from './downloadRows.jsx';
 import { OfflineWaveOptions } from './OfflineWaveOptions.jsx';
@@ -52,19 +57,28 @@ export default function DownloadsScreen({ navigation }) {
   const totals = downloads.totals();
   const collections = downloads.collections(...KINDS_WITH_A_PAGE);
   const hasCollections = collections.length > 0;
+  const entries = downloads.chosenEntries();
+  const tracks = useMemo(
+    () => ({
+      kind: 'tracks',
+      ...listOfItems(entries.map(({ track }) => track)),
+    }),
+    [entries],
+  );
   const items =
-    list === 'collections' && hasCollections
-      ? collections
-      : downloads.chosenEntries();
+    list === 'collections' && hasCollections ? collections : entries;
+  const handle = useSelectableList(tracks, { main: items === entries });
 
   const renderItem = useCallback(
-    ({ item }) =>
+    ({ item, index }) =>
       item.track ? (
-        <EntryRow entry={item} onPlay={play} />
+        <SelectableList value={handle}>
+          <EntryRow entry={item} index={index} onPlay={play} />
+        </SelectableList>
       ) : (
         <CollectionRow collection={item} />
       ),
-    [play],
+    [handle, play],
   );
   const openLibrary = () =>
     navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });

@@ -78,7 +78,7 @@ export function CollectionRow({ collection }) {
 }
 
 /** One track's download: its size or state, and why it failed. */
-export const EntryRow = memo(function EntryRow({ entry, onPlay }) {
+export const EntryRow = memo(function EntryRow({ entry, index, onPlay }) {
   const { t } = useTranslation('downloads');
   const { downloads } = useListener();
   const { track, bytes, reason, retryAtMs } = entry;
@@ -99,6 +99,7 @@ export const EntryRow = memo(function EntryRow({ entry, onPlay }) {
     return (
       <SubjectRow
         subject={subject}
+        index={index}
         lines={4}
         caption={
           <Text variant="caption" tone="danger">
@@ -124,6 +125,7 @@ export const EntryRow = memo(function EntryRow({ entry, onPlay }) {
   return (
     <SubjectRow
       subject={subject}
+      index={index}
       onPress={() => onPlay(track)}
       action={remove}
       trailing={
