@@ -98,7 +98,7 @@ export async function findSuccessorIds(db, id) {
   const rows = await db.rows(sql`
     with recursive line (id) as (
       select ${id}::bigint
-      union select successor_id from artist_successors join line on artist_id = id)
+      union select to_id from successors join line on kind = 'artist' and from_id = id)
     select id from line where id <> ${id} order by id`);
   return rows.map(row => row.id);
 }

@@ -14,14 +14,21 @@ export const timeOfChoice = ({ claimed, stored, now }) => sql`
   case when ${stored} > ${now}::timestamptz + ${CLOCK_SLACK}::interval or ${claimed} = ${now}
     then greatest(${claimed}, ${stored}) else ${claimed} end`;
 
-/** Those of `marks` whose subject the caller can see or once could, as rows `m`. */
+/**
+ * Those of `marks` whose subject the caller can see or once could, as rows `m`. One that
+ * arrives after its album or artist was split, joined or renamed counts for what became of that.
+ */
 function knownMarks(caller, { subject, type }, marks) {
-  const { from, id, wasVisible } = SUBJECTS[subject];
+  const { from, id, isVisible, wasVisible } = SUBJECTS[subject];
   const rows = marks.map((mark, place) => ({ ...mark, place }));
   return sql`
-    select m.* from json_to_recordset(${JSON.stringify(rows)})
-      as m (place integer, id text, "subjectId" bigint, value ${raw(type)}, at timestamptz)
-    join ${from} on ${id} = m."subjectId" and ${wasVisible(caller)}`;
+    with recursive m as (
+      select * from json_to_recordset(${JSON.stringify(rows)})
+        as given (place integer, id text, "subjectId" bigint, value ${raw(type)}, at timestamptz)
+      union
+      select place, id, to_id, value, at from m join successors on kind = ${subject} and from_id = "subjectId"
+      where not exists (select from ${from} where ${id} = from_id and ${isVisible(caller)}))
+    select m.* from m join ${from} on ${id} = m."subjectId" and ${wasVisible(caller)}`;
 }
 
 /** Stores marks of one subject and field, oldest first, and counts those that were `known` and `accepted` (new). */
@@ -43,7 +50,7 @@ export function upsertMarks(db, caller, marks, now) {
       on conflict (user_id, ${key}) do update set ${column} = excluded.${column}, at = excluded.at, import_id = null
       where excluded.at >= held.at or held.import_id is not null
     )
-    select (select count(*) from known)::integer as known, (select count(*) from received)::integer as accepted`);
+    select (select count(distinct place) from known)::integer as known, (select count(*) from received)::integer as accepted`);
 }
 
 /** Makes the wave read this listener's ratings again, in every server process. */

@@ -15,8 +15,8 @@ const NAMED = {
 export const findNamed = (tx, kind, ids) =>
   tx.rows(sql`${NAMED[kind]} where id = any(${ids}::bigint[])`);
 
-export const saveArtistSuccessors = (tx, successions) =>
+export const saveSuccessors = (tx, kind, successions) =>
   tx.run(sql`
-    insert into artist_successors
-    select * from json_to_recordset(${JSON.stringify(successions)}) as given ("fromId" bigint, "toId" bigint)
+    insert into successors
+    select ${kind}, * from json_to_recordset(${JSON.stringify(successions)}) as given ("fromId" bigint, "toId" bigint)
     on conflict do nothing`);

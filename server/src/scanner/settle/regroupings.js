@@ -3,7 +3,7 @@ import { UNKNOWN_ARTIST, VARIOUS_ARTISTS } from '../albums/credits.js';
 import { mentions } from '../names.js';
 import {
   findNamed,
-  saveArtistSuccessors,
+  saveSuccessors,
   takeRegroupings,
 } from './regroupingQueries.js';
 
@@ -33,7 +33,7 @@ function successorsOf(lost, { from, to, isCertain }) {
 async function follow(tx, kind) {
   const regroupings = await takeRegroupings(tx, kind);
   if (regroupings.length === 0) {
-    return [];
+    return;
   }
   const ids = regroupings.flatMap(({ fromIds, toIds }) => [
     ...fromIds,
@@ -58,11 +58,11 @@ async function follow(tx, kind) {
       );
   });
   await handOnMarks(tx, kind, successions);
-  return successions;
+  await saveSuccessors(tx, kind, successions);
 }
 
 /** Finds the artists and albums that a scan split, joined or renamed, and has what names them follow. */
 export async function followRegroupings(tx) {
   await follow(tx, 'album');
-  await saveArtistSuccessors(tx, await follow(tx, 'artist'));
+  await follow(tx, 'artist');
 }

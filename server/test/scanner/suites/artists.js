@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { writeInto, writeMusic } from '../../support/music.js';
 import { albumOf, picture, titlesOf } from '../scannedLibrary.js';
@@ -121,6 +122,40 @@ export function describeArtists(library) {
       await library.scan([{ ...track, artist: 'Rowan', album: 'Rye' }]);
       const [{ name, detail }] = await library.list('wave/keep-outs');
       assert.deepEqual([name, detail], ['Rye', 'Rowan']);
+    });
+
+    it('gets the marks that a device made offline under the old names, as does a joined album', async () => {
+      const [one, other] = [...duo(), ...record('Ash & Elm', 'Grvoe')];
+      await library.scan([one, other]);
+      const [{ artistId, albumId }, misspelt] = await library.list('tracks');
+      const [mended] = duo({ ARTISTS: ['Ash', 'Elm'] });
+      await library.scan([
+        mended,
+        { ...mended, path: other.path, title: other.title, number: 2 },
+      ]);
+      const events = [
+        ['artist', artistId, 'liked', true],
+        ['album', albumId, 'liked', true],
+        ['album', misspelt.albumId, 'rating', 80],
+      ].map(([subject, subjectId, field, value]) => ({
+        id: randomUUID(),
+        kind: 'mark',
+        at: new Date(),
+        subject,
+        subjectId,
+        field,
+        value,
+      }));
+      const { body } = await library.owner.post('/api/events', { events });
+      assert.deepEqual(body, { accepted: 3, duplicates: 0, rejected: 0 });
+      assert.deepEqual(namesOf(await library.list('artists?liked=true')), [
+        'Ash',
+        'Elm',
+      ]);
+      assert.deepEqual(
+        (await library.albums()).map(({ liked, rating }) => [liked, rating]),
+        [[true, 80]],
+      );
     });
 
     it('stays kept out as both namesakes', async () => {
