@@ -9679,6 +9679,169 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/party/queue/{id}/restore:
+    post:
+      summary: Put a track that you removed back in its place
+      tags:
+        - party
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - joinCode
+                      - active
+                      - host
+                      - hostDeviceId
+                      - hostDeviceName
+                      - peopleCount
+                      - playing
+                      - queue
+                      - tracks
+                    properties:
+                      id:
+                        type: string
+                      joinCode:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      hostDeviceId:
+                        type: string
+                      hostDeviceName:
+                        type: string
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                          additionalProperties: false
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/party/skip:
     post:
       summary: As the host, skip from another device

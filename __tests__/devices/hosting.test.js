@@ -17,7 +17,13 @@ const partyWith = (...numbers) => ({
 
 /** A TV whose server knows one party, and whose wave is `waveTracks`. */
 function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
-  const server = { party: first, isDown: false, waves: [], reports: [] };
+  const server = {
+    party: first,
+    isDown: false,
+    waves: [],
+    reports: [],
+    posts: [],
+  };
   const answer = async () =>
     server.isDown ? Promise.reject(new Error('Down')) : { party: server.party };
   const batch = {
@@ -30,6 +36,7 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
     delete: answer,
     async post(path, body) {
       if (path !== '/wave') {
+        server.posts.push(path);
         return answer();
       }
       server.waves.push(body);
@@ -79,6 +86,20 @@ describe('the device that hosts a party', () => {
     expect(waiting()).toEqual(['2']);
     await removal;
     expect(waiting()).toEqual(['1', '2']);
+  });
+
+  it('puts back all that were removed in a row with one Undo', async () => {
+    const tv = await host(partyWith());
+    await tv.change(partyWith(1, 2));
+    tv.server.party = partyWith();
+    await tv.party.remove({ id: 'entry-1' });
+    await tv.party.remove({ id: 'entry-2' });
+    tv.toasts.undo();
+    await tv.pass();
+    expect(tv.server.posts.slice(-2)).toEqual([
+      '/party/queue/entry-2/restore',
+      '/party/queue/entry-1/restore',
+    ]);
   });
 
   it("plays what people add ahead of the host's party wave, and learns nothing", async () => {

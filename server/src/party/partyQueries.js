@@ -77,14 +77,19 @@ export const insertEntry = (tx, partyId, { userId, trackId }) =>
   tx.run(sql`
     insert into party_entries (party_id, user_id, track_id) values (${partyId}, ${userId}, ${trackId})`);
 
-export const deleteWaitingEntry = (tx, partyId, entryId) =>
+export const findUnplayedEntry = (tx, partyId, entryId) =>
   tx.row(sql`
-    delete from party_entries where id = ${entryId} and party_id = ${partyId} and turn is null
-    returning user_id as "userId"`);
+    select user_id as "userId", track_id as "trackId", removed_by as "removedBy"
+    from party_entries where id = ${entryId} and party_id = ${partyId} and turn is null`);
+
+export const setRemovedBy = (tx, entryId, userId) =>
+  tx.run(
+    sql`update party_entries set removed_by = ${userId} where id = ${entryId}`,
+  );
 
 export const markPlayed = (tx, partyId, entryIds) =>
   tx.run(sql`
     update party_entries e
     set turn = played.place + (select coalesce(max(turn), 0) from party_entries where party_id = ${partyId})
     from unnest(${entryIds}::bigint[]) with ordinality as played (id, place)
-    where e.id = played.id and e.party_id = ${partyId} and e.turn is null`);
+    where e.id = played.id and e.party_id = ${partyId} and e.turn is null and e.removed_by is null`);

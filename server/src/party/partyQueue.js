@@ -1,13 +1,14 @@
 import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
-import { conflict, orNotFound } from '../errors.js';
+import { conflict, forbidden, orNotFound } from '../errors.js';
 import { getTrack } from '../library/items.js';
 import { changeParty, hostOnly } from './parties.js';
 import {
   countWaiting,
-  deleteWaitingEntry,
+  findUnplayedEntry,
   insertEntry,
   markPlayed,
   setPlaying,
+  setRemovedBy,
 } from './partyQueries.js';
 
 function checkRoom({ hasTrack, own, all }) {
@@ -36,17 +37,33 @@ export const addToParty = (db, caller, trackId) =>
     await insertEntry(tx, party.id, entry);
   });
 
+/** The host may change any entry, and others their own. */
+const changeEntry = (db, caller, entryId, steps) =>
+  changeParty(db, caller, async (tx, party) => {
+    const entry = orNotFound(
+      await findUnplayedEntry(tx, party.id, entryId),
+      'Waiting track',
+    );
+    if (![party.hostId, entry.userId].includes(caller.userId)) {
+      throw hostOnly();
+    }
+    await steps(tx, party, entry);
+  });
+
 /** What people can do to the tracks in their party's queue. */
 export const createPartyQueue = ({ db, sockets }) => ({
-  /** The host removes any entry, and others their own. */
   remove: (caller, entryId) =>
-    changeParty(db, caller, async (tx, party) => {
-      const entry = orNotFound(
-        await deleteWaitingEntry(tx, party.id, entryId),
-        'Waiting track',
-      );
-      if (![party.hostId, entry.userId].includes(caller.userId)) {
-        throw hostOnly();
+    changeEntry(db, caller, entryId, (tx, party, { removedBy }) =>
+      setRemovedBy(tx, entryId, removedBy ?? caller.userId),
+    ),
+
+  restore: (caller, entryId) =>
+    changeEntry(db, caller, entryId, async (tx, party, entry) => {
+      if (entry.removedBy === caller.userId) {
+        checkRoom(await countWaiting(tx, party.id, entry));
+        await setRemovedBy(tx, entryId, null);
+      } else if (entry.removedBy) {
+        throw forbidden('Only whoever removed a track can put it back');
       }
     }),
 

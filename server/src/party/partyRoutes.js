@@ -101,6 +101,12 @@ export function registerPartyRoutes(api, { db, parties, queue }) {
     act: ({ caller, params }) => queue.remove(caller, params.id),
   });
 
+  route('post', '/party/queue/:id/restore', {
+    summary: 'Put a track that you removed back in its place',
+    params: object({ id: libraryId }),
+    act: ({ caller, params }) => queue.restore(caller, params.id),
+  });
+
   route('post', '/party/skip', {
     summary: 'As the host, skip from another device',
     body: oneTrack,

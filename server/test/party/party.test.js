@@ -131,6 +131,26 @@ describe("a party's queue", () => {
     assert.deepEqual((await remove(tv, queue[1])).body.party.queue, []);
   });
 
+  it('gives a removed track its place back, for whoever removed it', async () => {
+    const friend = await server.addUser();
+    const { tv } = await startParty(friend);
+    await add(friend, '1');
+    const { queue } = (await add(friend, '2')).body.party;
+    const first = `/api/party/queue/${queue[0].id}`;
+    const restore = person => person.post(`${first}/restore`);
+
+    for (const person of [tv, friend]) {
+      assert.equal((await person.delete(first)).status, 200);
+    }
+    assert.equal((await restore(friend)).status, 403);
+    await restore(tv);
+    assert.deepEqual((await restore(tv)).body.party.queue, queue);
+
+    await tv.delete(first);
+    await add(friend, '1');
+    assert.equal(await errorOf(restore(tv)), 'already_waiting');
+  });
+
   it("passes the host's skip to the device that plays", async () => {
     const friend = await server.addUser();
     const { tv, host } = await startParty(friend);

@@ -29,6 +29,9 @@ export function createParty({
   let isLeaving = false;
 
   state.subscribe((now, before) => {
+    if (!now) {
+      toasts.withdraw('party:removed');
+    }
     if (before && !now && !isLeaving) {
       toasts.show({ text: 'party:over' });
     }
@@ -66,7 +69,17 @@ export function createParty({
       const before = state.get();
       const queue = before.queue.filter(entry => entry.id !== id);
       state.merge({ queue });
-      return call(requests.removeFromParty, id).catch(error => {
+      const removal = call(requests.removeFromParty, id);
+      toasts.show({
+        text: 'party:removed',
+        values: { count: 1 },
+        addsUp: true,
+        undo: () =>
+          removal
+            .then(() => call(requests.restoreToParty, id))
+            .catch(toasts.showFailure),
+      });
+      return removal.catch(error => {
         state.update(now => (now?.queue === queue ? before : now));
         toasts.showFailure(error);
       });

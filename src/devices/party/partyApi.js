@@ -8,6 +8,8 @@ export const addToParty = (api, trackId) =>
   api.postOnce('/party/queue', { trackId });
 export const removeFromParty = (api, entryId) =>
   api.delete(`/party/queue/${entryId}`);
+export const restoreToParty = (api, entryId) =>
+  api.post(`/party/queue/${entryId}/restore`);
 export const skipAtParty = (api, trackId) =>
   api.post('/party/skip', { trackId });
 export const reportPlaying = (api, playing) =>

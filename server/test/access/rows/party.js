@@ -46,6 +46,9 @@ export const rows = [
   atParty('DELETE /api/party/queue/:id', forHost, ({ queue }) => ({
     path: `/api/party/queue/${queue[0].id}`,
   })),
+  atParty('POST /api/party/queue/:id/restore', forHost, ({ queue }) => ({
+    path: `/api/party/queue/${queue[0].id}/restore`,
+  })),
   atParty('POST /api/party/skip', forHost, withTrack),
   // The member calls from a new session, which is not the device that hosts.
   atParty(
