@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { FIND_MUSIC_FILE } from '../files/disks/fileFacts.js';
 import { withParents } from '../files/musicFiles.js';
 import { findFolderAt } from './placeQueries.js';
 
@@ -9,11 +10,11 @@ export async function isForeignFile(db, { folderPath, path }, file) {
   return Boolean(folder) && folder.path !== folderPath;
 }
 
-/** Runs a disk task that gives `{ file, content }` for a stored path, and gives the content. */
+/** Runs a disk task on the real `file` of a stored path. */
 export async function readOwnFile({ db, disks }, task, input) {
-  const { file, content } = await disks.run(input.folderPath, task, input);
+  const file = await disks.run(input.folderPath, FIND_MUSIC_FILE, input);
   if (await isForeignFile(db, input, file)) {
     throw new Error('it links into another music folder');
   }
-  return content;
+  return disks.run(input.folderPath, task, { ...input, file });
 }

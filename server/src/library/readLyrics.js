@@ -3,7 +3,6 @@ import { buffer } from 'node:stream/consumers';
 import { decodeText } from '../text/decodeText.js';
 import { diskTask } from '../files/disks/diskTask.js';
 import { MAX_BYTES } from '../files/fileKinds.js';
-import { musicFilePath } from '../files/musicFiles.js';
 import { askFfmpeg } from '../tags/askFfmpeg.js';
 import { inOwnCodePage } from '../tags/codePages.js';
 import { knownTags } from '../tags/tagFields.js';
@@ -29,10 +28,7 @@ async function fromTags(file, ffmpegPath) {
 }
 
 /** The lines in a lyrics file, or in a track's tags. */
-export async function readLyrics({ folderPath, path, embedded, ffmpegPath }) {
-  const file = await musicFilePath(folderPath, path);
-  const read = embedded ? fromTags : fromSideFile;
-  return { file, content: await read(file, ffmpegPath) };
-}
+export const readLyrics = ({ file, embedded, ffmpegPath }) =>
+  embedded ? fromTags(file, ffmpegPath) : fromSideFile(file);
 
 export const READ_LYRICS = diskTask(import.meta.url, readLyrics);

@@ -11,22 +11,18 @@ import { isSilentDisk } from '../../files/disks/musicDisks.js';
 import { pictureType } from '../../tags/picturesIn.js';
 import { findArtwork } from './artworkQueries.js';
 import { CoverTooLarge } from './CoverTooLarge.js';
-import { loadScaler } from './loadScaler.js';
+import { DRAWN_AT_ONCE, DRAW_COVER, OPEN_COVER } from './drawCover.js';
 import { readOwnFile } from '../ownFiles.js';
-import { READ_COVER } from './readCover.js';
 
-// Drawing shares Node's four file threads with the streams, which must not wait.
-const DRAWN_AT_ONCE = 2;
 const CACHE_BYTES = 1024 ** 3;
 const FOR_GOOD = 'private, max-age=31536000, immutable';
 
-/** Sends covers at the served sizes, drawn on first use and kept in the data folder. */
+/** Sends covers at the served sizes, drawn on first use by their music folder's process and kept in the data folder. */
 export function createCovers({ db, log, disks, dataDir }) {
   const cache = openCacheFolder(path.join(dataDir, 'covers'), CACHE_BYTES);
-  const createQueue = () => new PQueue({ concurrency: DRAWN_AT_ONCE });
   // Each folder's covers queue apart, so that a silent disk holds up only its own.
-  const queueOf = memoize(createQueue);
-  const scaling = createQueue();
+  const queueOf = memoize(() => new PQueue({ concurrency: DRAWN_AT_ONCE }));
+  const largeCovers = new PQueue({ concurrency: 1 });
   const beingDrawn = new Map();
   const warnOnce = memoize(message => log.warn(message));
 
@@ -44,12 +40,12 @@ export function createCovers({ db, log, disks, dataDir }) {
   }
 
   async function draw(artwork, size, name) {
-    const scaleCover = await loadScaler();
-    const original = await readOwnFile({ db, disks }, READ_COVER, artwork);
-    if (!scaleCover) {
-      return original;
-    }
-    const picture = await scaling.add(() => scaleCover(original, size));
+    await readOwnFile({ db, disks }, OPEN_COVER, { ...artwork, name });
+    const attempt = alone =>
+      disks.run(artwork.folderPath, DRAW_COVER, { name, size, alone });
+    const picture = Buffer.concat(
+      (await attempt(false)) ?? (await largeCovers.add(() => attempt(true))),
+    );
     cache
       .add(name, file => writeFile(file, picture))
       .catch(({ code }) =>

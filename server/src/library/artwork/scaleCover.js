@@ -1,4 +1,3 @@
-import PQueue from 'p-queue';
 import { CoverTooLarge } from './CoverTooLarge.js';
 import { openPicture } from './openPicture.js';
 
@@ -9,8 +8,6 @@ const ALONE_FROM_PIXELS = 3000 * 3000;
 const BYTES_PER_WHOLE_PIXEL = { webp: 4, gif: 4, tiff: 6, heif: 10, bmp: 10 };
 const JPEG_QUALITY = 82;
 
-const largePictures = new PQueue({ concurrency: 1 });
-
 /** A plain JPEG or PNG is decoded a few lines at a time. Any other picture is held whole. */
 function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
   if (format in BYTES_PER_WHOLE_PIXEL) {
@@ -20,8 +17,8 @@ function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
   return isProgressive ? channels * bytesPerSample : 0;
 }
 
-/** A picture as a JPEG that fits a square of `size` pixels. Rejects if it cannot be read. */
-export async function scaleCover(bytes, size) {
+/** A picture as a JPEG that fits a square of `size` pixels, or null if it is too large to scale unless `alone`. */
+export async function scaleCover(bytes, { size, alone }) {
   const { width, height, load, ...coding } = await openPicture(bytes);
   const pixels = width * height;
   if (
@@ -29,11 +26,12 @@ export async function scaleCover(bytes, size) {
   ) {
     throw new CoverTooLarge(`it has ${width} by ${height} pixels`);
   }
-  const scale = async () =>
-    (await load())
-      .resize(size, size, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer();
-  return pixels > ALONE_FROM_PIXELS ? largePictures.add(scale) : scale();
+  if (pixels > ALONE_FROM_PIXELS && !alone) {
+    return null;
+  }
+  return (await load())
+    .resize(size, size, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }
