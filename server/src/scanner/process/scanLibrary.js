@@ -15,6 +15,8 @@ import { createProgress } from './progress.js';
 import { createSpool } from './spool.js';
 import { emptySpools } from './spoolQueries.js';
 
+const isInReach = folder => !folder.unavailableReason;
+
 // Most scans find nothing changed, and loading this would be a tenth of their time.
 const applyChanges = async (scan, changes) =>
   (await import('../save/applyChanges.js')).applyChanges(scan, changes);
@@ -25,50 +27,60 @@ async function saveProblems({ connection }, walks) {
   }
 }
 
+function createDirectorySpool({ db, folders }) {
+  const spool = createSpool(db);
+  return {
+    add: ({ folder, ...directory }) =>
+      spool.add({ folderId: folder.id, directory }, directory.files.length),
+    async *where(isWanted) {
+      for await (const { folderId, directory } of spool) {
+        const folder = folders.find(({ id }) => id === folderId);
+        if (isInReach(folder) && isWanted(directory)) {
+          yield { ...directory, folder };
+        }
+      }
+    },
+  };
+}
+
 // With nothing known, nothing can have moved, so reading need not wait for the walk.
 async function fillEmptyLibrary(scan) {
-  const changed = new PassThrough({ objectMode: true });
+  const next = new PassThrough({ objectMode: true });
+  // The walk is many times faster than reading, so its lead can be the whole library.
+  const later = createDirectorySpool(scan);
+  async function* changed() {
+    yield* next;
+    yield* later.where(() => true);
+  }
   const [walks] = await Promise.all([
     findChanges({
       ...scan,
       knownDirectories: [],
-      onChanged: directory => changed.write(directory),
-    }).finally(() => changed.end()),
-    applyChanges(scan, { changed, gone: [], revisited: [] }),
+      onChanged: directory =>
+        next.writableNeedDrain ? later.add(directory) : next.write(directory),
+    }).finally(() => next.end()),
+    applyChanges(scan, { changed: changed(), gone: [], revisited: [] }),
   ]);
   await saveProblems(scan, walks);
 }
 
 async function updateLibrary(scan, knownDirectories) {
-  const found = createSpool(scan.db);
+  const found = createDirectorySpool(scan);
   const changedFolders = new Set();
   const walks = await findChanges({
     ...scan,
     knownDirectories,
-    onChanged({ folder, ...directory }) {
-      changedFolders.add(folder);
-      const { length } = directory.files;
-      return found.add({ folderId: folder.id, directory }, length);
+    onChanged(directory) {
+      changedFolders.add(directory.folder);
+      return found.add(directory);
     },
   });
   await saveProblems(scan, walks);
-  const isInReach = folder => !folder.unavailableReason;
-  const folders = [...changedFolders].filter(isInReach);
   const gone = walks.flatMap(walk => (isInReach(walk.folder) ? walk.gone : []));
-
-  async function* changedWhere(isWanted) {
-    for await (const { folderId, directory } of found) {
-      const folder = folders.find(({ id }) => id === folderId);
-      if (folder && isWanted(directory)) {
-        yield { ...directory, folder };
-      }
-    }
-  }
-
-  if (folders.length + gone.length > 0) {
+  if ([...changedFolders].some(isInReach) || gone.length > 0) {
     await applyChanges(scan, {
-      changed: changedWhere(() => true),
-      revisited: changedWhere(({ id }) => id),
+      changed: found.where(() => true),
+      revisited: found.where(({ id }) => id),
       gone,
     });
   }
