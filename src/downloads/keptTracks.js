@@ -5,9 +5,7 @@ import { identify } from './subjects.js';
 
 const HAS_LEFT = {
   liked: ({ liked }) => !liked,
-  // An imported playlist goes while its files are away, and returns with them.
-  playlist: ({ inPlaylist, available }, isGone) =>
-    isGone ? available : !inPlaylist,
+  playlist: ({ inPlaylist }) => !inPlaylist,
 };
 
 /**
@@ -29,7 +27,7 @@ export async function findKeptIds(
   }
   const storedIds = unlistedIds.filter(each => isDone(entries.get(each)));
   const states = await fetchStates(storedIds, id || undefined);
-  const left = states.filter(state => HAS_LEFT[kind](state, !contents));
+  const left = states.filter(HAS_LEFT[kind]);
   return difference(
     storedIds,
     left.map(state => state.id),

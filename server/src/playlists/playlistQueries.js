@@ -4,7 +4,11 @@ import { lockUser } from '../accounts/userQueries.js';
 import { isUuid } from '../http/schemas.js';
 
 // Lines of an imported file name paths, so they show only to an owner who has that folder.
-const visiblePlaylists = (caller, condition) => sql`
+const visiblePlaylists = (
+  caller,
+  condition,
+  isThere = sql`not p.deleted`,
+) => sql`
   select p.id, p.owner_id as "ownerId", u.username as "ownerName", p.name, p.shared,
     p.comment, p.created_at as "createdAt",
     p.updated_at as "updatedAt", p.revision, p.revision - p.moves as "tallyRevision",
@@ -13,7 +17,7 @@ const visiblePlaylists = (caller, condition) => sql`
     p.rules, case when p.rules is not null then json_build_object(
       'userId', u.id, 'role', u.role, 'folderIds', ${userFolderIds}::text[]) end as owner
   from playlists p join users u on u.id = p.owner_id
-  where not p.deleted and ${condition}
+  where ${isThere} and ${condition}
     and (p.owner_id = ${caller.userId} or (p.shared and ${caller.role !== 'guest'}))`;
 
 /** The caller's own first, then those that others share; each lot by last change. */
@@ -29,6 +33,16 @@ export const playlistNames = caller => sql`(
 
 export const findPlaylist = (db, caller, id) =>
   db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');
+
+/** Also an imported one whose file the last scan missed, since it returns with that file. */
+export const findPlaylistEvenIfAway = (db, caller, id) =>
+  db.row(
+    visiblePlaylists(
+      caller,
+      sql`p.id = ${id}`,
+      sql`(not p.deleted or p.deleted_by_scan)`,
+    ),
+  );
 
 /** For the id in a rule, which can be any text. */
 export const findIncluded = (db, caller, id) =>

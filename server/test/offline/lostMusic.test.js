@@ -156,14 +156,16 @@ describe('a phone, when music leaves its listener', () => {
     await owner.patch(`/api/playlists/${playlist.id}`, { shared: true });
     await download({ playlist }, 'Attic');
 
-    await move('main/Attic', 'away');
+    for (const part of ['main/Attic', 'main/Attic/Upstairs.m3u']) {
+      await move(part, 'away');
+      await phone.downloads.refresh({ playlist });
+      assert.equal(stored({ playlist }), 'Attic');
+      await move('away', part);
+    }
+    const url = `/api/playlists/${playlist.id}`;
+    assert.equal((await owner.delete(url)).status, 204);
     await phone.downloads.refresh({ playlist });
-    assert.equal(stored({ playlist }), 'Attic');
-    await move('away', 'main/Attic');
-    assert.equal(
-      (await owner.get(`/api/playlists/${playlist.id}`)).status,
-      200,
-    );
+    assert.equal(stored({ playlist }), '');
   });
 
   it('shows a like made elsewhere on a track that it already holds', async () => {

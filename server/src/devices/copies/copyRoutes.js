@@ -7,7 +7,7 @@ import {
   string,
   uuid,
 } from '../../http/schemas.js';
-import { findPlaylist } from '../../playlists/playlistQueries.js';
+import { findPlaylistEvenIfAway } from '../../playlists/playlistQueries.js';
 import { findTrackStates, findWithdrawnRanges } from './copyQueries.js';
 
 const rangeSchema = object({ firstId: string, lastId: string });
@@ -41,7 +41,8 @@ export function registerCopyRoutes(api, { db, filledPlaylist }) {
       response: { 200: object({ states: array(stateSchema) }) },
     },
     async handler({ caller, body: { ids, playlistId } }) {
-      const found = playlistId && (await findPlaylist(db, caller, playlistId));
+      const found =
+        playlistId && (await findPlaylistEvenIfAway(db, caller, playlistId));
       const playlist = found && (await filledPlaylist(found));
       return { states: await findTrackStates(db, caller, ids, playlist) };
     },
