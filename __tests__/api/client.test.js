@@ -60,6 +60,12 @@ describe('the API client', () => {
       '{"error":{"code":"unavailable"}}',
       'unreachable',
     ],
+    [
+      'a server with one silent music folder',
+      503,
+      '{"error":{"code":"folder_not_answering"}}',
+      'folder_not_answering',
+    ],
     ['a refusal', 409, '{"error":{"code":"username_taken"}}', 'username_taken'],
   ])('reads %s', (_, status, body, code) =>
     expect(

@@ -10,7 +10,10 @@ export const OUTAGE_STATUSES = [502, 503, 504];
  */
 export function readRefusal(status, text) {
   const { code, message } = parseJson(text)?.error ?? {};
-  return typeof code === 'string' && !OUTAGE_STATUSES.includes(status)
+  // One silent music folder leaves the rest of the server in reach.
+  const isOutage =
+    OUTAGE_STATUSES.includes(status) && code !== 'folder_not_answering';
+  return typeof code === 'string' && !isOutage
     ? new ApiError(code, { status, message })
     : new ApiError('unreachable', { status });
 }

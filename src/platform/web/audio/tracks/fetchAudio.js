@@ -4,7 +4,8 @@ import { readRefusal } from '../../../../api/refusal.js';
 import { watchedRequest } from '../../watchedRequest.js';
 
 const SILENCE_DEADLINE_MS = 15_000;
-const PASSING_STATUSES = [408, 429];
+// A disk that gets a 503 may be waking.
+const PASSING_STATUSES = [408, 429, 503];
 
 /** An error with the `kind` that the engine reports: network, auth or decode. */
 export const audioFailure = (kind, cause) =>
