@@ -112,7 +112,7 @@ test('an artist is kept out of the wave, and let back in', async ({
 test.describe('on a computer', () => {
   test.use(COMPUTER);
 
-  test('the taste map pans and zooms, and a tapped dot plays', async ({
+  test('the taste map pans and zooms, and a tapped dot plays, once', async ({
     page,
     member,
   }) => {
@@ -145,8 +145,16 @@ test.describe('on a computer', () => {
     const { title, artistName } = (
       await member.get(`/api/tracks/${pick.trackId}`)
     ).body;
-    await button(page, `Listen to ${title} by ${artistName}`).click();
-    await expect(button(page, `Now playing: ${title}`)).toBeVisible();
+    const row = button(page, `Listen to ${title} by ${artistName}`);
+    const playing = button(page, `Now playing: ${title}`);
+    await row.dblclick();
+    await expect(playing).toBeVisible();
     await expect(reasons(page)).toContainText(['You chose this one']);
+
+    // A second copy in the queue would be the track before.
+    await page.keyboard.press('Space');
+    await page.getByRole('slider', { name: 'Position' }).press('Home');
+    await button(page, 'Previous').click();
+    await expect(playing).toBeHidden();
   });
 });
