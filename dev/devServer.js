@@ -75,6 +75,6 @@ await runCommand(async () => {
   for (const stage of [demo.firstAlbum, demo.everything]) {
     await stage;
     await copyDemoToSampleMusic();
-    await server.context.scanner.start();
+    await server.context.scanner.noteChange();
   }
 });

@@ -4,6 +4,7 @@ import { open } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { findOuterTags } from '../files/outerTags.js';
 import { hasRawBytes, systemPath } from '../files/rawNames.js';
+import { endWithThisProcess } from '../processes/serveParent.js';
 import { joinedInput } from './joinedInput.js';
 
 // Demuxers that read one file. Playlists (hls, concat, dash) would open others.
@@ -123,6 +124,7 @@ async function runOnce(
   const child = spawn(ffmpegPath, args.map(String), {
     stdio: ['ignore', 'pipe', 'pipe', 'pipe', descriptor ?? 'ignore'],
   });
+  endWithThisProcess(child);
   await once(child, 'spawn').catch(({ code }) => {
     throw new FfmpegFailure(`ffmpeg did not start (${code})`, {
       crashed: true,

@@ -18,7 +18,7 @@ export async function registerScanner(
     log,
     dataDir: settings.dataDir,
     intervalMs: settings.scanEveryMs,
-    onChange: scanner.start,
+    onChange: scanner.noteChange,
   });
   api.addHook('onClose', () => Promise.all([watch.close(), scanner.close()]));
   registerScanRoutes(api, { db, scanner });

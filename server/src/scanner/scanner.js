@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { coalesce } from '../coalesce.js';
 import { BUS_RECONNECTED } from '../database/bus.js';
+import { DatabaseOutage } from '../database/database.js';
 import { EVERYONE, notifyDevices } from '../database/notifyDevices.js';
 import { createScanProcess } from './process/scanProcess.js';
 import { REASONS } from './reasons.js';
@@ -90,18 +92,34 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
   // A crash of the database can take back the end of a scan.
   bus.subscribe(BUS_RECONNECTED, wake);
 
-  return {
-    /** Resolves with a status that is `running`. A scan under way is followed by one more. */
-    async start(visibleFolderIds = folderIds) {
-      // In one transaction, or a quick scan could be over before its status is read.
-      const status = await db.transaction(async tx => {
-        await requestScan(tx, folderIds);
-        await notifyDevices(tx, 'scan', EVERYONE);
-        return findScanStatus(tx, visibleFolderIds);
-      });
-      wake();
-      return status;
+  /** Resolves with a status that is `running`. A scan under way is followed by one more. */
+  async function start(visibleFolderIds = folderIds) {
+    // In one transaction, or a quick scan could be over before its status is read.
+    const status = await db.transaction(async tx => {
+      await requestScan(tx, folderIds);
+      await notifyDevices(tx, 'scan', EVERYONE);
+      return findScanStatus(tx, visibleFolderIds);
+    });
+    wake();
+    return status;
+  }
+
+  const noteChange = coalesce(
+    () => start(),
+    async error => {
+      if (error instanceof DatabaseOutage && !closed) {
+        await waitForDatabase();
+        noteChange();
+      } else if (!closed) {
+        log.warn(`No scan started: ${error.message}`);
+      }
     },
+  );
+
+  return {
+    start,
+    /** Starts a scan, at once or as soon as the database is back. */
+    noteChange,
     async status(visibleFolderIds) {
       const status = await findScanStatus(db, visibleFolderIds);
       if (status.state === 'running') {

@@ -1,5 +1,5 @@
-import { fork } from 'node:child_process';
 import memoize from 'lodash/memoize.js';
+import { SMALL_PROCESS_FLAGS, forkChild } from '../processes/forkChild.js';
 
 const MAIN = new URL('./watch/watchMain.js', import.meta.url);
 
@@ -9,19 +9,17 @@ const MAIN = new URL('./watch/watchMain.js', import.meta.url);
  */
 export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
   const warnOnce = memoize(message => log.warn(message));
-  const askForScan = () =>
-    onChange().catch(error => log.warn(`No scan started: ${error.message}`));
   let child;
 
   const startWatcher = () =>
-    fork(MAIN, [dataDir], {
-      execArgv: ['--max-semi-space-size=1', '--v8-pool-size=1'],
+    forkChild(MAIN, {
+      args: [dataDir],
+      flags: SMALL_PROCESS_FLAGS,
       // Each folder uses one thread at a time.
-      env: { ...process.env, UV_THREADPOOL_SIZE: folders.length + 1 },
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      fileThreads: folders.length + 1,
     })
       .on('message', ({ warning }) =>
-        warning ? warnOnce(warning) : askForScan(),
+        warning ? warnOnce(warning) : onChange(),
       )
       .on('error', error =>
         warnOnce(`Cannot watch the music: ${error.message}`),
@@ -39,7 +37,7 @@ export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
     intervalMs > 0 &&
     setInterval(() => {
       watchAll();
-      askForScan();
+      onChange();
     }, intervalMs);
 
   return {

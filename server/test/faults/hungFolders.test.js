@@ -10,6 +10,7 @@ import { openMusicFile } from '../../src/files/disks/openFiles.js';
 import { plainPicture } from '../library/pictures.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { scanned, writeInto, writeMusic } from '../support/music.js';
+import { childrenOf, isRunning } from '../support/processes.js';
 import { makeStuck } from '../support/stuckFile.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitFor } from '../support/waitFor.js';
@@ -38,7 +39,7 @@ const waysInto = ({ id, artworkUrl }) => [
 ];
 
 test(
-  'four hung folders fail their own music, and nothing else',
+  'four hung folders fail their own music, and nothing else, and no ffmpeg outlives the server',
   needsFfmpeg,
   async t => {
     const [healthy, ...hung] = await Promise.all(
@@ -75,6 +76,11 @@ test(
     assert.deepEqual(await tryTheRest(), new Set([200]));
     assert.deepEqual(await refused, new Set(['folder_not_answering']));
     assert.deepEqual(await tryTheRest(), new Set([200]));
+
+    const stuckFfmpegs = childrenOf(process.pid).flatMap(childrenOf);
+    assert.notDeepEqual(stuckFfmpegs, []);
+    await server.restart({ EXTRA_MUSIC_DIRS: '' });
+    await waitFor(() => !stuckFfmpegs.some(isRunning));
   },
 );
 

@@ -32,15 +32,23 @@ const MAKE_ROOM = [
 ];
 
 describe('a database that is', needsOwnPostgres, () => {
-  let musicDir, postgres, server, member;
+  let musicDir, postgres, server, member, noteChange;
 
   before(async () => {
     musicDir = await mkdtemp(path.join(tmpdir(), 'woodnote-troubled-'));
     postgres = await startOwnPostgres();
-    server = await startTestServer({
-      MUSIC_DIR: musicDir,
-      DATABASE_URL: postgres.url,
-    });
+    server = await startTestServer(
+      {
+        MUSIC_DIR: musicDir,
+        DATABASE_URL: postgres.url,
+      },
+      {
+        watchMusic({ onChange }) {
+          noteChange = onChange;
+          return { close() {} };
+        },
+      },
+    );
     await scanned(server);
     member = await server.addUser();
   });
@@ -83,6 +91,21 @@ describe('a database that is', needsOwnPostgres, () => {
     await answers('health', 200);
     await scanned(server);
     assert.equal(await server.db.run(sql`select from tracks`), 1);
+  });
+
+  it('frozen while the music changes is given the change once it thaws', async () => {
+    await writeMusic(musicDir, [{ path: 'Thaw/1.wav', title: 'Thaw' }]);
+    postgres.freeze();
+    noteChange();
+    await answers('tracks', 503);
+    // The second refusal comes well after the scan's request has been given up.
+    await answers('health', 503);
+    postgres.thaw();
+    await waitFor(async () =>
+      (await member.get('/api/tracks')).body.items?.some(
+        ({ title }) => title === 'Thaw',
+      ),
+    );
   });
 
   it('busy is waited for, and healthy', async t => {

@@ -5,8 +5,10 @@ import { after, before, describe, it } from 'node:test';
 import { createThrowAwayDatabase } from '../../../dev/databases.js';
 import { connectOrExplain } from '../../src/database/connectOrExplain.js';
 import { createApiCaller } from '../support/apiCaller.js';
+import { childrenOf, isRunning } from '../support/processes.js';
 import { spawnServer } from '../support/serverProcess.js';
 import { createTestEnvironment } from '../support/testEnvironment.js';
+import { waitFor } from '../support/waitFor.js';
 
 const INVITE_LINK = /(http:\/\/127\.0\.0\.1:\d+)\/invite\/(\w+)\n/;
 
@@ -90,6 +92,20 @@ describe('starting and stopping', () => {
     assert.equal(await third.stop('SIGINT'), 0);
     assert.doesNotMatch(third.output(), /invite/);
   });
+
+  for (const signal of ['SIGTERM', 'SIGKILL']) {
+    it(`leaves no process behind after ${signal}`, async t => {
+      const server = start(t, { MUSIC_DIR: environment.variables.DATA_DIR });
+      await server.url();
+      const children = childrenOf(server.pid);
+      assert.ok(
+        children.length >= 2,
+        'one watches the folder, and one reads it',
+      );
+      await server.stop(signal);
+      await waitFor(() => !children.some(isRunning));
+    });
+  }
 
   it('runs without ffmpeg, and says what is missing', async t => {
     const server = start(t, { FFMPEG_PATH: 'no-such-ffmpeg' });

@@ -1,8 +1,8 @@
-import { fork } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../../database/bus.js';
 import { DatabaseOutage } from '../../database/database.js';
 import { locateFolder } from '../../library/musicFolders.js';
+import { forkChild } from '../../processes/forkChild.js';
 import { findFolderRevisions } from '../progressQueries.js';
 import { refreshFolder } from '../resultQueries.js';
 
@@ -16,12 +16,7 @@ const BATCH_MAIN = new URL('./batchMain.js', import.meta.url);
  * `onReport` hears of each `trackId` that had its turn, and of any `problem`.
  */
 function runBatchProcess(request, { signal, onReport }) {
-  const child = fork(BATCH_MAIN, {
-    execArgv: [],
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    signal,
-    killSignal: 'SIGKILL',
-  });
+  const child = forkChild(BATCH_MAIN, { signal });
   child.on('message', onReport).once('spawn', () => child.send(request));
   return new Promise((resolve, reject) =>
     child.on('close', resolve).on('error', reject),

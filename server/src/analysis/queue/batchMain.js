@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Logger, runMigrations, runOnce } from 'graphile-worker';
 import { DatabaseOutage, openDatabase } from '../../database/database.js';
 import { lowerPriority } from '../../lowerPriority.js';
+import { serveParent } from '../../processes/serveParent.js';
 import { analyseTrack } from './analyseTrack.js';
 import {
   findWaitingTrack,
@@ -16,8 +16,6 @@ import {
 const BATCH_TRACKS = 300;
 /** Each ffmpeg has a core of its own, and this process can keep up with three. */
 const CONCURRENCY = Math.min(3, Math.ceil(availableParallelism() / 2));
-
-const report = message => new Promise(sent => process.send(message, sent));
 
 const logger = new Logger(() => (level, message) => {
   if (level === 'error') {
@@ -69,14 +67,10 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
   });
 }
 
-// A plain exit would wait for any thread that a dead network share holds.
-process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
-
 // Every ffmpeg inherits this.
 lowerPriority();
 
-const [request] = await once(process, 'message');
-if (process.connected) {
+const { tell: report } = serveParent(async request => {
   await runBatch(request).catch(error => report({ problem: error.message }));
-}
-process.exit();
+  process.exit();
+});

@@ -1,3 +1,4 @@
+import { serveParent } from '../../processes/serveParent.js';
 import { sendBytes } from './bytePipe.js';
 
 const modules = new Map();
@@ -30,22 +31,12 @@ async function answer(call) {
   if (outcome.result instanceof Uint8Array) {
     sendBytes(call.id, outcome.result);
   } else {
-    process.send({ id: call.id, ...outcome }, error => error && end());
+    await tell({ id: call.id, ...outcome });
   }
 }
 
-/** Also when the server is killed, so that no ffmpeg outlives it. */
-function end() {
-  running.forEach(stop => stop.abort());
-  // A plain exit would wait for any thread that a dead share holds.
-  setImmediate(() => process.kill(process.pid, 'SIGKILL'));
-}
-
-process
-  .on('message', call =>
+const { tell, end } = serveParent(
+  call =>
     call.isAbort ? running.get(call.id)?.abort() : answer(call).catch(end),
-  )
-  .on('disconnect', end)
-  // These reach the whole process group, and it is for the server to end this one.
-  .on('SIGINT', () => {})
-  .on('SIGTERM', () => {});
+  { leavesSignals: true },
+);

@@ -1,5 +1,5 @@
-import { fork } from 'node:child_process';
 import memoize from 'lodash/memoize.js';
+import { SMALL_PROCESS_FLAGS, forkChild } from '../../processes/forkChild.js';
 import { receiveBytes } from './bytePipe.js';
 
 const MAIN = new URL('./diskMain.js', import.meta.url);
@@ -15,11 +15,10 @@ function revive({ type, fields }, errorTypes = []) {
 
 /** A process that runs disk tasks. Once it has ended, its calls fail with `lostError()`. */
 export function startDiskProcess(lostError) {
-  const child = fork(MAIN, {
-    execArgv: ['--max-semi-space-size=1', '--v8-pool-size=1'],
-    env: { ...process.env, UV_THREADPOOL_SIZE: FILE_THREADS },
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc', 'pipe'],
+  const child = forkChild(MAIN, {
+    flags: SMALL_PROCESS_FLAGS,
+    fileThreads: FILE_THREADS,
+    pipes: ['pipe'],
   });
   const waiting = new Map();
   let lastId = 0;

@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { forkChild } from '../../processes/forkChild.js';
 
 const MAIN = new URL('./main.js', import.meta.url);
 // Changes come in bursts, each of which would otherwise start a process.
@@ -30,9 +30,8 @@ export function createScanProcess(request) {
   }
 
   function start() {
-    const started = fork(MAIN, {
-      execArgv: [...COMPILER_FLAGS, ...MEMORY_FLAGS, ...START_FLAGS],
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    const started = forkChild(MAIN, {
+      flags: [...COMPILER_FLAGS, ...MEMORY_FLAGS, ...START_FLAGS],
     });
     const fail = cause =>
       child === started && answer({ failure: `Its process ended (${cause})` });

@@ -1,12 +1,9 @@
 import memoize from 'lodash/memoize.js';
 import { coalesce } from '../../coalesce.js';
+import { serveParent } from '../../processes/serveParent.js';
 import { watchFolder } from './watchFolder.js';
 
 const [dataDir] = process.argv.slice(2);
-
-// A plain exit would wait for any thread that a dead network share holds.
-const end = () => process.kill(process.pid, 'SIGKILL');
-const tell = message => process.send(message, error => error && end());
 
 const watchOf = memoize(root =>
   watchFolder({
@@ -17,13 +14,4 @@ const watchOf = memoize(root =>
   }),
 );
 
-process
-  .on(
-    'message',
-    coalesce(root => watchOf(root).watchAll()),
-  )
-  .on('disconnect', end);
-
-if (!process.connected) {
-  end();
-}
+const { tell } = serveParent(coalesce(root => watchOf(root).watchAll()));
