@@ -1,6 +1,6 @@
-import { fork } from 'node:child_process';
 import PQueue from 'p-queue';
 import { logUnlessOutage } from '../../database/database.js';
+import { forkChild } from '../../processes/forkChild.js';
 import { noteProgress } from '../importQueries.js';
 import { INTERRUPTED } from '../problems.js';
 
@@ -18,12 +18,7 @@ const OUT_OF_MEMORY = {
 const runInProcess = (job, signal, onProgress) =>
   new Promise(resolve => {
     let outcome;
-    const child = fork(MAIN, {
-      execArgv: MEMORY_FLAGS,
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-      signal,
-      killSignal: 'SIGKILL',
-    });
+    const child = forkChild(MAIN, { flags: MEMORY_FLAGS, signal });
     child
       .on('message', message => {
         outcome ??= message.outcome;

@@ -2,6 +2,7 @@ import throttle from 'lodash/throttle.js';
 import { DatabaseOutage, openDatabase } from '../../database/database.js';
 import { Refusal } from '../../errors.js';
 import { lowerPriority } from '../../lowerPriority.js';
+import { serveParent } from '../../processes/serveParent.js';
 import { INTERRUPTED } from '../problems.js';
 
 const PROGRESS_EVERY_MS = 200;
@@ -16,7 +17,7 @@ const WORK = {
 
 async function run({ databaseUrl, ...job }) {
   const db = openDatabase(databaseUrl, { debug() {}, warn() {} });
-  const report = progress => process.send({ progress: Math.min(progress, 1) });
+  const report = progress => tell({ progress: Math.min(progress, 1) });
   try {
     const work = await WORK[job.work]();
     await work(db, job, throttle(report, PROGRESS_EVERY_MS));
@@ -31,6 +32,4 @@ async function run({ databaseUrl, ...job }) {
 }
 
 lowerPriority();
-process
-  .once('message', async job => process.send({ outcome: await run(job) }))
-  .on('disconnect', () => process.exit());
+const { tell } = serveParent(async job => tell({ outcome: await run(job) }));
