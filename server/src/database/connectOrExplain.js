@@ -8,7 +8,7 @@ const MAKE_A_USER =
 function explain(error, { host, port, user, database }, loginAdvice) {
   const address = `${host}:${port}`;
   if (error.code === '3D000') {
-    return `PostgreSQL at ${address} has no database "${database}". Create it (createdb ${database}), or name another in DATABASE_URL.`;
+    return `PostgreSQL at ${address} has no database "${database}". Create it (createdb -h ${host} -p ${port} -U ${user} ${database}), or name another in DATABASE_URL.`;
   }
   if (error.code?.startsWith('28') || /password/i.test(error.message)) {
     return `PostgreSQL at ${address} refused the user "${user}" (${error.message}). Put a working user and password in DATABASE_URL, like postgres://woodnote:password@${address}/woodnote\n${loginAdvice}`;

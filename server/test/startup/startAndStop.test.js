@@ -132,6 +132,17 @@ describe('starting and stopping', () => {
     assert.doesNotMatch(server.output(), /hush/);
   });
 
+  it('gives a command that makes a missing database with the same login', t =>
+    assertRefusesToStart(
+      start(t, {
+        DATABASE_URL: environment.variables.DATABASE_URL.replace(
+          /(\?|$)/,
+          '_missing$1',
+        ),
+      }),
+      /createdb -h \S+ -p \d+ -U \S+ \w+_missing/,
+    ));
+
   it('refuses a database that is not UTF-8', async t => {
     const latin = await createThrowAwayDatabase("encoding 'LATIN1' locale 'C'");
     t.after(latin.drop);
