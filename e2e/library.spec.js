@@ -118,12 +118,17 @@ test('a failed list can be tried again, and a missing album says so', async ({
   page,
   member,
 }) => {
-  await page.route('**/api/artists?*', route =>
-    route.fulfill({ status: 500, json: { error: { code: 'internal' } } }),
+  // The list also reloads by itself when the socket connects, so it fails until the press.
+  await page.addInitScript(() =>
+    window.addEventListener('click', () => (window.wasPressed = true), true),
+  );
+  await page.route('**/api/artists?*', async route =>
+    (await page.evaluate(() => window.wasPressed))
+      ? route.continue()
+      : route.fulfill({ status: 500, json: { error: { code: 'internal' } } }),
   );
   await page.goto('/library?tab=artists');
   await expect(page.getByRole('alert')).toContainText('This did not load');
-  await page.unrouteAll();
   await button(page, 'Try again').click();
   await expect(page.getByRole('link')).toHaveCount(
     (await member.get('/api/artists')).body.total,
