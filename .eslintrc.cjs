@@ -33,6 +33,7 @@ const SERVER_BASICS = [
   'lowerPriority.js',
 ];
 const SERVER_AREAS = [
+  'processes',
   'text',
   'startup',
   'files',
