@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import {
   classifyPlay,
   hear,
@@ -32,22 +33,34 @@ export function classifyListen(listen, durationMs) {
   return kind && { at, kind, positionMs: heardMs };
 }
 
-function pairAlike(listens, known, windowMs, pairs) {
-  const unclaimed = groupBy(known, ({ at }) => at);
-  for (const listen of listens) {
-    pairs.set(listen, unclaimed.get(listen.at)?.pop());
-  }
-  const byTime = (one, other) => one.at - other.at;
-  const left = [...unclaimed.values()].flat().sort(byTime);
+const byTime = (one, other) => one.at - other.at;
+
+/** Taking both in order of time makes as many `[listen, twin]` as there can be. */
+function pairNear(listens, known, windowMs) {
+  const left = known.toSorted(byTime);
   let next = 0;
-  for (const listen of listens.filter(one => !pairs.get(one)).sort(byTime)) {
+  return listens.toSorted(byTime).flatMap(listen => {
     while (left[next]?.at <= listen.at - windowMs) {
       next += 1;
     }
-    if (left[next]?.at < listen.at + windowMs) {
-      pairs.set(listen, left[next++]);
-    }
-  }
+    return left[next]?.at < listen.at + windowMs
+      ? [[listen, left[next++]]]
+      : [];
+  });
+}
+
+/** Pairs equal times first, unless that makes fewer pairs: on repeat, one play's end is the next one's start. */
+function pairAlike(listens, known, windowMs) {
+  const equal = pairNear(listens, known, 1);
+  const taken = new Set(equal.flat());
+  const rest = some => some.filter(listen => !taken.has(listen));
+  return maxBy(
+    [
+      equal.concat(pairNear(rest(listens), rest(known), windowMs)),
+      pairNear(listens, known, windowMs),
+    ],
+    'length',
+  );
 }
 
 /**
@@ -59,19 +72,15 @@ export function pairListens(listens, known, durationMs = 0) {
   if (known.length === 0) {
     return { fresh: listens, twins: [] };
   }
-  const pairs = new Map();
   const knownAs = groupBy(known, countsAs);
-  for (const [kind, alike] of groupBy(listens, countsAs)) {
-    pairAlike(
-      alike,
-      knownAs.get(kind) ?? [],
-      durationMs + TIME_SLACK_MS,
-      pairs,
-    );
-  }
+  const pairs = new Map(
+    [...groupBy(listens, countsAs)].flatMap(([kind, alike]) =>
+      pairAlike(alike, knownAs.get(kind) ?? [], durationMs + TIME_SLACK_MS),
+    ),
+  );
   return {
-    fresh: listens.filter(listen => !pairs.get(listen)),
-    twins: [...pairs.values()].filter(Boolean),
+    fresh: listens.filter(listen => !pairs.has(listen)),
+    twins: [...pairs.values()],
   };
 }
 
