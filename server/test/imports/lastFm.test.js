@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { after, describe, it } from 'node:test';
+import pickBy from 'lodash/pickBy.js';
 import { readSource } from '../../src/imports/read/readSource.js';
 import { headerlessCsv, lastFmCsv, lastFmPage } from './exports.js';
 import { CAFE, FERRY, PLUM, march } from './listener.js';
@@ -16,7 +17,7 @@ async function listensIn(content) {
   return entries
     .flatMap(({ names, listens }) =>
       listens.map(({ at }) => ({
-        ...names,
+        ...pickBy(names),
         at: at && new Date(at).toISOString(),
       })),
     )

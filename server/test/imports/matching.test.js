@@ -20,12 +20,11 @@ function outcome(named, library = [{}], { sizesAreTelling = true } = {}) {
     describeTrack({ ...SONG, ...FILE, ...track }),
   );
   const sharing = field =>
-    tracks.filter(({ names }) => named[field] && names[field] === named[field]);
-  const {
-    verdict,
-    doubt,
-    tracks: found,
-  } = judge(wanted, {
+    tracks.filter(
+      (track, place) =>
+        named[field] && { ...FILE, ...library[place] }[field] === named[field],
+    );
+  const { verdict, doubt, found } = judge(wanted, {
     byId: [],
     byMbid: sharing('mbid'),
     bySize: sharing('sizeBytes'),

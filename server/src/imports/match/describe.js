@@ -20,13 +20,23 @@ export function createDescriber() {
     key: albumKey(title),
     hasOtherTakes: holdsOtherTakes(title),
   }));
-  return names => ({
-    names,
-    recording: names.title && recordingKey(names.title),
-    song: names.title && songKey(names.title),
-    artist: names.artist && describeArtist(names.artist),
-    leadArtist: names.leadArtist && describeArtist(names.leadArtist),
-    albumArtist: names.albumArtist && describeArtist(names.albumArtist),
-    album: names.album && describeAlbum(names.album),
-  });
+  return names => {
+    const { id, title, path, durationMs, sizeBytes } = names;
+    const recording = title && recordingKey(title);
+    const song = title && songKey(title);
+    return {
+      id,
+      title,
+      path,
+      durationMs,
+      sizeBytes,
+      recording,
+      // Mostly the two are equal, and need only one string.
+      song: song === recording ? recording : song,
+      artist: names.artist && describeArtist(names.artist),
+      leadArtist: names.leadArtist && describeArtist(names.leadArtist),
+      albumArtist: names.albumArtist && describeArtist(names.albumArtist),
+      album: names.album && describeAlbum(names.album),
+    };
+  };
 }

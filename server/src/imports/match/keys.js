@@ -48,6 +48,7 @@ export const songKey = title =>
       (folded, numeral, index) => folded.replace(numeral, index + 1),
       withoutNotes(fold(title), () => true)
         .replace(TRAILING_GUESTS, ' ')
+        .trim()
         .replace(/^the\s|\s(pt|part)\b/g, ' '),
     ),
   );

@@ -5,15 +5,16 @@ import { readableTrackPath } from '../../library/trackQueries.js';
 import { trackIsVisible } from '../../library/visibilityQueries.js';
 import { fetchInPages } from '../../scanner/process/spoolQueries.js';
 
-export const findLibraryTracks = (connection, caller) =>
+export const findLibraryTracks = (connection, caller, { withPaths }) =>
   fetchInPages(
     connection,
     sql`
       select t.id, t.title, t.artist_name as artist, al.title as album,
         nullif(t.artist_spellings[1], t.artist_name) as "leadArtist",
         nullif(al.artist_name, t.artist_name) as "albumArtist",
-        t.duration_ms as "durationMs", t.size_bytes::float8 as "sizeBytes", ${readableTrackPath} as path,
-        t.recording_mbid as mbid, t.release_track_mbid as "releaseTrackMbid"
+        t.duration_ms as "durationMs", t.size_bytes::float8 as "sizeBytes",
+        case when ${withPaths} then ${readableTrackPath} end as path,
+        t.recording_mbid as mbid, nullif(t.release_track_mbid, t.recording_mbid) as "releaseTrackMbid"
       from tracks t join albums al on al.id = t.album_id where ${trackIsVisible(caller)}`,
   );
 

@@ -11,19 +11,19 @@ const NEAR_LENGTH_MS = 10_000;
 
 /** NaN where the source gives no length, so that it is neither the same nor different. */
 const lengthGap = (wanted, track) =>
-  Math.abs(wanted.names.durationMs - track.names.durationMs);
+  Math.abs(wanted.durationMs - track.durationMs);
 const sameLength = (...pair) => lengthGap(...pair) <= SAME_LENGTH_MS;
 const otherLength = (...pair) => lengthGap(...pair) > NEAR_LENGTH_MS;
 
 const overlap = (some, others) => some?.some(key => others?.includes(key));
 const sameRecording = (wanted, track) => wanted.recording === track.recording;
 const sameTitle = (wanted, track) =>
-  wanted.names.title === track.names.title ||
-  exactKey(wanted.names.title ?? '') === exactKey(track.names.title);
+  wanted.title === track.title ||
+  exactKey(wanted.title ?? '') === exactKey(track.title);
 const sameAlbum = ({ album }, track) => album?.key === track.album?.key;
 const sameEdition = ({ album }, track) => album?.exact === track.album?.exact;
 const sameSize = (wanted, track) =>
-  wanted.names.sizeBytes === track.names.sizeBytes && sameLength(wanted, track);
+  wanted.sizeBytes === track.sizeBytes && sameLength(wanted, track);
 
 const sharesCredit = ({ artist }, track) =>
   overlap(artist?.credited, track.artist?.credited) ||
@@ -56,12 +56,12 @@ function fitsPath(wanted, track) {
     return false;
   }
   const keyOf = path => exactKey(withoutExtension(path));
-  const isWhole = path => keyOf(path).endsWith(keyOf(track.names.path));
+  const isWhole = path => keyOf(path).endsWith(keyOf(track.path));
   const mayBeTheirs = !wanted.artist || sharesCredit(wanted, track);
   return (
     sameLength(wanted, track) ||
     (mayBeTheirs && !otherLength(wanted, track)) ||
-    pathsIn(wanted.names.path).some(isWhole)
+    pathsIn(wanted.path).some(isWhole)
   );
 }
 
@@ -91,15 +91,15 @@ const closest = (wanted, tracks) =>
   );
 
 /**
- * Judges the tracks that share a key with the wanted one. Gives a `verdict` with its `tracks`, and the `doubt`
+ * Judges the tracks that share a key with the wanted one. Gives a `verdict` with the tracks `found`, and the `doubt`
  * about an unsure one. There are several only where a path names a whole file that a cue sheet divides.
  */
-export function judge(wanted, found) {
-  const { byId, byMbid, byPath, bySize, bySong, sizesAreTelling } = found;
+export function judge(wanted, candidates) {
+  const { byId, byMbid, byPath, bySize, bySong, sizesAreTelling } = candidates;
   const passing = (tracks, test) => tracks.filter(one => test(wanted, one));
   const namedParts = passing(byPath, sameRecording);
   if (byPath.length > 1 && namedParts.length === 0) {
-    return { verdict: 'matched', tracks: byPath };
+    return { verdict: 'matched', found: byPath };
   }
   const sized = passing(bySize, sameSize);
   const byRule = [
@@ -112,7 +112,7 @@ export function judge(wanted, found) {
   ].map(tracks => narrow(wanted, tracks));
   const single = byRule.find(tracks => tracks.length === 1);
   if (single) {
-    return { verdict: 'matched', tracks: single };
+    return { verdict: 'matched', found: single };
   }
   const track = closest(wanted, [
     ...byMbid,
@@ -123,8 +123,8 @@ export function judge(wanted, found) {
     ),
   ]);
   if (!track) {
-    return { verdict: 'missing', tracks: [] };
+    return { verdict: 'missing', found: [] };
   }
   const doubt = doubtAbout(wanted, track) ?? 'several';
-  return { verdict: 'unsure', tracks: [track], doubt };
+  return { verdict: 'unsure', found: [track], doubt };
 }

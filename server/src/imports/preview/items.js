@@ -6,32 +6,56 @@ import { groupBy } from '../../groupBy.js';
 import { classifyListen, countOf, pairListens } from '../listens.js';
 import { exactKey } from '../match/keys.js';
 
-function itemKey({ subject, names, match }, found) {
-  if (match.verdict === 'matched') {
+function itemKey(entry, verdict, found) {
+  if (verdict === 'matched') {
     return found;
   }
-  const { title, artist = '', album = '', path, mbid, id } = names;
-  const name = title ? [title, artist, album].map(exactKey) : [path, mbid, id];
-  return JSON.stringify([subject, found?.id, name]);
+  const { title = '', artist = '', album = '', path, mbid, id } = entry.names;
+  const names = [title, artist, album].map(exactKey);
+  return JSON.stringify([
+    entry.subject,
+    found?.id,
+    names,
+    !title && [path, mbid, id],
+  ]);
 }
 
-/**
- * An item is a line of the preview: one track, album or artist with all `entries` that name it, however they spell it.
- * Each entry is told its `itemNumbers`.
- */
-export function groupIntoItems(entries) {
+/** An item is a line of the preview: one track, album or artist with all `entries` that name it, however they spell it. */
+export function createItems(playlists) {
   const items = new Map();
-  for (const entry of entries) {
-    const { found } = entry.match;
-    entry.itemNumbers = (found.length > 0 ? found : [undefined]).map(one => {
-      const key = itemKey(entry, one);
-      const item = items.get(key) ?? { number: items.size + 1, found: one };
-      item.entries = [entry].concat(item.entries ?? []);
-      items.set(key, item);
-      return item.number;
-    });
+  const listed = new Map();
+  playlists.forEach(({ entries }) =>
+    entries.forEach(entry => listed.set(entry)),
+  );
+
+  function numberOf(entry, { verdict, doubt }, found) {
+    const key = itemKey(entry, verdict, found);
+    if (items.has(key)) {
+      items.get(key).entries.push(entry);
+    } else {
+      items.set(key, {
+        number: items.size + 1,
+        verdict,
+        doubt,
+        found,
+        entries: [entry],
+      });
+    }
+    return items.get(key).number;
   }
-  return [...items.values()];
+
+  return {
+    add(entry, match) {
+      const found = match.found.length > 0 ? match.found : [undefined];
+      const numbers = found.map(one => numberOf(entry, match, one));
+      if (listed.has(entry)) {
+        listed.set(entry, numbers);
+      }
+    },
+    all: () => [...items.values()],
+    /** For an entry of one of the `playlists`. */
+    numbersOf: entry => listed.get(entry),
+  };
 }
 
 /** Within one source, two copies of a song were played apart, and a listen that is listed twice happened once. */
@@ -40,7 +64,7 @@ function addUp(entries, durationMs) {
   // Woodnote's own events are distinct even within one millisecond.
   const distinct = uniqBy(all, listen => (!listen.kind && listen.at) || listen);
   const [listens, undated] = partition(
-    distinct.flatMap(listen => classifyListen(listen, durationMs) ?? []),
+    distinct.map(listen => classifyListen(listen, durationMs)).filter(Boolean),
     'at',
   );
   const total = (kind, field) =>

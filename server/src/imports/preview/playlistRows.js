@@ -32,11 +32,11 @@ function nameOfPart(given = '', index) {
 }
 
 /** The `rows` of import_playlists, with `notes` on those that cannot come as they were. */
-export function playlistRows(importId, playlists) {
+export function playlistRows(importId, playlists, numbersOf) {
   const [rows, notes] = [[], []];
   for (const playlist of playlists) {
     const rules = playlist.rules ? usableRules(playlist.rules) : null;
-    const numbers = playlist.entries.flatMap(entry => entry.itemNumbers);
+    const numbers = playlist.entries.flatMap(numbersOf);
     const parts = rules ? [] : chunk(numbers, PLAYLIST_TRACKS_MAX);
     const name = nameOfPart(playlist.name, 0);
     const hasLostRules = playlist.rules && !rules;

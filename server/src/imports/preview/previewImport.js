@@ -5,7 +5,7 @@ import { finishWork } from '../finishWork.js';
 import { matchEntries } from '../match/matchEntries.js';
 import { SAME_LENGTH_MS } from '../match/rules.js';
 import { readSource } from '../read/readSource.js';
-import { groupIntoItems, historyOf } from './items.js';
+import { createItems, historyOf } from './items.js';
 import { playlistRows } from './playlistRows.js';
 import { sampleItems, saveSummary } from './previewQueries.js';
 
@@ -15,8 +15,8 @@ const NOTES_MAX = 100;
 const PROGRESS = { read: 0.6, matched: 0.8 };
 
 function itemRow(importId, item) {
-  const { subject, names, match } = item.entries.at(-1);
-  const { found } = item;
+  const { subject, names } = item.entries[0];
+  const { verdict, doubt, found } = item;
   const { listens, marks, lastPlayedAt, ...counts } = historyOf(item);
   const idOf = wanted => (subject === wanted ? found?.id : null);
   return {
@@ -28,11 +28,11 @@ function itemRow(importId, item) {
     album: names.album,
     path: names.path,
     duration_ms: names.durationMs,
-    verdict: match.verdict,
-    doubt: match.doubt,
+    verdict,
+    doubt,
     same_length:
       Math.abs(names.durationMs - found?.durationMs) <= SAME_LENGTH_MS,
-    taken: match.verdict === 'matched',
+    taken: verdict === 'matched',
     track_id: idOf('track'),
     album_id: idOf('album'),
     artist_id: idOf('artist'),
@@ -59,11 +59,12 @@ export async function previewImport(db, job, progress) {
       'nothing_found',
     );
   }
+  const { add, all, numbersOf } = createItems(playlists);
   await db.withConnection(connection =>
-    matchEntries(connection, caller, entries),
+    matchEntries(connection, caller, entries, add),
   );
-  const items = groupIntoItems(entries);
-  const { rows, notes } = playlistRows(id, playlists);
+  const items = all();
+  const { rows, notes } = playlistRows(id, playlists, numbersOf);
   if (unnamed > 0) {
     notes.unshift({ code: 'unnamed_left_out', count: unnamed });
   }

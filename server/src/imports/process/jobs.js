@@ -8,7 +8,11 @@ const MAIN = new URL('./main.js', import.meta.url);
 const AT_ONCE = 2;
 const ALIVE_EVERY_MS = 500;
 // Left alone, V8 lets garbage grow to several times what is in use.
-const MEMORY_FLAGS = ['--max-old-space-size=1024', '--heap-growing-percent=25'];
+const MEMORY_FLAGS = [
+  '--max-old-space-size=1024',
+  '--max-semi-space-size=4',
+  '--heap-growing-percent=25',
+];
 const OUT_OF_MEMORY = {
   code: 'too_large',
   message: 'This is too large to read at once. Bring it in parts',

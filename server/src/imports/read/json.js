@@ -21,14 +21,14 @@ export async function forEachInJson(file, paths, onValue) {
   }
 }
 
-/** The reader of JSON files that begin with `keys`, and have a record in each value at one of `paths`. */
+/** The reader of JSON files that begin with `keys`, and have a record, or a list of them, in each value at one of `paths`. */
 export const jsonReader = ({ keys, paths, recordOf, ...reader }) => ({
   ...reader,
   recognises: file => startsWithKeys(file, keys),
   async read({ files, add }) {
     for (const file of files) {
       await forEachInJson(file, paths, (value, section) =>
-        add(recordOf(value, section)),
+        [recordOf(value, section)].flat().forEach(add),
       );
     }
   },

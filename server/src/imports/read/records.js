@@ -1,5 +1,6 @@
 import { IMPORT_MAX } from '../../../../protocol/imports.js';
 import { tooMany } from '../problems.js';
+import { Entry, keyOf, noteFacts, text } from './entry.js';
 
 /*
  * The common record, which every reader hands to `add`. All fields are optional. Times are Unix
@@ -16,64 +17,6 @@ import { tooMany } from '../problems.js';
  * A track is { title, artist, albumArtist, album, durationMs, path, sizeBytes, mbid }, and has an `id`
  * if it is known to be this server's.
  */
-
-const TEXT_MAX_CHARS = 2000;
-const INTEGER_MAX = 2 ** 31 - 1;
-const COUNT_MAX = 1_000_000;
-// Last.fm dates a listen of unknown time in 1970.
-const EARLIEST_MS = Date.UTC(1990, 0);
-const CLOCK_SLACK_MS = 86_400_000;
-
-const text = value =>
-  ['string', 'number'].includes(typeof value)
-    ? String(value)
-        .slice(0, TEXT_MAX_CHARS)
-        .toWellFormed()
-        .replaceAll('\0', '')
-        .trim() || undefined
-    : undefined;
-
-const amount = (value, most) =>
-  value >= 1 && value <= most ? Math.round(value) : undefined;
-
-const time = value =>
-  value >= EARLIEST_MS && value <= Date.now() + CLOCK_SLACK_MS
-    ? Math.round(value)
-    : undefined;
-
-const tidyNames = given => ({
-  id: text(given.id),
-  title: text(given.title),
-  artist: text(given.artist) ?? text(given.albumArtist) ?? text(given.name),
-  album: text(given.album),
-  path: text(given.path),
-  mbid: text(given.mbid)?.toLowerCase(),
-  durationMs: amount(given.durationMs, INTEGER_MAX),
-  sizeBytes: amount(given.sizeBytes, Number.MAX_SAFE_INTEGER),
-});
-
-function noteFacts(entry, record) {
-  const marks = [
-    ['liked', Boolean(record.liked), record.likedAt],
-    ['rating', amount(record.rating, 100), record.ratedAt],
-    ['resumeMs', amount(record.resumeMs, INTEGER_MAX), record.resumedAt],
-  ];
-  for (const [field, value, at] of marks) {
-    if (value) {
-      entry.marks = { [field]: { value, at: time(at) }, ...entry.marks };
-    }
-  }
-  const totals = {
-    playCount: amount(record.playCount, COUNT_MAX),
-    skipCount: amount(record.skipCount, COUNT_MAX),
-    lastPlayedAt: time(record.lastPlayedAt),
-  };
-  for (const [field, value] of Object.entries(totals)) {
-    if (value > (entry[field] ?? 0)) {
-      entry[field] = value;
-    }
-  }
-}
 
 /**
  * Gathers records into `entries`, one for each way in which a source names something, and `playlists`
@@ -97,18 +40,15 @@ export function createCollection() {
   }
 
   function entryFor(source, subject, given) {
-    const names = tidyNames(given ?? {});
-    const name = subject === 'artist' ? names.artist : names.title;
-    if (!(name ?? names.path ?? names.mbid ?? names.id)) {
-      counts.unnamed += 1;
-      return undefined;
-    }
-    const key = JSON.stringify([source, subject, names]);
+    const key = keyOf(source, subject, given ?? {});
     let entry = entries.get(key);
     if (!entry) {
+      entry = new Entry(source, subject, key);
+      if (!entry.isNamed) {
+        counts.unnamed += 1;
+        return undefined;
+      }
       count('tracks');
-      // A copy, since a parser's strings keep alive the whole chunks that they were cut from.
-      entry = { source, subject, names: JSON.parse(key)[2], listens: [] };
       entries.set(key, entry);
     }
     return entry;
@@ -128,14 +68,11 @@ export function createCollection() {
   function addHistory(source, record) {
     const subject = ['album', 'artist'].find(one => record[one]) ?? 'track';
     const entry = entryFor(source, subject, record[subject]);
-    if (!entry) {
-      return;
-    }
-    noteFacts(entry, record);
-    if (record.listen) {
+    if (entry && record.listen) {
       count('listens');
-      record.listen.at = time(record.listen.at);
-      entry.listens.push(record.listen);
+      entry.addListen(record.listen);
+    } else if (entry) {
+      noteFacts(entry, record);
     }
   }
 
@@ -156,7 +93,7 @@ export function createCollection() {
     finish() {
       const listed = new Set(playlists.flatMap(playlist => playlist.entries));
       const hasHistory = entry =>
-        entry.listens.length > 0 ||
+        entry.heard ||
         listed.has(entry) ||
         (entry.marks ?? entry.playCount ?? entry.skipCount);
       const kept = [...entries.values()].filter(hasHistory);

@@ -18,7 +18,10 @@ function recordOf({ name, artist, album, mbid, date, loved }) {
     return { track, liked: true, likedAt: at };
   }
   // The track that is playing now has no date.
-  return date && { track, listen: { at }, liked: loved === '1' };
+  return [
+    date && { track, listen: { at } },
+    loved === '1' && { track, liked: true },
+  ];
 }
 
 export const lastFmJson = jsonReader({
