@@ -15,14 +15,19 @@ const liesUnder = (folderId, prefix) => sql`(
   t.folder_id = ${folderId} and starts_with(${readableTrackPath}, ${prefix})
   and ${indexedPart(readableTrackPath)} between (${indexedPart(prefix)}) and (${indexedPart(prefix)}) || ${LAST_CHARACTER})`;
 
-const pathBelow = prefix =>
-  sql`substr(${readableTrackPath}, length(${prefix}::text) + 1)`;
+/** The name in a track's path that lies this many `levels` below a directory, or ''. */
+const nameBelow = (directory, levels) =>
+  sql`split_part(${readableTrackPath} collate "C", '/', ${prefixOf(directory).split('/').length - 1 + levels})`;
+
+const liesDirectlyIn = directory => sql`${nameBelow(directory, 2)} = ''`;
 
 /** True for a track `t` in the directory itself or, if `deep`, anywhere beneath it. */
 export function isInDirectory({ musicFolderId, directory = '', deep }) {
-  const prefix = prefixOf(directory);
-  const under = liesUnder(musicFolderId, prefix);
-  return deep ? under : sql`${under} and strpos(${pathBelow(prefix)}, '/') = 0`;
+  const under =
+    directory === ''
+      ? sql`t.folder_id = ${musicFolderId}`
+      : liesUnder(musicFolderId, prefixOf(directory));
+  return deep ? under : sql`${under} and ${liesDirectlyIn(directory)}`;
 }
 
 const fileName = sql`split_part(${readableTrackPath}, '/', -1)`;
@@ -60,9 +65,9 @@ export function findContents(db, caller, { musicFolderId, path }) {
     inOrder(sql`
       select ${musicFolderId}::bigint as "musicFolderId", ${prefix} || name as path, name, count(*)::integer as "trackCount"
       from (
-        select left(below, greatest(strpos(below, '/') - 1, 0)) as name
-        from tracks t, lateral (select ${pathBelow(prefix)} as below) relative
-        where ${trackIsVisible(caller)} and ${liesUnder(musicFolderId, prefix)}
+        select case when ${liesDirectlyIn(path)} then '' else ${nameBelow(path, 1)} end as name
+        from tracks t
+        where ${trackIsVisible(caller)} and ${isInDirectory({ musicFolderId, directory: path, deep: true })}
       ) named group by name`),
   );
 }
