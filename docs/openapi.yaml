@@ -3229,6 +3229,22 @@ paths:
           in: query
           name: kind
           required: false
+        - schema:
+            type: string
+            enum:
+              - genre
+              - decade
+              - label
+              - releaseType
+              - format
+              - lossless
+              - mood
+              - liked
+              - rating
+              - unplayed
+          in: query
+          name: except
+          required: false
       responses:
         "200":
           description: Default Response
@@ -3300,6 +3316,21 @@ paths:
               - rating
           in: query
           name: kind
+          required: false
+        - schema:
+            type: string
+            enum:
+              - genre
+              - decade
+              - label
+              - releaseType
+              - format
+              - lossless
+              - mood
+              - liked
+              - rating
+          in: query
+          name: except
           required: false
       responses:
         "200":

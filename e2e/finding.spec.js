@@ -53,7 +53,7 @@ test('three chips narrow the tracks, outlast a reload, and become a smart playli
     await checkbox(page, counted).click();
   }
   await button(page, 'Show 2 tracks').click();
-  await expect(page).toHaveURL(/decade=1970&genre=Jazz&label=Lantern/);
+  await expect(page).toHaveURL(/genre=Jazz&decade=1970&label=Lantern/);
   await page.reload();
   await expect(shownText(page, /^2 of 6/)).toBeVisible();
   await button(page, 'Sort by: Title').click();
@@ -64,7 +64,7 @@ test('three chips narrow the tracks, outlast a reload, and become a smart playli
   const name = 'Jazz · 1970s · Lantern';
   await expect(heading(page, name)).toBeVisible();
   await expect(button(sidebar, name)).toHaveAttribute('aria-current', 'page');
-  await expectTitles(page).toEqual(['Birch', 'Amber']);
+  await expectTitles(page.getByRole('grid')).toEqual(['Birch', 'Amber']);
 
   await page.goBack();
   await button(page, 'Remove filter: 1970s').click();

@@ -102,7 +102,9 @@ describe('offline', () => {
   it("leads from the Library's Downloaded tab to an offline wave of the chosen size", async () => {
     const { requests } = await renderApp({ username: 'member' });
     await press('Library');
-    await userEvent.press(screen.getByRole('tab', { name: 'Downloaded' }));
+    await userEvent.press(
+      await screen.findByRole('tab', { name: 'Downloaded' }),
+    );
     await press('Manage downloads');
     await press(/^Offline wave size/);
     await userEvent.press(await findText('500 tracks'));

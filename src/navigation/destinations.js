@@ -12,9 +12,16 @@ import {
   PLAYLISTS,
   WAYS_IN,
 } from '../components/nav/places.js';
+import { lazyLoad, LOADING_TAB } from '../components/ui/lazyLoad.jsx';
 import HomeScreen from '../screens/home/HomeScreen.jsx';
-import LibraryScreen from '../screens/library/LibraryScreen.jsx';
 import SettingsScreen from '../screens/settings/SettingsScreen.jsx';
+
+const LibraryScreen = lazyLoad(
+  () => import('../screens/library/LibraryScreen.jsx'),
+  {
+    fallback: LOADING_TAB,
+  },
+);
 
 export const TABS = [
   { name: 'Home', path: '', icon: House, component: HomeScreen },

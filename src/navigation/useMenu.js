@@ -1,5 +1,5 @@
+import { libraryTabOf } from '../components/nav/places.js';
 import { useLayout } from '../hooks/useLayout.js';
-import { libraryTabOf } from '../screens/library/LibraryScreen.jsx';
 import { RAIL, SIDEBAR, TABS } from './destinations.js';
 import { currentTabRoute } from './visitHistory.js';
 

@@ -56,6 +56,15 @@ test("composers lead to their works, and a work to its recordings, within the li
   );
 });
 
+test('chips can be counted without a kind that is slow to come', async () => {
+  const { chips } = await read(member, '/tracks/chips');
+  const rest = await read(member, '/tracks/chips', { except: 'genre' });
+  assert.deepEqual(chips, [
+    { kind: 'genre', value: 'Chamber', count: 7 },
+    ...rest.chips,
+  ]);
+});
+
 test("a mosaic has up to four of the listener's covers, and gives way to an artist's picture", async () => {
   assert.deepEqual(await coverCounts('/genres'), [['Chamber', 4]]);
   assert.deepEqual(await coverCounts('/composers'), [

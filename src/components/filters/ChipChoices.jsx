@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { chipKey } from '../../library/chips.js';
 import { Chip, WrappedChips } from '../ui/Chip.jsx';
 import { chipTitle } from './chipWords.js';
-import { useChipCounts } from './useChips.js';
+import { COUNTED_APART, useChipCounts } from './useChips.js';
 
 /**
  * The chips of some `kinds` to offer, each with its `count` and whether it is `chosen`. A second
@@ -13,7 +13,7 @@ import { useChipCounts } from './useChips.js';
 export function useOffer(list, chips, { kinds, widens }) {
   const isOwn = ({ kind }) => kinds.includes(kind);
   const own = chips.filter(isOwn);
-  const alone = widens && own.length > 0;
+  const alone = widens && (own.length > 0 || kinds[0] === COUNTED_APART);
   const { data = [] } = useChipCounts(
     list,
     alone ? chips.filter(chip => !isOwn(chip)) : chips,

@@ -2,10 +2,16 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { filterOf } from '../../library/chips.js';
 import { useLibrarySource } from '../library/useLibrary.js';
 
-/** What each chip would leave of a `list` that these `chips` narrow. */
+/** Moods wait for the wave's index of a library that has just changed, and must not hold up the rest. */
+export const COUNTED_APART = 'mood';
+
+/** What each chip would leave of a `list` that these `chips` narrow: those of one `kind`, or all not counted apart. */
 export function useChipCounts(list, chips, kind) {
   const source = useLibrarySource();
-  const query = { ...filterOf(list, chips), kind };
+  const query = {
+    ...filterOf(list, chips),
+    ...(kind ? { kind } : { except: COUNTED_APART }),
+  };
   return useQuery({
     queryKey: ['library', source.name, list, 'chips', query],
     queryFn: ({ signal }) => source.chips(list, query, signal),

@@ -10,6 +10,17 @@ import Tags from 'lucide-react-native/icons/tags';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useLibrarySummary } from '../library/useLibrary.js';
 
+export const LIBRARY_TABS = [
+  'artists',
+  'albums',
+  'tracks',
+  'playlists',
+  'downloaded',
+];
+
+export const libraryTabOf = params =>
+  LIBRARY_TABS.find(name => name === params?.tab) ?? 'albums';
+
 // A place is the screen called `name`, or a `tab` of the Library. It also stands for the `screens` that it leads to.
 export const LIKED = { name: 'Liked', icon: Heart };
 export const HISTORY = { name: 'History', icon: Clock };

@@ -7,6 +7,11 @@ const LOADING_PAGE = (
     <LoadingRows />
   </Page>
 );
+export const LOADING_TAB = (
+  <Page tab>
+    <LoadingRows />
+  </Page>
+);
 
 const loaders = [];
 

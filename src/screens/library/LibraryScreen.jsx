@@ -1,3 +1,4 @@
+import { LIBRARY_TABS, libraryTabOf } from '../../components/nav/places.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { DownloadedTab } from '../downloads/DownloadedTab.jsx';
 import { PlaylistsTab } from '../playlists/PlaylistsTab.jsx';
@@ -12,10 +13,6 @@ const TABS = {
   playlists: PlaylistsTab,
   downloaded: DownloadedTab,
 };
-const NAMES = Object.keys(TABS);
-
-export const libraryTabOf = params =>
-  NAMES.find(name => name === params?.tab) ?? 'albums';
 
 export default function LibraryScreen({ route }) {
   const { fullRail } = useLayout();
@@ -23,7 +20,7 @@ export default function LibraryScreen({ route }) {
   const Content = TABS[tab];
   return (
     <>
-      {!fullRail && <LibraryHead tabs={NAMES} tab={tab} />}
+      {!fullRail && <LibraryHead tabs={LIBRARY_TABS} tab={tab} />}
       <Content />
     </>
   );

@@ -10,21 +10,22 @@ const chip = {
 
 export function registerChipRoutes(api, { db, ruleBook, chips }) {
   for (const list of Object.keys(CHIPS)) {
+    const kinds = Object.keys(CHIPS[list]);
     api.get(`/${list}/chips`, {
       schema: {
         summary: `Count the ${list} that each filter would leave`,
         querystring: object(
           {},
-          { rules: rulesText, kind: oneOf(Object.keys(CHIPS[list])) },
+          { rules: rulesText, kind: oneOf(kinds), except: oneOf(kinds) },
         ),
         response: {
           200: object({ chips: array(object({ ...chip, count: integer })) }),
         },
       },
-      handler: async ({ caller, query: { rules, kind } }) => ({
+      handler: async ({ caller, query: { rules, kind, except } }) => ({
         chips: await chips.count(list, caller, {
           rules: rules && (await ruleBook.accept(db, caller, rules)),
-          kinds: kind && [kind],
+          kinds: kind ? [kind] : kinds.filter(each => each !== except),
         }),
       }),
     });
