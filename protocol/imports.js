@@ -21,6 +21,8 @@ export const IMPORT_MAX = {
   uploadBytes: GIGABYTE,
   unpackedBytes: 2 * GIGABYTE,
   files: 5000,
+  /** The text of one record, such as a playlist, which a parser holds whole. */
+  recordMegabytes: 100,
   tracks: 500_000,
   listens: 2_000_000,
   playlistEntries: 1_000_000,

@@ -94,7 +94,7 @@ describe('exported files', { concurrency: 2 }, () => {
       },
       'Data/ReadMeFirst.pdf': '%PDF-1.4',
     });
-    await bring(person, zip);
+    await bring(person, await zipOf({ 'my_spotify_data.zip': zip }));
     assert.deepEqual(await person.history(), [
       [FERRY.title, 'finish', march(1)],
       [CAFE.title, 'skip', march(2)],
@@ -152,6 +152,16 @@ describe('exported files', { concurrency: 2 }, () => {
     assert.deepEqual(await person.each('liked'), [true, false, true]);
   });
 
+  it('brings a smart playlist file with its rules', async () => {
+    const person = await listenerWithMusic(server);
+    await bring(
+      person,
+      '// Fruit\n{ "all": [{ "contains": { "title": "plum" } }] }',
+      { name: 'Plums.nsp' },
+    );
+    assert.deepEqual(await person.playlists(), [['Plums', PLUM.title]]);
+  });
+
   it('lists what was not found as text that no spreadsheet will change', async () => {
     const person = await listenerWithMusic(server);
     const odd = { artist: '=1+1', album: '4:44', title: 'Ünë; "two"' };
@@ -183,6 +193,12 @@ describe('exported files', { concurrency: 2 }, () => {
       [history.slice(0, -1), 'damaged'],
       [zip.subarray(0, -30), 'damaged'],
       [bomb, 'too_large'],
+      [
+        history
+          .slice(0, -1)
+          .padEnd((IMPORT_MAX.recordMegabytes + 1) * 1024 ** 2),
+        'too_large',
+      ],
       [lastFmCsv([]), 'nothing_found'],
     ]) {
       const found = await preview(person, content);

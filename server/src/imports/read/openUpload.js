@@ -1,8 +1,10 @@
 import { on } from 'node:events';
-import { createReadStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import iconv from 'iconv-lite';
+import difference from 'lodash/difference.js';
 import sumBy from 'lodash/sumBy.js';
 import yauzl from 'yauzl';
 import { IMPORT_MAX } from '../../../../protocol/imports.js';
@@ -15,6 +17,8 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 // Folders, and the shadow that macOS packs for each file.
 const NOT_A_FILE = /\/$|(^|\/)\._/;
 
+const isZip = ({ head }) => head.indexOf(ZIP_SIGNATURE) === 0;
+
 async function sampleOf(stream) {
   const chunks = [];
   for await (const chunk of stream) {
@@ -26,7 +30,7 @@ async function sampleOf(stream) {
   return Buffer.concat(chunks);
 }
 
-async function describe({ name, size, open }, onBytes) {
+async function describe({ name, size, open }, { onBytes, onText }) {
   const sample = await sampleOf(await open());
   const encoding = detectEncoding(sample);
   const head = Buffer.from(sample.subarray(0, HEAD_BYTES));
@@ -41,6 +45,7 @@ async function describe({ name, size, open }, onBytes) {
   async function* text() {
     const decoder = iconv.getDecoder(encoding);
     for await (const chunk of bytes()) {
+      onText(chunk.length);
       yield decoder.write(chunk);
     }
     yield decoder.end() ?? '';
@@ -50,13 +55,24 @@ async function describe({ name, size, open }, onBytes) {
   return { name, size, head, start, bytes, text };
 }
 
+function checkFileCount(count) {
+  if (count > IMPORT_MAX.files) {
+    throw tooMany('files', IMPORT_MAX.files);
+  }
+}
+
 /** yauzl fails an entry that unpacks to more than it declares, so the declared sizes can be trusted. */
+function checkLimits(files) {
+  checkFileCount(files.length);
+  if (sumBy(files, 'size') > IMPORT_MAX.unpackedBytes) {
+    throw tooManyBytes('Unpacked, this ZIP', IMPORT_MAX.unpackedBytes);
+  }
+}
+
 async function filesInZip(path) {
   const options = { lazyEntries: true, autoClose: false };
   const zip = await promisify(yauzl.open)(path, options);
-  if (zip.entryCount > IMPORT_MAX.files) {
-    throw tooMany('files', IMPORT_MAX.files);
-  }
+  checkFileCount(zip.entryCount);
   const files = [];
   const entries = on(zip, 'entry', { close: ['end'] });
   zip.readEntry();
@@ -68,26 +84,37 @@ async function filesInZip(path) {
     });
     zip.readEntry();
   }
-  if (sumBy(files, 'size') > IMPORT_MAX.unpackedBytes) {
-    throw tooManyBytes('Unpacked, this ZIP', IMPORT_MAX.unpackedBytes);
-  }
+  checkLimits(files);
   return files.filter(({ name }) => !NOT_A_FILE.test(name));
+}
+
+/** Spotify's two exports, dropped together, arrive as ZIPs in a ZIP. A ZIP can be read only from disk. */
+async function withInnerZipsOpened(files, path) {
+  const all = [...files];
+  const inner = files.filter(({ name }) => /\.zip$/i.test(name));
+  for (const [number, zip] of inner.entries()) {
+    const copy = `${path}.${number}`;
+    await pipeline(await zip.open(), createWriteStream(copy));
+    all.push(...(await filesInZip(copy)));
+    checkLimits(all);
+  }
+  return difference(all, inner);
 }
 
 /**
  * The uploaded file, or those in it if it is a ZIP. Each has its `name` and `size`, its first bytes as `head` and
- * as the text `start`, and gives all of itself in chunks with `bytes()` or `text()`. Nothing is unpacked to disk.
+ * as the text `start`, and gives all of itself in chunks with `bytes()` or `text()`.
  */
-export async function openUpload({ path, name }, onBytes) {
+export async function openUpload({ path, name }, watch) {
   const { size } = await stat(path);
   const open = () => createReadStream(path);
-  const upload = await describe({ name, size, open }, onBytes);
-  if (upload.head.indexOf(ZIP_SIGNATURE) !== 0) {
+  const upload = await describe({ name, size, open }, watch);
+  if (!isZip(upload)) {
     return [upload];
   }
   const files = [];
-  for (const file of await filesInZip(path)) {
-    files.push(await describe(file, onBytes));
+  for (const file of await withInnerZipsOpened(await filesInZip(path), path)) {
+    files.push(await describe(file, watch));
   }
   return files;
 }

@@ -6,6 +6,7 @@ import { lastFmCsv } from './lastFmCsv.js';
 import { lastFmJson } from './lastFmJson.js';
 import { listenBrainz } from './listenBrainz.js';
 import { playlistFiles } from './playlistFiles.js';
+import { smartPlaylistFile } from './smartPlaylistFile.js';
 import { spotifyFiles } from './spotify.js';
 import { woodnote } from './woodnote.js';
 
@@ -24,6 +25,7 @@ export const READERS = [
   ...spotifyFiles,
   listenBrainz,
   lastFmJson,
+  smartPlaylistFile,
   lastFmCsv,
   playlistFiles,
 ];

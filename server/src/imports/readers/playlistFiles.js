@@ -30,13 +30,17 @@ const descriptionsIn = text =>
     }),
   );
 
-async function readPlaylist(file) {
+export function playlistBytes(file) {
   if (file.size > MAX_BYTES.playlist) {
     throw tooLarge(
       `${file.name} is too large: the limit for a playlist file is ${MAX_BYTES.playlist / 1024 ** 2} MB`,
     );
   }
-  const bytes = await buffer(file.bytes());
+  return buffer(file.bytes());
+}
+
+async function readPlaylist(file) {
+  const bytes = await playlistBytes(file);
   const text = decodeText(bytes);
   const descriptions = descriptionsIn(text);
   return {
