@@ -81,6 +81,8 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 4,
     borderRadius: RADIUS.pill,
     outlineOffset: -3,
+    // Fading under the pointer would take a chosen chip's words below their contrast.
+    opacity: 1,
   },
   face: {
     flexGrow: 1,

@@ -134,7 +134,7 @@ export function FilteredTab({ list, List, sorting, trackOrder }) {
           <Tool
             icon={ListFilter}
             title={isOn ? t('on', { count: chips.length }) : t('title')}
-            label={t('add')}
+            label={isOn ? undefined : t('add')}
             dataSet={FILTER_CONTROL}
             onPress={choose}
           />
