@@ -51,6 +51,7 @@ test('a history goes from its files through a preview to Undo, across a reload a
   });
   const yes = button(page, `Yes, ${live} is the same track`);
   await yes.click();
+  await expect(page.getByText('notes.txt')).toBeHidden();
   await page.reload();
   await expect(yes).toHaveAttribute('aria-pressed', 'true');
 

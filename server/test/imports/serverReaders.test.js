@@ -100,7 +100,8 @@ it('gives up on an answer that is too long, never ends, or has another shape', a
 
 it('takes an address as people type or paste it', async t => {
   const meanings = {
-    ' NAS:4533/ ': ['https://nas:4533', 'http://nas:4533'],
+    ' NAS:4533/ ': ['http://nas:4533', 'https://nas:4533'],
+    nas: ['https://nas', 'http://nas'],
     'http://nas:4533/music/app/#/album/all': ['http://nas:4533/music'],
     'https://me:secret@nas/web/index.html#!/home': ['https://nas'],
     'http://nas/airsonic/index.view': ['http://nas/airsonic'],

@@ -1,15 +1,17 @@
 import { badRequest } from '../../errors.js';
 import { SERVER_KINDS, talkTo } from './kinds.js';
 
-const FOUND_WITHIN_MS = 8000;
+const FOUND_WITHIN_MS = 7000;
+const HOME_PORT = /:(?!8?443\b)\d+(\/|$)/;
 // Where Navidrome, Jellyfin and Plex keep their own pages, whose address people paste.
 const OWN_PAGES = /\/(app|web|rest)(\/.*)?$|\/[^/]+\.(view|html|php)$|\/+$/;
 
-/** The addresses that a typed one can mean, without any login that it holds. */
+/** The addresses that a typed one can mean, likeliest first and without any login that it holds. */
 export function addressesFor(typed) {
   const text = typed.normalize('NFKC').trim();
+  const schemes = HOME_PORT.test(text) ? ['http', 'https'] : ['https', 'http'];
   const urls = (
-    text.includes('://') ? [text] : [`https://${text}`, `http://${text}`]
+    text.includes('://') ? [text] : schemes.map(scheme => `${scheme}://${text}`)
   )
     .filter(address => /^https?:/i.test(address) && URL.canParse(address))
     .map(address => new URL(address));
@@ -34,6 +36,15 @@ function mostTelling(errors) {
   );
 }
 
+const kindAt = url =>
+  Promise.any(
+    Object.entries(SERVER_KINDS).map(async ([kind, { isAt }]) =>
+      (await talkTo(url, FOUND_WITHIN_MS, isAt))
+        ? kind
+        : Promise.reject(notAServer()),
+    ),
+  );
+
 /** Asks what kind of server is at an address, with no login. Gives `{ kind, url }`. */
 export async function findServer(typed) {
   const urls = addressesFor(typed);
@@ -43,19 +54,14 @@ export async function findServer(typed) {
       'bad_former_address',
     );
   }
-  const attempts = await Promise.allSettled(
-    urls.flatMap(url =>
-      Object.entries(SERVER_KINDS).map(async ([kind, { isAt }]) => {
-        if (!(await talkTo(url, FOUND_WITHIN_MS, isAt))) {
-          throw notAServer();
-        }
-        return { kind, url };
-      }),
-    ),
-  );
-  const found = attempts.find(({ value }) => value);
-  if (!found) {
-    throw mostTelling(attempts.map(({ reason }) => reason));
+  const errors = [];
+  // In turn, since a small http server can hang on an https greeting and answer nobody meanwhile.
+  for (const url of urls) {
+    try {
+      return { kind: await kindAt(url), url };
+    } catch (failures) {
+      errors.push(...failures.errors);
+    }
   }
-  return found.value;
+  throw mostTelling(errors);
 }

@@ -4,17 +4,20 @@ import { joinFacts } from '../../../i18n/joinFacts.js';
 export const itemTitle = (t, item) =>
   item.title ?? item.path ?? item.track?.title ?? t('items.unnamed');
 
-export const historyFacts = (
-  t,
-  { artist, album, plays, liked, rating },
-  verdict,
-) =>
+function mainFact(t, { plays, liked, rating }) {
+  if (plays > 0) {
+    return t('kinds.plays', { count: plays });
+  }
+  return liked
+    ? t('items.liked')
+    : rating && t('info:stars', { count: rating / RATING_PER_STAR });
+}
+
+export const historyFacts = (t, item, verdict) =>
   joinFacts(
-    artist,
-    verdict !== 'matched' && album,
-    plays > 0 && t('kinds.plays', { count: plays }),
-    liked && t('items.liked'),
-    rating && t('info:stars', { count: rating / RATING_PER_STAR }),
+    item.artist,
+    verdict !== 'matched' && item.album,
+    mainFact(t, item),
   );
 
 function lengthInWords(t, { durationMs, sameLength, track }) {
