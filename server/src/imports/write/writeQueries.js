@@ -97,6 +97,8 @@ export async function recountUndatedPlays(tx, { userId }, id) {
       select count(*) filter (where is_play(kind, adds_play)) as plays, count(*) filter (where kind = 'skip') as skips
       from play_events where track_id = largest.track_id and user_id = ${userId} and import_id is not null) dated
     where largest.plays > dated.plays or largest.skips > dated.skips or last_played_at is not null`);
+  // Prepared statements would go on reading the whole table for each track, as they did while it was empty.
+  await tx.run(sql`analyze (skip_locked) play_totals (user_id, track_id)`);
 }
 
 /** PostgreSQL would go on planning for a listener with no history. */
