@@ -137,6 +137,25 @@ describe('playlists', () => {
     assert.equal(playlists[0].comment, 'For the coast');
   });
 
+  it('makes one playlist of a request that is sent twice', async () => {
+    const { call } = await addListener(server);
+    const create = async (...songs) =>
+      (
+        await call('createPlaylist', {
+          name: ' Road ',
+          songId: idsOf(...songs),
+        })
+      ).playlist.id;
+    const [id, again] = await Promise.all([
+      create(glaze, slip),
+      create(glaze, slip),
+    ]);
+    assert.equal(again, id);
+    assert.notEqual(await create(slip, glaze), id);
+    await call('deletePlaylist', { id });
+    assert.notEqual(await create(glaze, slip), id);
+  });
+
   for (const post of [false, true]) {
     it(`replaces the songs with 3,000 others by ${post ? 'POST' : 'GET'}`, async () => {
       const { client } = await addListener(server, { post });

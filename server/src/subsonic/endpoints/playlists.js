@@ -1,5 +1,7 @@
 import omit from 'lodash/omit.js';
+import { tidyPlaylistName } from '../../../../protocol/playlists.js';
 import { MOODS } from '../../../../protocol/wave.js';
+import { lockUser } from '../../accounts/userQueries.js';
 import { forbidden } from '../../errors.js';
 import { listPlaylists } from '../../playlists/playlistQueries.js';
 import {
@@ -12,6 +14,7 @@ import {
 } from '../../playlists/playlists.js';
 import { coverArtOf, readId, writeId } from '../ids.js';
 import { toSeconds } from '../items/fields.js';
+import { findJustCreated } from '../items/playlistQueries.js';
 import { loadSongs } from '../items/songs.js';
 import { loadWavePlaylist } from '../items/wavePlaylists.js';
 import { commentIn } from '../params.js';
@@ -42,6 +45,17 @@ function idToEdit(params, name) {
   }
   return id;
 }
+
+// The protocol has no key to know a repeated request by.
+const createOnce = (db, caller, name, trackIds) =>
+  db.transaction(async tx => {
+    await lockUser(tx, caller.userId);
+    const wanted = { name: tidyPlaylistName(name), trackIds };
+    const same = await findJustCreated(tx, caller, wanted);
+    return same
+      ? getPlaylist(tx, caller, same.id)
+      : createPlaylist(tx, caller, wanted);
+  });
 
 export function playlistEndpoints({ db, recommender, viewFor }) {
   const ofWave = (caller, mood) =>
@@ -83,7 +97,7 @@ export function playlistEndpoints({ db, recommender, viewFor }) {
             name: params.list('name')[0],
             trackIds,
           })
-        : createPlaylist(db, caller, { name: params.text('name'), trackIds });
+        : createOnce(db, caller, params.text('name'), trackIds);
       return withSongs(caller, await saving);
     },
 
