@@ -26,7 +26,7 @@ import { trackIsVisible } from '../../library/visibilityQueries.js';
 const wanted = ids =>
   sql`unnest((select ${ids}::bigint[])) with ordinality as wanted (id, place)`;
 
-// As toISOString writes it. Reading a Date and writing it again would be a seventh of a sync's work in Node.
+// As toISOString writes it. JSON.stringify takes half as long again over songs that hold a Date.
 const isoTime = time =>
   sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
