@@ -46,6 +46,7 @@ const CASES = {
     { title: 'NÏGHT-FERRY!', artist: 'kilns, the' },
   ],
   'a remaster after a dash': ['0', { title: 'Night Ferry - 2011 Remaster' }],
+  'a remaster with a comma': ['0', { title: 'Night Ferry (Remastered, 2011)' }],
   'a remaster in the library': [
     '0',
     {},
@@ -92,6 +93,11 @@ const CASES = {
     { title: 'Night Ferry - Live / Remastered' },
   ],
   'a remix': ['title', {}, [{ title: 'Night Ferry (Ira Remix)' }]],
+  'a live take in the brackets of a guest': [
+    'title',
+    { title: 'Night Ferry (feat. Zoë - Live)' },
+  ],
+  'a remix after a guest': ['title', { title: 'Night Ferry ft. Zoë Remix' }],
   'a live album with plain titles': ['album', { album: 'Live at the Docks' }],
   "another album's intro": [
     'album',

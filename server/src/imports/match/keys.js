@@ -5,7 +5,7 @@ const NOTES = /[([]([^()[\]]*)[)\]]|\s\p{Pd}\s((?:(?!\s\p{Pd}\s)[^()[\]])*)/gu;
 const GUESTS = /^(feat|ft|featuring)\b/;
 const TRAILING_GUESTS = /\s(feat\.?|ft\.?|featuring)\s(?:(?!\s-\s)[^([])*/;
 const REMASTER =
-  /^(\d{4} )?(- )?(digital(ly)? )?re-?master(ed)?( in)?( \d{4})?( version)?( \d{4})?$/;
+  /^(\d{4} )?(- )?(digital(ly)? )?re-?master(ed)?( in|,)?( \d{4})?( version)?( \d{4})?$/;
 const EDITION =
   /\b(re-?master(ed)?|deluxe|expanded|edition|anniversary|bonus|reissue|explicit)\b|^(single|ep)$/;
 const OTHER_TAKE =
@@ -37,8 +37,11 @@ export const recordingKey = title =>
   squeeze(
     withoutNotes(
       fold(title),
-      note => GUESTS.test(note) || REMASTER.test(note),
-    ).replace(TRAILING_GUESTS, ' '),
+      note =>
+        (GUESTS.test(note) && !OTHER_TAKE.test(note)) || REMASTER.test(note),
+    ).replace(TRAILING_GUESTS, guests =>
+      OTHER_TAKE.test(guests) ? guests : ' ',
+    ),
   );
 
 /** Equal for all versions of a song, and however its part is numbered. Enough only to ask. */
