@@ -1,5 +1,6 @@
 import { GIGABYTE } from '../../../protocol/imports.js';
 import { Refusal, badRequest } from '../errors.js';
+import { text } from './read/entry.js';
 
 // A refusal that a reader throws becomes the `problem` and `message` of its import.
 
@@ -19,8 +20,9 @@ export const unknownKind = () =>
     'unknown_kind',
   );
 
+/** A parser's `cause` may quote bytes of the file that the database cannot store. */
 export const damaged = (name, cause) =>
-  badRequest(`${name} cannot be read: ${cause.slice(0, 300)}`, 'damaged');
+  badRequest(text(`${name} cannot be read: ${cause.slice(0, 300)}`), 'damaged');
 
 export const INTERRUPTED = {
   code: 'interrupted',

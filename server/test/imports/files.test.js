@@ -88,6 +88,12 @@ describe('exported files', { concurrency: 2 }, () => {
             items: [
               { track: null },
               { track: { trackName: FERRY.title, artistName: FERRY.artist } },
+              {
+                track: null,
+                localTrack: {
+                  uri: 'spotify:local:Zo%C3%AB+%26+the+Kilns:Arcades:Caf%C3%A9%2C+Closed:200',
+                },
+              },
             ],
           },
         ],
@@ -105,7 +111,9 @@ describe('exported files', { concurrency: 2 }, () => {
       (await read(person, `/artists/${person.tracks[0].artistId}`)).liked,
       true,
     );
-    assert.deepEqual(await person.playlists(), [['Drive', FERRY.title]]);
+    assert.deepEqual(await person.playlists(), [
+      ['Drive', FERRY.title, CAFE.title],
+    ]);
   });
 
   it("names ListenBrainz's loved tracks by its listens", async () => {
@@ -139,6 +147,7 @@ describe('exported files', { concurrency: 2 }, () => {
     const m3u = [
       '\ufeff#EXTM3U',
       '#EXTINF:200,Velvet Acre - Plum Season',
+      '#EXTGRP:Fruit',
       'D:\\Old\\plum.mp3',
       'D:\\Old\\Crossings\\01 Night Ferry.mp3',
       'https://radio.example/live',
@@ -192,6 +201,10 @@ describe('exported files', { concurrency: 2 }, () => {
       ['Dear diary,\nnothing happened.', 'unknown_kind'],
       [history.slice(0, -1), 'damaged'],
       [zip.subarray(0, -30), 'damaged'],
+      [
+        `${jsonLines(Array(2000).fill(listenBrainzRow({ ...FERRY, at: march(1) })))}\0`,
+        'damaged',
+      ],
       [bomb, 'too_large'],
       [
         history

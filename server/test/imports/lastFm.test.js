@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { after, describe, it } from 'node:test';
 import pickBy from 'lodash/pickBy.js';
 import { readSource } from '../../src/imports/read/readSource.js';
-import { headerlessCsv, lastFmCsv, lastFmPage } from './exports.js';
+import { headerlessCsv, lastFmCsv, lastFmPage, zipOf } from './exports.js';
 import { CAFE, FERRY, PLUM, march } from './listener.js';
 
 const dir = await mkdtemp(`${tmpdir()}/woodnote-exports-`);
@@ -39,6 +39,8 @@ const FORMS = {
   'a CSV with a header': lastFmCsv(LISTENS),
   'a CSV without one': headerlessCsv(LISTENS),
   'a list of pages': JSON.stringify([page]),
+  'a list of tracks': JSON.stringify(page.track),
+  'a list of tracks for each page': JSON.stringify([page.track]),
   'a list of answers': JSON.stringify([{ recenttracks: page }], null, 2),
   'one answer after a byte-order mark': `\ufeff${JSON.stringify({ recenttracks: page })}`,
   'a title and empty rows': `\ufeffMy scrobbles,,\n,,\n${lastFmCsv(LISTENS)},,,,,,,\n\n`,
@@ -62,6 +64,25 @@ describe("Last.fm's listens", () => {
       assert.deepEqual(await listensIn(content), LISTENS));
   }
 
+  it('keep accents that first come far into a file', async () => {
+    const csv = lastFmCsv([...Array(3000).fill(LISTENS[0]), LISTENS[1]]);
+    for (const content of [
+      csv,
+      Buffer.from(csv, 'latin1'),
+      await zipOf({ csv }),
+    ]) {
+      assert.deepEqual((await listensIn(content)).at(-1), LISTENS[1]);
+    }
+  });
+
+  it('are read from a long file with no accent at all', async () => {
+    const listens = Array(3000).fill(LISTENS[0]);
+    assert.deepEqual(
+      await listensIn(await zipOf({ csv: lastFmCsv(listens) })),
+      listens,
+    );
+  });
+
   it('are refused where the day and the month cannot be told apart', () =>
     assert.rejects(
       listensIn(resaved('05/03/2021 18:40', '06/03/2021 09:05')),
@@ -74,9 +95,12 @@ describe("Last.fm's listens", () => {
       /“#####” in row 2 is not a date/,
     ));
 
-  it('get no date where Last.fm has none', async () =>
-    assert.deepEqual(
-      await listensIn(lastFmCsv([{ ...FERRY, at: '1970-01-01T00:00:07Z' }])),
-      [{ ...FERRY, at: undefined }],
-    ));
+  it('get no date where Last.fm has none', async () => {
+    for (const content of [
+      lastFmCsv([{ ...FERRY, at: '1970-01-01T00:00:07Z' }]),
+      `${FERRY.artist};${FERRY.album};${FERRY.title};25569`,
+    ]) {
+      assert.deepEqual(await listensIn(content), [{ ...FERRY, at: undefined }]);
+    }
+  });
 });

@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { on } from 'node:events';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
@@ -19,6 +20,9 @@ const NOT_A_FILE = /\/$|(^|\/)\._/;
 
 const isZip = ({ head }) => head.indexOf(ZIP_SIGNATURE) === 0;
 
+// UTF-16 has a zero beside each plain letter.
+const isPlain = bytes => isAscii(bytes) && !bytes.includes(0);
+
 async function sampleOf(stream) {
   const chunks = [];
   for await (const chunk of stream) {
@@ -30,9 +34,14 @@ async function sampleOf(stream) {
   return Buffer.concat(chunks);
 }
 
+/** The first accent may come anywhere in a file, and what is plain says nothing of its encoding. */
+const encodingOfAccents = async stream =>
+  detectEncoding(await sampleOf(stream.filter(chunk => !isPlain(chunk))));
+
 async function describe({ name, size, open }, { onBytes, onText }) {
   const sample = await sampleOf(await open());
   const encoding = detectEncoding(sample);
+  const startsPlain = isPlain(sample);
   const head = Buffer.from(sample.subarray(0, HEAD_BYTES));
 
   async function* bytes() {
@@ -43,7 +52,9 @@ async function describe({ name, size, open }, { onBytes, onText }) {
   }
 
   async function* text() {
-    const decoder = iconv.getDecoder(encoding);
+    const decoder = iconv.getDecoder(
+      startsPlain ? await encodingOfAccents(await open()) : encoding,
+    );
     for await (const chunk of bytes()) {
       onText(chunk.length);
       yield decoder.write(chunk);

@@ -51,7 +51,7 @@ function timeOfDay([
  * if it is none, and with both `dayFirst` and `monthFirst` for one such as "05/03/2021 18:40".
  */
 export function readingsOf(text) {
-  if (/^[3-6]\d{4}([.,]\d+)?$/.test(text)) {
+  if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) {
     const seconds = Math.round((text.replace(',', '.') * DAY_MS) / 1000);
     return [['any', SPREADSHEET_EPOCH_MS + 1000 * seconds]];
   }

@@ -3,7 +3,7 @@ import { navidromeReader } from '../navidrome/navidromeReader.js';
 import { tagReader } from '../tags/tagReader.js';
 import { iTunes } from './iTunes.js';
 import { lastFmCsv } from './lastFmCsv.js';
-import { lastFmJson } from './lastFmJson.js';
+import { lastFmJsonFiles } from './lastFmJson.js';
 import { listenBrainz } from './listenBrainz.js';
 import { playlistFiles } from './playlistFiles.js';
 import { smartPlaylistFile } from './smartPlaylistFile.js';
@@ -24,7 +24,7 @@ export const READERS = [
   iTunes,
   ...spotifyFiles,
   listenBrainz,
-  lastFmJson,
+  ...lastFmJsonFiles,
   smartPlaylistFile,
   lastFmCsv,
   playlistFiles,

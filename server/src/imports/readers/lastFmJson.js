@@ -24,9 +24,15 @@ function recordOf({ name, artist, album, mbid, date, loved }) {
   ];
 }
 
-export const lastFmJson = jsonReader({
-  source: 'lastfm',
-  keys: ['track', '#text'],
-  paths: PAGES.map(page => `${page}.track.*`),
-  recordOf,
-});
+export const lastFmJsonFiles = [
+  {
+    keys: ['track', '#text'],
+    paths: PAGES.map(page => `${page}.track.*`),
+    recordOf,
+  },
+  {
+    keys: ['uts', '#text'],
+    paths: ['$.*'],
+    recordOf: tracks => [tracks].flat().flatMap(recordOf),
+  },
+].map(kind => jsonReader({ source: 'lastfm', ...kind }));

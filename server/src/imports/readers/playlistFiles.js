@@ -10,7 +10,8 @@ import { tooLarge } from '../problems.js';
 const OPENING =
   /^#EXTM3U|^\[playlist\]|^(<[?!][^>]*>\s*)*<(playlist|smil|asx|winampxml)\b/i;
 const OWN_NAME = /^#PLAYLIST:(.+)/m;
-const DESCRIBED_LINE = /^#EXTINF:(-?[\d.]+)[^,\r\n]*,(.*)\s+([^#\s].*)/gm;
+const DESCRIBED_LINE =
+  /^#EXTINF:(-?[\d.]+)[^,\r\n]*,(.*)[\r\n]\s*(?:#(?!EXTINF).*[\r\n]\s*)*([^#\s].*)/gm;
 
 const namesMusic = line => pathsIn(line.trim()).length > 0;
 

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { jsonReader } from '../read/json.js';
 
 // Both histories give a listen's end.
@@ -41,11 +42,24 @@ const SAVED = {
   artists: ({ name }) => ({ artist: { name } }),
 };
 
+/** A file of the listener's own is named only as `spotify:local:ARTIST:ALBUM:TITLE:SECONDS`. */
+function localTrackOf({ uri = '' }) {
+  const [, , artist, album, title, seconds] = uri
+    .split(':')
+    .map(part => unescape(part.replaceAll('+', ' ')));
+  return { artist, album, title, durationMs: 1000 * seconds };
+}
+
+const listedTrack = ({ track, localTrack }) =>
+  track ? trackOf(track) : localTrackOf(localTrack);
+
 const fromPlaylists = ({ name, description, items = [] }) => ({
   playlist: {
     name,
     comment: description,
-    tracks: items.filter(item => item?.track).map(item => trackOf(item.track)),
+    tracks: items
+      .filter(item => item?.track ?? item?.localTrack)
+      .map(listedTrack),
   },
 });
 
