@@ -28,6 +28,9 @@ import {
 const server = await startTestServer();
 after(() => server.close());
 
+const isStored = async id =>
+  (await readdir(`${server.variables.DATA_DIR}/imports`)).includes(id);
+
 describe('exported files', { concurrency: 2 }, () => {
   it('brings an iTunes library, with no invented dates', async () => {
     const person = await listenerWithMusic(server);
@@ -181,6 +184,7 @@ describe('exported files', { concurrency: 2 }, () => {
         { ...FERRY, at: march(2) },
       ]),
     );
+    assert.equal(await isStored(id), false);
     assert.equal(
       String(await read(person, `/imports/${id}/missing.csv`)),
       `\ufeffArtist,Album,Title,Plays,Liked,Stars,Path\r\n'=1+1,'4:44,"Ünë; ""two""",1,,,\r\n`,
@@ -220,11 +224,7 @@ describe('exported files', { concurrency: 2 }, () => {
         ['failed', problem],
         found.message,
       );
-      assert.ok(
-        !(await readdir(`${server.variables.DATA_DIR}/imports`)).includes(
-          found.id,
-        ),
-      );
+      assert.equal(await isStored(found.id), false);
     }
   });
 

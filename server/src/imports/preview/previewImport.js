@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import chunk from 'lodash/chunk.js';
 import { badRequest } from '../../errors.js';
 import { insertRows } from '../../scanner/save/bulkQueries.js';
@@ -53,6 +54,10 @@ export async function previewImport(db, job, progress) {
     job,
     share => progress(share * PROGRESS.read),
   );
+  if (job.upload) {
+    // It may hold passwords or addresses, so it is gone before the preview is ready.
+    await rm(job.upload.dir, { recursive: true, force: true });
+  }
   if (entries.length + playlists.length === 0) {
     throw badRequest(
       'There are no plays, likes, ratings or playlists in it',
