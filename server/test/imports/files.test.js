@@ -164,6 +164,21 @@ describe('exported files', { concurrency: 2 }, () => {
     assert.deepEqual(await person.each('liked'), [true, false, true]);
   });
 
+  it('finds by their names the tracks of an XSPF playlist that names no files', async () => {
+    const person = await listenerWithMusic(server);
+    const tracks = ['Plum Season', 'Never Recorded'].map(
+      title =>
+        `<track><creator>Velvet Acre</creator><title>${title}</title></track>`,
+    );
+    const { missing } = await bring(
+      person,
+      `<playlist version="1"><trackList>${tracks.join('')}</trackList></playlist>`,
+      { name: 'Heard.xspf' },
+    );
+    assert.equal(missing, 1);
+    assert.deepEqual(await person.playlists(), [['Heard', PLUM.title]]);
+  });
+
   it('brings a smart playlist file with its rules', async () => {
     const person = await listenerWithMusic(server);
     await bring(

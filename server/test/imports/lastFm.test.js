@@ -39,6 +39,8 @@ const FORMS = {
   'a CSV with a header': lastFmCsv(LISTENS),
   'a CSV without one': headerlessCsv(LISTENS),
   'a list of pages': JSON.stringify([page]),
+  'one page': JSON.stringify(page),
+  'pages of one track': JSON.stringify(page.track.map(track => ({ track }))),
   'a list of tracks': JSON.stringify(page.track),
   'a list of tracks for each page': JSON.stringify([page.track]),
   'a list of answers': JSON.stringify([{ recenttracks: page }], null, 2),

@@ -1,7 +1,7 @@
 import { jsonReader } from '../read/json.js';
 
 // Exporters save one answer of the API, a list of them, or only the pages or the tracks within them.
-const PAGES = ['$', '$.*', '$.*.recenttracks', '$.*.lovedtracks'];
+const PAGES = ['$.*', '$.*.recenttracks', '$.*.lovedtracks'];
 
 const nameOf = field => field?.['#text'] ?? field?.name;
 
@@ -24,15 +24,13 @@ function recordOf({ name, artist, album, mbid, date, loved }) {
   ];
 }
 
+// A page with one track has it bare, and not in a list.
+const recordsOf = tracks => [tracks].flat().flatMap(recordOf);
+
 export const lastFmJsonFiles = [
   {
     keys: ['track', '#text'],
-    paths: PAGES.map(page => `${page}.track.*`),
-    recordOf,
+    paths: ['$.track.*', ...PAGES.map(page => `${page}.track`)],
   },
-  {
-    keys: ['uts', '#text'],
-    paths: ['$.*'],
-    recordOf: tracks => [tracks].flat().flatMap(recordOf),
-  },
-].map(kind => jsonReader({ source: 'lastfm', ...kind }));
+  { keys: ['uts', '#text'], paths: ['$.*'] },
+].map(kind => jsonReader({ source: 'lastfm', recordOf: recordsOf, ...kind }));

@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { MAX_BYTES } from '../../files/fileKinds.js';
 import { splitLine } from '../../scanner/playlists/dividedFiles.js';
 import { isStream, pathsIn } from '../../scanner/playlists/matchLines.js';
+import { asM3u } from '../../scanner/playlists/playlistFormats.js';
 import { playlistLines } from '../../scanner/playlists/playlistLines.js';
 import { decodeText } from '../../text/decodeText.js';
 import { tooLarge } from '../problems.js';
@@ -42,7 +43,7 @@ export function playlistBytes(file) {
 
 async function readPlaylist(file) {
   const bytes = await playlistBytes(file);
-  const text = decodeText(bytes);
+  const text = asM3u(decodeText(bytes));
   const descriptions = descriptionsIn(text);
   return {
     name: OWN_NAME.exec(text)?.[1] ?? posix.parse(file.name).name,

@@ -16,10 +16,21 @@ const attribute = (element, wanted) =>
 const child = (element, wanted) =>
   [...element.childNodes].find(({ localName }) => localName === wanted);
 
+/** A track may have names and no file, and then its names stand for the file. */
+function xspfEntry(track) {
+  const textOf = name =>
+    child(track, name)
+      ?.textContent.trim()
+      .replace(/[\r\n]+/g, ' ');
+  const label = ['creator', 'title'].map(textOf).filter(Boolean).join(' - ');
+  const seconds = textOf('duration') / 1000 || -1;
+  return [`#EXTINF:${seconds},${label}`, textOf('location') || label];
+}
+
 /** By the element that is one entry: in XSPF, in WPL and ZPL, and in ASX or Winamp's B4S. */
 const FILE_OF = new Map(
   Object.entries({
-    track: track => child(track, 'location')?.textContent,
+    track: xspfEntry,
     media: media => attribute(media, 'src'),
     entry: entry =>
       attribute(entry, 'playstring') ??
