@@ -1,20 +1,32 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useServices } from '../../hooks/useServices.js';
 import { i18n } from '../../i18n/index.js';
 import { describeSubject } from '../library/facts.js';
+
+// Not useEffectEvent, which React 19.2.0 never updates inside a memo component, as rows are.
+function useLatest(value) {
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    latest.current = value;
+  });
+  return latest;
+}
 
 /** The ref for a view that a mouse can drag, if there is a `findTarget` to give the `{ subject }` it carries. */
 export function useDraggable(findTarget) {
   const { dragging } = useServices().platform;
   const view = useRef(null);
   const canDrag = Boolean(findTarget);
-  const begin = useEffectEvent(() => {
+  const begin = useLatest(() => {
     const { subject } = findTarget();
     return { load: subject, label: describeSubject(i18n.t, subject).title };
   });
   useEffect(
-    () => (canDrag ? dragging?.offer(view.current, () => begin()) : undefined),
-    [dragging, canDrag],
+    () =>
+      canDrag
+        ? dragging?.offer(view.current, () => begin.current())
+        : undefined,
+    [dragging, canDrag, begin],
   );
   return view;
 }
@@ -25,7 +37,7 @@ export function useDropTarget(onDrop) {
   const [view, ref] = useState(null);
   const [isOver, onOver] = useState(false);
   const isOpen = Boolean(view && onDrop);
-  const take = useEffectEvent(subject => {
+  const take = useLatest(subject => {
     selection.clear();
     onDrop(subject);
   });
@@ -34,10 +46,10 @@ export function useDropTarget(onDrop) {
       isOpen
         ? platform.dragging?.accept(view, {
             onOver,
-            onDrop: load => take(load),
+            onDrop: load => take.current(load),
           })
         : undefined,
-    [platform, view, isOpen],
+    [platform, view, isOpen, take],
   );
   return { ref, isOver };
 }

@@ -112,7 +112,7 @@ const useStyles = themedStyles(colors => ({
   },
   striped: { backgroundColor: withAlpha(colors.text, 0.025) },
   hovered: { backgroundColor: colors.hover },
-  selected: { backgroundColor: colors.tinted, borderRadius: 3 },
+  selected: { backgroundColor: colors.tinted, borderRadius: 0 },
   cursor: {
     outlineStyle: 'solid',
     outlineWidth: 2,
