@@ -44,7 +44,7 @@ for (const { basePath, trusted } of [
   { basePath: '', trusted: false },
   { basePath: '/music', trusted: true },
 ]) {
-  test(`behind nginx at ${basePath || 'the root'}: deep links, covers, ranges and the socket work, and clients are ${trusted ? '' : 'not '}told apart`, async ({
+  test(`behind nginx at ${basePath || 'the root'}: deep links, covers, ranges and the socket work, and clients are told apart ${trusted ? 'with' : 'without'} TRUSTED_PROXIES`, async ({
     page,
     startServer,
   }) => {
@@ -81,9 +81,7 @@ for (const { basePath, trusted } of [
         await guessFrom(proxy.url, '127.0.0.2', `127.0.1.${guess}`);
       }
       expect(await guessFrom(proxy.url, '127.0.0.2', '127.0.1.99')).toBe(429);
-      expect(await guessFrom(proxy.url, '127.0.0.3', '127.0.1.99')).toBe(
-        trusted ? 401 : 429,
-      );
+      expect(await guessFrom(proxy.url, '127.0.0.3', '127.0.1.99')).toBe(401);
     } finally {
       await proxy.close();
     }
