@@ -26,13 +26,13 @@ beforeEach(async () => {
 const idsOf = tracks => tracks.map(({ id }) => id).sort();
 const chosenIds = () => idsOf(phone.downloads.tracks.get());
 const playableIds = () => idsOf(phone.downloads.playable.get());
-const setPlaylist = trackIds =>
+const setPlaylist = (trackIds, rules) =>
   phone.answer(/playlists\/7/, ({ path }) =>
     path.includes('/entries')
       ? json({
           items: trackIds.map(wanted => TRACKS.find(({ id }) => id === wanted)),
         })
-      : json({ ...playlist, name: 'Ferry' }),
+      : json({ ...playlist, name: 'Ferry', rules }),
   );
 const setWave = tracks =>
   phone.answer(/wave\/offline/, () =>
@@ -94,6 +94,20 @@ describe('collections', () => {
     await phone.wait(QUARTER_HOUR_MS);
     expect(phone.downloads.collections('playlist')).toEqual([]);
     expect(phone.soundFiles()).toEqual([]);
+  });
+
+  it('follows a smart playlist as soon as marks change what fits', async () => {
+    const rules = { all: [{ is: { rating: 5 } }] };
+    setPlaylist(['11', '12'], rules);
+    await phone.download({ playlist });
+    await phone.restart();
+    await phone.wait(3000);
+
+    setPlaylist(['12', '21'], rules);
+    phone.platform.push.emit({ type: 'changed', topic: 'smartPlaylists' });
+    await phone.wait(3000);
+    expect(playableIds()).toEqual(['12', '21']);
+    expect(phone.soundFiles()).toHaveLength(2);
   });
 
   it('deletes nothing on a 404 or an empty list alone', async () => {
