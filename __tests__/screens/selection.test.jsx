@@ -44,6 +44,28 @@ describe('selecting, on a phone', () => {
     await waitFor(() => expect(downloads.chosenEntries()).toEqual([]));
   });
 
+  it('keeps the selection until a playlist is chosen for it', async () => {
+    const { services, requests } = await renderApp({ username: 'owner' });
+    await press(/^Overlap/);
+    await longPress(/^Kite Weather/);
+    await press('Add to playlist');
+    await findButton(/^Sunday breakfast/);
+    await act(() => services.sheets.close());
+    await findText(/^1 selected/);
+
+    await press('Add to playlist');
+    await press(/^Sunday breakfast/);
+    await waitFor(() =>
+      expect(requests).toContainEqual(
+        expect.objectContaining({
+          method: 'POST',
+          url: expect.stringMatching(/playlists\/1\/entries$/),
+        }),
+      ),
+    );
+    expect(screen.queryByText(/^1 selected/)).toBeNull();
+  });
+
   it('plays every album after Select all, and refuses more than it can gather', async () => {
     const { player, library } = await openApp();
     await press('Library');

@@ -6,6 +6,7 @@ import { useActions } from '../components/library/useActions.js';
 import { StarPicker } from '../components/listening/Stars.jsx';
 import { InPopover } from '../components/ui/InPopover.js';
 import { Row } from '../components/ui/Row.jsx';
+import { useLayout } from '../hooks/useLayout.js';
 import { themedStyles } from '../theme/theme.js';
 
 const STARS_IN_MENU = { inMenu: true, starSize: 16, buttonSize: 24 };
@@ -15,17 +16,19 @@ export function ActionSheet({ extraActions, onAct, close, ...subject }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isMenu = useContext(InPopover);
+  const { cramped } = useLayout();
 
   const closing = act => given => {
     close();
-    onAct?.();
-    act?.(given);
+    act(given);
   };
   const renderAction = ({ key, onPress, stars, onRate, ...row }) =>
     onRate ? (
       <Row
         key={key}
         {...row}
+        // Five stars leave a cramped phone room for the icon or the word.
+        icon={cramped ? undefined : row.icon}
         aria-hidden={isMenu}
         action={
           <StarPicker
@@ -51,7 +54,7 @@ export function ActionSheet({ extraActions, onAct, close, ...subject }) {
     <>
       <SubjectTitle subject={subject} />
       <View {...(isMenu && { role: 'menu', 'aria-label': t('options') })}>
-        {useActions(subject, extraActions).map((group, index) => (
+        {useActions(subject, extraActions, onAct).map((group, index) => (
           <View key={group[0].key} style={isMenu && index > 0 && styles.ruled}>
             {group.map(renderAction)}
           </View>

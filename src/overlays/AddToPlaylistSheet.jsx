@@ -10,24 +10,27 @@ import { QueryResult } from '../components/ui/QueryResult.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { useListener } from '../hooks/useServices.js';
 
-export function AddToPlaylistSheet({ subject, close }) {
+export function AddToPlaylistSheet({ subject, onAct, close }) {
   const { t } = useTranslation('playlists');
   const { playlists } = useListener();
   const coverSize = useContext(InPopover) ? 32 : undefined;
 
   function addTo(playlist) {
     close();
+    onAct?.();
     playlists.addSubject(playlist, subject);
+  }
+
+  async function addToNew(name) {
+    await playlists.createFrom(name, subject);
+    onAct?.();
   }
 
   return (
     <>
       <SheetTitle title={t('addTo')} />
       <View>
-        <NewPlaylistRow
-          coverSize={coverSize}
-          onName={name => playlists.createFrom(name, subject)}
-        />
+        <NewPlaylistRow coverSize={coverSize} onName={addToNew} />
         <QueryResult query={usePlaylists()} loading={<LoadingRows count={2} />}>
           {all =>
             all

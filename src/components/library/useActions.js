@@ -12,14 +12,26 @@ import {
 /**
  * All that can be done with a subject, in groups, for its menu and for the selection's bar. An action is
  * `{ key, icon, title, onPress }`. `extraActions` come first, and replace any with the same key.
+ * `onAct` hears that one is carried out, which for "Add to playlist" is once the playlist is chosen.
  */
-export function useActions(subject, extraActions = []) {
+export function useActions(subject, extraActions = [], onAct) {
+  const playlistActions = usePlaylistActions(subject, onAct);
+  const reporting = act => given => {
+    onAct?.();
+    act?.(given);
+  };
+  function reported(action) {
+    const handler = action.onRate ? 'onRate' : 'onPress';
+    return playlistActions.includes(action)
+      ? action
+      : { ...action, [handler]: reporting(action[handler]) };
+  }
   const groups = [
     [
       ...extraActions,
       ...usePartyActions(subject),
       ...usePlayActions(subject),
-      ...usePlaylistActions(subject),
+      ...playlistActions,
     ],
     [...useMarkActions(subject), ...useDownloadActions(subject)],
     useGoToActions(subject),
@@ -27,6 +39,8 @@ export function useActions(subject, extraActions = []) {
   ];
   const offered = uniqBy(groups.flat().filter(Boolean), 'key');
   return groups
-    .map(group => group.filter(action => offered.includes(action)))
+    .map(group =>
+      group.filter(action => offered.includes(action)).map(reported),
+    )
     .filter(group => group.length > 0);
 }

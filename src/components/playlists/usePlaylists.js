@@ -86,7 +86,7 @@ export function useWholePlaylist(id, wanted) {
 }
 
 /** "Add to playlist" for a subject or some `{ tracks }`; nothing while offline. */
-export function usePlaylistActions(subject) {
+export function usePlaylistActions(subject, onAct) {
   const { t } = useTranslation('playlists');
   const { sheets } = useListener();
   const online = useOnline();
@@ -94,7 +94,7 @@ export function usePlaylistActions(subject) {
     key: 'addToPlaylist',
     icon: ListMusic,
     title: t('addTo'),
-    onPress: () => sheets.open('addToPlaylist', { subject }),
+    onPress: () => sheets.open('addToPlaylist', { subject, onAct }),
   };
   return online && !subject.artist ? [action] : [];
 }

@@ -35,7 +35,7 @@ function useButtons(keys) {
   const { t } = useTranslation('selection');
   const { selection, sheets } = useServices();
   const { subject, extraActions } = selection.target();
-  const actions = useActions(subject, extraActions).flat();
+  const actions = useActions(subject, extraActions, selection.clear).flat();
   const buttons = keys
     .map(key => actions.find(action => action.key === key))
     .filter(Boolean)
@@ -43,10 +43,7 @@ function useButtons(keys) {
       key,
       icon,
       label: title,
-      onPress() {
-        selection.clear();
-        onPress();
-      },
+      onPress,
     }));
   const menu = { ...subject, extraActions, onAct: selection.clear };
   const more = {
