@@ -34,9 +34,10 @@ test('a share, an edit, a lost folder and an unshare reach an open device', asyn
 
   await share(true);
   await item(page, name).click();
-  await expectTitles(page).toEqual([first.title, second.title]);
+  const rows = page.locator('[data-row]');
+  await expectTitles(rows).toEqual([first.title, second.title]);
   await chooseAction(laptop, first.title, 'Remove from playlist');
-  await expectTitles(page).toEqual([second.title]);
+  await expectTitles(rows).toEqual([second.title]);
   await owner.patch(`/api/members/${member.user.id}`, { folderIds: [] });
   await expect(
     shownText(page, 'None of its tracks can be played'),
