@@ -154,10 +154,14 @@ test('downloads that are cut again and again go on where they stopped, and play'
   const link = await openFaultyLink(server, { bytesBeforeFault: 20_000 });
   page.on('close', link.close);
   link.faults.push(...Array(20).fill('cut'));
+  await link.timeCutsBy(page);
   const sound = await tapSound(page);
   await signIn(page, link, await server.addUser());
   await downloadAlbum(page, ALBUM);
-  expect(link.downloads.map(({ status }) => status)).toContain(206);
+  const resumed = link.downloads.filter(({ status }) => status === 206);
+  expect(resumed.map(({ range }) => range)).toEqual(
+    expect.arrayContaining(['bytes=20000-', 'bytes=40000-']),
+  );
 
   await context.setOffline(true);
   await button(page, 'Play album').click();
