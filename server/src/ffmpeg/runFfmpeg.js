@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { open } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import { findOuterTags } from '../files/outerTags.js';
 import { hasRawBytes, systemPath } from '../files/rawNames.js';
+import { lowerPriority } from '../lowerPriority.js';
 import { endWithThisProcess } from '../processes/serveParent.js';
 import { joinedInput } from './joinedInput.js';
 
@@ -42,9 +42,9 @@ function watchProgress(child, stallMs, onStall) {
   return timer;
 }
 
-function lowerPriority(child) {
+function sendToBackground(child) {
   try {
-    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    lowerPriority(child.pid);
   } catch {
     // It has already ended.
   }
@@ -131,7 +131,7 @@ async function runOnce(
     });
   });
   if (lowPriority) {
-    lowerPriority(child);
+    sendToBackground(child);
   }
   return superviseChild(child, { onOutput, signal, stallMs, inputUrl });
 }

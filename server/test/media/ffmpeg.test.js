@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { copyFile, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { constants, getPriority, tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { FfmpegFailure, runFfmpeg } from '../../src/ffmpeg/runFfmpeg.js';
@@ -70,7 +70,7 @@ describe('running ffmpeg', needsFfmpeg, () => {
     await assert.rejects(decode(inFolder('tone.wav'), { onOutput }), /no more/);
   });
 
-  test('an abort ends the process', async () => {
+  test('a run in the background is not outranked by a scan, and an abort ends it', async () => {
     const { command, pidFile } = await writeHangingFfmpeg(folder);
     const listener = new AbortController();
     const run = runFfmpeg(command, {
@@ -80,9 +80,14 @@ describe('running ffmpeg', needsFfmpeg, () => {
       lowPriority: true,
     });
     const pid = await waitFor(() => readFile(pidFile, 'utf8').then(Number));
+    const priority = getPriority(pid);
     listener.abort();
     await assert.rejects(run, { name: 'AbortError' });
     await waitFor(() => !isRunning(pid));
+    assert.equal(
+      priority,
+      Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+    );
   });
 
   test('a process that makes no progress is given up', async () => {
