@@ -8,6 +8,7 @@ import { inOwnCodePage } from '../tags/codePages.js';
 import { knownTags } from '../tags/tagFields.js';
 import { lyricsInTags } from '../tags/lyricsInTags.js';
 import { parseLyrics } from '../tags/parseLyrics.js';
+import { readRawTags } from '../tags/readRawTags.js';
 import { systemPath } from '../files/rawNames.js';
 
 async function fromSideFile(file) {
@@ -18,7 +19,6 @@ async function fromSideFile(file) {
 }
 
 async function fromTags(file, ffmpegPath) {
-  const { readRawTags } = await import('../tags/readRawTags.js');
   const linesIn = ({ native, format }) =>
     lyricsInTags(knownTags(native), format.sampleRate, inOwnCodePage);
   const lines = linesIn(await readRawTags(file, { skipCovers: true }));
