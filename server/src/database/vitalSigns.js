@@ -24,15 +24,20 @@ export function watchVitalSigns(connectionString, onFrozen) {
   let waitingCount = 0;
   let answerCount = 0;
 
+  const goesUnanswered = () =>
+    probe.query('select').then(
+      () => false,
+      error => !(error instanceof pg.DatabaseError),
+    );
+
   async function look() {
     const countBefore = answerCount;
-    const isSilent =
+    const isSilent = async () =>
       waitingCount > 0 &&
-      (await probe.query('select').then(
-        () => false,
-        error => !(error instanceof pg.DatabaseError),
-      ));
-    if (isSilent && answerCount === countBefore) {
+      (await goesUnanswered()) &&
+      answerCount === countBefore;
+    // Twice, since one time limit can run out while it is this process that stands still.
+    if ((await isSilent()) && (await isSilent())) {
       onFrozen();
     }
     if (waitingCount > 0) {

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { openDatabase } from '../../src/database/database.js';
 import { migrate } from '../../src/database/migrate.js';
+import { watchVitalSigns } from '../../src/database/vitalSigns.js';
 import { scanned, writeMusic } from '../support/music.js';
 import {
   needsOwnPostgres,
@@ -141,4 +144,21 @@ describe('a database that is', needsOwnPostgres, () => {
       assert.deepEqual(await server.db.row(sql`show jit`), { jit: 'off' });
     },
   );
+});
+
+it('takes a database for frozen only after a second unanswered question', async t => {
+  let askedCount = 0;
+  const mute = createServer(socket => {
+    askedCount++;
+    socket.destroy();
+  });
+  await once(mute.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => mute.close());
+  await new Promise(onFrozen => {
+    const url = `postgres://postgres@127.0.0.1:${mute.address().port}`;
+    const vitalSigns = watchVitalSigns(url, onFrozen);
+    t.after(vitalSigns.close);
+    vitalSigns.follow(once(mute, 'close'));
+  });
+  assert.equal(askedCount, 2);
 });
