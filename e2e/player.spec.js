@@ -42,8 +42,7 @@ test('a sleep timer of 5 minutes fades, pauses and clears', async ({
   await page.clock.install();
   const sound = await tapSound(page);
   await playAlbum('Trees');
-  await expect.poll(() => positionSec(page)).toBeGreaterThan(0);
-  const fullPeak = await sound.peak();
+  const fullPeak = await sound.steadyPeak();
   const level = async () => (await sound.peak()) / fullPeak;
   await button(page, 'Sleep timer').click();
   await button(page, '5 min').click();
@@ -97,13 +96,12 @@ test('twenty quick presses of Next end on the right track, with only it sounding
 }) => {
   const sound = await tapSound(page);
   await playAlbum('Stairs');
-  await expect.poll(() => positionSec(page)).toBeGreaterThan(0);
-  const onePeak = await sound.peak();
+  const onePeak = await sound.steadyPeak();
 
   await button(page, 'Next').click({ clickCount: 20 });
   await expectPlaying(page, 'Step 21');
   await expect.poll(() => positionSec(page)).toBeGreaterThan(0);
-  expect(await sound.peak()).toBeCloseTo(onePeak, 1);
+  expect(await sound.steadyPeak()).toBeCloseTo(onePeak, 1);
   await expect
     .poll(() => eventsOf(member))
     .toMatchObject(Array(20).fill({ kind: 'skip' }));

@@ -34,6 +34,18 @@ export async function tapSound(page) {
   const peak = () => page.evaluate(() => window.peakAtSpeakers());
   return {
     peak,
+    /** A tone's level, read neither during a fade nor while the player waits for more sound. */
+    async steadyPeak() {
+      const peaks = [0, 0];
+      await expect(async () => {
+        const latest = await peak();
+        const earlier = peaks.slice(-2);
+        peaks.push(latest);
+        expect(latest).toBeGreaterThan(0.005);
+        earlier.forEach(one => expect(one / latest).toBeCloseTo(1, 2));
+      }).toPass({ intervals: [100] });
+      return peaks.at(-1);
+    },
     expectSound: () =>
       expect.poll(peak, { intervals: [100] }).toBeGreaterThan(0.005),
     expectSilence: () =>
