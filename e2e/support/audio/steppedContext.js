@@ -14,6 +14,7 @@ for (const [owner, method] of [
   [window, 'fetch'],
   [Response.prototype, 'arrayBuffer'],
   [Response.prototype, 'text'],
+  [ReadableStreamDefaultReader.prototype, 'read'],
   [Blob.prototype, 'arrayBuffer'],
   [BaseAudioContext.prototype, 'decodeAudioData'],
 ]) {
