@@ -26,6 +26,7 @@ Object.assign(NativeModules, {
   RNFSManager: anyMethod({ RNFSDocumentDirectoryPath: '/documents' }),
   WatchConnectivity: anyMethod(),
   RNShare: anyMethod({ getConstants: () => ({}) }),
+  RNCClipboard: anyMethod(),
   TrackPlayerModule: anyMethod({ getActiveTrackIndex: async () => 0 }),
   RNKeychainManager: {
     setGenericPasswordForOptions: async (options, username, password) =>

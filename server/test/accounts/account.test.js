@@ -157,6 +157,8 @@ describe('an account', () => {
       artist: 'main artist',
       album: 'main album',
       path: 'album/01.wav',
+      durationMs: 1000,
+      musicBrainzId: null,
     };
     assert.deepEqual(likes, [{ at: history[0].at, ...words }]);
     assert.deepEqual(
@@ -164,7 +166,13 @@ describe('an account', () => {
       ['like'],
     );
     assert.deepEqual(playlists, [
-      { name: 'Twice', shared: false, tracks: [words, words] },
+      {
+        name: 'Twice',
+        comment: null,
+        shared: false,
+        rules: null,
+        tracks: [words, words],
+      },
     ]);
   });
 });

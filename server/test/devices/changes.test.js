@@ -15,6 +15,8 @@ import { startSecondServer } from './twoProcesses.js';
 describe('what devices on another server process are told', () => {
   let musicDir, server, second, owner, member, outsider, track;
   const heard = {};
+  // The end of a server's first scan is told some time after its status is idle.
+  const ignored = new Set(['scan']);
 
   /** The topics that each person hears because of `act`. Notices keep their order, so a last one marks the end. */
   async function toldOf(act) {
@@ -42,8 +44,6 @@ describe('what devices on another server process are told', () => {
     await scanned(server);
     second = await startSecondServer(server);
     await scanned(server);
-    // So that the end of its own first scan is not heard later.
-    await second.context.scanner.close();
     owner = await server.addUser('owner');
     member = await server.addUser('member');
     outsider = await server.addUser('member', { folderIds: [] });
@@ -59,7 +59,7 @@ describe('what devices on another server process are told', () => {
       heard[name] = new Set();
       socket.raw.on('message', data => {
         const { type, topic } = JSON.parse(data);
-        if (type === 'changed') {
+        if (type === 'changed' && !ignored.has(topic)) {
           heard[name].add(topic);
         }
       });
@@ -152,6 +152,7 @@ describe('what devices on another server process are told', () => {
   });
 
   it('tells of new music only those who have its folder', async () => {
+    ignored.clear();
     await writeMusic(musicDir, [{ path: 'b/two.wav' }]);
     await writeInto(musicDir, 'b/list.m3u', 'two.wav\n');
     await assertTold(
