@@ -43,7 +43,7 @@ const ALBUMS = [
 ];
 
 /** The titles that a scan makes of one folder with these albums. */
-function titlesRead(albums) {
+function titlesRead(albums, path = '') {
   const files = albums.flatMap(([encoding, ...titles], album) =>
     titles.map(title => {
       const value = iconv.encode(title, encoding).toString('latin1');
@@ -56,10 +56,10 @@ function titlesRead(albums) {
       return { name: 'song.mp3', native, reading: { tags: tidyTags(native) } };
     }),
   );
-  for (const { file, codePage } of misreadFiles({ path: '', files })) {
+  for (const { file, codePage } of misreadFiles({ path, files })) {
     file.reading = { tags: tidyTags(file.native, codePage), codePage };
   }
-  assert.deepEqual(misreadFiles({ path: '', files }), []);
+  assert.deepEqual(misreadFiles({ path, files }), []);
   return files.map(({ reading }) => reading.tags.title);
 }
 
@@ -88,6 +88,18 @@ describe('tags in old code pages', () => {
         );
       }
     }
+  });
+
+  it('leaves a name of many accents that its folder spells alike', () => {
+    const name = 'Çaô Dömilè Lèto';
+    assert.deepEqual(
+      titlesRead([['windows-1252', name, 'Bébé']], `Bébé/${name}`),
+      [name, 'Bébé'],
+    );
+  });
+
+  it('mends a name whose folder was named after the garbled tag', () => {
+    assert.deepEqual(titlesRead([ALBUMS[0]], 'Òèõàÿ ðåêà'), ALBUMS[0].slice(1));
   });
 
   it('leaves a Western album in the same folder as it is', () => {
