@@ -954,7 +954,8 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/account/export:
     get:
-      summary: Export your likes, ratings, resume places, history and playlists
+      summary: Export your likes, ratings, resume places, history, playlists and saved
+        waves
       tags:
         - account
       description: Not for guests or shared screens.
@@ -978,6 +979,7 @@ paths:
                   - history
                   - playCounts
                   - playlists
+                  - savedWaves
                 properties:
                   username:
                     type: string
@@ -1364,6 +1366,19 @@ paths:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                      additionalProperties: false
+                  savedWaves:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - settings
+                      properties:
+                        name:
+                          type: string
+                        settings:
+                          type: object
                       additionalProperties: false
                 additionalProperties: false
         4XX:
@@ -5017,6 +5032,11 @@ paths:
                     - discover
                     - popular-in-library
                   default: mixed
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: What the wave never leaves, in the shape of an .nsp file
+                  nullable: true
                 seed:
                   type: object
                   required:
@@ -5157,7 +5177,7 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/wave/fit:
     get:
-      summary: Count the tracks that fit a mood, activity and character
+      summary: Count the tracks that fit a mood, activity, character and rules
       tags:
         - wave
       parameters:
@@ -5197,6 +5217,12 @@ paths:
           in: query
           name: character
           required: false
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: false
+          description: As JSON text
       responses:
         "200":
           description: Default Response
@@ -5206,15 +5232,24 @@ paths:
                 type: object
                 required:
                   - fitting
+                  - allowed
                   - total
                   - analysed
+                  - artworkUrls
                 properties:
                   fitting:
                     type: integer
+                  allowed:
+                    type: integer
+                    description: How many the wave can widen to
                   total:
                     type: integer
                   analysed:
                     type: integer
+                  artworkUrls:
+                    type: array
+                    items:
+                      type: string
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -5281,6 +5316,391 @@ paths:
                               nullable: true
                           additionalProperties: false
                       additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/saved:
+    get:
+      summary: List your saved waves, by name
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - settings
+                        - updatedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        settings:
+                          type: object
+                          required: []
+                          properties:
+                            mood:
+                              type: string
+                              enum:
+                                - any
+                                - calm
+                                - upbeat
+                                - melancholic
+                                - energetic
+                              default: any
+                            activity:
+                              type: string
+                              enum:
+                                - any
+                                - work
+                                - road
+                                - workout
+                                - sleep
+                                - party
+                              default: any
+                            character:
+                              type: string
+                              enum:
+                                - mixed
+                                - familiar
+                                - discover
+                                - popular-in-library
+                              default: mixed
+                            rules:
+                              type: object
+                              additionalProperties: true
+                              description: What the wave never leaves, in the shape of an .nsp file
+                              nullable: true
+                          additionalProperties: false
+                        updatedAt:
+                          type: string
+                          format: date-time
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/saved/{id}:
+    put:
+      summary: Save a wave under an id of your choosing, or change it
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+                - settings
+              properties:
+                name:
+                  type: string
+                  maxLength: 1000
+                settings:
+                  type: object
+                  required: []
+                  properties:
+                    mood:
+                      type: string
+                      enum:
+                        - any
+                        - calm
+                        - upbeat
+                        - melancholic
+                        - energetic
+                      default: any
+                    activity:
+                      type: string
+                      enum:
+                        - any
+                        - work
+                        - road
+                        - workout
+                        - sleep
+                        - party
+                      default: any
+                    character:
+                      type: string
+                      enum:
+                        - mixed
+                        - familiar
+                        - discover
+                        - popular-in-library
+                      default: mixed
+                    rules:
+                      type: object
+                      additionalProperties: true
+                      description: What the wave never leaves, in the shape of an .nsp file
+                      nullable: true
+                  additionalProperties: false
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - settings
+                  - updatedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  settings:
+                    type: object
+                    required: []
+                    properties:
+                      mood:
+                        type: string
+                        enum:
+                          - any
+                          - calm
+                          - upbeat
+                          - melancholic
+                          - energetic
+                        default: any
+                      activity:
+                        type: string
+                        enum:
+                          - any
+                          - work
+                          - road
+                          - workout
+                          - sleep
+                          - party
+                        default: any
+                      character:
+                        type: string
+                        enum:
+                          - mixed
+                          - familiar
+                          - discover
+                          - popular-in-library
+                        default: mixed
+                      rules:
+                        type: object
+                        additionalProperties: true
+                        description: What the wave never leaves, in the shape of an .nsp file
+                        nullable: true
+                    additionalProperties: false
+                  updatedAt:
+                    type: string
+                    format: date-time
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Delete a saved wave, if it is still there
+      tags:
+        - wave
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/default-keep-outs:
+    get:
+      summary: "Count what a wave leaves out unless it is asked for: spoken word, and
+        Christmas music out of season"
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - trackCount
+                        - letIn
+                        - inSeason
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - spoken
+                            - christmas
+                        trackCount:
+                          type: integer
+                        letIn:
+                          type: boolean
+                        inSeason:
+                          type: boolean
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/default-keep-outs/{kind}:
+    put:
+      summary: Let spoken word or Christmas music into all your waves, or stop doing so
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - letIn
+              properties:
+                letIn:
+                  type: boolean
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - spoken
+              - christmas
+          in: path
+          name: kind
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/within:
+    post:
+      summary: Find which of some tracks lie within the rules of a wave, to keep to
+        them offline
+      tags:
+        - wave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - rules
+                - trackIds
+              properties:
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: What the wave never leaves, in the shape of an .nsp file
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - trackIds
+                  - asksFor
+                properties:
+                  trackIds:
+                    type: array
+                    items:
+                      type: string
+                  asksFor:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - spoken
+                        - christmas
                 additionalProperties: false
         4XX:
           description: Default Response

@@ -9,6 +9,7 @@ export const CHANGE_TOPICS = [
   'places',
   'plays',
   'keepOuts',
+  'savedWaves',
   'account',
   'sessions',
   'appSecrets',

@@ -26,3 +26,8 @@ export const KEEP_OUT_KINDS = [...SEED_KINDS, 'genre'];
 
 /** The most unheard tracks that one request may give back to a wave. */
 export const DROPPED_TRACKS_MAX = 50;
+
+export const SAVED_WAVES_MAX = 30;
+
+/** The most downloads that one request may have checked against a wave's rules. */
+export const WITHIN_TRACKS_MAX = 20_000;

@@ -151,8 +151,12 @@ export const SIGNED_IN_ROUTES = {
   'GET /wave/fit': () => ({
     fitting: TRACKS.length,
     total: TRACKS.length,
+    allowed: TRACKS.length,
     analysed: 0,
+    artworkUrls: [],
   }),
+  'GET /wave/saved': () => page([]),
+  'GET /wave/default-keep-outs': () => ({ items: [] }),
   'GET /wave/finish-rates': () => ({
     days: 30,
     wave: { finishes: 3, skips: 1 },

@@ -85,7 +85,12 @@ async function registerAreas(
     ffmpegPath,
   });
   registerListening(api, { db });
-  const { feelsFor, recommender } = registerWave(api, { db, bus, log });
+  const { feelsFor, recommender } = registerWave(api, {
+    db,
+    bus,
+    log,
+    ruleBook,
+  });
   const { filled, viewFor } = registerPlaylists(api, {
     db,
     bus,

@@ -99,3 +99,9 @@ export async function* exportPlaylists(db, caller, ruleBook) {
       : exportEntries(db, caller, id),
   }));
 }
+
+export async function* exportSavedWaves(db, caller) {
+  yield db.rows(
+    sql`select name, settings from saved_waves where user_id = ${caller.userId} order by name`,
+  );
+}

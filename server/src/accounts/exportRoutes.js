@@ -15,6 +15,7 @@ import {
   exportPlayCounts,
   exportPlaylists,
   exportSavedQueue,
+  exportSavedWaves,
 } from './exportQueries.js';
 
 const track = {
@@ -84,6 +85,10 @@ const SECTIONS = {
       tracks: array(object(track)),
     },
   },
+  savedWaves: {
+    read: exportSavedWaves,
+    fields: { name: string, settings: { type: 'object' } },
+  },
 };
 
 export function registerExportRoutes(api, { db, ruleBook }) {
@@ -91,7 +96,7 @@ export function registerExportRoutes(api, { db, ruleBook }) {
     config: { access: 'account' },
     schema: {
       summary:
-        'Export your likes, ratings, resume places, history and playlists',
+        'Export your likes, ratings, resume places, history, playlists and saved waves',
       response: {
         200: object({
           username: string,

@@ -14,7 +14,7 @@ const KINDS = {
   album: idsLike('al-', libraryId),
   artist: idsLike('ar-', libraryId),
   playlist: idsLike('pl-', uuid),
-  wave: idsLike('wv-', { pattern: `^(${MOODS.join('|')})$` }),
+  wave: idsLike('wv-', { pattern: `^(${MOODS.join('|')})$|${uuid.pattern}` }),
   cover: idsLike('co-', { pattern: '^[1-9][0-9]{0,17}-.+$' }),
 };
 

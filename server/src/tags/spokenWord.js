@@ -21,7 +21,7 @@ const WHOLE_NAMES = anyOf(
   radio play, radio plays, stand-up, lesung, vortrag, sprache, parlato, речь`,
 );
 const SPOKEN = new RegExp(`${UNMISTAKABLE}|^(${WHOLE_NAMES})$`);
-const meansSpeech = memoize(name => SPOKEN.test(genreKey(name)));
+export const meansSpeech = memoize(name => SPOKEN.test(genreKey(name)));
 
 /** Whether a track is an audiobook, a podcast or other speech, by its genres, its release's types or its kind of file. */
 export const isSpokenWord = (path, { genres = [], releaseTypes = [] }) =>

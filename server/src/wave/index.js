@@ -1,19 +1,30 @@
+import { registerBoundRoutes } from './bounds/boundRoutes.js';
+import { createBounds } from './bounds/bounds.js';
 import { registerExplainRoutes } from './explain/explainRoutes.js';
 import { feelsById } from './index/feelsById.js';
 import { createIndexes } from './index/indexes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
 import { createModels } from './model/models.js';
 import { createRecommender } from './recommender.js';
+import { registerSavedWaveRoutes } from './saved/savedWaveRoutes.js';
 import { registerWaveRoutes } from './waveRoutes.js';
 import { createWaves } from './waves.js';
 
-export function registerWave(api, { db, bus, log }) {
+export function registerWave(api, { db, bus, log, ruleBook }) {
   const { indexFor, close } = createIndexes({ db, bus, log });
   const modelFor = createModels({ db });
-  const recommender = createRecommender({ db, indexFor, modelFor });
+  const bounds = createBounds({ db, ruleBook, indexFor });
+  const recommender = createRecommender({ db, indexFor, modelFor, bounds });
   const waves = createWaves({ db, recommender });
+  /** The fields of a request, with any `rules` among them checked. */
+  const accepted = async (caller, { rules, ...fields }) =>
+    rules
+      ? { ...fields, rules: await ruleBook.accept(db, caller, rules) }
+      : fields;
   api.addHook('onClose', async () => close());
-  registerWaveRoutes(api, { waves, recommender });
+  registerWaveRoutes(api, { db, waves, recommender, accepted });
+  registerSavedWaveRoutes(api, { db, accepted });
+  registerBoundRoutes(api, { bounds, accepted });
   registerKeepOutRoutes(api, { db, indexFor });
   registerExplainRoutes(api, { db, indexFor, modelFor });
   const feelsFor = async caller => feelsById(await indexFor(caller));

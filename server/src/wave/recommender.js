@@ -7,43 +7,48 @@ import { findTracks } from '../library/trackQueries.js';
 import { explainPick } from './explain/reasons.js';
 import { findKeptOutTargets } from './keepOuts/keepOutQueries.js';
 import { soundAlikes, soundPath } from './rank/bySound.js';
-import { allowedFilter, settingsFilter } from './rank/filters.js';
+import { allowedFilter } from './rank/filters.js';
 import { pickBatch } from './rank/pickBatch.js';
 import { pickOffline } from './rank/pickOffline.js';
 import { createPopularity } from './rank/popularity.js';
 import { findTrackIdsOf } from './rank/rankQueries.js';
 
 /** Gathers what the pure functions in rank/ need for a caller, and turns their rows back into tracks. */
-export function createRecommender({ db, indexFor, modelFor }) {
+export function createRecommender({ db, indexFor, modelFor, bounds }) {
   const popularityIn = createPopularity({ db });
 
-  async function requestFor(caller, settings = DEFAULT_WAVE_SETTINGS) {
+  async function requestFor(caller, settings = DEFAULT_WAVE_SETTINGS, seedIds) {
     const index = await indexFor(caller);
     const isPopular = settings.character === 'popular-in-library';
-    const [model, keptOut, popularity] = await Promise.all([
+    const [model, keptOut, popularity, { held, includes }] = await Promise.all([
       modelFor(caller, index),
       findKeptOutTargets(db, caller.userId),
       isPopular ? popularityIn(caller, index) : null,
+      bounds.of(caller, index, { rules: settings.rules, seedIds }),
     ]);
+    const isWelcome = allowedFilter(index, model.history, keptOut);
     return {
       index,
       model,
       settings,
       popularity,
-      isAllowed: allowedFilter(index, model.history, keptOut),
+      heldRows: held.rows,
+      isAllowed: row => includes(row) && isWelcome(row),
       now: Date.now(),
       random: Math.random,
     };
   }
 
   const recommender = {
+    requestFor,
+
     async pick(caller, { settings, seed, createdAt }, servedIds) {
       const isOpening = servedIds.length === 0;
       const seedIds = seed ? await findTrackIdsOf(db, caller, seed) : [];
       if (seed && isOpening && seedIds.length === 0) {
         throw notFound(`That ${seed.kind} was`);
       }
-      const general = await requestFor(caller, settings);
+      const general = await requestFor(caller, settings, seedIds);
       const { rowOf, idOf, has } = general.index;
       const request = {
         ...general,
@@ -76,12 +81,6 @@ export function createRecommender({ db, indexFor, modelFor }) {
       return [...picked].slice(0, count);
     },
 
-    /** Whether a wave could still play all of these tracks. */
-    async allows(caller, trackIds) {
-      const { index, isAllowed } = await requestFor(caller);
-      return trackIds.map(index.rowOf).every(isAllowed);
-    },
-
     soundAlikes: async (caller, wanted) =>
       soundAlikes(await requestFor(caller), wanted),
     soundPath: async (caller, wanted) =>
@@ -99,15 +98,6 @@ export function createRecommender({ db, indexFor, modelFor }) {
       const tracks = await findTracks(db, caller, [...picks.keys()]);
       const items = tracks.map(track => ({ ...picks.get(track.id), track }));
       return { items };
-    },
-
-    async countFitting(caller, settings) {
-      const request = await requestFor(caller, settings);
-      const { rows, analysedCount } = request.index;
-      const fitsSettings = settingsFilter(request);
-      const fits = row => fitsSettings(row) && request.isAllowed(row);
-      const fitting = rows.reduce((count, row) => count + Number(fits(row)), 0);
-      return { fitting, total: rows.length, analysed: analysedCount };
     },
   };
   return recommender;

@@ -18,7 +18,13 @@ import {
   uuid,
 } from '../http/schemas.js';
 import { trackSchema } from '../library/librarySchemas.js';
-import { batchFields, feelSchema, settingsFields } from './waveSchemas.js';
+import { describeFit } from './fit.js';
+import {
+  batchFields,
+  feelSchema,
+  heldSettingsFields,
+  settingsFields,
+} from './waveSchemas.js';
 
 const waveParams = object({ id: uuid });
 const idList = {
@@ -27,17 +33,25 @@ const idList = {
 };
 const seedSchema = object({ kind: oneOf(SEED_KINDS), id: libraryId });
 
-export function registerWaveRoutes(api, { waves, recommender }) {
+export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
   api.post('/wave', {
     schema: {
       summary: 'Start a wave, or prepare one ahead',
       body: object(
         {},
-        { ...settingsFields, seed: nullable(seedSchema), prepared: boolean },
+        {
+          ...heldSettingsFields,
+          seed: nullable(seedSchema),
+          prepared: boolean,
+        },
       ),
       response: { 200: object({ id: string, ...batchFields }) },
     },
-    handler({ caller, body: { seed = null, prepared = false, ...settings } }) {
+    async handler({
+      caller,
+      body: { seed = null, prepared = false, ...given },
+    }) {
+      const settings = await accepted(caller, given);
       return waves.create(caller, { settings, seed, prepared });
     },
   });
@@ -70,13 +84,30 @@ export function registerWaveRoutes(api, { waves, recommender }) {
 
   api.get('/wave/fit', {
     schema: {
-      summary: 'Count the tracks that fit a mood, activity and character',
-      querystring: object({}, settingsFields),
+      summary:
+        'Count the tracks that fit a mood, activity, character and rules',
+      querystring: object(
+        {},
+        {
+          ...settingsFields,
+          rules: { ...string, description: 'As JSON text' },
+        },
+      ),
       response: {
-        200: object({ fitting: integer, total: integer, analysed: integer }),
+        200: object({
+          fitting: integer,
+          allowed: {
+            ...integer,
+            description: 'How many the wave can widen to',
+          },
+          total: integer,
+          analysed: integer,
+          artworkUrls: array(string),
+        }),
       },
     },
-    handler: ({ caller, query }) => recommender.countFitting(caller, query),
+    handler: async ({ caller, query }) =>
+      describeFit({ db, recommender }, caller, await accepted(caller, query)),
   });
 
   api.get('/wave/offline', {

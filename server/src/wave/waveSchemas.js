@@ -21,6 +21,17 @@ export const settingsFields = mapValues(
   }),
 );
 
+export const rulesSchema = {
+  type: 'object',
+  additionalProperties: true,
+  description: 'What the wave never leaves, in the shape of an .nsp file',
+};
+
+export const heldSettingsFields = {
+  ...settingsFields,
+  rules: nullable(rulesSchema),
+};
+
 export const batchFields = {
   tracks: array(trackSchema),
   nextCursor: string,

@@ -1,6 +1,5 @@
 import omit from 'lodash/omit.js';
 import { tidyPlaylistName } from '../../../../protocol/playlists.js';
-import { MOODS } from '../../../../protocol/wave.js';
 import { lockUser } from '../../accounts/userQueries.js';
 import { forbidden } from '../../errors.js';
 import { listPlaylists } from '../../playlists/playlistQueries.js';
@@ -16,8 +15,9 @@ import { coverArtOf, readId, writeId } from '../ids.js';
 import { toSeconds } from '../items/fields.js';
 import { findJustCreated } from '../items/playlistQueries.js';
 import { loadSongs } from '../items/songs.js';
-import { loadWavePlaylist } from '../items/wavePlaylists.js';
+import { loadWavePlaylist, toWavePlaylist } from '../items/wavePlaylists.js';
 import { commentIn } from '../params.js';
+import { listWaves } from '../wave/wavePlaylists.js';
 import { requireSelf } from './system.js';
 
 const toPlaylist = (caller, playlist) => ({
@@ -58,8 +58,7 @@ const createOnce = (db, caller, name, trackIds) =>
   });
 
 export function playlistEndpoints({ db, recommender, viewFor }) {
-  const ofWave = (caller, mood) =>
-    loadWavePlaylist({ db, recommender }, caller, mood);
+  const picking = { db, recommender };
 
   async function withSongs(caller, found) {
     const playlist = await (await viewFor(caller)).describe(found);
@@ -72,8 +71,10 @@ export function playlistEndpoints({ db, recommender, viewFor }) {
       requireSelf({ caller, params });
       const { describe } = await viewFor(caller);
       const playlist = [];
-      for (const mood of MOODS) {
-        playlist.push(omit(await ofWave(caller, mood), 'entry'));
+      for (const wave of await listWaves(db, caller)) {
+        playlist.push(
+          omit(await toWavePlaylist(picking, caller, wave), 'entry'),
+        );
       }
       for (const found of await listPlaylists(db, caller)) {
         playlist.push(
@@ -86,7 +87,7 @@ export function playlistEndpoints({ db, recommender, viewFor }) {
     async getPlaylist({ caller, params }) {
       const { kind, id } = playlistIn(params, 'id');
       return kind === 'wave'
-        ? { playlist: await ofWave(caller, id) }
+        ? { playlist: await loadWavePlaylist(picking, caller, id) }
         : withSongs(caller, await getPlaylist(db, caller, id));
     },
 

@@ -1,19 +1,16 @@
 import sumBy from 'lodash/sumBy.js';
-import upperFirst from 'lodash/upperFirst.js';
+import { orNotFound } from '../../errors.js';
 import { writeId } from '../ids.js';
-import { currentWavePlaylist } from '../wave/wavePlaylists.js';
+import { currentWavePlaylist, listWaves } from '../wave/wavePlaylists.js';
 import { loadSongs } from './songs.js';
 
-const nameOf = mood =>
-  mood === 'any' ? 'My Wave' : `My Wave: ${upperFirst(mood)}`;
-
-/** The wave's playlist for a mood as the protocol's, with its songs. */
-export async function loadWavePlaylist({ db, recommender }, caller, mood) {
-  const playlist = await currentWavePlaylist({ db, recommender }, caller, mood);
+/** A wave as the protocol's playlist, with its songs. */
+export async function toWavePlaylist({ db, recommender }, caller, wave) {
+  const playlist = await currentWavePlaylist({ db, recommender }, caller, wave);
   const entry = await loadSongs(db, caller, playlist.trackIds);
   return {
-    id: writeId('wave', playlist.mood),
-    name: nameOf(playlist.mood),
+    id: writeId('wave', wave.id),
+    name: wave.name,
     comment: 'Picked for you, and renewed once you have listened to it.',
     owner: caller.username,
     public: false,
@@ -25,4 +22,13 @@ export async function loadWavePlaylist({ db, recommender }, caller, mood) {
     coverArt: entry.find(song => song.coverArt)?.coverArt,
     entry,
   };
+}
+
+export async function loadWavePlaylist({ db, recommender }, caller, id) {
+  const wave = (await listWaves(db, caller)).find(each => each.id === id);
+  return toWavePlaylist(
+    { db, recommender },
+    caller,
+    orNotFound(wave, 'Playlist'),
+  );
 }

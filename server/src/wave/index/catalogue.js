@@ -1,3 +1,4 @@
+import { meansChristmas } from '../../../../protocol/defaultKeepOuts.js';
 import { createGenres } from './genres.js';
 import { createTable } from './table.js';
 
@@ -30,6 +31,8 @@ export function createCatalogue(featureNames) {
     bpm: Float32Array,
     available: Uint8Array,
     analysed: Uint8Array,
+    spoken: Uint8Array,
+    christmas: Uint8Array,
     features: [Uint16Array, width],
   });
 
@@ -41,6 +44,11 @@ export function createCatalogue(featureNames) {
     idOf: row => String(tracks.id[row]),
     genresOf: row => genres.lists[tracks.genreList[row]],
     isAnalysed: row => tracks.analysed[row] === 1,
+    /** For each kind that stays out of a wave by default. */
+    isOfKind: {
+      spoken: row => tracks.spoken[row] === 1,
+      christmas: row => tracks.christmas[row] === 1,
+    },
 
     featuresOf(row, into = new Float32Array(width)) {
       for (let feature = 0; feature < width; feature++) {
@@ -60,6 +68,8 @@ export function createCatalogue(featureNames) {
       tracks.durationMs[row] = track.durationMs;
       tracks.bpm[row] = track.bpm ?? NaN;
       tracks.available[row] = track.available;
+      tracks.spoken[row] = track.spoken;
+      tracks.christmas[row] = track.genres.some(meansChristmas);
       tracks.analysed[row] = track.features !== null;
       track.features?.forEach((value, feature) => {
         tracks.features[row * width + feature] = toBfloat16(value);

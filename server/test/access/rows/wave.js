@@ -2,6 +2,9 @@ import { forListeners, inEachFolder, notOnTv, seenOnlyBy } from '../answers.js';
 
 const ID_FIELDS = { track: 'id', album: 'albumId', artist: 'artistId' };
 
+// Each user has ids of their own for saved waves.
+const SAVED_WAVE = '/api/wave/saved/00000000-0000-4000-8000-000000000001';
+
 const onMembersWave =
   action =>
   async ({ member }) => {
@@ -21,10 +24,45 @@ export const rows = [
     'wave/fit',
     'wave/finish-rates',
     'wave/keep-outs',
+    'wave/default-keep-outs',
+    'wave/saved',
   ].map(path => ({
     route: `GET /api/${path}`,
     answers: forListeners(200),
   })),
+  ...[
+    {
+      route: 'PUT /api/wave/saved/:id',
+      request: () => ({
+        path: SAVED_WAVE,
+        body: { name: 'Evening', settings: {} },
+      }),
+      answers: forListeners(200),
+    },
+    {
+      route: 'DELETE /api/wave/saved/:id',
+      request: () => ({ path: SAVED_WAVE }),
+      answers: forListeners(204),
+    },
+    {
+      route: 'PUT /api/wave/default-keep-outs/:kind',
+      request: () => ({
+        path: '/api/wave/default-keep-outs/spoken',
+        body: { letIn: true },
+      }),
+      answers: forListeners(204),
+    },
+  ].map(notOnTv),
+  {
+    route: 'POST /api/wave/within',
+    request: ({ tracks }) => ({
+      body: {
+        rules: { all: [] },
+        trackIds: Object.values(tracks).map(({ id }) => id),
+      },
+    }),
+    answers: forListeners(200),
+  },
   {
     route: 'POST /api/wave/:id/start',
     request: onMembersWave('start'),
