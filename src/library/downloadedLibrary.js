@@ -7,7 +7,8 @@ import { searchText } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
 import { LIKED } from '../downloads/subjects.js';
 import { downloadedFilters } from './downloadedFilters.js';
-import { hasOrder, listOf, offsetAfter, orderOf } from './downloadedLists.js';
+import { offsetAfter } from '../../protocol/listPages.js';
+import { hasOrder, listOf, orderOf } from './downloadedLists.js';
 
 const wordsOf = memoize(searchText);
 

@@ -30,12 +30,6 @@ export const hasOrder = sort => sort in ORDERS;
 /** A queue that was playing by the server's dates or counts goes on by name. */
 export const orderOf = sort => ORDERS[sort] ?? [ownName];
 
-/** The offset behind the first of `values` that some item has as its `field`, or 0. */
-export function offsetAfter(items, field, values) {
-  const offsets = new Map(items.map((item, at) => [item[field], at + 1]));
-  return offsets.get(values.find(value => offsets.has(value))) ?? 0;
-}
-
 const creditsOf = track =>
   track.credits ??
   uniqBy(

@@ -1,5 +1,5 @@
 import { createPagedFeed } from '../playback/pagedFeed.js';
-import { pageAround, readPage } from './listPages.js';
+import { pageAround, readPage } from '../../protocol/listPages.js';
 import { createMarking, markedBy } from './marking.js';
 import { artistTracksQuery, createSubjectContents } from './subjectContents.js';
 

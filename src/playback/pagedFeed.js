@@ -1,10 +1,8 @@
 import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
 import findLast from 'lodash/findLast.js';
-import isMatch from 'lodash/isMatch.js';
 import noop from 'lodash/noop.js';
-import pickBy from 'lodash/pickBy.js';
-import takeWhile from 'lodash/takeWhile.js';
+import { endOf, nextBatch, toBatch } from '../../protocol/listBatches.js';
 import { SHUFFLE_SEED } from '../../protocol/shuffle.js';
 import { indexOfItem, upcoming } from './queue.js';
 
@@ -15,7 +13,6 @@ const UNKNOWN_TOTAL = Number.MAX_SAFE_INTEGER;
 const isFromList = item => !item.pinned;
 const keyOf = item => item?.key ?? item?.track.id ?? null;
 const placeOf = item => ({ round: item?.round ?? 0, after: keyOf(item) });
-const endOf = round => ({ round: round + 1, after: null, isAtEnd: true });
 
 /** The state that goes on behind the items that are `kept`. */
 const rewound = (state, kept) => ({
@@ -55,39 +52,17 @@ export function createPagedFeed({
   const seedFor = shuffle =>
     shuffle ? Math.floor(random() * SHUFFLE_SEED.max) : null;
 
-  function toBatch(state, { entries, total, isLast }, { isOnline, repeat }) {
-    const { round, omitted } = state;
-    const wanted = entries.filter(
-      ({ key }) => !omitted.some(entry => isMatch({ key, round }, entry)),
-    );
-    // Where the downloads hold only a part of the list, their end is not its end.
-    const isPartial = !isOnline && total < state.total;
-    const endsRound = isLast && (!isPartial || repeat === 'all');
-    const after = entries.at(-1)?.key ?? state.after;
-    const place = endsRound ? endOf(round) : { after, isAtEnd: false };
-    const known = { isPartial, total: isPartial ? state.total : total };
-    return {
-      tracks: wanted.map(entry => entry.track),
-      itemFields: wanted.map(({ key, track }) =>
-        pickBy({ round, isPartial, key: key !== track.id && key }),
-      ),
-      state: known.total > 0 ? { ...state, ...place, ...known } : null,
-    };
-  }
-
-  async function more(state, { signal, repeat, queued }) {
-    const { list, seed, round, first } = state;
-    const isNew = key => first?.round !== round || first.after !== key;
-    // Should the last entry have left the list, an earlier one gives the place.
-    const earlier = queued
-      .filter(item => isFromList(item) && placeOf(item).round === round)
+  function more(state, { signal, repeat, queued }) {
+    const earlierKeys = queued
+      .filter(item => isFromList(item) && placeOf(item).round === state.round)
       .map(keyOf);
-    const keys = state.after ? [state.after, ...earlier.reverse()] : [];
-    const after = takeWhile(keys, isNew);
     const isOnline = !onlyDownloads.get();
-    const page = await readPage(list, { seed, after, signal });
-    const entries = page.entries.filter(({ key }) => isNew(key));
-    return toBatch(state, { ...page, entries }, { isOnline, repeat });
+    return nextBatch(readPage, state, {
+      earlierKeys,
+      isOnline,
+      repeat,
+      signal,
+    });
   }
 
   /** Takes `dropped` out of the queue, and goes on behind what stays. */

@@ -3,7 +3,7 @@ import {
   unpackPlayback,
 } from '../../../src/devices/transfer/packPlayback.js';
 import { downloadedLibrary } from '../../../src/library/downloadedLibrary.js';
-import { pageAround, readPage } from '../../../src/library/listPages.js';
+import { pageAround, readPage } from '../../../protocol/listPages.js';
 import { createPagedFeed } from '../../../src/playback/pagedFeed.js';
 import { createStore } from '../../../src/storage/store.js';
 import { startPlayer } from './testPlayer.js';

@@ -1,10 +1,15 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { AFTER_IDS_MAX } from '../../protocol/browsing.js';
-import { shuffleRank } from '../../protocol/shuffle.js';
-import { offsetAfter } from './downloadedLists.js';
+import { AFTER_IDS_MAX } from './browsing.js';
+import { shuffleRank } from './shuffle.js';
 
 const PAGE_TRACKS = 100;
+
+/** The offset behind the first of `values` that some item has as its `field`, or 0. */
+export function offsetAfter(items, field, values) {
+  const offsets = new Map(items.map((item, at) => [item[field], at + 1]));
+  return offsets.get(values.find(value => offsets.has(value))) ?? 0;
+}
 
 /** An entry's key is its track's id, numbered where a playlist holds the track again. */
 function toEntries(tracks) {
