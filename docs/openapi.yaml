@@ -41,6 +41,8 @@ components:
         - isJoined
         - trackGain
         - albumGain
+        - trackPeakDb
+        - albumPeakDb
         - bpm
         - bpmConfidence
         - introEndMs
@@ -136,6 +138,12 @@ components:
           type: number
           nullable: true
         albumGain:
+          type: number
+          nullable: true
+        trackPeakDb:
+          type: number
+          nullable: true
+        albumPeakDb:
           type: number
           nullable: true
         bpm:
@@ -3638,6 +3646,8 @@ paths:
                   - isJoined
                   - trackGain
                   - albumGain
+                  - trackPeakDb
+                  - albumPeakDb
                   - bpm
                   - bpmConfidence
                   - introEndMs
@@ -3753,6 +3763,12 @@ paths:
                     type: number
                     nullable: true
                   albumGain:
+                    type: number
+                    nullable: true
+                  trackPeakDb:
+                    type: number
+                    nullable: true
+                  albumPeakDb:
                     type: number
                     nullable: true
                   bpm:
@@ -4206,6 +4222,41 @@ paths:
                     type: array
                     items:
                       $ref: "#/components/schemas/Artist"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/outline:
+    get:
+      summary: A track’s loudness over time, for a waveform
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - levels
+                properties:
+                  levels:
+                    type: array
+                    items:
+                      type: integer
+                    description: The level in each of 160 equal parts, from 0 for silence to 255 for
+                      the loudest. Empty until analysed
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -6448,6 +6499,8 @@ paths:
                         - isJoined
                         - trackGain
                         - albumGain
+                        - trackPeakDb
+                        - albumPeakDb
                         - bpm
                         - bpmConfidence
                         - introEndMs
@@ -6545,6 +6598,12 @@ paths:
                           type: number
                           nullable: true
                         albumGain:
+                          type: number
+                          nullable: true
+                        trackPeakDb:
+                          type: number
+                          nullable: true
+                        albumPeakDb:
                           type: number
                           nullable: true
                         bpm:
@@ -7483,6 +7542,8 @@ paths:
                             - isJoined
                             - trackGain
                             - albumGain
+                            - trackPeakDb
+                            - albumPeakDb
                             - bpm
                             - bpmConfidence
                             - introEndMs
@@ -7578,6 +7639,12 @@ paths:
                               type: number
                               nullable: true
                             albumGain:
+                              type: number
+                              nullable: true
+                            trackPeakDb:
+                              type: number
+                              nullable: true
+                            albumPeakDb:
                               type: number
                               nullable: true
                             bpm:

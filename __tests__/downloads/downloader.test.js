@@ -272,18 +272,24 @@ describe('downloading', () => {
     expect(state()).toBe('done');
   });
 
-  it('brings the cover, once, and the lyrics, for a restart offline', async () => {
+  it('brings the cover, once, the lyrics and the outline, for a restart offline', async () => {
     const lyrics = { lines: [{ timeMs: 1000, text: 'Low tide' }] };
     phone.answer(/lyrics/, () => json(lyrics));
-    await phone.download({ track: { ...track, hasLyrics: true } });
+    const outline = { levels: [0, 255, 90] };
+    phone.answer(/outline/, () => json(outline));
+    await phone.download({
+      track: { ...track, hasLyrics: true, trackPeakDb: -2 },
+    });
     await phone.download({ album });
     expect(phone.timesAsked(/artwork.*size=384/)).toBe(1);
+    expect(phone.timesAsked(/outline/)).toBe(1);
 
     await phone.setNetwork({ connected: false });
     await phone.restart();
-    const { covers, fetchLyrics } = phone.downloads;
+    const { covers, fetchLyrics, fetchOutline } = phone.downloads;
     covers.urlOf(album.artworkUrl, 96);
     expect(await fetchLyrics(track.id)).toEqual(lyrics);
+    expect(await fetchOutline(track.id)).toEqual(outline);
     expect(await fetchLyrics(TRACKS[1].id)).toEqual({ lines: [] });
     expect(covers.urlOf(`/moved${album.artworkUrl}`, 96)).toMatch(
       /^file:.*384\.jpg$/,

@@ -18,6 +18,11 @@ test.each([
   ['album', { trackGain: -9, albumGain: null }, -5],
   ['track', { trackGain: -31, albumGain: -31 }, 6],
   ['track', { trackGain: null, albumGain: null }, 0],
+  ['track', { trackGain: -31, trackPeakDb: -5, albumPeakDb: -3 }, 4],
+  ['album', { albumGain: -31, trackPeakDb: -5, albumPeakDb: -3 }, 2],
+  ['album', { albumGain: -31, trackPeakDb: -5, albumPeakDb: null }, 4],
+  ['track', { trackGain: -20, trackPeakDb: 0.5 }, 0],
+  ['track', { trackGain: -9, trackPeakDb: 0.5 }, -5],
 ])('normalization by %s of %j is %d dB', (normalization, track, expectedDb) => {
   expect(gainDb(track, normalization)).toBe(expectedDb);
 });

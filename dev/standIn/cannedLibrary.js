@@ -5,6 +5,8 @@ const CHOSEN = DEMO_ALBUMS.slice(0, 2);
 const UNANALYSED = {
   trackGain: null,
   albumGain: null,
+  trackPeakDb: null,
+  albumPeakDb: null,
   bpm: null,
   bpmConfidence: null,
   introEndMs: null,

@@ -141,6 +141,7 @@ export const SIGNED_IN_ROUTES = {
     coverPath(id) && { file: coverPath(id), type: 'image/png' },
   'GET /tracks/:id/stream': ({ id }) =>
     audioPath(id) && { file: audioPath(id), type: 'audio/flac' },
+  'GET /tracks/:id/outline': ({ id }) => byId(TRACKS, id) && { levels: [] },
   'GET /tracks/:id/lyrics': ({ id }) => byId(TRACKS, id) && { lines: [] },
   'GET /tracks/:id/pick': ({ id }) =>
     byId(TRACKS, id) && { ...PICK, trackId: id },

@@ -18,7 +18,7 @@ export function startBackgroundSync({
   marks,
   manifest,
   covers,
-  lyrics,
+  extras,
   cleanup,
   downloader,
   actions,
@@ -59,7 +59,7 @@ export function startBackgroundSync({
     await forEachWhileAllowed(
       entries.rows().filter(isDone),
       async ({ track }) => {
-        await lyrics.saveIfMissing(track, signal);
+        await extras.saveIfMissing(track, signal);
         await covers.save(track.artworkUrl, { signal });
       },
     );

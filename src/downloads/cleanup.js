@@ -2,7 +2,7 @@ import { deletions } from '../storage/table.js';
 import { isDone } from './manifest.js';
 
 /** Keeps the files on the device and the list of them in agreement. */
-export function createCleanup({ manifest, folders, covers, lyrics, signal }) {
+export function createCleanup({ manifest, folders, covers, extras, signal }) {
   const { entries } = manifest;
 
   /** Deletes the tracks that no collection lists, and the covers that no track shows. */
@@ -21,7 +21,7 @@ export function createCleanup({ manifest, folders, covers, lyrics, signal }) {
     covers.stored.change(deletions(coverKeys));
 
     return Promise.allSettled([
-      lyrics.remove(trackIds),
+      extras.remove(trackIds),
       ...[...sounds, ...pictures].map(({ folder }) => folders.remove(folder)),
     ]);
   }

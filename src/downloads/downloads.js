@@ -19,7 +19,7 @@ import { createFallback } from './fallback.js';
 import { createTrackFetcher } from './fetchTrack.js';
 import { createFolders } from './folders.js';
 import { createManifest, isDone } from './manifest.js';
-import { createSavedLyrics } from './savedLyrics.js';
+import { createSavedExtras } from './savedExtras.js';
 
 /** The downloads of one user of one server. docs/internals/offline.md gives the rules. */
 export function createDownloads({
@@ -43,8 +43,8 @@ export function createDownloads({
   const fallback = createFallback({ reachability, manifest });
   const folders = createFolders({ platform, root: tables.path });
   const covers = createCovers({ platform, api, tables, folders });
-  const lyrics = createSavedLyrics({ api, tables, fallback, manifest, signal });
-  const cleanup = createCleanup({ manifest, folders, covers, lyrics, signal });
+  const extras = createSavedExtras({ api, tables, fallback, manifest, signal });
+  const cleanup = createCleanup({ manifest, folders, covers, extras, signal });
   const fetchTrack = createTrackFetcher({
     platform,
     api,
@@ -53,7 +53,7 @@ export function createDownloads({
     manifest,
     folders,
     covers,
-    lyrics,
+    extras,
   });
   const downloader = createDownloader({
     platform,
@@ -97,7 +97,7 @@ export function createDownloads({
           marks,
           manifest,
           covers,
-          lyrics,
+          extras,
           cleanup,
           downloader,
           actions,
@@ -158,7 +158,8 @@ export function createDownloads({
     tracks: { get: doneTracks, subscribe: manifest.onFilesChange },
     /** The same with those of the offline wave. */
     playable: { get: playableTracks, subscribe: manifest.onFilesChange },
-    fetchLyrics: lyrics.fetch,
+    fetchLyrics: extras.fetchLyrics,
+    fetchOutline: extras.fetchOutline,
     add: whenReady(add),
     refresh: whenReady(actions.refresh),
     remove: whenReady(actions.remove),

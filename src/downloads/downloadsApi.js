@@ -8,6 +8,9 @@ export const nullIfGone = error =>
 export const fetchLyrics = (api, trackId, signal) =>
   api.get(`/tracks/${trackId}/lyrics`, { signal });
 
+export const fetchOutline = (api, trackId, signal) =>
+  api.get(`/tracks/${trackId}/outline`, { signal });
+
 /** `{ id, available, liked, inPlaylist }` for those of the tracks that the server can speak for. */
 export async function fetchTrackStates(api, trackIds, playlistId) {
   const answers = await Promise.all(

@@ -2,7 +2,7 @@ import { isUnreachable } from '../api/ApiError.js';
 
 const REFUSING_STATUSES = [404, 422, 500];
 
-/** A cover or lyrics that the server cannot give must not keep the music away. */
+/** A cover, lyrics or an outline that the server cannot give must not keep the music away. */
 const withoutIfRefused = error =>
   REFUSING_STATUSES.includes(error.status) && !isUnreachable(error)
     ? null
@@ -10,13 +10,13 @@ const withoutIfRefused = error =>
 
 /** Returns the function that stores all that a track needs offline, and only then marks it done. */
 export const createTrackFetcher =
-  ({ platform, api, server, settings, manifest, folders, covers, lyrics }) =>
+  ({ platform, api, server, settings, manifest, folders, covers, extras }) =>
   async (track, { signal, onProgress, onStall }) => {
     await Promise.all([
       covers
         .save(track.artworkUrl, { signal, onStall })
         .catch(withoutIfRefused),
-      lyrics.saveIfMissing(track, signal).catch(withoutIfRefused),
+      extras.saveIfMissing(track, signal).catch(withoutIfRefused),
     ]);
 
     const serverConverts = Boolean(server.get().converts);

@@ -27,6 +27,7 @@ export const createTrackDescriber =
     },
     durationMs: track.durationMs,
     gainDb: gainDb(track, soundSettings.get().normalization),
+    isPeakKnown: Number.isFinite(track.trackPeakDb),
     title: track.title,
     artist: track.artistName,
     album: track.albumTitle,

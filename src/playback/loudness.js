@@ -2,14 +2,25 @@ export const NORMALIZATIONS = ['off', 'track', 'album'];
 
 const TARGET_LUFS = -14;
 const MAX_BOOST_DB = 6;
+/** Resampling and lossy conversion find peaks a little above the highest sample. */
+const CEILING_DB = -1;
 
-/** A track's `trackGain` and `albumGain` hold its loudness in LUFS. */
-export function gainDb({ trackGain, albumGain }, normalization) {
+/** A track's `trackGain` and `albumGain` hold its loudness in LUFS. Where its peak is known, a boost stops short of clipping. */
+export function gainDb(track, normalization) {
+  const { trackGain, albumGain, trackPeakDb, albumPeakDb } = track;
   const loudnessLufs = {
     track: trackGain ?? albumGain,
     album: albumGain ?? trackGain,
   }[normalization];
-  return Math.min(MAX_BOOST_DB, TARGET_LUFS - (loudnessLufs ?? TARGET_LUFS));
+  const peakDb = { track: trackPeakDb, album: albumPeakDb ?? trackPeakDb }[
+    normalization
+  ];
+  const headroomDb = Math.max(0, CEILING_DB - (peakDb ?? -Infinity));
+  return Math.min(
+    MAX_BOOST_DB,
+    headroomDb,
+    TARGET_LUFS - (loudnessLufs ?? TARGET_LUFS),
+  );
 }
 
 /**

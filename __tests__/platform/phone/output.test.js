@@ -13,10 +13,34 @@ test('gain, preamp and spatial audio reach the mixer', async () => {
   expect(phone.desk.sound).toMatchObject({ gainDb: -7, spatial: true });
 });
 
-test('a quiet track is boosted only where a limiter catches its peaks', async () => {
+test('a track of unknown peak is boosted only where a limiter catches it', async () => {
   const phone = createFakePhone();
   await phone.start(item('a', { gainDb: 6 }));
   expect(phone.heard()[0].gainDb).toBe(isIos ? 6 : 0);
+});
+
+test('a track of known peak is boosted, and the next is not', async () => {
+  let delayMs = 0;
+  const phone = createFakePhone({ bridgeDelayMs: () => delayMs });
+  await phone.start(item('quiet', { gainDb: 4, isPeakKnown: true }), {
+    positionMs: 38_000,
+    next: item('loud', { gainDb: -3 }),
+  });
+  expect(phone.heard()[0].gainDb).toBe(4);
+  delayMs = 500;
+  await phone.reach('loud', 0);
+  expect(phone.heard()[0].gainDb).toBe(-3);
+  await phone.pass(5000);
+  expect(phone.heard()[0].gainDb).toBe(-3);
+});
+
+test('a failing effect costs Android its boost, but no transition', async () => {
+  const phone = createFakePhone();
+  phone.desk.isEffectBroken = true;
+  await phone.start(item('a', { gainDb: 4, isPeakKnown: true }));
+  expect(phone.heard()[0].gainDb).toBe(isIos ? 4 : 0);
+  expect(phone.engine.delivery().gainDb).toBe(isIos ? 4 : 0);
+  expect(phone.engine.capabilities().overlap).toBe(true);
 });
 
 test('a track has its own gain from its first moment, however slow JavaScript is', async () => {

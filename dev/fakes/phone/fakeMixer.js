@@ -23,8 +23,11 @@ export function createFakeMixer({ os, clock, player }) {
     fromMs + (clock.now() - since) * rate;
 
   function gainDbOf(url) {
-    const { gainDb = 0, nextUrl, nextGainDb } = desk.sound ?? {};
-    return url === nextUrl ? nextGainDb : gainDb;
+    const { gainDb = 0, nextUrl, nextGainDb, gainsDb } = desk.sound ?? {};
+    const ownDb = url === nextUrl ? nextGainDb : gainDb;
+    // ExoPlayer's volume stops at full, and an equalizer of equal steps is a gain.
+    const liftDb = new Set(gainsDb).size === 1 ? gainsDb[0] : 0;
+    return os === 'android' ? Math.min(ownDb, 0) + liftDb : ownDb;
   }
 
   async function waitUntil(isDone) {

@@ -5,7 +5,7 @@ import { createSoundAnalyser } from './soundAnalyser.js';
 /** Everything that Woodnote measures of a file, or of its `options.excerpt`, from one pass of ffmpeg. */
 export async function analyseFile(ffmpegPath, file, options) {
   const analyser = createSoundAnalyser();
-  const { lufs, isMp4, ...decoded } = await decode(ffmpegPath, file, {
+  const { lufs, peakDb, isMp4, ...decoded } = await decode(ffmpegPath, file, {
     ...options,
     onOutput: analyser.add,
   });
@@ -17,6 +17,7 @@ export async function analyseFile(ffmpegPath, file, options) {
   return {
     ...music,
     lufs,
+    peakDb,
     frameCount:
       isMp4 && decoded.frames
         ? (await withoutMp4Padding(file, reached)) - skipped

@@ -6,7 +6,7 @@ import { SAMPLE_RATE } from './sound/signal.js';
 const FILTERS = [
   // Most codecs give tiny frames, and each one costs every filter a call.
   'asetnsamples=n=16384:p=0',
-  'ebur128=framelog=verbose',
+  'ebur128=framelog=verbose:peak=sample',
   'aformat=sample_fmts=s16:channel_layouts=mono',
   // Only there to count the frames, before their rate changes.
   'volumedetect',
@@ -18,6 +18,8 @@ const FILE_RATE = /^ +Stream #0:.*: Audio: .*?, (\d+) Hz/gm;
 const FRAME_COUNT = /^\[Parsed_volumedetect.*\] n_samples: (\d+)/gm;
 const LOUDNESS =
   /^\[Parsed_ebur128.*\] Summary:\s+Integrated loudness:\s+I:\s+(\S+) LUFS/gm;
+// Silence has a peak of -inf.
+const PEAK = /^ +Sample peak:\s+Peak:\s+(-?[\d.]+) dBFS/gm;
 /** What ebur128 reports where nothing passed its gate. */
 const SILENT_LUFS = -70;
 
@@ -47,7 +49,7 @@ function overallLufs(stretches) {
 }
 
 /**
- * Streams a file's sound, or an `excerpt` of it, to `onOutput`. Resolves with the loudness of all its
+ * Streams a file's sound, or an `excerpt` of it, to `onOutput`. Resolves with the loudness and peak of all its
  * channels and the number and rate of its frames, each null where there is no one answer.
  */
 export async function decode(ffmpegPath, file, { excerpt = {}, ...options }) {
@@ -66,8 +68,10 @@ export async function decode(ffmpegPath, file, { excerpt = {}, ...options }) {
   if (stretches.length === 0) {
     throw new FfmpegFailure('No sound could be decoded', { log });
   }
+  const peaks = numbersIn(log, PEAK);
   return {
     lufs: overallLufs(stretches),
+    peakDb: peaks.length > 0 ? Math.max(...peaks) : null,
     frames: stretches.length === 1 ? stretches[0].frames : null,
     sampleRate: numbersIn(log, FILE_RATE)[0] || null,
     isMp4: MP4_INPUT.test(log),

@@ -1,10 +1,12 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
+import { ANALYSIS_VERSION } from './analysisVersion.js';
 
 /** Joins to each track `t` the analysis `an` of the sound that it has now. */
 export const analysisJoin = sql`
   left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
 
-export const isWaiting = sql`(an.track_id is null or (an.retry_at <= now()) is true)`;
+export const isWaiting = sql`
+  coalesce(an.retry_at <= now(), an.version < ${raw(String(ANALYSIS_VERSION))}, true)`;
 
 /** Each folder that has held music, with a `revision` that grows as its tracks change. */
 export const findFolderRevisions = db =>

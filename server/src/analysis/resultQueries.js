@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { ANALYSIS_VERSION } from './analysisVersion.js';
 import { encodeFeatures } from './features.js';
 import { analysisJoin } from './progressQueries.js';
 
@@ -22,13 +23,15 @@ async function derive(tx, scope) {
     with album as materialized (
       select t.album_id as id, (10 * log(
         sum(t.duration_ms * 10 ^ (${trackLufs} / 10)) / sum(t.duration_ms) filter (where ${trackLufs} is not null)
-      ))::real as lufs
+      ))::real as lufs,
+        case when count(an.track_peak_db) >= count(an.track_lufs) then max(an.track_peak_db) end as peak_db
       from tracks t ${analysisJoin}
       where ${scope} and t.available and t.duration_ms > 0
       group by t.album_id having count(an.track_id) = count(*))
-    update track_analysis an set album_lufs = album.lufs
+    update track_analysis an set album_lufs = album.lufs, album_peak_db = album.peak_db
     from tracks t join album on album.id = t.album_id
-    where ${scope} and an.track_id = t.id and an.album_lufs is distinct from album.lufs`);
+    where ${scope} and an.track_id = t.id
+      and (an.album_lufs, an.album_peak_db) is distinct from (album.lufs, album.peak_db)`);
 }
 
 // Side by side, an album's last two tracks would each see the other as missing.
@@ -47,9 +50,11 @@ export const refreshFolder = (db, folderId) =>
 /** Null for a `retryInMs` of null: the outcome stands until the track's sound changes. */
 const after = retryInMs => sql`now() + ${retryInMs} * interval '1 ms'`;
 
-const replaceAnalysis = (db, track, insert) =>
+const saveOutcome = (db, track, { replaces, insert }) =>
   oneAtATime(db, async tx => {
-    await tx.run(sql`delete from track_analysis where track_id = ${track.id}`);
+    await tx.run(
+      sql`delete from track_analysis where track_id = ${track.id} and ${replaces}`,
+    );
     await tx.run(insert);
     await derive(
       tx,
@@ -58,27 +63,29 @@ const replaceAnalysis = (db, track, insert) =>
   });
 
 export const saveResult = (db, track, { features, ...result }) =>
-  replaceAnalysis(
-    db,
-    track,
-    sql`
+  saveOutcome(db, track, {
+    replaces: sql`true`,
+    insert: sql`
       insert into track_analysis (
-        track_id, audio_key, track_lufs, measured_bpm, bpm, bpm_confidence,
+        track_id, audio_key, version, track_lufs, track_peak_db, measured_bpm, bpm, bpm_confidence,
         intro_beat_ms, outro_beat_ms, intro_end_ms, outro_start_ms,
-        sound_at_start, sound_at_end, frame_count, frame_rate, features, retry_at)
+        sound_at_start, sound_at_end, frame_count, frame_rate, outline, features, retry_at)
       values (
-        ${track.id}, ${track.audioKey}, ${result.lufs}, ${result.bpm}, ${result.bpm}, ${result.bpmConfidence},
+        ${track.id}, ${track.audioKey}, ${ANALYSIS_VERSION}, ${result.lufs}, ${result.peakDb},
+        ${result.bpm}, ${result.bpm}, ${result.bpmConfidence},
         ${result.introBeatMs}, ${result.outroBeatMs}, ${result.introEndMs}, ${result.outroStartMs},
         ${result.soundAtStart}, ${result.soundAtEnd}, ${result.frameCount},
-        ${result.frameRate}, ${features && encodeFeatures(features)},
+        ${result.frameRate}, ${result.outline}, ${features && encodeFeatures(features)},
         ${after(result.retryInMs)})`,
-  );
+  });
 
+/** What was measured of the same sound before is kept. */
 export const saveFailure = (db, track, { reason, retryInMs }) =>
-  replaceAnalysis(
-    db,
-    track,
-    sql`
-      insert into track_analysis (track_id, audio_key, failure, retry_at)
-      values (${track.id}, ${track.audioKey}, ${reason}, ${after(retryInMs)})`,
-  );
+  saveOutcome(db, track, {
+    replaces: sql`audio_key <> ${track.audioKey}`,
+    insert: sql`
+      insert into track_analysis (track_id, audio_key, version, failure, retry_at)
+      values (${track.id}, ${track.audioKey}, ${ANALYSIS_VERSION}, ${reason}, ${after(retryInMs)})
+      on conflict (track_id) do update set version = excluded.version, failure = excluded.failure,
+        retry_at = excluded.retry_at, analysed_at = excluded.analysed_at`,
+  });

@@ -2,6 +2,7 @@ import { measureRhythm } from './rhythm/rhythm.js';
 import { createBlockCutter } from './sound/blocks.js';
 import { findEdges } from './sound/edges.js';
 import { createExcerptKeeper } from './sound/excerpts.js';
+import { createOutlineMeter } from './sound/outline.js';
 import { samplesToMs } from './sound/signal.js';
 import { createTimbreMeter } from './sound/timbre.js';
 
@@ -14,6 +15,7 @@ const SILENCE = {
   outroStartMs: null,
   soundAtStart: false,
   soundAtEnd: false,
+  outline: null,
   features: null,
 };
 
@@ -22,11 +24,13 @@ const wholeMs = ms => (ms === null ? null : Math.round(ms));
 /** Takes a track's decoded bytes as they come, then describes the music. */
 export function createSoundAnalyser() {
   const timbre = createTimbreMeter();
+  const outline = createOutlineMeter();
   const keeper = createExcerptKeeper();
   let sampleCount = 0;
   const cutter = createBlockCutter(samples => {
     sampleCount += samples.length;
     timbre.add(samples);
+    outline.add(samples);
     keeper.add(samples);
   });
 
@@ -49,6 +53,7 @@ export function createSoundAnalyser() {
       outroStartMs: wholeMs(edges.outroStartMs),
       soundAtStart: edges.soundAtStart,
       soundAtEnd: edges.soundAtEnd,
+      outline: outline.finish(),
       features: { ...timbre.finish(), ...rhythm.features },
     };
   }

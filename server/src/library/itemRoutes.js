@@ -1,10 +1,17 @@
 import { array, libraryId, object } from '../http/schemas.js';
-import { getAlbum, getArtist, getArtistSuccessors, getTrack } from './items.js';
+import {
+  getAlbum,
+  getArtist,
+  getArtistSuccessors,
+  getOutline,
+  getTrack,
+} from './items.js';
 import {
   albumWithTracksSchema,
   artistSchema,
   artistWithAlbumsSchema,
   lyricsSchema,
+  outlineSchema,
   trackDetailsSchema,
 } from './librarySchemas.js';
 import { readTrackLyrics } from './lyrics.js';
@@ -43,6 +50,12 @@ export function registerItemRoutes(api, { db, log, disks, ffmpegPath }) {
     'Find the artists that one was split into or renamed to',
     object({ artists: array(artistSchema) }),
     getArtistSuccessors,
+  );
+  route(
+    '/tracks/:id/outline',
+    'A track’s loudness over time, for a waveform',
+    outlineSchema,
+    getOutline,
   );
   route(
     '/tracks/:id/lyrics',

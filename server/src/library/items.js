@@ -5,10 +5,19 @@ import {
   findArtists,
   findSuccessorIds,
 } from './artistQueries.js';
-import { findTrackDetails, findTracksOfAlbum } from './trackQueries.js';
+import {
+  findOutline,
+  findTrackDetails,
+  findTracksOfAlbum,
+} from './trackQueries.js';
 
 export async function getTrack(db, caller, id) {
   return orNotFound(await findTrackDetails(db, caller, id), 'Track');
+}
+
+export async function getOutline(db, caller, id) {
+  const { outline } = orNotFound(await findOutline(db, caller, id), 'Track');
+  return { levels: [...(outline ?? [])] };
 }
 
 export async function getAlbum(db, caller, id) {

@@ -1,3 +1,4 @@
+import { OUTLINE } from '../../../protocol/analysis.js';
 import { EMPTY_REASONS, RELEASE_TYPES } from '../../../protocol/library.js';
 import { RATING_PER_STAR, STARS } from '../../../protocol/marks.js';
 import {
@@ -88,6 +89,8 @@ export const trackSchema = object({
   },
   trackGain: nullable(number),
   albumGain: nullable(number),
+  trackPeakDb: nullable(number),
+  albumPeakDb: nullable(number),
   bpm: nullable(number),
   bpmConfidence: nullable(number),
   introEndMs: nullable(integer),
@@ -139,6 +142,13 @@ export const trackDetailsSchema = object({
   bitRate: nullable({ ...integer, description: 'In kbit/s' }),
   bitDepth: nullable(integer),
   channels: nullable(integer),
+});
+
+export const outlineSchema = object({
+  levels: {
+    ...array(integer),
+    description: `The level in each of ${OUTLINE.parts} equal parts, from 0 for silence to ${OUTLINE.loudest} for the loudest. Empty until analysed`,
+  },
 });
 
 export const lyricsSchema = object({

@@ -34,7 +34,8 @@ export const soundColumns = sql`
 
 export const measuredColumns = sql`
   coalesce(t.tag_track_lufs, an.track_lufs) as "trackGain",
-  coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain", coalesce(an.bpm, t.tag_bpm) as bpm`;
+  coalesce(t.tag_album_lufs, an.album_lufs) as "albumGain",
+  an.track_peak_db as "trackPeakDb", an.album_peak_db as "albumPeakDb", coalesce(an.bpm, t.tag_bpm) as bpm`;
 
 /** Every field of a Track, for rows `t` of tracks followed by `trackJoins`. */
 export const trackColumns = sql`
@@ -104,6 +105,11 @@ export const findTracksOfAlbum = (db, caller, albumId) =>
       order by t.position, t.id`,
     'tracks-of-album',
   );
+
+export const findOutline = (db, caller, id) =>
+  db.row(sql`
+    select an.outline from tracks t ${joinAnalysis}
+    where t.id = ${id} and ${trackIsVisible(caller)}`);
 
 export const findLyricsSources = (db, caller, id) =>
   db.row(sql`

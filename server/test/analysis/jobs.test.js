@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { rename, utimes } from 'node:fs/promises';
+import { rename, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import sql from 'sql-template-tag';
+import { OUTLINE } from '../../../protocol/analysis.js';
 import { FEATURE_NAMES, decodeFeatures } from '../../src/analysis/features.js';
 import { needsFfmpeg } from '../support/ffmpeg.js';
 import { rescan, scanned, writeMusic } from '../support/music.js';
@@ -143,6 +144,15 @@ test('analysing a library', needsFfmpeg, async t => {
     },
   );
 
+  await t.test('each track has its peak and its outline', async () => {
+    const { id, trackPeakDb, albumPeakDb } = await trackNamed('B1');
+    assertNear(trackPeakDb, -12.2, 0.3);
+    assertNear(albumPeakDb, -12.2, 0.3);
+    const { levels } = (await owner.get(`/api/tracks/${id}/outline`)).body;
+    assert.equal(levels.length, OUTLINE.parts);
+    assertNear(Math.min(...levels), OUTLINE.loudest, 5);
+  });
+
   await t.test('a track whose sound changes is measured again', async () => {
     const runsBefore = (await ffmpeg.names()).length;
     await writeMusic(musicDir, [{ ...tracks[0], seconds: 2 }]);
@@ -151,4 +161,31 @@ test('analysing a library', needsFfmpeg, async t => {
     assert.equal((await library.rowOf('A1')).frame_count, '16000');
     assert.deepEqual((await ffmpeg.names()).slice(runsBefore), ['A1']);
   });
+
+  await t.test(
+    'an older analysis serves until the new one is in, and where that fails',
+    async () => {
+      await ffmpeg.hold(true);
+      await server.db.run(sql`
+        update track_analysis set version = 1, track_lufs = -20, track_peak_db = null,
+          outline = null, features = substring(features for 4 * 38)
+        where track_id in (select id from tracks where title in ('B1', 'B3'))`);
+      await library.startAnalysis();
+      await scanned(server);
+      assert.equal((await progress(owner)).done, 6);
+      assert.equal((await trackNamed('B1')).trackGain, -20);
+      assert.equal((await owner.get('/api/wave/fit')).body.analysed, 8);
+
+      await writeFile(path.join(musicDir, 'Moved/B3.wav'), 'damaged');
+      await ffmpeg.hold(false);
+      await library.analysed();
+      const [renewed, failed] = await Promise.all(
+        ['B1', 'B3'].map(library.rowOf),
+      );
+      assertNear(renewed.track_lufs, -15.2, 0.3);
+      assert.equal(renewed.album_peak_db, null);
+      assert.equal(failed.track_lufs, -20);
+      assert.ok(failed.failure && failed.features && failed.retry_at);
+    },
+  );
 });

@@ -16,6 +16,9 @@ const REPLAY_GAIN_LUFS = -18;
 const gainOf = lufs =>
   lufs === null ? null : Math.round((REPLAY_GAIN_LUFS - lufs) * 100) / 100;
 
+const peakOf = peakDb =>
+  peakDb === null ? null : Number((10 ** (peakDb / 20)).toPrecision(3));
+
 function fileFields(track) {
   const extension = streamExtension(track, {});
   // Apps file their downloads by path, and the tracks of a cue sheet share one.
@@ -79,6 +82,8 @@ const toSong = track => ({
   replayGain: {
     trackGain: gainOf(track.trackGain),
     albumGain: gainOf(track.albumGain),
+    trackPeak: peakOf(track.trackPeakDb),
+    albumPeak: peakOf(track.albumPeakDb),
   },
   ...commonFields(track),
   ...genreFields(track.genres),

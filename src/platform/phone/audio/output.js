@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { EQ_PRESETS } from '../../../playback/equalizer.js';
-import { MAX_GAIN_DB, nativeSound } from './nativeSound.js';
+import { allowedGainDb, nativeSound } from './nativeSound.js';
 
 const RAMP_STEP_MS = 50;
 const NO_EQUALIZER = { eqDb: EQ_PRESETS.flat, preampDb: 0 };
@@ -39,13 +39,14 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
       level() === ramp.to ? null : clock.after(RAMP_STEP_MS, stepRamp);
   }
 
-  /** The equalizer is a system effect that some phones refuse. Nothing else depends on it. */
+  /** The equalizer is a system effect that some phones refuse. Only Android's boost depends on it too. */
   async function sendSound(play, next) {
     const send = chosen =>
       succeeds(mixer.setSound(nativeSound(os, chosen, play, next)));
-    equalizerWorks = await send(effects);
+    equalizerWorks = await send({ ...effects, canUseEffect: true });
     mixerWorks =
-      equalizerWorks || (await send({ ...effects, ...NO_EQUALIZER }));
+      equalizerWorks ||
+      (await send({ ...effects, ...NO_EQUALIZER, canUseEffect: false }));
   }
 
   return {
@@ -55,8 +56,10 @@ export function createOutput({ os, trackPlayer, mixer, clock }, onChange) {
       eq: mixerWorks && equalizerWorks,
       spatial: mixerWorks && mixer.canSpatialize(),
     }),
-    appliedGainDb: ({ gainDb }) =>
-      Math.min(gainDb, mixerWorks ? MAX_GAIN_DB[os] : 0),
+    appliedGainDb: play =>
+      mixerWorks
+        ? allowedGainDb(os, play, equalizerWorks)
+        : Math.min(play.gainDb, 0),
     canOverlap: () => mixerWorks,
 
     setEffects(wanted) {
