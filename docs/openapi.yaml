@@ -4473,6 +4473,43 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/artwork/{id}/colour:
+    get:
+      summary: "Get the main colour of a cover, as #rrggbb"
+      tags:
+        - artwork
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          in: query
+          name: v
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - colour
+                properties:
+                  colour:
+                    type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/tracks/{id}/stream:
     get: &a1
       summary: The sound of a track, whole or by byte range

@@ -272,7 +272,7 @@ describe('downloading', () => {
     expect(state()).toBe('done');
   });
 
-  it('brings the cover, once, the lyrics and the outline, for a restart offline', async () => {
+  it('brings the cover and its colour, once, the lyrics and the outline, for a restart offline', async () => {
     const lyrics = { lines: [{ timeMs: 1000, text: 'Low tide' }] };
     phone.answer(/lyrics/, () => json(lyrics));
     const outline = { levels: [0, 255, 90] };
@@ -283,6 +283,7 @@ describe('downloading', () => {
     await phone.download({ album });
     expect(phone.timesAsked(/artwork.*size=384/)).toBe(1);
     expect(phone.timesAsked(/outline/)).toBe(1);
+    expect(phone.timesAsked(/colour/)).toBe(1);
 
     await phone.setNetwork({ connected: false });
     await phone.restart();
@@ -294,6 +295,17 @@ describe('downloading', () => {
     expect(covers.urlOf(`/moved${album.artworkUrl}`, 96)).toMatch(
       /^file:.*384\.jpg$/,
     );
+    expect(covers.colourOf(album.artworkUrl)).toBe('#2f6f73');
+  });
+
+  it('downloads without the cover’s colour, and adds it later', async () => {
+    const mend = phone.answer(/colour/, () => refusal(404, 'not_found'));
+    await phone.download({ track });
+    expect(state()).toBe('done');
+    mend();
+    await phone.download({ album });
+    expect(phone.downloads.covers.colourOf(album.artworkUrl)).toBe('#2f6f73');
+    expect(phone.timesAsked(/artwork.*size=384/)).toBe(1);
   });
 
   it('downloads a track whose cover is broken', async () => {

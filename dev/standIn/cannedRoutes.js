@@ -139,6 +139,7 @@ export const SIGNED_IN_ROUTES = {
   'GET /search': search,
   'GET /artwork/:id': ({ id }) =>
     coverPath(id) && { file: coverPath(id), type: 'image/png' },
+  'GET /artwork/:id/colour': ({ id }) => coverPath(id) && { colour: '#2f6f73' },
   'GET /tracks/:id/stream': ({ id }) =>
     audioPath(id) && { file: audioPath(id), type: 'audio/flac' },
   'GET /tracks/:id/outline': ({ id }) => byId(TRACKS, id) && { levels: [] },

@@ -1,4 +1,6 @@
+import noop from 'lodash/noop.js';
 import { ARTWORK_SIZES } from '../../protocol/library.js';
+import { fetchArtworkColour } from '../api/artwork.js';
 import { createStore } from '../storage/store.js';
 
 // One for rows and tiles, one for the player.
@@ -7,7 +9,7 @@ const [SMALL_PX, LARGE_PX] = ARTWORK_SIZES.slice(-2);
 /** The artwork's id and revision, which stay the same when the server's address changes. */
 const keyOf = artworkUrl => artworkUrl?.split('/').pop();
 
-/** The covers of downloaded tracks, each stored once. */
+/** The covers of downloaded tracks, each stored once, with its main colour. */
 export function createCovers({ platform, api, tables, folders }) {
   const stored = tables.inMemory('covers-1', ({ folder }) => folder);
   const fetching = new Map();
@@ -19,12 +21,24 @@ export function createCovers({ platform, api, tables, folders }) {
       url: api.artworkUrl(artworkUrl, sizePx),
       name: `${sizePx}.jpg`,
     }));
-    return folders
-      .fill(sizes, {
-        ...options,
-        onStored: cover => stored.change([[key, cover]]),
-      })
-      .finally(() => fetching.delete(key));
+    return folders.fill(sizes, {
+      ...options,
+      onStored: cover => stored.change([[key, cover]]),
+    });
+  }
+
+  /** A colour that does not come holds up no download: the next refresh asks again. */
+  async function fetchMissing(key, artworkUrl, options) {
+    if (!stored.get(key)) {
+      await fetchCover(key, artworkUrl, options);
+    }
+    const { signal } = options;
+    const colour = await fetchArtworkColour(api, artworkUrl, signal).catch(
+      noop,
+    );
+    if (stored.get(key) && colour) {
+      stored.change([[key, { ...stored.get(key), colour }]]);
+    }
   }
 
   async function open(path) {
@@ -43,8 +57,12 @@ export function createCovers({ platform, api, tables, folders }) {
       while (fetching.has(key)) {
         await fetching.get(key).catch(() => null);
       }
-      if (key && !stored.get(key)) {
-        fetching.set(key, fetchCover(key, artworkUrl, options));
+      if (key && !stored.get(key)?.colour) {
+        const fetched = fetchMissing(key, artworkUrl, options);
+        fetching.set(
+          key,
+          fetched.finally(() => fetching.delete(key)),
+        );
         await fetching.get(key);
       }
     },
@@ -62,6 +80,8 @@ export function createCovers({ platform, api, tables, folders }) {
       }
       return urls.get(path);
     },
+
+    colourOf: artworkUrl => stored.get(keyOf(artworkUrl))?.colour,
 
     subscribe(watcher) {
       const stops = [stored.subscribe(watcher), lastOpened.subscribe(watcher)];

@@ -32,7 +32,7 @@ export function registerLibrary(
   const chips = createChips({ db, ruleBook, memoryFor });
   const vocabularies = createVocabularies({ db, log, scanStatus });
   const { match, search } = createSearch({ db, vocabularies, playlistNames });
-  const { sendCover, close } = createCovers({
+  const { sendCover, sendColour, close } = createCovers({
     db,
     log,
     disks,
@@ -51,6 +51,6 @@ export function registerLibrary(
   registerDirectoryRoutes(api, { directories: createDirectories({ db }) });
   registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });
-  registerArtworkRoutes(api, { sendCover });
+  registerArtworkRoutes(api, { sendCover, sendColour });
   return { sendCover, paging, match };
 }

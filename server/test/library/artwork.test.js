@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { mainColour } from '../../src/library/artwork/mainColour.js';
 import { rescan, writeInto } from '../support/music.js';
 import { spawnServer } from '../support/serverProcess.js';
 import { waitFor } from '../support/waitFor.js';
@@ -33,6 +34,7 @@ async function coverUrl(title) {
   const { items } = await read(member, '/albums');
   return items.find(album => album.title === title).artworkUrl;
 }
+const colourUrl = artworkUrl => artworkUrl.replace('?', '/colour?');
 const cover = async (title, query = '') =>
   describePicture((await member.get((await coverUrl(title)) + query)).body);
 
@@ -145,12 +147,35 @@ test('where sharp does not run, the start says so and covers come as they are', 
   t.after(() => onOldProcessor.stop());
   await onOldProcessor.printed(/sharp does not run here/);
   const address = (await onOldProcessor.url()) + (await coverUrl('Inside'));
-  const answer = await fetch(`${address}&size=384`, {
-    headers: { authorization: `Bearer ${member.token}` },
-  });
+  const headers = { authorization: `Bearer ${member.token}` };
+  const answer = await fetch(`${address}&size=384`, { headers });
   assert.equal(answer.headers.get('content-type'), 'image/png');
   assert.equal(
     await describePicture(await answer.arrayBuffer()),
     'png 300x150 blue',
   );
+  const colour = await fetch(colourUrl(address), { headers });
+  assert.equal(colour.status, 404);
+});
+
+test('a cover’s main colour is that of its picture, and is cached as the cover is', async () => {
+  const { body, headers } = await member.get(
+    colourUrl(await coverUrl('Inside')),
+  );
+  assert.deepEqual(body, { colour: '#0000ff' });
+  assert.match(headers.get('cache-control'), /immutable/);
+});
+
+test('the main colour is no border, no speck and no blend of two', () => {
+  const colourOf = (...areas) =>
+    mainColour(
+      Buffer.from(
+        areas.map(([hex, count]) => hex.repeat(count)).join(''),
+        'hex',
+      ),
+    );
+  assert.equal(colourOf(['ffffff', 200], ['c03020', 56]), '#c03020');
+  assert.equal(colourOf(['203050', 250], ['ff0000', 6]), '#203050');
+  assert.equal(colourOf(['0000ff', 140], ['ffff00', 116]), '#0000ff');
+  assert.equal(colourOf(['000000', 200], ['ffffff', 56]), '#000000');
 });

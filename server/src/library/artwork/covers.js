@@ -16,8 +16,9 @@ import { readOwnFile } from '../ownFiles.js';
 
 const CACHE_BYTES = 1024 ** 3;
 const FOR_GOOD = 'private, max-age=31536000, immutable';
+const MAIN_COLOUR = { as: 'colour', size: 16 };
 
-/** Sends covers at the served sizes, drawn on first use by their music folder's process and kept in the data folder. */
+/** Sends covers at the served sizes, and their main colours, drawn on first use by their music folder's process and kept in the data folder. */
 export function createCovers({ db, log, disks, dataDir }) {
   const cache = openCacheFolder(path.join(dataDir, 'covers'), CACHE_BYTES);
   // Each folder's covers queue apart, so that a silent disk holds up only its own.
@@ -39,10 +40,10 @@ export function createCovers({ db, log, disks, dataDir }) {
     throw notFound('Cover');
   }
 
-  async function draw(artwork, size, name) {
+  async function draw(artwork, rendition, name) {
     await readOwnFile({ db, disks }, OPEN_COVER, { ...artwork, name });
     const attempt = alone =>
-      disks.run(artwork.folderPath, DRAW_COVER, { name, size, alone });
+      disks.run(artwork.folderPath, DRAW_COVER, { name, ...rendition, alone });
     const picture = Buffer.concat(
       (await attempt(false)) ?? (await largeCovers.add(() => attempt(true))),
     );
@@ -54,10 +55,10 @@ export function createCovers({ db, log, disks, dataDir }) {
     return picture;
   }
 
-  function drawOnce(artwork, size, name) {
+  function drawOnce(artwork, rendition, name) {
     if (!beingDrawn.has(name)) {
       const drawing = queueOf(artwork.folderPath)
-        .add(() => draw(artwork, size, name))
+        .add(() => draw(artwork, rendition, name))
         .catch(error => explainFailure(artwork, error))
         .finally(() => beingDrawn.delete(name));
       beingDrawn.set(name, drawing);
@@ -65,29 +66,41 @@ export function createCovers({ db, log, disks, dataDir }) {
     return beingDrawn.get(name);
   }
 
-  /** A URL that names the cover's current `revision` may be cached for good. */
-  async function sendCover(reply, { caller, artworkId, minSize, revision }) {
+  /** The bytes of a `rendition`, or null where the caller has them. A URL that names the cover's current `revision` may be cached for good. */
+  async function prepare(reply, { caller, artworkId, revision }, rendition) {
     const artwork = orNotFound(
       await findArtwork(db, caller, artworkId),
       'Cover',
     );
-    const size =
-      ARTWORK_SIZES.find(one => one >= minSize) ?? ARTWORK_SIZES.at(-1);
+    const recipe = rendition.as ?? rendition.size;
     const version = hash('sha1', JSON.stringify(artwork)).slice(0, 16);
-    const name = cacheName({ id: artworkId, version }, size);
-    const etag = `"${version}-${size}"`;
-    const picture = fresh(reply.request.headers, { etag })
+    const name = cacheName({ id: artworkId, version }, recipe);
+    const etag = `"${version}-${recipe}"`;
+    const bytes = fresh(reply.request.headers, { etag })
       ? null
-      : ((await cache.read(name)) ?? (await drawOnce(artwork, size, name)));
+      : ((await cache.read(name)) ??
+        (await drawOnce(artwork, rendition, name)));
     reply.headers({
       etag,
       'cache-control':
         revision === artwork.revision ? FOR_GOOD : 'private, no-cache',
     });
+    return bytes;
+  }
+
+  async function sendCover(reply, { minSize, ...wanted }) {
+    const size =
+      ARTWORK_SIZES.find(one => one >= minSize) ?? ARTWORK_SIZES.at(-1);
+    const picture = await prepare(reply, wanted, { size });
     return picture
       ? reply.type(pictureType(picture)).send(picture)
       : reply.code(304).send();
   }
 
-  return { sendCover, close: cache.whenWritten };
+  async function sendColour(reply, wanted) {
+    const colour = (await prepare(reply, wanted, MAIN_COLOUR))?.toString();
+    return colour ? reply.send({ colour }) : reply.code(304).send();
+  }
+
+  return { sendCover, sendColour, close: cache.whenWritten };
 }

@@ -33,14 +33,15 @@ export async function openCover({ name, ...source }) {
   opened.set(name, await readCover(source));
 }
 
-/** The opened cover at a `size`. A large one gives null and stays open, unless it is drawn `alone`. */
-export async function drawCover({ name, size, alone }) {
+/** The opened cover as `scaleCover` gives it. A large one gives null and stays open, unless it is drawn `alone`. */
+export async function drawCover({ name, ...wanted }) {
   const original = opened.get(name);
   opened.delete(name);
   const scaleCover = await loadScaler();
-  const picture = scaleCover
-    ? await scaleCover(original, { size, alone })
-    : original;
+  if (!scaleCover && wanted.as === 'colour') {
+    throw new Error('its colour cannot be found without sharp');
+  }
+  const picture = scaleCover ? await scaleCover(original, wanted) : original;
   if (!picture) {
     opened.set(name, original);
   }

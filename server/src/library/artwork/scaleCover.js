@@ -1,4 +1,5 @@
 import { CoverTooLarge } from './CoverTooLarge.js';
+import { mainColour } from './mainColour.js';
 import { openPicture } from './openPicture.js';
 
 const MAX_PIXELS = 10_000 * 10_000;
@@ -7,6 +8,14 @@ const MAX_BYTES_HELD = 220e6;
 const ALONE_FROM_PIXELS = 3000 * 3000;
 const BYTES_PER_WHOLE_PIXEL = { webp: 4, gif: 4, tiff: 6, heif: 10, bmp: 10 };
 const JPEG_QUALITY = 82;
+
+const WRITERS = {
+  picture: scaled => scaled.jpeg({ quality: JPEG_QUALITY }).toBuffer(),
+  colour: async scaled =>
+    Buffer.from(
+      mainColour(await scaled.toColourspace('srgb').raw().toBuffer()),
+    ),
+};
 
 /** A plain JPEG or PNG is decoded a few lines at a time. Any other picture is held whole. */
 function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
@@ -17,8 +26,11 @@ function bytesHeldPerPixel({ format, isProgressive, channels, depth }) {
   return isProgressive ? channels * bytesPerSample : 0;
 }
 
-/** A picture as a JPEG that fits a square of `size` pixels, or null if it is too large to scale unless `alone`. */
-export async function scaleCover(bytes, { size, alone }) {
+/**
+ * A picture made to fit a square of `size` pixels, `as` a JPEG or as the text of its main colour.
+ * Null if it is too large to scale unless `alone`.
+ */
+export async function scaleCover(bytes, { size, as = 'picture', alone }) {
   const { width, height, load, ...coding } = await openPicture(bytes);
   const pixels = width * height;
   if (
@@ -29,9 +41,8 @@ export async function scaleCover(bytes, { size, alone }) {
   if (pixels > ALONE_FROM_PIXELS && !alone) {
     return null;
   }
-  return (await load())
+  const scaled = (await load())
     .resize(size, size, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
+    .flatten({ background: 'white' });
+  return WRITERS[as](scaled);
 }

@@ -42,4 +42,7 @@ export const rows = [
   ...inEachFolder('GET /api/artwork/:id', track => ({
     path: track.artworkUrl,
   })),
+  ...inEachFolder('GET /api/artwork/:id/colour', track => ({
+    path: track.artworkUrl.replace('?', '/colour?'),
+  })),
 ];
