@@ -17,6 +17,7 @@ import {
   DEMO_MUSIC_DIR,
   composeDemoMusic,
 } from './demoMusic/composeDemoMusic.js';
+import { addMadeUpYear } from './madeUpYear/addMadeUpYear.js';
 import { SAMPLE_MUSIC_DIR, copyDemoToSampleMusic } from './sampleMusic.js';
 import { TEST_LOGINS, TEST_LOGIN_HINT } from './testLogins.js';
 import { createViteApp } from './viteApp.js';
@@ -76,5 +77,9 @@ await runCommand(async () => {
     await stage;
     await copyDemoToSampleMusic();
     await server.context.scanner.noteChange();
+  }
+  if (!given.MUSIC_DIR) {
+    await addMadeUpYear(server.context, 'owner');
+    log.info('"owner" has a made-up year of listening; "member" has none.');
   }
 });

@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
-import { DEMO_PIECES } from './demoMusic/catalogue.js';
+import { DEMO_FILES } from './demoMusic/catalogue.js';
 import { DEMO_MUSIC_DIR } from './demoMusic/composeDemoMusic.js';
 
 /** Only guests see the demo folder, so the test logins get a copy of it. */
@@ -10,17 +10,15 @@ export const SAMPLE_MUSIC_DIR = path.join(
   '.cache/sample-music',
 );
 
-/** Copies what has been composed so far. */
+const sizeOf = file => statSync(file, { throwIfNoEntry: false })?.size;
+
+/** Copies what has been composed so far, over what an older demo left. */
 export async function copyDemoToSampleMusic() {
-  const files = DEMO_PIECES.flatMap(piece => [
-    piece.coverPath,
-    piece.lyricsPath,
-    piece.path,
-  ]);
-  for (const file of files.filter(Boolean)) {
+  for (const file of DEMO_FILES) {
     const source = path.join(DEMO_MUSIC_DIR, file);
-    if (existsSync(source)) {
-      await cp(source, path.join(SAMPLE_MUSIC_DIR, file), { force: false });
+    const target = path.join(SAMPLE_MUSIC_DIR, file);
+    if (sizeOf(source) && sizeOf(source) !== sizeOf(target)) {
+      await cp(source, target);
     }
   }
 }

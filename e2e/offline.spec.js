@@ -75,7 +75,9 @@ test('under a base path the app opens with no server, and the wave plays with co
   const albumUrl = page.url();
   await page.goto(`${server.url}/downloads`);
   await button(page, 'Refresh offline wave').click();
-  await expect(shownText(page, '24 tracks · from today')).toBeVisible();
+  await expect(
+    shownText(page, `${DEMO_PIECES.length} tracks · from today`),
+  ).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
 
   await server.stop();

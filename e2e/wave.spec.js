@@ -99,8 +99,8 @@ test('an artist is kept out of the wave, and let back in', async ({
   await expect(shownText(page, 'Kiln is kept out of your wave')).toBeVisible();
   await expect(tasteMap(page)).not.toHaveAccessibleName(/Rock/);
   expect((await member.get('/api/wave/fit')).body).toMatchObject({
-    fitting: 20,
-    total: 24,
+    fitting: 22,
+    total: 26,
   });
 
   await page.goto('/settings/kept-out');

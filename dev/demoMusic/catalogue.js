@@ -8,6 +8,9 @@ const RELEASES = [
     year: 2026,
     genre: 'Folk',
     mood: 'calm',
+    label: 'Slipway Recordings',
+    catalogNumber: 'SLIP 014',
+    performers: ['The Salt Orchard (guitar)'],
     pieces: [
       ['Low Tide Lanterns', 'G major', 72],
       ['Samphire', 'D major', 80],
@@ -21,6 +24,8 @@ const RELEASES = [
     year: 2025,
     genre: 'Pop',
     mood: 'upbeat',
+    label: 'Deckchair Discs',
+    catalogNumber: 'DECK 31',
     pieces: [
       ['Second Summer', 'C major', 112],
       ['Borrowed Bicycle', 'F major', 118],
@@ -34,6 +39,14 @@ const RELEASES = [
     year: 2022,
     genre: 'Classical',
     mood: 'melancholic',
+    label: 'Slipway Recordings',
+    catalogNumber: 'SLIP 006',
+    performers: [
+      'Blue Meridian (piano)',
+      'The Pier Head Strings (cello)',
+      'The Pier Head Strings (strings)',
+    ],
+    work: { title: 'Three Harbour Nocturnes', movements: 3 },
     pieces: [
       ['Night Ferry', 'D minor', 66],
       ['Left Luggage', 'A minor', 72],
@@ -47,6 +60,8 @@ const RELEASES = [
     year: 2026,
     genre: 'Dance',
     mood: 'energetic',
+    label: 'Cold Frame Records',
+    catalogNumber: 'COLD 09',
     hasBpmTag: true,
     pieces: [
       ['Plum Season', 'A minor', 122],
@@ -61,6 +76,10 @@ const RELEASES = [
     year: 2024,
     genre: 'Rock',
     mood: 'energetic',
+    label: 'Deckchair Discs',
+    catalogNumber: 'DECK 02R',
+    originalYear: 2020,
+    edition: 'Remastered',
     pieces: [
       ['Copper Stairs', 'E minor', 152],
       ['Firebrick', 'A minor', 160],
@@ -74,6 +93,9 @@ const RELEASES = [
     year: 2023,
     genre: 'Ambient',
     mood: 'calm',
+    label: 'Cold Frame Records',
+    catalogNumber: 'COLD 04',
+    discSubtitles: ['Morning', 'Evening'],
     pieces: [
       ['Moss on Stone', 'F major'],
       ['Fern Light', 'D major'],
@@ -81,23 +103,62 @@ const RELEASES = [
       ['Canopy', 'Bb major'],
     ],
   },
+  {
+    title: 'Marigold',
+    artist: 'Paper Suns',
+    guest: 'The Salt Orchard',
+    releaseType: 'single',
+    year: 2026,
+    genre: 'Pop',
+    mood: 'upbeat',
+    label: 'Deckchair Discs',
+    catalogNumber: 'DECK 38',
+    pieces: [['Marigold', 'G major', 110]],
+  },
+  {
+    title: 'Totality',
+    artist: 'Velvet Acre',
+    guest: 'Paper Suns',
+    releaseType: 'single',
+    year: 2025,
+    genre: 'Dance',
+    mood: 'energetic',
+    label: 'Cold Frame Records',
+    catalogNumber: 'COLD 07',
+    hasBpmTag: true,
+    pieces: [['Totality', 'D minor', 125]],
+  },
 ];
 
-function describeAlbum({ pieces, title, hasBpmTag = false, ...shared }) {
+function placeOf(index, { pieces, discSubtitles }) {
+  if (!discSubtitles) {
+    return { trackNumber: index + 1 };
+  }
+  const perDisc = pieces.length / discSubtitles.length;
+  const disc = Math.floor(index / perDisc);
+  return {
+    trackNumber: (index % perDisc) + 1,
+    discNumber: disc + 1,
+    discSubtitle: discSubtitles[disc],
+  };
+}
+
+function describeAlbum({ pieces, title, work, discSubtitles, ...given }) {
+  const shared = { hasBpmTag: false, releaseType: 'album', ...given };
   const folder = `${shared.artist}/${title}`;
   const coverPath = `${folder}/cover.png`;
 
   function describePiece([pieceTitle, key, bpm = null], index) {
-    const trackNumber = index + 1;
-    const stem = `${folder}/0${trackNumber} ${pieceTitle}`;
+    const stem = `${folder}/0${index + 1} ${pieceTitle}`;
     return {
       ...shared,
+      ...placeOf(index, { pieces, discSubtitles }),
+      ...(index < work?.movements && { work: work.title }),
       title: pieceTitle,
       album: title,
-      trackNumber,
+      index,
       key,
       bpm,
-      hasBpmTag,
       path: `${stem}.flac`,
       coverPath,
       lyricsPath: pieceTitle in TIMED_LYRICS ? `${stem}.lrc` : null,
@@ -109,6 +170,22 @@ function describeAlbum({ pieces, title, hasBpmTag = false, ...shared }) {
   return { ...shared, title, coverPath, pieces: pieces.map(describePiece) };
 }
 
+const describeArtist = name => ({
+  name,
+  picturePath: `${name}/artist.png`,
+  biographyPath: `${name}/artist.nfo`,
+});
+
 /** In the order they are composed. Paths are relative to the demo folder. */
 export const DEMO_ALBUMS = RELEASES.map(describeAlbum);
 export const DEMO_PIECES = DEMO_ALBUMS.flatMap(album => album.pieces);
+export const DEMO_ARTISTS = [
+  ...new Set(RELEASES.map(({ artist }) => artist)),
+].map(describeArtist);
+
+/** A piece's audio comes after what belongs with it, so that a scan finds them together. */
+export const DEMO_FILES = [
+  ...DEMO_ARTISTS.flatMap(artist => [artist.picturePath, artist.biographyPath]),
+  ...DEMO_ALBUMS.map(album => album.coverPath),
+  ...DEMO_PIECES.flatMap(piece => [piece.lyricsPath, piece.path]),
+].filter(Boolean);

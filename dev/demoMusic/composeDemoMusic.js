@@ -8,13 +8,14 @@ import { Piscina } from 'piscina';
 import writeFileAtomic from 'write-file-atomic';
 import { contentKey } from '../contentKey.js';
 import { MEMORY_GB } from '../machineMemory.js';
-import { DEMO_ALBUMS } from './catalogue.js';
-import { drawCover } from './covers.js';
+import { artistNfo } from './biographies.js';
+import { DEMO_ALBUMS, DEMO_ARTISTS } from './catalogue.js';
+import { drawCover, drawPortrait } from './pictures/drawPicture.js';
 
 /** Named by the code that composes it, so that every checkout can share it. */
 export const DEMO_MUSIC_DIR = path.join(
   envPaths('woodnote', { suffix: '' }).cache,
-  `demo-music-${contentKey(['dev/demoMusic'], { packages: /mediabunny|pure-rand|resvg/ })}`,
+  `demo-music-${contentKey(['dev/demoMusic', 'assets/fonts'], { packages: /mediabunny|pure-rand|resvg/ })}`,
 );
 // A thread takes about 300 MB, and a small machine has more cores than gigabytes.
 const MOST_THREADS = clamp(Math.round(MEMORY_GB), 1, 4);
@@ -41,30 +42,39 @@ export function composeDemoMusic(dir = DEMO_MUSIC_DIR) {
     await writeFileAtomic(target, content);
   }
 
-  async function ensureCover(album) {
-    if (isMissing(album.coverPath)) {
-      await save(album.coverPath, await drawCover(album));
+  async function ensure(file, make) {
+    if (isMissing(file)) {
+      await save(file, await make());
     }
   }
 
-  async function ensurePiece(piece, coverSaved) {
+  async function ensureSleeve(album) {
+    const artist = DEMO_ARTISTS.find(({ name }) => name === album.artist);
+    await ensure(album.coverPath, () => drawCover(album));
+    await ensure(artist.picturePath, () => drawPortrait(artist));
+    await ensure(artist.biographyPath, () => artistNfo(artist));
+  }
+
+  async function ensurePiece(piece, sleeveSaved) {
     if (![piece.path, piece.lyricsPath].filter(Boolean).some(isMissing)) {
       return;
     }
     const { flac, lrc } = await pool.run(piece);
-    // The audio comes last, so that a scan finds its cover and lyrics with it.
-    await coverSaved;
+    // The audio comes last, so that a scan finds its pictures and lyrics with it.
+    await sleeveSaved;
     if (lrc) {
       await save(piece.lyricsPath, lrc);
     }
     await save(piece.path, flac);
   }
 
+  // One picture at a time, which spares memory.
+  let sleeveSaved = Promise.resolve();
   const albums = DEMO_ALBUMS.map(async album => {
-    const coverSaved = ensureCover(album);
+    sleeveSaved = sleeveSaved.then(() => ensureSleeve(album));
     await Promise.all([
-      coverSaved,
-      ...album.pieces.map(piece => ensurePiece(piece, coverSaved)),
+      sleeveSaved,
+      ...album.pieces.map(piece => ensurePiece(piece, sleeveSaved)),
     ]);
   });
   return {

@@ -6,8 +6,7 @@ const CLOSING_CHORDS = { cadence: [4, 5], home: [1] };
 const FREE_BAR_SECONDS = [5.5, 8.5];
 
 function layOutBars(piece, style, chance) {
-  const pieceIndex = piece.trackNumber - 1;
-  const themes = { ...CLOSING_CHORDS, ...style.progressions[pieceIndex] };
+  const themes = { ...CLOSING_CHORDS, ...style.progressions[piece.index] };
   const bars = [];
   let startSeconds = 0;
   for (const section of style.form) {
@@ -27,7 +26,7 @@ function layOutBars(piece, style, chance) {
         scale: scaleOf(piece.key),
         beats: style.beatsPerBar,
         chord: themes[theme][index % themes[theme].length] - 1,
-        turn: pieceIndex + (theme === 'chorus' ? 1 : 0),
+        turn: piece.index + (theme === 'chorus' ? 1 : 0),
         strength: fromStrength + swellPerBar * (index + 0.5),
         partNames,
         endsSection: index === section.bars - 1,

@@ -7,8 +7,8 @@ import { STYLE_OF_GENRE } from '../../../dev/demoMusic/styles/index.js';
 const scoreOf = piece => writeScore(piece, STYLE_OF_GENRE[piece.genre]);
 const distinct = (items, field) => new Set(items.map(item => item[field]));
 
-test('24 pieces in six styles cover every mood', () => {
-  assert.equal(distinct(DEMO_PIECES, 'path').size, 24);
+test('26 pieces in six styles cover every mood', () => {
+  assert.equal(distinct(DEMO_PIECES, 'path').size, 26);
   assert.equal(distinct(DEMO_ALBUMS, 'genre').size, 6);
   assert.deepEqual(
     distinct(DEMO_ALBUMS, 'mood'),
@@ -16,7 +16,7 @@ test('24 pieces in six styles cover every mood', () => {
   );
 });
 
-test('only the dance album has BPM tags, and its tempos lie within 8%', () => {
+test('only the dance pieces have BPM tags, and their tempos lie within 8%', () => {
   const tagged = DEMO_PIECES.filter(piece => piece.hasBpmTag);
   const tempos = tagged.map(piece => piece.bpm);
   assert.deepEqual(distinct(tagged, 'genre'), new Set(['Dance']));

@@ -12,23 +12,30 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { parseFile } from 'music-metadata';
 import sharp from 'sharp';
-import { DEMO_PIECES } from '../../../dev/demoMusic/catalogue.js';
+import {
+  DEMO_ARTISTS,
+  DEMO_FILES,
+  DEMO_PIECES,
+} from '../../../dev/demoMusic/catalogue.js';
 import { composeDemoMusic } from '../../../dev/demoMusic/composeDemoMusic.js';
 // The dev server composes in a process where this has restricted sharp.
 import '../../src/library/artwork/openPicture.js';
-
-const filesOf = piece =>
-  [piece.path, piece.coverPath, piece.lyricsPath].filter(Boolean);
+import { parseArtistNfo } from '../../src/scanner/artistFolders/artistNfo.js';
 
 test('two runs at once add what an interrupted run left out, and nothing else', async t => {
   const dir = await mkdtemp(path.join(tmpdir(), 'woodnote-demo-'));
   t.after(() => rm(dir, { recursive: true }));
   const inDir = file => path.join(dir, file);
   const [missing] = DEMO_PIECES;
-  const allFiles = [...new Set(DEMO_PIECES.flatMap(filesOf))];
-  const kept = allFiles
-    .filter(file => !filesOf(missing).includes(file))
-    .map(inDir);
+  const [{ picturePath, biographyPath }] = DEMO_ARTISTS;
+  const lacking = [
+    missing.path,
+    missing.coverPath,
+    missing.lyricsPath,
+    picturePath,
+    biographyPath,
+  ];
+  const kept = DEMO_FILES.filter(file => !lacking.includes(file)).map(inDir);
   for (const file of kept) {
     await mkdir(path.dirname(file), { recursive: true });
     await writeFile(file, 'from before');
@@ -40,7 +47,10 @@ test('two runs at once add what an interrupted run left out, and nothing else', 
   ]);
 
   const entries = await readdir(dir, { recursive: true, withFileTypes: true });
-  assert.equal(entries.filter(entry => entry.isFile()).length, allFiles.length);
+  assert.equal(
+    entries.filter(entry => entry.isFile()).length,
+    DEMO_FILES.length,
+  );
   for (const file of kept) {
     assert.equal(await readFile(file, 'utf8'), 'from before');
   }
@@ -48,6 +58,10 @@ test('two runs at once add what an interrupted run left out, and nothing else', 
   const cover = await sharp(inDir(missing.coverPath)).metadata();
   assert.equal(common.title, missing.title);
   assert.deepEqual([cover.width, cover.height], [1200, 1200]);
+  assert.match(
+    parseArtistNfo(await readFile(inDir(biographyPath))).biography,
+    /^A made-up folk band/,
+  );
   assert.match(
     await readFile(inDir(missing.lyricsPath), 'utf8'),
     /^\[00:06\.66\]The sea/,
