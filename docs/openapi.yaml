@@ -983,6 +983,7 @@ paths:
                   - albumRatings
                   - artistRatings
                   - resumePlaces
+                  - moodCorrections
                   - savedQueue
                   - history
                   - playCounts
@@ -1189,6 +1190,46 @@ paths:
                         comment:
                           type: string
                           nullable: true
+                        trackId:
+                          type: string
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  moodCorrections:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - mood
+                        - isWrong
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                        - durationMs
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        mood:
+                          type: string
+                        isWrong:
+                          type: boolean
                         trackId:
                           type: string
                         title:
@@ -5080,6 +5121,49 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/marks/moods:
+    get:
+      summary: The tracks that you said are not in a mood, with those taken back
+      tags:
+        - marks
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - corrections
+                properties:
+                  corrections:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - mood
+                        - isWrong
+                      properties:
+                        trackId:
+                          type: string
+                        mood:
+                          type: string
+                          enum:
+                            - calm
+                            - upbeat
+                            - melancholic
+                            - energetic
+                        isWrong:
+                          type: boolean
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/wave:
     post:
       summary: Start a wave, or prepare one ahead
@@ -6015,6 +6099,11 @@ paths:
                             - fits
                             - unheard
                             - liked
+                            - likedAlbum
+                            - likedArtist
+                            - rated
+                            - rested
+                            - outdated
                             - finished
                             - popular
                             - album
@@ -6025,7 +6114,7 @@ paths:
                             - widened
                             - unjudged
                         count:
-                          type: integer
+                          type: number
                         name:
                           type: string
                         lastAt:

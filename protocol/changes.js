@@ -8,6 +8,7 @@ export const CHANGE_TOPICS = [
   'ratings',
   'places',
   'plays',
+  'moods',
   'keepOuts',
   'savedWaves',
   'account',

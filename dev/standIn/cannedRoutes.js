@@ -193,6 +193,7 @@ export const SIGNED_IN_ROUTES = {
     secret: 'this-only-fits-demo-data-here',
   }),
   'GET /marks/recent': () => ({ tracks: [], albums: [], artists: [] }),
+  'GET /marks/moods': () => ({ corrections: [] }),
   'POST /events': recordEvents,
   'GET /events': ({ events }) => page([...events.values()].reverse()),
 };

@@ -44,6 +44,14 @@ export const exportMarks = (subject, field) => (db, caller) => {
   });
 };
 
+export const exportMoodCorrections = (db, caller) =>
+  pagesOf(db, {
+    select: sql`c.at, c.mood, c.is_wrong as "isWrong", ${trackInWords}`,
+    from: sql`mood_corrections c ${ownTrack(caller, sql`c.track_id`)}`,
+    where: sql`c.user_id = ${caller.userId}`,
+    keys: [sql`c.at`, sql`c.arrival`],
+  });
+
 export const exportHistory = (db, caller) =>
   pagesOf(db, {
     select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", e.teaches, ${trackInWords}`,

@@ -12,6 +12,7 @@ import {
 import {
   exportHistory,
   exportMarks,
+  exportMoodCorrections,
   exportPlayCounts,
   exportPlaylists,
   exportSavedQueue,
@@ -54,6 +55,10 @@ const SECTIONS = {
   albumRatings: marks('album', 'rating'),
   artistRatings: marks('artist', 'rating'),
   resumePlaces: marks('track', 'resumeMs'),
+  moodCorrections: {
+    read: exportMoodCorrections,
+    fields: { at: time, mood: string, isWrong: boolean, ...track },
+  },
   savedQueue: { read: exportSavedQueue, fields: track },
   history: {
     read: exportHistory,

@@ -1,6 +1,8 @@
 import Ajv from 'ajv';
 import { EVENT_KINDS } from '../../../protocol/events.js';
 import { MARKS } from '../../../protocol/marks.js';
+import { WAVE_MOODS } from '../../../protocol/rules/fields.js';
+import { MOODS } from '../../../protocol/wave.js';
 import {
   boolean,
   libraryId,
@@ -24,6 +26,7 @@ const eventSchema = object(
     waveSessionId: nullable(idFromDevice),
     positionMs: nullable({ ...number, minimum: 0, maximum: 2 ** 31 - 1 }),
     teaches: nullable(boolean),
+    mood: oneOf(MOODS),
   },
 );
 const markSchema = {
@@ -40,12 +43,22 @@ const markSchema = {
     }),
   ),
 };
+const correctionSchema = object({
+  ...stamp,
+  kind: oneOf(['correction']),
+  trackId: libraryId,
+  mood: oneOf(WAVE_MOODS),
+  isWrong: boolean,
+});
 
 const ajv = new Ajv({ removeAdditional: true });
-const isMark = entry => entry?.kind === 'mark';
+const SCHEMAS = new Map([
+  ['mark', markSchema],
+  ['correction', correctionSchema],
+]);
+const schemaOf = entry => SCHEMAS.get(entry?.kind) ?? eventSchema;
 const isWellFormed = entry =>
-  ajv.validate(isMark(entry) ? markSchema : eventSchema, entry) &&
-  Date.parse(entry.at) >= 0;
+  ajv.validate(schemaOf(entry), entry) && Date.parse(entry.at) >= 0;
 
 const withDefaults = event => ({
   ...event,
@@ -53,13 +66,16 @@ const withDefaults = event => ({
   teaches: event.teaches ?? true,
 });
 
-/** The well-formed `events` and `marks` in a batch from a device's outbox. */
+/** The well-formed `events`, `marks` and `corrections` of moods in a batch from a device's outbox. */
 export function readEntries(batch) {
   const entries = batch
     .filter(isWellFormed)
     .map(entry => ({ ...entry, at: new Date(entry.at) }));
+  const withSchema = schema =>
+    entries.filter(entry => schemaOf(entry) === schema);
   return {
-    events: entries.filter(entry => !isMark(entry)).map(withDefaults),
-    marks: entries.filter(isMark),
+    events: withSchema(eventSchema).map(withDefaults),
+    marks: withSchema(markSchema),
+    corrections: withSchema(correctionSchema),
   };
 }

@@ -16,20 +16,20 @@ export function insertEvents(db, { userId }, events, now) {
     return tx.row(sql`
       with known as (
         select e.place, e.id, e."trackId", e."waveSessionId", e.kind, e."positionMs", e.teaches, e."addsPlay",
+          nullif(coalesce(e.mood, w.settings ->> 'mood'), 'any') as mood, w.settings ->> 'activity' as activity,
           ${timeOfChoice({ claimed: sql`e.at`, stored: sql`l.at`, now })} as at
         from json_to_recordset(${JSON.stringify(rows)}) as e (
           place integer, id text, "trackId" bigint, "waveSessionId" text,
-          kind text, "positionMs" integer, at timestamptz, teaches boolean, "addsPlay" boolean
+          kind text, "positionMs" integer, at timestamptz, teaches boolean, "addsPlay" boolean, mood text
         )
+        left join waves w on w.user_id = ${userId} and w.id::text = e."waveSessionId"
         left join likes l on l.user_id = ${userId} and l.track_id = e."trackId" and e.kind in ('like', 'unlike')
         join tracks t on t.id = e."trackId" and ${trackWasVisible({ userId })}
       ), stored as (
-        insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, adds_play, teaches)
-        select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at, coalesce("addsPlay", true),
+        insert into play_events (user_id, id, track_id, wave_session_id, kind, position_ms, at, adds_play, mood, teaches)
+        select ${userId}, id, "trackId", "waveSessionId", kind, "positionMs", at, coalesce("addsPlay", true), mood,
           -- A sleeper finishes everything.
-          teaches and not (kind = 'finish' and exists(
-            select from waves w
-            where w.user_id = ${userId} and w.id::text = "waveSessionId" and w.settings ->> 'activity' = 'sleep'))
+          teaches and (kind = 'finish' and activity = 'sleep') is not true
         from known order by place
         on conflict do nothing
         returning track_id, kind, at, arrival

@@ -16,6 +16,7 @@ import {
 import { readEntries } from './entries.js';
 import { listEvents, recordEvents } from './events.js';
 import { recordMarks } from './marks.js';
+import { recordMoodCorrections } from './moodCorrections.js';
 
 const eventSchema = object({
   id: string,
@@ -41,10 +42,11 @@ export function registerEventRoutes(api, { db }) {
       },
     },
     async handler({ caller, body }) {
-      const { events, marks } = readEntries(body.events);
+      const { events, marks, corrections } = readEntries(body.events);
       const counts = [
         await recordEvents(db, caller, events),
         await recordMarks(db, caller, marks),
+        await recordMoodCorrections(db, caller, corrections),
       ];
       const known = sumBy(counts, 'known');
       const accepted = sumBy(counts, 'accepted');

@@ -11,7 +11,7 @@ const TOPICS = {
 };
 
 /**
- * Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId?, addsPlay? }`. Its id makes it
+ * Each event is `{ id, trackId, kind, positionMs, at, teaches, waveSessionId?, mood?, addsPlay? }`. Its id makes it
  * count once. The kind `play` only counts a play, and a finish counts one too unless `addsPlay` is false.
  */
 export async function recordEvents(db, caller, events) {

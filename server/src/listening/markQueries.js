@@ -53,8 +53,8 @@ export function upsertMarks(db, caller, marks, now) {
     select (select count(distinct place) from known)::integer as known, (select count(*) from received)::integer as accepted`);
 }
 
-/** Makes the wave read this listener's ratings again, in every server process. */
-export const noteRatingsChanged = (db, { userId }) =>
+/** Makes the wave read this listener's marks again, in every server process. */
+export const noteTasteMarked = (db, { userId }) =>
   db.run(
     sql`update users set ratings_revision = ratings_revision + 1 where id = ${userId}`,
   );

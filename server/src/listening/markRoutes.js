@@ -1,7 +1,9 @@
 import { MARKS } from '../../../protocol/marks.js';
+import { WAVE_MOODS } from '../../../protocol/rules/fields.js';
 import { PAGE_SIZE } from '../../../protocol/server.js';
 import {
   array,
+  boolean,
   libraryId,
   nothing,
   object,
@@ -10,6 +12,7 @@ import {
 } from '../http/schemas.js';
 import { markValues } from '../library/librarySchemas.js';
 import { listRecentMarks, setMark } from './marks.js';
+import { findMoodCorrections } from './moodCorrectionQueries.js';
 
 const marked = array(object({ id: string }, markValues));
 
@@ -67,5 +70,26 @@ export function registerMarkRoutes(api, { db }) {
       },
     },
     handler: ({ caller, query }) => listRecentMarks(db, caller, query.field),
+  });
+
+  api.get('/marks/moods', {
+    schema: {
+      summary:
+        'The tracks that you said are not in a mood, with those taken back',
+      response: {
+        200: object({
+          corrections: array(
+            object({
+              trackId: string,
+              mood: oneOf(WAVE_MOODS),
+              isWrong: boolean,
+            }),
+          ),
+        }),
+      },
+    },
+    handler: async ({ caller }) => ({
+      corrections: await findMoodCorrections(db, caller),
+    }),
   });
 }

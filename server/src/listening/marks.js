@@ -15,7 +15,7 @@ import {
   findRecentMarks,
   forgetOldMarkIds,
   insertImportedMarks,
-  noteRatingsChanged,
+  noteTasteMarked,
   upsertMarks,
 } from './markQueries.js';
 
@@ -57,8 +57,8 @@ export async function recordMarks(db, caller, marks) {
       counts.accepted += accepted;
       await notifyDevices(tx, MARKS[some[0].field].topic, caller);
     }
-    if (allowed.some(({ field }) => field === 'rating')) {
-      await noteRatingsChanged(tx, caller);
+    if (allowed.some(({ field }) => field !== 'resumeMs')) {
+      await noteTasteMarked(tx, caller);
     }
     return counts;
   });

@@ -17,6 +17,7 @@ export const REFERENCES = {
   track: {
     'play_events.track_id': everyRow('plays', ['user_id', 'id']),
     'undated_plays.track_id': everyRow('plays', ['user_id', 'id']),
+    'mood_corrections.track_id': everyRow('moods', ['user_id', 'id']),
     'import_items.track_id': everyRow('imports', ['import_id', 'number']),
     'playlist_entries.track_id': everyRow('playlists', ['playlist_id', 'id']),
     'likes.track_id': onePerListener('likes', { latest: 'at' }),

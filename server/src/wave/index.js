@@ -26,7 +26,7 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
   registerSavedWaveRoutes(api, { db, accepted });
   registerBoundRoutes(api, { bounds, accepted });
   registerKeepOutRoutes(api, { db, indexFor });
-  registerExplainRoutes(api, { db, indexFor, modelFor });
+  registerExplainRoutes(api, { db, indexFor, recommender });
   const feelsFor = async caller => feelsById(await indexFor(caller));
   return { feelsFor, recommender };
 }

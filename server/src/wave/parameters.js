@@ -98,8 +98,10 @@ export const PRIOR = {
   minPseudoShare: 0.05,
   // Makes the prior the last few hundred finishes.
   decayPerFinish: 0.997,
-  // Totals, likes and ratings have no sessions to replay, so at most this many of them start the prior.
+  // Totals and old likes have no sessions to replay, so at most this many of them start the prior.
   favouritesDrawn: 200,
+  // All ratings, and liked albums and artists, weigh as this many finishes at most.
+  marksDrawn: 100,
   finishesPerLike: 5,
   // A favourite says as much of a style as a session of this many finishes.
   favouriteSharpness: 3,
@@ -149,6 +151,30 @@ export const AFFINITY = {
 
 // A rating leans from -1 at one star, which never plays, through 0 at three to 1 at five.
 export const RATING = { neutral: 60, span: 40 };
+
+export const FONDNESS = {
+  // For a like or five stars on a whole album or artist. One star takes as much away.
+  bonus: { album: 0.6, artist: 0.5 },
+  // So many of its tracks stand for it in the prior.
+  examples: 2,
+};
+
+export const OWN_MOOD = {
+  terms: {
+    track: [term(1, 'years')],
+    album: [term(0.4, 'years')],
+    artist: [term(0.4, 'years')],
+    genre: [term(0.4, 'years')],
+    intensity: [term(0.3, 'years')],
+    cheer: [term(0.15, 'years')],
+    listener: [term(1, 'years')],
+  },
+  feelSteps: 10,
+  // For the other tracks of a corrected one's album and artist.
+  correctionPenalty: { album: 1, artist: 0.5 },
+  // A near miss fits a listener's mood once its album and artist lean this far into it.
+  adoption: { leaning: 0.5, misfit: 0.1 },
+};
 
 export const CALIBRATION = {
   neutralRelevance: -1.5,
@@ -205,7 +231,8 @@ export const DIVERSITY = {
   recentTracks: 100,
   // Both gaps shrink in a library with few artists.
   hardArtistGap: { tracks: 3, penalty: 12 },
-  softArtistGap: { tracks: 10, penalty: 3 },
+  // Each play draws its own length of rest, or a favourite would return like clockwork.
+  softArtistGap: { tracks: 10, spread: 0.8, penalty: 3 },
   // Above the bonus of a dominant artist, so that even they do not play twice running.
   backToBackPenalty: 25,
   dominantArtist: { lastTracks: 100, bonus: 20 },
@@ -223,6 +250,13 @@ export const DIVERSITY = {
   length: { minMs: 30_000, maxMs: 20 * 60_000, penalty: 4 },
 };
 
+export const ROTATION = {
+  // A used-up wave orders this share of its tracks afresh at a time. Up to a quarter, none returns within half of them.
+  shuffledShare: 1 / 8,
+  // Where nothing fits Sleep, it plays what is this close to the best misfit.
+  sleepNearMiss: 0.05,
+};
+
 // The noise lets tastes other than the strongest reach the device too.
 export const OFFLINE = { noise: 3, artistRepeatPenalty: 0.5 };
 
@@ -233,10 +267,12 @@ export const POPULAR = { topShare: 1 / 5, minTracks: 10 };
 export const EXPLAIN = {
   // A term is a reason once it has added this much to a track's score.
   minLift: 0.15,
-  minGenreFinishes: 3,
+  // What it takes to say that someone stays with an album, artist or genre.
+  staying: { minFinishes: 3, finishesPerSkip: 2 },
   maxReasons: 5,
-  similarLikes: 6,
-  closestLikes: 3,
+  // Of so many similar likes, those near on the map are linked.
+  likesPlaced: 100,
+  likesLinked: 6,
 };
 
 export const MAP = {
@@ -246,6 +282,8 @@ export const MAP = {
   tracksForAxes: { min: 4, max: 200 },
   radius: { ofWholeLibrary: 0.36, min: 0.03 },
   gap: 0.015,
+  // Two dots of one region are near up to this distance, about a third of the map.
+  nearby: 0.3,
   // An analysed track is scattered just enough to part copies of one recording.
   scatter: { artist: 1.2, album: 0.6, track: 0.9, analysed: 0.15 },
 };

@@ -177,22 +177,68 @@ describe('how a track was picked', () => {
     ]);
   });
 
-  it('keeps the reasons of the moment it was picked', async () => {
+  it('takes the reasons from the wave that is asked about, or else one that has played', async () => {
     const user = await listenerOf(server, [{}]);
     const [track] = user.tracks;
+    const seed = { kind: 'track', id: track.id };
+    const firstKind = async query =>
+      (await explain(user, track, query)).details[0].kind;
     const wave = await startWave(user, { character: 'discover' });
-    await send(user, eventOf('finish', track));
-    await startWave(user, { character: 'familiar', prepared: true });
-    assert.deepEqual((await explain(user, track)).reasons, ['New to you']);
+    await startWave(user, { seed, prepared: true });
+    assert.equal(await firstKind(), 'unheard');
+    await startWave(user, { seed });
+    assert.equal(await firstKind(), 'seed');
+    assert.equal(await firstKind(`?waveId=${wave.id}`), 'unheard');
+  });
 
+  it('says only what holds when it is read', async () => {
+    const user = await listenerOf(server, [{}, {}, {}]);
+    const [liked, finished, unheard] = user.tracks;
+    const reasonsOf = async track => (await explain(user, track)).reasons;
+    await send(user, eventOf('like', liked), eventOf('finish', finished));
     await startWave(user, { character: 'familiar' });
-    assert.deepEqual((await explain(user, track)).reasons, [
-      'You finished it 1 time',
+    assert.deepEqual(await reasonsOf(liked), ['You liked this track']);
+    await send(user, eventOf('unlike', liked), eventOf('finish', finished));
+    assert.deepEqual(await reasonsOf(liked), ['Its reason no longer holds']);
+    assert.deepEqual(await reasonsOf(finished), ['You finished it 2 times']);
+
+    await startWave(user, { character: 'discover' });
+    assert.deepEqual(await reasonsOf(unheard), ['New to you']);
+    await send(user, eventOf('skip', unheard));
+    assert.deepEqual(await reasonsOf(unheard), ['Its reason no longer holds']);
+  });
+
+  it('says that a track is back after a rest, and not that it is new', async () => {
+    const user = await listenerOf(server, Array(10).fill({}));
+    const wave = await startWave(user, { character: 'discover' });
+    const [track] = (await nextBatch(user, wave)).tracks;
+    assert.deepEqual((await explain(user, track)).details, [
+      { kind: 'rested' },
     ]);
-    assert.deepEqual(
-      (await explain(user, track, `?waveId=${wave.id}`)).reasons,
-      ['New to you'],
-    );
+  });
+
+  it('says that someone stays with an album only while they mostly finish it', async () => {
+    const user = await listenerOf(server, Array(9).fill({ artist: 'Kiln' }));
+    const [track, ...others] = user.tracks;
+    const play = (kind, tracks) =>
+      send(user, ...tracks.map(each => eventOf(kind, each)));
+    const isCredited = async () =>
+      (await explain(user, track)).details.some(({ kind }) => kind === 'album');
+    await play('finish', others.slice(0, 1));
+    await startWave(user);
+    assert.equal(await isCredited(), false);
+    await play('finish', others.slice(1, 3));
+    await startWave(user);
+    assert.equal(await isCredited(), true);
+    await play('skip', others.slice(3));
+    assert.equal(await isCredited(), false);
+  });
+
+  it('links no like from across the map, even if there is no other', async () => {
+    const user = await listenerOf(server);
+    await send(user, eventOf('like', user.inStyle('Neon')[0]));
+    const { neighbors } = await explain(user, user.inStyle('Ember')[0]);
+    assert.deepEqual(neighbors, []);
   });
 
   it('links the liked tracks that are really near', async () => {

@@ -8,7 +8,10 @@ import { pickBatch } from '../../src/wave/rank/pickBatch.js';
 const PLAY_MS = { finish: 200_000, skip: 10_000 };
 
 /** The recommender over `tracks`, with seeded randomness and no database. A track's place is its row. */
-export async function inMemoryWave(tracks, { seed = 1, ...changes } = {}) {
+export async function inMemoryWave(
+  tracks,
+  { seed = 1, settings, ...changes } = {},
+) {
   const index = createIndex(FEATURE_NAMES);
   const artistIds = new Map(tracks.map(({ artist }, id) => [artist, id]));
   tracks.forEach(
@@ -32,12 +35,17 @@ export async function inMemoryWave(tracks, { seed = 1, ...changes } = {}) {
 
   return {
     heard,
-    play(row, kind) {
+    index,
+    model,
+    wait(ms) {
+      now += ms;
+    },
+    play(row, kind, mood) {
       if (kind in PLAY_MS) {
         now += PLAY_MS[kind];
         heard.push(row);
       }
-      model.learn({ row, kind, at: now, teaches: true });
+      model.learn({ row, kind, mood, at: now, teaches: true });
     },
     pick: (served = heard) =>
       pickBatch(
@@ -45,7 +53,7 @@ export async function inMemoryWave(tracks, { seed = 1, ...changes } = {}) {
           index,
           model,
           now,
-          settings: DEFAULT_WAVE_SETTINGS,
+          settings: { ...DEFAULT_WAVE_SETTINGS, ...settings },
           seedRows: [],
           startedAt: Infinity,
           isOpening: served.length === 0,

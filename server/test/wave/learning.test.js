@@ -4,18 +4,18 @@ import meanBy from 'lodash/meanBy.js';
 import { startTestServer } from '../support/testServer.js';
 import { seedRandom } from './seedRandom.js';
 import { listenerOf } from './styles.js';
-import { eventOf, minutesAgo, send, startWave } from './waveLibrary.js';
+import {
+  eventOf,
+  minutesAgo,
+  scoresOf,
+  send,
+  startWave,
+} from './waveLibrary.js';
 
 beforeEach(seedRandom);
 
 const plays = (kind, tracks, fields) =>
   tracks.map(track => eventOf(kind, track, fields));
-
-/** Lasting taste, as a score by track id. */
-async function scoresOf(user) {
-  const { items } = (await user.get('/api/wave/offline?size=500')).body;
-  return Object.fromEntries(items.map(({ track, score }) => [track.id, score]));
-}
 
 describe('what the wave learns', () => {
   let server;

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 import { inMemoryWave } from './inMemoryWave.js';
 import { CLUES, countOf, distinct, styledTracks } from './styles.js';
@@ -21,25 +20,62 @@ describe('the order of a wave', () => {
     sound: fc.option(fc.record({ attack: fc.nat(5), mfcc1: fc.nat(5) })),
   });
 
-  it('goes through any library in whole rounds, never playing a track twice running', () =>
+  it('plays all that it may, then the longest rested, with half of the others between', () =>
     fc.assert(
       fc.asyncProperty(
-        fc.array(anyTrack, { minLength: 2, maxLength: 35, size: 'max' }),
-        async tracks => {
-          const sequence = playOn(
-            await inMemoryWave(tracks),
-            3 * tracks.length,
-          );
-          for (const round of chunk(sequence, tracks.length)) {
-            assert.equal(new Set(round).size, tracks.length);
+        fc.array(anyTrack, { minLength: 4, maxLength: 60, size: 'max' }),
+        fc.constantFrom(1, 2),
+        async (tracks, step) => {
+          const size = Math.ceil(tracks.length / step);
+          const isAllowed = row => row % step === 0;
+          const wave = await inMemoryWave(tracks, { isAllowed });
+          while (wave.heard.length < 4 * size) {
+            wave.pick().forEach(row => wave.play(row, 'finish'));
           }
-          assert.ok(
-            sequence.every((row, place) => row !== sequence[place - 1]),
-          );
+          assert.ok(wave.heard.every(isAllowed));
+          assert.equal(new Set(wave.heard.slice(0, size)).size, size);
+          wave.heard.slice(0, 2 * size).forEach((row, place) => {
+            const rest = wave.heard.indexOf(row, place + 1) - place;
+            assert.ok(Math.abs(rest - size) < size / 2, `${rest} of ${size}`);
+          });
         },
       ),
       { seed: 11, numRuns: 30 },
     ));
+
+  it('rests a track that was played by hand like any other', async () => {
+    const tracks = times(20, artist => ({ artist }));
+    const wave = await inMemoryWave(tracks, { startedAt: 1 });
+    const served = times(19);
+    [...served, 19].forEach(row => wave.play(row, 'finish'));
+    assert.ok(!wave.pick(served).includes(19));
+  });
+
+  it('brings a favourite artist back at no fixed interval', async () => {
+    const tracks = times(300, row => ({ artist: row < 30 ? 'Loved' : row }));
+    const wave = await inMemoryWave(tracks);
+    times(30, row => wave.play(row, 'like'));
+    const places = playOn(wave, 100).flatMap((row, place) =>
+      row < 30 ? place : [],
+    );
+    const gaps = places.slice(1).map((place, at) => place - places[at]);
+    assert.ok(distinct(gaps).length >= 3, String(places));
+  });
+
+  for (const [name, gentle] of [
+    ['what fits', 'Ambient'],
+    ['the nearest, where nothing fits', 'Folk'],
+  ]) {
+    it(`repeats ${name} in a Sleep wave, and never turns to metal`, async () => {
+      const tracks = times(30, artist => ({
+        artist,
+        genres: [artist < 6 ? gentle : 'Metal'],
+      }));
+      const settings = { activity: 'sleep' };
+      const wave = await inMemoryWave(tracks, { settings });
+      assert.deepEqual(distinct(playOn(wave, 100)), times(6));
+    });
+  }
 
   it('keeps an artist apart to the end of the round, whatever the listener prefers', () =>
     fc.assert(

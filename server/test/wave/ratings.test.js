@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import sql from 'sql-template-tag';
 import { startTestServer } from '../support/testServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, listenerOf } from './styles.js';
-import { idsOf, startWave } from './waveLibrary.js';
+import { idsOf, scoresOf, startWave } from './waveLibrary.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -12,7 +13,7 @@ beforeEach(seedRandom);
 const rate = (user, { id }, rating) =>
   user.put(`/api/tracks/${id}/rating`, { rating });
 
-describe('ratings in the wave', () => {
+describe('ratings, liked albums and artists, and counts in the wave', () => {
   it('keeps out a track with one star, until that is taken back', async () => {
     const user = await listenerOf(server, [{}, {}, {}]);
     const [track] = user.tracks;
@@ -22,6 +23,40 @@ describe('ratings in the wave', () => {
     assert.equal(await plays(), false);
     await rate(user, track, null);
     assert.equal(await plays(), true);
+  });
+
+  for (const [name, mark] of Object.entries({
+    'a liked album': (user, { albumId }, isSet) =>
+      user[isSet ? 'put' : 'delete'](`/api/albums/${albumId}/like`),
+    'a liked artist': (user, { artistId }, isSet) =>
+      user[isSet ? 'put' : 'delete'](`/api/artists/${artistId}/like`),
+    'an album with five stars': (user, { albumId }, isSet) =>
+      user.put(`/api/albums/${albumId}/rating`, { rating: isSet ? 100 : null }),
+    'a track with five stars': (user, track, isSet) =>
+      rate(user, track, isSet ? 100 : null),
+  })) {
+    it(`leans at once to ${name} and its style, until that is taken back`, async () => {
+      const user = await listenerOf(server);
+      const [marked, inStyle] = user.inStyle('Neon');
+      const untaught = await scoresOf(user);
+      await mark(user, marked, true);
+      const scores = await scoresOf(user);
+      const gainOf = ({ id }) => scores[id] / untaught[id];
+      assert.ok(gainOf(marked) > 1.3 * gainOf(inStyle));
+      assert.ok(gainOf(inStyle) > 1.2);
+      await mark(user, marked, false);
+      assert.deepEqual(await scoresOf(user), untaught);
+    });
+  }
+
+  it('opens with the style of counts that came without dates', async () => {
+    const user = await listenerOf(server);
+    const ids = user.inStyle('Neon').map(({ id }) => id);
+    await server.db.run(sql`
+      insert into undated_plays (user_id, track_id, plays, skips)
+      select ${user.user.id}, id, 20, 0 from unnest(${ids.slice(0, 8)}::bigint[]) id`);
+    const styles = user.stylesOf(await startWave(user));
+    assert.ok(countOf(styles, 'Neon') >= 6, String(styles));
   });
 
   it('prefers five stars to none, and none to two', async () => {

@@ -82,3 +82,9 @@ export async function nextBatch(user, { id, nextCursor }, droppedIds) {
   const query = `cursor=${nextCursor}${dropped}`;
   return { id, ...(await user.get(`/api/wave/${id}/next?${query}`)).body };
 }
+
+/** Lasting taste, as a score by track id. */
+export async function scoresOf(user) {
+  const { items } = (await user.get('/api/wave/offline?size=500')).body;
+  return Object.fromEntries(items.map(({ track, score }) => [track.id, score]));
+}

@@ -1,18 +1,16 @@
 import sql from 'sql-template-tag';
 
 /**
- * Why the track was last picked for the user: in the given wave if it was
- * there, else in a wave that has played, else in a prepared one.
+ * The `reasons` for which the track was last picked for the user, and that wave's `settings`:
+ * in the given wave if it was there, else in a wave that has played, else in a prepared one.
  */
-export async function findReasons(db, userId, { trackId, waveId = null }) {
-  const batch = await db.row(sql`
-    select b.reasons -> (array_position(b.track_ids, ${trackId}::bigint) - 1) as reasons
+export const findPick = (db, userId, { trackId, waveId = null }) =>
+  db.row(sql`
+    select b.reasons -> (array_position(b.track_ids, ${trackId}::bigint) - 1) as reasons, w.settings
     from waves w join wave_batches b on b.wave_id = w.id
     where w.user_id = ${userId} and ${trackId}::bigint = any(b.track_ids)
     order by w.id::text = ${waveId} desc, w.prepared, b.id desc
     limit 1`);
-  return batch?.reasons;
-}
 
 export async function countRecentPlays(db, userId, days) {
   const rows = await db.rows(sql`

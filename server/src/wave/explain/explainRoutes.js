@@ -25,7 +25,7 @@ const plays = object({ finishes: integer, skips: integer });
 const reasonSchema = object(
   { kind: oneOf(REASON_KINDS) },
   {
-    count: integer,
+    count: number,
     name: string,
     lastAt: time,
     seedKind: string,
@@ -36,7 +36,7 @@ const reasonSchema = object(
   },
 );
 
-export function registerExplainRoutes(api, { db, indexFor, modelFor }) {
+export function registerExplainRoutes(api, { db, indexFor, recommender }) {
   api.get('/tracks/:id/pick', {
     schema: {
       summary: 'Say why the wave picked a track',
@@ -52,7 +52,7 @@ export function registerExplainRoutes(api, { db, indexFor, modelFor }) {
       },
     },
     handler: ({ caller, params, query }) =>
-      explainTrack({ db, indexFor, modelFor }, caller, params.id, query.waveId),
+      explainTrack({ db, recommender }, caller, params.id, query.waveId),
   });
 
   api.get('/taste-map', {

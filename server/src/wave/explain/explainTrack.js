@@ -1,43 +1,55 @@
+import sortBy from 'lodash/sortBy.js';
+import { DEFAULT_WAVE_SETTINGS } from '../../../../protocol/wave.js';
 import { notFound } from '../../errors.js';
 import { findTracks } from '../../library/trackQueries.js';
 import { openMap } from '../map/tasteMap.js';
 import { EXPLAIN } from '../parameters.js';
-import { findReasons } from './explainQueries.js';
+import { similarAmong } from './claims.js';
+import { findPick } from './explainQueries.js';
+import { restate } from './reasons.js';
 import { reasonText } from './reasonText.js';
 
-/** The liked tracks that are similar to a row or, if none is, the closest few. The map plays no part. */
-function likedNeighbors({ similarity, has }, model, row) {
-  const closest = [...model.history.likedAt.keys()]
-    .filter(liked => liked !== row && has(liked))
-    .map(liked => ({ liked, score: similarity.likelihood(liked, row) }))
-    .sort((one, other) => other.score - one.score)
-    .slice(0, EXPLAIN.similarLikes)
-    .map(({ liked }) => liked);
-  const similar = closest.filter(liked => similarity.isSimilar(liked, row));
-  return similar.length > 0 ? similar : closest.slice(0, EXPLAIN.closestLikes);
+const NOT_PICKED = {
+  reasons: [{ kind: 'notPicked' }],
+  settings: DEFAULT_WAVE_SETTINGS,
+};
+
+/** The liked tracks that are similar to a row and lie near it on the map, most similar first. */
+function likedNearby({ index, model }, map, row) {
+  const similar = similarAmong(index, row, [...model.history.likedAt.keys()]);
+  return sortBy(similar, liked => -index.similarity.likelihood(liked, row))
+    .slice(0, EXPLAIN.likesPlaced)
+    .filter(liked => map.areNear(liked, row))
+    .slice(0, EXPLAIN.likesLinked);
 }
 
 export async function explainTrack(
-  { db, indexFor, modelFor },
+  { db, recommender },
   caller,
   trackId,
   waveId,
 ) {
-  const [[track], details = [{ kind: 'notPicked' }]] = await Promise.all([
+  const [[track], { reasons, settings } = NOT_PICKED] = await Promise.all([
     findTracks(db, caller, [trackId]),
-    findReasons(db, caller.userId, { trackId, waveId }),
+    findPick(db, caller.userId, { trackId, waveId }),
   ]);
   if (!track) {
     throw notFound('Track');
   }
-  const index = await indexFor(caller);
-  const model = await modelFor(caller, index);
-  const { rowOf, idOf } = index;
-  const neighborIds = likedNeighbors(index, model, rowOf(trackId)).map(idOf);
-  const map = await openMap(db, caller, index);
+  const { mood, activity, character } = settings;
+  const request = await recommender.requestFor(caller, {
+    mood,
+    activity,
+    character,
+  });
+  const { rowOf, idOf } = request.index;
+  const row = rowOf(trackId);
+  const details = restate(request, row, reasons);
+  const map = await openMap(db, caller, request.index);
+  const neighborIds = likedNearby(request, map, row).map(idOf);
   const neighbors = await findTracks(db, caller, neighborIds);
   return {
-    ...map.dotOf(rowOf(trackId)),
+    ...map.dotOf(row),
     neighbors: neighbors.map(neighbor => ({
       ...map.dotOf(rowOf(neighbor.id)),
       track: neighbor,

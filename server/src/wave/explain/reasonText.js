@@ -16,6 +16,12 @@ const TEXTS = {
   fits: ({ value }) => `Fits ${named(value)}`,
   unheard: () => 'New to you',
   liked: () => 'You liked this track',
+  likedAlbum: () => 'From an album you liked',
+  likedArtist: () => 'By an artist you liked',
+  rated: ({ count }) => `You gave it ${count} stars`,
+  rested: () =>
+    'All that this wave may play has come up, so it is back after a rest',
+  outdated: () => 'Its reason no longer holds',
   finished: ({ count }) => `You finished it ${times(count)}`,
   popular: () => 'Among the most finished on this server',
   album: ({ count }) =>

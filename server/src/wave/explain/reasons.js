@@ -1,159 +1,119 @@
-import { activityMisfit, moodMisfit } from '../../../../protocol/waveFit.js';
-import { DAY_MS, EXPLAIN } from '../parameters.js';
-import { characterOf } from '../rank/filters.js';
+import partition from 'lodash/partition.js';
+import uniq from 'lodash/uniq.js';
+import { EXPLAIN } from '../parameters.js';
 import { isExploring } from '../rank/scorer.js';
+import { holding, missedSettings, similarAmong } from './claims.js';
 
-const { minLift, minGenreFinishes, maxReasons } = EXPLAIN;
-const WEEK_MS = 7 * DAY_MS;
+const { minLift, maxReasons } = EXPLAIN;
 
-/** The names of the settings that this track does not fit. */
-function widenedFor(request, row) {
-  const { index, settings } = request;
-  const feel = index.feels.feelOf(row);
-  const missed = {
-    mood: moodMisfit(feel, settings.mood) > 0,
-    activity: activityMisfit(feel, settings.activity) > 0,
-    character: !characterOf(request).isInCharacter(row),
-  };
-  return Object.keys(missed).filter(name => missed[name]);
-}
+const ofKinds = (...kinds) => kinds.filter(Boolean).map(kind => ({ kind }));
 
-function fromSeed({ seed, seedRows }, { row, similarAmong }) {
+function fromSeed({ index, seed, seedRows }, { row }) {
   const kind = seedRows.includes(row)
     ? 'seed'
-    : similarAmong(seedRows).length > 0 && 'nearSeed';
+    : similarAmong(index, row, seedRows).length > 0 && 'nearSeed';
   return kind && { kind, seedKind: seed.kind };
 }
 
-const fromDrift = (request, { isDrift, relevanceLift }) =>
-  isDrift && relevanceLift > minLift && { kind: 'drifting' };
-
-function fromLikes({ model, now }, { intentLift, similarAmong }) {
-  const { likedAt } = model.history;
-  const similar = intentLift > minLift ? similarAmong([...likedAt.keys()]) : [];
-  const lately = similar.filter(liked => now - likedAt.get(liked) < WEEK_MS);
-  return lately.length > 0
-    ? { kind: 'nearRecentLikes', count: lately.length }
-    : { kind: 'nearLikes', count: similar.length };
-}
-
-function fromSession({ index, model, now }, { row, intentLift, similarAmong }) {
-  const { albumId, artistId } = index.tracks;
-  const plays = model.sessionAt(now).plays;
-  const rowsOf = some => [...new Set(some.map(play => play.row))];
-  const skipRun = plays.slice(
-    plays.findLastIndex(play => play.kind === 'finish') + 1,
+const fromCourse = (request, { isRepeat, isDrift, relevanceLift }) =>
+  ofKinds(
+    isRepeat && 'rested',
+    isDrift && relevanceLift > minLift && 'drifting',
   );
-  const finished = rowsOf(plays.filter(play => play.kind === 'finish'));
-  const count = intentLift > minLift ? similarAmong(finished).length : 0;
-  const skipped = rowsOf(skipRun);
+
+/** What was liked or just finished, or else a turn away from the last skips. */
+function fromIntent(request, { row, isWanted }) {
+  const { index, model, now } = request;
+  const { albumId, artistId } = index.tracks;
+  const near = isWanted
+    ? holding(request, row, ofKinds('nearLikes', 'nearFinishes'))
+    : [];
+  const { plays } = model.sessionAt(now);
+  const lastFinish = plays.findLastIndex(play => play.kind === 'finish');
+  const skipped = uniq(plays.slice(lastFinish + 1).map(play => play.row));
   const isRelated = other =>
     artistId[other] === artistId[row] || albumId[other] === albumId[row];
   const isTurning =
     skipped.length >= 2 &&
+    !near.some(({ kind }) => kind === 'nearFinishes') &&
     !skipped.some(isRelated) &&
-    similarAmong(skipped).length === 0;
-  return count === 0 && isTurning
-    ? { kind: 'afterSkips', count: skipRun.length }
-    : { kind: 'nearFinishes', count };
+    similarAmong(index, row, skipped).length === 0;
+  return [...near, isTurning && { kind: 'afterSkips', count: skipped.length }];
 }
 
-function fromFeel({ index: { feels }, settings }, { row, widened }) {
-  const grounds = { basis: feels.basisOf(row), feel: feels.feelOf(row) };
-  return ['mood', 'activity']
-    .filter(
-      setting => settings[setting] !== 'any' && !widened.includes(setting),
-    )
-    .map(setting => ({
-      kind: 'fits',
-      setting,
-      value: settings[setting],
-      ...grounds,
-    }));
-}
+const fromSettings = (request, { row }) =>
+  holding(request, row, [
+    { kind: 'fits', setting: 'mood' },
+    { kind: 'fits', setting: 'activity' },
+  ]);
 
-function fromHistory({ model, settings, now }, { row, position }) {
-  const { history } = model;
-  if (history.isNew(row)) {
-    const isSought =
-      settings.character === 'discover' || isExploring(settings, position);
-    return isSought && { kind: 'unheard' };
-  }
+function fromTrack(request, { row, position, isRepeat }) {
+  const { model, settings, now } = request;
+  const isSought =
+    settings.character === 'discover' || isExploring(settings, position);
   const isLifted =
     settings.character === 'familiar' ||
     model.affinities.part('track', row, now) > minLift;
-  // An imported count may have no date.
-  const finishedAt = history.finishedAt(row);
-  const lastAt = finishedAt ? new Date(finishedAt).toISOString() : undefined;
-  return [
-    history.likedAt.has(row) && { kind: 'liked' },
-    isLifted && { kind: 'finished', count: history.finishesOf(row), lastAt },
-  ];
+  const lifts = ofKinds(
+    isSought && !isRepeat && model.history.isNew(row) && 'unheard',
+    'liked',
+    'rated',
+    isLifted && 'finished',
+    'popular',
+  );
+  return holding(request, row, lifts);
 }
 
-const fromPopularity = ({ popularity }, { row }) =>
-  popularity?.isTop(row) && { kind: 'popular' };
-
-/** The narrowest of album, artist and genre that lifted the track. Its own finishes are left out. */
-function fromRelated({ index, model, now }, { row, intentLift }) {
-  const { history } = model;
-  const { albumId, artistId } = index.tracks;
-  const [genre] = index.genresOf(row);
-  const others = (counter, key) => counter.of(key) - history.finishesOf(row);
-  const ifLifted = (kind, count) =>
-    count > 0 &&
-    model.affinities.part(kind, row, now) > minLift && { kind, count };
-  const genreCount =
-    genre && intentLift > minLift ? others(history.genreFinishes, genre) : 0;
-  return (
-    ifLifted('album', others(history.albumFinishes, albumId[row])) ||
-    ifLifted('artist', others(history.artistFinishes, artistId[row])) ||
-    (genreCount >= minGenreFinishes && {
-      kind: 'genre',
-      count: genreCount,
-      name: index.genres.names[genre],
-    })
+/** The narrowest of album, artist and genre that lifted the track. */
+function fromRelated(request, { row, isWanted }) {
+  const { model, now } = request;
+  const ifLifted = kind =>
+    model.affinities.part(kind, row, now) > minLift && kind;
+  const lifts = ofKinds(
+    'likedAlbum',
+    ifLifted('album'),
+    'likedArtist',
+    ifLifted('artist'),
+    isWanted && 'genre',
   );
+  return holding(request, row, lifts).slice(0, 1);
 }
 
 const SOURCES = [
+  fromCourse,
   fromSeed,
-  fromDrift,
-  fromLikes,
-  fromSession,
-  fromFeel,
-  fromHistory,
-  fromPopularity,
+  fromIntent,
+  fromSettings,
+  fromTrack,
   fromRelated,
+];
+
+const withNotices = (lifts, notices, kindForNone) => [
+  ...(lifts.length > 0 ? lifts : ofKinds(kindForNone)),
+  ...notices,
 ];
 
 /** Why a pick was made, as `{ kind, … }`, weightiest first, and which settings it `widened`. */
 export function explainPick(request, pick) {
-  const { index, settings } = request;
-  const { row } = pick;
-  const widened = widenedFor(request, row);
-  const similarAmong = rows =>
-    rows.filter(
-      other =>
-        other !== row &&
-        index.has(other) &&
-        index.similarity.isSimilar(other, row),
-    );
+  const widened = missedSettings(request, pick.row);
   // What a drift or the seed lifted is owed to no like or finish.
-  const isSteered = pick.isDrift || fromSeed(request, { row, similarAmong });
-  const intentLift = isSteered ? 0 : pick.relevanceLift;
+  const isSteered = pick.isDrift || fromSeed(request, pick);
+  const isWanted = !isSteered && pick.relevanceLift > minLift;
   const lifts = SOURCES.flatMap(source =>
-    source(request, { ...pick, intentLift, widened, similarAmong }),
+    source(request, { ...pick, isWanted }),
   )
-    .filter(reason => reason && reason.count !== 0)
+    .filter(Boolean)
     .slice(0, maxReasons);
-  const isUnjudged = setting =>
-    setting !== 'character' && index.feels.basisOf(row) === null;
-  const notices = widened.map(setting => ({
-    kind: isUnjudged(setting) ? 'unjudged' : 'widened',
-    setting,
-    value: settings[setting],
-  }));
-  const reasons = lifts.length > 0 ? lifts : [{ kind: 'exploring' }];
-  return { widened, reasons: [...reasons, ...notices] };
+  const missed = widened.map(setting => ({ kind: 'widened', setting }));
+  const notices = holding(request, pick.row, missed);
+  return { widened, reasons: withNotices(lifts, notices, 'exploring') };
+}
+
+/** The reasons `stored` with a pick, as far as they still hold. */
+export function restate(request, row, stored) {
+  const [notices, lifts] = partition(
+    holding(request, row, stored),
+    ({ kind }) => ['widened', 'unjudged'].includes(kind),
+  );
+  return withNotices(lifts, notices, 'outdated');
 }

@@ -44,11 +44,18 @@ async function drawMap(db, { folderIds }, index) {
     await saveLayout(db, folderIds, { ...layout, islands });
   }
 
+  const pointOf = row => placeTrack(index, placed.get(regionOf(row).key), row);
   return {
     regions: [...placed.values()].filter(({ key }) => key in groups),
+    areNear(one, other) {
+      const [[x, y], [otherX, otherY]] = [one, other].map(pointOf);
+      return (
+        regionOf(one).key === regionOf(other).key &&
+        Math.hypot(x - otherX, y - otherY) <= MAP.nearby
+      );
+    },
     dotOf(row) {
-      const point = placeTrack(index, placed.get(regionOf(row).key), row);
-      const [x, y] = point.map(toFourDecimals);
+      const [x, y] = pointOf(row).map(toFourDecimals);
       return { trackId: index.idOf(row), x, y };
     },
   };

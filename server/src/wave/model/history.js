@@ -1,11 +1,11 @@
 import { createTable } from '../index/table.js';
-import { RATING } from '../parameters.js';
+import { createCounter } from './counter.js';
+import { leaningOf } from './fondness.js';
 
-function createCounter() {
-  const counts = new Map();
-  const of = key => counts.get(key) ?? 0;
-  return { of, add: (key, amount = 1) => counts.set(key, of(key) + amount) };
-}
+const createTally = () => ({
+  finishes: createCounter(),
+  skips: createCounter(),
+});
 
 /** Counts and times of what a listener has done: the facts that reasons quote. Times are in milliseconds. */
 export function createHistory({ tracks, genresOf }) {
@@ -24,9 +24,12 @@ export function createHistory({ tracks, genresOf }) {
   const knownRows = [];
 
   const history = {
-    albumFinishes: createCounter(),
-    artistFinishes: createCounter(),
-    genreFinishes: createCounter(),
+    /** The finishes and skips of each album, artist and genre. */
+    tallies: {
+      album: createTally(),
+      artist: createTally(),
+      genre: createTally(),
+    },
     albumLikes: createCounter(),
     artistLikes: createCounter(),
     albumLeanings: createCounter(),
@@ -51,8 +54,7 @@ export function createHistory({ tracks, genresOf }) {
     /** A `rating` of null takes it back. */
     noteRating({ row, rating }) {
       const wasKnown = history.isKnown(row);
-      const leaning =
-        ((rating ?? RATING.neutral) - RATING.neutral) / RATING.span;
+      const leaning = leaningOf(rating);
       const change = leaning - (leanings.get(row) ?? 0);
       history.albumLeanings.add(tracks.albumId[row], change);
       history.artistLeanings.add(tracks.artistId[row], change);
@@ -70,8 +72,14 @@ export function createHistory({ tracks, genresOf }) {
         return;
       }
       const finishes = Number(kind === 'finish');
-      const finishedAt = finishes ? at : 0;
-      notePlays({ row, finishes, finishedAt, playedAt: at, firstPlayedAt: at });
+      notePlays({
+        row,
+        finishes,
+        skips: 1 - finishes,
+        finishedAt: finishes ? at : 0,
+        playedAt: at,
+        firstPlayedAt: at,
+      });
     },
   };
 
@@ -97,21 +105,24 @@ export function createHistory({ tracks, genresOf }) {
   }
 
   /** Adds some plays of one track, in any order. A time of 0 means never, or not known. */
-  function notePlays({ row, finishes, finishedAt, playedAt, firstPlayedAt }) {
+  function notePlays(plays) {
+    const { row, finishes, skips, finishedAt, playedAt, firstPlayedAt } = plays;
     const wasKnown = history.isKnown(row);
     const record = records.ensureRow(row);
     records.firstPlayedAt[record] ||= firstPlayedAt;
     records.playedAt[record] = Math.max(records.playedAt[record], playedAt);
-    if (finishes > 0) {
-      records.finishedAt[record] = Math.max(
-        records.finishedAt[record],
-        finishedAt,
-      );
-      records.finishes[record] += finishes;
-      history.albumFinishes.add(tracks.albumId[row], finishes);
-      history.artistFinishes.add(tracks.artistId[row], finishes);
-      genresOf(row).forEach(code => history.genreFinishes.add(code, finishes));
-    }
+    records.finishedAt[record] = Math.max(
+      records.finishedAt[record],
+      finishedAt,
+    );
+    records.finishes[record] += finishes;
+    const tally = (kind, key) => {
+      history.tallies[kind].finishes.add(key, finishes);
+      history.tallies[kind].skips.add(key, skips);
+    };
+    tally('album', tracks.albumId[row]);
+    tally('artist', tracks.artistId[row]);
+    genresOf(row).forEach(code => tally('genre', code));
     updateKnownRows(row, wasKnown);
   }
 

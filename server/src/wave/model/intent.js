@@ -13,16 +13,22 @@ function normalise(weights) {
   return weights;
 }
 
-/** For each anchor, a decaying count of the finishes that it explains, plus a pseudo-count that skips wear down. */
+/** For each anchor, a decaying count of the finishes that it explains, what is `marked`, and a pseudo-count that skips wear down. */
 function createPrior(size) {
   const { pseudoFinishes, pseudoLostPerSkip, decayPerFinish } = PRIOR;
   const counts = new Float64Array(size);
+  const marked = new Float64Array(size);
   const pseudo = new Float64Array(size).fill(1);
   return {
-    probabilities: () =>
-      normalise(
-        counts.map((count, at) => count + (pseudoFinishes * pseudo[at]) / size),
-      ),
+    marked,
+
+    probabilities() {
+      const weights = counts.slice();
+      for (let at = 0; at < size; at++) {
+        weights[at] += marked[at] + (pseudoFinishes * pseudo[at]) / size;
+      }
+      return normalise(weights);
+    },
 
     noteFinish(posterior) {
       for (let at = 0; at < size; at++) {
@@ -89,6 +95,14 @@ export function createIntent(index) {
     return apply();
   }
 
+  function anchorsLike(row) {
+    anchors.forEach((anchor, at) => {
+      likelihoods[at] =
+        index.similarity.likelihood(anchor, row) ** PRIOR.favouriteSharpness;
+    });
+    return normalise(likelihoods);
+  }
+
   return {
     prior: prior.probabilities,
 
@@ -131,13 +145,19 @@ export function createIntent(index) {
     },
 
     /** Leans the prior towards music like a track, as `count` finishes would. */
-    noteFavourite(row, count = 1) {
-      anchors.forEach((anchor, at) => {
-        likelihoods[at] =
-          index.similarity.likelihood(anchor, row) ** PRIOR.favouriteSharpness;
-      });
-      normalise(likelihoods);
-      times(count, () => prior.noteFinish(likelihoods));
+    noteFavourite({ row, count }) {
+      const shares = anchorsLike(row);
+      times(count, () => prior.noteFinish(shares));
+    },
+
+    /** Like favourites, but these never fade, and replace those set before. */
+    setMarked(favourites) {
+      prior.marked.fill(0);
+      for (const { row, count } of favourites) {
+        anchorsLike(row).forEach((share, at) => {
+          prior.marked[at] += count * share;
+        });
+      }
     },
 
     undoLike(row) {

@@ -8,7 +8,7 @@ import {
   findEventsAfter,
   findRevisions,
   readHistory,
-  readRatings,
+  readMarks,
 } from './modelQueries.js';
 import { createTasteModel } from './tasteModel.js';
 
@@ -24,15 +24,21 @@ const forEachInIndex = (index, records, work) =>
   });
 
 const train = (state, events) =>
-  forEachInIndex(state.index, events, ({ row, kind, at, teaches, age = 0 }) => {
-    state.model.learn({ row, kind, at, teaches }, age <= INTENT.eventsReplayed);
-    state.lastAt = Math.max(state.lastAt, at);
+  forEachInIndex(state.index, events, event => {
+    state.model.learn(event, (event.age ?? 0) <= INTENT.eventsReplayed);
+    state.lastAt = Math.max(state.lastAt, event.at);
   });
 
-const rate =
-  ({ index, model }) =>
-  ratings =>
-    forEachInIndex(index, ratings, model.history.noteRating);
+const markHandlers = ({ index, model }) => ({
+  onRatings: ratings =>
+    forEachInIndex(index, ratings, model.history.noteRating),
+  onFondness: marks => marks.forEach(model.fondness.note),
+  onCorrections: corrections =>
+    forEachInIndex(index, corrections, correction =>
+      model.ownMood(correction.mood).noteCorrection(correction),
+    ),
+  afterMarks: model.learnMarks,
+});
 
 /** Trains a new model on the user's totals and latest events, so the cost is bounded however long the log is. */
 async function retrain(db, userId, index) {
@@ -45,7 +51,7 @@ async function retrain(db, userId, index) {
       state.lateAllowed += totals.length / TRAINING.tracksPerLateEvent;
       return forEachInIndex(index, totals, model.learnTotals);
     },
-    onRatings: rate(state),
+    ...markHandlers(state),
     beforeReplay: model.learnFavourites,
     onEvents: events => train(state, events),
   });
@@ -74,8 +80,8 @@ async function catchUp(db, userId, index, state) {
   ) {
     return retrain(db, userId, index);
   }
-  if (revisions?.ratings !== state.revisions?.ratings) {
-    await readRatings(db, userId, rate(state));
+  if (revisions?.marks !== state.revisions?.marks) {
+    await readMarks(db, userId, markHandlers(state));
     state.revisions = revisions;
   }
   await train(state, difference(events, late.filter(isOverruled)));

@@ -1,22 +1,38 @@
+import memoize from 'lodash/memoize.js';
 import sum from 'lodash/sum.js';
 import { PRIOR, SESSION } from '../parameters.js';
 import { drawWeighted, logit, sigmoid } from '../probability.js';
 import { createAffinities } from './affinities.js';
 import { createCalibration } from './calibration.js';
+import { createFondness } from './fondness.js';
 import { createHistory } from './history.js';
 import { createIntent } from './intent.js';
+import { NO_MOOD, createOwnMood } from './ownMood.js';
 import { createSession } from './session.js';
+import { sumOf } from './terms.js';
+
+/** Draws `{ row, count }` from `[row, finishes]` pairs, worth `most` finishes at most. */
+function drawFavourites(pairs, most) {
+  const weights = pairs.map(([, finishes]) => Math.max(finishes, 0));
+  const count = Math.min(most, Math.floor(sum(weights)));
+  const drawn = count > 0 ? drawWeighted(weights, count, 0.5) : [];
+  return drawn.map(({ at, hits }) => ({ row: pairs[at][0], count: hits }));
+}
 
 /**
  * All that the wave knows of one listener. It learns from each track's totals of
- * long ago, then from events `{ row, kind, at, teaches }` in the order they happened.
+ * long ago, then from events `{ row, kind, at, teaches, mood }` in the order they happened.
  */
 export function createTasteModel(index) {
   const history = createHistory(index);
   const intent = createIntent(index);
   const calibration = createCalibration();
   const streak = { kind: 'finish', length: 0 };
-  const affinities = createAffinities(index, history, streak);
+  const fondness = createFondness(index);
+  const affinities = createAffinities(index, { history, fondness, streak });
+  const ownMood = memoize(mood =>
+    mood === 'any' ? NO_MOOD : createOwnMood(index),
+  );
   const taughtFinishes = new Map();
   let session = createSession();
   let lastEventAt = -Infinity;
@@ -42,10 +58,14 @@ export function createTasteModel(index) {
       return;
     }
     const finished = Number(kind === 'finish');
+    const moodTerms = ownMood(event.mood ?? 'any').terms;
     const predicted =
-      calibration.scale(relevance) + affinity + affinities.contextBias(row, at);
+      calibration.scale(relevance) +
+      affinity +
+      affinities.contextBias(row, at) +
+      sumOf(moodTerms, row, at);
     const error = finished - sigmoid(predicted);
-    affinities.learn(row, at, error);
+    affinities.learn(row, at, error, moodTerms);
     calibration.learn({ finished, error, relevance });
     streak.length = kind === streak.kind ? streak.length + 1 : 1;
     streak.kind = kind;
@@ -60,6 +80,9 @@ export function createTasteModel(index) {
     history,
     affinities,
     calibration,
+    fondness,
+    /** Takes a mood's name. */
+    ownMood,
     /** The prior and the posterior give a probability for each of these. */
     anchors: index.anchors,
     prior: intent.prior,
@@ -73,26 +96,27 @@ export function createTasteModel(index) {
       taughtFinishes.set(totals.row, totals.teachingFinishes);
     },
 
-    /** Starts the prior from the totals, likes and ratings noted so far. Comes before the first event. */
+    /** Starts the prior from the totals and likes noted so far. Comes before the first event. */
     learnFavourites() {
-      const rows = history.knownRows.filter(index.has);
-      const fondness = row =>
-        Math.max(
-          Number(history.likedAt.has(row)),
-          history.leanings.get(row) ?? 0,
-        );
-      const weights = rows.map(
-        row =>
+      const pairs = history.knownRows
+        .filter(index.has)
+        .map(row => [
+          row,
           (taughtFinishes.get(row) ?? 0) +
-          PRIOR.finishesPerLike * fondness(row),
+            PRIOR.finishesPerLike * Number(history.likedAt.has(row)),
+        ]);
+      drawFavourites(pairs, PRIOR.favouritesDrawn).forEach(
+        intent.noteFavourite,
       );
-      const count = Math.min(PRIOR.favouritesDrawn, Math.floor(sum(weights)));
-      for (const { at, hits } of count > 0
-        ? drawWeighted(weights, count, 0.5)
-        : []) {
-        intent.noteFavourite(rows[at], hits);
-      }
       taughtFinishes.clear();
+    },
+
+    /** Leans the prior towards the ratings, and the liked albums and artists, as they now stand. */
+    learnMarks() {
+      const pairs = [...history.leanings, ...fondness.examples()]
+        .filter(([row]) => index.has(row))
+        .map(([row, leaning]) => [row, PRIOR.finishesPerLike * leaning]);
+      intent.setMarked(drawFavourites(pairs, PRIOR.marksDrawn));
     },
 
     /** Intent costs a hundred times the rest, so retraining marks only the last events `isRecent`. */

@@ -1,13 +1,14 @@
 import { CANDIDATES } from '../parameters.js';
 import { sampleOf } from '../probability.js';
 import { characterOf, settingsFilter } from './filters.js';
+import { feelFilter } from './ownFit.js';
 
 /**
  * The rows worth scoring among those that are `isEligible`. Scoring a large library
  * whole would be slow, and a fresh sample of it holds nearly as good a track.
  */
 export function generateCandidates(request, target, isEligible) {
-  const { index, model, settings, now, random } = request;
+  const { index, model, now, random } = request;
   const { tracks, albums, artists, membership } = index;
   const { pool, isInCharacter } = characterOf(request);
   const fits = settingsFilter(request);
@@ -15,7 +16,7 @@ export function generateCandidates(request, target, isEligible) {
     sampleOf(rows, count, row => test(row) && isEligible(row), random());
 
   const widened = () => [
-    sample(index.rows, CANDIDATES.widened, index.feels.filter(settings)),
+    sample(index.rows, CANDIDATES.widened, feelFilter(request)),
     sample(pool, CANDIDATES.widened, isInCharacter),
     sample(index.rows, CANDIDATES.widened, () => true),
   ];

@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy.js';
 import { DIVERSITY } from '../parameters.js';
+import { hashToUnit } from '../probability.js';
 
 const { hardArtistGap, softArtistGap, fatigue, sameSong } = DIVERSITY;
 
@@ -23,10 +24,13 @@ function artistPenalties({ index, model, now }, recent) {
     penalties.set(artistOf(row), (penalties.get(artistOf(row)) ?? 0) + penalty);
 
   const room = Math.ceil(index.artists.keys.length / 3);
-  const latest = recent.slice(-Math.min(softArtistGap.tracks, room)).reverse();
-  latest.forEach((row, age) => {
-    const isHard = age < hardArtistGap.tracks;
-    add(row, isHard ? hardArtistGap.penalty - age : softArtistGap.penalty);
+  const shortest = Math.min(softArtistGap.tracks, room);
+  recent.toReversed().forEach((row, age) => {
+    const rest = shortest * (1 + softArtistGap.spread * hashToUnit(row));
+    if (age < Math.round(rest)) {
+      const isHard = age < Math.min(hardArtistGap.tracks, room);
+      add(row, isHard ? hardArtistGap.penalty - age : softArtistGap.penalty);
+    }
   });
   recent.slice(-1).forEach(row => add(row, DIVERSITY.backToBackPenalty));
 

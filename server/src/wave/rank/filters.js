@@ -1,3 +1,5 @@
+import { feelFilter } from './ownFit.js';
+
 /** The hard filter: a track's file is there, it has not one star, and none of the `keptOut` targets covers it. */
 export function allowedFilter(
   { tracks, genres, genresOf, has },
@@ -38,7 +40,7 @@ export function characterOf({ index, model, settings, popularity }) {
 
 /** The soft filter: mood, activity and character. A wave widens past it when no track passes. */
 export function settingsFilter(request) {
-  const fitsFeel = request.index.feels.filter(request.settings);
+  const fitsFeel = feelFilter(request);
   const { isInCharacter } = characterOf(request);
   return row => fitsFeel(row) && isInCharacter(row);
 }

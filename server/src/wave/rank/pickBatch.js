@@ -1,46 +1,39 @@
 import mean from 'lodash/mean.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { WAVE_BATCH_SIZE } from '../../../../protocol/wave.js';
 import { CANDIDATES, DIVERSITY, DRIFT } from '../parameters.js';
 import { sampleOf } from '../probability.js';
 import { generateCandidates } from './candidates.js';
 import { dominantArtistBonus } from './diversity.js';
 import { settingsFilter } from './filters.js';
+import { longestRested, playableFilter, unusedFilter } from './rotation.js';
 import { createScorer } from './scorer.js';
 import { chooseTarget } from './target.js';
 
-/** Passes the tracks that have not played since the library was last used up. */
-function unusedFilter({ model: { history }, startedAt, isAllowed }, sequence) {
-  const round = new Set();
-  for (const row of sequence) {
-    if (round.has(row)) {
-      round.clear();
-    }
-    round.add(row);
-  }
-  // A track may also have played by hand, offline, or while it was being given back.
-  const heardFrom = round.size === sequence.length ? startedAt : Infinity;
-  return row =>
-    !round.has(row) && history.playedAt(row) < heardFrom && isAllowed(row);
-}
-
-/** The rows that come just before the next: those of this session, then the wave's own. */
-function recentOf({ model, now }, sequence) {
+/** What leads up to the next `position`: the `recent` rows of this session and of the wave, the last of them still `queued`. */
+function leadUp({ model, now }, sequence) {
   const inWave = sequence.slice(-DIVERSITY.recentTracks);
   const heard = model.sessionAt(now).plays.map(play => play.row);
-  return [...heard.filter(row => !inWave.includes(row)), ...inWave];
+  return {
+    position: sequence.length,
+    recent: [...heard.filter(row => !inWave.includes(row)), ...inWave],
+    queued: takeRightWhile(
+      inWave.slice(-WAVE_BATCH_SIZE),
+      row => !heard.includes(row),
+    ),
+  };
 }
 
-/** Greedy re-ranking: the best of the `candidates` for one position after another, until they run out or a drift moves on. */
-function* bestFirst(request, target, candidates, sequence) {
+/** Greedy re-ranking: the best of the `candidates` for one position after another, `count` times at most. */
+function* bestFirst(request, { target, candidates, count }, sequence) {
   const isDrift = target.kind === 'drift';
-  const end = isDrift ? sequence.length + DRIFT.tracksPerStyle : Infinity;
+  const end = sequence.length + count;
   const scorer = createScorer(request, target, candidates);
   const left = new Set(candidates);
   const fitting = new Set(candidates.filter(settingsFilter(request)));
   while (left.size > 0 && sequence.length < end) {
     const position = sequence.length;
-    const recent = recentOf(request, sequence);
-    const { scores, relevance } = scorer.scoreAfter(recent, position);
+    const { scores, relevance } = scorer.scoreAfter(leadUp(request, sequence));
     // What fits the settings plays out before the rest, so it has an end of its own.
     const ending = fitting.size > 0 ? fitting : left;
     const bonusOf = dominantArtistBonus(request.index, ending);
@@ -58,23 +51,35 @@ function* bestFirst(request, target, candidates, sequence) {
   }
 }
 
-/** The wave from here on: the seed itself, the rest of this round, then round after round. */
-function* endlessPicks(request, sequence) {
+/** The wave up to the position `end`: the seed itself, what has not come up yet, then the longest rested. */
+function* picksUntil(end, request, sequence) {
   const { seedRows, isAllowed } = request;
-  const nextTarget = () => chooseTarget(request, recentOf(request, sequence));
+  const nextTarget = () =>
+    chooseTarget(request, leadUp(request, sequence).recent);
   const seeds = sampleOf(seedRows, CANDIDATES.ofSeed, isAllowed);
   if (sequence.length === 0 && seeds.length > 0) {
-    yield bestFirst(request, nextTarget(), seeds, sequence).next().value;
+    const opening = { target: nextTarget(), candidates: seeds, count: 1 };
+    yield* bestFirst(request, opening, sequence);
   }
-  for (;;) {
+  while (sequence.length < end) {
     const target = nextTarget();
-    const among = filter => generateCandidates(request, target, filter);
-    const unused = among(unusedFilter(request, sequence));
-    const candidates = unused.length > 0 ? unused : among(isAllowed);
+    const count = Math.min(
+      end - sequence.length,
+      target.kind === 'drift' ? DRIFT.tracksPerStyle : Infinity,
+    );
+    const isUnused = unusedFilter(request, sequence);
+    const unused = generateCandidates(request, target, isUnused);
+    const isRepeat = unused.length === 0;
+    const candidates = isRepeat
+      ? longestRested(request, sequence, count)
+      : unused;
     if (candidates.length === 0) {
       return;
     }
-    yield* bestFirst(request, target, candidates, sequence);
+    const stretch = { target, candidates, count };
+    for (const pick of bestFirst(request, stretch, sequence)) {
+      yield { ...pick, isRepeat };
+    }
   }
 }
 
@@ -83,13 +88,13 @@ function* endlessPicks(request, sequence) {
  * `{ index, model, settings, popularity, isAllowed, seedRows, isOpening, startedAt, now, random }`.
  */
 export function pickBatch(request, served) {
+  const held = { ...request, isAllowed: playableFilter(request) };
+  const end = served.length + WAVE_BATCH_SIZE;
   const sequence = [...served];
   const picks = [];
-  for (const pick of endlessPicks(request, sequence)) {
+  for (const pick of picksUntil(end, held, sequence)) {
     sequence.push(pick.row);
-    if (picks.push(pick) === WAVE_BATCH_SIZE) {
-      break;
-    }
+    picks.push(pick);
   }
   return picks;
 }

@@ -1,9 +1,11 @@
-import once from 'lodash/once.js';
+import memoize from 'lodash/memoize.js';
+import sum from 'lodash/sum.js';
 import { misfit } from '../../../../protocol/waveFit.js';
 import { SCORE } from '../parameters.js';
 import { drawWeighted, logit } from '../probability.js';
 import { lengthPenalty, repeatPenalty, spacingAfter } from './diversity.js';
 import { characterOf } from './filters.js';
+import { feelFilter } from './ownFit.js';
 
 /** Whether a mixed wave keeps this position for a track that the listener has never played. */
 export const isExploring = ({ character }, position) =>
@@ -11,13 +13,15 @@ export const isExploring = ({ character }, position) =>
 
 /** Gives what the mood, activity and character add to a track's score. */
 function settingsScorer(request) {
-  const { index, settings, popularity } = request;
+  const { index, model, settings, popularity, now } = request;
   const { feelOf } = index.feels;
-  const fits = index.feels.filter(settings);
+  const fits = feelFilter(request);
+  const { leaningOf } = model.ownMood(settings.mood);
   const { isInCharacter } = characterOf(request);
   const { penalty, perUnit } = SCORE.misfit;
   const weight = SCORE.intensityWeight[settings.mood];
   return row =>
+    leaningOf(row, now) +
     (weight ? weight * ((feelOf(row).intensity ?? 0.5) - 0.5) : 0) -
     (fits(row) ? 0 : penalty + perUnit * misfit(feelOf(row), settings)) +
     (popularity ? Math.log1p(popularity.finishesOf(row)) : 0) -
@@ -37,34 +41,58 @@ export function createScorer(request, target, candidates) {
   // A seed or a drift says outright what is wanted, and needs no calibration.
   const isInferred = target.kind === 'intent';
 
-  function relevanceTo(exemplars) {
+  const { exemplars } = target;
+  const weights = exemplars.map(({ weight }) => weight);
+  const likelihoodsOf = memoize(row => {
+    const likelihoods = new Float64Array(candidates.length);
+    index.similarity.addLikelihoods(row, 1, candidates, likelihoods);
+    return likelihoods;
+  });
+
+  /** Each candidate's relevance, given a weight for each exemplar. */
+  function relevanceBy(given) {
+    const total = sum(given);
     const sums = new Float64Array(candidates.length);
-    for (const { row, weight } of exemplars) {
-      index.similarity.addLikelihoods(row, weight, candidates, sums);
-    }
-    return sums.map(sum =>
-      isInferred ? model.calibration.scale(logit(sum)) : logit(sum),
+    given.forEach((weight, place) => {
+      const likelihoods = weight > 0 ? likelihoodsOf(exemplars[place].row) : [];
+      for (let at = 0; at < likelihoods.length; at++) {
+        sums[at] += (weight / total) * likelihoods[at];
+      }
+    });
+    return sums.map(chance =>
+      isInferred ? model.calibration.scale(logit(chance)) : logit(chance),
     );
   }
 
-  function relevanceToOne() {
-    const weights = target.exemplars.map(({ weight }) => weight);
-    const [{ at }] = drawWeighted(weights, 1, random());
-    return relevanceTo([{ ...target.exemplars[at], weight: 1 }]);
+  function weightsAfter(queued) {
+    if (!isInferred) {
+      return weights;
+    }
+    // Thompson sampling until the listener has answered: each track tries a style of its own.
+    if (isOpening) {
+      const [{ at }] = drawWeighted(weights, 1, random());
+      return weights.map((_, place) => Number(place === at));
+    }
+    // A skip has the queue picked again, so this position is only reached if what leads up to it is finished.
+    const finished = queued.filter(index.has).slice(0, -1);
+    return exemplars.map(({ row, weight }) =>
+      finished.reduce(
+        (all, other) => all * index.similarity.likelihood(row, other),
+        weight,
+      ),
+    );
   }
-  const relevanceToAll = once(() => relevanceTo(target.exemplars));
 
   return {
     /** The log-odds of a finish, with no regard for what plays before. */
-    predict: () => relevanceToAll().map((value, at) => value + baseScores[at]),
+    predict: () =>
+      relevanceBy(weights).map((value, at) => value + baseScores[at]),
 
     /** The `scores` for one position in the wave, and the `relevance` in each. */
-    scoreAfter(recent, position) {
+    scoreAfter({ recent, queued, position }) {
       const spacingPenalty = spacingAfter(request, recent);
       const wantsNew = isExploring(settings, position);
-      // Thompson sampling until the listener has answered: each track tries a style of its own.
-      const relevance =
-        isOpening && isInferred ? relevanceToOne() : relevanceToAll();
+      const relevance = relevanceBy(weightsAfter(queued));
       const scores = candidates.map(
         (row, at) =>
           relevance[at] +

@@ -3,13 +3,18 @@ import { drawWeighted, sampleOf } from '../probability.js';
 
 const { posteriorDraws, seedWeight, seedTracks } = TARGET;
 
-/** Anchors drawn from the listener's intent, weighing `share` in all. */
-export function intentTarget({ model, isOpening, now, random }, share = 1) {
+/** Anchors drawn from the listener's intent and their own sense of the mood, weighing `share` in all. */
+export function intentTarget(request, share = 1) {
+  const { model, settings, isOpening, now, random } = request;
   const posterior = model.posteriorAt(now);
   // Someone who starts a new wave may want a change, so it half forgets the session.
-  const weights = isOpening
+  const wanted = isOpening
     ? model.prior().map((prior, at) => (prior + posterior[at]) / 2)
     : posterior;
+  const { leaningOf } = model.ownMood(settings.mood);
+  const weights = wanted.map(
+    (weight, at) => weight * Math.exp(leaningOf(model.anchors[at], now)),
+  );
   const exemplars = drawWeighted(weights, posteriorDraws, random()).map(
     ({ at, hits }) => ({
       row: model.anchors[at],

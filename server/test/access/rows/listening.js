@@ -21,6 +21,11 @@ export const rows = [
     request: () => ({ path: '/api/marks/recent?field=liked' }),
     answers: forListeners(200),
   },
+  {
+    route: 'GET /api/marks/moods',
+    request: () => ({ path: '/api/marks/moods' }),
+    answers: forListeners(200),
+  },
   ...['tracks', 'albums', 'artists']
     .flatMap(list => marking('PUT', list, 'rating', { rating: 80 }))
     .map(notOnTv),
