@@ -4811,6 +4811,535 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/listening:
+    get:
+      summary: Add up your own listening between two dates
+      tags:
+        - listening
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            format: date
+          in: query
+          name: from
+          required: false
+        - schema:
+            type: string
+            format: date
+          in: query
+          name: to
+          required: false
+        - schema:
+            type: string
+            maxLength: 64
+            default: UTC
+          in: query
+          name: timeZone
+          required: false
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - from
+                  - to
+                  - plays
+                  - durationMs
+                  - waveFinishes
+                  - waveSkips
+                  - waveLikes
+                  - step
+                  - steps
+                  - playsByHour
+                  - counts
+                  - topTracks
+                  - topAlbums
+                  - topArtists
+                  - newAlbums
+                  - newArtists
+                  - earlier
+                  - firstDay
+                  - undatedPlays
+                properties:
+                  from:
+                    type: string
+                    format: date
+                  to:
+                    type: string
+                    format: date
+                  plays:
+                    type: integer
+                  durationMs:
+                    type: integer
+                  waveFinishes:
+                    type: integer
+                  waveSkips:
+                    type: integer
+                  waveLikes:
+                    type: integer
+                  step:
+                    type: string
+                    enum:
+                      - day
+                      - week
+                      - month
+                      - year
+                  steps:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - from
+                        - to
+                        - plays
+                        - durationMs
+                        - waveFinishes
+                        - waveSkips
+                      properties:
+                        from:
+                          type: string
+                          format: date
+                        to:
+                          type: string
+                          format: date
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                        waveFinishes:
+                          type: integer
+                        waveSkips:
+                          type: integer
+                      additionalProperties: false
+                  playsByHour:
+                    type: array
+                    items:
+                      type: array
+                      items:
+                        type: integer
+                  counts:
+                    type: object
+                    required:
+                      - tracks
+                      - albums
+                      - artists
+                      - newAlbums
+                      - newArtists
+                    properties:
+                      tracks:
+                        type: integer
+                      albums:
+                        type: integer
+                      artists:
+                        type: integer
+                      newAlbums:
+                        type: integer
+                      newArtists:
+                        type: integer
+                    additionalProperties: false
+                  topTracks:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - track
+                        - plays
+                        - durationMs
+                      properties:
+                        track:
+                          $ref: "#/components/schemas/Track"
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                      additionalProperties: false
+                  topAlbums:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - album
+                        - plays
+                        - durationMs
+                      properties:
+                        album:
+                          $ref: "#/components/schemas/Album"
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                      additionalProperties: false
+                  topArtists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - artist
+                        - plays
+                        - durationMs
+                      properties:
+                        artist:
+                          $ref: "#/components/schemas/Artist"
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                      additionalProperties: false
+                  newAlbums:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - album
+                        - plays
+                        - durationMs
+                      properties:
+                        album:
+                          $ref: "#/components/schemas/Album"
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                      additionalProperties: false
+                  newArtists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - artist
+                        - plays
+                        - durationMs
+                      properties:
+                        artist:
+                          $ref: "#/components/schemas/Artist"
+                        plays:
+                          type: integer
+                        durationMs:
+                          type: integer
+                      additionalProperties: false
+                  earlier:
+                    type: object
+                    required:
+                      - plays
+                      - durationMs
+                    properties:
+                      plays:
+                        type: integer
+                      durationMs:
+                        type: integer
+                    additionalProperties: false
+                    nullable: true
+                  firstDay:
+                    type: string
+                    format: date
+                    nullable: true
+                  undatedPlays:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/history:
+    get:
+      summary: List your own plays with their times, newest first
+      tags:
+        - history
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            format: date
+          in: query
+          name: from
+          required: false
+        - schema:
+            type: string
+            format: date
+          in: query
+          name: to
+          required: false
+        - schema:
+            type: string
+            maxLength: 64
+            default: UTC
+          in: query
+          name: timeZone
+          required: false
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 167
+          in: query
+          name: weekHour
+          required: false
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 24
+            default: 1
+          in: query
+          name: hours
+          required: false
+        - schema:
+            type: boolean
+            default: false
+          in: query
+          name: skips
+          required: false
+        - schema:
+            type: string
+            pattern: ^-?[0-9]{1,16}_[0-9]{1,18}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                  - nextCursor
+                  - plays
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artistId
+                        - artistName
+                        - albumId
+                        - albumTitle
+                        - albumArtistId
+                        - albumArtistName
+                        - credits
+                        - artworkUrl
+                        - discNumber
+                        - trackNumber
+                        - albumPosition
+                        - year
+                        - originalYear
+                        - genres
+                        - durationMs
+                        - container
+                        - codec
+                        - lossless
+                        - sampleRate
+                        - sizeBytes
+                        - isExcerpt
+                        - isJoined
+                        - trackGain
+                        - albumGain
+                        - trackPeakDb
+                        - albumPeakDb
+                        - bpm
+                        - bpmConfidence
+                        - introEndMs
+                        - outroStartMs
+                        - introBeatMs
+                        - outroBeatMs
+                        - soundAtStart
+                        - soundAtEnd
+                        - hasLyrics
+                        - spoken
+                        - addedAt
+                        - liked
+                        - rating
+                        - resumeMs
+                        - likedAt
+                        - playCount
+                        - lastPlayedAt
+                        - entryId
+                        - playedAt
+                        - skipped
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistId:
+                          type: string
+                        artistName:
+                          type: string
+                        albumId:
+                          type: string
+                        albumTitle:
+                          type: string
+                        albumArtistId:
+                          type: string
+                        albumArtistName:
+                          type: string
+                        credits:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - id
+                              - name
+                            properties:
+                              id:
+                                type: string
+                              name:
+                                type: string
+                            additionalProperties: false
+                          description: Every artist of the track and of its album, where there are several
+                          nullable: true
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        discNumber:
+                          type: integer
+                          nullable: true
+                        trackNumber:
+                          type: integer
+                          nullable: true
+                        albumPosition:
+                          type: integer
+                        year:
+                          type: integer
+                          nullable: true
+                        originalYear:
+                          type: integer
+                          nullable: true
+                        genres:
+                          type: array
+                          items:
+                            type: string
+                        durationMs:
+                          type: integer
+                        container:
+                          type: string
+                        codec:
+                          type: string
+                        lossless:
+                          type: boolean
+                        sampleRate:
+                          type: integer
+                          nullable: true
+                        sizeBytes:
+                          type: integer
+                        isExcerpt:
+                          type: boolean
+                          description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+                            share
+                        isJoined:
+                          type: boolean
+                          description: Its file is several recordings end to end, so ask for it in a
+                            `format`
+                        trackGain:
+                          type: number
+                          nullable: true
+                        albumGain:
+                          type: number
+                          nullable: true
+                        trackPeakDb:
+                          type: number
+                          nullable: true
+                        albumPeakDb:
+                          type: number
+                          nullable: true
+                        bpm:
+                          type: number
+                          nullable: true
+                        bpmConfidence:
+                          type: number
+                          nullable: true
+                        introEndMs:
+                          type: integer
+                          nullable: true
+                        outroStartMs:
+                          type: integer
+                          nullable: true
+                        introBeatMs:
+                          type: integer
+                          nullable: true
+                        outroBeatMs:
+                          type: integer
+                          nullable: true
+                        soundAtStart:
+                          type: boolean
+                          nullable: true
+                        soundAtEnd:
+                          type: boolean
+                          nullable: true
+                        hasLyrics:
+                          type: boolean
+                        spoken:
+                          type: boolean
+                        addedAt:
+                          type: string
+                          format: date-time
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          description: 20 for each star. An imported one may have half stars
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        playCount:
+                          type: integer
+                        lastPlayedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        entryId:
+                          type: string
+                        playedAt:
+                          type: string
+                          format: date-time
+                        skipped:
+                          type: boolean
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  plays:
+                    type: integer
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/tracks/{id}/rating:
     put:
       summary: Rate this track, or take its rating back with null

@@ -10,7 +10,9 @@ const marking = (method, list, mark, body) =>
   );
 
 export const rows = [
-  notOnTv({ route: 'GET /api/events', answers: forListeners(200) }),
+  ...['events', 'history', 'listening'].map(name =>
+    notOnTv({ route: `GET /api/${name}`, answers: forListeners(200) }),
+  ),
   {
     route: 'POST /api/events',
     request: () => ({ body: { events: [] } }),

@@ -1,0 +1,37 @@
+import keyBy from 'lodash/keyBy.js';
+import uniq from 'lodash/uniq.js';
+import { findTracks } from '../../library/trackQueries.js';
+import { countPlays, findListens } from './historyQueries.js';
+import { calendarIn } from './periods.js';
+
+/** A page of the caller's plays, newest first. The first page of a period that has a start also counts them. */
+export async function readHistory(
+  db,
+  caller,
+  { timeZone, from, to, cursor, limit, ...filter },
+) {
+  const period = calendarIn(timeZone).read({ from, to });
+  const [rows, plays] = await Promise.all([
+    findListens(db, caller, period, {
+      ...filter,
+      after: cursor?.split('_'),
+      limit: limit + 1,
+    }),
+    from && !cursor ? countPlays(db, caller, period, filter) : null,
+  ]);
+  const listens = rows.slice(0, limit);
+  const trackIds = uniq(listens.map(({ trackId }) => trackId));
+  const tracks = keyBy(await findTracks(db, caller, trackIds), 'id');
+  return {
+    tracks: listens
+      .filter(({ trackId }) => tracks[trackId])
+      .map(({ trackId, arrival, at, skipped }) => ({
+        ...tracks[trackId],
+        entryId: arrival,
+        playedAt: at,
+        skipped,
+      })),
+    nextCursor: rows.length > limit ? listens.at(-1).place.join('_') : null,
+    plays,
+  };
+}

@@ -1,0 +1,34 @@
+import sql, { empty } from 'sql-template-tag';
+import {
+  eventsWithin,
+  hourOfWeek,
+  isPlay,
+  localHour,
+} from './periodQueries.js';
+
+function listens(caller, period, { weekHour, hours, skips }) {
+  const inHours =
+    weekHour === undefined
+      ? empty
+      : sql`and ${hourOfWeek(localHour(period))} between ${weekHour} and ${weekHour + hours - 1}`;
+  return sql`${eventsWithin(caller, period)} ${inHours} and (${isPlay} or ${skips} and e.kind = 'skip')`;
+}
+
+/** Newest first, each with its `place`: its time in microseconds and its arrival. */
+export function findListens(db, caller, period, { after, limit, ...filter }) {
+  const older = after
+    ? sql`and (e.at, e.arrival) < (timestamptz 'epoch' + ${after[0]}::bigint * interval '1 microsecond', ${after[1]}::bigint)`
+    : empty;
+  return db.rows(sql`
+    select e.track_id as "trackId", e.at, e.kind = 'skip' as skipped, e.arrival,
+      array[(extract(epoch from e.at) * 1000000)::bigint, e.arrival] as place
+    ${listens(caller, period, filter)} ${older}
+    order by e.at desc, e.arrival desc limit ${limit}`);
+}
+
+export async function countPlays(db, caller, period, filter) {
+  const { plays } = await db.row(
+    sql`select count(*)::integer as plays ${listens(caller, period, { ...filter, skips: false })}`,
+  );
+  return plays;
+}

@@ -1,0 +1,69 @@
+import {
+  DAY_LIMITS,
+  addDays,
+  dayOf,
+  daysIn,
+  isDay,
+  spanAround,
+  unitOf,
+} from '../../../../protocol/calendar.js';
+import { badRequest } from '../../errors.js';
+import { clockChanges, offsetsOf, startOfDay } from './timeZones.js';
+
+/** The calendar of a listener in `timeZone`. */
+export function calendarIn(timeZone) {
+  const offsetAt = offsetsOf(timeZone);
+  const dayAt = time => dayOf(Number(time) + offsetAt(time));
+
+  /** Days, both included, with the instants at which they `start` and `end`, and the `clocks` between. */
+  function periodOf({ from, to }) {
+    const start = startOfDay(offsetAt, from);
+    const end = startOfDay(offsetAt, addDays(to, 1));
+    return {
+      from,
+      to,
+      start,
+      end,
+      clocks: () => clockChanges(offsetAt, start.getTime(), end.getTime()),
+    };
+  }
+
+  return {
+    dayAt,
+
+    /** A period that a caller asked for. */
+    read({ from = DAY_LIMITS.first, to = dayAt(Date.now()) }) {
+      if (!isDay(from) || !isDay(to)) {
+        throw badRequest(
+          `Dates must be from ${DAY_LIMITS.first} to ${DAY_LIMITS.last}`,
+        );
+      }
+      if (from > to) {
+        throw badRequest('from must not be later than to');
+      }
+      return periodOf({ from, to });
+    },
+
+    /** The week, month or year before this one: only as much of it as has passed of this one. */
+    before(period, now) {
+      const unit = unitOf(period);
+      if (!unit || now < period.start) {
+        return null;
+      }
+      const earlier = periodOf(spanAround(unit, period.from, -1));
+      const asFar = new Date(
+        Math.min(earlier.end, earlier.start.getTime() + (now - period.start)),
+      );
+      return now < period.end ? { ...earlier, end: asFar } : earlier;
+    },
+  };
+}
+
+/** What one bar of a period's chart stands for. */
+export function stepOf(period) {
+  const days = daysIn(period);
+  if (days <= 182) {
+    return days <= 31 ? 'day' : 'week';
+  }
+  return days <= 1000 ? 'month' : 'year';
+}
