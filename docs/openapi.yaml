@@ -28,6 +28,8 @@ components:
         - discNumber
         - trackNumber
         - albumPosition
+        - work
+        - movementNumber
         - year
         - originalYear
         - genres
@@ -103,6 +105,12 @@ components:
           nullable: true
         albumPosition:
           type: integer
+        work:
+          type: string
+          nullable: true
+        movementNumber:
+          type: integer
+          nullable: true
         year:
           type: integer
           nullable: true
@@ -3674,6 +3682,8 @@ paths:
                   - discNumber
                   - trackNumber
                   - albumPosition
+                  - work
+                  - movementNumber
                   - year
                   - originalYear
                   - genres
@@ -3718,9 +3728,7 @@ paths:
                   - composers
                   - conductors
                   - performers
-                  - work
                   - movement
-                  - movementNumber
                   - moods
                   - comment
                   - bitRate
@@ -3769,6 +3777,12 @@ paths:
                     nullable: true
                   albumPosition:
                     type: integer
+                  work:
+                    type: string
+                    nullable: true
+                  movementNumber:
+                    type: integer
+                    nullable: true
                   year:
                     type: integer
                     nullable: true
@@ -3928,14 +3942,8 @@ paths:
                           type: string
                           nullable: true
                       additionalProperties: false
-                  work:
-                    type: string
-                    nullable: true
                   movement:
                     type: string
-                    nullable: true
-                  movementNumber:
-                    type: integer
                     nullable: true
                   moods:
                     type: array
@@ -5742,7 +5750,6 @@ paths:
                   type: object
                   required:
                     - kind
-                    - id
                   properties:
                     kind:
                       type: string
@@ -5750,10 +5757,34 @@ paths:
                         - track
                         - album
                         - artist
+                        - queue
                     id:
                       type: string
                       pattern: ^[1-9][0-9]{0,17}$
+                    trackIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[1-9][0-9]{0,17}$
+                      maxItems: 100
                   additionalProperties: false
+                  anyOf:
+                    - properties:
+                        kind:
+                          type: string
+                          enum:
+                            - track
+                            - album
+                            - artist
+                      required:
+                        - id
+                    - properties:
+                        kind:
+                          type: string
+                          enum:
+                            - queue
+                      required:
+                        - trackIds
                   nullable: true
                 prepared:
                   type: boolean
@@ -6620,6 +6651,7 @@ paths:
                           enum:
                             - seed
                             - nearSeed
+                            - work
                             - drifting
                             - nearRecentLikes
                             - nearLikes
@@ -7141,6 +7173,8 @@ paths:
                         - discNumber
                         - trackNumber
                         - albumPosition
+                        - work
+                        - movementNumber
                         - year
                         - originalYear
                         - genres
@@ -7218,6 +7252,12 @@ paths:
                           nullable: true
                         albumPosition:
                           type: integer
+                        work:
+                          type: string
+                          nullable: true
+                        movementNumber:
+                          type: integer
+                          nullable: true
                         year:
                           type: integer
                           nullable: true
@@ -8184,6 +8224,8 @@ paths:
                             - discNumber
                             - trackNumber
                             - albumPosition
+                            - work
+                            - movementNumber
                             - year
                             - originalYear
                             - genres
@@ -8259,6 +8301,12 @@ paths:
                               nullable: true
                             albumPosition:
                               type: integer
+                            work:
+                              type: string
+                              nullable: true
+                            movementNumber:
+                              type: integer
+                              nullable: true
                             year:
                               type: integer
                               nullable: true

@@ -23,6 +23,8 @@ export const OFFLINE_WAVE_SIZE = { min: 50, max: 500 };
 /** What a wave can be started from, and what can be kept out of one. */
 export const SEED_KINDS = ['track', 'album', 'artist'];
 export const KEEP_OUT_KINDS = [...SEED_KINDS, 'genre'];
+/** A wave that carries on from a `queue` is seeded by at most this many of its last tracks. */
+export const SEED_TRACKS_MAX = 100;
 
 /** The most unheard tracks that one request may give back to a wave. */
 export const DROPPED_TRACKS_MAX = 50;

@@ -1,4 +1,5 @@
-const seedOf = seed => seed && { kind: seed.kind, id: seed.id };
+const seedOf = seed =>
+  seed && { kind: seed.kind, id: seed.id, trackIds: seed.trackIds };
 
 export const requestWave = (api, { settings, seed, prepared }, signal) =>
   api.post('/wave', { ...settings, seed: seedOf(seed), prepared }, { signal });

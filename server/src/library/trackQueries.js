@@ -45,6 +45,7 @@ export const trackColumns = sql`
   case when cardinality(t.artist_ids) > 1 then ${artistLinks(sql`t.artist_ids`)} end as credits,
   ${artworkColumns},
   t.disc_number as "discNumber", t.track_number as "trackNumber", t.position as "albumPosition",
+  t.work, t.movement_number as "movementNumber",
   t.year, t.original_year as "originalYear", t.genres, ${soundColumns},
   ${measuredColumns}, an.bpm_confidence as "bpmConfidence",
   an.intro_end_ms as "introEndMs", an.outro_start_ms as "outroStartMs",
@@ -61,7 +62,7 @@ export const trackDetailColumns = sql`
   al.labels, al.catalog_numbers as "catalogNumbers", t.composers, t.conductors,
   (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')
     from unnest(t.performers, t.performer_roles) as performer (name, role)) as performers,
-  t.work, t.movement, t.movement_number as "movementNumber", t.tag_moods as moods, t.comment,
+  t.movement, t.tag_moods as moods, t.comment,
   t.recording_mbid as "musicBrainzId",
   t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels`;
 

@@ -12,6 +12,7 @@ import { pickBatch } from './rank/pickBatch.js';
 import { pickOffline } from './rank/pickOffline.js';
 import { createPopularity } from './rank/popularity.js';
 import { findTrackIdsOf } from './rank/rankQueries.js';
+import { batchOfWholeWorks, downloadsOfWholeWorks } from './works/works.js';
 
 /** Gathers what the pure functions in rank/ need for a caller, and turns their rows back into tracks. */
 export function createRecommender({ db, indexFor, modelFor, bounds }) {
@@ -57,11 +58,15 @@ export function createRecommender({ db, indexFor, modelFor, bounds }) {
         isOpening,
         startedAt: createdAt?.getTime() ?? Infinity,
       };
-      const served = servedIds.map(rowOf).filter(row => row >= 0);
-      return pickBatch(request, served).map(pick => ({
+      // The queue that a wave carries on from has just been heard.
+      const served = [...(seed?.trackIds ?? []), ...servedIds]
+        .map(rowOf)
+        .filter(row => row >= 0);
+      const picks = pickBatch(request, served).map(pick => ({
         trackId: idOf(pick.row),
         ...explainPick(request, pick),
       }));
+      return batchOfWholeWorks(db, request, picks);
     },
 
     /** The ids of a wave's next `count` tracks in one go, or fewer where they would begin to repeat. */
@@ -69,7 +74,7 @@ export function createRecommender({ db, indexFor, modelFor, bounds }) {
       const picked = new Set();
       for (
         let asked = 0;
-        picked.size === asked && asked < count;
+        picked.size >= asked && picked.size < count;
         asked += WAVE_BATCH_SIZE
       ) {
         const picks = await recommender.pick(caller, wave, [
@@ -88,11 +93,16 @@ export function createRecommender({ db, indexFor, modelFor, bounds }) {
 
     async pickOffline(caller, size) {
       const request = await requestFor(caller);
-      const { idOf, feels } = request.index;
+      const { idOf, rowOf, feels } = request.index;
+      const best = pickOffline(request, size).map(({ row, score }) => ({
+        trackId: idOf(row),
+        score,
+      }));
+      const chosen = await downloadsOfWholeWorks(db, request, best, size);
       const picks = new Map(
-        pickOffline(request, size).map(({ row, score }) => [
-          idOf(row),
-          { score, feel: feels.feelOf(row) },
+        chosen.map(({ trackId, score }) => [
+          trackId,
+          { score, feel: feels.feelOf(rowOf(trackId)) },
         ]),
       );
       const tracks = await findTracks(db, caller, [...picks.keys()]);

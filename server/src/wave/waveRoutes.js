@@ -2,6 +2,7 @@ import {
   DROPPED_TRACKS_MAX,
   OFFLINE_WAVE_SIZE,
   SEED_KINDS,
+  SEED_TRACKS_MAX,
 } from '../../../protocol/wave.js';
 import {
   array,
@@ -31,7 +32,19 @@ const idList = {
   type: 'string',
   pattern: `^\\d{1,18}(,\\d{1,18}){0,${DROPPED_TRACKS_MAX - 1}}$`,
 };
-const seedSchema = object({ kind: oneOf(SEED_KINDS), id: libraryId });
+const seedSchema = {
+  ...object(
+    { kind: oneOf([...SEED_KINDS, 'queue']) },
+    {
+      id: libraryId,
+      trackIds: array(libraryId, { maxItems: SEED_TRACKS_MAX }),
+    },
+  ),
+  anyOf: [
+    { properties: { kind: oneOf(SEED_KINDS) }, required: ['id'] },
+    { properties: { kind: oneOf(['queue']) }, required: ['trackIds'] },
+  ],
+};
 
 export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
   api.post('/wave', {

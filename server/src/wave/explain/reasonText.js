@@ -7,6 +7,7 @@ const named = value => upperFirst(value.replaceAll('-', ' '));
 const TEXTS = {
   seed: ({ seedKind }) => `You started this wave from this ${seedKind}`,
   nearSeed: ({ seedKind }) => `Similar to the ${seedKind} you started from`,
+  work: ({ name }) => `Part of ${name}, whose movements play together`,
   drifting: () => 'You were letting it play, so the wave drifted on',
   nearRecentLikes: ({ count }) =>
     `Similar to ${tracks(count)} you liked this week`,

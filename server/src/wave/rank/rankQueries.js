@@ -3,15 +3,16 @@ import { trackCredits } from '../../library/trackQueries.js';
 import { trackIsVisible } from '../../library/visibilityQueries.js';
 
 const TRACKS_OF = {
-  track: id => sql`t.id = ${id}`,
-  album: id => sql`t.album_id = ${id}`,
-  artist: trackCredits,
+  track: ({ id }) => sql`t.id = ${id}`,
+  album: ({ id }) => sql`t.album_id = ${id}`,
+  artist: ({ id }) => trackCredits(id),
+  queue: ({ trackIds }) => sql`t.id = any(${trackIds}::bigint[])`,
 };
 
-/** The ids of a track, or of an album's or artist's tracks, as far as the caller may see them. */
-export async function findTrackIdsOf(db, caller, { kind, id }) {
+/** The ids of a seed's tracks, as far as the caller may see them. */
+export async function findTrackIdsOf(db, caller, seed) {
   const rows = await db.rows(sql`
-    select t.id from tracks t where ${TRACKS_OF[kind](id)} and ${trackIsVisible(caller)}`);
+    select t.id from tracks t where ${TRACKS_OF[seed.kind](seed)} and ${trackIsVisible(caller)}`);
   return rows.map(row => row.id);
 }
 
