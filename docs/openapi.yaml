@@ -9435,6 +9435,12 @@ paths:
                               type: boolean
                             isParty:
                               type: boolean
+                            musicId:
+                              type: string
+                              maxLength: 100
+                              pattern: ^[^\0\p{Surrogate}]*$
+                            startedAt:
+                              type: number
                           additionalProperties: false
                           nullable: true
                         address:

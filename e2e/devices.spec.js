@@ -7,7 +7,7 @@ import {
   slider,
   test,
 } from './support/playerFixtures.js';
-import { tapSound } from './support/soundTap.js';
+import { tapSound, tapSounds } from './support/soundTap.js';
 import { COMPUTER, button, field, shownText, signIn } from './support/steps.js';
 import { TV, pressTo, signInTv } from './support/tvSteps.js';
 
@@ -31,13 +31,7 @@ test('the music moves from phone to computer to TV and back, at the same spot', 
   openDevice,
 }) => {
   const [computer, tv] = [await openDevice(COMPUTER), await openDevice(TV)];
-  const sounds = await Promise.all([phone, computer, tv].map(tapSound));
-  const expectSoundOnlyFrom = place =>
-    Promise.all(
-      sounds.map((sound, at) =>
-        at === place ? sound.expectSound() : sound.expectSilence(),
-      ),
-    );
+  const { expectSoundFrom } = await tapSounds([phone, computer, tv]);
   await Promise.all([
     signIn(computer, server, member).then(() => rename(computer, 'Study')),
     signInTv(tv, server, member),
@@ -52,7 +46,7 @@ test('the music moves from phone to computer to TV and back, at the same spot', 
   await button(phone, 'Devices').click();
   await fetchedAhead;
   await button(phone, 'Play on Study').click();
-  await expectSoundOnlyFrom(1);
+  await expectSoundFrom(computer);
   const leftAtSec = await positionSec(phone);
   expect(leftAtSec).toBeGreaterThan(290);
   expect(await positionSec(computer)).toBeGreaterThanOrEqual(leftAtSec - 1);
@@ -63,12 +57,12 @@ test('the music moves from phone to computer to TV and back, at the same spot', 
   await expect(button(computer, /^Repeat.*all/i)).toBeVisible();
 
   await button(computer, 'Play on TV').click();
-  await expectSoundOnlyFrom(2);
+  await expectSoundFrom(tv);
   await expectPlaying(tv, 'Mile 1');
 
   await button(phone, 'Devices').click();
   await button(phone, 'Play here from TV').click();
-  await expectSoundOnlyFrom(0);
+  await expectSoundFrom(phone);
   await expect(button(phone, 'Pause')).toBeVisible();
   await phone.keyboard.press('q');
   await expect(shownText(phone, /5,000/)).toBeVisible();
@@ -169,7 +163,7 @@ test('a wave carries on where it is brought', async ({
   const waveId = (await started).url().split('/').at(-2);
 
   await button(computer, /^Play here from/).click();
-  await expect(button(phone, 'Play')).toBeVisible();
+  await expect(button(phone, 'Play here')).toBeVisible();
   const refilled = computer.waitForResponse(new RegExp(`/wave/${waveId}/next`));
   await expect(shownText(computer, /^Moved here from/)).toBeVisible();
   await button(computer, 'Next').click();

@@ -91,6 +91,18 @@ test('friends fill the queue of a party, through a reload and a restart', async 
   await pressTo(tv, 'Enter', 'Pause');
   await sound.expectSound();
   await expect(shownText(tv, 'From the party wave')).toBeVisible();
+
+  const secondTab = await tv.context().newPage();
+  const secondSound = await tapSound(secondTab);
+  await secondTab.goto(tv.url());
+  await expect(shownText(secondTab, 'Playing in another tab')).toBeVisible();
+  await button(secondTab, 'Pause').click();
+  await sound.expectSilence();
+  await button(secondTab, 'Play').click();
+  await sound.expectSound();
+  await secondSound.expectSilence();
+  await secondTab.close();
+
   await pressTo(tv, 'Enter', 'Play');
   const code = await codeOn(tv, 'Join the party');
 

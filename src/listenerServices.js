@@ -2,6 +2,11 @@ import { openConnection } from './account/connection.js';
 import { persistQueries } from './api/persistQueries.js';
 import { watchDevices } from './devices/devices.js';
 import { createParty } from './devices/party/party.js';
+import {
+  createPlayerInCharge,
+  playerForFeeds,
+} from './devices/remote/playerInCharge.js';
+import { createRemote } from './devices/remote/remote.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
@@ -60,7 +65,7 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
-  const player = createPlayer({
+  const ownPlayer = createPlayer({
     platform,
     api,
     server,
@@ -74,6 +79,26 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
+  const thisDevice = {
+    platform,
+    api,
+    storage,
+    session,
+    messages,
+    player: ownPlayer,
+    toasts,
+    signal,
+  };
+  const devices = watchDevices(thisDevice);
+  const transfers = createTransfers({ ...thisDevice, devices });
+  const remote = createRemote({ ...thisDevice, devices, transfers });
+  const player = createPlayerInCharge({
+    own: ownPlayer,
+    remote,
+    likes,
+    signal,
+  });
+  const fedPlayer = playerForFeeds(ownPlayer, player);
   const wave = createWave({
     platform,
     api,
@@ -82,7 +107,7 @@ export function createListenerServices(device, signIn) {
     reachability,
     outbox,
     downloads,
-    player,
+    player: fedPlayer,
     toasts,
   });
   const library = createLibrary({
@@ -92,10 +117,10 @@ export function createListenerServices(device, signIn) {
     downloads,
     marks,
     likes,
-    player,
+    player: fedPlayer,
     toasts,
   });
-  dropWithdrawn({ api, changes, player, downloads, toasts });
+  dropWithdrawn({ api, changes, player: ownPlayer, downloads, toasts });
 
   return {
     ...device,
@@ -111,6 +136,7 @@ export function createListenerServices(device, signIn) {
     likes,
     downloads,
     player,
+    ownPlayer,
     wave,
     library,
     playlists: createPlaylists({
@@ -123,22 +149,17 @@ export function createListenerServices(device, signIn) {
       toasts,
     }),
     importChoices: storage.store('import-choices', SAVED_CHOICES),
-    devices: watchDevices({ platform, messages, player, signal }),
-    transfers: createTransfers({
-      platform,
-      api,
-      messages,
-      player,
-      toasts,
-      signal,
-    }),
+    devices,
+    transfers,
+    remote,
     party: createParty({
       platform,
       api,
       session,
       messages,
       reachability,
-      player,
+      player: ownPlayer,
+      remote,
       waveFeed: wave.feed,
       toasts,
       signal,
@@ -148,7 +169,7 @@ export function createListenerServices(device, signIn) {
       api,
       storage,
       reachability,
-      player,
+      player: ownPlayer,
       toasts,
       signal,
     }),

@@ -1,4 +1,5 @@
 import { createParty } from '../../src/devices/party/party.js';
+import { createStore } from '../../src/storage/store.js';
 import { createWaveFeed } from '../../src/wave/waveFeed.js';
 import { aTrack, someTracks } from '../playback/support/testPlayer.js';
 import { startDevice } from './testDevice.js';
@@ -56,6 +57,7 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
       outbox: ({ outbox }) => ({ ...outbox, flush: async () => {} }),
       waveFeed: ({ api, outbox, downloads: { fallback } }) =>
         createWaveFeed({ api, outbox, fallback }),
+      remote: () => ({ device: createStore(null), whenKnown: async () => {} }),
       party: createParty,
     },
     options,

@@ -11,6 +11,13 @@ export const OTHER_DEVICE = {
   address: 'kitchen-socket',
 };
 
+const itemsOf = tracks =>
+  tracks.map((track, place) => ({
+    id: place + 1,
+    trackId: track.id,
+    source: 'manual',
+  }));
+
 /** A PushChannel with no server behind it. It keeps what is `sent`, and emits what it is told to. */
 export function createFakePushChannel() {
   const events = createEvents();
@@ -51,11 +58,7 @@ export function createFakePushChannel() {
         from: OTHER_DEVICE,
         tracks,
         playback: {
-          items: tracks.map((track, place) => ({
-            id: place + 1,
-            trackId: track.id,
-            source: 'manual',
-          })),
+          items: itemsOf(tracks),
           currentId: 1,
           naturalOrder: null,
           context: { kind: 'queue' },
@@ -65,6 +68,31 @@ export function createFakePushChannel() {
           listening: { fromMs: 0, spans: [] },
         },
       }),
+    /** Another device plays `tracks`, and tells this one as it would tell a remote. */
+    emitPlaying(tracks) {
+      const playing = { ...tracks[0], isPlaying: true };
+      emit({
+        type: 'devices',
+        devices: [{ ...OTHER_DEVICE, isActive: true, playing }],
+      });
+      emit({
+        type: 'remoteReport',
+        from: OTHER_DEVICE,
+        isWhole: true,
+        answered: {},
+        state: {
+          musicId: 'kitchen-music',
+          status: 'playing',
+          wantsSound: true,
+          context: { kind: 'queue' },
+          repeat: 'off',
+        },
+        position: { positionMs: 0, bufferedMs: 0 },
+        volume: { volume: 1, muted: false },
+        sleep: null,
+        queue: { parts: itemsOf(tracks), currentId: 1, nextId: 2, tracks },
+      });
+    },
     /** The party has changed; null ends it. */
     emitParty: party => emit({ type: 'party', party }),
   };

@@ -52,3 +52,17 @@ export async function tapSound(page) {
       expect.poll(peak, { intervals: [100] }).toBeLessThan(0.0001),
   };
 }
+
+/** Listens at several devices. `expectSoundFrom` waits until the pages that it is given sound, and no others. */
+export async function tapSounds(pages) {
+  const sounds = await Promise.all(pages.map(tapSound));
+  const soundOf = page => sounds[pages.indexOf(page)];
+  return {
+    soundOf,
+    async expectSoundFrom(...sounding) {
+      const others = pages.filter(page => !sounding.includes(page));
+      await Promise.all(sounding.map(page => soundOf(page).expectSound()));
+      await Promise.all(others.map(page => soundOf(page).expectSilence()));
+    },
+  };
+}

@@ -6,7 +6,11 @@ export function openMessages({
   reachability,
   signal,
 }) {
+  let address;
   const endings = new Set([
+    push.onMessage(message => {
+      address = message.type === 'welcome' ? message.address : address;
+    }),
     push.register({
       serverUrl,
       token,
@@ -28,6 +32,7 @@ export function openMessages({
 
   return {
     connected: push.connected,
+    address: () => address,
     send: push.send,
     retry: push.retry,
 

@@ -6,6 +6,7 @@ import { createFeeder } from './feeder.js';
 import { followEngine } from './followEngine.js';
 import { keepAwake } from './keepAwake.js';
 import { keepSaved } from './keepSaved.js';
+import { createLikeToggle } from './likeToggle.js';
 import { createLocalCopies } from './localCopies.js';
 import { createOutputVolume } from './outputVolume.js';
 import { createPlayerState } from './playerState.js';
@@ -52,8 +53,12 @@ export function createPlayer({
   const driver = createEngineDriver({ soundSettings, describe });
   driver.attach(platform.audio);
   const state = createPlayerState({
+    createId: platform.createId,
     canPlay: item => localCopies.canPlay(item) || driver.hasPrefetched(item),
   });
+  state.watch(['status'], () =>
+    playhead.setSounding(state.get().status === 'playing'),
+  );
   const volume = createOutputVolume({ soundSettings, signal });
   const places = createResumePlaces({
     clock,
@@ -131,18 +136,6 @@ export function createPlayer({
     events.emit('played', { kind, item, positionMs });
   }
 
-  /** Of the playing track, unless another is given. */
-  function toggleLike(track = state.get().current?.track) {
-    const { current } = state.get();
-    if (track) {
-      const moment = track.id === current?.track.id && {
-        positionMs: Math.round(playhead.positionMs()),
-        waveSessionId: current.waveSessionId,
-      };
-      likes.toggle(track, moment);
-    }
-  }
-
   function showLiked() {
     if (driver.isLoaded()) {
       driver.showLiked(likes.isLiked(state.get().current.track));
@@ -160,8 +153,9 @@ export function createPlayer({
     preloadNext();
   }
 
+  let playerForButtons = () => player;
   driver.on('command', ({ name, value }) =>
-    PLAYER_COMMANDS[name]?.(player, value),
+    PLAYER_COMMANDS[name]?.(playerForButtons(), value),
   );
 
   const subscriptions = [
@@ -194,7 +188,9 @@ export function createPlayer({
     replacedQueue,
     sleep,
     volume,
-    toggleLike,
+    toggleLike: createLikeToggle({ state, position: playhead.position }, likes),
+    exactPositionMs: () =>
+      Math.min(playhead.exactMs(), state.get().current?.track.durationMs ?? 0),
     seekBy: createWinding({ clock, state, driver, playhead, seek }),
     toggle: () => (state.get().wantsSound ? pause() : play()),
     unlock: driver.unlock,
@@ -202,6 +198,23 @@ export function createPlayer({
       driver.prepare(track, fromMs),
     capabilities: driver.capabilities,
     on: events.on,
+    /** Says that the listener has used a control, here or on a remote. */
+    noteUse: () => events.emit('used'),
+
+    /** `choose` gives the player that the lock screen and media keys act on. */
+    sendButtonsTo(choose) {
+      playerForButtons = choose;
+    },
+
+    /** Plays tracks at once. What was queued carries on after them. */
+    playNow(tracks) {
+      const { current, index } = state.get();
+      player.playNext(tracks);
+      if (current && tracks.length > 0) {
+        toasts.dismiss();
+        player.jumpTo(state.get().items[index + 1].id);
+      }
+    },
 
     /** What is being done to a track's sound. Null unless it is the one that this device's own engine holds. */
     soundPath(track) {

@@ -29,7 +29,7 @@ const hasMore = ({ feed, repeat }) =>
   Boolean(feed) && (!feed.state.isAtEnd || repeat === 'all');
 
 /** The player's state, with the fields that follow from the queue kept in step. */
-export function createPlayerState({ canPlay }) {
+export function createPlayerState({ canPlay, createId }) {
   const beside = ({ queue, repeat, feed }, step) =>
     neighbour(queue, { step, wraps: repeat === 'all' && !feed, canPlay });
 
@@ -49,10 +49,17 @@ export function createPlayerState({ canPlay }) {
     complete({ ...NOTHING_QUEUED, queueId: 0, repeat: 'off' }),
   );
 
+  // `musicId` names a queue wherever it goes: to another device or tab, or through a restart.
+  const named = ({ queueId, context, musicId }) =>
+    queueId !== undefined && {
+      musicId: musicId ?? (context?.kind === 'party' ? context.id : createId()),
+    };
+
   return {
     get: store.get,
     subscribe: store.subscribe,
-    change: fields => store.set(complete({ ...store.get(), ...fields })),
+    change: fields =>
+      store.set(complete({ ...store.get(), ...fields, ...named(fields) })),
     watch: (names, watcher) =>
       store.subscribe((now, before) => {
         if (names.some(name => now[name] !== before[name])) {

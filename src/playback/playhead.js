@@ -1,8 +1,12 @@
+import clamp from 'lodash/clamp.js';
 import { createStore } from '../storage/store.js';
 import { hear, startListening } from '../../protocol/listening.js';
 
 /** Reports arrive unevenly, so a position may run this far ahead of the clock. */
 const REPORT_SLACK_MS = 2000;
+
+/** Engines report their position at least this often. */
+const REPORT_AGE_MAX_MS = 1000;
 
 /** How far through a track a position is, from 0 to 1. */
 export const shareOf = ({ durationMs }, positionMs) =>
@@ -13,6 +17,7 @@ export function createPlayhead(clock) {
   const position = createStore({ positionMs: 0, bufferedMs: 0 });
   let listening = startListening();
   let movedAt = clock.now();
+  let soundsSince = Infinity;
 
   function jumpTo(positionMs, bufferedMs = position.get().bufferedMs) {
     movedAt = clock.now();
@@ -24,6 +29,16 @@ export function createPlayhead(clock) {
     positionMs: () => position.get().positionMs,
     listening: () => listening,
     jumpTo,
+
+    setSounding(isSounding) {
+      soundsSince = isSounding ? clock.now() : Infinity;
+    },
+
+    /** With what has sounded since the engine's last report. */
+    exactMs() {
+      const sinceMs = clock.now() - Math.max(movedAt, soundsSince);
+      return position.get().positionMs + clamp(sinceMs, 0, REPORT_AGE_MAX_MS);
+    },
 
     /** Starts on a track, with what was heard of it before a reload or on another device. */
     begin(positionMs, heardBefore = startListening()) {

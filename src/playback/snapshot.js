@@ -36,12 +36,13 @@ function queueOf({ items, index, naturalOrder }) {
 export function createSnapshots({ state, playhead, transport }) {
   return {
     snapshot() {
-      const { current, queue, context, feed, repeat } = state.get();
+      const { current, queue, context, feed, repeat, musicId } = state.get();
       return (
         current && {
           items: queue.items,
           index: queue.index,
           naturalOrder: queue.naturalOrder,
+          musicId,
           context,
           feed,
           repeat,
@@ -65,7 +66,10 @@ export function createSnapshots({ state, playhead, transport }) {
       const { context, feed = null, repeat, positionMs, listening } = snapshot;
       const queueId = state.get().queueId + 1;
       const fields = { queue: queueOf(snapshot), queueId, context, feed };
-      transport.open({ ...fields, repeat }, { play, positionMs, listening });
+      transport.open(
+        { ...fields, repeat, musicId: snapshot.musicId },
+        { play, positionMs, listening },
+      );
       return true;
     },
 

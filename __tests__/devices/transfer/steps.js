@@ -1,10 +1,14 @@
 import { OTHER_DEVICE } from '../../../dev/fakes/fakePushChannel.js';
+import { watchDevices } from '../../../src/devices/devices.js';
 import { createTransfers } from '../../../src/devices/transfer/transfers.js';
 import { ALBUM } from '../../playback/support/testPlayer.js';
 import { startDevice } from '../testDevice.js';
 
 export function start(tracks = [], options = { context: ALBUM }) {
-  const device = startDevice({ transfers: createTransfers });
+  const device = startDevice({
+    devices: watchDevices,
+    transfers: createTransfers,
+  });
   device.player.playTracks(tracks, options);
   return device;
 }

@@ -3,6 +3,7 @@ import { SHOWN_TITLE_MAX } from '../../../protocol/devices.js';
 import {
   boolean,
   nullable,
+  number,
   object,
   oneOf,
   string,
@@ -15,14 +16,20 @@ const storable = maxLength => ({
   pattern: '^[^\\0\\p{Surrogate}]*$',
 });
 
+/** Which music a device sounds, and since when. */
+export const claimFields = { musicId: storable(100), startedAt: number };
+
 export const playingSchema = nullable(
-  object({
-    title: storable(SHOWN_TITLE_MAX),
-    artistName: storable(SHOWN_TITLE_MAX),
-    artworkUrl: nullable(storable(1000)),
-    isPlaying: boolean,
-    isParty: boolean,
-  }),
+  object(
+    {
+      title: storable(SHOWN_TITLE_MAX),
+      artistName: storable(SHOWN_TITLE_MAX),
+      artworkUrl: nullable(storable(1000)),
+      isPlaying: boolean,
+      isParty: boolean,
+    },
+    claimFields,
+  ),
 );
 
 export const onlineDeviceSchema = object({

@@ -12,7 +12,7 @@ import {
 } from './presenceQueries.js';
 import { coalesce } from '../coalesce.js';
 
-/** `{ userId, leftAddress? }` */
+/** `{ userId, left? }` */
 const DEVICES_CHANGED = 'devices-changed';
 /** A row this old belongs to a process that has died. */
 const STALE_AFTER_MS = 2.5 * HEARTBEAT_MS;
@@ -24,10 +24,14 @@ const seenBy = ({ sharedScreen, sessionId }, devices) =>
 /** Which devices are online and what they play. Each socket is told whenever its user's list changes. */
 export function trackPresence(api, { db, bus, sockets }) {
   const { connections, logError } = sockets;
-  const announce = (userId, leftAddress) =>
-    publish(db, DEVICES_CHANGED, { userId, leftAddress });
-  const announceLeft = rows =>
-    Promise.all(rows.map(({ userId, address }) => announce(userId, address)));
+  const announce = (userId, left) =>
+    publish(db, DEVICES_CHANGED, { userId, left });
+  const announceLeft = (rows, isReconnecting) =>
+    Promise.all(
+      rows.map(({ userId, address }) =>
+        announce(userId, { address, isReconnecting }),
+      ),
+    );
 
   const sendList = coalesce(async userId => {
     const devices = await findOnlineDevices(db, userId);
@@ -58,16 +62,20 @@ export function trackPresence(api, { db, bus, sockets }) {
     await announceLeft(await deleteStaleSockets(db, STALE_AFTER_MS));
   }
 
-  const remove = async ({ caller, address }) =>
-    announceLeft(await deleteSocket(db, { ...caller, address }));
+  // A device whose server stops, or that has a new socket, is not gone: its music plays on.
+  const remove = async ({ caller, address }, isReconnecting) =>
+    announceLeft(
+      await deleteSocket(db, { ...caller, address }),
+      isReconnecting,
+    );
 
   // A device that connects again names its last socket, which may not be known to be dead yet.
   sockets.onOpen(async (connection, address) => {
     const { caller } = connection;
     await show(connection);
     if (address) {
+      await remove({ caller, address }, true);
       connections.of({ ...caller, address }).forEach(({ close }) => close());
-      await remove({ caller, address });
     }
   });
   sockets.onEnd(remove);
@@ -77,12 +85,10 @@ export function trackPresence(api, { db, bus, sockets }) {
     (connection, status) => show(Object.assign(connection, { status })),
   );
 
-  bus.subscribe(DEVICES_CHANGED, ({ userId, leftAddress }) => {
+  bus.subscribe(DEVICES_CHANGED, ({ userId, left }) => {
     const listeners = connections.of({ userId });
-    if (leftAddress) {
-      listeners.forEach(({ send }) =>
-        send({ type: 'left', address: leftAddress }),
-      );
+    if (left) {
+      listeners.forEach(({ send }) => send({ type: 'left', ...left }));
     }
     if (listeners.length > 0) {
       sendList(userId);

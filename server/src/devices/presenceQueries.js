@@ -32,11 +32,14 @@ export const deleteStaleSockets = (db, afterMs) =>
     deleteWhere(sql`seen_at < now() - ${afterMs} * interval '1 millisecond'`),
   );
 
-export const findSocket = (db, { userId, address }) =>
-  db.row(sql`
-    select k.address, s.device_name as name
-    from sockets k join sessions s on s.id = k.session_id
-    where k.address = ${address} and k.user_id = ${userId}`);
+export const findSockets = (db, userId, addresses) =>
+  db.rows(
+    sql`
+      select k.address, s.id, s.device_name as name
+      from sockets k join sessions s on s.id = k.session_id
+      where k.address = any(${addresses}::uuid[]) and k.user_id = ${userId}`,
+    'find-sockets',
+  );
 
 /** Of a browser's tabs, the one that is playing speaks for it, else the one used last. */
 export const findOnlineDevices = (db, userId) =>

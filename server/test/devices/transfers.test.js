@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { TRANSFER_ITEMS_MAX } from '../../../protocol/devices.js';
 import { startPartyServer } from '../party/partyServer.js';
-import { connectAs } from '../support/testSocket.js';
+import { twoDevices } from './twoDevices.js';
 import { startSecondServer } from './twoProcesses.js';
 
 const { server, track } = await startPartyServer();
@@ -26,20 +26,11 @@ const transferOf = ({ address }, titles) => ({
   },
 });
 
-async function twoDevices({ url = server.url, sharedScreen, ...options } = {}) {
-  const member = await server.addUser();
-  const other = await server.addSession(member.user.id, { sharedScreen });
-  return [
-    await connectAs(member, server.url),
-    await connectAs(other, url, options),
-  ];
-}
-
 describe('a transfer', () => {
   it('carries the longest queue whole to another process', async context => {
     const second = await startSecondServer(server);
     context.after(second.close);
-    const [source, target] = await twoDevices({ url: second.url });
+    const [source, target] = await twoDevices(server, { url: second.url });
     const titles = Array.from(
       { length: TRANSFER_ITEMS_MAX },
       (_, place) => `${(place % 24) + 1}`,
@@ -56,7 +47,7 @@ describe('a transfer', () => {
   });
 
   it('describes no track that the user may not see', async () => {
-    const [source, target] = await twoDevices();
+    const [source, target] = await twoDevices(server);
     source.send(transferOf(target, ['Lent', '1']));
     assert.deepEqual((await target.latest('transfer')).tracks, [track('1')]);
     for (const title of ['Lent', '1']) {
@@ -80,7 +71,10 @@ describe('a transfer', () => {
   });
 
   it("never reaches another person's device", async () => {
-    const [[source], [stranger]] = [await twoDevices(), await twoDevices()];
+    const [[source], [stranger]] = [
+      await twoDevices(server),
+      await twoDevices(server),
+    ];
     source.send(transferOf(stranger, ['1']));
     assert.equal((await source.latest('left')).address, stranger.address);
     assert.deepEqual(stranger.all('transfer'), []);
@@ -91,7 +85,7 @@ describe('a transfer', () => {
     { type: 'transferHintRequest' },
   ]) {
     it(`cannot be asked for with the remote of a TV: ${request.type}`, async () => {
-      const [phone, tv] = await twoDevices({ sharedScreen: true });
+      const [phone, tv] = await twoDevices(server, { sharedScreen: true });
       tv.send({ ...request, to: phone.address });
       await tv.latest('refused');
       phone.send({ ...request, to: tv.address });
@@ -101,7 +95,7 @@ describe('a transfer', () => {
   }
 
   it('tells the source of a target that falls silent without hanging up', async () => {
-    const [source, target] = await twoDevices({ autoPong: false });
+    const [source, target] = await twoDevices(server, { autoPong: false });
     source.send(transferOf(target, ['1']));
     await target.latest('heartbeat');
     // It is asked ahead of the usual round, which reaches the older socket first.

@@ -12,11 +12,14 @@ import { useListener, useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Row, RowButton } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
+import { DeviceTrack } from './DeviceTrack.jsx';
 import { NotConnected } from './NotConnected.jsx';
-import { PlayingThere } from './PlayingThere.jsx';
+import { PlayHereButton } from './PlayHereButton.jsx';
+import { useRemoteDevice } from './useRemoteDevice.js';
 
 const LOOK_EVERY_MS = 5000;
 
@@ -74,14 +77,67 @@ function DeviceRow({ device, ...row }) {
   );
 }
 
+/** While another device is in charge, this row is the way back. */
+function ThisDevice({ device, canMove, onMoved }) {
+  const { t } = useTranslation('devices');
+  const { ownPlayer, remote, transfers } = useListener();
+  const inCharge = useRemoteDevice();
+  const musicId = usePlayerState(state => state.musicId);
+  const ownTrack = useStore(
+    ownPlayer.state,
+    own => own.musicId !== musicId && own.current?.track,
+  );
+
+  async function comeBack() {
+    if (!canMove) {
+      remote.release();
+    } else if (await transfers.bringFrom(inCharge)) {
+      onMoved?.();
+    }
+  }
+  return (
+    <>
+      <DeviceRow
+        device={device}
+        caption={t('thisDevice')}
+        {...(inCharge &&
+          (canMove || inCharge.isChosen) && {
+            label: t('remote.backHere'),
+            onPress: comeBack,
+          })}
+      />
+      {ownTrack && (
+        <DeviceTrack
+          track={ownTrack}
+          action={
+            <Button
+              compact
+              kind="outlined"
+              title={t('remote.resume')}
+              label={t('remote.resumeHere', { title: ownTrack.title })}
+              onPress={() => {
+                ownPlayer.play();
+                onMoved?.();
+              }}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}
+
 function OtherDevice({ device, canSend, onMoved }) {
   const { t } = useTranslation('devices');
-  const { transfers } = useListener();
+  const { remote, transfers } = useListener();
+  const inCharge = useRemoteDevice();
+  const isChosen = inCharge?.isChosen && inCharge.id === device.id;
   const isAwaited = useStore(transfers.awaited) === device.address;
-  const send = async () => (await transfers.sendTo(device)) && onMoved?.();
+  const send = async () => (await remote.playOn(device)) && onMoved?.();
+  const mayGetOwnMusic = canSend && !inCharge;
   useEffect(
-    () => (canSend ? transfers.hintTo(device.address) : undefined),
-    [canSend, transfers, device.address],
+    () => (mayGetOwnMusic ? transfers.hintTo(device.address) : undefined),
+    [mayGetOwnMusic, transfers, device.address],
   );
   return (
     <>
@@ -91,7 +147,11 @@ function OtherDevice({ device, canSend, onMoved }) {
         caption={
           isAwaited
             ? t('moving')
-            : joinFacts(t(`kinds.${device.kind}`), t(stateKey(device)))
+            : joinFacts(
+                t(`kinds.${device.kind}`),
+                t(stateKey(device)),
+                isChosen && t('remote.isChosen'),
+              )
         }
         {...(canSend && {
           label: t('sendTo', { name: device.name }),
@@ -99,7 +159,16 @@ function OtherDevice({ device, canSend, onMoved }) {
           onPress: send,
         })}
       />
-      {device.playing && <PlayingThere device={device} onMoved={onMoved} />}
+      {device.playing && (
+        <DeviceTrack
+          track={device.playing}
+          action={
+            !device.playing.isParty && (
+              <PlayHereButton device={device} onMoved={onMoved} />
+            )
+          }
+        />
+      )}
     </>
   );
 }
@@ -122,13 +191,15 @@ export function DeviceList({ onMoved }) {
   const hint = others.length > 0 ? (staysBecause ?? 'canSend') : 'alone';
   return (
     <View>
-      {own && <DeviceRow device={own} caption={t('thisDevice')} />}
+      {own && (
+        <ThisDevice device={own} canMove={!staysBecause} onMoved={onMoved} />
+      )}
       <WatchRow />
       {others.map(device => (
         <OtherDevice
           key={device.id}
           device={device}
-          canSend={!staysBecause}
+          canSend={staysBecause !== 'hostingParty'}
           onMoved={onMoved}
         />
       ))}

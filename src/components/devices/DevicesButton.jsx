@@ -2,7 +2,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
 import { ModeButton } from '../player/ModeButton.jsx';
-import { usePlayingElsewhere } from './usePlayingElsewhere.js';
+import { useRemoteDevice } from './useRemoteDevice.js';
 
 export function DevicesButton() {
   const { t } = useTranslation('devices');
@@ -11,7 +11,7 @@ export function DevicesButton() {
     <ModeButton
       icon={MonitorSmartphone}
       label={t('title')}
-      isOn={Boolean(usePlayingElsewhere())}
+      isOn={useRemoteDevice() !== null}
       onPress={() => sheets.open('devices')}
     />
   );

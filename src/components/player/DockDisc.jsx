@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenScreen } from '../../hooks/useOpenScreen.js';
 import { useCurrentTrack, usePosition } from '../../hooks/usePlayer.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { shareOf } from '../../playback/playhead.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
+import { DeviceBadge } from '../devices/DeviceBadge.jsx';
+import { useRemotePlace } from '../devices/useRemoteDevice.js';
 import { Cover } from '../ui/Cover.jsx';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { ProgressRing } from '../ui/Progress.jsx';
@@ -29,13 +32,14 @@ export function DockDisc() {
   const { t } = useTranslation('player');
   const open = useOpenScreen();
   const track = useCurrentTrack();
+  const place = useRemotePlace();
   if (!track) {
     return null;
   }
   return (
     <Tappable
       feedback="shrink"
-      label={t('open', { title: track.title })}
+      label={joinFacts(t('open', { title: track.title }), place)}
       onPress={() => open('NowPlaying')}
       style={styles.round}
     >
@@ -48,6 +52,7 @@ export function DockDisc() {
         />
       </FrostedPanel>
       <Ring track={track} />
+      <DeviceBadge />
     </Tappable>
   );
 }

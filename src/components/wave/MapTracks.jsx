@@ -13,16 +13,14 @@ import { GroupHeading } from '../ui/Text.jsx';
 /** Plays the track at once. The wave carries on after it. */
 function PlayNowRow({ track }) {
   const { t } = useTranslation('wave');
-  const { player, toasts } = useListener();
+  const { player } = useListener();
 
   function play() {
     if (player.state.get().current?.track.id === track.id) {
       player.play();
-      return;
+    } else {
+      player.playNow([track]);
     }
-    player.playNext([track]);
-    toasts.dismiss();
-    player.jumpTo(player.state.get().next.id);
   }
 
   return (

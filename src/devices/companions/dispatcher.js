@@ -34,8 +34,8 @@ export function createDispatcher({
       starter.cancel();
       PLAYER_COMMANDS.pause(player);
     },
-    refused({ player }) {
-      PLAYER_COMMANDS.pause(player);
+    refused({ ownPlayer }) {
+      PLAYER_COMMANDS.pause(ownPlayer);
       return { text: 'companions:refused' };
     },
     // Unlike a heart, saying it twice must not take it back.
@@ -83,7 +83,12 @@ export function createDispatcher({
   return async function dispatch(command) {
     // The command may be what launched the app.
     await account.restored;
-    await account.listener.get()?.downloads.ready;
+    const { downloads, remote } = account.listener.get() ?? {};
+    await downloads?.ready;
+    // Play must not start here what another device is still playing.
+    if (remote?.wasFollowing()) {
+      await remote.whenKnown();
+    }
     const failure = await execute(command);
     if (!failure) {
       return '';

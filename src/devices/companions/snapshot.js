@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import truncate from 'lodash/truncate.js';
 import { i18n } from '../../i18n/index.js';
 import { createStore } from '../../storage/store.js';
+import { describePlace } from '../remote/describePlace.js';
 
 /** Displays count the time themselves, and are corrected only beyond this. */
 const DRIFT_MAX_MS = 3000;
@@ -31,11 +32,15 @@ function describe(listener, displays) {
   }
   const { track } = current;
   const { volume, muted, isFixed } = listener.player.volume.get();
+  const device = listener.remote.device.get();
   const heardVolume = muted ? 0 : volume;
   return {
     state: wantsSound ? 'playing' : 'paused',
     title: truncate(track.title, { length: TEXT_MAX_CHARS }),
-    caption: truncate(track.artistName, { length: TEXT_MAX_CHARS }),
+    caption: truncate(
+      device ? describePlace(device, wantsSound) : track.artistName,
+      { length: TEXT_MAX_CHARS },
+    ),
     liked: Boolean(listener.likes.isLiked(track)),
     volume: isFixed ? null : heardVolume,
     durationMs: track.durationMs,
@@ -100,9 +105,16 @@ export function createSnapshot({ clock, companions, account }) {
   function followListener() {
     const listener = account.listener.get();
     subscriptions.forEach(unsubscribe => unsubscribe());
-    const { player, likes, downloads } = listener ?? {};
+    const { player, remote, likes, downloads } = listener ?? {};
     const sources = listener
-      ? [player.state, player.position, player.volume, likes, downloads.covers]
+      ? [
+          player.state,
+          player.position,
+          player.volume,
+          remote.device,
+          likes,
+          downloads.covers,
+        ]
       : [];
     subscriptions = sources.map(source => source.subscribe(updateSoon));
     setNotice(null);

@@ -1,4 +1,4 @@
-import { createHosting } from './hosting.js';
+import { createHosting, playsParty } from './hosting.js';
 import * as requests from './partyApi.js';
 import { createPartyState } from './partyState.js';
 
@@ -10,6 +10,7 @@ export function createParty({
   messages,
   reachability,
   player,
+  remote,
   waveFeed,
   toasts,
   signal,
@@ -37,8 +38,19 @@ export function createParty({
     }
   });
 
+  /** A second tab is a remote for the one that has the party's music. */
+  async function playUnlessElsewhere() {
+    if (
+      !remote.device.get() ||
+      !playsParty(remote.player.state.get(), state.get())
+    ) {
+      await hosting.play();
+    }
+  }
+
   return {
     ...hosting,
+    play: () => remote.whenKnown().then(playUnlessElsewhere),
     state,
     refresh: () => call(requests.fetchParty),
     join: code => call(requests.joinParty, code),
@@ -48,7 +60,7 @@ export function createParty({
       const isWanted = player.expectMusic();
       party.update(await requests.hostParty(api));
       if (isWanted()) {
-        await hosting.play();
+        await playUnlessElsewhere();
       }
     },
 

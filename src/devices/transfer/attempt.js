@@ -1,3 +1,5 @@
+const RECONNECT_EVERY_MS = 1000;
+
 /**
  * One side of one transfer. It gathers the subscriptions and timers that `until` is given,
  * and `end` stops them all.
@@ -14,7 +16,7 @@ export function createAttempt(signal) {
   };
 }
 
-/** Calls `onOutcome` with what `device` reports of transfer `id`, or with `offline` if it leaves. */
+/** Calls `onOutcome` with what `device` reports of transfer `id`, or with `offline` or `reconnecting` if its socket goes. */
 export const onOutcomes = (messages, { id, device }, onOutcome) => [
   messages.on(
     'transferOutcome',
@@ -22,7 +24,9 @@ export const onOutcomes = (messages, { id, device }, onOutcome) => [
   ),
   messages.on(
     'left',
-    ({ address }) => address === device.address && onOutcome('offline'),
+    ({ address, isReconnecting }) =>
+      address === device.address &&
+      onOutcome(isReconnecting ? 'reconnecting' : 'offline'),
   ),
 ];
 
@@ -31,3 +35,16 @@ export const answer = (messages, { id, from }, outcome) =>
 
 export const showOutcome = (toasts, outcome, { name }) =>
   toasts.show({ text: `devices:outcome.${outcome}`, values: { name } });
+
+/** While a move is open, neither side sits out the socket's long waits. Returns the function that stops this. */
+export function hurryReconnection({ clock }, messages) {
+  let cancel;
+  function plan() {
+    cancel = clock.after(RECONNECT_EVERY_MS, () => {
+      plan();
+      messages.retry();
+    });
+  }
+  plan();
+  return () => cancel();
+}

@@ -1,5 +1,10 @@
 import { itemsWorthSaving } from '../../playback/savedQueue.js';
 
+export const packItem = ({ track, ...item }) => ({
+  ...item,
+  trackId: track.id,
+});
+
 /** A player's snapshot with ids in place of tracks, which the server fills in for the receiver. */
 export function packPlayback(snapshot) {
   const { items, index, naturalOrder, ...place } = snapshot;
@@ -8,10 +13,7 @@ export function packPlayback(snapshot) {
   return {
     ...place,
     currentId: items[index].id,
-    items: carried.map(({ track, ...item }) => ({
-      ...item,
-      trackId: track.id,
-    })),
+    items: carried.map(packItem),
     naturalOrder: naturalOrder && naturalOrder.filter(id => carriedIds.has(id)),
   };
 }

@@ -1,5 +1,6 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
-import { answer, createAttempt } from './attempt.js';
+import { CLOSE_WATCH } from '../../../protocol/socket.js';
+import { answer, createAttempt, hurryReconnection } from './attempt.js';
 import { completeQueue, resumePlayback } from './resumePlayback.js';
 
 const NOTICES = { playing: 'devices:arrived', blocked: 'devices:blockedHere' };
@@ -12,6 +13,31 @@ function outcomeOf({ status, wantsSound, current }, handedId) {
     return status;
   }
   return current?.id === handedId && wantsSound ? undefined : 'unplayable';
+}
+
+/**
+ * Calls `onDropped` when this device has been off the network for so long that the server tells
+ * the sender, who resumes. A socket that the server closed is no such case: the sender then waits.
+ */
+function watchForDrop({ clock, network }, messages, onDropped) {
+  const closesAt = clock.now() + TRANSFER_WINDOW_MS;
+  let cancel = () => {};
+
+  function expectWord() {
+    cancel();
+    cancel = clock.after(CLOSE_WATCH.restMs + CLOSE_WATCH.patienceMs, () => {
+      const isCutOff = messages.connected.get() || !network.get().connected;
+      if (isCutOff && clock.now() < closesAt) {
+        onDropped();
+      }
+    });
+  }
+  return [
+    messages.on('heartbeat', expectWord),
+    network.subscribe(({ connected }) => connected || expectWord()),
+    messages.on('welcome', () => cancel()),
+    () => cancel(),
+  ];
 }
 
 /**
@@ -83,6 +109,9 @@ export function receive(
 
   attempt.until(
     player.state.subscribe(follow),
+    player.on('used', () => hasSounded && moveOn()),
+    ...watchForDrop(platform, messages, restoreQueue),
+    hurryReconnection(platform, messages),
     messages.on(
       'transferCancel',
       message => message.id === id && restoreQueue(),

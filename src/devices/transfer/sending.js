@@ -1,9 +1,14 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
-import { createAttempt, onOutcomes, showOutcome } from './attempt.js';
+import {
+  createAttempt,
+  hurryReconnection,
+  onOutcomes,
+  showOutcome,
+} from './attempt.js';
 import { packPlayback } from './packPlayback.js';
 
-/** Engines report their position at least this often. */
-const REPORT_AGE_MAX_MS = 1000;
+/** After a longer outage, music that starts by itself would be a surprise. */
+const OUTAGE_MAX_MS = 30_000;
 
 /**
  * Returns the function that cancels a transfer. The message is lost while either
@@ -27,32 +32,30 @@ function createCanceller(messages) {
 }
 
 /** Returns the function that hands playback to a device, and takes it back should that fail. */
-export function createSender({ platform, messages, player, toasts, signal }) {
+export function createSender({
+  platform,
+  messages,
+  devices,
+  player,
+  toasts,
+  signal,
+}) {
   const { clock } = platform;
   const cancel = createCanceller(messages);
-  let reportedAt = clock.now();
-  player.position.subscribe(() => {
-    reportedAt = clock.now();
-  });
-
-  function snapshotOfNow() {
-    const snapshot = player.snapshot();
-    const { status, current } = player.state.get();
-    const sinceMs = status === 'playing' ? clock.now() - reportedAt : 0;
-    const positionMs = Math.min(
-      snapshot.positionMs + Math.min(sinceMs, REPORT_AGE_MAX_MS),
-      current.track.durationMs,
-    );
-    return { ...snapshot, positionMs };
-  }
 
   return function send({ id, device }, onPlaying) {
     const attempt = createAttempt(signal);
     const { queueId, wantsSound: wasPlaying } = player.state.get();
-    const snapshot = snapshotOfNow();
+    const snapshot = {
+      ...player.snapshot(),
+      positionMs: player.exactPositionMs(),
+    };
     const target = { ...device };
+    const sentFrom = messages.address();
     const closesAt = clock.now() + TRANSFER_WINDOW_MS;
     let isPlayingThere = false;
+    let mayHaveMissedAnswer = false;
+    let cancelDeadline;
 
     function giveUp() {
       attempt.end();
@@ -69,17 +72,53 @@ export function createSender({ platform, messages, player, toasts, signal }) {
       showOutcome(toasts, reason, device);
     }
 
+    function notePlaying() {
+      isPlayingThere = true;
+      player.forgetHeard();
+      showOutcome(toasts, 'playing', device);
+      onPlaying();
+    }
+
+    function onDeadline() {
+      if (isPlayingThere) {
+        attempt.end();
+      } else if (messages.connected.get()) {
+        takeBack('silent');
+      } else {
+        // The target may well be sounding, and nobody could stop it.
+        attempt.end();
+        showOutcome(toasts, 'cutOff', device);
+      }
+    }
+
+    function waitFor(lengthMs) {
+      cancelDeadline?.();
+      cancelDeadline = clock.after(lengthMs, onDeadline);
+    }
+
+    /** Silence means nothing while either side has no socket, so the wait starts afresh. */
+    function onBreak() {
+      mayHaveMissedAnswer = true;
+      if (isPlayingThere) {
+        attempt.end();
+      } else {
+        waitFor(messages.connected.get() ? TRANSFER_WINDOW_MS : OUTAGE_MAX_MS);
+      }
+    }
+
+    const soundsIt = ({ address, playing }) =>
+      address !== sentFrom && playing?.musicId === snapshot.musicId;
+
     function onOutcome(outcome, from) {
       // A phone in a pocket can get messages while its timers stand still.
       const isSettled = isPlayingThere && clock.now() > closesAt;
       if (outcome === 'movedOn' || isSettled) {
         attempt.end();
+      } else if (outcome === 'reconnecting') {
+        onBreak();
       } else if (outcome === 'playing') {
         target.address = from.address;
-        isPlayingThere = true;
-        player.forgetHeard();
-        showOutcome(toasts, outcome, device);
-        onPlaying();
+        notePlaying();
       } else {
         takeBack(outcome);
       }
@@ -93,11 +132,18 @@ export function createSender({ platform, messages, player, toasts, signal }) {
       playback: packPlayback(snapshot),
     });
     player.pause();
+    waitFor(TRANSFER_WINDOW_MS);
     attempt.until(
       ...onOutcomes(messages, { id, device: target }, onOutcome),
-      clock.after(TRANSFER_WINDOW_MS, () =>
-        isPlayingThere ? attempt.end() : takeBack('silent'),
-      ),
+      () => cancelDeadline(),
+      messages.connected.subscribe(onBreak),
+      hurryReconnection(platform, messages),
+      devices.subscribe(list => {
+        if (mayHaveMissedAnswer && list?.some(soundsIt)) {
+          notePlaying();
+          attempt.end();
+        }
+      }),
       // Whoever plays something here meanwhile has settled the matter.
       player.state.subscribe(now => {
         if (now.wantsSound || now.queueId !== queueId || !now.current) {

@@ -1,4 +1,5 @@
 import { TRANSFER_WINDOW_MS } from '../../../protocol/devices.js';
+import { createEvents } from '../../storage/events.js';
 import { createStore } from '../../storage/store.js';
 import { answer, createAttempt, onOutcomes, showOutcome } from './attempt.js';
 import { createPrefetchHints } from './prefetchHints.js';
@@ -18,11 +19,20 @@ export function createTransfers({
   platform,
   api,
   messages,
+  devices,
   player,
   toasts,
   signal,
 }) {
-  const send = createSender({ platform, messages, player, toasts, signal });
+  const send = createSender({
+    platform,
+    messages,
+    devices,
+    player,
+    toasts,
+    signal,
+  });
+  const events = createEvents();
   // The address of the device that a move is waiting on.
   const awaited = createStore(null);
   // A device that was asleep answers late, when nobody expects music here any more.
@@ -52,6 +62,7 @@ export function createTransfers({
     return move(transfer.device, onMoved =>
       send(transfer, () => {
         passedOn?.moveOn();
+        events.emit('sent', transfer.device);
         onMoved();
       }),
     );
@@ -69,7 +80,9 @@ export function createTransfers({
     player.unlock();
     messages.send({ type: 'transferRequest', id, to: device.address });
     attempt.until(
-      ...onOutcomes(messages, { id, device }, fail),
+      ...onOutcomes(messages, { id, device }, outcome =>
+        fail(outcome === 'reconnecting' ? 'offline' : outcome),
+      ),
       platform.clock.after(TRANSFER_WINDOW_MS, () => fail('silent')),
       messages.on('transfer', message => {
         if (message.id === id) {
@@ -108,6 +121,8 @@ export function createTransfers({
 
   return {
     awaited,
+    /** `handler` is given each device that the music has moved to from here. */
+    onSent: handler => events.on('sent', handler),
     ...createPrefetchHints({ platform, messages, player }),
     sendTo: async device =>
       !awaited.get() && handOver({ id: platform.createId(), device }),

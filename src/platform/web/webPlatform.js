@@ -13,6 +13,7 @@ import { createBrowserPage } from './browserPage.js';
 import { createBrowserRecords } from './browserRecords.js';
 import { sharing } from './browserSharing.js';
 import { keyValue, secrets } from './browserStorage.js';
+import { createBrowserTabs } from './browserTabs.js';
 import { watchTabInCharge } from './tabInCharge.js';
 
 export function createWebPlatform() {
@@ -48,6 +49,7 @@ export function createWebPlatform() {
     }),
     records: createBrowserRecords(),
     inCharge: watchTabInCharge(),
+    tabs: createBrowserTabs(),
     network: watchNetwork(window, keyValue),
     push: createSocketChannel(platformBasics),
   };

@@ -2,6 +2,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRemotePlace } from '../../components/devices/useRemoteDevice.js';
 import { ArtistOrStatus } from '../../components/player/ArtistOrStatus.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
 import { PlayButton } from '../../components/player/TransportButtons.jsx';
@@ -9,6 +10,7 @@ import { Cover } from '../../components/ui/Cover.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { FIRST_FOCUS } from './TvFrame.jsx';
 
 const COVER_SIZE = 272;
@@ -19,6 +21,7 @@ const COVER_PIXELS = 2 * COVER_SIZE;
 export function TvStage({ track, source, withPrevious, children }) {
   const { t } = useTranslation('player');
   const player = usePlayer();
+  const place = useRemotePlace();
   const skip = (name, icon) => (
     <IconButton filled icon={icon} label={t(name)} onPress={player[name]} />
   );
@@ -31,7 +34,7 @@ export function TvStage({ track, source, withPrevious, children }) {
         style={styles.cover}
       />
       <Text variant="label" tone="secondary" lines={1} style={styles.source}>
-        {source}
+        {joinFacts(source, place)}
       </Text>
       <Heading variant="title" lines={1} style={styles.title}>
         {track.title}

@@ -1,15 +1,14 @@
-import { HEARTBEAT_MS } from '../../../../protocol/socket.js';
+import { CLOSE_WATCH, HEARTBEAT_MS } from '../../../../protocol/socket.js';
 
 // A page cannot see pings, so it is also sent a message.
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' });
 const USUAL = { restMs: HEARTBEAT_MS, patienceMs: 15_000 };
-const CLOSE = { restMs: 1000, patienceMs: 4000 };
 
 /** Drops a socket that stops answering. The server does the asking, since a hidden tab's timers stall. */
 export function keepHeartbeat(socket) {
   let watchedUntilMs = 0;
   let timer;
-  const pace = () => (Date.now() < watchedUntilMs ? CLOSE : USUAL);
+  const pace = () => (Date.now() < watchedUntilMs ? CLOSE_WATCH : USUAL);
 
   function next(step, delayMs) {
     clearTimeout(timer);
@@ -30,8 +29,11 @@ export function keepHeartbeat(socket) {
   return {
     /** For a while, notices within seconds that the device has dropped off the network. */
     watchClosely(forMs) {
-      watchedUntilMs = Date.now() + forMs;
-      rest();
+      const wasWatched = pace() === CLOSE_WATCH;
+      watchedUntilMs = Math.max(watchedUntilMs, Date.now() + forMs);
+      if (!wasWatched) {
+        rest();
+      }
     },
   };
 }

@@ -52,7 +52,7 @@ export function openHub(api, { db, bus, log, basePath }) {
       ),
     onEnd(connection) {
       connections.remove(connection);
-      return Promise.all(endSteps.map(step => step(connection)));
+      return Promise.all(endSteps.map(step => step(connection, isStopping)));
     },
   };
   api.addHook('preClose', async () => {

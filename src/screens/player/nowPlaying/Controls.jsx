@@ -2,6 +2,8 @@ import Disc from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DevicesButton } from '../../../components/devices/DevicesButton.jsx';
+import { RemoteLine } from '../../../components/devices/RemoteLine.jsx';
+import { useRemoteDevice } from '../../../components/devices/useRemoteDevice.js';
 import { ArtistLink } from '../../../components/library/ArtistLink.jsx';
 import { LikeButton } from '../../../components/listening/LikeButton.jsx';
 import { ArtistOrStatus } from '../../../components/player/ArtistOrStatus.jsx';
@@ -52,6 +54,8 @@ export function Controls({ track, style }) {
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const { wide, cramped } = useLayout();
   const isAiry = wide && isTall;
+  // A phone's own volume keys do not reach another device.
+  const hasVolume = useRemoteDevice() !== null || isAiry;
   return (
     <View style={[isAiry ? styles.airy : styles.snug, style]}>
       <View style={styles.words}>
@@ -63,6 +67,7 @@ export function Controls({ track, style }) {
         </ArtistLink>
         <SpeakerLine />
       </View>
+      <RemoteLine />
       <View>
         <Scrubber times="below" />
         <TransportButtons large withModes />
@@ -84,7 +89,7 @@ export function Controls({ track, style }) {
         <SleepButton />
         <SoundButton />
       </View>
-      {isAiry && <VolumeControl />}
+      {hasVolume && <VolumeControl />}
       {isTall && <NextPill />}
     </View>
   );

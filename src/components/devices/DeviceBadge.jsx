@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { RADIUS } from '../../theme/metrics.js';
+import { themedStyles } from '../../theme/theme.js';
+import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { Icon } from '../ui/Icon.jsx';
+import { useRemoteDevice } from './useRemoteDevice.js';
+
+/** On a cover's corner: the kind of device that the music is on, unless it is this one. */
+export function DeviceBadge() {
+  const styles = useStyles();
+  const device = useRemoteDevice();
+  return (
+    device && (
+      <View style={styles.badge}>
+        <Icon glyph={DEVICE_ICONS[device.kind]} size={13} tone="onAccent" />
+      </View>
+    )
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  badge: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    padding: 5,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.accent,
+  },
+}));

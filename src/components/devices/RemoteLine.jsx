@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { reasonToStay } from '../../devices/transfer/transfers.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
+import { themedStyles } from '../../theme/theme.js';
+import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { Icon } from '../ui/Icon.jsx';
+import { Text } from '../ui/Text.jsx';
+import { PlayHereButton } from './PlayHereButton.jsx';
+import { useRemoteDevice, useRemotePlace } from './useRemoteDevice.js';
+
+/** "Playing on Kitchen", with Play here. Draws nothing while this device's own player is in charge. */
+export function RemoteLine({ style }) {
+  const styles = useStyles();
+  const { t } = useTranslation('devices');
+  const device = useRemoteDevice();
+  const place = useRemotePlace();
+  const stays = usePlayerState(reasonToStay);
+  return (
+    device && (
+      <View style={[styles.line, stays && styles.alone, style]}>
+        <Icon glyph={DEVICE_ICONS[device.kind]} size={17} tone="accent" />
+        <Text variant="row" lines={1} style={styles.place}>
+          {place}
+        </Text>
+        {!stays && (
+          <PlayHereButton device={device} kind="link" label={t('bring')} />
+        )}
+      </View>
+    )
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  line: {
+    minHeight: TOUCH_SIZE,
+    paddingLeft: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.tinted,
+  },
+  alone: { paddingRight: 16 },
+  place: { flexGrow: 1, flexShrink: 1 },
+}));

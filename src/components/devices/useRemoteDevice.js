@@ -1,0 +1,14 @@
+import { describePlace } from '../../devices/remote/describePlace.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+
+/** The other device whose player is in charge, or null while this one's is. */
+export const useRemoteDevice = () => useStore(useListener().remote.device);
+
+/** Such as "Playing on Kitchen", or null while the player in charge is this device's own. */
+export function useRemotePlace() {
+  const device = useRemoteDevice();
+  const wantsSound = usePlayerState(state => state.wantsSound);
+  return device && describePlace(device, wantsSound);
+}

@@ -1,0 +1,63 @@
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import { createStore } from '../../storage/store.js';
+import { createRemotePosition } from './remotePosition.js';
+import { createRemoteQueue } from './remoteQueue.js';
+
+/** A slower answer was held up in the device, not on its way. */
+const TRAVEL_MAX_MS = 200;
+
+/** The stores of another device's player, filled from its reports. */
+export function createMirror(services, link) {
+  const { clock } = services.platform;
+  const queue = createRemoteQueue(services, () => state.merge(queue.fields()));
+  const state = createStore(queue.fields());
+  const position = createRemotePosition(clock);
+  const volume = createStore(null);
+  const sleep = createStore(null);
+
+  function moveTo(positionMs, bufferedMs = 0) {
+    const { status, current } = state.get();
+    const untilMs =
+      status === 'playing' ? current?.track.durationMs : undefined;
+    position.set({ positionMs, bufferedMs }, untilMs);
+  }
+
+  function showState({ feedKind, ...reported }) {
+    const before = state.get();
+    const fields = {
+      ...mapValues(
+        {
+          ...reported,
+          queueId: reported.musicId,
+          // What a feed has served is the affair of the device that plays it.
+          feed: feedKind ? { kind: feedKind, state: {} } : null,
+        },
+        (value, name) => (isEqual(value, before[name]) ? before[name] : value),
+      ),
+      ...queue.fields(),
+    };
+    if (Object.keys(fields).some(name => fields[name] !== before[name])) {
+      state.set(fields);
+    }
+  }
+
+  link.on('report', report => {
+    if (report.queue) {
+      queue.take(report.queue);
+    }
+    if (report.isCurrent) {
+      const { positionMs, bufferedMs } = report.position;
+      const { leftMs } = report.sleep ?? {};
+      const travelMs = Math.min(report.roundTripMs / 2, TRAVEL_MAX_MS);
+      const isMoving = report.state.status === 'playing';
+      showState(report.state);
+      moveTo(positionMs + (isMoving ? travelMs : 0), bufferedMs);
+      volume.set(report.volume);
+      sleep.set(leftMs ? { endsAt: clock.now() + leftMs } : report.sleep);
+    }
+  });
+  link.state.subscribe(now => now === 'lost' && position.stop());
+
+  return { state, position: position.store, volume, sleep, moveTo };
+}
