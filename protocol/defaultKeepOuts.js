@@ -1,18 +1,5 @@
-import memoize from 'lodash/memoize.js';
+import { meansChristmas, meansSpeech } from './genreMeanings.js';
 import { OPPOSITES, conditionsIn } from './rules/fields.js';
-
-// These count within a longer word too, as in "Weihnachtslieder".
-const CHRISTMAS_STEMS =
-  /christmas|\bx-?mas\b|weihnacht|\bkerst(?!in)|navidad|navideñ|villancico|natalizi|natalin[ao]s?\b|\bjoulu|\bjul(e?musi[ck]|e?s[aå]ng|låt)|jóla|kol[eę]d[ay]|bożonarodz|boże narodz|váno[cč]|viano[cč]|karácsony|crăciun|colind|božić|рождеств(о|енск(ая|ие))|різдв|χριστο[υύ]γενν|クリスマス|圣诞|聖誕|크리스마스|캐[롤럴]/;
-// These are also part of other names, as in "Billie Holiday" and "Noel Coward".
-const CHRISTMAS_NAMES =
-  /^(holidays?( music| songs| pop| jazz)?|carols?|jul|jól|(.+ d[ei] )?(no[eë]l|natale?|nadal))$/;
-
-/** Whether a genre, or a word that a rule looks for, stands for Christmas music. */
-export const meansChristmas = memoize(name => {
-  const plain = name.normalize('NFKC').toLowerCase();
-  return CHRISTMAS_STEMS.test(plain) || CHRISTMAS_NAMES.test(plain);
-});
 
 /** What a wave leaves out unless it is asked for or let in, and whether a track is of each kind. */
 export const DEFAULT_KEEP_OUTS = {
@@ -43,9 +30,21 @@ export const soughtBy = rules =>
       [value].flat().map(one => ({ field, value: one })),
     );
 
-export const namesChristmas = rules =>
-  soughtBy(rules).some(
-    ({ field, value }) =>
-      /^(genre|title|album|mood|comment|work|folder|filePath)$/.test(field) &&
-      meansChristmas(String(value)),
+const NAMING_FIELDS = /^(genre|title|album|mood|comment|work|folder|filePath)$/;
+
+const IS_NAMED = {
+  spoken: (field, words) =>
+    field === 'spoken' ||
+    (field === 'fileType' && /^m4b$/i.test(words)) ||
+    (field === 'genre' && meansSpeech(words)),
+  christmas: (field, words) =>
+    NAMING_FIELDS.test(field) && meansChristmas(words),
+};
+
+/** The kinds that rules ask for in so many words. */
+export const kindsNamedBy = rules =>
+  Object.keys(IS_NAMED).filter(kind =>
+    soughtBy(rules).some(({ field, value }) =>
+      IS_NAMED[kind](field, String(value)),
+    ),
   );

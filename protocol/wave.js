@@ -29,7 +29,5 @@ export const SEED_TRACKS_MAX = 100;
 /** The most unheard tracks that one request may give back to a wave. */
 export const DROPPED_TRACKS_MAX = 50;
 
-export const SAVED_WAVES_MAX = 30;
-
 /** The most downloads that one request may have checked against a wave's rules. */
 export const WITHIN_TRACKS_MAX = 20_000;

@@ -105,10 +105,13 @@ export function createListenerServices(device, signIn) {
     queryClient,
     storage,
     reachability,
+    changes,
     outbox,
+    marks,
     downloads,
     player: fedPlayer,
     toasts,
+    signal,
   });
   const library = createLibrary({
     platform,

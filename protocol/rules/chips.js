@@ -28,14 +28,14 @@ export const CHIPS = {
   },
 };
 
-/** Chips of one kind widen a list, and chips of different kinds narrow it. */
+/** Chips of one kind widen a list, and chips of different kinds narrow it. A chip may bring its own `rule`. */
 export function rulesOfChips(list, chips) {
   const kinds = [...new Set(chips.map(chip => chip.kind))];
   return {
     all: kinds.map(kind => {
       const any = chips
         .filter(chip => chip.kind === kind)
-        .map(({ value }) => CHIPS[list][kind](value));
+        .map(({ value, rule }) => rule ?? CHIPS[list][kind](value));
       return any.length > 1 ? { any } : any[0];
     }),
   };

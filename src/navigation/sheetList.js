@@ -23,7 +23,8 @@ import { SheetHost } from '../overlays/SheetHost.jsx';
 import { ShortcutsSheet } from '../overlays/ShortcutsSheet.jsx';
 import { SleepTimerSheet } from '../overlays/SleepTimerSheet.jsx';
 import { SortSheet } from '../overlays/SortSheet.jsx';
-import { WaveSetupSheet } from '../overlays/WaveSetupSheet.jsx';
+import { SavedWaveSheet } from '../overlays/waveSetup/SavedWaveSheet.jsx';
+import { WaveSetupSheet } from '../overlays/waveSetup/WaveSetupSheet.jsx';
 
 /** What `sheets.open(name, props)` can show. Each also gets `close`. */
 const SHEETS = {
@@ -45,6 +46,7 @@ const SHEETS = {
   playlistName: PlaylistNameSheet,
   question: QuestionSheet,
   removeMember: RemoveMemberSheet,
+  savedWave: SavedWaveSheet,
   secretLink: SecretLinkSheet,
   serverAddress: ServerAddressSheet,
   shortcuts: ShortcutsSheet,

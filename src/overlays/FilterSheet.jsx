@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { searchText } from '../../protocol/textKeys.js';
 import { ChipChoices, useOffer } from '../components/filters/ChipChoices.jsx';
+import { FindChips } from '../components/filters/FindChips.jsx';
 import { useChipCounts } from '../components/filters/useChips.js';
 import { Tool } from '../components/library/ListToolbar.jsx';
 import { useOnlyDownloads } from '../components/library/useLibrary.js';
@@ -11,8 +10,7 @@ import { useTally } from '../components/library/usePagedList.js';
 import { Button } from '../components/ui/Button.jsx';
 import { QueryResult } from '../components/ui/QueryResult.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
-import { GroupHeading, Text } from '../components/ui/Text.jsx';
-import { TextField, VERBATIM } from '../components/ui/TextField.jsx';
+import { GroupHeading } from '../components/ui/Text.jsx';
 import { useLayout } from '../hooks/useLayout.js';
 import { filterOf, toggleChip } from '../library/chips.js';
 
@@ -30,7 +28,6 @@ const GROUPS = [
   ofKind('label', 6),
   ...['mood', 'rating', 'releaseType', 'format'].map(kind => ofKind(kind)),
 ];
-const FOUND_MAX = 60;
 
 function Group({ list, chips, group, onToggle, onSeeAll }) {
   const { t } = useTranslation('filters');
@@ -55,37 +52,6 @@ function Group({ list, chips, group, onToggle, onSeeAll }) {
         <ChipChoices label={title} offer={shown} onToggle={onToggle} />
       </View>
     )
-  );
-}
-
-/** Every genre or label, found by typing. */
-function WholeGroup({ list, chips, group, onToggle }) {
-  const { t } = useTranslation('filters');
-  const { control } = useForm({ defaultValues: { typed: '' } });
-  const wanted = searchText(useWatch({ control, name: 'typed' })).trim();
-  const found = useOffer(list, chips, group).filter(
-    ({ value }) => !wanted || searchText(value).includes(wanted),
-  );
-  const more = found.length - FOUND_MAX;
-  return (
-    <>
-      <TextField
-        autoFocus
-        control={control}
-        name="typed"
-        label={t(`find.${group.name}`)}
-        {...VERBATIM}
-      />
-      <ChipChoices
-        label={t(`groups.${group.name}`)}
-        offer={found.slice(0, FOUND_MAX)}
-        onToggle={onToggle}
-      />
-      <Text role="status" variant="caption" tone="secondary">
-        {found.length === 0 && t('find.none')}
-        {more > 0 && t('find.more', { count: more })}
-      </Text>
-    </>
   );
 }
 
@@ -140,7 +106,7 @@ export function FilterSheet({ list, chips: atFirst, onChange, close }) {
         <QueryResult query={counts}>
           {() =>
             opened ? (
-              <WholeGroup group={opened} {...choosing} />
+              <FindChips autoFocus group={opened} {...choosing} />
             ) : (
               GROUPS.map(group => (
                 <Group

@@ -4,9 +4,16 @@ import {
 } from '../../protocol/wave.js';
 import { createStore } from '../storage/store.js';
 import { createKeepOuts } from './keepOuts.js';
+import { createOfflineBounds } from './offlineBounds.js';
 import { createOfflineWave } from './offlineWave.js';
 import { watchPlayingWave } from './playingWave.js';
-import { TASTE_TOPICS, markWaveStarted, requestWave } from './waveApi.js';
+import { createSavedWaves } from './savedWaves.js';
+import {
+  isPlaylistGone,
+  markWaveStarted,
+  requestWave,
+  topicsOfWave,
+} from './waveApi.js';
 import { createWaveFeed, newFeedState, serverBatch } from './waveFeed.js';
 
 const PREPARED_KEY = ['listening', 'prepared-wave'];
@@ -24,10 +31,13 @@ export function createWave({
   queryClient,
   storage,
   reachability,
+  changes,
   outbox,
+  marks,
   downloads,
   player,
   toasts,
+  signal,
 }) {
   const settings = storage.store('wave-settings', {
     version: 1,
@@ -35,7 +45,20 @@ export function createWave({
     isValid,
   });
   const starting = createStore(false);
-  const offlineWave = createOfflineWave({ platform, downloads });
+  const saved = createSavedWaves({ api, queryClient, storage, toasts });
+  const withinBounds = createOfflineBounds({
+    platform,
+    api,
+    storage,
+    changes,
+    marks,
+    downloads,
+    player,
+    settings,
+    saved,
+    signal,
+  });
+  const offlineWave = createOfflineWave({ platform, downloads, withinBounds });
   const { fallback } = downloads;
   const feed = createWaveFeed({ api, outbox, fallback, offlineWave });
   player.registerFeed('wave', feed);
@@ -59,7 +82,7 @@ export function createWave({
     staleTime: ({ state }) =>
       state.data?.tracks.length > 0 ? PREPARED_FRESH_MS : 0,
     gcTime: 0,
-    meta: { changesWith: TASTE_TOPICS },
+    meta: { changesWith: topicsOfWave(chosen) },
   });
 
   async function takePrepared(state) {
@@ -83,19 +106,33 @@ export function createWave({
     return batch ?? feed.drawOffline(state);
   }
 
+  function sayWhyNot({ settings: { rules } }, error) {
+    const online = reachability.online.get();
+    if (rules && isPlaylistGone(error)) {
+      toasts.show({ text: 'wave:from.playlistGone' });
+    } else if (error) {
+      toasts.showFailure(error);
+    } else {
+      toasts.show({
+        text: `wave:${rules ? 'from.' : ''}${online ? 'nothing' : 'nothingOffline'}`,
+      });
+    }
+  }
+
   /** Resolves with whether the wave began. If not, other music came first or a toast says why. */
   async function begin(newState) {
     const isWanted = player.expectMusic();
     starting.set(true);
-    const batch = await firstBatch(newState).catch(toasts.showFailure);
+    const batch = await firstBatch(newState).catch(error =>
+      sayWhyNot(newState, error),
+    );
     starting.set(false);
     if (!batch || !isWanted()) {
       return false;
     }
     const { tracks, state, context, itemFields } = batch;
     if (tracks.length === 0) {
-      const online = reachability.online.get();
-      toasts.show({ text: `wave:${online ? 'nothing' : 'nothingOffline'}` });
+      sayWhyNot(state);
       return false;
     }
     const waveFeed = { kind: 'wave', state };
@@ -107,10 +144,14 @@ export function createWave({
     ...createKeepOuts({ api, queryClient, player, toasts }),
     feed,
     settings,
+    saved,
     starting,
     preparedQuery,
     /** `once` holds settings for this wave alone, such as a spoken mood. */
     start: once => begin(newFeedState({ ...settings.get(), ...once })),
+    /** A wave of its own, such as a saved one. `chosen` may hold `rules`, and a `name` or a `rulesName` to show. */
+    startWith: chosen =>
+      begin(newFeedState({ ...DEFAULT_WAVE_SETTINGS, ...chosen })),
     /** `seed` is `{ kind, id, name }`. It sets the tone, so the saved settings stand aside. */
     startFrom: seed => begin(newFeedState(DEFAULT_WAVE_SETTINGS, seed)),
   };

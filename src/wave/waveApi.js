@@ -1,8 +1,20 @@
+import pick from 'lodash/pick.js';
+import { topicsOf } from '../../protocol/rules/fields.js';
+import { WAVE_SETTING_VALUES } from '../../protocol/wave.js';
+
 const seedOf = seed =>
   seed && { kind: seed.kind, id: seed.id, trackIds: seed.trackIds };
 
+/** Without the `name` and `rulesName` that only label a wave. */
+const choicesIn = settings =>
+  pick(settings, [...Object.keys(WAVE_SETTING_VALUES), 'rules']);
+
 export const requestWave = (api, { settings, seed, prepared }, signal) =>
-  api.post('/wave', { ...settings, seed: seedOf(seed), prepared }, { signal });
+  api.post(
+    '/wave',
+    { ...choicesIn(settings), seed: seedOf(seed), prepared },
+    { signal },
+  );
 
 export const markWaveStarted = (api, waveId) =>
   api.post(`/wave/${waveId}/start`);
@@ -19,8 +31,41 @@ export const addKeepOut = (api, { kind, id }) =>
 export const removeKeepOut = (api, { id }) =>
   api.delete(`/wave/keep-outs/${id}`);
 
+export const fetchSavedWaves = async (api, signal) =>
+  (await api.get('/wave/saved', { signal })).items;
+
+export const putSavedWave = (api, { id, name, settings }) =>
+  api.put(`/wave/saved/${id}`, { name, settings: choicesIn(settings) });
+
+export const deleteSavedWave = (api, { id }) => api.delete(`/wave/saved/${id}`);
+
+export async function fetchLetIn(api) {
+  const { items } = await api.get('/wave/default-keep-outs');
+  return items.filter(({ letIn }) => letIn).map(({ kind }) => kind);
+}
+
+export const putLetIn = (api, { kind, letIn }) =>
+  api.put(`/wave/default-keep-outs/${kind}`, { letIn });
+
+/** Whether rules were refused because they name a playlist that is gone. */
+export const isPlaylistGone = error => error?.code === 'not_found';
+
+export const fetchWithin = (api, question) =>
+  api
+    .post('/wave/within', question)
+    .catch(error =>
+      isPlaylistGone(error)
+        ? { trackIds: [], asksFor: [] }
+        : Promise.reject(error),
+    );
+
 /** What a wave's picks and their reasons depend on, apart from plays. */
 export const TASTE_TOPICS = ['library', 'likes', 'keepOuts'];
+
+export const topicsOfWave = ({ rules }) => [
+  ...TASTE_TOPICS,
+  ...(rules ? [...topicsOf(rules), 'smartPlaylists'] : []),
+];
 
 const listeningQuery = (api, path, query) => ({
   queryKey: ['listening', path, query],
@@ -30,8 +75,16 @@ const listeningQuery = (api, path, query) => ({
   meta: { changesWith: [...TASTE_TOPICS, 'plays'] },
 });
 
-export const fitQuery = (api, settings) =>
-  listeningQuery(api, '/wave/fit', settings);
+export const fitQuery = (api, settings) => ({
+  ...listeningQuery(api, '/wave/fit', {
+    ...choicesIn(settings),
+    rules: settings.rules && JSON.stringify(settings.rules),
+  }),
+  meta: { changesWith: [...topicsOfWave(settings), 'plays'] },
+});
+
+export const defaultKeepOutsQuery = api =>
+  listeningQuery(api, '/wave/default-keep-outs');
 
 export const keepOutsQuery = api => listeningQuery(api, '/wave/keep-outs');
 

@@ -31,7 +31,11 @@ const PLAYLISTS = ['Workout', 'Sunday Morning', 'Arcades'];
 const source = downloadedLibrary({
   downloads: { tracks: createStore(TRACKS) },
 });
+const savedWaves = createStore(
+  ['Seventies jazz', 'Sleep', 'Deep Work'].map(name => ({ name })),
+);
 const listener = {
+  wave: { saved: { list: savedWaves } },
   library: { source: createStore(source) },
   playlists: {
     sources: { downloads: { list: () => PLAYLISTS.map(name => ({ name })) } },
@@ -57,6 +61,11 @@ test.each([
   ['songs to work out to', 'wave: workout'],
   ['my workout wave', 'wave: workout'],
   ['workout', 'playlist: Workout'],
+  ['play seventies jazz', 'savedWave: Seventies jazz'],
+  ['play my 70s jazz wave', 'savedWave: Seventies jazz'],
+  ['start the wave called deep work', 'savedWave: Deep Work'],
+  ['my sleep wave', 'savedWave: Sleep'],
+  ['music for sleeping', 'wave: sleep'],
   ['my favourites', 'liked'],
   ['shuffle my liked songs', 'liked'],
   ['play some folk music', 'genre: Folk'],

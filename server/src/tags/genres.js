@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import { genreKey } from '../../../protocol/genreKey.js';
 
 const GENRES_PER_TRACK = 10;
 const GENRE_MAX_CHARS = 60;
@@ -7,14 +8,6 @@ const MEANINGLESS =
 // Two well-known names have a separator in them.
 const LISTED_GENRE =
   /(?:folk, ?world,? (?:&|and) country|singer\/|[^;,|\\/；，、､／])+/gi;
-
-/** Equal for "Hip-Hop" and "hip hop", or "Drum & Bass" and "Drum'n'Bass". */
-export const genreKey = genre =>
-  genre
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[&+]|\band\b/g, 'n')
-    .replace(/[\u0300-\u036f]|[^\p{L}\p{N}\p{M}]/gu, '');
 
 const capitalised = genre =>
   genre === genre.toLowerCase()

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { creditOf, trackCreditIn } from '../../src/scanner/albums/credits.js';
-import { genreKey } from '../../src/tags/genres.js';
+import { genreKey } from '../../../protocol/genreKey.js';
 import { tidyTags } from '../../src/tags/tidyTags.js';
 
 const asNative = tags =>

@@ -12,7 +12,8 @@ const TITLES = {
 };
 
 /** "Jazz", "1970s", "4 stars or more" */
-export const chipTitle = (t, chip) => (TITLES[chip.kind] ?? inWords)(t, chip);
+export const chipTitle = (t, chip) =>
+  chip.name ?? (TITLES[chip.kind] ?? inWords)(t, chip);
 
 /** "Jazz · 1970s · Lantern", as plain text that can name a playlist. */
 export const describeChips = (t, chips) =>

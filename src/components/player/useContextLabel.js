@@ -10,6 +10,6 @@ export function useContextLabel() {
   return {
     kind:
       context && t([`player:context.${context.kind}`, 'player:context.queue']),
-    name: context?.name ?? joinFacts(...nameKeys.map(key => t(key))),
+    name: joinFacts(...nameKeys.map(key => t(key)), context?.name),
   };
 }

@@ -14,7 +14,7 @@ import { gradient } from '../../theme/gradient.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { BRAND, withAlpha } from '../../theme/palettes.js';
 import { playingWave } from '../../wave/playingWave.js';
-import { settingsKeys } from '../../wave/waveLabels.js';
+import { describeSettings } from '../../wave/waveLabels.js';
 import { useLibrarySummary } from '../library/useLibrary.js';
 import { useContextLabel } from '../player/useContextLabel.js';
 import { Icon } from '../ui/Icon.jsx';
@@ -43,7 +43,7 @@ export function WaveCard({ disabled = false }) {
     ...wave.preparedQuery(settings),
     enabled: useIsShown() && online && isSettled && !disabled && !sounding,
   });
-  const chosen = joinFacts(...settingsKeys(settings).map(key => t(key)));
+  const chosen = describeSettings(t, settings);
   const playing = useContextLabel().name;
   const isOtherWave = sounding && playing !== chosen;
   const restarts = sounding && !isOtherWave;
@@ -68,7 +68,12 @@ export function WaveCard({ disabled = false }) {
           style={styles.chip}
         >
           <Icon glyph={SlidersHorizontal} size={16} tone={BRAND.cream} />
-          <Text variant="row" tone={BRAND.cream} style={styles.summary}>
+          <Text
+            variant="row"
+            tone={BRAND.cream}
+            lines={3}
+            style={styles.summary}
+          >
             {isOtherWave ? t('nextWave', { summary: chosen }) : chosen}
           </Text>
         </Tappable>

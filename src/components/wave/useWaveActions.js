@@ -61,15 +61,23 @@ export function useWaveActions(about) {
   return session.get().sharedScreen ? [start] : [start, keepOut];
 }
 
-/** Starts the wave, from a seed if given one, and shows it unless the player bar already does. */
-export function useStartWave() {
+/** Shows the wave that `start` begins, unless the player bar already does. */
+function useStartAndShow(start) {
   const { wave } = useListener();
   const open = useOpenScreen();
   const { wide } = useLayout();
-  return async seed => {
-    const began = await (seed ? wave.startFrom(seed) : wave.start());
+  return async given => {
+    const began = await start(wave, given);
     if (began && !wide) {
       open('NowPlaying');
     }
   };
 }
+
+/** Starts the wave, from a seed if given one. */
+export const useStartWave = () =>
+  useStartAndShow((wave, seed) => (seed ? wave.startFrom(seed) : wave.start()));
+
+/** Starts a wave with settings of its own. */
+export const useStartWaveWith = () =>
+  useStartAndShow((wave, settings) => wave.startWith(settings));

@@ -1,13 +1,21 @@
 import isEmpty from 'lodash/isEmpty.js';
+import { settingsOfSaved } from '../../wave/savedWaves.js';
 import { ANY_MOOD_AND_ACTIVITY, moodAndActivityIn } from './moodAndActivity.js';
 import { findMusic } from './voice/findMusic.js';
 
 const LIKED_CONTEXT = { kind: 'library', nameKeys: ['library:liked.title'] };
 
+const UNSHAPED = {
+  ...ANY_MOOD_AND_ACTIVITY,
+  rules: undefined,
+  rulesName: undefined,
+};
+
 const PLAY = {
-  // A mood that is asked for must not be at odds with a saved activity.
+  // A mood that is asked for must not be at odds with the activity or the genres chosen earlier.
   wave: ({ wave }, feel) =>
-    wave.start(isEmpty(feel) ? {} : { ...ANY_MOOD_AND_ACTIVITY, ...feel }),
+    wave.start(isEmpty(feel) ? {} : { ...UNSHAPED, ...feel }),
+  savedWave: ({ wave }, saved) => wave.startWith(settingsOfSaved(saved)),
   track: ({ library }, track) => library.play({ track }),
   album: ({ library }, album, shuffle) => library.play({ album }, { shuffle }),
   artist: ({ library }, artist) => library.play({ artist }, { shuffle: true }),

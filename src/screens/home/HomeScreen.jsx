@@ -8,6 +8,7 @@ import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { PlaylistShelf } from '../../components/playlists/PlaylistShelf.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
+import { SavedWaveChips } from '../../components/wave/SavedWaveChips.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -32,6 +33,7 @@ export default function HomeScreen() {
         {t(`greeting.${partOfDay(clock.now())}`)}
       </Heading>
       <WaveCard disabled={libraryIsEmpty} />
+      <SavedWaveChips style={styles.savedWaves} />
       <ElsewhereCard />
       <ImportOffer />
       <RecentAlbums />
@@ -43,4 +45,5 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   greeting: { marginBottom: 14 - SECTION_GAP },
+  savedWaves: { marginTop: 10 - SECTION_GAP, marginBottom: -4 },
 });

@@ -1,4 +1,4 @@
-import { genreKey } from '../../tags/genres.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
 
 const NAME_WORDS_MAX = 6;
 const DECADE_WORDS =

@@ -1,4 +1,4 @@
-import { genreKey } from '../../tags/genres.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
 import { groupBy } from '../../groupBy.js';
 import { mostUsed } from '../names.js';
 import { updateRows } from '../save/bulkQueries.js';

@@ -1,24 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
 import meanBy from 'lodash/meanBy.js';
 import {
-  namesChristmas,
+  kindsNamedBy,
   soughtBy,
 } from '../../../../protocol/defaultKeepOuts.js';
-import { meansSpeech } from '../../tags/spokenWord.js';
-
-const NAMES_SPEECH = {
-  spoken: () => true,
-  genre: meansSpeech,
-  fileType: type => type.toLowerCase() === 'm4b',
-};
-
-const IS_NAMED_BY = {
-  spoken: rules =>
-    soughtBy(rules).some(({ field, value }) =>
-      NAMES_SPEECH[field]?.(String(value)),
-    ),
-  christmas: namesChristmas,
-};
 
 /** Albums weigh alike, or the chapters of one audiobook would outvote a whole playlist. */
 function isMostly({ tracks }, rows, isOfKind) {
@@ -33,12 +18,12 @@ function isMostly({ tracks }, rows, isOfKind) {
  */
 export function askedKinds(index, { rules, heldRows, seedRows }) {
   const rulesAsk = (kind, isOfKind) =>
-    IS_NAMED_BY[kind](rules) ||
+    kindsNamedBy(rules).includes(kind) ||
     (heldRows.length > 0 && heldRows.every(isOfKind)) ||
     (soughtBy(rules).some(({ field }) => field === 'id') &&
       isMostly(index, heldRows, isOfKind));
 
-  return Object.keys(IS_NAMED_BY).filter(
+  return Object.keys(index.isOfKind).filter(
     kind =>
       isMostly(index, seedRows, index.isOfKind[kind]) ||
       (rules && rulesAsk(kind, index.isOfKind[kind])),

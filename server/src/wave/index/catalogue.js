@@ -1,4 +1,4 @@
-import { meansChristmas } from '../../../../protocol/defaultKeepOuts.js';
+import { meansChristmas } from '../../../../protocol/genreMeanings.js';
 import { createGenres } from './genres.js';
 import { createTable } from './table.js';
 

@@ -1,4 +1,4 @@
-import { genreKey } from '../../tags/genres.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
 
 // Words that join or qualify genres without relating them.
 const STOP_WORDS = new Set(['and', 'the', 'music', 'new', 'post', 'classic']);

@@ -5,7 +5,7 @@ import { libraryId } from '../../http/schemas.js';
 import { findAlbums } from '../../library/albumQueries.js';
 import { findArtists } from '../../library/artistQueries.js';
 import { findTracks } from '../../library/trackQueries.js';
-import { genreKey } from '../../tags/genres.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
 import {
   deleteKeepOut,
   findKeepOuts,

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import { intensityBand } from '../../../../protocol/waveFit.js';
-import { genreKey } from '../../tags/genres.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
 import { wordsOfGenre } from '../index/genres.js';
 import { MAP } from '../parameters.js';
 

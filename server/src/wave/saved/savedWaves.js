@@ -1,11 +1,12 @@
-import sortBy from 'lodash/sortBy.js';
 import {
   PLAYLIST_NAME_MAX,
   playlistNameProblem,
   tidyPlaylistName,
 } from '../../../../protocol/playlists.js';
-import { sortKey } from '../../../../protocol/textKeys.js';
-import { SAVED_WAVES_MAX } from '../../../../protocol/wave.js';
+import {
+  SAVED_WAVES_MAX,
+  byWaveName,
+} from '../../../../protocol/savedWaves.js';
 import { lockUser } from '../../accounts/userQueries.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
 import { badRequest, conflict } from '../../errors.js';
@@ -28,7 +29,7 @@ function acceptName(typed) {
 }
 
 export const listSavedWaves = async (db, caller) =>
-  sortBy(await findSavedWaves(db, caller), [({ name }) => sortKey(name), 'id']);
+  (await findSavedWaves(db, caller)).sort(byWaveName);
 
 /** The caller chooses the id, so this makes, changes and brings back a wave alike, and is safe to repeat. */
 export function saveWave(db, caller, { id, name: typed, settings }) {

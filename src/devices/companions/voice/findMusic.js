@@ -3,14 +3,27 @@ import { SEARCH_MAX_CHARS } from '../../../../protocol/browsing.js';
 import { PAGE_SIZE } from '../../../../protocol/server.js';
 import { isUnreachable } from '../../../api/ApiError.js';
 import { plainWords, readWords } from './readWords.js';
-import { UNHEARD } from './vocabulary.js';
+import { DECADES, UNHEARD } from './vocabulary.js';
 
 // Which kind wins among names that were said in full, and among those said in part.
-const WHOLE_NAME_ORDER = ['playlist', 'artist', 'genre', 'album', 'track'];
-const PART_NAME_ORDER = ['artist', 'playlist', 'album', 'track'];
+const WHOLE_NAME_ORDER = [
+  'savedWave',
+  'playlist',
+  'artist',
+  'genre',
+  'album',
+  'track',
+];
+const PART_NAME_ORDER = ['artist', 'savedWave', 'playlist', 'album', 'track'];
 
 /** Nobody says "(2011 Remaster)". */
 const EDITION = /\s+(?:[([].*|- .*)$/;
+
+/** Dictation writes "70s" for what was typed as "seventies" or "1970s". */
+function asDecade(word) {
+  const [, digit] = /^(?:19)?([2-9])0s$/.exec(word) ?? [];
+  return DECADES[digit - 2] ?? word;
+}
 
 function heardWords(name) {
   const words = plainWords(name);
@@ -18,7 +31,7 @@ function heardWords(name) {
   return heard.length > 0 ? heard : words;
 }
 
-const soundOf = name => heardWords(name).join('');
+const soundOf = name => heardWords(name).map(asDecade).join('');
 const nameOf = item => item.title ?? item.name;
 const holds = (name, said) =>
   heardWords(said).every(word => plainWords(name).includes(word));
@@ -29,11 +42,20 @@ const isNamed = (item, { name, artist }) =>
     .includes(soundOf(name)) &&
   (!artist || soundOf(item.artistName ?? '').includes(soundOf(artist)));
 
+/** The listener's own lists and waves that a reading names, in full or in part. */
+const ownNamed = (own, reading) =>
+  own.filter(
+    each =>
+      isNamed(each, reading) ||
+      (!reading.artist && holds(each.name, reading.name)),
+  );
+
 /** For each reading, what the library has of each kind, best first. */
-async function searchAll({ library, playlists }, readings) {
+async function searchAll({ library, playlists, wave }, readings) {
   const source = library.source.get();
   const search = memoize(q => source.search({ q, limit: PAGE_SIZE.default }));
-  const [ownLists, genres, ...results] = await Promise.all([
+  const [savedWaves, ownLists, genres, ...results] = await Promise.all([
+    source.name === 'server' ? wave.saved.latest() : wave.saved.list.get(),
     playlists.sources[source.name].list(),
     source.page('genres', { sort: 'size', limit: PAGE_SIZE.max }),
     ...readings.map(({ name, artist = '' }) =>
@@ -49,11 +71,8 @@ async function searchAll({ library, playlists }, readings) {
       album: results[index].albums,
       track: results[index].tracks,
       genre: genres.items,
-      playlist: ownLists.filter(
-        list =>
-          isNamed(list, reading) ||
-          (!reading.artist && holds(list.name, reading.name)),
-      ),
+      playlist: ownNamed(ownLists, reading),
+      savedWave: ownNamed(savedWaves, reading),
     },
   }));
 }
@@ -69,6 +88,17 @@ const firstMatch = (searches, kinds, matches) =>
         })),
     )
     .find(({ item }) => item);
+
+/** "My workout wave" is the one saved under that name, if there is one. */
+const savedWaveIn = ({ wave }, readings) =>
+  firstMatch(
+    readings.map(reading => ({
+      reading,
+      found: { savedWave: wave.saved.list.get() },
+    })),
+    ['savedWave'],
+    isNamed,
+  );
 
 const notFound = ({ library }, words) => ({
   failure: {
@@ -87,7 +117,7 @@ export async function findMusic(listener, words) {
   }
   const { described, readings, shuffle } = readWords(words);
   if (described.isCertain) {
-    return described;
+    return savedWaveIn(listener, readings) ?? described;
   }
   const searches = await searchAll(listener, readings).catch(error =>
     isUnreachable(error)

@@ -34,6 +34,7 @@ export const KIND_WORDS = new Map(
     playlist: 'playlist',
     song: 'track',
     track: 'track',
+    wave: 'savedWave',
   }),
 );
 
@@ -48,3 +49,7 @@ export const PADDING = /^(?:some|my) | (?:music|songs)$/g;
 
 /** Dictation spells "&" out and people drop articles, so names are compared without these. */
 export const UNHEARD = listOf('the and');
+
+export const DECADES = listOf(
+  'twenties thirties forties fifties sixties seventies eighties nineties',
+);

@@ -1,0 +1,148 @@
+import partition from 'lodash/partition.js';
+import {
+  DEFAULT_KEEP_OUTS,
+  kindsKeptOut,
+  kindsNamedBy,
+} from '../../protocol/defaultKeepOuts.js';
+import { isLimited } from '../../protocol/rules/fields.js';
+import { WITHIN_TRACKS_MAX } from '../../protocol/wave.js';
+import { downloadedFilters } from '../library/downloadedFilters.js';
+import { playingWave } from './playingWave.js';
+import { fetchLetIn, fetchWithin } from './waveApi.js';
+
+const RULE_TOPICS = ['library', 'playlists', 'likes', 'ratings', 'plays'];
+// Downloads arrive one by one, and one round of questions can cover many.
+const SETTLE_MS = 5000;
+// Days of music for each wave, in little of the device's storage.
+const REMEMBERED_MAX = 2000;
+
+const KNOWN = {
+  version: 1,
+  initial: { letIn: [], answers: {} },
+  isValid: ({ letIn, answers }) =>
+    Array.isArray(letIn) &&
+    Object.values(answers).every(
+      ({ trackIds, asksFor }) => trackIds && asksFor,
+    ),
+};
+
+const playingRules = state => playingWave(state)?.settings.rules;
+
+function among(tracks, trackIds = []) {
+  const wanted = new Set(trackIds);
+  return tracks.filter(({ id }) => wanted.has(id));
+}
+
+/**
+ * Keeps the offline wave to its rules, and spoken word and Christmas music out of it. Rules that need
+ * more than a download carries are put to the server beforehand, for each wave that may come to play.
+ */
+export function createOfflineBounds({
+  platform,
+  api,
+  storage,
+  changes,
+  marks,
+  downloads,
+  player,
+  settings,
+  saved,
+  signal,
+}) {
+  const known = storage.store('wave-bounds', KNOWN);
+  const filters = downloadedFilters(marks);
+  let cancelAsking = null;
+
+  const isWorthAsking = () =>
+    !signal.aborted &&
+    !downloads.fallback.get() &&
+    downloads.playable.get().length > 0;
+
+  async function askWhatIsLetIn() {
+    await downloads.ready;
+    if (isWorthAsking()) {
+      known.merge({ letIn: await fetchLetIn(api) });
+    }
+  }
+
+  async function askAboutRules() {
+    await downloads.ready;
+    if (!isWorthAsking()) {
+      return;
+    }
+    const trackIds = downloads.playable
+      .get()
+      .slice(0, WITHIN_TRACKS_MAX)
+      .map(({ id }) => id);
+    const answers = {};
+    for (const rules of [
+      playingRules(player.state.get()),
+      settings.get().rules,
+      ...saved.list.get().map(wave => wave.settings.rules),
+    ].filter(each => each && !filters.canApply(each))) {
+      answers[JSON.stringify(rules)] ??= await fetchWithin(api, {
+        rules,
+        trackIds,
+      }).then(answer => ({
+        ...answer,
+        trackIds: answer.trackIds.slice(0, REMEMBERED_MAX),
+      }));
+    }
+    known.merge({ answers });
+  }
+
+  // What fails is asked again on reconnecting, when everything counts as changed.
+  const ask = () => Promise.allSettled([askWhatIsLetIn(), askAboutRules()]);
+
+  function askSoon() {
+    cancelAsking ??= platform.clock.after(SETTLE_MS, () => {
+      cancelAsking = null;
+      ask();
+    });
+  }
+
+  changes.on(['keepOuts'], askWhatIsLetIn);
+  changes.on(RULE_TOPICS, askAboutRules);
+  [downloads.playable, settings, saved.list].forEach(store =>
+    store.subscribe(askSoon),
+  );
+  player.state.subscribe(
+    (now, before) => playingRules(now) !== playingRules(before) && ask(),
+  );
+  signal.addEventListener('abort', () => cancelAsking?.());
+
+  /** What the device can tell by itself. Rules that it cannot apply hold nothing, so the wave never leaves them. */
+  function applyHere(rules, tracks) {
+    const [ofPlaylists, others] = partition(rules.all ?? [rules], 'inPlaylist');
+    if (isLimited(rules) || !filters.canApply({ all: others })) {
+      return [];
+    }
+    return ofPlaylists.reduce(
+      (left, { inPlaylist: playlist }) =>
+        among(left, downloads.collectionOf({ playlist })?.trackIds),
+      filters.apply({ all: others }, tracks),
+    );
+  }
+
+  function heldBy(rules, tracks) {
+    const answer = known.get().answers[JSON.stringify(rules)];
+    if (answer) {
+      return { held: among(tracks, answer.trackIds), asksFor: answer.asksFor };
+    }
+    return { held: applyHere(rules, tracks), asksFor: kindsNamedBy(rules) };
+  }
+
+  /** Those of the downloaded `tracks` that a wave with these settings may play. */
+  return function within({ rules }, tracks) {
+    const { held, asksFor } = rules
+      ? heldBy(rules, tracks)
+      : { held: tracks, asksFor: [] };
+    const keptOut = kindsKeptOut(
+      [...known.get().letIn, ...asksFor],
+      platform.clock.now(),
+    );
+    return held.filter(
+      track => !keptOut.some(kind => DEFAULT_KEEP_OUTS[kind](track)),
+    );
+  };
+}
