@@ -8,14 +8,22 @@ const NOTHING = { url: '', description: '' };
 const lengthOf = ({ description }) =>
   readClockTime(/ duration="(.+?)"/.exec(description)?.[1]) ?? Infinity;
 
+/** What `act` returns for a refusal, with UPnP's code for its cause. */
+export const refusal = (errorCode = 701) => ({ errorCode });
+
 /**
- * A silent DLNA renderer that keeps time by the given clock. `act` takes a UPnP action and
- * returns its outputs, or null to refuse it, as it does all those that it `lacks`.
+ * A silent DLNA renderer that keeps time by the given clock. `act` takes a UPnP action and returns
+ * its outputs or a refusal, as for all those that it `lacks`. It can have the quirks of real ones: it
+ * `reportsZero` as its position, `keepsNext` tracks that are withdrawn, or `wakesAfterMs` from the first one sent.
  */
 export function createFakeSpeaker({
   clock = Date,
   mediaTypes = ['audio/mpeg', 'audio/x-wav'],
   lacks = [],
+  volumeMax = 100,
+  reportsZero = false,
+  keepsNext = false,
+  wakesAfterMs = 0,
 } = {}) {
   const device = {
     state: 'NO_MEDIA_PRESENT',
@@ -28,6 +36,8 @@ export function createFakeSpeaker({
   const played = [];
   const actionsSeen = [];
   let isUnplayable = () => false;
+  let isRefused = () => false;
+  let awakeAt;
   let countedAt = clock.now();
 
   function begin(track) {
@@ -61,8 +71,19 @@ export function createFakeSpeaker({
   }
 
   const change = (fields, isAllowed = true) =>
-    isAllowed ? Object.assign(device, fields) && {} : null;
+    isAllowed ? Object.assign(device, fields) && {} : refusal();
   const isPlaying = () => device.state === 'PLAYING';
+
+  function load(track) {
+    awakeAt ??= clock.now() + wakesAfterMs;
+    return isRefused(track)
+      ? refusal(714)
+      : change(
+          { track, state: 'STOPPED', positionMs: 0 },
+          !isPlaying() && clock.now() >= awakeAt,
+        );
+  }
+
   const actions = {
     GetProtocolInfo: () => ({
       Sink: mediaTypes.map(type => `http-get:*:${type}:*`).join(),
@@ -73,18 +94,14 @@ export function createFakeSpeaker({
     }),
     GetPositionInfo: () => ({
       TrackURI: device.track.url,
-      RelTime: writeClockTime(device.positionMs),
+      RelTime: writeClockTime(reportsZero ? 0 : device.positionMs),
     }),
     SetAVTransportURI: ({
       CurrentURI: url,
       CurrentURIMetaData: description = '',
-    }) =>
-      change(
-        { track: { url, description }, state: 'STOPPED', positionMs: 0 },
-        !isPlaying(),
-      ),
+    }) => load({ url, description }),
     SetNextAVTransportURI: ({ NextURI: url, NextURIMetaData: description }) =>
-      change({ next: { url, description } }),
+      change({ next: { url, description } }, Boolean(url) || !keepsNext),
     Play: () =>
       device.state === 'STOPPED'
         ? change(begin(device.track))
@@ -98,7 +115,8 @@ export function createFakeSpeaker({
     Seek: ({ Target }) =>
       change({ positionMs: readClockTime(Target) }, isPlaying()),
     GetVolume: () => ({ CurrentVolume: device.volume }),
-    SetVolume: ({ DesiredVolume }) => change({ volume: Number(DesiredVolume) }),
+    SetVolume: ({ DesiredVolume }) =>
+      change({ volume: Number(DesiredVolume) }, DesiredVolume <= volumeMax),
     GetMute: () => ({ CurrentMute: Number(device.muted) }),
     SetMute: ({ DesiredMute }) => change({ muted: DesiredMute === '1' }),
   };
@@ -106,11 +124,12 @@ export function createFakeSpeaker({
   function act(action, inputs = {}) {
     catchUp();
     actionsSeen.push(action);
-    return lacks.includes(action) ? null : actions[action](inputs);
+    return lacks.includes(action) ? refusal(401) : actions[action](inputs);
   }
 
   return {
     act,
+    volumeMax,
     inspect() {
       catchUp();
       return { ...device, played, actionsSeen };
@@ -118,6 +137,10 @@ export function createFakeSpeaker({
     /** It cannot play a track that passes `test`. */
     failOn(test) {
       isUnplayable = test;
+    },
+    /** It will not even take a track that passes `test`. */
+    refuse(test) {
+      isRefused = test;
     },
     /** It waits for sound that never comes. */
     stall() {

@@ -4,7 +4,11 @@ import { text } from 'node:stream/consumers';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import escape from 'lodash/escape.js';
 
-const SERVICES = ['AVTransport', 'RenderingControl', 'ConnectionManager'];
+export const RENDERER_SERVICES = [
+  'AVTransport',
+  'RenderingControl',
+  'ConnectionManager',
+];
 
 // Not the server's own XML library, so that the two do not share a mistake.
 export const parseStrictly = xml =>
@@ -13,22 +17,35 @@ export const parseStrictly = xml =>
     'text/xml',
   );
 
-const elements = fields =>
+export const elements = fields =>
   Object.entries(fields)
     .map(([name, value]) => `<${name}>${escape(value)}</${name}>`)
     .join('');
 
-export const speakerDescription = ({
-  name = 'Kitchen',
-  controlURL = 'control',
-} = {}) => `<?xml version="1.0"?>
-<root xmlns="urn:schemas-upnp-org:device-1-0"><device>
-  ${elements({ friendlyName: name, modelName: 'Shelf speaker', UDN: `uuid:${name}` })}
-  <serviceList>${SERVICES.map(
-    service =>
-      `<service>${elements({ serviceType: `urn:schemas-upnp-org:service:${service}:1`, controlURL })}</service>`,
-  ).join('')}</serviceList>
-</device></root>`;
+export const serviceList = (services, controlURL = 'control') =>
+  `<serviceList>${services
+    .map(
+      service =>
+        `<service>${elements({ serviceType: `urn:schemas-upnp-org:service:${service}:1`, controlURL, SCPDURL: `/${service}.xml` })}</service>`,
+    )
+    .join('')}</serviceList>`;
+
+export const deviceDescription = contents => `<?xml version="1.0"?>
+<root xmlns="urn:schemas-upnp-org:device-1-0"><device>${contents}</device></root>`;
+
+export const speakerDescription = ({ name = 'Kitchen', controlURL } = {}) =>
+  deviceDescription(
+    elements({
+      friendlyName: name,
+      modelName: 'Shelf speaker',
+      UDN: `uuid:${name}`,
+    }) + serviceList(RENDERER_SERVICES, controlURL),
+  );
+
+const volumeDescription = maximum =>
+  `<scpd><serviceStateTable><stateVariable sendEvents="no"><name>Volume</name>
+  <allowedValueRange>${elements({ minimum: 0, maximum })}</allowedValueRange>
+  </stateVariable></serviceStateTable></scpd>`;
 
 /** An HTTP server on loopback. Its `address` and `location` are what an answer to a search would give. */
 export async function serveDevice(handler) {
@@ -47,7 +64,11 @@ export const serveSpeaker = (speaker, name) =>
   serveDevice(async (request, response) => {
     const body = await text(request).catch(() => '');
     if (!body) {
-      response.end(speakerDescription({ name }));
+      response.end(
+        request.url === '/RenderingControl.xml'
+          ? volumeDescription(speaker.volumeMax)
+          : (speaker.description ?? speakerDescription({ name })),
+      );
       return;
     }
     const [, type, action] = /^"(.+)#(.+)"$/.exec(request.headers.soapaction);
@@ -57,11 +78,13 @@ export const serveSpeaker = (speaker, name) =>
       input.textContent,
     ]);
     const outputs = speaker.act(action, Object.fromEntries(inputs));
-    const answer = outputs
-      ? `<u:${action}Response xmlns:u="${type}">${elements(outputs)}</u:${action}Response>`
-      : '<s:Fault><faultstring>UPnPError</faultstring></s:Fault>';
+    const { errorCode, httpStatus = errorCode ? 500 : 200 } = outputs;
+    const answer =
+      httpStatus === 200
+        ? `<u:${action}Response xmlns:u="${type}">${elements(outputs)}</u:${action}Response>`
+        : `<s:Fault><detail><UPnPError>${elements({ errorCode })}</UPnPError></detail></s:Fault>`;
     response
-      .writeHead(outputs ? 200 : 500)
+      .writeHead(httpStatus)
       .end(
         `<s:Envelope xmlns:s="http://schemas.xmlsoap.org/soap/envelope/"><s:Body>${answer}</s:Body></s:Envelope>`,
       );

@@ -76,7 +76,7 @@ async function registerAreas(
     playlistNames,
     ruleBook,
   });
-  const { sendStream } = registerMedia(api, {
+  const { sendStream, prepareStream } = registerMedia(api, {
     db,
     bus,
     log,
@@ -115,6 +115,7 @@ async function registerAreas(
     ffmpegPath,
     sendCover,
     sendStream,
+    prepareStream,
   });
   const subsonic = registerSubsonic(api, {
     db,

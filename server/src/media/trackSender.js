@@ -1,3 +1,4 @@
+import noop from 'lodash/noop.js';
 import { segmentOf } from './conversion/segments.js';
 import { FfmpegFailure } from '../ffmpeg/runFfmpeg.js';
 import { watchOpenStreams } from './openStreams.js';
@@ -5,6 +6,13 @@ import { conversionFailed, noFfmpeg } from './refusals.js';
 import { sendAudio } from './sendAudio.js';
 import { withStream } from './streams.js';
 import { createTrackFiles } from './trackFiles.js';
+
+const demandFor = ({ userId }, { folderPath }, { purpose, signal }) => ({
+  userId,
+  folderPath,
+  purpose,
+  signal,
+});
 
 /** Answers requests for sound. What is `wanted` is `{ caller, trackId, query, chooseConversion? }`. */
 export function createTrackSender({ db, bus, log, disks, converter }) {
@@ -16,12 +24,10 @@ export function createTrackSender({ db, bus, log, disks, converter }) {
     watchStream(reply.raw, { caller, trackId });
     return withTrackFile(caller, trackId, async track => {
       const listener = new AbortController();
-      const demand = {
-        userId: caller.userId,
-        folderPath: track.folderPath,
+      const demand = demandFor(caller, track, {
         purpose: query.purpose,
         signal: listener.signal,
-      };
+      });
       const leave = () => reply.raw.writableEnded || listener.abort();
       if (reply.raw.once('close', leave).destroyed) {
         leave();
@@ -52,6 +58,20 @@ export function createTrackSender({ db, bus, log, disks, converter }) {
           }),
         ),
       ),
+
+    /** Begins what `sendStream` would have to wait for. A failure is left for that to meet. */
+    prepareStream({ caller, trackId, ...wanted }, signal) {
+      const { purpose } = wanted.query;
+      withTrackFile(caller, trackId, track =>
+        withStream(
+          converter,
+          track,
+          wanted,
+          demandFor(caller, track, { purpose, signal }),
+          noop,
+        ),
+      ).catch(noop);
+    },
 
     sendSegment: (request, reply, { span, ...wanted }) =>
       forTrack(wanted, reply, async (track, demand) => {

@@ -6,17 +6,15 @@ import { createFinder } from './finder.js';
 import { registerLinkRoutes } from './links/linkRoutes.js';
 import { registerSpeakerRoutes } from './speakerRoutes.js';
 
-export function registerSpeakers(
-  api,
-  { db, bus, log, settings, ffmpegPath, sendCover, sendStream },
-) {
+export function registerSpeakers(api, { sendCover, sendStream, ...parts }) {
+  const { db, log, settings } = parts;
   const lifetime = new AbortController();
   const { signal } = lifetime;
   // Every call to a speaker listens for the stop, and a house can have many speakers.
   setMaxListeners(0, signal);
   api.addHook('preClose', async () => lifetime.abort());
 
-  keepDriving(api, { db, bus, log, settings, ffmpegPath, signal });
+  keepDriving(api, { ...parts, signal });
   registerLinkRoutes(api, { db, sendCover, sendStream });
   registerSpeakerRoutes(api, {
     db,

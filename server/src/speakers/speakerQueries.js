@@ -1,17 +1,18 @@
 import sql from 'sql-template-tag';
 
 // An address that has not answered lately may belong to another device by now.
-const isPresent = sql`s.seen_at > now() - interval '1 minute'`;
+const isPresent = sql`s.takes_commands and s.seen_at > now() - interval '1 minute'`;
 
 export async function saveSpeaker(
   db,
-  { deviceName, address, name, model, abilities },
+  { deviceName, address, name, model, takesCommands, abilities },
 ) {
   const { id } = await db.row(sql`
-    insert into speakers (device_name, address, name, model, abilities)
-    values (${deviceName}, ${address}, ${name}, ${model}, ${abilities})
+    insert into speakers (device_name, address, name, model, takes_commands, abilities)
+    values (${deviceName}, ${address}, ${name}, ${model}, ${takesCommands}, ${abilities})
     on conflict (device_name, address) do update
-    set name = excluded.name, model = excluded.model, abilities = excluded.abilities, seen_at = now()
+    set name = excluded.name, model = excluded.model, takes_commands = excluded.takes_commands,
+      abilities = excluded.abilities, seen_at = now()
     returning id`);
   return id;
 }

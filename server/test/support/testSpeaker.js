@@ -7,8 +7,8 @@ import { waitFor } from './waitFor.js';
 export async function addSpeaker(
   { db },
   { name = 'Kitchen', ...options } = {},
+  speaker = createFakeSpeaker(options),
 ) {
-  const speaker = createFakeSpeaker(options);
   const served = await serveSpeaker(speaker, name);
   return {
     ...speaker,

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact.js';
 import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
 import { ALWAYS_STEREO } from '../../ffmpeg/filters.js';
 import { decodeFrames } from './decodeFrames.js';
@@ -29,13 +30,17 @@ function chunkLayout(index, frameCount, kbps) {
   };
 }
 
-async function encodeChunk(converter, track, layout, kbps, demand) {
+async function encodeChunk(converter, track, layout, { kbps, gainDb }, demand) {
   const origin = sampleAt(track.startSecond);
   const [from, to] = [origin + layout.from, origin + layout.to];
   const { bytes } = await decodeFrames(converter, track, demand, {
     from,
     to,
-    filters: [ALWAYS_STEREO, `apad=whole_len=${to - from}`],
+    filters: compact([
+      ALWAYS_STEREO,
+      gainDb && `volume=${gainDb}dB`,
+      `apad=whole_len=${to - from}`,
+    ]),
     output: [
       // With no bit reservoir, no frame depends on the bytes of another.
       ...[...asMp3(kbps), '-reservoir', '0'],
@@ -51,7 +56,7 @@ async function encodeChunk(converter, track, layout, kbps, demand) {
  * be encoded when it is asked for. Gives `{ size, chunks(start, end) }`.
  */
 export async function openMp3Stream(converter, track, conversion, demand) {
-  const { kbps, fromSecond = 0 } = conversion;
+  const { kbps, gainDb, fromSecond = 0 } = conversion;
   const endSecond = await endInFile(converter, track, demand);
   const part = {
     ...track,
@@ -73,9 +78,13 @@ export async function openMp3Stream(converter, track, conversion, demand) {
       if (offset >= end) {
         return yield pendingHeader;
       }
-      const recipe = `from${fromSecond}.part${index}.${kbps}`;
+      const recipe = compact([
+        `from${fromSecond}.part${index}`,
+        gainDb && `${gainDb}dB`,
+        kbps,
+      ]).join('.');
       const bytes = await converter.bytesOf(track, recipe, demand, job =>
-        encodeChunk(converter, part, layoutOf(index), kbps, job),
+        encodeChunk(converter, part, layoutOf(index), conversion, job),
       );
       // The header waits for the first chunk, so that a failure is still an error reply.
       const wanted = bytes.subarray(Math.max(0, start - offset), end - offset);

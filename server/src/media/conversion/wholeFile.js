@@ -1,5 +1,10 @@
+import compact from 'lodash/compact.js';
 import { keepsEverySample } from '../../../../protocol/media.js';
-import { HIGH_RATES, MONO_OR_STEREO } from '../../ffmpeg/filters.js';
+import {
+  HIGH_RATES,
+  MONO_OR_STEREO,
+  ORDINARY_RATES,
+} from '../../ffmpeg/filters.js';
 import { trimToExcerpt } from '../../ffmpeg/trimToExcerpt.js';
 import { encodeFile } from './encodeFile.js';
 import { exactSource } from './exactSource.js';
@@ -11,7 +16,7 @@ const FOR_ANY_DEVICE = [MONO_OR_STEREO, HIGH_RATES];
 
 const ENCODINGS = {
   aac: kbps => ({
-    filters: [MONO_OR_STEREO, 'aformat=sample_rates=44100|48000'],
+    filters: [MONO_OR_STEREO, ORDINARY_RATES],
     // The default coder takes several times as long, while a listener waits.
     options: ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${kbps}k`, ...M4A],
   }),
@@ -20,9 +25,20 @@ const ENCODINGS = {
 };
 
 /** A complete converted track, as `{ file, handle }`. Close the handle. */
-export function openWholeFile(converter, track, { format, kbps }, demand) {
+export function openWholeFile(converter, track, conversion, demand) {
+  const { format, kbps, gainDb, lowersRate } = conversion;
   const encoding = ENCODINGS[format](kbps);
-  const recipe = `whole${kbps ?? ''}.${format}`;
+  const changes = compact([
+    lowersRate && ORDINARY_RATES,
+    // In whole numbers, so that 16 bits stay 16.
+    gainDb && `volume=${gainDb}dB:precision=fixed`,
+  ]);
+  const recipe = compact([
+    `whole${kbps ?? ''}`,
+    lowersRate && '48k',
+    gainDb && `${gainDb}dB`,
+    format,
+  ]).join('.');
   return converter.openFile(track, recipe, demand, async (target, job) => {
     const { startSecond } = track;
     // ffmpeg would take an AAC encoder's padding for sound.
@@ -40,6 +56,7 @@ export function openWholeFile(converter, track, { format, kbps }, demand) {
     const filters = [
       ...trim.filters,
       ...(keepsEverySample(track, format) ? [] : encoding.filters),
+      ...changes,
     ];
     await encodeFile(
       converter,

@@ -35,7 +35,7 @@ export function applyCommand(progress, { command, isPauseDue }, now) {
   }
   if (isNew(command.sound)) {
     progress.wantsSound = command.sound.wanted;
-    progress.usedAt = now;
+    Object.assign(progress, { usedAt: now, refusal: null });
   }
   if (isNew(command.volume)) {
     progress.wantedVolume = command.volume;

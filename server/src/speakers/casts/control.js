@@ -1,4 +1,4 @@
-import { SEEK_RETRY_MS } from './observe.js';
+import { SEEK_RETRY_MS } from './observePosition.js';
 import {
   currentPlay,
   failPlay,
@@ -11,11 +11,20 @@ import {
 /** Late, since the queue may still change and not every speaker lets a next track be withdrawn. */
 const CUE_BEFORE_END_MS = 20_000;
 const READ_VOLUME_EVERY_MS = 3000;
+/** A receiver that is waking, or a TV that asks for permission, refuses every track for a while. */
+const REFUSED_LOAD = { retryMs: 2000, patienceMs: 30_000 };
+
+async function cue({ progress, renderer }, link) {
+  const isTaken = await renderer.cue(link);
+  progress.holdsUnwantedNext =
+    !isTaken && Boolean(progress.cued?.linkId || progress.holdsUnwantedNext);
+  return isTaken;
+}
 
 export async function silence({ progress, renderer, isStopped = false }) {
   // A next track outlives a Stop, and would follow whatever is played there later.
   if (progress.cued?.linkId) {
-    await renderer.cue(null);
+    await cue({ progress, renderer }, null);
   }
   if (!isStopped) {
     await renderer.stop();
@@ -23,20 +32,38 @@ export async function silence({ progress, renderer, isStopped = false }) {
   Object.assign(progress, { cued: null, mustStop: false });
 }
 
-async function load({ progress, renderer, links, clock }) {
-  const play = currentPlay(progress);
-  const link = await links.make(play.trackId, { hasFailed: play.failures > 0 });
-  // Many speakers take a new track only while stopped.
-  await silence({ progress, renderer });
-  if (!(link && (await renderer.load(link)))) {
-    failPlay(progress, clock.now());
+const heldLink = ({ id, track, isHighRate }) => ({
+  linkId: id,
+  durationMs: track.durationMs,
+  isHighRate,
+});
+
+const makeLink = ({ progress, links }, { trackId, failures }) =>
+  links.make(trackId, {
+    hasFailed: failures > 0,
+    failsAtHighRates: progress.failsAtHighRates,
+  });
+
+async function load(parts) {
+  const { progress, renderer, clock } = parts;
+  if (clock.now() - progress.refusal?.lastAt < REFUSED_LOAD.retryMs) {
     return;
   }
-  noteLoaded(
-    progress,
-    { linkId: link.id, durationMs: link.track.durationMs },
-    clock.now(),
-  );
+  const play = currentPlay(progress);
+  const link = await makeLink(parts, play);
+  // Many speakers take a new track only while stopped.
+  await silence(parts);
+  const result = link ? await renderer.load(link) : 'unplayable';
+  const now = clock.now();
+  const since = progress.refusal?.since ?? now;
+  progress.refusal = result === 'notNow' ? { since, lastAt: now } : null;
+  if (result !== 'loaded') {
+    if (result === 'unplayable' || now - since >= REFUSED_LOAD.patienceMs) {
+      failPlay(progress, now, link);
+    }
+    return;
+  }
+  noteLoaded(progress, heldLink(link), now);
   if (play.positionMs >= 1000) {
     planSeek(progress, play.positionMs);
   }
@@ -68,7 +95,8 @@ async function seekIfDue({ progress: { loaded }, renderer, clock }) {
   }
 }
 
-async function cueIfDue({ progress, command, renderer, links }) {
+async function cueIfDue(parts) {
+  const { progress, command } = parts;
   const { loaded, cued } = progress;
   const trackId = nextTrackId(progress, command);
   const leftMs = loaded.durationMs - currentPlay(progress).positionMs;
@@ -76,13 +104,9 @@ async function cueIfDue({ progress, command, renderer, links }) {
   const isDue =
     cued || (loaded.hasStarted && loaded.isNamed && leftMs < CUE_BEFORE_END_MS);
   if (isDue && trackId !== cued?.trackId) {
-    const link = trackId ? await links.make(trackId) : null;
-    const isTaken = await renderer.cue(link);
-    progress.cued = {
-      trackId,
-      linkId: isTaken ? link?.id : undefined,
-      durationMs: link?.track.durationMs,
-    };
+    const link = trackId ? await makeLink(parts, { trackId }) : null;
+    const isTaken = await cue(parts, link);
+    progress.cued = { trackId, ...(link && isTaken && heldLink(link)) };
   }
 }
 

@@ -1,3 +1,4 @@
+import { findCallerBySessionId } from '../../accounts/sessionQueries.js';
 import { addressFor } from '../../startup/ownAddress.js';
 import { renewLinks } from '../links/linkQueries.js';
 import { createLinks } from '../links/links.js';
@@ -31,6 +32,7 @@ export function createDriver({
   log,
   settings,
   ffmpegPath,
+  prepareStream,
   signal,
   driverId,
   ownPort,
@@ -46,12 +48,25 @@ export function createDriver({
     }
   }
 
-  async function drive(speakerId, { abilities }, renderer, cast) {
-    const { serverAddress, mediaTypes } = abilities;
-    const serverUrl = addressFor(serverAddress, settings, ownPort());
-    const links = createLinks({ db, cast, mediaTypes, converts, serverUrl });
+  async function pollFor(caller, { abilities }, renderer, cast) {
+    const links = createLinks({
+      db,
+      caller,
+      castId: cast.id,
+      abilities,
+      converts,
+      serverUrl: addressFor(abilities.serverAddress, settings, ownPort()),
+      prepareStream: wanted => prepareStream(wanted, signal),
+    });
+    return pollSpeaker({ ...cast, renderer, links, clock: Date });
+  }
+
+  async function drive(speakerId, speaker, renderer, cast) {
     lastDriven.set(speakerId, cast);
-    const ending = await pollSpeaker({ ...cast, renderer, links, clock: Date });
+    const caller = await findCallerBySessionId(db, cast.sessionId);
+    const ending = caller
+      ? await pollFor(caller, speaker, renderer, cast)
+      : 'left';
     await saveProgress(db, cast, ending);
     await renewLinks(db, heldLinkIds(cast.progress));
     if (ending) {

@@ -10,10 +10,8 @@ export const CAST_CHANGED = 'cast-changed';
 const RETRY_AFTER_FAULT_MS = 2000;
 
 /** Keeps polling each speaker in use. A cast lives in the database, so it outlasts a restart. */
-export function keepDriving(
-  api,
-  { db, bus, log, settings, ffmpegPath, signal },
-) {
+export function keepDriving(api, parts) {
+  const { db, bus, log, signal } = parts;
   const logError = error => signal.aborted || logUnlessOutage(log, error);
   const driverId = randomUUID();
   const ownPort = () => api.server.address().port;
@@ -26,15 +24,7 @@ export function keepDriving(
     clearTimeout(timers.get(speakerId));
     try {
       driver ??= import('./driveSpeaker.js').then(({ createDriver }) =>
-        createDriver({
-          db,
-          log,
-          settings,
-          ffmpegPath,
-          signal,
-          driverId,
-          ownPort,
-        }),
+        createDriver({ ...parts, driverId, ownPort }),
       );
       const poll = await driver;
       waitMs = await poll(speakerId);

@@ -1,4 +1,4 @@
-import clamp from 'lodash/clamp.js';
+import { REPORT_LAG_MS, observePosition } from './observePosition.js';
 import {
   beginPlay,
   currentPlay,
@@ -16,11 +16,8 @@ const OBEYS_WITHIN_MS = 2500;
 const STARTS_WITHIN_MS = 8000;
 const BUFFERING_AFTER_MS = 4000;
 const STALLED_AFTER_MS = 20_000;
-/** Speakers report whole seconds, and some of them late. */
-const REPORT_LAG_MS = 1500;
-const SEEK_MISS_MS = 2000;
-const SEEK_TRIES = 4;
-export const SEEK_RETRY_MS = 1000;
+/** Its last second is given up, to stop a speaker before it goes on to a track that nobody wants. */
+const LAST_MOMENT_MS = 1000;
 
 const isNearEnd = (progress, positionMs) =>
   positionMs >= progress.loaded.durationMs - NEAR_END_MS;
@@ -79,61 +76,30 @@ function observeStop(progress, now) {
   return undefined;
 }
 
-/** A speaker may report a seek's target without going there, so it has arrived only once it moves on from it. */
-function observeSeek(loaded, reportedMs, now) {
-  const { seek } = loaded;
-  const offMs = (reportedMs ?? seek.targetMs) - seek.targetMs;
-  const sinceMs = now - seek.sentAt;
-  seek.isNear =
-    seek.sentAt > 0 &&
-    offMs >= -SEEK_MISS_MS &&
-    offMs <= sinceMs + SEEK_MISS_MS;
-  const hasArrived = seek.isNear && reportedMs !== seek.targetMs;
-  const isHopeless =
-    !seek.isNear && seek.tries >= SEEK_TRIES && sinceMs > SEEK_RETRY_MS;
-  if (hasArrived || isHopeless) {
-    loaded.seek = null;
-  }
-}
-
-/** After a gapless join some speakers still count the old track: for a moment, or for good if they cannot play the new one. */
-function countsOldTrack(loaded, reportedMs) {
-  const { fromMs, untilMs } = loaded.oldTail ?? {};
-  if (!(reportedMs >= fromMs && reportedMs <= untilMs)) {
-    loaded.oldTail = null;
-  }
-  return loaded.oldTail !== null;
-}
-
-function observePosition(progress, reportedMs, now) {
-  const { loaded } = progress;
-  const play = currentPlay(progress);
-  if (loaded.seek) {
-    observeSeek(loaded, reportedMs, now);
-  }
-  if (reportedMs === null || reportedMs !== loaded.reportedMs) {
-    loaded.hasMoved = loaded.hasStarted;
-    Object.assign(loaded, { reportedMs, movedAt: now });
-  }
-  if (loaded.seek?.isNear === false) {
-    play.positionMs = loaded.seek.targetMs;
-  } else if (countsOldTrack(loaded, reportedMs)) {
-    play.positionMs = 0;
-  } else if (reportedMs !== null) {
-    // Counting on by the clock is smoother than the reports, for as long as the two agree.
-    const hasJumped = play.positionMs - reportedMs > 2 * REPORT_LAG_MS;
-    play.positionMs = hasJumped
-      ? reportedMs
-      : clamp(play.positionMs, reportedMs, reportedMs + REPORT_LAG_MS);
-  }
-}
-
 /** Play and Pause on the speaker's own remote count as the listener's. */
 function observeButtons(progress, state, now) {
   const { loaded } = progress;
   if (state !== 'loading' && now - loaded.toldAt > OBEYS_WITHIN_MS) {
     loaded.isToldToPlay = state === 'playing';
     progress.wantsSound = loaded.isToldToPlay;
+  }
+}
+
+function observeStall(progress, now) {
+  const { loaded } = progress;
+  const play = currentPlay(progress);
+  if (!loaded.isToldToPlay) {
+    loaded.movedAt = now;
+  }
+  if (now - loaded.movedAt > BUFFERING_AFTER_MS) {
+    loaded.state = 'loading';
+  }
+  if (now - loaded.movedAt > STALLED_AFTER_MS) {
+    // If only the clock ran to the end, nothing says that any of it sounded.
+    if (loaded.reportedMs === null && play.positionMs >= loaded.durationMs) {
+      play.positionMs = 0;
+    }
+    failPlay(progress, now);
   }
 }
 
@@ -168,13 +134,7 @@ export function observe(progress, status, now) {
     observePosition(progress, status.positionMs, now);
     loaded.hasStarted = true;
   }
-  if (!loaded.isToldToPlay) {
-    loaded.movedAt = now;
-  }
-  if (now - loaded.movedAt > BUFFERING_AFTER_MS) {
-    loaded.state = 'loading';
-  }
-  return now - loaded.movedAt > STALLED_AFTER_MS
-    ? failPlay(progress, now)
-    : undefined;
+  const isAtEnd = play.positionMs >= loaded.durationMs - LAST_MOMENT_MS;
+  const mustLeave = progress.holdsUnwantedNext && loaded.hasStarted && isAtEnd;
+  return (mustLeave ? leaveTrack : observeStall)(progress, now);
 }

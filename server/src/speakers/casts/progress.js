@@ -15,6 +15,12 @@ export const startProgress = now => ({
   loaded: null,
   cued: null,
   mustStop: false,
+  // It would not give up a next track, or is not taking any track (`{ since, lastAt }`).
+  holdsUnwantedNext: false,
+  refusal: null,
+  // What has been learnt of it. Whether it tells its position is null until that is clear.
+  tellsPosition: null,
+  failsAtHighRates: false,
   wasPauseDue: false,
   volume: null,
   wantedVolume: null,
@@ -45,10 +51,11 @@ export function beginPlay(progress, trackId, positionMs = 0) {
 }
 
 /** Notes that the speaker has been told to play a link. */
-export function noteLoaded(progress, { linkId, durationMs }, now) {
+export function noteLoaded(progress, { linkId, durationMs, isHighRate }, now) {
   progress.loaded = {
     linkId,
     durationMs,
+    isHighRate,
     // What it was told.
     isToldToPlay: true,
     toldAt: now,
@@ -58,6 +65,7 @@ export function noteLoaded(progress, { linkId, durationMs }, now) {
     state: 'loading',
     isNamed: false,
     hasStarted: false,
+    playingMs: 0,
     hasMoved: false,
     reportedMs: null,
     movedAt: now,
@@ -88,9 +96,14 @@ export function endPlay(progress, now) {
   });
 }
 
-export function failPlay(progress, now) {
+/** A `link` above 48 kHz is taken to have failed for that, and does not count as a try. */
+export function failPlay(progress, now, link = progress.loaded) {
   const play = currentPlay(progress);
   unload(progress);
+  if (link?.isHighRate) {
+    progress.failsAtHighRates = true;
+    return;
+  }
   play.failures += 1;
   if (play.failures >= TRIES_PER_TRACK) {
     progress.failedInRow += 1;

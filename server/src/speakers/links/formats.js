@@ -1,9 +1,16 @@
+import isEmpty from 'lodash/isEmpty.js';
+import pickBy from 'lodash/pickBy.js';
+import round from 'lodash/round.js';
 import { isPlainFile, streamExtension } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 
 /** DLNA's way to say that a stream can be sought by byte range, and held open while paused. */
-export const STREAM_FEATURES =
+const STREAMING =
   'DLNA.ORG_OP=01;DLNA.ORG_FLAGS=01700000000000000000000000000000';
+
+/** Some TVs know MP3 only by the name of its profile. */
+export const featuresOf = extension =>
+  extension === 'mp3' ? `DLNA.ORG_PN=MP3;${STREAMING}` : STREAMING;
 
 const OTHER_SPELLINGS = {
   mp3: ['audio/mp3', 'audio/x-mpeg'],
@@ -18,12 +25,25 @@ const OTHER_SPELLINGS = {
 const RARELY_DECODED = ['alac', 'opus', 'mp2', 'other'];
 // FLAC is made whole before its first byte, and a speaker will not wait long.
 const FLAC_MAX_MS = 20 * 60_000;
+const ORDINARY_RATE_MAX = 48_000;
+/** A smaller change is not heard, and is not worth a conversion. */
+const AUDIBLE_DB = 0.5;
 
 /**
  * How to send a track to a speaker that takes `mediaTypes`: the file itself, else FLAC where
  * that keeps it lossless, else MP3, which all of them play. `format` is null for the file itself.
+ * `changes` is what a conversion is to do to the sound: `{ gainDb, lowersRate }`, either optional.
  */
-export function chooseFormat(track, { mediaTypes, converts, hasFailed }) {
+export function chooseFormat(
+  track,
+  { mediaTypes, converts, hasFailed, lacksHighRates, gainDb = 0 },
+) {
+  const isHighRate = converts && track.sampleRate > ORDINARY_RATE_MAX;
+  const changes = pickBy({
+    gainDb: converts && Math.abs(gainDb) >= AUDIBLE_DB && round(gainDb, 1),
+    lowersRate: isHighRate && lacksHighRates,
+  });
+
   function inFormat(format) {
     const extension = streamExtension(track, { format });
     const spellings = [
@@ -31,7 +51,14 @@ export function chooseFormat(track, { mediaTypes, converts, hasFailed }) {
       ...(OTHER_SPELLINGS[extension] ?? []),
     ];
     const listed = spellings.find(type => mediaTypes.includes(type));
-    return { format, extension, contentType: listed ?? spellings[0], listed };
+    return {
+      format,
+      extension,
+      contentType: listed ?? spellings[0],
+      listed,
+      changes,
+      isHighRate: isHighRate && !lacksHighRates && format !== 'mp3',
+    };
   }
 
   if (!converts) {
@@ -39,6 +66,7 @@ export function chooseFormat(track, { mediaTypes, converts, hasFailed }) {
   }
   const better = [
     isPlainFile(track) &&
+      isEmpty(changes) &&
       !RARELY_DECODED.includes(track.codec) &&
       inFormat(null),
     track.lossless && track.durationMs <= FLAC_MAX_MS && inFormat('flac'),

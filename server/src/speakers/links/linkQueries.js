@@ -5,11 +5,14 @@ import { trackIsPlayable } from '../../library/visibilityQueries.js';
 // Renewed for as long as the speaker holds the track.
 const freshExpiry = sql`now() + interval '5 minutes'`;
 
-export const insertLink = (db, { id, castId, trackId, format, contentType }) =>
+export const insertLink = (
+  db,
+  { id, castId, trackId, format, changes, contentType },
+) =>
   db.run(sql`
     with expired as (delete from speaker_links where expires_at < now())
-    insert into speaker_links (token_hash, cast_id, track_id, format, content_type, expires_at)
-    values (${id}, ${castId}, ${trackId}, ${format}, ${contentType}, ${freshExpiry})`);
+    insert into speaker_links (token_hash, cast_id, track_id, format, changes, content_type, expires_at)
+    values (${id}, ${castId}, ${trackId}, ${format}, ${changes}, ${contentType}, ${freshExpiry})`);
 
 export const renewLinks = (db, ids) =>
   db.run(sql`
@@ -19,7 +22,7 @@ export const renewLinks = (db, ids) =>
 export const findLink = (db, id) =>
   db.row(sql`
     select l.cast_id as "castId", c.session_id as "sessionId", l.track_id as "trackId",
-      l.format, l.content_type as "contentType"
+      l.format, l.changes, l.content_type as "contentType"
     from speaker_links l join casts c on c.id = l.cast_id
     where l.token_hash = ${id} and l.expires_at > now() and c.ending is null`);
 

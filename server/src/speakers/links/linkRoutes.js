@@ -1,8 +1,8 @@
 import { ARTWORK_SIZES } from '../../../../protocol/library.js';
 import { object, string, text } from '../../http/schemas.js';
-import { STREAM_FEATURES } from './formats.js';
+import { featuresOf } from './formats.js';
 import { findLinkedTrack } from './linkQueries.js';
-import { TOKEN_PATTERN, followLink } from './links.js';
+import { TOKEN_PATTERN, followLink, streamOf } from './links.js';
 
 // The most that DLNA's "small JPEG" allows.
 const COVER_SIZE = ARTWORK_SIZES.findLast(size => size <= 640);
@@ -21,15 +21,12 @@ export function registerLinkRoutes(api, { db, sendCover, sendStream }) {
       response,
     },
     async handler(request, reply) {
-      const { format, ...link } = await followLink(db, request.params.token);
+      const link = await followLink(db, request.params.token);
       reply.headers({
         'transferMode.dlna.org': 'Streaming',
-        'contentFeatures.dlna.org': STREAM_FEATURES,
+        'contentFeatures.dlna.org': featuresOf(request.params.extension),
       });
-      await sendStream(request, reply, {
-        ...link,
-        query: { format, purpose: 'play' },
-      });
+      await sendStream(request, reply, streamOf(link, 'play'));
     },
   });
 

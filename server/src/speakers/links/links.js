@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { conversionFor } from '../../../../protocol/media.js';
 import { hashSecret } from '../../accounts/codes.js';
 import { findCallerBySessionId } from '../../accounts/sessionQueries.js';
 import { notFound } from '../../errors.js';
@@ -17,43 +18,62 @@ const idOfToken = token => hashSecret(token).toString('hex');
 /** The id of the link in a URL that a speaker reports. For any other URL it is no link's id. */
 export const linkIdIn = url => idOfToken(TOKEN_IN_URL.exec(url)?.[1] ?? '');
 
+/** What the media area is asked for, to answer a link. */
+export const streamOf = (
+  { caller, trackId, format, changes, contentType },
+  purpose,
+) => ({
+  caller,
+  trackId,
+  contentType,
+  query: { format, purpose },
+  chooseConversion(track, query) {
+    const conversion = conversionFor(track, query);
+    return conversion && { ...conversion, ...changes };
+  },
+});
+
 /** The links of one cast. Each is good for one track, as the listener who casts may hear it. */
-export function createLinks({ db, cast, mediaTypes, converts, serverUrl }) {
+export function createLinks({
+  db,
+  caller,
+  castId,
+  abilities,
+  converts,
+  serverUrl,
+  prepareStream,
+}) {
   return {
     /** Null for a track that the listener cannot play. */
-    async make(trackId, { hasFailed = false } = {}) {
-      const caller = await findCallerBySessionId(db, cast.sessionId);
-      const track = caller && (await findLinkedTrack(db, caller, trackId));
+    async make(trackId, { hasFailed, failsAtHighRates }) {
+      const track = await findLinkedTrack(db, caller, trackId);
       if (!track) {
         return null;
       }
-      const { format, extension, contentType } = chooseFormat(track, {
-        mediaTypes,
+      const chosen = chooseFormat(track, {
+        mediaTypes: abilities.mediaTypes,
+        lacksHighRates: abilities.lacksHighRates || failsAtHighRates,
         converts,
         hasFailed,
       });
       const token = randomBytes(16).toString('hex');
       const id = idOfToken(token);
-      await insertLink(db, {
-        id,
-        castId: cast.id,
-        trackId,
-        format,
-        contentType,
-      });
+      await insertLink(db, { id, castId, trackId, ...chosen });
+      // A speaker may ask for its next track only as the last one ends, too late to begin converting.
+      prepareStream(streamOf({ caller, trackId, ...chosen }, 'ahead'));
 
       const folder = `${serverUrl}/api/speaker-links/${token}`;
       return {
         id,
         track,
-        contentType,
+        ...chosen,
         // Some speakers go by the extension alone.
-        url: `${folder}/track.${extension}`,
+        url: `${folder}/track.${chosen.extension}`,
         coverUrl: track.artworkId && `${folder}/cover.jpg`,
       };
     },
 
-    isOwn: async id => (await findLink(db, id))?.castId === cast.id,
+    isOwn: async id => (await findLink(db, id))?.castId === castId,
   };
 }
 

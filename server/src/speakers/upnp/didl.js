@@ -1,4 +1,4 @@
-import { STREAM_FEATURES } from '../links/formats.js';
+import { featuresOf } from '../links/formats.js';
 import { writeClockTime } from './clockTime.js';
 import { plainText, writeXml } from './xml.js';
 
@@ -7,7 +7,14 @@ const TAG_MAX = 200;
 const tag = text => plainText(text ?? '', TAG_MAX);
 
 /** A track as DIDL-Lite, from which a speaker learns its format and what to show. */
-export const describeLink = ({ track, url, coverUrl, contentType }) =>
+export const describeLink = ({
+  track,
+  url,
+  coverUrl,
+  format,
+  extension,
+  contentType,
+}) =>
   writeXml(
     {
       'DIDL-Lite': {
@@ -26,8 +33,10 @@ export const describeLink = ({ track, url, coverUrl, contentType }) =>
           ...(coverUrl && { 'upnp:albumArtURI': coverUrl }),
           res: {
             $: {
-              protocolInfo: `http-get:*:${contentType}:${STREAM_FEATURES}`,
+              protocolInfo: `http-get:*:${contentType}:${featuresOf(extension)}`,
               duration: writeClockTime(track.durationMs),
+              // The size of a conversion is not known before it is made.
+              ...(format === null && { size: track.sizeBytes }),
             },
             _: url,
           },

@@ -1,6 +1,7 @@
 import { readClockTime, writeClockTime } from './clockTime.js';
 import { describeLink } from './didl.js';
 import { callAction, unlessRefused } from './soap.js';
+import { groupVolume, ownVolume } from './volume.js';
 
 // Some speakers answer a command only once they have woken and begun to fetch.
 const COMMAND_DEADLINE_MS = 8000;
@@ -10,19 +11,21 @@ const STATES = {
   STOPPED: 'stopped',
   NO_MEDIA_PRESENT: 'stopped',
 };
-const MASTER = { Channel: 'Master' };
+// AVTransport's errors for a format that is not supported, a wrong media type, and a link that leads nowhere.
+const ABOUT_THE_TRACK = [704, 714, 716];
 
 /**
  * A speaker's controls, by UPnP's AVTransport and RenderingControl. A command resolves
  * with whether the speaker took it, and rejects with `SpeakerSilent` if it did not answer.
  */
 export function openRenderer({ address, abilities }, signal) {
-  const { transport, rendering } = abilities;
+  const { transport } = abilities;
   const call = (service, action, inputs, deadlineMs) =>
     callAction({ address, service, signal, deadlineMs }, action, {
       InstanceID: 0,
       ...inputs,
     });
+  const ask = (...question) => call(...question).catch(unlessRefused);
   const command = (service, action, inputs) =>
     call(service, action, inputs, COMMAND_DEADLINE_MS)
       .catch(unlessRefused)
@@ -31,9 +34,7 @@ export function openRenderer({ address, abilities }, signal) {
   return {
     async status() {
       const info = await call(transport, 'GetTransportInfo');
-      const place = await call(transport, 'GetPositionInfo').catch(
-        unlessRefused,
-      );
+      const place = await ask(transport, 'GetPositionInfo');
       const url = place?.('TrackURI');
       return {
         state: STATES[info('CurrentTransportState')] ?? 'loading',
@@ -43,11 +44,27 @@ export function openRenderer({ address, abilities }, signal) {
       };
     },
 
-    load: link =>
-      command(transport, 'SetAVTransportURI', {
+    /** Resolves with `loaded`, `unplayable`, or `notNow` for a refusal that any track would meet. */
+    load(link) {
+      const inputs = {
         CurrentURI: link.url,
         CurrentURIMetaData: describeLink(link),
-      }),
+      };
+      return call(
+        transport,
+        'SetAVTransportURI',
+        inputs,
+        COMMAND_DEADLINE_MS,
+      ).then(
+        () => 'loaded',
+        error => {
+          unlessRefused(error);
+          return ABOUT_THE_TRACK.includes(error.errorCode)
+            ? 'unplayable'
+            : 'notNow';
+        },
+      );
+    },
     /** What to play next without a gap. Null withdraws it. */
     cue: link =>
       command(transport, 'SetNextAVTransportURI', {
@@ -63,25 +80,9 @@ export function openRenderer({ address, abilities }, signal) {
         Target: writeClockTime(positionMs),
       }),
 
-    /** Null where the volume is fixed. */
-    async volume() {
-      const level = await call(rendering, 'GetVolume', MASTER).catch(
-        unlessRefused,
-      );
-      if (!/^\d{1,5}$/.test(level?.('CurrentVolume'))) {
-        return null;
-      }
-      const mute = await call(rendering, 'GetMute', MASTER).catch(
-        unlessRefused,
-      );
-      return {
-        percent: Math.min(100, Number(level('CurrentVolume'))),
-        muted: /^(1|true|yes)$/i.test(mute?.('CurrentMute')),
-      };
-    },
-    setVolume: percent =>
-      command(rendering, 'SetVolume', { ...MASTER, DesiredVolume: percent }),
-    setMuted: muted =>
-      command(rendering, 'SetMute', { ...MASTER, DesiredMute: Number(muted) }),
+    ...(abilities.groupRendering ? groupVolume : ownVolume)(abilities, {
+      ask,
+      command,
+    }),
   };
 }

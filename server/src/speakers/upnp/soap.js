@@ -1,8 +1,13 @@
 import { askSpeaker } from './askSpeaker.js';
 import { readXml, textAt, writeXml } from './xml.js';
 
-/** The speaker is there, but would not do this. */
-export class SpeakerRefusal extends Error {}
+/** The speaker is there, but would not do this. `errorCode` is UPnP's, where it gave one. */
+export class SpeakerRefusal extends Error {
+  constructor(message, { status, errorCode } = {}) {
+    super(message);
+    Object.assign(this, { status, errorCode });
+  }
+}
 
 /** For `.catch`: makes a refusal null, and lets every other failure through. */
 export function unlessRefused(error) {
@@ -41,7 +46,11 @@ export async function callAction(
     },
   });
   if (status !== 200) {
-    throw new SpeakerRefusal(`${address} refused ${action}`);
+    const errorCode = Number(/errorCode>\s*(\d+)/.exec(text)?.[1]);
+    throw new SpeakerRefusal(`${address} refused ${action}`, {
+      status,
+      errorCode,
+    });
   }
   const answer = await readXml(text);
   return name => textAt(answer, 'Body', `${action}Response`, name);
