@@ -3,7 +3,7 @@ import {
   preampDb,
   presetOf,
 } from '../../src/playback/equalizer.js';
-import { gainDb } from '../../src/playback/loudness.js';
+import { gainDb } from '../../protocol/loudness.js';
 import {
   chooseEqPreset,
   eqPresetsOf,

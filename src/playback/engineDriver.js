@@ -2,7 +2,11 @@ import isEqual from 'lodash/isEqual.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { createEvents } from '../storage/events.js';
 import { preampDb } from './equalizer.js';
-import { gainDb, volumeGain, withSteadyAlbumGain } from './loudness.js';
+import {
+  gainDb,
+  volumeGain,
+  withSteadyAlbumGain,
+} from '../../protocol/loudness.js';
 
 const VOLUME_RAMP_MS = 40;
 

@@ -1,4 +1,4 @@
-import { gainDb } from './loudness.js';
+import { gainDb } from '../../protocol/loudness.js';
 import { streamingQuality } from './soundSettings.js';
 
 const LOCK_SCREEN_ARTWORK_PX = 512;

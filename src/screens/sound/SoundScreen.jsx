@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/Text.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { NORMALIZATIONS } from '../../playback/loudness.js';
+import { NORMALIZATIONS } from '../../../protocol/loudness.js';
 import {
   meteredQualities,
   streamingQuality,
