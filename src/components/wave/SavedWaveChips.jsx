@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener, useOnline } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
-import { playingWave } from '../../wave/playingWave.js';
 import { settingsOfSaved } from '../../wave/savedWaves.js';
 import { Chip, ChipRow } from '../ui/Chip.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { useStartWaveWith } from './useWaveActions.js';
 import { iconOfWave } from './waveIcons.js';
 
-const playingName = state => playingWave(state)?.settings.name;
+const playingName = ({ context }) => context?.kind === 'wave' && context.name;
 
 /** The saved waves. A press plays one; a hold, a right click or the pencil edits it. Without any, nothing is drawn. */
 export function SavedWaveChips({ style }) {
