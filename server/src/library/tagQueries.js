@@ -5,7 +5,7 @@ import { inOwnFolders } from './totalsQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 const byName = [
-  textKey(naturalKey(sql`tag.name`)),
+  textKey(naturalKey(sql`coalesce(tag.sort_tag, tag.name)`)),
   textKey(sql`tag.name collate "C"`),
 ];
 
@@ -14,7 +14,7 @@ export const TAG_ORDERS = {
   size: [numberKey(sql`-tag.tracks`), ...byName],
 };
 
-/** A kind of list whose rows are the values of a tag. `valuesOf` selects each `name` with its count of `tracks`. */
+/** A kind of list whose rows are the values of a tag. `valuesOf` selects each `name` with its `sort_tag` and its count of `tracks`. */
 const tagKind = ({ valuesOf, columnsOf, personal }) => ({
   list: (caller, choice) => ({
     id: sql`tag.name`,
@@ -36,7 +36,7 @@ const isComposedBy = name =>
 
 export const genres = tagKind({
   valuesOf: caller => sql`
-    select genre as name, sum(tracks)::integer as tracks
+    select genre as name, null as sort_tag, sum(tracks)::integer as tracks
     from genre_totals where tracks > 0 and ${inOwnFolders(caller)} group by genre`,
   columnsOf: caller =>
     sql`${mosaicOfTracks(caller, sql`t.genres @> array[tag.name]`)} as artworks`,
@@ -44,7 +44,7 @@ export const genres = tagKind({
 
 export const composers = tagKind({
   valuesOf: caller => sql`
-    select name, sum(tracks)::integer as tracks
+    select name, max(sort_tag) as sort_tag, sum(tracks)::integer as tracks
     from tag_totals where kind = 'composers' and ${inOwnFolders(caller)} group by name`,
   columnsOf: caller =>
     sql`${mosaicOfTracks(caller, isComposedBy(sql`tag.name`))} as artworks`,
@@ -54,7 +54,7 @@ export const composers = tagKind({
 
 export const works = tagKind({
   valuesOf: (caller, { composer }) => sql`
-    select t.work as name, count(*)::integer as tracks, count(distinct t.album_id)::integer as albums
+    select t.work as name, null as sort_tag, count(*)::integer as tracks, count(distinct t.album_id)::integer as albums
     from tracks t
     where ${trackIsVisible(caller)} and t.work is not null
       and ${composer ? isComposedBy(composer) : sql`true`}

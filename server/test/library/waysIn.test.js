@@ -4,13 +4,13 @@ import { listed, read, startLibraryServer } from './libraryServer.js';
 import { plainPicture } from './pictures.js';
 
 const cover = await plainPicture('red', { width: 16 });
-const piece = (artist, album, COMPOSER, WORK) => ({
+const piece = (artist, album, COMPOSER, WORK, more) => ({
   path: `${artist}/${album}/${WORK}.wav`,
   title: WORK,
   artist,
   album,
   genre: 'Chamber',
-  tags: { COMPOSER, WORK },
+  tags: { COMPOSER, WORK, ...more },
   cover,
 });
 const server = await startLibraryServer({
@@ -21,7 +21,9 @@ const server = await startLibraryServer({
     ...['One', 'Two', 'Three'].map(album =>
       piece('Moth', album, 'Élan', 'Quartet No. 2'),
     ),
-    piece('Moth', 'One', 'Evans', 'Trio'),
+    piece('Moth', 'One', 'Young Evans', 'Trio', {
+      COMPOSERSORT: 'Evans, Young',
+    }),
     { path: 'Moth/artist.png', content: cover },
   ],
   EXTRA_MUSIC_DIRS: [
@@ -40,7 +42,7 @@ const coverCounts = async route =>
 test("composers lead to their works, and a work to its recordings, within the listener's folders", async () => {
   assert.deepEqual(await listed(member, '/composers'), [
     'Élan',
-    'Evans',
+    'Young Evans',
     'Sorrel',
   ]);
   const { composers, genres } = await read(member, '/library');
@@ -69,7 +71,7 @@ test("a mosaic has up to four of the listener's covers, and gives way to an arti
   assert.deepEqual(await coverCounts('/genres'), [['Chamber', 4]]);
   assert.deepEqual(await coverCounts('/composers'), [
     ['Élan', 3],
-    ['Evans', 1],
+    ['Young Evans', 1],
     ['Sorrel', 2],
   ]);
   assert.deepEqual(await coverCounts('/artists'), [

@@ -1,0 +1,1 @@
+alter table tag_totals add column sort_tag text;
