@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useDeferredValue, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fetchSpan } from '../../api/fetchAllPages.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -114,13 +114,17 @@ function SortedList({
 export function PagedList({ filter, empty, emptyOffline, ...list }) {
   const onlyDownloads = useOnlyDownloads();
   const query = { ...filter, ...orderOf(list.sorting) };
+  // The list is drawn after the page around it, in slices, so that opening it is no long task.
+  const isDue = useDeferredValue(true, false);
   return (
-    <SortedList
-      key={JSON.stringify([query, onlyDownloads])}
-      empty={<EmptyList offline={emptyOffline}>{empty}</EmptyList>}
-      query={query}
-      {...list}
-    />
+    isDue && (
+      <SortedList
+        key={JSON.stringify([query, onlyDownloads])}
+        empty={<EmptyList offline={emptyOffline}>{empty}</EmptyList>}
+        query={query}
+        {...list}
+      />
+    )
   );
 }
 

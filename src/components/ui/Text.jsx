@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
-import { useTheme } from '../../theme/theme.js';
+import mapValues from 'lodash/mapValues.js';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { themedStyles } from '../../theme/theme.js';
 import { TEXT_VARIANTS, largestScaleOf } from '../../theme/typography.js';
 
 /** `variant` names one of TEXT_VARIANTS; `tone` names a theme colour, or is a colour. */
@@ -11,14 +11,15 @@ export function Text({
   style,
   ...rest
 }) {
-  const { colors } = useTheme();
+  const tones = useTones();
   return (
-    <PaperText
+    <NativeText
       numberOfLines={lines}
       maxFontSizeMultiplier={largestScaleOf(variant)}
       style={[
+        styles.base,
         variants[variant],
-        { color: colors[tone] ?? tone },
+        tones[tone] ?? { color: tone },
         lines && styles.cut,
         style,
       ]}
@@ -37,5 +38,12 @@ export function GroupHeading(heading) {
 }
 
 const variants = StyleSheet.create(TEXT_VARIANTS);
-// A long right-to-left name loses its end, not its beginning.
-const styles = StyleSheet.create({ cut: { writingDirection: 'auto' } });
+// In a browser these become classes, where a plain object would be worked out at each drawing.
+const useTones = themedStyles(colors =>
+  mapValues(colors, color => ({ color })),
+);
+const styles = StyleSheet.create({
+  base: { textAlign: 'left', writingDirection: 'ltr' },
+  // A long right-to-left name loses its end, not its beginning.
+  cut: { writingDirection: 'auto' },
+});
