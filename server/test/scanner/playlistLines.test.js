@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { createLineMatcher } from '../../src/scanner/playlists/matchLines.js';
+import { asM3u } from '../../src/scanner/playlists/playlistFormats.js';
 import { playlistLines } from '../../src/scanner/playlists/playlistLines.js';
 
 const PATHS = [
@@ -26,7 +27,7 @@ describe('playlist lines', () => {
   it('are told from comments, even where a folder starts with "#"', () => {
     const content =
       '#EXTM3U\r\n#EXTINF:1,a.mp3\r\n\r\n a.mp3 \r\n#old.mp3\r\n#1 Singles/b.mp3\r\n\x1a';
-    assert.deepEqual(playlistLines(Buffer.from(content)), [
+    assert.deepEqual(playlistLines(asM3u(Buffer.from(content))), [
       'a.mp3',
       '#1 Singles/b.mp3',
     ]);
@@ -47,7 +48,7 @@ describe('playlist lines', () => {
       `<WinampXML><playlist><entry Playstring="file:${one}"/><entry Playstring="file:${two}"/></playlist></WinampXML>`,
     ]) {
       assert.deepEqual(
-        playlistLines(Buffer.from(content)).map(match),
+        playlistLines(asM3u(Buffer.from(content))).map(match),
         expected,
         content,
       );

@@ -5,7 +5,6 @@ import { splitLine } from '../../scanner/playlists/dividedFiles.js';
 import { isStream, pathsIn } from '../../scanner/playlists/matchLines.js';
 import { asM3u } from '../../scanner/playlists/playlistFormats.js';
 import { playlistLines } from '../../scanner/playlists/playlistLines.js';
-import { decodeText } from '../../text/decodeText.js';
 import { tooLarge } from '../problems.js';
 
 const OPENING =
@@ -42,12 +41,11 @@ export function playlistBytes(file) {
 }
 
 async function readPlaylist(file) {
-  const bytes = await playlistBytes(file);
-  const text = asM3u(decodeText(bytes));
+  const text = asM3u(await playlistBytes(file));
   const descriptions = descriptionsIn(text);
   return {
     name: OWN_NAME.exec(text)?.[1] ?? posix.parse(file.name).name,
-    tracks: playlistLines(bytes)
+    tracks: playlistLines(text)
       .filter(line => !isStream(line))
       .map(path => ({ path, ...descriptions.get(splitLine(path).file) })),
   };

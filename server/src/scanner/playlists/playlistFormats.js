@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import sortBy from 'lodash/sortBy.js';
+import { decodeText } from '../../text/decodeText.js';
 
 // Most libraries have only .m3u files, and need no XML parser.
 const require = createRequire(import.meta.url);
@@ -50,9 +51,9 @@ function filesInXml(text) {
   );
 }
 
-/** A playlist of any format as the text of an .m3u file. Throws where it is damaged XML. */
-export function asM3u(content) {
-  const text = content.trim();
+/** A playlist file of any format as the text of an .m3u file. Throws where it is damaged XML. */
+export function asM3u(bytes) {
+  const text = decodeText(bytes).trim();
   if (/^<(\?|!|playlist|smil|asx|winampxml)/i.test(text)) {
     return filesInXml(text).join('\n');
   }

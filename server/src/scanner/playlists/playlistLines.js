@@ -1,14 +1,11 @@
-import { decodeText } from '../../text/decodeText.js';
-import { asM3u } from './playlistFormats.js';
-
 const LINE_MAX_CHARS = 2000;
 // VLC's way to play a part of the file on the next line.
 const START_OPTION =
   /^#EXTVLCOPT:start-time=([\d.]+)\r?\n(?:#EXT.*\r?\n){0,3}(.+)/gm;
 
-/** The lines of a playlist file that name something, without its comments. */
-export const playlistLines = bytes =>
-  asM3u(decodeText(bytes))
+/** The lines of an .m3u text that name something, without its comments. */
+export const playlistLines = m3u =>
+  m3u
     .replace(START_OPTION, '$2#t=$1')
     .split(/[\r\n]+/)
     .map(line =>

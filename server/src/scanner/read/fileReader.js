@@ -2,6 +2,7 @@ import { closeSync, openSync } from 'node:fs';
 import { PLAYLIST_TRACKS_MAX } from '../../../../protocol/playlists.js';
 import { extensionOf } from '../../files/fileKinds.js';
 import { systemPath } from '../../files/rawNames.js';
+import { playlistLines } from '../playlists/playlistLines.js';
 import { reasonForError, REASONS } from '../reasons.js';
 import { parentOf } from '../storedPaths.js';
 import { BlockTokenizer } from '../../tags/BlockTokenizer.js';
@@ -17,8 +18,8 @@ async function readPlaylist(file) {
       await import('../playlists/smartPlaylistFile.js');
     return readSmartPlaylist(bytes);
   }
-  const { playlistLines } = await import('../playlists/playlistLines.js');
-  const lines = playlistLines(bytes);
+  const { asM3u } = await import('../playlists/playlistFormats.js');
+  const lines = playlistLines(asM3u(bytes));
   return lines.length > PLAYLIST_TRACKS_MAX
     ? { problem: REASONS.hugePlaylist }
     : { lines };
