@@ -16,6 +16,7 @@ import { createLibrary } from './library/library.js';
 import { librarySource } from './library/librarySource.js';
 import { createLikes } from './listening/likes.js';
 import { createMarks } from './listening/marks.js';
+import { createMoodCorrections } from './listening/moodCorrections.js';
 import { createOutbox } from './listening/outbox.js';
 import { createPlayer } from './playback/player.js';
 import { createPlaylists } from './playlists/playlists.js';
@@ -49,6 +50,14 @@ export function createListenerServices(device, signIn) {
   });
   const marks = createMarks({ platform, api, tables, outbox, changes });
   const likes = createLikes({ marks });
+  const moodCorrections = createMoodCorrections({
+    platform,
+    api,
+    tables,
+    outbox,
+    changes,
+    toasts,
+  });
   outbox.onDelivered(changes.poll);
   const downloads = createDownloads({
     platform,
@@ -137,6 +146,7 @@ export function createListenerServices(device, signIn) {
     outbox,
     marks,
     likes,
+    moodCorrections,
     downloads,
     player,
     ownPlayer,

@@ -63,7 +63,7 @@ describe('the view of the taste map', () => {
     const frame = frameMap(REGIONS, SIZE, { x: 0.5, y: 0.5, zoom: 4 });
     expect(placeLabels(REGIONS, frame)[0]).toMatchObject({
       title: 'Rock',
-      y: 15,
+      y: 12,
     });
   });
 
@@ -75,12 +75,36 @@ describe('the view of the taste map', () => {
     );
   });
 
-  it('names a crowded small region only once there is room', () => {
-    const titlesAt = view =>
-      placeLabels(REGIONS, frameMap(REGIONS, SIZE, view)).map(
-        label => label.title,
+  it('names small neighbours too, and keeps names clear of the playing track', () => {
+    const frame = frameMap(REGIONS, SIZE, null);
+    const playing = { x: 0.5, y: 0.18 };
+    const labels = placeLabels(REGIONS, frame, [playing]);
+    expect(labels.map(({ title }) => title)).toEqual([
+      'Rock',
+      'Ambient',
+      'Drone',
+    ]);
+    expect(labels[0].y - frame.toScreen(playing).y).toBeGreaterThan(18);
+    expect(Math.abs(labels[1].y - labels[2].y)).toBeGreaterThanOrEqual(16);
+  });
+
+  it('names the playing region in any crowd, and the others once there is room', () => {
+    const crowd = Array.from({ length: 25 }, (_, at) => ({
+      key: `small ${at}`,
+      title: `Small genre ${at}`,
+      x: 0.9 + 0.07 * (at % 5),
+      y: 0.3 + 0.07 * Math.floor(at / 5),
+      radius: 0.03,
+    }));
+    const regions = [...REGIONS, ...crowd];
+    const keysAt = (view, pins) =>
+      placeLabels(regions, frameMap(regions, SIZE, view), pins).map(
+        ({ key }) => key,
       );
-    expect(titlesAt(null)).toEqual(['Rock', 'Ambient']);
-    expect(titlesAt({ x: 0.5, y: 0.9, zoom: 3 })).toContain('Drone');
+    for (const region of crowd) {
+      expect(keysAt(null, [region])).toContain(region.key);
+      expect(keysAt({ ...region, zoom: 8 })).toContain(region.key);
+    }
+    expect(keysAt({ ...crowd[4], zoom: 8 })).not.toContain('ambient');
   });
 });

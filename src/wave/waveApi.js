@@ -60,7 +60,13 @@ export const fetchWithin = (api, question) =>
     );
 
 /** What a wave's picks and their reasons depend on, apart from plays. */
-export const TASTE_TOPICS = ['library', 'likes', 'keepOuts'];
+export const TASTE_TOPICS = [
+  'library',
+  'likes',
+  'ratings',
+  'moods',
+  'keepOuts',
+];
 
 export const topicsOfWave = ({ rules }) => [
   ...TASTE_TOPICS,

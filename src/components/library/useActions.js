@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { useDownloadActions } from '../downloads/useDownloadActions.js';
 import { usePartyActions } from '../party/useParty.js';
 import { usePlaylistActions } from '../playlists/usePlaylists.js';
+import { useMoodCorrection } from '../wave/useMoodCorrection.js';
 import { useWaveActions } from '../wave/useWaveActions.js';
 import {
   useGoToActions,
@@ -35,7 +36,7 @@ export function useActions(subject, extraActions = [], onAct) {
     ],
     [...useMarkActions(subject), ...useDownloadActions(subject)],
     useGoToActions(subject),
-    useWaveActions(subject),
+    [...useWaveActions(subject), useMoodCorrection(subject.track)],
   ];
   const offered = uniqBy(groups.flat().filter(Boolean), 'key');
   return groups

@@ -36,7 +36,7 @@ export function FinishRateCard() {
   }
   return (
     <Card>
-      <GroupHeading>{t('rates.title', { days: data.days })}</GroupHeading>
+      <GroupHeading>{t('rates.title', { count: data.days })}</GroupHeading>
       <View style={styles.rates}>
         <Rate title={t('rates.wave')} counts={data.wave} />
         <Rate title={t('rates.elsewhere')} counts={data.elsewhere} />

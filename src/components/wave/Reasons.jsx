@@ -21,8 +21,8 @@ function describeFeel(t, { basis, feel: { intensity, cheer, bpm } }) {
   );
 }
 
-/** A reason as `{ title, caption }`. `english` stands in for a kind that a newer server has added. */
-function reasonLabels(t, reason, english) {
+/** A reason as `{ title, caption }`. A kind that a newer server has added has neither. */
+function reasonLabels(t, reason) {
   const key = `wave:reasons.${reason.kind}`;
   const values = {
     ...reason,
@@ -31,7 +31,7 @@ function reasonLabels(t, reason, english) {
     setting: reason.setting && t(settingKey(reason.setting, reason.value)),
   };
   return {
-    title: t(`${key}.title`, { ...values, defaultValue: english }),
+    title: t(`${key}.title`, { ...values, defaultValue: '' }),
     caption: reason.feel
       ? describeFeel(t, reason)
       : t(`${key}.caption`, { ...values, defaultValue: '' }),
@@ -39,12 +39,14 @@ function reasonLabels(t, reason, english) {
 }
 
 /** The weightiest reason as a headline, over the others. */
-export function Reasons({ details, reasons = [] }) {
+export function Reasons({ details }) {
   const styles = useStyles();
   const { t } = useTranslation('wave');
-  const lines = details.map((reason, place) =>
-    reasonLabels(t, reason, reasons[place]),
-  );
+  const worded = details
+    .map(reason => reasonLabels(t, reason))
+    .filter(({ title }) => title);
+  const lines =
+    worded.length > 0 ? worded : [reasonLabels(t, { kind: 'unknown' })];
   return (
     <View role="list" aria-label={t('picked.reasons')}>
       {lines.map(({ title, caption }, place) => (

@@ -2,11 +2,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { FailureNotice, Notice } from '../../components/ui/Notice.jsx';
 import { FinishRateCard } from '../../components/wave/FinishRateCard.jsx';
 import { LikedNearby } from '../../components/wave/MapTracks.jsx';
 import { Reasons } from '../../components/wave/Reasons.jsx';
+import { useMoodCorrection } from '../../components/wave/useMoodCorrection.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useOnline, useListener } from '../../hooks/useServices.js';
@@ -14,6 +16,22 @@ import { GUTTER, WIDE_GUTTER } from '../../theme/metrics.js';
 import { pickQuery } from '../../wave/waveApi.js';
 import { PlayerPage } from '../player/PlayerPage.jsx';
 import { MapPanel } from './MapPanel.jsx';
+
+function MoodCorrection({ track }) {
+  const action = useMoodCorrection(track);
+  return (
+    action && (
+      <Button
+        compact
+        kind="quiet"
+        icon={action.icon}
+        title={action.title}
+        onPress={action.onPress}
+        style={styles.start}
+      />
+    )
+  );
+}
 
 function Words({ item, pick }) {
   if (pick?.trackId !== item.track.id) {
@@ -29,8 +47,9 @@ function Words({ item, pick }) {
   return (
     <>
       <Reasons
-        {...(item.waveSessionId ? pick : { details: [{ kind: ownKind }] })}
+        details={item.waveSessionId ? pick.details : [{ kind: ownKind }]}
       />
+      <MoodCorrection track={item.track} />
       <LikedNearby neighbors={pick.neighbors} />
       <FinishRateCard />
     </>
@@ -41,6 +60,8 @@ function Explanation({ item }) {
   const { wide, upright } = useLayout();
   const query = useQuery({
     ...pickQuery(useListener().api, item.track.id, item.waveSessionId),
+    // Reasons from an earlier visit may no longer be true.
+    gcTime: 0,
     // The map keeps its zoom while the next track's reasons load.
     placeholderData: keepPreviousData,
   });
@@ -109,5 +130,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 0, width: '38%', maxWidth: 420 },
   stacked: { flexDirection: 'column' },
   beneath: { flexGrow: 0, height: '34%' },
+  start: { alignSelf: 'flex-start' },
   blanks: { gap: 8 },
 });

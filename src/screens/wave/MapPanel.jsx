@@ -41,7 +41,7 @@ export function MapPanel({ pick }) {
           )
         }
       </QueryResult>
-      <MapLegend />
+      <MapLegend hasLikes={pick?.neighbors.length > 0} />
       {chosen && (
         <View style={wide && styles.overMap}>
           <ChosenTrack trackId={chosen.trackId} />

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { useTheme } from '../../../theme/theme.js';
 import { FONTS } from '../../../theme/typography.js';
@@ -7,6 +8,7 @@ import { FONTS } from '../../../theme/typography.js';
 const PATH_UNITS = 1000;
 const SHADES = [0.4, 0.55, 0.75];
 const LARGEST_DOT = 7;
+const MIDDLE_TO_BASELINE = 4;
 const HEART = 'M0 4.6C-8-1-3-7.4 0-2.8C3-7.4 8-1 0 4.6Z';
 
 /** Each dot is a stroke of no length with round ends, so thousands make only three paths. */
@@ -48,15 +50,16 @@ function Dots({ dots, frame }) {
 
 function Label({ title, x, y }) {
   const { colors } = useTheme();
+  const { i18n } = useTranslation();
   const lettering = {
     x,
-    y,
+    y: y + MIDDLE_TO_BASELINE,
     textAnchor: 'middle',
     fontFamily: FONTS.medium,
     fontSize: 11,
     letterSpacing: 0.9,
   };
-  const words = title.toUpperCase();
+  const words = title.toLocaleUpperCase(i18n.language);
   return (
     <>
       <Text
@@ -81,12 +84,15 @@ export function MapDrawing({ frame, map, labels, pick, chosen }) {
     return `${x} ${y}`;
   };
   const at = dot => `translate(${coordinates(dot)})`;
+  const named = map.regions.filter(region =>
+    labels.some(({ key }) => key === region.key),
+  );
   const links = pick.neighbors.map(
     liked => `M${coordinates(pick)}L${coordinates(liked)}`,
   );
   return (
     <Svg aria-hidden width={frame.width} height={frame.height}>
-      {map.regions.map(region => (
+      {named.map(region => (
         <Circle
           key={region.key}
           transform={at(region)}

@@ -7,15 +7,16 @@ import { Text } from '../../ui/Text.jsx';
 
 const MARKS = {
   playing: { glyph: Circle, size: 11, tone: 'accent' },
-  liked: { glyph: Heart, size: 13, tone: 'accent' },
   library: { glyph: Circle, size: 5, tone: 'tertiary' },
 };
+const LIKED = { glyph: Heart, size: 13, tone: 'accent' };
 
-export function MapLegend() {
+export function MapLegend({ hasLikes }) {
   const { t } = useTranslation('wave');
+  const marks = hasLikes ? { ...MARKS, liked: LIKED } : MARKS;
   return (
     <View aria-hidden style={styles.legend}>
-      {Object.entries(MARKS).map(([name, mark]) => (
+      {Object.entries(marks).map(([name, mark]) => (
         <View key={name} style={styles.entry}>
           <Icon filled {...mark} />
           <Text variant="caption" tone="secondary">

@@ -113,7 +113,7 @@ export function TasteMap({ map, pick, chosen, onChoose, inPage, style }) {
             <MapDrawing
               frame={frame}
               map={map}
-              labels={placeLabels(regions, frame)}
+              labels={placeLabels(regions, frame, [pick, ...pick.neighbors])}
               pick={pick}
               chosen={chosen}
             />

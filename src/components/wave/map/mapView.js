@@ -1,5 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import truncate from 'lodash/truncate.js';
 
 // A view is { x, y, zoom }: the map point at the middle of the frame, and 1 for the whole map.
@@ -7,7 +9,8 @@ export const ZOOM = { min: 1, max: 16 };
 
 const MARGIN = 18;
 const TAP_REACH = 24;
-const LABEL = { widthPerLetter: 9, height: 30, maxLetters: 22 };
+const LABEL = { widthPerLetter: 9, height: 16, maxLetters: 22, inset: 4 };
+const PIN = { width: 22, height: 22 };
 
 function boundsOf(regions) {
   const span = axis => {
@@ -74,30 +77,61 @@ export function frameMap(regions, { width, height }, chosen) {
   };
 }
 
-/** Where each region's `title` goes on screen. A larger region wins the room; zooming in frees the rest. */
-export function placeLabels(regions, frame) {
+const overlaps = one => other =>
+  Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
+  Math.abs(one.y - other.y) < (one.height + other.height) / 2;
+
+/** The boxes in which a region's name could stand, from the top of what is in sight of it to just below it. */
+function placesFor(region, frame) {
+  const { height, inset, maxLetters, widthPerLetter } = LABEL;
+  const title = truncate(region.title, { length: maxLetters, omission: '…' });
+  const width = title.length * widthPerLetter;
+  const middle = frame.toScreen(region);
+  const radius = region.radius * frame.scale;
+  const inFrame = (at, size, room) =>
+    clamp(at, size / 2 + inset, room - size / 2 - inset);
+  const reach = radius + height / 2;
+  const downs = [
+    ...range(-0.8, 0.9, 0.2).map(share => share * radius),
+    -reach,
+    reach,
+  ];
+  const aside = Math.max(width, radius) / 2;
+  return [0, -aside, aside]
+    .flatMap(across =>
+      downs.map(down => ({
+        key: region.key,
+        title,
+        width,
+        height,
+        x: inFrame(middle.x + across, width, frame.width),
+        y: inFrame(middle.y + down, height, frame.height),
+      })),
+    )
+    .filter(({ x, y }) => {
+      const across = Math.max(Math.abs(x - middle.x) - width / 2, 0);
+      return Math.hypot(across, y - middle.y) <= reach + 1;
+    });
+}
+
+/**
+ * The middle of each region's `title` on screen, clear of the others and, if it can be, of the `pins`.
+ * The regions with a pin choose first, then the larger. Zooming in makes room for any that are left.
+ */
+export function placeLabels(regions, frame, pins = []) {
+  const pinBoxes = pins.map(pin => ({ ...PIN, ...frame.toScreen(pin) }));
+  const hasPin = ({ x, y, radius }) =>
+    pins.some(pin => Math.hypot(pin.x - x, pin.y - y) <= radius);
   const placed = [];
-  const largestFirst = [...regions].sort(
-    (one, other) => other.radius - one.radius,
-  );
-  for (const { key, title: whole, x, y, radius } of largestFirst) {
-    const title = truncate(whole, { length: LABEL.maxLetters, omission: '…' });
-    const width = title.length * LABEL.widthPerLetter;
-    const label = {
-      key,
-      title,
-      width,
-      ...frame.toScreen({ x, y: y - radius * 0.8 }),
-    };
-    // A name slides down its region, to stay in sight while the region's middle is.
-    const lowest = frame.toScreen({ x, y }).y;
-    label.y = clamp(LABEL.height / 2, label.y, lowest);
-    const isInFrame = label.x >= 0 && label.x <= frame.width;
-    label.x = clamp(label.x, width / 2 + 4, frame.width - width / 2 - 4);
-    const collides = other =>
-      Math.abs(other.x - label.x) < (other.width + width) / 2 &&
-      Math.abs(other.y - label.y) < LABEL.height;
-    if (isInFrame && !placed.some(collides)) {
+  for (const region of sortBy(regions, [
+    each => !hasPin(each),
+    each => -each.radius,
+  ])) {
+    const free = placesFor(region, frame).filter(
+      box => !placed.some(overlaps(box)),
+    );
+    const label = free.find(box => !pinBoxes.some(overlaps(box))) ?? free[0];
+    if (label) {
       placed.push(label);
     }
   }
