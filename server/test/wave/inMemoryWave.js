@@ -57,6 +57,7 @@ export async function inMemoryWave(
           seedRows: [],
           startedAt: Infinity,
           isOpening: served.length === 0,
+          heldRows: index.rows,
           isAllowed: () => true,
           random: () => hashToUnit(draws++, seed),
           ...changes,

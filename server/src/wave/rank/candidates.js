@@ -8,7 +8,7 @@ import { feelFilter } from './ownFit.js';
  * whole would be slow, and a fresh sample of it holds nearly as good a track.
  */
 export function generateCandidates(request, target, isEligible) {
-  const { index, model, now, random } = request;
+  const { index, heldRows, model, now, random } = request;
   const { tracks, albums, artists, membership } = index;
   const { pool, isInCharacter } = characterOf(request);
   const fits = settingsFilter(request);
@@ -16,9 +16,9 @@ export function generateCandidates(request, target, isEligible) {
     sampleOf(rows, count, row => test(row) && isEligible(row), random());
 
   const widened = () => [
-    sample(index.rows, CANDIDATES.widened, feelFilter(request)),
+    sample(heldRows, CANDIDATES.widened, feelFilter(request)),
     sample(pool, CANDIDATES.widened, isInCharacter),
-    sample(index.rows, CANDIDATES.widened, () => true),
+    sample(heldRows, CANDIDATES.widened, () => true),
   ];
   const neighboursOf = row => [
     sample(albums.rowsOf(tracks.albumId[row]), CANDIDATES.perAlbumOrArtist),

@@ -25,12 +25,12 @@ export function allowedFilter(
 }
 
 /** Whether a track `isInCharacter`, and the smallest `pool` of rows that holds all such tracks. */
-export function characterOf({ index, model, settings, popularity }) {
+export function characterOf({ heldRows, model, settings, popularity }) {
   const { isKnown, isNew, knownRows } = model.history;
   return {
-    mixed: { pool: index.rows, isInCharacter: () => true },
+    mixed: { pool: heldRows, isInCharacter: () => true },
     familiar: { pool: knownRows, isInCharacter: isKnown },
-    discover: { pool: index.rows, isInCharacter: isNew },
+    discover: { pool: heldRows, isInCharacter: isNew },
     'popular-in-library': {
       pool: popularity?.topRows,
       isInCharacter: popularity?.isTop,

@@ -85,7 +85,7 @@ function* picksUntil(end, request, sequence) {
 
 /**
  * The picks that follow the rows `served` so far. There are none only if no track `isAllowed`. A request is
- * `{ index, model, settings, popularity, isAllowed, seedRows, isOpening, startedAt, now, random }`.
+ * `{ index, model, settings, popularity, heldRows, isAllowed, seedRows, isOpening, startedAt, now, random }`.
  */
 export function pickBatch(request, served) {
   const held = { ...request, isAllowed: playableFilter(request) };

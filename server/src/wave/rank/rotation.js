@@ -6,14 +6,14 @@ import { activityFilter } from './ownFit.js';
 
 /** A sleeper cannot skip, so Sleep never widens: it repeats what fits, or the nearest if nothing does. */
 function gentleFilter(request, isAllowed) {
-  const { rows, feels } = request.index;
+  const { index, heldRows } = request;
   const fits = activityFilter(request);
   const isGentle = row => fits(row) && isAllowed(row);
-  if (rows.some(isGentle)) {
+  if (heldRows.some(isGentle)) {
     return isGentle;
   }
-  const misfitOf = row => activityMisfit(feels.feelOf(row), 'sleep');
-  const sample = sampleOf(rows, CANDIDATES.fitting, isAllowed);
+  const misfitOf = row => activityMisfit(index.feels.feelOf(row), 'sleep');
+  const sample = sampleOf(heldRows, CANDIDATES.fitting, isAllowed);
   const limit = Math.min(...sample.map(misfitOf)) + ROTATION.sleepNearMiss;
   return row => isAllowed(row) && misfitOf(row) <= limit;
 }
@@ -36,13 +36,13 @@ export function unusedFilter({ model, startedAt, isAllowed }, sequence) {
 }
 
 /** Once every track has come up, the few that have rested longest, so that their order can still vary. */
-export function longestRested({ index, model, isAllowed }, sequence, most) {
+export function longestRested({ heldRows, model, isAllowed }, sequence, most) {
   const { playedAt } = model.history;
   const places = new Map(sequence.map((row, place) => [row, place]));
   const placeOf = row =>
     places.get(row) ??
     sequence.findLastIndex(other => playedAt(other) < playedAt(row));
-  const rows = index.rows.filter(isAllowed);
+  const rows = heldRows.filter(isAllowed);
   const count = Math.ceil(rows.length * ROTATION.shuffledShare);
   return sortBy(rows, placeOf).slice(0, Math.min(count, most));
 }
