@@ -23,7 +23,7 @@ export function createMirror(services, link) {
     position.set({ positionMs, bufferedMs }, untilMs);
   }
 
-  function showState({ feedKind, ...reported }) {
+  function showState({ feedKind, mood, ...reported }) {
     const before = state.get();
     const fields = {
       ...mapValues(
@@ -31,7 +31,9 @@ export function createMirror(services, link) {
           ...reported,
           queueId: reported.musicId,
           // What a feed has served is the affair of the device that plays it.
-          feed: feedKind ? { kind: feedKind, state: {} } : null,
+          feed: feedKind
+            ? { kind: feedKind, state: { settings: { mood } } }
+            : null,
         },
         (value, name) => (isEqual(value, before[name]) ? before[name] : value),
       ),

@@ -46,7 +46,11 @@ export function reportToRemotes({ platform, messages, player, signal }) {
       to,
       isWhole: !known,
       answered: Object.fromEntries(remotes),
-      state: { ...pick(state, STATE_FIELDS), feedKind: feed?.kind },
+      state: {
+        ...pick(state, STATE_FIELDS),
+        feedKind: feed?.kind,
+        mood: feed?.state.settings?.mood,
+      },
       position: { ...player.position.get(), positionMs },
       volume: pick(player.volume.get(), 'volume', 'muted', 'isFixed'),
       sleep: describeSleep(),
