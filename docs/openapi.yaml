@@ -5153,6 +5153,8 @@ paths:
                         - discNumber
                         - trackNumber
                         - albumPosition
+                        - work
+                        - movementNumber
                         - year
                         - originalYear
                         - genres
@@ -5231,6 +5233,12 @@ paths:
                           nullable: true
                         albumPosition:
                           type: integer
+                        work:
+                          type: string
+                          nullable: true
+                        movementNumber:
+                          type: integer
+                          nullable: true
                         year:
                           type: integer
                           nullable: true
@@ -5820,6 +5828,35 @@ paths:
                           - mood
                           - activity
                           - character
+                  seedKeptOut:
+                    type: object
+                    required: []
+                    properties:
+                      by:
+                        type: object
+                        required:
+                          - id
+                          - kind
+                          - target
+                          - name
+                        properties:
+                          id:
+                            type: string
+                          kind:
+                            type: string
+                            enum:
+                              - track
+                              - album
+                              - artist
+                              - genre
+                          target:
+                            type: string
+                          name:
+                            type: string
+                        additionalProperties: false
+                    additionalProperties: false
+                    description: "Given if none of the seed may play: `by` which entry of the
+                      keep-outs, unless by one star"
                 additionalProperties: false
         4XX:
           description: Default Response

@@ -104,6 +104,8 @@ test('an artist is kept out of the wave, and let back in', async ({
   });
 
   await page.goto('/settings/kept-out');
+  await button(page, 'Let in: Christmas music').click();
+  await expect(shownText(page, 'Plays all year')).toBeVisible();
   await button(page, 'Let back in: Kiln').click();
   await expect(heading(page, 'Kept out of my wave')).toBeVisible();
   await expect(shownText(page, 'Nothing is kept out')).toBeVisible();

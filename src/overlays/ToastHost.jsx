@@ -50,7 +50,7 @@ export function ToastHost() {
               <Button
                 compact
                 kind="link"
-                title={t('undo')}
+                title={t(toast.verb ?? 'undo')}
                 onPress={toasts.undo}
                 style={styles.undo}
               />

@@ -5,10 +5,10 @@ export function createToasts() {
   const current = createStore(null);
 
   /**
-   * `text` is a translation key, filled from `values`. `undo` adds an Undo button. One that
-   * `addsUp` joins its like if that is still showing: they share a `count` and one Undo.
+   * `text` is a translation key, filled from `values`. `undo` adds an Undo button, or one named `verb`.
+   * One that `addsUp` joins its like if that is still showing: they share a `count` and one Undo.
    */
-  function show({ text, values, undo, addsUp }) {
+  function show({ text, values, undo, verb, addsUp }) {
     const before = current.get();
     if (addsUp && before?.text === text) {
       current.set({
@@ -20,7 +20,7 @@ export function createToasts() {
         },
       });
     } else {
-      current.set({ text, values, undo });
+      current.set({ text, values, undo, verb });
     }
   }
 

@@ -100,7 +100,8 @@ export function createWave({
   async function firstBatch(state) {
     if (state.seed) {
       await outbox.flush();
-      return serverBatch(state, await requestWave(api, state));
+      const { seedKeptOut, ...answer } = await requestWave(api, state);
+      return { ...serverBatch(state, answer), seedKeptOut };
     }
     const batch = await fallback.unlessActive(() => takePrepared(state));
     return batch ?? feed.drawOffline(state);
@@ -119,6 +120,24 @@ export function createWave({
     }
   }
 
+  /** Says which `entry` keeps a seed out. Without one, its rating does. */
+  function offerToLetIn(seed, entry, began) {
+    async function letIn() {
+      await wave.letBackIn(entry);
+      await wave.startFrom(seed);
+    }
+    toasts.show(
+      entry
+        ? {
+            text: `wave:keptOut.${began ? 'seed' : 'done'}`,
+            values: { name: entry.name },
+            verb: 'wave:keptOut.letIn',
+            undo: letIn,
+          }
+        : { text: 'wave:keptOut.seedOneStar', values: { name: seed.name } },
+    );
+  }
+
   /** Resolves with whether the wave began. If not, other music came first or a toast says why. */
   async function begin(newState) {
     const isWanted = player.expectMusic();
@@ -131,16 +150,20 @@ export function createWave({
       return false;
     }
     const { tracks, state, context, itemFields } = batch;
-    if (tracks.length === 0) {
+    const began = tracks.length > 0;
+    if (began) {
+      const waveFeed = { kind: 'wave', state };
+      player.playTracks(tracks, { context, itemFields, feed: waveFeed });
+    } else {
       sayWhyNot(state);
-      return false;
     }
-    const waveFeed = { kind: 'wave', state };
-    player.playTracks(tracks, { context, itemFields, feed: waveFeed });
-    return true;
+    if (batch.seedKeptOut) {
+      offerToLetIn(state.seed, batch.seedKeptOut.by, began);
+    }
+    return began;
   }
 
-  return {
+  const wave = {
     ...createKeepOuts({ api, queryClient, player, toasts }),
     feed,
     settings,
@@ -155,4 +178,5 @@ export function createWave({
     /** `seed` is `{ kind, id, name }`. It sets the tone, so the saved settings stand aside. */
     startFrom: seed => begin(newFeedState(DEFAULT_WAVE_SETTINGS, seed)),
   };
+  return wave;
 }

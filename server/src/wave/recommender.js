@@ -49,7 +49,8 @@ export function createRecommender({ db, indexFor, modelFor, bounds }) {
       if (seed && isOpening && seedIds.length === 0) {
         throw notFound(`That ${seed.kind} was`);
       }
-      const general = await requestFor(caller, settings, seedIds);
+      // Only a seed that was chosen asks for its kind: no chapters follow an audiobook's end.
+      const general = await requestFor(caller, settings, seed?.id && seedIds);
       const { rowOf, idOf, has } = general.index;
       const request = {
         ...general,

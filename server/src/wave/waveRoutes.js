@@ -1,5 +1,6 @@
 import {
   DROPPED_TRACKS_MAX,
+  KEEP_OUT_KINDS,
   OFFLINE_WAVE_SIZE,
   SEED_KINDS,
   SEED_TRACKS_MAX,
@@ -46,6 +47,22 @@ const seedSchema = {
   ],
 };
 
+const seedKeptOut = {
+  ...object(
+    {},
+    {
+      by: object({
+        id: string,
+        kind: oneOf(KEEP_OUT_KINDS),
+        target: string,
+        name: string,
+      }),
+    },
+  ),
+  description:
+    'Given if none of the seed may play: `by` which entry of the keep-outs, unless by one star',
+};
+
 export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
   api.post('/wave', {
     schema: {
@@ -58,7 +75,9 @@ export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
           prepared: boolean,
         },
       ),
-      response: { 200: object({ id: string, ...batchFields }) },
+      response: {
+        200: object({ id: string, ...batchFields }, { seedKeptOut }),
+      },
     },
     async handler({
       caller,

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { lockUser } from '../accounts/userQueries.js';
 import { badRequest, notFound } from '../errors.js';
 import { findTracks } from '../library/trackQueries.js';
+import { whySeedIsOut } from './keptOutSeed.js';
 import {
   deleteOlderWaves,
   findBatches,
@@ -54,7 +55,8 @@ export function createWaves({ db, recommender }) {
       const first = { parentId: null, droppedIds: [], picks };
       return { id: waveId, batch: await insertBatch(tx, waveId, first) };
     });
-    return { id, ...(await describe(caller, batch)) };
+    const seedKeptOut = await whySeedIsOut(db, caller, seed, batch.trackIds);
+    return { id, seedKeptOut, ...(await describe(caller, batch)) };
   }
 
   async function markPlaying(caller, waveId) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import intersection from 'lodash/intersection.js';
 import sql from 'sql-template-tag';
@@ -42,6 +43,35 @@ describe("the wave's playlists", () => {
       );
     }
     assert.equal(shareOf('Ambient', (await opened(app, 'wv-calm')).entry), 1);
+  });
+
+  it('include saved waves, which follow their rules and go with them', async () => {
+    const { user, app } = await addTwoStyles(server, 12);
+    const id = randomUUID();
+    const save = (name, genre) =>
+      user.put(`/api/wave/saved/${id}`, {
+        name,
+        settings: { rules: { is: { genre } } },
+      });
+    await save('Still', 'Ambient');
+    assert.equal((await listed(app)).at(-1).name, 'Still');
+    assert.equal(shareOf('Ambient', (await opened(app, `wv-${id}`)).entry), 1);
+
+    await save('Both', ['Ambient', 'Metal']);
+    const { name, entry } = await opened(app, `wv-${id}`);
+    assert.deepEqual([name, shareOf('Ambient', entry)], ['Both', 0.5]);
+
+    await user.delete(`/api/wave/saved/${id}`);
+    assert.equal((await listed(app)).length, 5);
+  });
+
+  it('leave out spoken word, also once they are picked', async () => {
+    const { app, metal } = await addTwoStyles(server, 12);
+    await opened(app);
+    await server.db.run(
+      sql`update tracks set spoken = true where id = any(${metal.map(({ id }) => id)}::bigint[])`,
+    );
+    assert.equal(shareOf('Ambient', (await opened(app)).entry), 1);
   });
 
   it('stay as they are through syncs, which leave the playing waves alone', async () => {

@@ -73,6 +73,26 @@ describe('keeping things out', () => {
     assert.deepEqual(await titlesIn(user), ['genre', 'stays']);
   });
 
+  it('says what keeps out the seed of a wave', async () => {
+    const user = await listenerOf(server, [
+      { artist: 'Kiln' },
+      { artist: 'Kiln' },
+      { genres: ['Hip-Hop'] },
+      {},
+    ]);
+    const [first, , rap] = user.tracks;
+    const why = async (kind, id) =>
+      (await startWave(user, { seed: { kind, id } })).seedKeptOut?.by.name;
+
+    await keepOut(user, 'track', first.id);
+    assert.equal(await why('artist', first.artistId), undefined);
+    await keepOut(user, 'artist', first.artistId);
+    await keepOut(user, 'genre', 'hip hop');
+    assert.equal(await why('artist', first.artistId), 'Kiln');
+    assert.equal(await why('album', first.albumId), 'Kiln');
+    assert.equal(await why('track', rap.id), 'Hip-Hop');
+  });
+
   it('refuses what the library does not hold', async () => {
     const user = await listenerOf(server, [{}]);
     for (const [kind, target] of [

@@ -1,15 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WAVE_SETTING_VALUES } from '../../../protocol/wave.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { SettingPills } from '../../components/wave/SettingPills.jsx';
+import { useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { FitHeader } from './FitHeader.jsx';
 import { FROM_CHOICES } from './FromChoices.jsx';
 import { FromRows } from './FromRows.jsx';
 import { useFrom } from './useFrom.js';
+
+/** A browser's focus goes from a row of "From" to its page, and back to that row. */
+function useFocusFollowing(opened) {
+  const { page } = useServices().platform;
+  const lastOpened = useRef(null);
+  useEffect(() => {
+    lastOpened.current = opened ?? lastOpened.current;
+    if (lastOpened.current) {
+      page?.focusSheet(`from-${lastOpened.current}`);
+    }
+  }, [page, opened]);
+}
 
 /** Edits the wave that the store `settings` holds. Its `children` go at the foot. */
 export function WaveEditor({ title, settings, children }) {
@@ -21,6 +34,7 @@ export function WaveEditor({ title, settings, children }) {
   const [minHeight, setMinHeight] = useState(0);
   const Choices = FROM_CHOICES[opened];
   const onDone = () => setOpened(null);
+  useFocusFollowing(opened);
 
   return (
     <View style={styles.parts}>

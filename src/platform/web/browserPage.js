@@ -88,13 +88,17 @@ export function createBrowserPage() {
         }
       });
     },
-    /** The focus starts on a sheet's first control, unless a field of it has asked for it. */
-    focusSheet() {
+    /** The focus starts on a sheet's first control, or the one of that `focusName`, unless a field of it has asked for it. */
+    focusSheet(focusName) {
       const sheet = openSheet();
       if (!sheet.querySelector('input:focus')) {
         placeTabStops();
         sheet.tabIndex = -1;
-        (sheet.querySelector(TAB_STOP) ?? sheet).focus({ preventScroll: true });
+        (
+          sheet.querySelector(
+            focusName ? `[data-focus-name=${focusName}]` : TAB_STOP,
+          ) ?? sheet
+        ).focus({ preventScroll: true });
       }
     },
     /** Gives the focus that a sheet has let go to the control that opened it, or else to the screen. */

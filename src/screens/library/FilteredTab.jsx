@@ -1,3 +1,4 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Play from 'lucide-react-native/icons/play';
@@ -25,7 +26,7 @@ import { useFiltering } from './useFiltering.js';
 // A new filter mounts the list anew, and a browser's focus comes back by this name.
 const FILTER_CONTROL = { focusName: 'filter' };
 
-function Head({ filtering: { list, filter, isOn, play } }) {
+function Head({ filtering: { list, filter, isOn, play, startWave } }) {
   const { t } = useTranslation('library');
   const whole = useTally(list, {});
   const { total: count, durationMs } = useTally(list, filter) ?? {};
@@ -40,6 +41,16 @@ function Head({ filtering: { list, filter, isOn, play } }) {
         count > 0 && joinFacts(amount, durationMs && roughLength(t, durationMs))
       }
     >
+      {isOn && (
+        <Button
+          compact
+          kind="quiet"
+          icon={AudioWaveform}
+          title={t('wave:from.these')}
+          disabled={count === 0}
+          onPress={startWave}
+        />
+      )}
       <Button
         compact
         kind="quiet"
@@ -97,7 +108,17 @@ function ChipsAbove({ filtering }) {
   return (
     <View style={{ paddingHorizontal: useLayout().gutter }}>
       <ChipRow
-        pinned={<Save as={Chip} filtering={filtering} title={t('save')} />}
+        pinned={
+          <>
+            <Chip
+              icon={AudioWaveform}
+              title={t('wave:from.theseShort')}
+              label={t('wave:from.these')}
+              onPress={filtering.startWave}
+            />
+            <Save as={Chip} filtering={filtering} title={t('save')} />
+          </>
+        }
       >
         <ChosenChips chips={filtering.chips} onChange={filtering.change} />
       </ChipRow>

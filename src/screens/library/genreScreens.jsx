@@ -1,11 +1,15 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
+import { rulesOfChips } from '../../../protocol/rules/chips.js';
 import {
   AlbumShelf,
   SHELF_ALBUMS,
 } from '../../components/library/AlbumShelf.jsx';
+import { RingButton } from '../../components/library/PlayButtons.jsx';
 import { useTrackSorting } from '../../components/library/useLibrary.js';
 import { useFirstPage } from '../../components/library/usePagedList.js';
+import { useStartWaveWith } from '../../components/wave/useWaveActions.js';
 import { GoneNotice } from './ItemPage.jsx';
 import { TagsPage } from './TagsPage.jsx';
 import { TracksPage } from './TracksPage.jsx';
@@ -15,6 +19,8 @@ export const GenresScreen = () => <TagsPage kind="genres" icon={Tags} />;
 export function GenreScreen({ navigation, route }) {
   const { t } = useTranslation('library');
   const { genre } = route.params;
+  const startWaveWith = useStartWaveWith();
+  const rules = rulesOfChips('tracks', [{ kind: 'genre', value: genre }]);
   const albums = useFirstPage('albums', {
     genre,
     sort: 'added',
@@ -23,6 +29,13 @@ export function GenreScreen({ navigation, route }) {
   return (
     <TracksPage
       heading={{ label: t('kinds.genres'), title: genre }}
+      buttons={
+        <RingButton
+          icon={AudioWaveform}
+          label={t('wave:from.these')}
+          onPress={() => startWaveWith({ rules, rulesName: genre })}
+        />
+      }
       shelves={
         !albums.isLoadingError && (
           <AlbumShelf

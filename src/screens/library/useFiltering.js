@@ -7,6 +7,7 @@ import { ALPHABETICAL_SORTS } from '../../../protocol/browsing.js';
 import { PLAYLIST_NAME_MAX } from '../../../protocol/playlists.js';
 import { rulesOfChips } from '../../../protocol/rules/chips.js';
 import { describeChips } from '../../components/filters/chipWords.js';
+import { useStartWaveWith } from '../../components/wave/useWaveActions.js';
 import { useListener } from '../../hooks/useServices.js';
 import { chipsIn, filterOf, paramsOf } from '../../library/chips.js';
 
@@ -37,6 +38,7 @@ export function useFiltering(list, trackOrder) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { library, playlists, sheets, toasts } = useListener();
+  const startWaveWith = useStartWaveWith();
   const chips = chipsIn(list, useRoute().params);
   const filter = filterOf(list, chips);
   const name = describeChips(t, chips);
@@ -65,6 +67,8 @@ export function useFiltering(list, trackOrder) {
     choose: () => sheets.open('filter', { list, chips, onChange: change }),
     play: () => library.playAll({ ...filter, ...trackOrder }, { context }),
     shuffle: () => library.playAll(filter, { context, shuffle: true }),
+    startWave: () =>
+      startWaveWith({ rules: rulesOfChips(list, chips), rulesName: name }),
     save: () => saving.mutate(undefined, { onSuccess: openSaved }),
     isSaving: saving.isPending,
   };

@@ -12,7 +12,8 @@ import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { keepOutsQuery } from '../../wave/waveApi.js';
+import { defaultKeepOutsQuery, keepOutsQuery } from '../../wave/waveApi.js';
+import { DefaultKeepOuts } from './DefaultKeepOuts.jsx';
 
 const ICONS = { track: Music, album: Disc, artist: User, genre: Tag };
 
@@ -38,9 +39,16 @@ function KeptOutRow({ entry }) {
 
 export default function KeptOutScreen() {
   const { t } = useTranslation('wave');
-  const query = useQuery(keepOutsQuery(useListener().api));
+  const { api } = useListener();
+  const query = useQuery(keepOutsQuery(api));
+  const defaults = useQuery(defaultKeepOutsQuery(api));
   return (
     <Page narrow refreshable title={t('keptOut.title')}>
+      {query.data && (
+        <QueryResult query={defaults}>
+          {({ items }) => <DefaultKeepOuts items={items} />}
+        </QueryResult>
+      )}
       <QueryResult query={query}>
         {({ items }) =>
           items.length > 0 ? (
