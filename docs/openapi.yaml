@@ -4696,6 +4696,1173 @@ paths:
               schema:
                 $ref: "#/components/schemas/Refusal"
     head: *a2
+  /api/wave:
+    post:
+      summary: Start a wave, or prepare one ahead
+      tags:
+        - wave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: []
+              properties:
+                mood:
+                  type: string
+                  enum:
+                    - any
+                    - calm
+                    - upbeat
+                    - melancholic
+                    - energetic
+                  default: any
+                activity:
+                  type: string
+                  enum:
+                    - any
+                    - work
+                    - road
+                    - workout
+                    - sleep
+                    - party
+                  default: any
+                character:
+                  type: string
+                  enum:
+                    - mixed
+                    - familiar
+                    - discover
+                    - popular-in-library
+                  default: mixed
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: What the wave never leaves, in the shape of an .nsp file
+                  nullable: true
+                seed:
+                  type: object
+                  required:
+                    - kind
+                  properties:
+                    kind:
+                      type: string
+                      enum:
+                        - track
+                        - album
+                        - artist
+                        - queue
+                    id:
+                      type: string
+                      pattern: ^[1-9][0-9]{0,17}$
+                    trackIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[1-9][0-9]{0,17}$
+                      maxItems: 100
+                  additionalProperties: false
+                  anyOf:
+                    - properties:
+                        kind:
+                          type: string
+                          enum:
+                            - track
+                            - album
+                            - artist
+                      required:
+                        - id
+                    - properties:
+                        kind:
+                          type: string
+                          enum:
+                            - queue
+                      required:
+                        - trackIds
+                  nullable: true
+                prepared:
+                  type: boolean
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - tracks
+                  - nextCursor
+                  - widened
+                properties:
+                  id:
+                    type: string
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  nextCursor:
+                    type: string
+                  widened:
+                    type: array
+                    items:
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - mood
+                          - activity
+                          - character
+                  seedKeptOut:
+                    type: object
+                    required: []
+                    properties:
+                      by:
+                        type: object
+                        required:
+                          - id
+                          - kind
+                          - target
+                          - name
+                        properties:
+                          id:
+                            type: string
+                          kind:
+                            type: string
+                            enum:
+                              - track
+                              - album
+                              - artist
+                              - genre
+                          target:
+                            type: string
+                          name:
+                            type: string
+                        additionalProperties: false
+                    additionalProperties: false
+                    description: "Given if none of the seed may play: `by` which entry of the
+                      keep-outs, unless by one star"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/{id}/start:
+    post:
+      summary: Say that a prepared wave has begun to play
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/{id}/next:
+    get:
+      summary: Get the next tracks of a wave, giving back any `dropped` ones
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            pattern: ^\d{1,18}(,\d{1,18}){0,49}$
+          in: query
+          name: dropped
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                  - nextCursor
+                  - widened
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                  nextCursor:
+                    type: string
+                  widened:
+                    type: array
+                    items:
+                      type: array
+                      items:
+                        type: string
+                        enum:
+                          - mood
+                          - activity
+                          - character
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/fit:
+    get:
+      summary: Count the tracks that fit a mood, activity, character and rules
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - any
+              - calm
+              - upbeat
+              - melancholic
+              - energetic
+            default: any
+          in: query
+          name: mood
+          required: false
+        - schema:
+            type: string
+            enum:
+              - any
+              - work
+              - road
+              - workout
+              - sleep
+              - party
+            default: any
+          in: query
+          name: activity
+          required: false
+        - schema:
+            type: string
+            enum:
+              - mixed
+              - familiar
+              - discover
+              - popular-in-library
+            default: mixed
+          in: query
+          name: character
+          required: false
+        - schema:
+            type: string
+          in: query
+          name: rules
+          required: false
+          description: As JSON text
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - fitting
+                  - allowed
+                  - total
+                  - analysed
+                  - artworkUrls
+                properties:
+                  fitting:
+                    type: integer
+                  allowed:
+                    type: integer
+                    description: How many the wave can widen to
+                  total:
+                    type: integer
+                  analysed:
+                    type: integer
+                  artworkUrls:
+                    type: array
+                    items:
+                      type: string
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/offline:
+    get:
+      summary: Choose tracks to download for the offline wave
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: integer
+            minimum: 50
+            maximum: 500
+            default: 50
+          in: query
+          name: size
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - track
+                        - score
+                        - feel
+                      properties:
+                        track:
+                          $ref: "#/components/schemas/Track"
+                        score:
+                          type: number
+                        feel:
+                          type: object
+                          required:
+                            - intensity
+                            - cheer
+                            - pulse
+                            - bpm
+                          properties:
+                            intensity:
+                              type: number
+                              nullable: true
+                            cheer:
+                              type: number
+                              nullable: true
+                            pulse:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/saved:
+    get:
+      summary: List your saved waves, by name
+      tags:
+        - wave
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            pattern: ^[0-9]{1,9}$
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - settings
+                        - updatedAt
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        settings:
+                          type: object
+                          required: []
+                          properties:
+                            mood:
+                              type: string
+                              enum:
+                                - any
+                                - calm
+                                - upbeat
+                                - melancholic
+                                - energetic
+                              default: any
+                            activity:
+                              type: string
+                              enum:
+                                - any
+                                - work
+                                - road
+                                - workout
+                                - sleep
+                                - party
+                              default: any
+                            character:
+                              type: string
+                              enum:
+                                - mixed
+                                - familiar
+                                - discover
+                                - popular-in-library
+                              default: mixed
+                            rules:
+                              type: object
+                              additionalProperties: true
+                              description: What the wave never leaves, in the shape of an .nsp file
+                              nullable: true
+                          additionalProperties: false
+                        updatedAt:
+                          type: string
+                          format: date-time
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/saved/{id}:
+    put:
+      summary: Save a wave under an id of your choosing, or change it
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+                - settings
+              properties:
+                name:
+                  type: string
+                  maxLength: 1000
+                settings:
+                  type: object
+                  required: []
+                  properties:
+                    mood:
+                      type: string
+                      enum:
+                        - any
+                        - calm
+                        - upbeat
+                        - melancholic
+                        - energetic
+                      default: any
+                    activity:
+                      type: string
+                      enum:
+                        - any
+                        - work
+                        - road
+                        - workout
+                        - sleep
+                        - party
+                      default: any
+                    character:
+                      type: string
+                      enum:
+                        - mixed
+                        - familiar
+                        - discover
+                        - popular-in-library
+                      default: mixed
+                    rules:
+                      type: object
+                      additionalProperties: true
+                      description: What the wave never leaves, in the shape of an .nsp file
+                      nullable: true
+                  additionalProperties: false
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - name
+                  - settings
+                  - updatedAt
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  settings:
+                    type: object
+                    required: []
+                    properties:
+                      mood:
+                        type: string
+                        enum:
+                          - any
+                          - calm
+                          - upbeat
+                          - melancholic
+                          - energetic
+                        default: any
+                      activity:
+                        type: string
+                        enum:
+                          - any
+                          - work
+                          - road
+                          - workout
+                          - sleep
+                          - party
+                        default: any
+                      character:
+                        type: string
+                        enum:
+                          - mixed
+                          - familiar
+                          - discover
+                          - popular-in-library
+                        default: mixed
+                      rules:
+                        type: object
+                        additionalProperties: true
+                        description: What the wave never leaves, in the shape of an .nsp file
+                        nullable: true
+                    additionalProperties: false
+                  updatedAt:
+                    type: string
+                    format: date-time
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Delete a saved wave, if it is still there
+      tags:
+        - wave
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/default-keep-outs:
+    get:
+      summary: "Count what a wave leaves out unless it is asked for: spoken word, and
+        Christmas music out of season"
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - trackCount
+                        - letIn
+                        - inSeason
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - spoken
+                            - christmas
+                        trackCount:
+                          type: integer
+                        letIn:
+                          type: boolean
+                        inSeason:
+                          type: boolean
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/default-keep-outs/{kind}:
+    put:
+      summary: Let spoken word or Christmas music into all your waves, or stop doing so
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - letIn
+              properties:
+                letIn:
+                  type: boolean
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - spoken
+              - christmas
+          in: path
+          name: kind
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/within:
+    post:
+      summary: Find which of some tracks lie within the rules of a wave, to keep to
+        them offline
+      tags:
+        - wave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - rules
+                - trackIds
+              properties:
+                rules:
+                  type: object
+                  additionalProperties: true
+                  description: What the wave never leaves, in the shape of an .nsp file
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 20000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - trackIds
+                  - asksFor
+                properties:
+                  trackIds:
+                    type: array
+                    items:
+                      type: string
+                  asksFor:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - spoken
+                        - christmas
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/keep-outs:
+    get:
+      summary: List what you keep out of your wave, newest first
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - kind
+                        - target
+                        - name
+                        - detail
+                      properties:
+                        id:
+                          type: string
+                        kind:
+                          type: string
+                          enum:
+                            - track
+                            - album
+                            - artist
+                            - genre
+                        target:
+                          type: string
+                          description: An id, or the key that all spellings of a genre share
+                        name:
+                          type: string
+                        detail:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Keep a track, album or artist (by id) or a genre (by name) out of your
+        wave
+      tags:
+        - wave
+      description: Not for shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - kind
+                - target
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - track
+                    - album
+                    - artist
+                    - genre
+                target:
+                  type: string
+                  maxLength: 200
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - kind
+                  - target
+                  - name
+                  - detail
+                properties:
+                  id:
+                    type: string
+                  kind:
+                    type: string
+                    enum:
+                      - track
+                      - album
+                      - artist
+                      - genre
+                  target:
+                    type: string
+                    description: An id, or the key that all spellings of a genre share
+                  name:
+                    type: string
+                  detail:
+                    type: string
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/keep-outs/{id}:
+    delete:
+      summary: Let something back into your wave
+      tags:
+        - wave
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/tracks/{id}/pick:
+    get:
+      summary: Say why the wave picked a track
+      tags:
+        - tracks
+      parameters:
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: waveId
+          required: false
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - trackId
+                  - x
+                  - y
+                  - neighbors
+                  - reasons
+                  - details
+                properties:
+                  trackId:
+                    type: string
+                  x:
+                    type: number
+                  y:
+                    type: number
+                  neighbors:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - x
+                        - y
+                        - track
+                      properties:
+                        trackId:
+                          type: string
+                        x:
+                          type: number
+                        y:
+                          type: number
+                        track:
+                          $ref: "#/components/schemas/Track"
+                      additionalProperties: false
+                  reasons:
+                    type: array
+                    items:
+                      type: string
+                  details:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - seed
+                            - nearSeed
+                            - work
+                            - drifting
+                            - nearRecentLikes
+                            - nearLikes
+                            - nearFinishes
+                            - afterSkips
+                            - fits
+                            - unheard
+                            - liked
+                            - likedAlbum
+                            - likedArtist
+                            - rated
+                            - rested
+                            - outdated
+                            - finished
+                            - popular
+                            - album
+                            - artist
+                            - genre
+                            - exploring
+                            - notPicked
+                            - widened
+                            - unjudged
+                        count:
+                          type: number
+                        name:
+                          type: string
+                        lastAt:
+                          type: string
+                          format: date-time
+                        seedKind:
+                          type: string
+                        setting:
+                          type: string
+                        value:
+                          type: string
+                        basis:
+                          type: string
+                        feel:
+                          type: object
+                          required:
+                            - intensity
+                            - cheer
+                            - pulse
+                            - bpm
+                          properties:
+                            intensity:
+                              type: number
+                              nullable: true
+                            cheer:
+                              type: number
+                              nullable: true
+                            pulse:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/taste-map:
+    get:
+      summary: Get the dots and named regions of your library
+      tags:
+        - taste-map
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - dots
+                  - regions
+                  - total
+                properties:
+                  dots:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - trackId
+                        - x
+                        - y
+                      properties:
+                        trackId:
+                          type: string
+                        x:
+                          type: number
+                        y:
+                          type: number
+                      additionalProperties: false
+                  regions:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - key
+                        - name
+                        - x
+                        - y
+                        - radius
+                      properties:
+                        key:
+                          type: string
+                        name:
+                          type: string
+                          nullable: true
+                        x:
+                          type: number
+                        y:
+                          type: number
+                        radius:
+                          type: number
+                      additionalProperties: false
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/finish-rates:
+    get:
+      summary: Count your recent finishes and skips, in the wave and outside it
+      tags:
+        - wave
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - days
+                  - wave
+                  - elsewhere
+                properties:
+                  days:
+                    type: integer
+                  wave:
+                    type: object
+                    required:
+                      - finishes
+                      - skips
+                    properties:
+                      finishes:
+                        type: integer
+                      skips:
+                        type: integer
+                    additionalProperties: false
+                  elsewhere:
+                    type: object
+                    required:
+                      - finishes
+                      - skips
+                    properties:
+                      finishes:
+                        type: integer
+                      skips:
+                        type: integer
+                    additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/events:
     post:
       summary: Record finishes, skips, likes, unlikes and other marks
@@ -5702,1165 +6869,6 @@ paths:
                         isWrong:
                           type: boolean
                       additionalProperties: false
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave:
-    post:
-      summary: Start a wave, or prepare one ahead
-      tags:
-        - wave
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: []
-              properties:
-                mood:
-                  type: string
-                  enum:
-                    - any
-                    - calm
-                    - upbeat
-                    - melancholic
-                    - energetic
-                  default: any
-                activity:
-                  type: string
-                  enum:
-                    - any
-                    - work
-                    - road
-                    - workout
-                    - sleep
-                    - party
-                  default: any
-                character:
-                  type: string
-                  enum:
-                    - mixed
-                    - familiar
-                    - discover
-                    - popular-in-library
-                  default: mixed
-                rules:
-                  type: object
-                  additionalProperties: true
-                  description: What the wave never leaves, in the shape of an .nsp file
-                  nullable: true
-                seed:
-                  type: object
-                  required:
-                    - kind
-                  properties:
-                    kind:
-                      type: string
-                      enum:
-                        - track
-                        - album
-                        - artist
-                        - queue
-                    id:
-                      type: string
-                      pattern: ^[1-9][0-9]{0,17}$
-                    trackIds:
-                      type: array
-                      items:
-                        type: string
-                        pattern: ^[1-9][0-9]{0,17}$
-                      maxItems: 100
-                  additionalProperties: false
-                  anyOf:
-                    - properties:
-                        kind:
-                          type: string
-                          enum:
-                            - track
-                            - album
-                            - artist
-                      required:
-                        - id
-                    - properties:
-                        kind:
-                          type: string
-                          enum:
-                            - queue
-                      required:
-                        - trackIds
-                  nullable: true
-                prepared:
-                  type: boolean
-              additionalProperties: false
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - id
-                  - tracks
-                  - nextCursor
-                  - widened
-                properties:
-                  id:
-                    type: string
-                  tracks:
-                    type: array
-                    items:
-                      $ref: "#/components/schemas/Track"
-                  nextCursor:
-                    type: string
-                  widened:
-                    type: array
-                    items:
-                      type: array
-                      items:
-                        type: string
-                        enum:
-                          - mood
-                          - activity
-                          - character
-                  seedKeptOut:
-                    type: object
-                    required: []
-                    properties:
-                      by:
-                        type: object
-                        required:
-                          - id
-                          - kind
-                          - target
-                          - name
-                        properties:
-                          id:
-                            type: string
-                          kind:
-                            type: string
-                            enum:
-                              - track
-                              - album
-                              - artist
-                              - genre
-                          target:
-                            type: string
-                          name:
-                            type: string
-                        additionalProperties: false
-                    additionalProperties: false
-                    description: "Given if none of the seed may play: `by` which entry of the
-                      keep-outs, unless by one star"
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/{id}/start:
-    post:
-      summary: Say that a prepared wave has begun to play
-      tags:
-        - wave
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "204":
-          description: Default Response
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/{id}/next:
-    get:
-      summary: Get the next tracks of a wave, giving back any `dropped` ones
-      tags:
-        - wave
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: query
-          name: cursor
-          required: false
-        - schema:
-            type: string
-            pattern: ^\d{1,18}(,\d{1,18}){0,49}$
-          in: query
-          name: dropped
-          required: false
-        - schema:
-            type: string
-            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - tracks
-                  - nextCursor
-                  - widened
-                properties:
-                  tracks:
-                    type: array
-                    items:
-                      $ref: "#/components/schemas/Track"
-                  nextCursor:
-                    type: string
-                  widened:
-                    type: array
-                    items:
-                      type: array
-                      items:
-                        type: string
-                        enum:
-                          - mood
-                          - activity
-                          - character
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/fit:
-    get:
-      summary: Count the tracks that fit a mood, activity, character and rules
-      tags:
-        - wave
-      parameters:
-        - schema:
-            type: string
-            enum:
-              - any
-              - calm
-              - upbeat
-              - melancholic
-              - energetic
-            default: any
-          in: query
-          name: mood
-          required: false
-        - schema:
-            type: string
-            enum:
-              - any
-              - work
-              - road
-              - workout
-              - sleep
-              - party
-            default: any
-          in: query
-          name: activity
-          required: false
-        - schema:
-            type: string
-            enum:
-              - mixed
-              - familiar
-              - discover
-              - popular-in-library
-            default: mixed
-          in: query
-          name: character
-          required: false
-        - schema:
-            type: string
-          in: query
-          name: rules
-          required: false
-          description: As JSON text
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - fitting
-                  - allowed
-                  - total
-                  - analysed
-                  - artworkUrls
-                properties:
-                  fitting:
-                    type: integer
-                  allowed:
-                    type: integer
-                    description: How many the wave can widen to
-                  total:
-                    type: integer
-                  analysed:
-                    type: integer
-                  artworkUrls:
-                    type: array
-                    items:
-                      type: string
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/offline:
-    get:
-      summary: Choose tracks to download for the offline wave
-      tags:
-        - wave
-      parameters:
-        - schema:
-            type: integer
-            minimum: 50
-            maximum: 500
-            default: 50
-          in: query
-          name: size
-          required: false
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - items
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - track
-                        - score
-                        - feel
-                      properties:
-                        track:
-                          $ref: "#/components/schemas/Track"
-                        score:
-                          type: number
-                        feel:
-                          type: object
-                          required:
-                            - intensity
-                            - cheer
-                            - pulse
-                            - bpm
-                          properties:
-                            intensity:
-                              type: number
-                              nullable: true
-                            cheer:
-                              type: number
-                              nullable: true
-                            pulse:
-                              type: number
-                              nullable: true
-                            bpm:
-                              type: number
-                              nullable: true
-                          additionalProperties: false
-                      additionalProperties: false
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/saved:
-    get:
-      summary: List your saved waves, by name
-      tags:
-        - wave
-      parameters:
-        - schema:
-            type: integer
-            minimum: 1
-            maximum: 1000
-            default: 100
-          in: query
-          name: limit
-          required: false
-        - schema:
-            type: string
-            pattern: ^[0-9]{1,9}$
-          in: query
-          name: cursor
-          required: false
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - items
-                  - nextCursor
-                  - total
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - id
-                        - name
-                        - settings
-                        - updatedAt
-                      properties:
-                        id:
-                          type: string
-                        name:
-                          type: string
-                        settings:
-                          type: object
-                          required: []
-                          properties:
-                            mood:
-                              type: string
-                              enum:
-                                - any
-                                - calm
-                                - upbeat
-                                - melancholic
-                                - energetic
-                              default: any
-                            activity:
-                              type: string
-                              enum:
-                                - any
-                                - work
-                                - road
-                                - workout
-                                - sleep
-                                - party
-                              default: any
-                            character:
-                              type: string
-                              enum:
-                                - mixed
-                                - familiar
-                                - discover
-                                - popular-in-library
-                              default: mixed
-                            rules:
-                              type: object
-                              additionalProperties: true
-                              description: What the wave never leaves, in the shape of an .nsp file
-                              nullable: true
-                          additionalProperties: false
-                        updatedAt:
-                          type: string
-                          format: date-time
-                      additionalProperties: false
-                  nextCursor:
-                    type: string
-                    nullable: true
-                  total:
-                    type: integer
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/saved/{id}:
-    put:
-      summary: Save a wave under an id of your choosing, or change it
-      tags:
-        - wave
-      description: Not for shared screens.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required:
-                - name
-                - settings
-              properties:
-                name:
-                  type: string
-                  maxLength: 1000
-                settings:
-                  type: object
-                  required: []
-                  properties:
-                    mood:
-                      type: string
-                      enum:
-                        - any
-                        - calm
-                        - upbeat
-                        - melancholic
-                        - energetic
-                      default: any
-                    activity:
-                      type: string
-                      enum:
-                        - any
-                        - work
-                        - road
-                        - workout
-                        - sleep
-                        - party
-                      default: any
-                    character:
-                      type: string
-                      enum:
-                        - mixed
-                        - familiar
-                        - discover
-                        - popular-in-library
-                      default: mixed
-                    rules:
-                      type: object
-                      additionalProperties: true
-                      description: What the wave never leaves, in the shape of an .nsp file
-                      nullable: true
-                  additionalProperties: false
-              additionalProperties: false
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - id
-                  - name
-                  - settings
-                  - updatedAt
-                properties:
-                  id:
-                    type: string
-                  name:
-                    type: string
-                  settings:
-                    type: object
-                    required: []
-                    properties:
-                      mood:
-                        type: string
-                        enum:
-                          - any
-                          - calm
-                          - upbeat
-                          - melancholic
-                          - energetic
-                        default: any
-                      activity:
-                        type: string
-                        enum:
-                          - any
-                          - work
-                          - road
-                          - workout
-                          - sleep
-                          - party
-                        default: any
-                      character:
-                        type: string
-                        enum:
-                          - mixed
-                          - familiar
-                          - discover
-                          - popular-in-library
-                        default: mixed
-                      rules:
-                        type: object
-                        additionalProperties: true
-                        description: What the wave never leaves, in the shape of an .nsp file
-                        nullable: true
-                    additionalProperties: false
-                  updatedAt:
-                    type: string
-                    format: date-time
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-    delete:
-      summary: Delete a saved wave, if it is still there
-      tags:
-        - wave
-      description: Not for shared screens.
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "204":
-          description: Default Response
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/default-keep-outs:
-    get:
-      summary: "Count what a wave leaves out unless it is asked for: spoken word, and
-        Christmas music out of season"
-      tags:
-        - wave
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - items
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - kind
-                        - trackCount
-                        - letIn
-                        - inSeason
-                      properties:
-                        kind:
-                          type: string
-                          enum:
-                            - spoken
-                            - christmas
-                        trackCount:
-                          type: integer
-                        letIn:
-                          type: boolean
-                        inSeason:
-                          type: boolean
-                      additionalProperties: false
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/default-keep-outs/{kind}:
-    put:
-      summary: Let spoken word or Christmas music into all your waves, or stop doing so
-      tags:
-        - wave
-      description: Not for shared screens.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required:
-                - letIn
-              properties:
-                letIn:
-                  type: boolean
-              additionalProperties: false
-      parameters:
-        - schema:
-            type: string
-            enum:
-              - spoken
-              - christmas
-          in: path
-          name: kind
-          required: true
-      responses:
-        "204":
-          description: Default Response
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/within:
-    post:
-      summary: Find which of some tracks lie within the rules of a wave, to keep to
-        them offline
-      tags:
-        - wave
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required:
-                - rules
-                - trackIds
-              properties:
-                rules:
-                  type: object
-                  additionalProperties: true
-                  description: What the wave never leaves, in the shape of an .nsp file
-                trackIds:
-                  type: array
-                  items:
-                    type: string
-                    pattern: ^[1-9][0-9]{0,17}$
-                  maxItems: 20000
-              additionalProperties: false
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - trackIds
-                  - asksFor
-                properties:
-                  trackIds:
-                    type: array
-                    items:
-                      type: string
-                  asksFor:
-                    type: array
-                    items:
-                      type: string
-                      enum:
-                        - spoken
-                        - christmas
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/keep-outs:
-    get:
-      summary: List what you keep out of your wave, newest first
-      tags:
-        - wave
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - items
-                  - nextCursor
-                  - total
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - id
-                        - kind
-                        - name
-                        - detail
-                      properties:
-                        id:
-                          type: string
-                        kind:
-                          type: string
-                          enum:
-                            - track
-                            - album
-                            - artist
-                            - genre
-                        name:
-                          type: string
-                        detail:
-                          type: string
-                          nullable: true
-                      additionalProperties: false
-                  nextCursor:
-                    type: string
-                    nullable: true
-                  total:
-                    type: integer
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-    post:
-      summary: Keep a track, album or artist (by id) or a genre (by name) out of your
-        wave
-      tags:
-        - wave
-      description: Not for shared screens.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required:
-                - kind
-                - target
-              properties:
-                kind:
-                  type: string
-                  enum:
-                    - track
-                    - album
-                    - artist
-                    - genre
-                target:
-                  type: string
-                  maxLength: 200
-              additionalProperties: false
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - id
-                  - kind
-                  - name
-                  - detail
-                properties:
-                  id:
-                    type: string
-                  kind:
-                    type: string
-                    enum:
-                      - track
-                      - album
-                      - artist
-                      - genre
-                  name:
-                    type: string
-                  detail:
-                    type: string
-                    nullable: true
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/keep-outs/{id}:
-    delete:
-      summary: Let something back into your wave
-      tags:
-        - wave
-      description: Not for shared screens.
-      parameters:
-        - schema:
-            type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "204":
-          description: Default Response
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/tracks/{id}/pick:
-    get:
-      summary: Say why the wave picked a track
-      tags:
-        - tracks
-      parameters:
-        - schema:
-            type: string
-            maxLength: 100
-          in: query
-          name: waveId
-          required: false
-        - schema:
-            type: string
-            pattern: ^[1-9][0-9]{0,17}$
-          in: path
-          name: id
-          required: true
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - trackId
-                  - x
-                  - y
-                  - neighbors
-                  - reasons
-                  - details
-                properties:
-                  trackId:
-                    type: string
-                  x:
-                    type: number
-                  y:
-                    type: number
-                  neighbors:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - trackId
-                        - x
-                        - y
-                        - track
-                      properties:
-                        trackId:
-                          type: string
-                        x:
-                          type: number
-                        y:
-                          type: number
-                        track:
-                          $ref: "#/components/schemas/Track"
-                      additionalProperties: false
-                  reasons:
-                    type: array
-                    items:
-                      type: string
-                  details:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - kind
-                      properties:
-                        kind:
-                          type: string
-                          enum:
-                            - seed
-                            - nearSeed
-                            - work
-                            - drifting
-                            - nearRecentLikes
-                            - nearLikes
-                            - nearFinishes
-                            - afterSkips
-                            - fits
-                            - unheard
-                            - liked
-                            - likedAlbum
-                            - likedArtist
-                            - rated
-                            - rested
-                            - outdated
-                            - finished
-                            - popular
-                            - album
-                            - artist
-                            - genre
-                            - exploring
-                            - notPicked
-                            - widened
-                            - unjudged
-                        count:
-                          type: number
-                        name:
-                          type: string
-                        lastAt:
-                          type: string
-                          format: date-time
-                        seedKind:
-                          type: string
-                        setting:
-                          type: string
-                        value:
-                          type: string
-                        basis:
-                          type: string
-                        feel:
-                          type: object
-                          required:
-                            - intensity
-                            - cheer
-                            - pulse
-                            - bpm
-                          properties:
-                            intensity:
-                              type: number
-                              nullable: true
-                            cheer:
-                              type: number
-                              nullable: true
-                            pulse:
-                              type: number
-                              nullable: true
-                            bpm:
-                              type: number
-                              nullable: true
-                          additionalProperties: false
-                      additionalProperties: false
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/taste-map:
-    get:
-      summary: Get the dots and named regions of your library
-      tags:
-        - taste-map
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - dots
-                  - regions
-                  - total
-                properties:
-                  dots:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - trackId
-                        - x
-                        - y
-                      properties:
-                        trackId:
-                          type: string
-                        x:
-                          type: number
-                        y:
-                          type: number
-                      additionalProperties: false
-                  regions:
-                    type: array
-                    items:
-                      type: object
-                      required:
-                        - key
-                        - name
-                        - x
-                        - y
-                        - radius
-                      properties:
-                        key:
-                          type: string
-                        name:
-                          type: string
-                          nullable: true
-                        x:
-                          type: number
-                        y:
-                          type: number
-                        radius:
-                          type: number
-                      additionalProperties: false
-                  total:
-                    type: integer
-                additionalProperties: false
-        4XX:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Refusal"
-  /api/wave/finish-rates:
-    get:
-      summary: Count your recent finishes and skips, in the wave and outside it
-      tags:
-        - wave
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - days
-                  - wave
-                  - elsewhere
-                properties:
-                  days:
-                    type: integer
-                  wave:
-                    type: object
-                    required:
-                      - finishes
-                      - skips
-                    properties:
-                      finishes:
-                        type: integer
-                      skips:
-                        type: integer
-                    additionalProperties: false
-                  elsewhere:
-                    type: object
-                    required:
-                      - finishes
-                      - skips
-                    properties:
-                      finishes:
-                        type: integer
-                      skips:
-                        type: integer
-                    additionalProperties: false
                 additionalProperties: false
         4XX:
           description: Default Response

@@ -113,6 +113,7 @@ export function createListenerServices(device, signIn) {
     api,
     queryClient,
     storage,
+    tables,
     reachability,
     changes,
     outbox,

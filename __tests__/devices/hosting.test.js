@@ -56,7 +56,12 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
       api: ({ api }) => ({ ...api, ...routes }),
       outbox: ({ outbox }) => ({ ...outbox, flush: async () => {} }),
       waveFeed: ({ api, outbox, downloads: { fallback } }) =>
-        createWaveFeed({ api, outbox, fallback }),
+        createWaveFeed({
+          api,
+          outbox,
+          fallback,
+          keepOuts: { rulesOut: () => false },
+        }),
       remote: () => ({ device: createStore(null), whenKnown: async () => {} }),
       party: createParty,
     },

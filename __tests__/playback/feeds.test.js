@@ -1,4 +1,5 @@
 import { someTracks, startPlayer } from './support/testPlayer.js';
+import { setRepeat } from './support/setRepeat.js';
 
 /** A wave of five tracks whose later requests wait until the test answers them. */
 function playFeed(kind = 'wave', options = {}) {
@@ -86,7 +87,7 @@ test('a failed request is repeated later with the same state', async () => {
 
 test('repeat one overrides the wave', async () => {
   const { player, requests, clock, soundingId } = playFeed();
-  player.setRepeat('one');
+  setRepeat(player, 'one');
   clock.advance(1_000_000);
   expect([soundingId(), requests]).toEqual(['1', []]);
 });
@@ -101,8 +102,8 @@ test('a new tail spares the next track and what the listener added or moved', as
     '4',
     '5',
   ]);
-  await requests[0].answer(someTracks(2, 6));
-  expect(queuedIds()).toEqual(['1', '90', '91', '3', '6', '7']);
+  await requests[0].answer(someTracks(4, 6));
+  expect(queuedIds()).toEqual(['1', '90', '91', '6', '7', '8', '3', '9']);
 });
 
 test('a track that comes up while its replacement is on the way stays, once', async () => {

@@ -1,5 +1,6 @@
 import { LISTS, startLists } from './support/testLists.js';
 import { someTracks, startPlayer } from './support/testPlayer.js';
+import { setRepeat } from './support/setRepeat.js';
 
 const TRACKS = someTracks(1000);
 const IDS = TRACKS.map(track => track.id);
@@ -29,10 +30,10 @@ describe.each(Object.entries(LISTS))('a long %s', (name, list) => {
   it('repeats from its first track, unless repeat is turned off in time', async () => {
     const { player, tap, pass } = startLists(TRACKS);
     tap(list, 999);
-    player.setRepeat('all');
+    setRepeat(player, 'all');
     await pass();
     expect(player.state.get().next.track.id).toBe('1');
-    player.setRepeat('off');
+    setRepeat(player, 'off');
     expect(player.state.get()).toMatchObject({ next: null, hasMore: false });
   });
 
@@ -138,7 +139,7 @@ test('a short list is queued whole, and has its own order back after a shuffle',
 test('a list longer than a saved queue loses nothing to a restart', async () => {
   const before = startLists(someTracks(5200));
   before.tap(LISTS.playlist, 5198);
-  before.player.setRepeat('all');
+  setRepeat(before.player, 'all');
   expect(await before.restart().skipIds(3)).toEqual(['5200', '1', '2']);
 });
 

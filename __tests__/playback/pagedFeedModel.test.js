@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { LISTS, startLists } from './support/testLists.js';
 import { aTrack, someTracks } from './support/testPlayer.js';
+import { setRepeat } from './support/setRepeat.js';
 
 const HAND_QUEUED = aTrack(9000);
 
@@ -45,7 +46,7 @@ const ACTIONS = {
   },
   repeat({ player }, model, pick) {
     model.repeat = ['all', 'all', 'off', 'one'][pick % 4];
-    player.setRepeat(model.repeat);
+    setRepeat(player, model.repeat);
   },
   queue({ player }, model, pick) {
     model.queued += 1;

@@ -4,6 +4,7 @@ import {
   someTracks,
   startPlayer,
 } from './support/testPlayer.js';
+import { setRepeat } from './support/setRepeat.js';
 
 function restart({ clock, keyValue }) {
   clock.advance(0);
@@ -26,7 +27,7 @@ function costOf({ clock, keyValue }, action) {
 test('a restart brings back queue, place, shuffle and repeat, paused', () => {
   const before = playAlbum(6);
   before.player.setShuffle(true);
-  before.player.setRepeat('all');
+  setRepeat(before.player, 'all');
   before.player.next();
   before.clock.advance(63_000);
   const { items, index, context } = before.player.state.get();

@@ -50,11 +50,15 @@ describe('the offline picker', () => {
       expect(closestRepeat(heard)).toBeGreaterThan(Math.floor(size * 0.75));
     }));
 
-  it('keeps artists apart', () =>
+  it('keeps artists apart, but plays every track before any returns', () =>
     forAnyChance({ min: 15, max: 30 }, (artists, random) => {
       const pool = candidates(60, index => ({ artistId: index % artists }));
-      const heard = listen(pool, 8, random).map(({ artistId }) => artistId);
-      expect(closestRepeat(heard)).toBeGreaterThan(3);
+      const heard = listen(pool, 8, random);
+      const artistIds = heard.map(({ artistId }) => artistId);
+      expect(new Set(heard.slice(0, 60)).size).toBe(60);
+      // The last few unheard tracks leave no choice of artist.
+      expect(closestRepeat(artistIds.slice(0, 51))).toBeGreaterThan(3);
+      expect(closestRepeat(artistIds.slice(59))).toBeGreaterThan(3);
     }));
 
   it('repeats what fits the mood rather than play its opposite', () =>

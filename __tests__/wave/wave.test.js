@@ -1,54 +1,13 @@
 import { ALBUMS } from '../../dev/standIn/cannedLibrary.js';
 import { i18n } from '../../src/i18n/index.js';
+import { manyTracks, refusal } from '../downloads/support/traveller.js';
 import {
-  createTraveller,
-  json,
-  manyTracks,
-  refusal,
-} from '../downloads/support/traveller.js';
-import { settle } from '../support/standInDevice.js';
-
-const BATCH_PATHS = /^\/wave(\/\d+\/next.*)?$/;
-
-const numbers = (first, count) =>
-  Array.from({ length: count }, (_, offset) => String(first + offset));
-
-/** A phone whose server answers each wave request with new tracks: 100 to 109, then 200 to 209, and so on. */
-async function createListener({ widenedFrom = Infinity } = {}) {
-  const phone = await createTraveller();
-  const requests = [];
-  phone.answer(BATCH_PATHS, ({ path, body }) => {
-    const batch = requests.push({
-      path: decodeURIComponent(path),
-      body: body && JSON.parse(body),
-      eventsBefore: phone.standIn.events().map(({ kind }) => kind),
-    });
-    const tracks = manyTracks(10, 100 * batch);
-    return json({
-      ...(body && { id: String(batch) }),
-      tracks,
-      nextCursor: String(batch),
-      widened: tracks.map((_, place) => (place >= widenedFrom ? ['mood'] : [])),
-    });
-  });
-  return Object.assign(phone, {
-    requests,
-    queuedIds: () =>
-      phone.listener.player.state.get().items.map(item => item.track.id),
-    async act(action) {
-      const result = await action(phone.listener);
-      await settle();
-      await phone.wait(1000);
-      return result;
-    },
-  });
-}
-
-async function playingWave(options) {
-  const phone = await createListener(options);
-  await phone.act(({ wave }) => wave.start());
-  return phone;
-}
+  BATCH_PATHS,
+  createListener,
+  numbers,
+  playingWave,
+} from './support/waveListener.js';
+import { setRepeat } from '../playback/support/setRepeat.js';
 
 describe('starting the wave', () => {
   it('plays the prepared batch without asking again, and only once', async () => {
@@ -143,6 +102,32 @@ describe('a playing wave', () => {
     },
   );
 
+  it('leaves a track where it was dragged', async () => {
+    const phone = await playingWave();
+    await phone.act(({ player }) => player.move(player.state.get().next.id, 5));
+    await phone.act(({ player }) => player.toggleLike());
+    expect(phone.queuedIds()).toEqual([
+      '100',
+      '102',
+      ...numbers(200, 3),
+      '101',
+      ...numbers(203, 7),
+    ]);
+  });
+
+  it('gives back what is cleared unheard, unless that is undone', async () => {
+    const phone = await playingWave();
+    await phone.act(({ player }) => player.clearUpcoming());
+    expect(phone.requests[1].path).toBe(
+      `/wave/1/next?cursor=1&dropped=${numbers(101, 9)}`,
+    );
+
+    await phone.act(({ toasts }) => toasts.current.get().undo());
+    expect(phone.queuedIds()).toEqual(numbers(100, 10));
+    await phone.wait(7 * 62_000);
+    expect(phone.requests[2].path).toBe('/wave/1/next?cursor=1');
+  });
+
   it('keeps its old tail and cursor when the replacement fails', async () => {
     const phone = await playingWave();
     const recover = phone.answer(/next/, () => refusal(500, 'server_fault'));
@@ -199,7 +184,7 @@ describe('a playing wave', () => {
 
 test('starting a wave turns repeat off', async () => {
   const phone = await createListener();
-  await phone.act(({ player }) => player.setRepeat('one'));
+  await phone.act(({ player }) => setRepeat(player, 'one'));
   await phone.act(({ wave }) => wave.start());
   expect(phone.listener.player.state.get().repeat).toBe('off');
 });

@@ -84,13 +84,13 @@ async function registerAreas(
     disks,
     ffmpegPath,
   });
-  registerListening(api, { db });
-  const { feelsFor, recommender } = registerWave(api, {
+  const { feelsFor, recommender, recordKeepOuts } = registerWave(api, {
     db,
     bus,
     log,
     ruleBook,
   });
+  registerListening(api, { db, recordKeepOuts });
   const { filled, viewFor } = registerPlaylists(api, {
     db,
     bus,

@@ -10,11 +10,18 @@ const CHOSEN_ELSEWHERE = { atMs: 0, place: 0 };
  * once, is saved in the table `choices`, and goes out through the outbox. Once it is delivered the server's
  * value wins, since the server hears every device. A choice's `place` is its event's sequence number.
  */
-export function createMarkField({ subject, field, choices, clock, outbox }) {
+export function createMarkField({
+  subject,
+  field,
+  choices,
+  clock,
+  outbox,
+  isDownloaded = subject === 'track',
+}) {
   const fromServer = new Map();
   const changedIds = createStore([]);
-  // Downloads store tracks with their marks, but no albums or artists. Offline, theirs are only here.
-  const isOnlyCopy = value => subject !== 'track' && Boolean(value);
+  // Downloads store tracks with their own fields, but no albums or artists. Offline, the rest is only here.
+  const isOnlyCopy = value => !isDownloaded && Boolean(value);
 
   function forgetOldChoices() {
     const delivered = outbox.deliveredSequence();

@@ -1,18 +1,14 @@
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { toItems } from './playerState.js';
-import { insertItems, removeItems, trimHistory, upcoming } from './queue.js';
+import { removeItems, replaceItems, trimHistory, upcoming } from './queue.js';
+import { withoutPartialWorks } from './queuedWorks.js';
 import { retryDelayMs } from './retry.js';
 
 const MIN_UPCOMING = 3;
 /** About two hours, for an engine that plays on while the app sleeps. */
 const MIN_UPCOMING_UNATTENDED = 30;
 const HISTORY_KEPT = 100;
-
-const replaceable = (queue, { keepNext }) =>
-  upcoming(queue)
-    .slice(keepNext ? 1 : 0)
-    .filter(item => !item.pinned);
 
 /** Whether the queue holds less than the engine needs, by its capabilities. */
 function isShort({ items, index }, { tracksAhead, prefetchMs = 0 }) {
@@ -24,7 +20,7 @@ function isShort({ items, index }, { tracksAhead, prefetchMs = 0 }) {
 
 /**
  * Keeps the queue supplied from its feed, one request at a time. A feed is
- * `{ more(state, options) }`, which resolves with `{ tracks, state }`.
+ * `{ more(state, options), takeBack?(state, items) }`, and `more` resolves with `{ tracks, state }`.
  * A null state ends it for good; one that `isAtEnd` goes on only to repeat.
  */
 export function createFeeder({
@@ -41,13 +37,21 @@ export function createFeeder({
   let failures = 0;
   let cancelRetry = null;
 
+  function replaceable({ keepNext, keepPrefetched }) {
+    const { queue } = state.get();
+    const loose = upcoming(queue)
+      .slice(keepNext ? 1 : 0)
+      .filter(item => !item.pinned)
+      .filter(item => !(keepPrefetched && driver.hasPrefetched(item)));
+    return withoutPartialWorks(loose, queue.items);
+  }
+
   function addBatch(batch, dropped, keptIds = []) {
     const { feed, context, queue } = state.get();
     const added = toItems(batch.tracks, context, batch.itemFields).filter(
       item => !keptIds.includes(item.track.id),
     );
-    const rest = removeItems(queue, dropped);
-    const extended = insertItems(rest, rest.items.length, added);
+    const extended = replaceItems(queue, dropped, added);
     state.change({
       queue: trimHistory(extended, HISTORY_KEPT),
       feed: batch.state ? { kind: feed.kind, state: batch.state } : null,
@@ -58,19 +62,15 @@ export function createFeeder({
   /** Swaps out the `replacing` items, but for those that came up or were moved since. */
   function takeBatch(batch, replacing, replacement) {
     const isSwap = replacement && batch.tracks.length > 0;
-    const loose = isSwap ? replaceable(state.get().queue, replacement) : [];
+    const loose = isSwap ? replaceable({ keepNext: replacement.keepNext }) : [];
     const [dropped, kept] = partition(replacing, item => loose.includes(item));
     const keptIds = kept.map(item => item.track.id);
     addBatch(batch, dropped, keptIds);
   }
 
   async function fetchBatch(replacement) {
-    const { feed, queue, items: queued, repeat } = state.get();
-    const replacing = replacement
-      ? replaceable(queue, replacement).filter(
-          item => !(replacement.keepPrefetched && driver.hasPrefetched(item)),
-        )
-      : [];
+    const { feed, items: queued, repeat } = state.get();
+    const replacing = replacement ? replaceable(replacement) : [];
     const own = new AbortController();
     request = own;
     const options = { signal: own.signal, replacing, queued, repeat };
@@ -79,7 +79,8 @@ export function createFeeder({
     if (request !== own) {
       return;
     }
-    if (batch) {
+    // An Undo may have put the feed back to an earlier state.
+    if (batch && state.get().feed.state === feed.state) {
       takeBatch(batch, replacing, replacement);
     }
     request = null;
@@ -140,6 +141,18 @@ export function createFeeder({
     registerFeed(kind, feed) {
       feeds.set(kind, feed);
       supply();
+    },
+    /** The feed, once it has taken back items that leave the queue unheard. */
+    feedWithout(unheard) {
+      const { feed, items } = state.get();
+      const takeBack = feeds.get(feed?.kind)?.takeBack;
+      // A part of a work would bring all of it back.
+      return takeBack
+        ? {
+            ...feed,
+            state: takeBack(feed.state, withoutPartialWorks(unheard, items)),
+          }
+        : feed;
     },
     /** Goes on from another state of the feed, without the `dropped` items. */
     resetFeed(feed, dropped) {

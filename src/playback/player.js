@@ -129,6 +129,7 @@ export function createPlayer({
       trackId: track.id,
       positionMs,
       waveSessionId,
+      ...item.eventFields?.[kind],
     });
     if (kind === 'finish') {
       marks.countPlay(track, place);
@@ -170,17 +171,25 @@ export function createPlayer({
     driver.detach();
   });
 
+  const feeder = createFeeder({
+    platform,
+    state,
+    driver,
+    reachability,
+    signal,
+  });
   const player = {
     ...createQueueActions({
       random,
       state,
       driver,
       transport,
+      feeder,
       replacedQueue,
       toasts,
       signal,
     }),
-    ...createFeeder({ platform, state, driver, reachability, signal }),
+    ...feeder,
     ...snapshots,
     ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { splitIntoWorks } from '../../protocol/works.js';
 
 /**
  * The queue's rules. `index` is the current item, or -1 in an empty queue.
@@ -72,6 +73,23 @@ export function removeItems(queue, unwanted) {
     queue,
     queue.items.filter((item, at) => at === queue.index || !ids.has(item.id)),
   );
+}
+
+/** Adds `items` in place of the `dropped`. A pinned item keeps its position, or waits for the end of a work. */
+export function replaceItems(queue, dropped, items) {
+  const rest = removeItems(queue, dropped);
+  const extended = insertItems(rest, rest.items.length, items);
+  const added = splitIntoWorks(extended.items.slice(rest.items.length));
+  const positions = new Map(queue.items.map((item, at) => [item, at]));
+  const arranged = [];
+  for (const item of rest.items) {
+    const position = item.pinned ? positions.get(item) : 0;
+    while (arranged.length < position && added.length > 0) {
+      arranged.push(...added.shift());
+    }
+    arranged.push(item);
+  }
+  return arrange(extended, arranged.concat(added.flat()));
 }
 
 /** Puts each removed item back behind the nearest that preceded it in `earlier`, and is still there. */

@@ -25,6 +25,7 @@ export function createQueueActions({
   state,
   driver,
   transport,
+  feeder,
   replacedQueue,
   toasts,
   signal,
@@ -64,23 +65,6 @@ export function createQueueActions({
     }
   }
 
-  function removeWithUndo(removed, { endsFeed = false, ...toast }) {
-    const { queue, feed } = state.get();
-    state.change({
-      queue: removeItems(queue, removed),
-      feed: endsFeed ? null : feed,
-    });
-
-    function undo() {
-      const now = state.get();
-      state.change({
-        queue: restoreItems(now.queue, removed, queue.items),
-        feed: endsFeed ? feed : now.feed,
-      });
-    }
-    toasts.show({ ...toast, values: { count: removed.length }, undo });
-  }
-
   state.subscribe((now, before) => {
     if (now.queueId !== before.queueId || !now.current) {
       toasts.withdraw(...UNDONE_IN_QUEUE);
@@ -109,9 +93,16 @@ export function createQueueActions({
 
   /** Leaves the current item. */
   function removeAll(itemIds) {
-    const items = findOthers(itemIds);
-    if (items.length > 0) {
-      removeWithUndo(items, { text: 'player:removed', addsUp: true });
+    const earlier = state.get().items;
+    const removed = findOthers(itemIds);
+    if (removed.length > 0) {
+      edit(queue => removeItems(queue, removed));
+      toasts.show({
+        text: 'player:removed',
+        values: { count: removed.length },
+        addsUp: true,
+        undo: () => edit(queue => restoreItems(queue, removed, earlier)),
+      });
     }
   }
 
@@ -199,12 +190,31 @@ export function createQueueActions({
     },
 
     clearUpcoming() {
-      const { queue, context } = state.get();
+      const { queue, context, feed } = state.get();
       const removed = upcoming(queue);
+
+      function undo() {
+        const now = state.get().queue;
+        const refill = upcoming(now).filter(
+          item => !item.pinned && item.id >= queue.nextId,
+        );
+        const rest = removeItems(now, refill);
+        state.change({
+          queue: restoreItems(rest, removed, queue.items),
+          context,
+          feed,
+        });
+      }
+
       if (removed.length > 0) {
-        removeWithUndo(removed, {
+        state.change({
+          queue: removeItems(queue, removed),
+          feed: isEndless(context) ? feeder.feedWithout(removed) : null,
+        });
+        toasts.show({
           text: 'player:cleared',
-          endsFeed: !isEndless(context),
+          values: { count: removed.length },
+          undo,
         });
       }
     },
@@ -215,8 +225,6 @@ export function createQueueActions({
         edit(queue => withShuffle(queue, isOn, { random, feed }));
       }
     },
-
-    setRepeat: repeat => state.change({ repeat }),
 
     cycleRepeat() {
       const following = REPEAT_MODES.indexOf(state.get().repeat) + 1;

@@ -2,8 +2,9 @@ import clamp from 'lodash/clamp.js';
 import find from 'lodash/find.js';
 import merge from 'lodash/merge.js';
 import { classifyPlay } from '../../protocol/listening.js';
-import { NOTHING_QUEUED } from './playerState.js';
-import { indexOfItem } from './queue.js';
+import { isEndless, NOTHING_QUEUED } from './playerState.js';
+import { indexOfItem, removeItems, restoreItems } from './queue.js';
+import { restOfWork } from './queuedWorks.js';
 import { plannedEndMs } from './transitionPlan.js';
 
 /** Later in a track than this, Previous goes back to its start. */
@@ -15,6 +16,7 @@ export function createTransport({ state, driver, playhead, places, report }) {
   let pendingSteps = 0;
   const isAwaitingFeed = () => pendingSteps > 0;
   let failedItem = null;
+  let skippedWork = null;
 
   driver.on('error', () => {
     failedItem = state.get().current;
@@ -39,7 +41,7 @@ export function createTransport({ state, driver, playhead, places, report }) {
         pressedNext: pressedNext && item !== failedItem && !isAwaitingFeed(),
       });
     places.save({ hasEnded });
-    moveOn();
+    moveOn(kind);
     if (kind && item.source !== 'party' && context.kind !== 'party') {
       report({ kind, item, positionMs });
     }
@@ -51,7 +53,17 @@ export function createTransport({ state, driver, playhead, places, report }) {
     return { queue: { ...queue, index: indexOfItem(queue, item.id) } };
   };
 
-  const goTo = (item, options) => leave(() => open(at(item), options));
+  /** Going back to a skipped movement brings back the rest of its work. */
+  function goTo(item, options) {
+    if (item === skippedWork?.leftAt) {
+      const { movements, earlier } = skippedWork;
+      skippedWork = null;
+      state.change({
+        queue: restoreItems(state.get().queue, movements, earlier),
+      });
+    }
+    return leave(() => open(at(item), options));
+  }
 
   function load() {
     const { current, next } = state.get();
@@ -109,6 +121,16 @@ export function createTransport({ state, driver, playhead, places, report }) {
       awaitFeed(false);
     } else {
       open(at(items[0]), { play: false });
+    }
+  }
+
+  /** In a wave, a skip is of the whole work. */
+  function leaveWork() {
+    const { queue, current, context } = state.get();
+    const movements = isEndless(context) ? restOfWork(queue) : [];
+    if (movements.length > 0) {
+      skippedWork = { leftAt: current, movements, earlier: queue.items };
+      state.change({ queue: removeItems(queue, movements) });
     }
   }
 
@@ -183,7 +205,20 @@ export function createTransport({ state, driver, playhead, places, report }) {
 
     next() {
       if (state.get().next || state.get().hasMore) {
-        leave(advance, { pressedNext: true });
+        const moveOn = verdict => {
+          if (verdict === 'skip') {
+            leaveWork();
+          }
+          advance();
+        };
+        leave(moveOn, { pressedNext: true });
+      }
+    },
+
+    /** Moves on with no skip, and starts no sound. */
+    passOver() {
+      if (!isAwaitingFeed()) {
+        leave(() => advance({ play: state.get().wantsSound }));
       }
     },
 

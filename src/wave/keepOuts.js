@@ -1,50 +1,99 @@
-import { playingWave } from './playingWave.js';
-import { addKeepOut, removeKeepOut } from './waveApi.js';
+import mapValues from 'lodash/mapValues.js';
+import reject from 'lodash/reject.js';
+import union from 'lodash/union.js';
+import { genreKey } from '../../protocol/genreKey.js';
+import { RATING_PER_STAR } from '../../protocol/marks.js';
+import { createMarkField } from '../listening/markField.js';
+import { keepOutsQuery } from './waveApi.js';
 
-const COVERS = {
-  track: (track, id) => track.id === id,
-  album: (track, id) => track.albumId === id,
-  artist: (track, id) => track.artistId === id,
-  genre: (track, name) => track.genres.includes(name),
+/** By kind, the targets that keep a track out. */
+const TARGETS_OF = {
+  track: ({ id }) => [id],
+  album: ({ albumId }) => [albumId],
+  artist: ({ artistId, credits }) => credits?.map(({ id }) => id) ?? [artistId],
+  genre: ({ genres }) => genres?.map(genreKey) ?? [],
 };
 
-/** Both actions show their own toasts and never reject. */
-export function createKeepOuts({ api, queryClient, player, toasts }) {
-  const refresh = () =>
-    queryClient.invalidateQueries({ queryKey: ['listening'] });
+/** What the listener keeps out of the wave. Each is a mark, so it holds at once, and without the server. */
+export function createKeepOuts({
+  platform: { clock },
+  api,
+  queryClient,
+  tables,
+  outbox,
+  changes,
+  marks,
+  toasts,
+}) {
+  const list = keepOutsQuery(api);
+  const { rating } = marks.track;
+  const kinds = mapValues(TARGETS_OF, (targetsOf, subject) => {
+    const field = 'keptOut';
+    const choices = tables.inMemory(
+      `${subject}-keep-outs-1`,
+      row => field in row,
+    );
+    const mark = createMarkField({
+      subject,
+      field,
+      choices,
+      clock,
+      outbox,
+      isDownloaded: false,
+    });
+    return { ...mark, targetsOf, knownTargets: choices.keys };
+  });
+  const fields = [rating, ...Object.values(kinds)];
 
-  async function clearFromQueue({ kind, id }) {
-    const { current } = player.state.get();
-    if (!playingWave(player.state.get())) {
-      return;
+  changes.on(['keepOuts'], async () => {
+    const delivered = outbox.deliveredSequence();
+    const { items } = await list.queryFn({});
+    for (const [kind, { loaded, knownTargets, reconcile }] of Object.entries(
+      kinds,
+    )) {
+      await loaded;
+      const listed = items
+        .filter(item => item.kind === kind)
+        .map(item => item.target);
+      const targets = union(listed, knownTargets());
+      reconcile(
+        targets.map(id => ({ id, keptOut: listed.includes(id) })),
+        delivered,
+      );
     }
-    await player.replaceFeedTail({ keepNext: false });
-    const isStillOn = player.state.get().current === current;
-    if (
-      isStillOn &&
-      current.source === 'wave' &&
-      COVERS[kind](current.track, id)
-    ) {
-      player.next();
-    }
-  }
+  });
 
-  /** `subject` is `{ kind, id }`, where a genre's id is its name. */
-  async function keepOut(subject) {
-    const entry = await addKeepOut(api, subject);
-    const undo = () => letBackIn(entry).catch(toasts.showFailure);
-    toasts.show({ text: 'wave:keptOut.done', values: entry, undo });
-    await Promise.all([refresh(), clearFromQueue(subject)]);
-  }
+  const isListed = track =>
+    Object.values(kinds).some(({ targetsOf, get }) =>
+      targetsOf(track).some(id => get({ id })),
+    );
+  const hasOneStar = track =>
+    (rating.get(track) ?? Infinity) <= RATING_PER_STAR;
 
-  async function letBackIn(entry) {
-    await removeKeepOut(api, entry);
-    toasts.show({ text: 'wave:keptOut.undone', values: entry });
-    await refresh();
+  function letBackIn({ kind, target, name }) {
+    kinds[kind].set({ id: target }, false);
+    queryClient.setQueryData(
+      list.queryKey,
+      page => page && { ...page, items: reject(page.items, { kind, target }) },
+    );
+    toasts.show({ text: 'wave:keptOut.undone', values: { name } });
   }
 
   return {
-    keepOut: subject => keepOut(subject).catch(toasts.showFailure),
-    letBackIn: entry => letBackIn(entry).catch(toasts.showFailure),
+    loaded: Promise.all(fields.map(field => field.loaded)),
+    subscribe: watcher => fields.forEach(field => field.subscribe(watcher)),
+    /** One star lets the current track finish: it may be a slip, or a step on the way to more. */
+    rulesOut: (track, { isCurrent }) =>
+      isListed(track) || (hasOneStar(track) && !isCurrent),
+    actions: {
+      letBackIn,
+      /** A genre's `id` is its name. */
+      keepOut({ kind, id, name }) {
+        const target = kind === 'genre' ? genreKey(id) : id;
+        kinds[kind].set({ id: target }, true);
+        const undo = () => letBackIn({ kind, target, name });
+        toasts.show({ text: 'wave:keptOut.done', values: { name }, undo });
+      },
+    },
   };
 }

@@ -6,13 +6,41 @@ const changesPicks = ({ kind, subject, field }) =>
     ? subject === 'track' && field === 'rating'
     : kind !== 'finish';
 
-/** Replaces a playing wave's upcoming tracks when they are out of date, and says when the wave has widened. */
-export function watchPlayingWave({ player, outbox, fallback, toasts }) {
+// Between its guests' choices, a party plays the host's wave.
+const isPickedByWave = ({ source, partyEntryId }) =>
+  source === 'wave' || (source === 'party' && !partyEntryId);
+
+/** Keeps a playing wave's tracks up to date, and says when the wave has widened. */
+export function watchPlayingWave({
+  player,
+  outbox,
+  fallback,
+  keepOuts,
+  toasts,
+}) {
   let widenedWaveId = null;
 
   function replaceTail(options) {
     if (playingWave(player.state.get())) {
       player.replaceFeedTail(options);
+    }
+  }
+
+  async function dropRuledOut() {
+    // This also lets the player finish the change that it is reporting.
+    await keepOuts.loaded;
+    const { items, current, feed } = player.state.get();
+    const ruledOut = items.filter(
+      item =>
+        isPickedByWave(item) &&
+        keepOuts.rulesOut(item.track, {
+          ...feed?.state,
+          isCurrent: item === current,
+        }),
+    );
+    player.dropItems(item => item !== current && ruledOut.includes(item));
+    if (ruledOut.includes(current)) {
+      player.passOver();
     }
   }
 
@@ -32,6 +60,10 @@ export function watchPlayingWave({ player, outbox, fallback, toasts }) {
   // once the server is back, since the next tunnel may be seconds away.
   fallback.subscribe(isActive =>
     replaceTail({ keepNext: !isActive, keepPrefetched: true }),
+  );
+  keepOuts.subscribe(dropRuledOut);
+  player.state.subscribe(
+    (now, before) => now.queue !== before.queue && dropRuledOut(),
   );
   player.state.subscribe(
     (now, before) => now.current !== before.current && noteWidening(now),

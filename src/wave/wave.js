@@ -30,6 +30,7 @@ export function createWave({
   api,
   queryClient,
   storage,
+  tables,
   reachability,
   changes,
   outbox,
@@ -58,11 +59,28 @@ export function createWave({
     saved,
     signal,
   });
-  const offlineWave = createOfflineWave({ platform, downloads, withinBounds });
+  const keepOuts = createKeepOuts({
+    platform,
+    api,
+    queryClient,
+    tables,
+    outbox,
+    changes,
+    marks,
+    toasts,
+  });
+  const offlineWave = createOfflineWave({
+    platform,
+    storage,
+    downloads,
+    player,
+    keepOuts,
+    withinBounds,
+  });
   const { fallback } = downloads;
-  const feed = createWaveFeed({ api, outbox, fallback, offlineWave });
+  const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
   player.registerFeed('wave', feed);
-  watchPlayingWave({ player, outbox, fallback, toasts });
+  watchPlayingWave({ player, outbox, fallback, keepOuts, toasts });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),
   );
@@ -164,7 +182,7 @@ export function createWave({
   }
 
   const wave = {
-    ...createKeepOuts({ api, queryClient, player, toasts }),
+    ...keepOuts.actions,
     feed,
     settings,
     saved,

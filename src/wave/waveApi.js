@@ -25,12 +25,6 @@ export const fetchNextBatch = (api, { waveId, cursor, droppedIds }, signal) =>
     signal,
   });
 
-export const addKeepOut = (api, { kind, id }) =>
-  api.post('/wave/keep-outs', { kind, target: id });
-
-export const removeKeepOut = (api, { id }) =>
-  api.delete(`/wave/keep-outs/${id}`);
-
 export const fetchSavedWaves = async (api, signal) =>
   (await api.get('/wave/saved', { signal })).items;
 

@@ -18,8 +18,18 @@ export const newFeedState = (settings, seed = null) => ({
   widened: {},
 });
 
+/** The server knows the settings of its own waves. Offline, each play has to say what follows from them. */
+const offlineFields = ({ mood, activity }) => ({
+  eventFields: {
+    skip: { mood },
+    finish: { mood, teaches: activity !== 'sleep' },
+  },
+});
+
 function batchOf(tracks, state) {
-  const itemFields = state.offline ? {} : { waveSessionId: state.waveId };
+  const itemFields = state.offline
+    ? offlineFields(state.settings)
+    : { waveSessionId: state.waveId };
   return { tracks, state, itemFields, context: waveContext(state) };
 }
 
@@ -51,7 +61,13 @@ function withDropped(state, replacing) {
 }
 
 /** Supplies the player from the server, or from the downloads while it is out of reach. */
-export function createWaveFeed({ api, outbox, fallback, offlineWave }) {
+export function createWaveFeed({
+  api,
+  outbox,
+  fallback,
+  offlineWave,
+  keepOuts,
+}) {
   async function askServer(state, signal) {
     // The picks should answer what the listener has just done.
     await outbox.flush();
@@ -68,8 +84,7 @@ export function createWaveFeed({ api, outbox, fallback, offlineWave }) {
   }
 
   async function drawOffline(state, { replacing = [], queued = [] } = {}) {
-    const tracks = await offlineWave.draw({
-      settings: state.settings,
+    const tracks = await offlineWave.draw(state, {
       count: WAVE_BATCH_SIZE,
       recent: queued
         .filter(item => !replacing.includes(item))
@@ -87,10 +102,16 @@ export function createWaveFeed({ api, outbox, fallback, offlineWave }) {
     const answer = await fallback.unlessActive(() =>
       askServer(withDropped(state, replacing), signal),
     );
-    return answer
-      ? serverBatch(state, answer, queued)
-      : drawOffline(state, { replacing, queued });
+    if (!answer) {
+      return drawOffline(state, { replacing, queued });
+    }
+    const batch = serverBatch(state, answer, queued);
+    // The server may not have heard yet what was kept out here.
+    const tracks = batch.tracks.filter(
+      track => !keepOuts.rulesOut(track, state),
+    );
+    return { ...batch, tracks };
   }
 
-  return { more, drawOffline };
+  return { more, drawOffline, takeBack: withDropped };
 }

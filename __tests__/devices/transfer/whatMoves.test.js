@@ -3,6 +3,7 @@ import { TRANSFER_ITEMS_MAX } from '../../../protocol/devices.js';
 import { MESSAGE_MAX_BYTES } from '../../../protocol/socket.js';
 import { ALBUM, someTracks } from '../../playback/support/testPlayer.js';
 import { arrive, outcomes, send, start } from './steps.js';
+import { setRepeat } from '../../playback/support/setRepeat.js';
 
 describe('moving playback', () => {
   it('carries the queue, the exact place, shuffle, repeat and the feed', async () => {
@@ -12,7 +13,7 @@ describe('moving playback', () => {
       feed,
       shuffle: true,
     });
-    source.player.setRepeat('all');
+    setRepeat(source.player, 'all');
     await source.pass(12_180);
     const target = arrive(send(source).transfer, someTracks(9));
 

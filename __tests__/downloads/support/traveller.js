@@ -24,6 +24,8 @@ export const manyTracks = (count, firstId = 1000) =>
     id: String(firstId + index),
   }));
 
+export const sortedIds = tracks => tracks.map(({ id }) => id).sort();
+
 /** A signed-in fake phone. `answer(pattern, reply)` takes paths over from the stand-in server. */
 export async function createTraveller() {
   const clock = createFakeClock();
@@ -57,12 +59,25 @@ export async function createTraveller() {
     timesAsked: pattern => asked.filter(path => pattern.test(path)).length,
     soundFiles: () =>
       platform.files.paths().filter(path => !path.endsWith('.jpg')),
+    chosenIds: () => sortedIds(traveller.downloads.tracks.get()),
+    playableIds: () => sortedIds(traveller.downloads.playable.get()),
     toast: () => traveller.services.toasts.current.get()?.text,
     /** Returns the function that hands the paths back. */
     answer(pattern, reply) {
       replies.set(pattern, reply);
       return () => replies.delete(pattern);
     },
+    /** What the server chooses for the offline wave. */
+    offerWave: (tracks, feelOf = () => ({})) =>
+      traveller.answer(/wave\/offline/, () =>
+        json({
+          items: tracks.map(track => ({
+            track,
+            score: 1,
+            feel: feelOf(track),
+          })),
+        }),
+      ),
     /** Cuts the first saved row of a table short. */
     damageRow(table) {
       const key = platform.keyValue.keys().find(each => table.test(each));

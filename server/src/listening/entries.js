@@ -2,7 +2,7 @@ import Ajv from 'ajv';
 import { EVENT_KINDS } from '../../../protocol/events.js';
 import { MARKS } from '../../../protocol/marks.js';
 import { WAVE_MOODS } from '../../../protocol/rules/fields.js';
-import { MOODS } from '../../../protocol/wave.js';
+import { KEEP_OUT_KINDS, MOODS } from '../../../protocol/wave.js';
 import {
   boolean,
   libraryId,
@@ -11,6 +11,7 @@ import {
   object,
   oneOf,
   string,
+  text,
 } from '../http/schemas.js';
 import { markValues } from '../library/librarySchemas.js';
 import { isTrackLike } from './marks.js';
@@ -43,6 +44,14 @@ const markSchema = {
     }),
   ),
 };
+const keepOutSchema = object({
+  ...stamp,
+  kind: oneOf(['mark']),
+  subject: oneOf(KEEP_OUT_KINDS),
+  subjectId: text(200),
+  field: oneOf(['keptOut']),
+  value: boolean,
+});
 const correctionSchema = object({
   ...stamp,
   kind: oneOf(['correction']),
@@ -56,7 +65,10 @@ const SCHEMAS = new Map([
   ['mark', markSchema],
   ['correction', correctionSchema],
 ]);
-const schemaOf = entry => SCHEMAS.get(entry?.kind) ?? eventSchema;
+const schemaOf = entry =>
+  entry?.field === 'keptOut'
+    ? keepOutSchema
+    : (SCHEMAS.get(entry?.kind) ?? eventSchema);
 const isWellFormed = entry =>
   ajv.validate(schemaOf(entry), entry) && Date.parse(entry.at) >= 0;
 
@@ -66,7 +78,7 @@ const withDefaults = event => ({
   teaches: event.teaches ?? true,
 });
 
-/** The well-formed `events`, `marks` and `corrections` of moods in a batch from a device's outbox. */
+/** The well-formed `events`, `marks`, `keepOuts` and `corrections` of moods in a batch from a device's outbox. */
 export function readEntries(batch) {
   const entries = batch
     .filter(isWellFormed)
@@ -76,6 +88,7 @@ export function readEntries(batch) {
   return {
     events: withSchema(eventSchema).map(withDefaults),
     marks: withSchema(markSchema),
+    keepOuts: withSchema(keepOutSchema),
     corrections: withSchema(correctionSchema),
   };
 }

@@ -28,7 +28,7 @@ const eventSchema = object({
   teaches: boolean,
 });
 
-export function registerEventRoutes(api, { db }) {
+export function registerEventRoutes(api, { db, recordKeepOuts }) {
   api.post('/events', {
     schema: {
       summary: 'Record finishes, skips, likes, unlikes and other marks',
@@ -42,10 +42,11 @@ export function registerEventRoutes(api, { db }) {
       },
     },
     async handler({ caller, body }) {
-      const { events, marks, corrections } = readEntries(body.events);
+      const { events, marks, keepOuts, corrections } = readEntries(body.events);
       const counts = [
         await recordEvents(db, caller, events),
         await recordMarks(db, caller, marks),
+        await recordKeepOuts(caller, keepOuts),
         await recordMoodCorrections(db, caller, corrections),
       ];
       const known = sumBy(counts, 'known');

@@ -59,6 +59,12 @@ export const noteTasteMarked = (db, { userId }) =>
     sql`update users set ratings_revision = ratings_revision + 1 where id = ${userId}`,
   );
 
+/** Counts 1 for a mark that is received for the first time, and 0 after that. */
+export const insertMarkId = (db, { userId }, id) =>
+  db.run(
+    sql`insert into received_marks (user_id, id) values (${userId}, ${id}) on conflict do nothing`,
+  );
+
 export const forgetOldMarkIds = (db, { userId }) =>
   db.run(sql`
     delete from received_marks where user_id = ${userId} and received_at < now() - ${REMEMBER_IDS}::interval`);

@@ -4,6 +4,7 @@ import { registerExplainRoutes } from './explain/explainRoutes.js';
 import { feelsById } from './index/feelsById.js';
 import { createIndexes } from './index/indexes.js';
 import { registerKeepOutRoutes } from './keepOuts/keepOutRoutes.js';
+import { recordKeepOuts } from './keepOuts/keepOuts.js';
 import { createModels } from './model/models.js';
 import { createRecommender } from './recommender.js';
 import { registerSavedWaveRoutes } from './saved/savedWaveRoutes.js';
@@ -28,5 +29,10 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
   registerKeepOutRoutes(api, { db, indexFor });
   registerExplainRoutes(api, { db, indexFor, recommender });
   const feelsFor = async caller => feelsById(await indexFor(caller));
-  return { feelsFor, recommender };
+  return {
+    recordKeepOuts: (caller, marks) =>
+      recordKeepOuts({ db, indexFor }, caller, marks),
+    feelsFor,
+    recommender,
+  };
 }

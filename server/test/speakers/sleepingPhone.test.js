@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { shortTrack, simulateHome } from './simulatedHome.js';
+import { setRepeat } from '../../../__tests__/playback/support/setRepeat.js';
 
 function playWave({ player }) {
   let count = 0;
@@ -56,7 +57,7 @@ describe('while the phone sleeps', () => {
     it(`repeat ${mode} goes on repeating`, async t => {
       const home = await simulateHome(t, {
         trackCount: 2,
-        prepare: ({ player }) => player.setRepeat(mode),
+        prepare: ({ player }) => setRepeat(player, mode),
       });
       await home.sleep(60);
       assert.equal(home.filesPlayed().join().replaceAll('.flac', ''), files);

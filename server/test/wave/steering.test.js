@@ -8,7 +8,9 @@ import {
   addListener,
   addTracks,
   idsOf,
+  minutesAgo,
   nextBatch,
+  send,
   startWave,
 } from './waveLibrary.js';
 
@@ -91,6 +93,47 @@ describe('keeping things out', () => {
     assert.equal(await why('artist', first.artistId), 'Kiln');
     assert.equal(await why('album', first.albumId), 'Kiln');
     assert.equal(await why('track', rap.id), 'Hip-Hop');
+  });
+
+  it('takes them from an outbox: each once, and never undone by an older choice', async () => {
+    const user = await listenerOf(server, [
+      { title: 'track' },
+      { title: 'genre', genres: ['Hip-Hop'] },
+      { title: 'stays' },
+    ]);
+    const [{ id }] = user.tracks;
+    const mark = (subject, subjectId, value, minutes) => ({
+      id: `${subject} ${minutes}`,
+      kind: 'mark',
+      subject,
+      subjectId,
+      field: 'keptOut',
+      value,
+      at: minutesAgo(minutes),
+    });
+    const marks = [
+      mark('track', id, true, 9),
+      mark('genre', 'hip hop', true, 8),
+      mark('album', '999999', true, 7),
+    ];
+    assert.deepEqual(await send(user, ...marks), {
+      accepted: 2,
+      duplicates: 0,
+      rejected: 1,
+    });
+    const { items } = (await user.get('/api/wave/keep-outs')).body;
+    assert.deepEqual(
+      items.map(item => item.target),
+      ['hiphop', id],
+    );
+
+    await send(
+      user,
+      mark('track', id, false, 20),
+      mark('genre', 'Hip-Hop', false, 1),
+    );
+    assert.equal((await send(user, ...marks)).duplicates, 2);
+    assert.deepEqual(await titlesIn(user), ['genre', 'stays']);
   });
 
   it('refuses what the library does not hold', async () => {

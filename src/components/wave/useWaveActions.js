@@ -55,10 +55,8 @@ export function useWaveActions(about) {
     onPress:
       subjects.length > 1 ? askWhatToKeepOut : () => wave.keepOut(subject),
   };
-  if (!online || !subject) {
-    return [];
-  }
-  return session.get().sharedScreen ? [start] : [start, keepOut];
+  const offered = [online && start, !session.get().sharedScreen && keepOut];
+  return subject ? offered.filter(Boolean) : [];
 }
 
 /** Shows the wave that `start` begins, unless the player bar already does. */

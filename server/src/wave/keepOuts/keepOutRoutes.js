@@ -15,6 +15,10 @@ const kind = oneOf(KEEP_OUT_KINDS);
 const keepOutSchema = object({
   id: string,
   kind,
+  target: {
+    ...string,
+    description: 'An id, or the key that all spellings of a genre share',
+  },
   name: string,
   detail: nullable(string),
 });

@@ -5,9 +5,12 @@ import { libraryId } from '../../http/schemas.js';
 import { findAlbums } from '../../library/albumQueries.js';
 import { findArtists } from '../../library/artistQueries.js';
 import { findTracks } from '../../library/trackQueries.js';
+import { inOrderUntil } from '../../listening/inOrderUntil.js';
+import { insertMarkId } from '../../listening/markQueries.js';
 import { genreKey } from '../../../../protocol/genreKey.js';
 import {
   deleteKeepOut,
+  deleteKeepOutUntil,
   findKeepOuts,
   insertKeepOut,
 } from './keepOutQueries.js';
@@ -36,9 +39,38 @@ export async function keepOut(context, caller, { kind, target }) {
     throw notFound(`That ${kind} was`);
   }
   const { db } = context;
-  const entry = await insertKeepOut(db, caller.userId, { kind, ...described });
+  const entry = await insertKeepOut(db, caller.userId, {
+    kind,
+    ...described,
+    at: new Date(),
+  });
   await notifyDevices(db, 'keepOuts', caller);
   return entry;
+}
+
+/** Takes `keptOut` marks from a device's outbox, and counts those that were `known` and `accepted` (new). */
+export async function recordKeepOuts(context, caller, marks) {
+  const counts = { known: 0, accepted: 0 };
+  // Anyone in the room can hold a TV's remote.
+  const allowed = caller.sharedScreen ? [] : inOrderUntil(new Date(), marks);
+  for (const { id, subject: kind, subjectId: target, value, at } of allowed) {
+    // What the caller can no longer see can still be let back in.
+    const described = value
+      ? await describe(context, caller, { kind, target })
+      : { target: kind === 'genre' ? genreKey(target) : target };
+    if (described) {
+      const store = value ? insertKeepOut : deleteKeepOutUntil;
+      counts.known += 1;
+      await context.db.transaction(async tx => {
+        if (await insertMarkId(tx, caller, id)) {
+          await store(tx, caller.userId, { kind, ...described, at });
+          await notifyDevices(tx, 'keepOuts', caller);
+          counts.accepted += 1;
+        }
+      });
+    }
+  }
+  return counts;
 }
 
 /** Each under today's name. What the caller can no longer see keeps the name that it had. */
