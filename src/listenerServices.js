@@ -118,6 +118,7 @@ export function createListenerServices(device, signIn) {
     changes,
     outbox,
     marks,
+    moodCorrections,
     downloads,
     player: fedPlayer,
     toasts,

@@ -48,6 +48,9 @@ describe('the wave on a phone', () => {
       .flatMap(path => path.props.d.match(/h\.01/g) ?? []);
     expect(dots).toHaveLength(8);
 
+    await press('Not this mood');
+    await findText(/stays out of your Calm waves$/);
+
     await act(async () => platform.network.merge({ connected: false }));
     await findText('Explanations need the server');
   });

@@ -14,11 +14,11 @@ export function createMoodCorrections({
   const field = 'isWrong';
   const choices = tables.inMemory('mood-corrections-1', row => field in row);
   const marks = createMarkField({
-    subject: 'mood',
     field,
     choices,
     clock,
     outbox,
+    isDownloaded: false,
   });
 
   changes.on(['moods'], async () => {

@@ -23,6 +23,7 @@ export function createKeepOuts({
   outbox,
   changes,
   marks,
+  moodCorrections,
   toasts,
 }) {
   const list = keepOutsQuery(api);
@@ -43,7 +44,7 @@ export function createKeepOuts({
     });
     return { ...mark, targetsOf, knownTargets: choices.keys };
   });
-  const fields = [rating, ...Object.values(kinds)];
+  const fields = [rating, moodCorrections, ...Object.values(kinds)];
 
   changes.on(['keepOuts'], async () => {
     const delivered = outbox.deliveredSequence();
@@ -83,8 +84,10 @@ export function createKeepOuts({
     loaded: Promise.all(fields.map(field => field.loaded)),
     subscribe: watcher => fields.forEach(field => field.subscribe(watcher)),
     /** One star lets the current track finish: it may be a slip, or a step on the way to more. */
-    rulesOut: (track, { isCurrent }) =>
-      isListed(track) || (hasOneStar(track) && !isCurrent),
+    rulesOut: (track, { settings, isCurrent }) =>
+      isListed(track) ||
+      moodCorrections.isWrong(track, settings?.mood) ||
+      (hasOneStar(track) && !isCurrent),
     actions: {
       letBackIn,
       /** A genre's `id` is its name. */

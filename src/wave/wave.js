@@ -35,6 +35,7 @@ export function createWave({
   changes,
   outbox,
   marks,
+  moodCorrections,
   downloads,
   player,
   toasts,
@@ -67,6 +68,7 @@ export function createWave({
     outbox,
     changes,
     marks,
+    moodCorrections,
     toasts,
   });
   const offlineWave = createOfflineWave({
