@@ -17,6 +17,7 @@ const phone = (os, testMatch) => ({
   setupFiles: [
     './__tests__/support/nativeLibraries.cjs',
     './__tests__/support/shortStacks.cjs',
+    './__tests__/support/englishWords.js',
   ],
 });
 

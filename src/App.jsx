@@ -33,12 +33,13 @@ focusManager.setEventListener(setFocused => {
 
 function Shell() {
   const styles = useStyles();
-  const { account } = useServices();
+  const { account, language } = useServices();
+  const hasWords = useStore(language.locale, Boolean);
   const listener = useStore(account.listener);
   const [signedOutQueries] = useState(createQueryClient);
   return (
     <GestureHandlerRootView style={styles.ground}>
-      {listener !== undefined && (
+      {hasWords && listener !== undefined && (
         <ErrorBoundary FallbackComponent={RenderFailure}>
           <ListenerContext value={listener}>
             <QueryClientProvider

@@ -3,6 +3,7 @@ import { createListenerServices } from './listenerServices.js';
 import { createSoundSettings } from './playback/soundSettings.js';
 import { createSelection } from './selection/selection.js';
 import { createAppearance } from './shell/appearance.js';
+import { createLanguage } from './shell/language.js';
 import { createSheets } from './shell/sheets.js';
 import { createTapGuard } from './shell/tapGuard.js';
 import { createToasts } from './shell/toasts.js';
@@ -24,6 +25,7 @@ export function createServices(platform) {
     selection: createSelection(),
     tapGuard: createTapGuard(platform.clock),
     appearance: createAppearance(storage),
+    language: createLanguage(storage, platform),
     // True while the TV layout shows.
     isTvLayout: createStore(false),
     isSideQueueOpen: createStore(false),

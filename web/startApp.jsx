@@ -12,7 +12,7 @@ const SETTLED_MS = 1500;
 
 const loadForOffline = () => Promise.allSettled([preloadAll(), loadCutter()]);
 
-export function startApp(platform) {
+export async function startApp(platform) {
   // Without this, the Tab key reaches controls on hidden tabs.
   enableScreens();
   keepPageAboveKeyboard();
@@ -20,6 +20,8 @@ export function startApp(platform) {
   services.account.listener.subscribe(
     listener => listener && setTimeout(loadForOffline, SETTLED_MS),
   );
+  // Until then the page says that the app has not started.
+  await services.language.loaded;
   createRoot(document.getElementById('root')).render(
     <App services={services} />,
   );

@@ -37,6 +37,7 @@ export function createFakePlatform({
     ...platformBasics,
     clock,
     device: { name: 'Test phone', kind: 'phone' },
+    languages: ['en-US'],
     basePath: null,
     ownServerUrl: null,
     demoServerUrl: null,

@@ -1,63 +1,39 @@
 import { createInstance } from 'i18next';
 import memoize from 'lodash/memoize.js';
-import account from './en/account.json';
-import common from './en/common.json';
-import companions from './en/companions.json';
-import devices from './en/devices.json';
-import downloads from './en/downloads.json';
-import errors from './en/errors.json';
-import filters from './en/filters.json';
-import imports from './en/imports.json';
-import info from './en/info.json';
-import library from './en/library.json';
-import members from './en/members.json';
-import otherApps from './en/otherApps.json';
-import party from './en/party.json';
-import player from './en/player.json';
-import playlists from './en/playlists.json';
-import rules from './en/rules.json';
-import selection from './en/selection.json';
-import settings from './en/settings.json';
-import speakers from './en/speakers.json';
-import tv from './en/tv.json';
-import wave from './en/wave.json';
+import pick from 'lodash/pick.js';
 
 export const i18n = createInstance();
 i18n.init({
   lng: 'en',
-  resources: {
-    en: {
-      account,
-      common,
-      companions,
-      devices,
-      downloads,
-      errors,
-      filters,
-      imports,
-      info,
-      library,
-      members,
-      otherApps,
-      party,
-      player,
-      playlists,
-      rules,
-      selection,
-      settings,
-      speakers,
-      tv,
-      wave,
-    },
-  },
+  // A test holds every language to every key, so no second one is loaded to fill gaps.
+  fallbackLng: false,
+  resources: {},
   defaultNS: 'common',
   initAsync: false,
   // React never reads text as markup, so escaping would only show entities.
   interpolation: { escapeValue: false },
 });
 
+export function addWords(language, namespaces) {
+  for (const [name, words] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, name, words);
+  }
+}
+
 // i18next's own builds a formatter for each new value and keeps them all, and on a phone each is a native object.
-const numberFormat = memoize(style => new Intl.NumberFormat('en', { style }));
-i18n.services.formatter.add('number', (value, _, { style = 'decimal' }) =>
-  numberFormat(style).format(value),
+function addFormat(name, create, optionNames) {
+  const formatterFor = memoize(create, (...given) => JSON.stringify(given));
+  i18n.services.formatter.add(name, (value, locale, options) =>
+    formatterFor(locale, pick(options, optionNames.split(' '))).format(value),
+  );
+}
+addFormat(
+  'number',
+  (locale, options) => new Intl.NumberFormat(locale, options),
+  'style minimumFractionDigits maximumFractionDigits',
+);
+addFormat(
+  'datetime',
+  (locale, options) => new Intl.DateTimeFormat(locale, options),
+  'dateStyle timeStyle timeZone year month weekday day hour minute',
 );

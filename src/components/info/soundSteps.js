@@ -53,13 +53,13 @@ export function conversionStep(t, { conversion, isDownload }) {
 
 export function gainStep(t, { gain }) {
   const { decibels, normalization, volume, eqPreset, spatial } = gain;
-  const signed = `${decibels < 0 ? '−' : '+'}${Math.abs(decibels).toFixed(1)}`;
+  const signed = { sign: decibels < 0 ? '−' : '+', size: Math.abs(decibels) };
   return {
     name: 'gain',
     icon: SlidersVertical,
     value:
       joinFacts(
-        decibels !== 0 && t('path.decibels', { signed }),
+        decibels !== 0 && t('path.decibels', signed),
         normalization && t(`path.loudness.${normalization}`),
         spatial && t('path.spatial'),
         volume < 1 && t('path.volume', { volume }),

@@ -1,20 +1,15 @@
-import once from 'lodash/once.js';
 import { RATING_PER_STAR } from '../../../protocol/marks.js';
+import { dayOf } from '../../i18n/dayOf.js';
 import { clockTime } from '../../i18n/durations.js';
 import { firstYear } from '../../library/releases.js';
-
-const dayFormat = once(
-  () => new Intl.DateTimeFormat('en', { dateStyle: 'medium' }),
-);
-const day = time => time && dayFormat().format(new Date(time));
 
 const VALUES = {
   artist: ({ artistName, albumArtistName }) =>
     albumArtistName !== artistName && albumArtistName,
   year: firstYear,
-  added: ({ addedAt }) => day(addedAt),
-  liked: ({ likedAt }) => day(likedAt),
-  played: ({ lastPlayedAt }) => day(lastPlayedAt),
+  added: ({ addedAt }) => dayOf(addedAt),
+  liked: ({ likedAt }) => dayOf(likedAt),
+  played: ({ lastPlayedAt }) => dayOf(lastPlayedAt),
   length: ({ durationMs }) => clockTime(durationMs),
   plays: ({ playCount }, t) => t('library:count.plays', { count: playCount }),
   rating: ({ rating }, t) =>

@@ -1,4 +1,3 @@
-import once from 'lodash/once.js';
 import range from 'lodash/range.js';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -12,6 +11,7 @@ import {
   STARS,
 } from '../../../protocol/marks.js';
 import { useListener } from '../../hooks/useServices.js';
+import { dayOf } from '../../i18n/dayOf.js';
 import { clockTime } from '../../i18n/durations.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { firstYear } from '../../library/releases.js';
@@ -27,12 +27,6 @@ import { Icon } from '../ui/Icon.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { toggleState } from '../ui/toggleState.js';
 
-const dayFormat = once(
-  () => new Intl.DateTimeFormat('en', { dateStyle: 'medium' }),
-);
-const dayOf = time => time && dayFormat().format(new Date(time));
-
-// Not ui/Text, whose styles are worked out at each drawing: a screen of this table has hundreds.
 function Words({ look, children }) {
   const styles = useStyles();
   return (

@@ -11,11 +11,12 @@ import { createSnapshot } from './snapshot.js';
 export function createCompanions({
   platform: { clock, companions },
   account,
+  language,
   storage,
   sheets,
   toasts,
 }) {
-  const snapshot = createSnapshot({ clock, companions, account });
+  const snapshot = createSnapshot({ clock, companions, account, language });
   const focus = createFocus({ companions, account, storage });
   const screens = createScreenRequests({ account, sheets });
   keepDisplayed(companions, snapshot);

@@ -54,7 +54,7 @@ function describe(listener, displays) {
  * What is playing, for displays outside the app: a store of `describe`'s fields,
  * with the `positionMs` that had been reached at the time `atMs`.
  */
-export function createSnapshot({ clock, companions, account }) {
+export function createSnapshot({ clock, companions, account, language }) {
   const store = createStore(null);
   let subscriptions = [];
   let notice = null;
@@ -122,6 +122,7 @@ export function createSnapshot({ clock, companions, account }) {
 
   account.listener.subscribe(followListener);
   account.restored.then(followListener);
+  language.locale.subscribe(() => store.get() && updateSoon());
 
   return {
     get: store.get,

@@ -26,6 +26,7 @@ export function createPhonePlatform(libraries) {
   return {
     ...basics,
     device: libraries.device,
+    languages: [new Intl.DateTimeFormat().resolvedOptions().locale],
     basePath: null,
     ownServerUrl: null,
     demoServerUrl: app.demoServerUrl,

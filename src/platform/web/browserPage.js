@@ -62,6 +62,9 @@ export function createBrowserPage() {
     setTitle(title) {
       document.title = title;
     },
+    setLanguage(locale) {
+      document.documentElement.lang = locale;
+    },
     /** The focus starts at the top of a new screen, and after Back is where it was left. */
     showScreen(key) {
       const { activeElement } = document;

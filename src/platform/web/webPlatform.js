@@ -25,6 +25,7 @@ export function createWebPlatform() {
   return {
     ...platformBasics,
     device: describeBrowser(),
+    languages: navigator.languages,
     keyboard: createKeyboard(),
     page: createBrowserPage(),
     dragging: createDragging(),

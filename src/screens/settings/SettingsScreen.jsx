@@ -13,6 +13,7 @@ import { Row } from '../../components/ui/Row.jsx';
 import { useListener, useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { THEME_CHOICES } from '../../shell/appearance.js';
+import { LanguageSetting } from './LanguageSetting.jsx';
 import { SettingsLinks } from './SettingsLinks.jsx';
 
 export default function SettingsScreen({ navigation }) {
@@ -56,6 +57,7 @@ export default function SettingsScreen({ navigation }) {
         value={theme}
         onChange={chosen => appearance.merge({ theme: chosen })}
       />
+      <LanguageSetting />
       <RowGroup label={t('servers.label')}>
         {servers.map(each => (
           <ServerRow key={each.id} server={each} />
