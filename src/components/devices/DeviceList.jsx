@@ -80,21 +80,14 @@ function DeviceRow({ device, ...row }) {
 /** While another device is in charge, this row is the way back. */
 function ThisDevice({ device, canMove, onMoved }) {
   const { t } = useTranslation('devices');
-  const { ownPlayer, remote, transfers } = useListener();
+  const { ownPlayer, remote } = useListener();
   const inCharge = useRemoteDevice();
   const musicId = usePlayerState(state => state.musicId);
   const ownTrack = useStore(
     ownPlayer.state,
     own => own.musicId !== musicId && own.current?.track,
   );
-
-  async function comeBack() {
-    if (!canMove) {
-      remote.release();
-    } else if (await transfers.bringFrom(inCharge)) {
-      onMoved?.();
-    }
-  }
+  const comeBack = async () => (await remote.playHere()) && onMoved?.();
   return (
     <>
       <DeviceRow

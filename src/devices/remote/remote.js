@@ -1,5 +1,6 @@
 import { createStore } from '../../storage/store.js';
 import { showOutcome } from '../transfer/attempt.js';
+import { reasonToStay } from '../transfer/transfers.js';
 import { createFollowing } from './following.js';
 import { createLink } from './link.js';
 import { obeyRemotes } from './obeying.js';
@@ -42,7 +43,6 @@ export function createRemote(services) {
   return {
     device,
     player,
-    release,
     /** Whether a device was followed when this one last knew. */
     wasFollowing: () => target.get() !== null,
 
@@ -61,6 +61,15 @@ export function createRemote(services) {
         }
         check();
       }),
+
+    /** Puts this device in charge again, with the other's music if that can move. Resolves with whether music has come. */
+    async playHere() {
+      if (device.get() && !reasonToStay(player.state.get())) {
+        return transfers.bringFrom(device.get());
+      }
+      release();
+      return false;
+    },
 
     /** Moves the music that is in charge to `other`, where new music then starts too. Resolves with whether it is on its way. */
     async playOn(other) {

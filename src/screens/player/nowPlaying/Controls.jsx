@@ -54,8 +54,9 @@ export function Controls({ track, style }) {
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const { wide, cramped } = useLayout();
   const isAiry = wide && isTall;
+  const isRemote = useRemoteDevice() !== null;
   // A phone's own volume keys do not reach another device.
-  const hasVolume = useRemoteDevice() !== null || isAiry;
+  const hasVolume = isRemote || isAiry;
   return (
     <View style={[isAiry ? styles.airy : styles.snug, style]}>
       <View style={styles.words}>
@@ -65,7 +66,7 @@ export function Controls({ track, style }) {
         <ArtistLink artistId={track.artistId} style={styles.centred}>
           <ArtistOrStatus track={track} style={styles.artist} />
         </ArtistLink>
-        <SpeakerLine />
+        {!isRemote && <SpeakerLine />}
       </View>
       <RemoteLine />
       <View>
