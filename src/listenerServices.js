@@ -22,6 +22,7 @@ import { createPlayer } from './playback/player.js';
 import { createPlaylists } from './playlists/playlists.js';
 import { toastsUntil } from './shell/toasts.js';
 import { openTables } from './storage/table.js';
+import { steerRemoteWave } from './wave/playingWave.js';
 import { createWave } from './wave/wave.js';
 
 /** Wires what lives for one sign-in. Each service stops itself when `signal` aborts. */
@@ -124,6 +125,7 @@ export function createListenerServices(device, signIn) {
     toasts,
     signal,
   });
+  steerRemoteWave({ remote, outbox });
   const library = createLibrary({
     platform,
     storage,

@@ -69,3 +69,17 @@ export function watchPlayingWave({
     (now, before) => now.current !== before.current && noteWidening(now),
   );
 }
+
+/** A like or a rating given on a remote has the wave that it shows picked again too. */
+export function steerRemoteWave({ remote, outbox }) {
+  outbox.onDelivered(events => {
+    const { device, player } = remote;
+    if (
+      device.get() &&
+      playingWave(player.state.get()) &&
+      events.some(changesPicks)
+    ) {
+      player.replaceFeedTail();
+    }
+  });
+}

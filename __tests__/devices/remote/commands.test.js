@@ -7,6 +7,7 @@ import {
   withQueueChanges,
 } from '../../../src/devices/remote/queueChanges.js';
 import { PLAYER_COMMANDS } from '../../../src/playback/commands.js';
+import { playingWave } from '../../../src/wave/playingWave.js';
 import { someTracks } from '../../playback/support/testPlayer.js';
 import { playingOn } from './testHome.js';
 
@@ -70,6 +71,33 @@ describe('a remote', () => {
     phone.toasts.undo();
     await home.pass();
     expect(kitchen.queuedIds()).toEqual(['1', '2', '3']);
+  });
+
+  it.each(['remoteCommands', 'remoteReport'])(
+    'acts once when a broken socket loses its %s',
+    async lostType => {
+      const { home, phone } = await playingOn('kitchen');
+      home.board.loses = ({ type }) => type === lostType;
+      phone.inCharge.next();
+      await home.pass();
+      phone.push.disconnect();
+      home.board.loses = () => false;
+      phone.push.connect();
+      await home.pass();
+      expect(home.sounding()).toEqual(['kitchen 2']);
+      expect(phone.inCharge.state.get().index).toBe(1);
+    },
+  );
+
+  it('knows what a wave was set to, but not all that it has served', async () => {
+    const { home, phone, kitchen } = await playingOn('kitchen');
+    const shown = { settings: { mood: 'calm' }, seed: null };
+    kitchen.player.playTracks(someTracks(5), {
+      context: { kind: 'wave' },
+      feed: { kind: 'wave', state: { ...shown, droppedIds: ['9'] } },
+    });
+    await home.pass();
+    expect(playingWave(phone.inCharge.state.get())).toEqual(shown);
   });
 
   it('edits no queue but the one that it showed', async () => {

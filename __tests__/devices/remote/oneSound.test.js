@@ -133,6 +133,6 @@ it('one piece of music ends up on one device at most, whatever happens', async (
         }
       },
     ),
-    { seed: 23, numRuns: Number(process.env.RUNS ?? 60) },
+    { seed: 23, numRuns: 60 },
   );
 });

@@ -25,6 +25,12 @@ const shownTrack = atLeast({
   artistName: string,
   durationMs: number,
 });
+const queuePart = {
+  anyOf: [
+    array(integer, { minItems: 2, maxItems: 2 }),
+    atLeast({ id: integer, trackId: libraryId }),
+  ],
+};
 
 /** Passes on the messages by which one of a user's devices controls another. */
 export function relayRemoteControl(relay) {
@@ -34,7 +40,7 @@ export function relayRemoteControl(relay) {
     watchMs: CHECK_MS,
   });
   relay('remoteCommands', {
-    fields: { number: integer, commands: array(atLeast({ name: text(50) })) },
+    fields: { commands: array(atLeast({ id: text(100), name: text(50) })) },
     isPrivileged: true,
   });
   relay('giveWay', { fields: claimFields, isPrivileged: true });
@@ -50,7 +56,7 @@ export function relayRemoteControl(relay) {
     },
     optional: {
       queue: atLeast({
-        parts: array({}, { maxItems: TRANSFER_ITEMS_MAX }),
+        parts: array(queuePart, { maxItems: TRANSFER_ITEMS_MAX }),
         tracks: array(shownTrack, { maxItems: 2 }),
       }),
     },

@@ -10,8 +10,7 @@ after(() => server.close());
 const WATCH = { type: 'remoteWatch', isWatching: true };
 const COMMANDS = {
   type: 'remoteCommands',
-  number: 1,
-  commands: [{ name: 'volume', value: 0.5, musicId: 'music' }],
+  commands: [{ id: 'first', name: 'volume', value: 0.5, musicId: 'music' }],
 };
 const GIVE_WAY = { type: 'giveWay', musicId: 'music', startedAt: 1.5 };
 const reportOf = itemCount => ({

@@ -42,7 +42,7 @@ function WhyNone({ data, isError }) {
 
 export function SpeakerList({ onProblem }) {
   const { t } = useTranslation('speakers', { keyPrefix: 'list' });
-  const { api, speakers } = useListener();
+  const { api, speakers, remote } = useListener();
   const errorText = useErrorText();
   const chosen = useSpeaker();
   const { data, dataUpdatedAt, errorUpdatedAt } = useQuery({
@@ -53,6 +53,7 @@ export function SpeakerList({ onProblem }) {
   });
   const move = useMutation({
     mutationFn: speakers.playOn,
+    onSuccess: remote.playHere,
     onMutate: () => onProblem(null),
     onError: (error, { name }) =>
       onProblem(

@@ -34,6 +34,8 @@ export function createFollowing({
   let wasActive = false;
   let cancelLapse;
 
+  const isTab = ({ id }) => id === session.get().deviceId;
+
   function otherDevices() {
     const keepsTab = ({ id, isActive }) =>
       tabAddress && !isActive && id === target.get()?.id;
@@ -65,7 +67,7 @@ export function createFollowing({
       // This device may have slept through hours of the music that it sent there.
       const keepsChoice = !hasLapsed || first.playing.musicId === musicId;
       follow(first, keepsChoice ? chosenId : undefined);
-    } else if (hasLapsed) {
+    } else if (hasLapsed || (device && isTab(device) && !tabAddress)) {
       followed.set(null);
     } else if (wasActive && device) {
       followed.merge({ untilMs: clock.now() + FOLLOWED_FOR_MS });
@@ -84,7 +86,7 @@ export function createFollowing({
       next = {
         ...device,
         ...pick(listed, 'name', 'kind', 'address'),
-        isTab: device.id === session.get().deviceId,
+        isTab: isTab(device),
         isChosen: chosenId === device.id,
       };
       cancelLapse = clock.after(untilMs - clock.now(), reconsider);

@@ -5,100 +5,100 @@ import { paced } from './paced.js';
 import { REPORT_EVERY_MS } from './reporting.js';
 
 const ANSWER_WITHIN_MS = 5000;
-/** Also long enough for both devices to connect again after a restart of the server. */
-export const SILENCE_MAX_MS = 3 * REPORT_EVERY_MS;
+/** Long enough for both devices to connect again after a restart of the server. */
+export const SILENCE_MAX_MS = 2 * REPORT_EVERY_MS + ANSWER_WITHIN_MS;
 
 /**
  * The line to the device in `target`: commands out, reports in. Its `state` is `live`, `lost`,
- * or `broken` for the moments in which either device is between two sockets.
+ * or `broken` for the moments in which either device may be between two sockets.
  */
 export function createLink({ platform, messages, target, toasts, signal }) {
-  const { clock } = platform;
+  const { clock, createId } = platform;
   const events = createEvents();
   const state = createStore('lost');
-  let unsent = [];
-  let sent = { number: 0, atMs: 0 };
-  let isAnswered = true;
+  let unanswered = [];
+  let sentCount = 0;
+  let sentAt = 0;
   let roundTripMs = Infinity;
   let cancelSilence;
-  let cancelPatience = null;
+  let cancelPatience;
 
   const sendTo = (device, message) =>
     device?.address && messages.send({ ...message, to: device.address });
 
   function watch() {
-    sent = { ...sent, atMs: clock.now() };
+    sentAt = clock.now();
     roundTripMs = Infinity;
     sendTo(target.get(), { type: 'remoteWatch', isWatching: true });
   }
 
-  function stopWaiting() {
-    cancelPatience?.();
-    cancelPatience = null;
-    unsent = [];
-    isAnswered = true;
-  }
-
   function lose() {
     cancelSilence?.();
-    stopWaiting();
+    cancelPatience?.();
+    unanswered = [];
     state.set('lost');
   }
 
-  /** Asking again also has the server find out whether the device is still there. */
-  function giveUp() {
-    lose();
+  function afterSilenceOf(lengthMs, step) {
+    cancelSilence?.();
+    cancelSilence = clock.after(lengthMs, step);
+  }
+
+  function noteBreak(lostAfterMs = SILENCE_MAX_MS) {
+    if (state.get() === 'live') {
+      state.set('broken');
+      afterSilenceOf(lostAfterMs, lose);
+    }
+  }
+
+  /** This app may have been asleep itself. Asking also has the server look whether the device is still there. */
+  function askAgain() {
+    noteBreak(ANSWER_WITHIN_MS);
     watch();
   }
 
-  function expectReport(isExpected) {
-    cancelSilence?.();
-    cancelSilence = isExpected ? clock.after(SILENCE_MAX_MS, giveUp) : null;
-  }
-
-  function noteBreak() {
-    if (state.get() === 'live') {
-      state.set('broken');
-      expectReport(true);
-    }
-  }
-
-  const sendSoon = paced(clock, () => {
-    if (state.get() === 'live' && unsent.length > 0) {
-      sent = { number: sent.number + 1, atMs: clock.now() };
-      isAnswered = false;
-      sendTo(target.get(), {
-        type: 'remoteCommands',
-        number: sent.number,
-        commands: unsent.splice(0),
-      });
-    }
-  });
-
   function expectAnswer() {
-    cancelPatience?.();
     cancelPatience = clock.after(ANSWER_WITHIN_MS, () => {
       showOutcome(toasts, 'silent', target.get());
-      giveUp();
+      lose();
+      watch();
     });
   }
 
-  function takeReport(report) {
-    const isAnswer = report.answered[messages.address()] === sent.number;
-    if (report.isWhole || (isAnswer && !isAnswered)) {
-      isAnswered = true;
-      roundTripMs = Math.min(roundTripMs, clock.now() - sent.atMs);
+  const sendSoon = paced(clock, () => {
+    const commands = unanswered.slice(sentCount);
+    if (state.get() === 'live' && commands.length > 0) {
+      sentCount = unanswered.length;
+      sentAt = clock.now();
+      sendTo(target.get(), { type: 'remoteCommands', commands });
     }
+  });
+
+  function takeReport(report) {
+    const lastId = report.answered[messages.address()];
+    const doneCount = unanswered.findIndex(({ id }) => id === lastId) + 1;
+    unanswered = unanswered.slice(doneCount);
+    // What was on its way when the link broke is sent again, and the device obeys each id once.
+    sentCount = report.isWhole ? 0 : sentCount - doneCount;
+    const isAnswer = report.isWhole || doneCount > 0;
     // A report that the latest press has overtaken would flick the controls back.
-    const isCurrent = isAnswered && unsent.length === 0;
-    expectReport(report.state.status === 'playing');
+    const isCurrent = unanswered.length === 0;
+    if (isAnswer) {
+      cancelPatience?.();
+      if (isCurrent) {
+        roundTripMs = Math.min(roundTripMs, clock.now() - sentAt);
+      } else {
+        expectAnswer();
+      }
+    }
+    cancelSilence?.();
+    if (report.state.status === 'playing') {
+      afterSilenceOf(SILENCE_MAX_MS - ANSWER_WITHIN_MS, askAgain);
+    }
     events.emit('report', { ...report, isCurrent, roundTripMs });
     state.set('live');
-    if (isCurrent) {
-      stopWaiting();
-    } else {
+    if (!isCurrent) {
       sendSoon();
-      expectAnswer();
     }
   }
 
@@ -136,12 +136,12 @@ export function createLink({ platform, messages, target, toasts, signal }) {
     on: events.on,
     /** A command waits a few seconds for a broken link, and is then dropped rather than carried out late. */
     send(command) {
-      unsent.push(command);
-      sendSoon();
-      messages.retry();
-      if (!cancelPatience) {
+      if (unanswered.length === 0) {
         expectAnswer();
       }
+      unanswered.push({ ...command, id: createId() });
+      sendSoon();
+      messages.retry();
     },
   };
 }

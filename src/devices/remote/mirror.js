@@ -23,19 +23,17 @@ export function createMirror(services, link) {
     position.set({ positionMs, bufferedMs }, untilMs);
   }
 
-  function showState({ feedKind, mood, ...reported }) {
+  /** A field that has not changed stays the same object, so that nothing is drawn again. */
+  function showState({ feed, ...reported }) {
     const before = state.get();
+    const given = {
+      ...reported,
+      queueId: reported.musicId,
+      feed: feed ? { state: {}, ...feed } : null,
+    };
     const fields = {
-      ...mapValues(
-        {
-          ...reported,
-          queueId: reported.musicId,
-          // What a feed has served is the affair of the device that plays it.
-          feed: feedKind
-            ? { kind: feedKind, state: { settings: { mood } } }
-            : null,
-        },
-        (value, name) => (isEqual(value, before[name]) ? before[name] : value),
+      ...mapValues(given, (value, name) =>
+        isEqual(value, before[name]) ? before[name] : value,
       ),
       ...queue.fields(),
     };

@@ -2,11 +2,15 @@ import { lookUpTracks } from '../../library/libraryApi.js';
 import { QUEUE_EDITS, REMOTE_COMMANDS, withTracks } from './remoteCommands.js';
 import { reportToRemotes } from './reporting.js';
 
+/** More than a remote gives in the seconds for which it may send one again. */
+const REMEMBERED_IDS = 500;
+
 /** Carries out the commands of the listener's other devices on this one's own player, in the order given. */
 export function obeyRemotes(services) {
   const { api, messages, player, transfers, toasts, signal } = services;
   const noteAnswered = reportToRemotes(services);
-  const waiting = [];
+  let lastTurn = Promise.resolve();
+  let recentIds = [];
   let undoable = null;
 
   const commands = {
@@ -58,21 +62,13 @@ export function obeyRemotes(services) {
     Promise.resolve(outcome).then(() => passOnToast(before, from.address));
   }
 
-  async function work() {
-    while (waiting.length > 0 && !signal.aborted) {
-      const { commands: given, number, from } = waiting[0];
-      for (const command of given) {
-        await carryOut(command, from);
-      }
-      noteAnswered(from.address, number);
-      waiting.shift();
-    }
-  }
-
-  messages.on('remoteCommands', message => {
-    waiting.push(message);
-    if (waiting.length === 1) {
-      work();
+  messages.on('remoteCommands', ({ commands: given, from }) => {
+    for (const { id, ...command } of given) {
+      const isNew = !recentIds.includes(id);
+      recentIds = [...recentIds.slice(-REMEMBERED_IDS), id];
+      lastTurn = lastTurn
+        .then(() => isNew && !signal.aborted && carryOut(command, from))
+        .then(() => noteAnswered(from.address, id));
     }
   });
 }

@@ -29,9 +29,11 @@ export function createRemote(services) {
   }
   [target, link.state, player.state].forEach(store => store.subscribe(update));
 
-  player.state.subscribe(({ status }, before) => {
-    if (status === 'blocked' && before.wantsSound && device.get()) {
-      showOutcome(toasts, status, device.get());
+  const isBlocked = ({ status, wantsSound }) =>
+    status === 'blocked' && !wantsSound;
+  player.state.subscribe((now, before) => {
+    if (isBlocked(now) && !isBlocked(before) && device.get()) {
+      showOutcome(toasts, 'blocked', device.get());
     }
   });
 

@@ -19,12 +19,16 @@ const STATE_FIELDS = [
   'shuffle',
   'canShuffle',
   'hasMore',
+  // What a feed has served is the affair of the device that plays it.
+  'feed.kind',
+  'feed.state.settings',
+  'feed.state.seed',
 ];
 
 /** Tells the devices that watch this one what its player does. Returns the function that confirms their commands. */
 export function reportToRemotes({ platform, messages, player, signal }) {
   const { clock } = platform;
-  // By address, the number of the last commands that were carried out.
+  // By address, the id of the last command that was carried out.
   const remotes = new Map();
   let told = null;
 
@@ -36,7 +40,7 @@ export function reportToRemotes({ platform, messages, player, signal }) {
 
   function send(to, known) {
     const state = player.state.get();
-    const { queue, current, next, feed } = state;
+    const { queue, current, next } = state;
     const isSameQueue = queue === known?.queue && next === known.next;
     const items = isSameQueue ? known.items : itemsWorthSaving(queue);
     const positionMs = player.exactPositionMs();
@@ -46,11 +50,7 @@ export function reportToRemotes({ platform, messages, player, signal }) {
       to,
       isWhole: !known,
       answered: Object.fromEntries(remotes),
-      state: {
-        ...pick(state, STATE_FIELDS),
-        feedKind: feed?.kind,
-        mood: feed?.state.settings?.mood,
-      },
+      state: pick(state, STATE_FIELDS),
       position: { ...player.position.get(), positionMs },
       volume: pick(player.volume.get(), 'volume', 'muted', 'isFixed'),
       sleep: describeSleep(),
@@ -94,7 +94,7 @@ export function reportToRemotes({ platform, messages, player, signal }) {
     if (isWatching) {
       // Then all remotes know the same queue, and one message serves them.
       sendChanges();
-      remotes.set(address, 0);
+      remotes.set(address, null);
       send([address], null);
     }
   });
@@ -107,9 +107,9 @@ export function reportToRemotes({ platform, messages, player, signal }) {
   player.position.subscribe(checkPosition);
   onAbort(signal, () => remotes.clear());
 
-  return function noteAnswered(address, number) {
+  return function noteAnswered(address, commandId) {
     if (remotes.has(address)) {
-      remotes.set(address, number);
+      remotes.set(address, commandId);
       reportSoon();
     }
   };

@@ -180,3 +180,29 @@ test('music plays in a build with none of the native pieces', async () => {
   expect(await phone.services.companions.findWatch()).toBeNull();
   expect(phone.services.companions.doNotDisturb).toBeNull();
 });
+
+test('watch and widget show and control the kitchen, even when a press launches the app', async () => {
+  const earlier = await signedInPhone();
+  const { push, audio } = earlier.platform;
+  const sentNames = () =>
+    push.sent
+      .splice(0)
+      .flatMap(({ commands = [] }) => commands.map(({ name }) => name));
+  push.emitPlaying([FIRST, SECOND]);
+  await earlier.pressOnWatch('next');
+  await settle();
+  expect(sentNames()).toEqual(['next']);
+  const shown = { title: FIRST.title, caption: 'Playing on Kitchen tablet' };
+  expect([earlier.onWatch.at(-1), earlier.onWidget.at(-1)]).toMatchObject([
+    shown,
+    shown,
+  ]);
+
+  const phone = preparePhone({ earlier });
+  const answer = phone.post('toggle');
+  await phone.launch();
+  push.emitPlaying([FIRST, SECOND]);
+  await answer;
+  expect(sentNames()).toEqual(['pause']);
+  expect(audio.inspect().state).not.toBe('playing');
+});
