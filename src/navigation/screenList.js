@@ -1,6 +1,6 @@
 import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
-import AlbumScreen from '../screens/library/AlbumScreen.jsx';
+import AlbumScreen from '../screens/album/AlbumScreen.jsx';
 import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import SearchScreen from '../screens/search/SearchScreen.jsx';
 import { lazyLoad } from '../components/ui/lazyLoad.jsx';
@@ -97,7 +97,7 @@ export const LISTENER_SCREENS = {
   Album: { path: 'albums/:id', component: AlbumScreen },
   Artist: {
     path: 'artists/:id',
-    component: lazyLoad(() => import('../screens/library/ArtistScreen.jsx')),
+    component: lazyLoad(() => import('../screens/artist/ArtistScreen.jsx')),
   },
   ArtistAlbums: {
     path: 'artists/:id/albums',

@@ -7,7 +7,7 @@ import { usePlayer } from '../../hooks/usePlayer.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
 import { AlbumHeader } from './AlbumHeader.jsx';
-import { ItemPage } from './ItemPage.jsx';
+import { ItemPage } from '../library/ItemPage.jsx';
 
 // The head of the page says these.
 const SAID_ABOVE = ['album', 'year', 'genre', 'added'];

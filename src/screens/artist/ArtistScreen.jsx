@@ -9,8 +9,8 @@ import { joinFacts } from '../../i18n/joinFacts.js';
 import { playContext } from '../../library/library.js';
 import { firstYear, shelfOf, SHELVES } from '../../library/releases.js';
 import { Biography } from './Biography.jsx';
-import { GoneNotice, ItemPage } from './ItemPage.jsx';
-import { TracksPage } from './TracksPage.jsx';
+import { GoneNotice, ItemPage } from '../library/ItemPage.jsx';
+import { TracksPage } from '../library/TracksPage.jsx';
 
 function Shelves({ artist: { id, albums }, onSeeAll }) {
   const { t } = useTranslation('library');
