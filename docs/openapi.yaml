@@ -3716,6 +3716,10 @@ paths:
                   - likedAt
                   - playCount
                   - lastPlayedAt
+                  - composers
+                  - movement
+                  - bitRate
+                  - bitDepth
                   - sortName
                   - musicBrainzId
                   - artists
@@ -3723,16 +3727,12 @@ paths:
                   - originalDate
                   - labels
                   - catalogNumbers
-                  - path
-                  - discSubtitle
-                  - composers
                   - conductors
                   - performers
-                  - movement
+                  - path
+                  - discSubtitle
                   - moods
                   - comment
-                  - bitRate
-                  - bitDepth
                   - channels
                 properties:
                   id:
@@ -3879,6 +3879,20 @@ paths:
                     type: string
                     format: date-time
                     nullable: true
+                  composers:
+                    type: array
+                    items:
+                      type: string
+                  movement:
+                    type: string
+                    nullable: true
+                  bitRate:
+                    type: integer
+                    description: In kbit/s
+                    nullable: true
+                  bitDepth:
+                    type: integer
+                    nullable: true
                   sortName:
                     type: string
                     nullable: true
@@ -3914,16 +3928,6 @@ paths:
                     type: array
                     items:
                       type: string
-                  path:
-                    type: string
-                    description: Within its music folder
-                  discSubtitle:
-                    type: string
-                    nullable: true
-                  composers:
-                    type: array
-                    items:
-                      type: string
                   conductors:
                     type: array
                     items:
@@ -3942,7 +3946,10 @@ paths:
                           type: string
                           nullable: true
                       additionalProperties: false
-                  movement:
+                  path:
+                    type: string
+                    description: Within its music folder
+                  discSubtitle:
                     type: string
                     nullable: true
                   moods:
@@ -3951,13 +3958,6 @@ paths:
                       type: string
                   comment:
                     type: string
-                    nullable: true
-                  bitRate:
-                    type: integer
-                    description: In kbit/s
-                    nullable: true
-                  bitDepth:
-                    type: integer
                     nullable: true
                   channels:
                     type: integer
@@ -4010,6 +4010,10 @@ paths:
                   - labels
                   - catalogNumbers
                   - discSubtitles
+                  - composers
+                  - conductors
+                  - performers
+                  - moreByArtist
                   - tracks
                 properties:
                   id:
@@ -4104,10 +4108,249 @@ paths:
                         subtitle:
                           type: string
                       additionalProperties: false
+                  composers:
+                    type: array
+                    items:
+                      type: string
+                  conductors:
+                    type: array
+                    items:
+                      type: string
+                  performers:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - name
+                        - role
+                      properties:
+                        name:
+                          type: string
+                        role:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  moreByArtist:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Album"
+                    description: The newest other releases of its first artist
                   tracks:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Track"
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artistId
+                        - artistName
+                        - albumId
+                        - albumTitle
+                        - albumArtistId
+                        - albumArtistName
+                        - credits
+                        - artworkUrl
+                        - discNumber
+                        - trackNumber
+                        - albumPosition
+                        - work
+                        - movementNumber
+                        - year
+                        - originalYear
+                        - genres
+                        - durationMs
+                        - container
+                        - codec
+                        - lossless
+                        - sampleRate
+                        - sizeBytes
+                        - isExcerpt
+                        - isJoined
+                        - trackGain
+                        - albumGain
+                        - trackPeakDb
+                        - albumPeakDb
+                        - bpm
+                        - bpmConfidence
+                        - introEndMs
+                        - outroStartMs
+                        - introBeatMs
+                        - outroBeatMs
+                        - soundAtStart
+                        - soundAtEnd
+                        - hasLyrics
+                        - spoken
+                        - addedAt
+                        - liked
+                        - rating
+                        - resumeMs
+                        - likedAt
+                        - playCount
+                        - lastPlayedAt
+                        - composers
+                        - movement
+                        - bitRate
+                        - bitDepth
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistId:
+                          type: string
+                        artistName:
+                          type: string
+                        albumId:
+                          type: string
+                        albumTitle:
+                          type: string
+                        albumArtistId:
+                          type: string
+                        albumArtistName:
+                          type: string
+                        credits:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - id
+                              - name
+                            properties:
+                              id:
+                                type: string
+                              name:
+                                type: string
+                            additionalProperties: false
+                          description: Every artist of the track and of its album, where there are several
+                          nullable: true
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        discNumber:
+                          type: integer
+                          nullable: true
+                        trackNumber:
+                          type: integer
+                          nullable: true
+                        albumPosition:
+                          type: integer
+                        work:
+                          type: string
+                          nullable: true
+                        movementNumber:
+                          type: integer
+                          nullable: true
+                        year:
+                          type: integer
+                          nullable: true
+                        originalYear:
+                          type: integer
+                          nullable: true
+                        genres:
+                          type: array
+                          items:
+                            type: string
+                        durationMs:
+                          type: integer
+                        container:
+                          type: string
+                        codec:
+                          type: string
+                        lossless:
+                          type: boolean
+                        sampleRate:
+                          type: integer
+                          nullable: true
+                        sizeBytes:
+                          type: integer
+                        isExcerpt:
+                          type: boolean
+                          description: A cue sheet cuts it from a longer file, of which `sizeBytes` is its
+                            share
+                        isJoined:
+                          type: boolean
+                          description: Its file is several recordings end to end, so ask for it in a
+                            `format`
+                        trackGain:
+                          type: number
+                          nullable: true
+                        albumGain:
+                          type: number
+                          nullable: true
+                        trackPeakDb:
+                          type: number
+                          nullable: true
+                        albumPeakDb:
+                          type: number
+                          nullable: true
+                        bpm:
+                          type: number
+                          nullable: true
+                        bpmConfidence:
+                          type: number
+                          nullable: true
+                        introEndMs:
+                          type: integer
+                          nullable: true
+                        outroStartMs:
+                          type: integer
+                          nullable: true
+                        introBeatMs:
+                          type: integer
+                          nullable: true
+                        outroBeatMs:
+                          type: integer
+                          nullable: true
+                        soundAtStart:
+                          type: boolean
+                          nullable: true
+                        soundAtEnd:
+                          type: boolean
+                          nullable: true
+                        hasLyrics:
+                          type: boolean
+                        spoken:
+                          type: boolean
+                        addedAt:
+                          type: string
+                          format: date-time
+                        liked:
+                          type: boolean
+                        rating:
+                          type: integer
+                          description: 20 for each star. An imported one may have half stars
+                          nullable: true
+                        resumeMs:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          description: Where it was left
+                          nullable: true
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        playCount:
+                          type: integer
+                        lastPlayedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        composers:
+                          type: array
+                          items:
+                            type: string
+                        movement:
+                          type: string
+                          nullable: true
+                        bitRate:
+                          type: integer
+                          description: In kbit/s
+                          nullable: true
+                        bitDepth:
+                          type: integer
+                          nullable: true
+                      additionalProperties: false
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -4144,6 +4387,9 @@ paths:
                   - sortName
                   - musicBrainzId
                   - biography
+                  - hasPicture
+                  - genres
+                  - playCount
                   - albums
                 properties:
                   id:
@@ -4170,6 +4416,16 @@ paths:
                   biography:
                     type: string
                     nullable: true
+                  hasPicture:
+                    type: boolean
+                    description: False where `artworkUrl` is one of their covers
+                  genres:
+                    type: array
+                    items:
+                      type: string
+                    description: The commonest first
+                  playCount:
+                    type: integer
                   albums:
                     type: array
                     items:
@@ -5603,6 +5859,69 @@ paths:
       responses:
         "204":
           description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/artists/{id}/sound-alikes:
+    get:
+      summary: Find the artists who sound like one, nearest first
+      tags:
+        - artists
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - artists
+                properties:
+                  artists:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - trackCount
+                        - artworkUrl
+                        - liked
+                        - likedAt
+                        - artworkUrls
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        liked:
+                          type: boolean
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                          description: Up to four of their covers, unless they have a picture
+                      additionalProperties: false
+                additionalProperties: false
         4XX:
           description: Default Response
           content:

@@ -6,7 +6,15 @@ import {
   item,
   tab,
 } from './support/librarySteps.js';
-import { button, heading, radio, shownText, signIn } from './support/steps.js';
+import {
+  button,
+  COMPUTER,
+  heading,
+  link,
+  radio,
+  shownText,
+  signIn,
+} from './support/steps.js';
 
 test('the Library leads from an artist to an album that plays, and keeps its sort', async ({
   page,
@@ -31,6 +39,34 @@ test('the Library leads from an artist to an album that plays, and keeps its sor
   await expectTitles(page).toHaveProperty('0', 'Night Ferry');
   await page.reload();
   await expectTitles(page).toHaveProperty('0', 'Night Ferry');
+});
+
+test('on a computer, a work’s movements take the table’s keys and play by themselves', async ({
+  page,
+  member,
+}) => {
+  await page.setViewportSize(COMPUTER.viewport);
+  const [track] = (await member.get('/api/search?q=far shore')).body.tracks;
+  await page.goto(`/albums/${track.albumId}`);
+  const table = page.getByRole('grid');
+  const selected = table.getByRole('row', { selected: true });
+  await table.press('End');
+  await table.press('Shift+ArrowUp');
+  await expect(selected).toHaveText([/Rain on the Quay/, /The Far Shore/]);
+  await table.press('Escape');
+  await button(page, 'Play Three Harbour Nocturnes').click();
+  await expect(table.locator('[aria-current]')).toHaveText(/^Night Ferry/);
+
+  await link(page.getByRole('main'), 'Blue Meridian').first().click();
+  await expect(heading(page, 'Tracks')).toBeVisible();
+  await member.post('/api/events', {
+    events: [
+      { id: 'heard', trackId: track.id, kind: 'finish', at: new Date() },
+    ],
+  });
+  await expect(item(page, 'The Far Shore')).toContainText('1 play');
+  await button(page, /^See all.*Top tracks/).click();
+  await expectTitles(table).toHaveLength(4);
 });
 
 test("a track's sound is fetched while the mouse button is still down", async ({

@@ -41,7 +41,7 @@ test('stars and hearts given offline reach another open device', async ({
   await star(laptop, '4 stars').click();
   await expect(star(page, '4 stars')).not.toBeChecked();
 
-  await link(page.getByRole('dialog'), 'Kiln').click();
+  await link(page.getByRole('dialog'), 'Kiln').first().click();
   await button(page, 'Like artist').click();
   await laptop.goto(`${server.origin}/liked`);
   await expect(item(laptop, 'Kiln')).toBeVisible();

@@ -17,3 +17,11 @@ export const RELEASE_TYPES = [
 
 /** Why a library has no tracks: no folder is set, one cannot be read, none is given to the user, or it holds none. */
 export const EMPTY_REASONS = ['noFolder', 'unreadable', 'notShared', 'noFiles'];
+
+export const VARIOUS_ARTISTS = 'Various Artists';
+export const UNKNOWN_ARTIST = 'Unknown Artist';
+export const namesNobody = artistName =>
+  [VARIOUS_ARTISTS, UNKNOWN_ARTIST].includes(artistName);
+
+/** One more than a shelf holds, so that the app knows when to offer them all. */
+export const MORE_BY_ARTIST_MAX = 13;

@@ -29,6 +29,8 @@ export function createServices(platform) {
     // True while the TV layout shows.
     isTvLayout: createStore(false),
     isSideQueueOpen: createStore(false),
+    // What the open page's PageTint shows, so that the frame can carry it on.
+    pageTint: createStore(null),
     soundSettings: createSoundSettings(storage),
   };
 

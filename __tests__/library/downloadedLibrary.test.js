@@ -71,6 +71,8 @@ test.each([
   ],
   ['albums', { sort: 'artist' }, ['Rooms', 'Sampler']],
   ['albums', { sort: 'added', genre: 'Rock' }, ['Rooms']],
+  ['albums', { artistId: '1', own: true }, ['Rooms']],
+  ['albums', { artistId: '1', own: false }, ['Sampler']],
   ['artists', { sort: 'name' }, ['HI/LO', 'The Kiln', 'Various Artists']],
   ['artists', { sort: 'size' }, ['The Kiln', 'Various Artists', 'HI/LO']],
   ['genres', { sort: 'name' }, ['Rock']],

@@ -34,6 +34,20 @@ describe('finding music, on a phone', () => {
     expect(await findButton(`More for ${artistName}`)).toBeVisible();
   });
 
+  it('plays from an artist’s tracks, and leads on to one who sounds alike', async () => {
+    await renderApp({ username: 'member' });
+    await press(/^Overlap/);
+    await findText('FLAC 16/32');
+    expect(screen.queryByText(/^Credits|^More by/)).toBeNull();
+    await press('Paper Suns');
+    await findText('Sounds like');
+    expect(screen.queryByText(/^Top tracks|^Singles|^Appears on/)).toBeNull();
+    await press(/^Kite Weather/);
+    await findButton('Now playing: Kite Weather');
+    await press(/^The Salt Orchard/);
+    expect(await findButton('More for The Salt Orchard')).toBeVisible();
+  });
+
   it('shows the playing track’s Info, and rates it there', async () => {
     const { standIn } = await renderApp({ username: 'member' });
     await press(/^Overlap/);

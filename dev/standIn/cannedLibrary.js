@@ -89,19 +89,24 @@ const releaseDetails = ({ artistId, artistName, year }) => ({
   catalogNumbers: [],
 });
 
-export const TRACK_DETAILS = TRACKS.map(track => ({
+const NO_CREDITS = { composers: [], conductors: [], performers: [] };
+
+const ALBUM_TRACKS = TRACKS.map(track => ({
+  ...track,
+  composers: [],
+  movement: null,
+  bitRate: 516,
+  bitDepth: 16,
+}));
+
+export const TRACK_DETAILS = ALBUM_TRACKS.map(track => ({
   ...track,
   ...releaseDetails(track),
   path: `${track.artistName}/${track.albumTitle}/${track.title}.flac`,
   discSubtitle: null,
-  composers: [],
-  conductors: [],
-  performers: [],
-  movement: null,
+  ...NO_CREDITS,
   moods: [],
   comment: null,
-  bitRate: 516,
-  bitDepth: 16,
   channels: 2,
 }));
 
@@ -109,13 +114,18 @@ export const ALBUM_DETAILS = ALBUMS.map(album => ({
   ...album,
   ...releaseDetails(album),
   discSubtitles: [],
-  tracks: TRACKS.filter(({ albumId }) => albumId === album.id),
+  ...NO_CREDITS,
+  moreByArtist: [],
+  tracks: ALBUM_TRACKS.filter(({ albumId }) => albumId === album.id),
 }));
 
 export const ARTIST_DETAILS = ARTISTS.map((artist, index) => ({
   ...artist,
   ...NOT_IN_TAGS,
   biography: null,
+  hasPicture: false,
+  genres: [CHOSEN[index].pieces[0].genre],
+  playCount: 0,
   albums: [{ ...ALBUMS[index], own: true }],
 }));
 

@@ -24,6 +24,7 @@ import {
 } from './cannedLibrary.js';
 
 const IDLE = { state: 'idle', done: 0, total: 0 };
+const LISTED_ARTISTS = ARTISTS.map(artist => ({ ...artist, artworkUrls: [] }));
 
 const page = (items, { offset } = {}) => ({
   items: items.slice(offset),
@@ -103,11 +104,7 @@ export const SIGNED_IN_ROUTES = {
     durationMs: TRACKS.reduce((sum, track) => sum + track.durationMs, 0),
   }),
   'GET /albums': ({ query }) => page(ALBUMS, query),
-  'GET /artists': ({ query }) =>
-    page(
-      ARTISTS.map(artist => ({ ...artist, artworkUrls: [] })),
-      query,
-    ),
+  'GET /artists': ({ query }) => page(LISTED_ARTISTS, query),
   'GET /genres': ({ query }) => page(listOf('genres', TRACKS), query),
   'GET /composers': () => page([]),
   'GET /works': () => page([]),
@@ -136,6 +133,9 @@ export const SIGNED_IN_ROUTES = {
   }),
   'GET /albums/:id': ({ id }) => byId(ALBUM_DETAILS, id),
   'GET /artists/:id': ({ id }) => byId(ARTIST_DETAILS, id),
+  'GET /artists/:id/sound-alikes': ({ id }) => ({
+    artists: LISTED_ARTISTS.filter(artist => artist.id !== id),
+  }),
   'GET /search': search,
   'GET /artwork/:id': ({ id }) =>
     coverPath(id) && { file: coverPath(id), type: 'image/png' },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -20,6 +21,17 @@ export function useLayout() {
     roomy: wide && width >= BREAKPOINTS.roomy,
     gutter: wide ? WIDE_GUTTER : GUTTER,
   };
+}
+
+/** The width of a view that fills the page, and the `onLayout` that measures it. Beside a rail it is 0 until then. */
+export function usePageWidth() {
+  const { wide } = useLayout();
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  // A page under another measures 0 in a browser, and must stay as it was.
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setWidth(layout.width);
+  return [width || (wide ? 0 : screen.width), onLayout];
 }
 
 /** A wide window with a mouse and keys, which gets tables and popovers. A tablet keeps what suits a finger. */

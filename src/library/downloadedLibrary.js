@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { bestMatches } from '../../protocol/bestMatches.js';
+import { namesNobody } from '../../protocol/library.js';
 import { searchText } from '../../protocol/textKeys.js';
 import { ApiError } from '../api/ApiError.js';
 import { LIKED } from '../downloads/subjects.js';
@@ -56,12 +57,18 @@ export function downloadedLibrary({ downloads, marks }) {
     return liked ? all.filter(marks[SUBJECTS[kind]].liked.get) : all;
   }
 
-  async function contentsOf(kind, id) {
+  async function contentsOf(kind, { id, artistId, artistName }) {
     if (kind === 'artists') {
       return { albums: await list('albums', { artistId: id, sort: 'year' }) };
     }
     const tracks = downloads.tracks.get().filter(track => track.albumId === id);
-    return { tracks: sortBy(tracks, 'albumPosition') };
+    const byArtist = namesNobody(artistName)
+      ? []
+      : await list('albums', { artistId, own: true, sort: 'year' });
+    return {
+      tracks: sortBy(tracks, 'albumPosition'),
+      moreByArtist: byArtist.filter(album => album.id !== id),
+    };
   }
 
   return {
@@ -106,8 +113,10 @@ export function downloadedLibrary({ downloads, marks }) {
       if (!item) {
         throw new ApiError('not_found', { status: 404 });
       }
-      return { ...item, ...(await contentsOf(kind, id)) };
+      return { ...item, ...(await contentsOf(kind, item)) };
     },
+
+    soundAlikes: async () => [],
 
     lookUp: async ids =>
       downloads.tracks.get().filter(({ id }) => ids.includes(id)),

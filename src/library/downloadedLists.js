@@ -84,12 +84,13 @@ const GROUP_INTO = {
 export function listOf(
   kind,
   tracks,
-  { sort, reverse, seed, genre, artistId } = {},
+  { sort, reverse, seed, genre, artistId, own } = {},
 ) {
   const passing = tracks.filter(
     track =>
       (!genre || track.genres.includes(genre)) &&
-      (!artistId || creditsOf(track).some(({ id }) => id === artistId)),
+      (!artistId || creditsOf(track).some(({ id }) => id === artistId)) &&
+      (own === undefined || own === (track.albumArtistId === artistId)),
   );
   const keys =
     sort === 'shuffle' ? [({ id }) => shuffleRank(id, seed)] : orderOf(sort);

@@ -11,6 +11,12 @@ export const serverLibrary = api => ({
   index: (kind, query, signal) => api.get(`/${kind}/index`, { query, signal }),
   one: (kind, id, signal) =>
     api.get(`/${kind}/${encodeURIComponent(id)}`, { signal }),
+  soundAlikes: async (id, signal) =>
+    (
+      await api.get(`/artists/${encodeURIComponent(id)}/sound-alikes`, {
+        signal,
+      })
+    ).artists,
   search: (query, signal) => api.get('/search', { query, signal }),
   lookUp: async (ids, signal) => (await lookUpTracks(api, ids, signal)).tracks,
   /** None for a playlist that is gone. */

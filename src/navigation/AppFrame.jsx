@@ -14,6 +14,7 @@ import { TabDock } from '../components/nav/TabDock.jsx';
 import { DockDisc } from '../components/player/DockDisc.jsx';
 import { KeyboardShortcuts } from '../components/player/KeyboardShortcuts.jsx';
 import { PlayerBar } from '../components/player/PlayerBar.jsx';
+import { PageTint } from '../components/ui/PageTint.jsx';
 import { useLayout } from '../hooks/useLayout.js';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
@@ -52,6 +53,18 @@ function useBars(areShown) {
   };
 }
 
+function TintBehindBars() {
+  const styles = useStyles();
+  const shown = useStore(useServices().pageTint);
+  return (
+    shown && (
+      <View style={styles.behind}>
+        <PageTint {...shown} />
+      </View>
+    )
+  );
+}
+
 /** The bars around the screens. `children` keeps its place in the tree as they come and go. */
 export function AppFrame({ state, navigation, children }) {
   const styles = useStyles();
@@ -72,6 +85,7 @@ export function AppFrame({ state, navigation, children }) {
     <SafeAreaView edges={EDGES[bars]} style={styles.ground}>
       {listener && <OfflineBanner underStatusBar={bars !== 'wide'} />}
       <View style={styles.columns}>
+        {bars === 'wide' && <TintBehindBars />}
         {bars === 'wide' && <SideRail destinations={RAIL} menu={menu} />}
         {hasDock && showsHeader(state) && (
           <FloatingHeader>
@@ -110,5 +124,6 @@ export function AppFrame({ state, navigation, children }) {
 const useStyles = themedStyles(colors => ({
   ground: { flex: 1, backgroundColor: colors.background },
   columns: { flex: 1, flexDirection: 'row' },
+  behind: { position: 'absolute', inset: 0, overflow: 'hidden' },
   screens: { flex: 1 },
 }));

@@ -1,6 +1,5 @@
 import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
-import AlbumScreen from '../screens/album/AlbumScreen.jsx';
 import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import SearchScreen from '../screens/search/SearchScreen.jsx';
 import { lazyLoad } from '../components/ui/lazyLoad.jsx';
@@ -94,10 +93,19 @@ export const LISTENER_SCREENS = {
   },
   // Not lazy: what is typed before its field is there would run as shortcuts.
   Search: { path: 'search', opensAfresh: true, component: SearchScreen },
-  Album: { path: 'albums/:id', component: AlbumScreen },
+  Album: {
+    path: 'albums/:id',
+    component: lazyLoad(() => import('../screens/album/AlbumScreen.jsx')),
+  },
   Artist: {
     path: 'artists/:id',
     component: lazyLoad(() => import('../screens/artist/ArtistScreen.jsx')),
+  },
+  ArtistTracks: {
+    path: 'artists/:id/tracks',
+    component: lazyLoad(
+      () => import('../screens/artist/ArtistTracksScreen.jsx'),
+    ),
   },
   ArtistAlbums: {
     path: 'artists/:id/albums',

@@ -25,6 +25,7 @@ const face = (weight, fontSize, lineHeight, tracking = 0) => ({
 });
 
 export const TEXT_VARIANTS = {
+  hero: face('regular', 60, 66, -0.035),
   display: face('regular', 44, 48, -0.03),
   page: face('regular', 34, 40, -0.03),
   form: face('bold', 28, 33, -0.02),

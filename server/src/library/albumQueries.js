@@ -12,7 +12,12 @@ import {
 import { compileRule } from './rules/conditionQueries.js';
 import { isAboutAlbums, joinsNamed, joinsOf } from './rules/fieldQueries.js';
 import { filtersOf, followsLibraryAlone } from './rules/listFilters.js';
-import { artistLinks, artworkColumns, trackCredits } from './trackQueries.js';
+import {
+  artistLinks,
+  artworkColumns,
+  commonestOf,
+  trackCredits,
+} from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 export const albumIsVisible = caller =>
@@ -86,10 +91,22 @@ export const albumDetailColumns = sql`
     from tracks where album_id = al.id and available and disc_subtitle is not null group by 1
   ) disc) as "discSubtitles"`;
 
+const tracksOfAlbum = sql`t.album_id = al.id and t.available`;
+
+/** Everyone whom the album's tracks name, those on the most tracks first. */
+const albumCreditColumns = sql`
+  ${commonestOf(sql`t.composers`, tracksOfAlbum)} as composers,
+  ${commonestOf(sql`t.conductors`, tracksOfAlbum)} as conductors,
+  (select coalesce(json_agg(performer), '[]') from (
+    select name, nullif(role, '') as role
+    from tracks t, unnest(t.performers, t.performer_roles) with ordinality as named (name, role, place)
+    where ${tracksOfAlbum} group by 1, 2 order by count(*) desc, min(t.position), min(place)
+  ) performer) as performers`;
+
 export const findAlbumDetails = (db, caller, id) =>
   db.row(
     sql`
-      select ${albumColumns}, ${albumDetailColumns}
+      select ${albumColumns}, ${albumDetailColumns}, ${albumCreditColumns}
       from albums al ${albumJoins(caller)}
       where al.id = ${id} and ${albumIsVisible(caller)}`,
     'album-details',
@@ -111,11 +128,22 @@ export const findAlbums = (db, caller, ids) =>
 const firstDate = sql`case when starts_with(al.release_date, al.original_date)
   then al.release_date else coalesce(al.original_date, al.release_date) end`;
 
+const newestFirst = sql`
+  ${firstYear} desc, ${firstDate} desc nulls last, al.release_date desc nulls last, al.sort_title, al.id`;
+
 /** The artist's own albums, then those they appear on, each newest first by original date. */
 export const findAlbumsOfArtist = (db, caller, artistId) =>
   db.rows(sql`
     select ${albumColumns}, ${isOwnOf(artistId)} as own
     from albums al ${albumJoins(caller)}
     where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
-    order by own desc, ${firstYear} desc, ${firstDate} desc nulls last,
-      al.release_date desc nulls last, al.sort_title, al.id`);
+    order by own desc, ${newestFirst}`);
+
+/** The newest `limit` releases of an album's artist, other than that album. */
+export const findMoreByArtist = (db, caller, { id, artistId }, limit) =>
+  db.rows(sql`
+    select ${albumColumns}
+    from albums al ${albumJoins(caller)}
+    where ${albumIsVisible(caller)} and ${hasTrack(caller, trackCredits(artistId))}
+      and ${isOwnOf(artistId)} and al.id <> ${id}
+    order by ${newestFirst} limit ${limit}`);

@@ -3,13 +3,14 @@ import { albumIsVisible } from './albumQueries.js';
 import { numberKey, textKey, wantedIds } from './listQueries.js';
 import {
   joinLike,
+  joinPlays,
   likeColumns,
   recentlyLiked,
   withMarks,
 } from './markTableQueries.js';
 import { mosaicOf } from './mosaicQueries.js';
 import { inOwnFolders } from './totalsQueries.js';
-import { artworkColumns, trackCredits } from './trackQueries.js';
+import { artworkColumns, commonestOf, trackCredits } from './trackQueries.js';
 import { trackIsVisible } from './visibilityQueries.js';
 
 const ownTotals = caller =>
@@ -88,10 +89,19 @@ export const findArtistDetails = (db, caller, id) =>
   db.row(
     sql`
       select ar.sort_tag as "sortName", ar.mbid as "musicBrainzId",
-        ${fromOwnFolder(caller, sql`biography`)} as biography
+        ${fromOwnFolder(caller, sql`biography`)} as biography,
+        ${fromOwnFolder(caller, sql`artwork_id`)} is not null as "hasPicture"
       from artists ar where ar.id = ${id}`,
     'artist-details',
   );
+
+/** The `genres` of the artist's tracks that the caller may see, and the caller's `playCount` of those. */
+export function findArtistTotals(db, caller, id) {
+  const theirs = sql`${trackCredits(id)} and ${trackIsVisible(caller)}`;
+  return db.row(sql`
+    select ${commonestOf(sql`t.genres`, theirs)} as genres, coalesce(sum(pt.plays), 0)::integer as "playCount"
+    from tracks t ${joinPlays(caller)} where ${theirs}`);
+}
 
 /** The artists that this one was split into or renamed to, and theirs in turn. */
 export async function findSuccessorIds(db, id) {

@@ -1,8 +1,14 @@
+import { MORE_BY_ARTIST_MAX, namesNobody } from '../../../protocol/library.js';
 import { orNotFound } from '../errors.js';
-import { findAlbumDetails, findAlbumsOfArtist } from './albumQueries.js';
+import {
+  findAlbumDetails,
+  findAlbumsOfArtist,
+  findMoreByArtist,
+} from './albumQueries.js';
 import {
   findArtistDetails,
   findArtists,
+  findArtistTotals,
   findSuccessorIds,
 } from './artistQueries.js';
 import {
@@ -21,20 +27,24 @@ export async function getOutline(db, caller, id) {
 }
 
 export async function getAlbum(db, caller, id) {
-  const album = await findAlbumDetails(db, caller, id);
-  return {
-    ...orNotFound(album, 'Album'),
-    tracks: await findTracksOfAlbum(db, caller, id),
-  };
+  const album = orNotFound(await findAlbumDetails(db, caller, id), 'Album');
+  const [tracks, moreByArtist] = await Promise.all([
+    findTracksOfAlbum(db, caller, id),
+    namesNobody(album.artistName)
+      ? []
+      : findMoreByArtist(db, caller, album, MORE_BY_ARTIST_MAX),
+  ]);
+  return { ...album, tracks, moreByArtist };
 }
 
 export async function getArtist(db, caller, id) {
-  const [artist] = await findArtists(db, caller, [id]);
-  return {
-    ...orNotFound(artist, 'Artist'),
-    ...(await findArtistDetails(db, caller, id)),
-    albums: await findAlbumsOfArtist(db, caller, id),
-  };
+  const [[artist], details, totals, albums] = await Promise.all([
+    findArtists(db, caller, [id]),
+    findArtistDetails(db, caller, id),
+    findArtistTotals(db, caller, id),
+    findAlbumsOfArtist(db, caller, id),
+  ]);
+  return { ...orNotFound(artist, 'Artist'), ...details, ...totals, albums };
 }
 
 export const getArtistSuccessors = async (db, caller, id) => ({

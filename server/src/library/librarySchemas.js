@@ -128,19 +128,27 @@ const releaseDetails = {
   catalogNumbers: array(string),
 };
 
-export const trackDetailsSchema = object({
-  ...trackSchema.properties,
-  ...releaseDetails,
-  path: { ...string, description: 'Within its music folder' },
-  discSubtitle: nullable(string),
+const madeBy = {
   composers: array(string),
   conductors: array(string),
   performers: array(object({ name: string, role: nullable(string) })),
+};
+const albumTrackFields = {
+  ...trackSchema.properties,
+  composers: madeBy.composers,
   movement: nullable(string),
-  moods: array(string),
-  comment: nullable(string),
   bitRate: nullable({ ...integer, description: 'In kbit/s' }),
   bitDepth: nullable(integer),
+};
+
+export const trackDetailsSchema = object({
+  ...albumTrackFields,
+  ...releaseDetails,
+  ...madeBy,
+  path: { ...string, description: 'Within its music folder' },
+  discSubtitle: nullable(string),
+  moods: array(string),
+  comment: nullable(string),
   channels: nullable(integer),
 });
 
@@ -175,7 +183,12 @@ export const albumWithTracksSchema = object({
   ...albumFields,
   ...releaseDetails,
   discSubtitles: array(object({ number: integer, subtitle: string })),
-  tracks: array(trackSchema),
+  ...madeBy,
+  moreByArtist: {
+    ...array(albumSchema),
+    description: 'The newest other releases of its first artist',
+  },
+  tracks: array(object(albumTrackFields)),
 });
 
 const artistFields = {
@@ -191,6 +204,12 @@ export const artistWithAlbumsSchema = object({
   ...artistFields,
   ...namedInTags,
   biography: nullable(string),
+  hasPicture: {
+    ...boolean,
+    description: 'False where `artworkUrl` is one of their covers',
+  },
+  genres: { ...array(string), description: 'The commonest first' },
+  playCount: integer,
   albums: array(
     object({
       ...albumFields,

@@ -21,6 +21,11 @@ export const artistLinks = ids => sql`(
     select credited::text as id, (select name from artists where id = credited) from unnest(${ids}) credited
   ) link)`;
 
+/** The distinct values of a list `column` among the tracks `t` with this `condition`, the commonest first. */
+export const commonestOf = (column, condition) => sql`array(
+  select value from tracks t, unnest(${column}) with ordinality as listed (value, place)
+  where ${condition} group by value order by count(*) desc, min(place), value)`;
+
 /** The path for people and other programs. `t.path` may hold bytes that are not UTF-8. */
 export const readableTrackPath = sql`coalesce(t.readable_path, t.path)`;
 
@@ -55,16 +60,19 @@ export const trackColumns = sql`
   ${likeColumns}, rt.rating, rp.resume_ms as "resumeMs",
   coalesce(pt.plays, 0) as "playCount", pt.last_played_at as "lastPlayedAt"`;
 
+/** What a track has beyond `trackColumns` on its album's page. */
+const onAlbumColumns = sql`
+  t.composers, t.movement, t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth"`;
+
 /** What a single Track has beyond `trackColumns`. */
 export const trackDetailColumns = sql`
   ${artistLinks(sql`t.artist_ids[:t.own_artists]`)} as artists, t.sort_tag as "sortName", ${readableTrackPath} as path,
   t.release_date as date, t.original_date as "originalDate", t.disc_subtitle as "discSubtitle",
-  al.labels, al.catalog_numbers as "catalogNumbers", t.composers, t.conductors,
+  al.labels, al.catalog_numbers as "catalogNumbers", t.conductors,
   (select coalesce(json_agg(json_build_object('name', name, 'role', nullif(role, ''))), '[]')
     from unnest(t.performers, t.performer_roles) as performer (name, role)) as performers,
-  t.movement, t.tag_moods as moods, t.comment,
-  t.recording_mbid as "musicBrainzId",
-  t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth", t.channels`;
+  ${onAlbumColumns}, t.tag_moods as moods, t.comment,
+  t.recording_mbid as "musicBrainzId", t.channels`;
 
 export const joinAnalysis = sql`left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
 
@@ -101,7 +109,7 @@ export const findTrackDetails = (db, caller, id) =>
 export const findTracksOfAlbum = (db, caller, albumId) =>
   db.rows(
     sql`
-      select ${trackColumns} from tracks t ${trackJoins(caller)}
+      select ${trackColumns}, ${onAlbumColumns} from tracks t ${trackJoins(caller)}
       where t.album_id = ${albumId} and ${trackIsVisible(caller)}
       order by t.position, t.id`,
     'tracks-of-album',

@@ -8,6 +8,7 @@ import { recordKeepOuts } from './keepOuts/keepOuts.js';
 import { createModels } from './model/models.js';
 import { createRecommender } from './recommender.js';
 import { registerSavedWaveRoutes } from './saved/savedWaveRoutes.js';
+import { registerSoundAlikeRoutes } from './soundAlikeRoutes.js';
 import { registerWaveRoutes } from './waveRoutes.js';
 import { createWaves } from './waves.js';
 
@@ -27,6 +28,7 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
   registerSavedWaveRoutes(api, { db, accepted });
   registerBoundRoutes(api, { bounds, accepted });
   registerKeepOutRoutes(api, { db, indexFor });
+  registerSoundAlikeRoutes(api, { db, indexFor });
   registerExplainRoutes(api, { db, indexFor, recommender });
   const feelsFor = async caller => feelsById(await indexFor(caller));
   return {

@@ -7,36 +7,41 @@ import { Tappable } from '../ui/Tappable.jsx';
 import { GroupHeading, Text } from '../ui/Text.jsx';
 import { creditsOf } from './creditsOf.js';
 
-function PageLink({ name, screen, params, isLast, onLeave }) {
+function PageLink({ name, screen, params, ending, onLeave, style }) {
   const link = useLink(screen, params);
   function open(event) {
-    onLeave();
+    onLeave?.();
     link.onPress(event);
   }
   return (
-    <Tappable {...link} label={name} onPress={open} style={useStyles().link}>
+    <Tappable
+      {...link}
+      label={name}
+      onPress={open}
+      style={[useStyles().link, style]}
+    >
       <Text variant="row" tone="accent">
-        {isLast ? name : `${name},`}
+        {name + ending}
       </Text>
     </Tappable>
   );
 }
 
-/** Who made a track, and what else its tags say. `onLeave` is called as a link is followed. */
-export function Credits({ track, onLeave }) {
+/** The lines of creditsOf.js; one that `isCut` has more names than it shows. They are `dense` for a mouse. */
+export function CreditList({ credits, dense, onLeave }) {
   const styles = useStyles();
-  const { t } = useTranslation('info');
+  const spacing = dense && styles.dense;
   return (
-    <View>
-      <GroupHeading level={3}>{t('credits')}</GroupHeading>
-      <View role="list">
-        {creditsOf(t, track).map(({ label, entries }, index) => (
+    <View role="list">
+      {credits.map(({ label, entries, isCut }, index) => {
+        const ending = isCut ? '…' : '';
+        return (
           <View
             key={index}
             role="listitem"
-            style={[styles.credit, index > 0 && styles.ruled]}
+            style={[styles.credit, index > 0 && !dense && styles.ruled]}
           >
-            <Text tone="secondary" style={styles.label}>
+            <Text tone="secondary" style={[styles.label, spacing]}>
               {label}
             </Text>
             <View style={styles.entries}>
@@ -45,19 +50,31 @@ export function Credits({ track, onLeave }) {
                   <PageLink
                     key={place}
                     {...entry}
-                    isLast={entry === entries.at(-1)}
+                    ending={entry === entries.at(-1) ? ending : ','}
                     onLeave={onLeave}
+                    style={spacing}
                   />
                 ))
               ) : (
-                <Text selectable variant="row" style={styles.plain}>
-                  {entries.map(({ name }) => name).join(', ')}
+                <Text selectable variant="row" style={[styles.plain, spacing]}>
+                  {entries.map(({ name }) => name).join(', ') + ending}
                 </Text>
               )}
             </View>
           </View>
-        ))}
-      </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Who made a track, and what else its tags say. `onLeave` is called as a link is followed. */
+export function Credits({ track, onLeave }) {
+  const { t } = useTranslation('info');
+  return (
+    <View>
+      <GroupHeading level={3}>{t('credits')}</GroupHeading>
+      <CreditList credits={creditsOf(t, track)} onLeave={onLeave} />
     </View>
   );
 }
@@ -75,4 +92,5 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 2,
     borderRadius: RADIUS.thumb,
   },
+  dense: { paddingVertical: 4 },
 }));

@@ -14,6 +14,7 @@ import { describeSubject } from './facts.js';
 import { usePageLink } from './libraryActions.js';
 
 const COVER_SIZE = 48;
+const COMPACT_COVER_SIZE = 36;
 
 /** Opens the actions for a subject. */
 export function ActionsButton({ subject, onPress, style }) {
@@ -50,7 +51,12 @@ export function SubjectRow({ subject, lead, index, leading, ...row }) {
       leading={
         <>
           {isSelecting && <SelectionMark isSelected={isSelected} />}
-          {leading ?? <Cover {...cover} size={COVER_SIZE} />}
+          {leading ?? (
+            <Cover
+              {...cover}
+              size={row.compact ? COMPACT_COVER_SIZE : COVER_SIZE}
+            />
+          )}
         </>
       }
       action={

@@ -1,7 +1,6 @@
 import times from 'lodash/times.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout.js';
-import { useSize } from '../../hooks/useSize.js';
+import { useLayout, usePageWidth } from '../../hooks/useLayout.js';
 import { Loading } from '../ui/Loading.jsx';
 import { PagedList } from './PagedList.jsx';
 import { BlankTile, fitTiles, TILE_GAP } from './Tile.jsx';
@@ -27,9 +26,7 @@ export const LoadingTiles = ({ columns, ...tile }) => (
 export function TileGrid({ children }) {
   const { wide, gutter } = useLayout();
   const screen = useWindowDimensions();
-  const [measured, onLayout] = useSize();
-  // On a phone the grid is as wide as the window, and need not wait to be measured.
-  const width = measured.width || (wide ? 0 : screen.width);
+  const [width, onLayout] = usePageWidth();
   const minSize = wide ? undefined : PHONE_TILE_SIZE * screen.fontScale;
   return (
     <View onLayout={onLayout} style={styles.fill}>

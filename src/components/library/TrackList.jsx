@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsComputer } from '../../hooks/useLayout.js';
 import { useListener } from '../../hooks/useServices.js';
 import { LOADED_SORTS, sortTracks } from '../../library/sortTracks.js';
@@ -10,7 +10,6 @@ import {
 } from '../selection/useSelectableList.js';
 import { LazyTable } from '../table/LazyTable.jsx';
 import { PageList } from '../ui/PageList.jsx';
-import { GroupHeading } from '../ui/Text.jsx';
 import { TrackRow } from './TrackRow.jsx';
 
 const NONE = [];
@@ -41,6 +40,7 @@ export function useColumnSorting() {
  * A page that ends in `tracks` with an order of their own, as rows or on a computer as a table. The rows
  * `above` them, each with a `type`, are drawn by `renderAbove`. `onPlay` gets the tracks as they are sorted,
  * and the index of one. `whole` adds to what selection/selection.js knows of the list, and must be memoized.
+ * `groups` and `shownAs` are TrackTable's, and hold only in the tracks' own order.
  */
 export function TrackList({
   tracks = NONE,
@@ -49,6 +49,8 @@ export function TrackList({
   above = NONE,
   renderAbove,
   groups = NONE,
+  shownAs,
+  besideTable,
   onAlbum,
   withoutColumns,
   onPlay,
@@ -88,15 +90,19 @@ export function TrackList({
       return renderAbove(row);
     }
     const { item, index } = row;
-    const group = groups.find(({ position }) => position === index);
     return (
       <>
-        {group && (
-          <GroupHeading style={styles.group}>{group.title}</GroupHeading>
-        )}
+        {groups
+          .filter(({ position }) => position === index)
+          .map(({ heading }, place) => (
+            <View key={place} style={styles.group}>
+              {heading}
+            </View>
+          ))}
         <TrackRow
           track={item}
           index={index}
+          shownAs={shownAs?.[item.id]}
           onAlbum={onAlbum}
           onPlay={playFrom}
         />
@@ -110,7 +116,7 @@ export function TrackList({
       total={list.total}
       trackAt={list.at}
       sorting={sorting}
-      groups={sorting.isOwn ? groups : NONE}
+      {...(sorting.isOwn && { groups, shownAs })}
       withoutColumns={withoutColumns}
       onAlbum={onAlbum}
       onPlay={playFrom}
@@ -130,7 +136,12 @@ export function TrackList({
         onEndReachedThreshold={3}
         ListFooterComponent={
           <>
-            {table}
+            {table && (
+              <View style={styles.columns}>
+                <View style={styles.table}>{table}</View>
+                {besideTable}
+              </View>
+            )}
             {footer}
           </>
         }
@@ -141,5 +152,7 @@ export function TrackList({
 }
 
 const styles = StyleSheet.create({
-  group: { paddingTop: 16, paddingBottom: 4 },
+  group: { minHeight: 20 },
+  columns: { flexDirection: 'row', gap: 44 },
+  table: { flex: 1 },
 });

@@ -16,14 +16,14 @@ import { sortedValue } from './sortedValue.js';
 import { SubjectRow } from './SubjectRow.jsx';
 import { usePrepareOnMouseDown } from './usePrepareOnMouseDown.js';
 
-function TrackNumber({ track, isCurrent }) {
+function TrackNumber({ track, shownAs, isCurrent }) {
   return (
     <View aria-hidden style={styles.number}>
       {isCurrent ? (
         <Icon glyph={AudioLines} size={18} tone="accent" />
       ) : (
         <Text variant="time" tone="secondary">
-          {track.trackNumber ?? track.albumPosition}
+          {shownAs?.number ?? track.trackNumber ?? track.albumPosition}
         </Text>
       )}
     </View>
@@ -41,12 +41,17 @@ function LikedMark({ track }) {
   );
 }
 
-/** A track in a list. `onAlbum` shows its number in place of the cover, and only a guest artist's name. */
+/**
+ * A track in a list, with any `note` after its title. `onAlbum` shows its number in place of the cover,
+ * and only a guest artist's name; there a movement is `shownAs` its own `{ title, number }`.
+ */
 export const TrackRow = memo(function TrackRow({
   track,
   index,
   onPlay,
   onAlbum,
+  shownAs,
+  note,
   sort,
   ...row
 }) {
@@ -58,7 +63,10 @@ export const TrackRow = memo(function TrackRow({
   const albumLook = onAlbum && {
     // Movements of one work differ only at the end of their titles.
     lines: 3,
-    leading: <TrackNumber track={track} isCurrent={isCurrent} />,
+    title: shownAs?.title ?? track.title,
+    leading: (
+      <TrackNumber track={track} shownAs={shownAs} isCurrent={isCurrent} />
+    ),
     caption: track.artistName !== track.albumArtistName && track.artistName,
   };
   const length = (wide || onAlbum) && (
@@ -82,6 +90,11 @@ export const TrackRow = memo(function TrackRow({
           {isCurrent && !onAlbum && (
             <Icon glyph={AudioLines} size={18} tone="accent" />
           )}
+          {note && (
+            <Text variant="caption" tone="secondary" style={styles.note}>
+              {note}
+            </Text>
+          )}
           {isResumable(track) ? (
             <TimeLeft track={track}>{length}</TimeLeft>
           ) : (
@@ -95,4 +108,7 @@ export const TrackRow = memo(function TrackRow({
   );
 });
 
-const styles = StyleSheet.create({ number: { minWidth: 20 } });
+const styles = StyleSheet.create({
+  number: { minWidth: 22 },
+  note: { minWidth: 72, textAlign: 'right' },
+});

@@ -40,7 +40,9 @@ export function useLibraryItem(kind, id) {
   return useQuery({
     queryKey: ['library', source.name, kind, id],
     queryFn: ({ signal }) => source.one(kind, id, signal),
-    meta: { changesWith: ['library'] },
+    meta: {
+      changesWith: kind === 'artists' ? ['library', 'plays'] : ['library'],
+    },
   });
 }
 

@@ -106,9 +106,18 @@ function PlainHeading({ name }) {
 }
 
 /** The headings, which stay in sight. One press sorts by a column, and the next reverses it. */
-export const TableHead = memo(function TableHead({ columns, ...heading }) {
+export const TableHead = memo(function TableHead({
+  columns,
+  isOverRows,
+  ...heading
+}) {
+  const styles = useStyles();
   return (
-    <View role="row" aria-rowindex={1} style={useStyles().head}>
+    <View
+      role="row"
+      aria-rowindex={1}
+      style={[styles.head, isOverRows && styles.opaque]}
+    >
       {columns.map(column => {
         const { name, sorts } = column;
         const sort = sorts.find(each => heading.sorting.sorts?.includes(each));
@@ -132,8 +141,9 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.background,
   },
+  // Until then a page's tint shows through.
+  opaque: { backgroundColor: colors.background },
   button: {
     minWidth: 24,
     height: 28,

@@ -39,6 +39,8 @@ export const TableRow = memo(function TableRow({
   id,
   position,
   line,
+  rowIndex,
+  isStriped,
   hasCursor,
   onClick,
   onPlay,
@@ -65,7 +67,7 @@ export const TableRow = memo(function TableRow({
       ref={dragRef}
       id={id}
       role="row"
-      aria-rowindex={line + 2}
+      aria-rowindex={rowIndex}
       aria-selected={isSelected}
       aria-current={isCurrent || undefined}
       onPointerEnter={() => setHovered(true)}
@@ -75,7 +77,7 @@ export const TableRow = memo(function TableRow({
       onContextMenu={openMenuAtPointer}
       style={[
         styles.row,
-        position % 2 === 1 && styles.striped,
+        isStriped && styles.striped,
         isHovered && styles.hovered,
         isSelected && styles.selected,
         hasCursor && styles.cursor,

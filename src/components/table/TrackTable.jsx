@@ -14,8 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { useListener } from '../../hooks/useServices.js';
 import { useSize } from '../../hooks/useSize.js';
 import { useStore } from '../../hooks/useStore.js';
-import { GroupHeading } from '../ui/Text.jsx';
 import { fitColumns, FOOT_CLEARANCE, ROW_HEIGHT } from './columns.js';
+import { layOutLines } from './layOutLines.js';
 import { TableHead } from './TableHead.jsx';
 import { TableRow } from './TableRow.jsx';
 import { useLinesInView } from './useLinesInView.js';
@@ -25,14 +25,17 @@ const SPARE_ROWS = 8;
 const BLANK_ROWS = 12;
 const NONE = [];
 
-const GroupRow = ({ title, line, columns }) => (
+const GroupRow = ({ group: { heading, line, lines, rowIndex }, columns }) => (
   <View
     role="row"
-    aria-rowindex={line + 2}
-    style={[styles.group, { top: line * ROW_HEIGHT }]}
+    aria-rowindex={rowIndex}
+    style={[
+      styles.group,
+      { top: line * ROW_HEIGHT, height: lines * ROW_HEIGHT },
+    ]}
   >
     <View role="gridcell" aria-colspan={columns.length}>
-      <GroupHeading lines={1}>{title}</GroupHeading>
+      {heading}
     </View>
   </View>
 );
@@ -56,8 +59,9 @@ function useColumns(without, sort) {
  * Tracks on a computer, anywhere inside a view that scrolls and a SelectableList. It draws only the rows
  * in view, by itself: a FlashList cannot put its rows in a grid, or in order, for a screen reader.
  *
- * It has `count` rows, of a list of `total`, and blanks until that is known. `groups` are headings, each
- * `{ position, title }`. `onView` hears of the first and last position in view.
+ * It has `count` rows, of a list of `total`, and blanks until that is known. `groups` are headings and gaps:
+ * see layOutLines.js. `shownAs` has a `{ title, number }` for the ids of some tracks.
+ * `onView` hears of the first and last position in view.
  */
 export default function TrackTable({
   ref,
@@ -67,6 +71,7 @@ export default function TrackTable({
   sorting,
   lastPressed,
   groups = NONE,
+  shownAs,
   withoutColumns = NONE,
   onAlbum,
   onPlay,
@@ -78,10 +83,9 @@ export default function TrackTable({
   const [columns, onLayout] = useColumns(withoutColumns, sorting.sort);
   const { scroll, ...lines } = useLinesInView(table);
   const rowCount = count ?? BLANK_ROWS;
-  const lineOf = at => at + groups.filter(each => each.position <= at).length;
-  const first =
-    lines.first -
-    groups.filter(each => lineOf(each.position) <= lines.first).length;
+  const layout = useMemo(() => layOutLines(groups), [groups]);
+  const { lineOf } = layout;
+  const first = layout.positionAt(lines.first);
   const last = first + lines.count;
 
   const cursor = useTableCursor({
@@ -103,26 +107,29 @@ export default function TrackTable({
   ).filter(position => position >= 0 && position < rowCount);
 
   function renderRow(position) {
-    const line = lineOf(position);
-    const group = groups.find(each => each.position === position);
+    const track = trackAt(position);
     return [
-      group && (
-        <GroupRow
-          key={`group ${position}`}
-          title={group.title}
-          line={line - 1}
-          columns={columns}
-        />
-      ),
+      ...layout
+        .headingsAt(position)
+        .map(group => (
+          <GroupRow
+            key={`group ${group.rowIndex}`}
+            group={group}
+            columns={columns}
+          />
+        )),
       <TableRow
         key={position}
         id={id + position}
         position={position}
-        line={line}
-        track={trackAt(position)}
+        line={lineOf(position)}
+        rowIndex={layout.rowIndexOf(position)}
+        track={track}
+        shownAs={shownAs?.[track?.id]}
         columns={columns}
         sort={sorting.sort}
         onAlbum={onAlbum}
+        isStriped={position % 2 === 1 && groups.length === 0}
         hasCursor={cursor.isShown && position === cursor.position}
         onClick={cursor.onRowClick}
         onPlay={cursor.play}
@@ -136,7 +143,7 @@ export default function TrackTable({
       role="grid"
       aria-label={t('table.label')}
       aria-multiselectable
-      aria-rowcount={count ? total + groups.length + 1 : -1}
+      aria-rowcount={count ? layout.rowIndexOf(total - 1) : -1}
       aria-activedescendant={count ? id + cursor.position : undefined}
       onLayout={onLayout}
       style={styles.table}
@@ -146,11 +153,12 @@ export default function TrackTable({
         columns={columns}
         sorting={sorting}
         lastPressed={lastPressed}
+        isOverRows={lines.isScrolled}
       />
       <View
         role="rowgroup"
         inert={!count}
-        style={{ height: (rowCount + groups.length) * ROW_HEIGHT }}
+        style={{ height: lineOf(rowCount) * ROW_HEIGHT }}
       >
         {positions.flatMap(renderRow)}
       </View>
@@ -165,8 +173,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 8,
     right: 8,
-    height: ROW_HEIGHT,
-    paddingBottom: 3,
     justifyContent: 'flex-end',
   },
 });

@@ -43,7 +43,14 @@ function CellButton(press) {
   return <Tappable tabIndex={-1} style={useStyles().button} {...press} />;
 }
 
-function LeadPicture({ track, onAlbum, isHovered, isSelected, isCurrent }) {
+function LeadPicture({
+  track,
+  shownAs,
+  onAlbum,
+  isHovered,
+  isSelected,
+  isCurrent,
+}) {
   if (isHovered) {
     return <Icon glyph={Play} size={15} tone="accent" filled />;
   }
@@ -57,7 +64,9 @@ function LeadPicture({ track, onAlbum, isHovered, isSelected, isCurrent }) {
   return isCurrent ? (
     <Icon glyph={AudioLines} size={16} tone="accent" />
   ) : (
-    <Figure>{track.trackNumber ?? track.albumPosition}</Figure>
+    <Figure>
+      {shownAs?.number ?? track.trackNumber ?? track.albumPosition}
+    </Figure>
   );
 }
 
@@ -70,9 +79,11 @@ const Lead = ({ t, onPlay, ...row }) => (
   </CellButton>
 );
 
-const Title = ({ track, isCurrent, onAlbum }) => (
+const Title = ({ track, shownAs, isCurrent, onAlbum }) => (
   <>
-    <Words look={isCurrent ? 'playing' : 'title'}>{track.title}</Words>
+    <Words look={isCurrent ? 'playing' : 'title'}>
+      {(shownAs ?? track).title}
+    </Words>
     {isCurrent && !onAlbum && (
       <Icon glyph={AudioLines} size={15} tone="accent" />
     )}

@@ -8,11 +8,13 @@ export function useLinesInView(table) {
   const viewport = useRef(null);
   const [first, setFirst] = useState(0);
   const [count, setCount] = useState(0);
+  const [isScrolled, setScrolled] = useState(false);
 
   useLayoutEffect(() => {
     viewport.current = page.viewportOf(table.current);
     return viewport.current.watch(({ top, height }) => {
       setFirst(Math.max(0, Math.round(top / ROW_HEIGHT)));
+      setScrolled(top > 0);
       setCount(Math.ceil(height / ROW_HEIGHT));
     });
   }, [page, table]);
@@ -35,5 +37,5 @@ export function useLinesInView(table) {
     }),
     [],
   );
-  return { first, count, scroll };
+  return { first, count, isScrolled, scroll };
 }

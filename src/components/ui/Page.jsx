@@ -9,16 +9,19 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLayout, usePagePadding } from '../../hooks/useLayout.js';
-import { READABLE_WIDTH, SECTION_GAP } from '../../theme/metrics.js';
+import { RADIUS, READABLE_WIDTH, SECTION_GAP } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/theme.js';
 import { IconButton } from './IconButton.jsx';
 import { PullToRefresh } from './PullToRefresh.jsx';
 import { Heading } from './Text.jsx';
 
-/** Back and any `actions`, fixed above content that scrolls by itself, such as a long list. */
-export function PageFrame({ narrow, actions, children }) {
+/** Back and any `actions`, fixed above content that scrolls by itself, such as a long list. `overPicture` gives them a ground. */
+export function PageFrame({ narrow, overPicture, actions, children }) {
   const { t } = useTranslation();
   const { wide, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
+  const { scrim } = useTheme().colors;
+  const ground = overPicture && [styles.disc, { backgroundColor: scrim }];
   const clearance = {
     paddingTop: wide ? 20 : top + 10,
     paddingHorizontal: gutter - 14,
@@ -35,8 +38,11 @@ export function PageFrame({ narrow, actions, children }) {
           icon={ChevronLeft}
           label={t('back')}
           onPress={useGoBack()}
+          style={ground}
         />
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, ground && [ground, styles.apart]]}>
+          {actions}
+        </View>
       </View>
       {children}
     </KeyboardAvoidingView>
@@ -73,8 +79,12 @@ export function Page({ title, tab, narrow, refreshable, actions, children }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  disc: { borderRadius: RADIUS.pill },
+  apart: { flexGrow: 0, flexBasis: 'auto', marginLeft: 'auto' },
   actions: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '../../theme/metrics.js';
+import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
@@ -35,6 +35,7 @@ export function Row({
   trailing,
   chevron,
   isTinted,
+  compact,
   action,
   onPress,
   style,
@@ -51,6 +52,7 @@ export function Row({
         onPress={onPress}
         style={[
           styles.body,
+          compact && styles.compact,
           isDense && styles.dense,
           action && styles.beforeAction,
         ]}
@@ -122,6 +124,7 @@ const useStyles = themedStyles(colors => ({
     gap: 12,
     borderRadius: RADIUS.input,
   },
+  compact: { minHeight: TOUCH_SIZE, paddingVertical: 4 },
   dense: { minHeight: 34, paddingVertical: 5, borderRadius: RADIUS.cover },
   tint: {
     position: 'absolute',

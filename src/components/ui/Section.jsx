@@ -4,24 +4,41 @@ import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { Tappable } from './Tappable.jsx';
 import { Heading, Text } from './Text.jsx';
 
-export function Section({ title, onSeeAll, action, children }) {
+/** A few words at the end of a Section's heading. */
+export const SectionAction = ({ title, ...press }) => (
+  <Tappable style={styles.action} {...press}>
+    <Text variant="label" tone="accent">
+      {title}
+    </Text>
+  </Tappable>
+);
+
+/** A `title`, with any `count` of more than one, over its children. */
+export function Section({ title, count, small, onSeeAll, action, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.section}>
       <View style={styles.head}>
-        <Heading level={2} variant="section" style={styles.title}>
-          {title}
-        </Heading>
+        <View style={styles.words}>
+          <Heading
+            level={2}
+            variant={small ? 'sheet' : 'section'}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+          {count > 1 && (
+            <Text variant="row" tone="tertiary">
+              {t('library:number', { count })}
+            </Text>
+          )}
+        </View>
         {onSeeAll && (
-          <Tappable
+          <SectionAction
+            title={t('seeAll')}
             label={t('seeAllOf', { title })}
             onPress={onSeeAll}
-            style={styles.seeAll}
-          >
-            <Text variant="label" tone="accent">
-              {t('seeAll')}
-            </Text>
-          </Tappable>
+          />
         )}
         {action}
       </View>
@@ -33,8 +50,9 @@ export function Section({ title, onSeeAll, action, children }) {
 const styles = StyleSheet.create({
   section: { gap: 12 },
   head: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  seeAll: {
+  words: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  title: { flexShrink: 1 },
+  action: {
     minHeight: TOUCH_SIZE,
     marginVertical: -8,
     marginRight: -12,

@@ -1,5 +1,6 @@
+import ListEnd from 'lucide-react-native/icons/list-end';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import {
@@ -7,51 +8,105 @@ import {
   describeSubject,
   describeTracks,
 } from '../../components/library/facts.js';
-import { PlayButtons } from '../../components/library/PlayButtons.jsx';
+import {
+  PlayButtons,
+  RingButton,
+} from '../../components/library/PlayButtons.jsx';
 import { LikeRing } from '../../components/listening/LikeRing.jsx';
 import { Stars } from '../../components/listening/Stars.jsx';
 import { Text } from '../../components/ui/Text.jsx';
+import { useIsComputer, useLayout } from '../../hooks/useLayout.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { firstYear } from '../../library/releases.js';
+import { firstYear, mainGenres } from '../../library/releases.js';
 import { AlbumArtists } from './AlbumArtists.jsx';
+import { FormatBadge } from './FormatBadge.jsx';
 
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');
   const { library } = useListener();
+  const { wide } = useLayout();
   const release = describeRelease(t, album);
+  const badge = <FormatBadge tracks={album.tracks} />;
+  const stars = (
+    <Stars
+      subject={{ album }}
+      starSize={20}
+      buttonSize={useIsComputer() ? 28 : undefined}
+      style={wide && styles.starsBeside}
+    />
+  );
   return (
     <DetailHeader
+      large
       cover={describeSubject(t, { album }).cover}
       label={joinFacts(
         t(`releaseType.${album.releaseType ?? 'album'}`),
         firstYear(album),
-        album.tracks[0]?.genres[0],
+        mainGenres(album.tracks)[0],
       )}
       title={album.title}
     >
       <AlbumArtists album={album} />
-      {release !== '' && (
-        <Text variant="caption" tone="secondary">
-          {release}
+      <View style={styles.facts}>
+        <Text variant="caption" tone="secondary" style={styles.cut}>
+          {joinFacts(release, describeTracks(t, album.tracks))}
         </Text>
+        {wide && badge}
+      </View>
+      {!wide && (
+        <View style={styles.starsAndBadge}>
+          {stars}
+          {badge}
+        </View>
       )}
-      <Text variant="caption" tone="secondary">
-        {describeTracks(t, album.tracks)}
-      </Text>
-      <Stars subject={{ album }} starSize={20} style={styles.stars} />
-      <PlayButtons
-        playTitle={t('playAlbum')}
-        shuffleLabel={t('shuffleAlbum')}
-        onPlay={options => library.play({ album }, options)}
-      >
-        <LikeRing subject={{ album }} />
-        <DownloadButton subject={{ album }} />
-      </PlayButtons>
+      <View style={wide && styles.controls}>
+        <PlayButtons
+          playTitle={t('playAlbum')}
+          shuffleLabel={t('shuffleAlbum')}
+          onPlay={options => library.play({ album }, options)}
+        >
+          {wide && (
+            <RingButton
+              icon={ListEnd}
+              label={t('queueAlbum')}
+              onPress={() => library.addToQueue({ album })}
+            />
+          )}
+          <LikeRing subject={{ album }} />
+          <DownloadButton subject={{ album }} />
+        </PlayButtons>
+        {wide && stars}
+      </View>
     </DetailHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  stars: { marginTop: -2, marginBottom: -8 },
+  facts: {
+    marginTop: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 6,
+  },
+  cut: { flexShrink: 1 },
+  controls: {
+    marginTop: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 24,
+  },
+  starsAndBadge: {
+    marginTop: -2,
+    marginBottom: -10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  starsBeside: { alignSelf: 'center', marginTop: 10 },
 });

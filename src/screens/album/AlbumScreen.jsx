@@ -1,66 +1,91 @@
+import clamp from 'lodash/clamp.js';
 import { useCallback, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { TrackList } from '../../components/library/TrackList.jsx';
-import { PageFrame } from '../../components/ui/Page.jsx';
+import { TintedFrame } from '../../components/ui/TintedFrame.jsx';
+import { useIsComputer } from '../../hooks/useLayout.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
-import { joinFacts } from '../../i18n/joinFacts.js';
+import { useTint } from '../../hooks/useTint.js';
 import { playContext } from '../../library/library.js';
-import { AlbumHeader } from './AlbumHeader.jsx';
+import { SECTION_GAP } from '../../theme/metrics.js';
 import { ItemPage } from '../library/ItemPage.jsx';
+import { AlbumCredits, hasCredits } from './AlbumCredits.jsx';
+import { AlbumHeader } from './AlbumHeader.jsx';
+import { headingsOf } from './headings.jsx';
+import { MoreByArtist } from './MoreByArtist.jsx';
 
 // The head of the page says these.
 const SAID_ABOVE = ['album', 'year', 'genre', 'added'];
 const BY_ONE_ARTIST = [...SAID_ABOVE, 'artist'];
+const SIDE = { fromPageWidth: 1000, share: 0.3, min: 330, max: 560 };
 
 const hasGuest = track => track.artistName !== track.albumArtistName;
-const discOf = track => track && (track.discNumber ?? 1);
 
-function Album({ album }) {
-  const { t } = useTranslation('library');
+/** Credits and more by the artist: in a column of `width` beside the tracks, or else below them. */
+const About = ({ album, width }) => (
+  <View style={[styles.about, width ? { width } : styles.below]}>
+    {hasCredits(album) && <AlbumCredits album={album} />}
+    <MoreByArtist album={album} minTileSize={width && width / 4} />
+  </View>
+);
+
+function Album({ album, pageWidth }) {
   const player = usePlayer();
-  const { tracks, discSubtitles = [] } = album;
-  const discHeading = number =>
-    joinFacts(
-      t('disc', { number }),
-      discSubtitles.find(disc => disc.number === number)?.subtitle,
-    );
-  const hasDiscs =
-    discSubtitles.length > 0 || discOf(tracks[0]) !== discOf(tracks.at(-1));
+  const { tracks } = album;
   // So that "Play album" sounds at once.
   useEffect(() => {
     tracks.slice(0, 1).forEach(track => player.prepare(track));
   }, [player, tracks]);
   const whole = useMemo(() => ({ context: playContext({ album }) }), [album]);
   const playFrom = useCallback(
-    (sorted, index) => player.playTracks(sorted, { index, ...whole }),
+    (some, index = 0) => player.playTracks(some, { index, ...whole }),
     [player, whole],
   );
-  const discs = tracks.flatMap((track, position) =>
-    hasDiscs && discOf(track) !== discOf(tracks[position - 1])
-      ? { position, title: discHeading(discOf(track)) }
-      : [],
+  const headings = useMemo(
+    () => headingsOf(album, playFrom),
+    [album, playFrom],
   );
+  const hasAbout = hasCredits(album) || album.moreByArtist?.length > 0;
+  const hasSide = useIsComputer() && pageWidth >= SIDE.fromPageWidth;
+  const sideWidth = clamp(pageWidth * SIDE.share, SIDE.min, SIDE.max);
 
   return (
-    <PageFrame actions={<ActionsButton subject={{ album }} />}>
-      <TrackList
-        onAlbum
-        tracks={tracks}
-        whole={whole}
-        groups={discs}
-        withoutColumns={tracks.some(hasGuest) ? SAID_ABOVE : BY_ONE_ARTIST}
-        onPlay={playFrom}
-        ListHeaderComponent={<AlbumHeader album={album} />}
-      />
-    </PageFrame>
+    <TintedFrame
+      tint={useTint(album.artworkUrl)}
+      actions={<ActionsButton subject={{ album }} />}
+    >
+      {scrolling => (
+        <TrackList
+          onAlbum
+          tracks={tracks}
+          whole={whole}
+          withoutColumns={tracks.some(hasGuest) ? SAID_ABOVE : BY_ONE_ARTIST}
+          onPlay={playFrom}
+          ListHeaderComponent={<AlbumHeader album={album} />}
+          besideTable={
+            hasAbout && hasSide && <About album={album} width={sideWidth} />
+          }
+          ListFooterComponent={hasAbout && !hasSide && <About album={album} />}
+          {...headings}
+          {...scrolling}
+        />
+      )}
+    </TintedFrame>
   );
 }
 
 export default function AlbumScreen({ route }) {
   return (
     <ItemPage kind="albums" id={route.params.id}>
-      {album => <Album key={album.id} album={album} />}
+      {(album, width) => (
+        <Album key={album.id} album={album} pageWidth={width} />
+      )}
     </ItemPage>
   );
 }
+
+const styles = StyleSheet.create({
+  about: { gap: SECTION_GAP },
+  below: { paddingTop: SECTION_GAP },
+});

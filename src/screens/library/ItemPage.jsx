@@ -12,16 +12,19 @@ import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
+import { usePageWidth } from '../../hooks/useLayout.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 
-const BlankCover = ({ size }) => (
-  <Blank width={size} height={size} radius={RADIUS.cover} />
+const BlankCover = ({ size, style }) => (
+  <View style={[style, styles.flat]}>
+    <Blank width={size} height={size} radius={RADIUS.cover} />
+  </View>
 );
 
 /** Blanks in the shape of a DetailHeader over some tracks. */
 const LoadingDetails = () => (
   <Loading>
-    <DetailHeader Picture={BlankCover} cover={{}}>
+    <DetailHeader large Picture={BlankCover} cover={{}}>
       <View style={styles.words}>
         <Blank width="70%" height={32} />
         <Blank width="40%" height={14} />
@@ -59,9 +62,21 @@ export function QueriedPage({ query, children }) {
   );
 }
 
-/** A QueriedPage for one album or artist. */
+/** A QueriedPage for one album or artist. `children` also gets the page's width. */
 export function ItemPage({ kind, id, children }) {
-  return <QueriedPage query={useLibraryItem(kind, id)}>{children}</QueriedPage>;
+  const query = useLibraryItem(kind, id);
+  const [width, onLayout] = usePageWidth();
+  return (
+    <View onLayout={onLayout} style={styles.fill}>
+      <QueriedPage query={query}>
+        {item => width > 0 && children(item, width)}
+      </QueriedPage>
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ words: { maxWidth: 420, gap: 16 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  flat: { boxShadow: 'none' },
+  words: { maxWidth: 420, gap: 16 },
+});

@@ -1,39 +1,19 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ArtistTile } from '../../components/library/ArtistTile.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
 import { PagedTracks } from '../../components/library/PagedTracks.jsx';
-import { Tile } from '../../components/library/Tile.jsx';
 import { PagedGrid } from '../../components/library/TileGrid.jsx';
 import {
   orderOf,
   useSorting,
   useTrackSorting,
 } from '../../components/library/useLibrary.js';
-import { useLink } from '../../hooks/useLink.js';
-import { useServices } from '../../hooks/useServices.js';
 import { FilteredTab } from './FilteredTab.jsx';
 import { SectionHead } from './LibraryHead.jsx';
 import { shortcutsOver } from './Shortcuts.jsx';
 
 const ALBUM_SORTS = ['title', 'artist', 'year', 'added', 'rating'];
-
-const ArtistTile = memo(({ artist, size }) => {
-  const { t } = useTranslation('library');
-  const { sheets } = useServices();
-  return (
-    <Tile
-      round
-      title={artist.name}
-      caption={t('count.tracks', { count: artist.trackCount })}
-      artworkUrl={artist.artworkUrl}
-      artworkUrls={artist.artworkUrls}
-      size={size}
-      {...useLink('Artist', { id: artist.id })}
-      onLongPress={() => sheets.open('actions', { artist })}
-    />
-  );
-});
 
 export function ArtistsTab() {
   const { t } = useTranslation('library');

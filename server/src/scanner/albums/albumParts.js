@@ -1,15 +1,14 @@
 import { hash } from 'node:crypto';
 import once from 'lodash/once.js';
+import {
+  UNKNOWN_ARTIST,
+  VARIOUS_ARTISTS,
+} from '../../../../protocol/library.js';
 import { groupBy } from '../../groupBy.js';
 import { countEach, nameKey, usual } from '../names.js';
 import { parentOf } from '../storedPaths.js';
 import { chooseCover } from './chooseCover.js';
-import {
-  soloCredit,
-  UNKNOWN_ARTIST,
-  VARIOUS_ARTISTS,
-  wholeCredit,
-} from './credits.js';
+import { soloCredit, wholeCredit } from './credits.js';
 import { describeTracks } from './describeTracks.js';
 import { withCopies, withoutCopies } from './formatCopies.js';
 import { albumFolderAbove, baseTitleKey } from './furtherDiscs.js';

@@ -1,4 +1,5 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
+import { VARIOUS_ARTISTS } from '../../../../protocol/library.js';
 import { nameKey } from '../names.js';
 
 const ARTISTS_PER_CREDIT = 20;
@@ -29,9 +30,6 @@ const NOBODY = [
   '89ad4ac3-39f7-470e-963a-56509c546377',
   '125ec42a-7229-4250-afc5-e057484327fe',
 ];
-
-export const VARIOUS_ARTISTS = 'Various Artists';
-export const UNKNOWN_ARTIST = 'Unknown Artist';
 
 function splitCredit(credit) {
   const names = credit

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { VARIOUS_ARTISTS } from '../../../../protocol/library.js';
 import { groupBy } from '../../groupBy.js';
 import { countEach, mentions, nameKey } from '../names.js';
 import { nameOf, parentOf } from '../storedPaths.js';
@@ -7,7 +8,6 @@ import {
   mentionsBonus,
   withoutBonusDisc,
 } from '../walk/discNames.js';
-import { VARIOUS_ARTISTS } from './credits.js';
 import { namesInFolders } from './namesInFolders.js';
 import { byName, haveOwnSlots, slotOf } from './playOrder.js';
 

@@ -1,6 +1,6 @@
+import { VARIOUS_ARTISTS } from '../../../../protocol/library.js';
 import { groupBy } from '../../groupBy.js';
 import { nameKey, usual } from '../names.js';
-import { VARIOUS_ARTISTS } from './credits.js';
 import { areCopies, bestCopies } from './formatCopies.js';
 import { withLaterDiscs, withNamedDiscs } from './furtherDiscs.js';
 import { inPlayOrder, slotOf } from './playOrder.js';

@@ -1,7 +1,8 @@
+import { VARIOUS_ARTISTS } from '../../../../protocol/library.js';
 import { extensionOf } from '../../files/fileKinds.js';
 import { mentions, nameKey } from '../names.js';
 import { isShelf } from '../walk/folderNames.js';
-import { creditOf, VARIOUS_ARTISTS } from './credits.js';
+import { creditOf } from './credits.js';
 import { aroundDash, readable, withoutPrefixes } from './pathNames.js';
 
 const YEAR = String.raw`(?<year>19\d\d|20[0-3]\d)`;

@@ -1,4 +1,5 @@
-import { creditOf, VARIOUS_ARTISTS } from './credits.js';
+import { VARIOUS_ARTISTS } from '../../../../protocol/library.js';
+import { creditOf } from './credits.js';
 
 // ID3v1 keeps 30 characters, of which the last may be a space.
 const CUT_TITLE_MIN_CHARS = 29;

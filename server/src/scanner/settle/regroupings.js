@@ -1,5 +1,5 @@
+import { namesNobody } from '../../../../protocol/library.js';
 import { handOnMarks } from '../../listening/successionQueries.js';
-import { UNKNOWN_ARTIST, VARIOUS_ARTISTS } from '../albums/credits.js';
 import { mentions } from '../names.js';
 import {
   findNamed,
@@ -16,10 +16,7 @@ function successorsOf(lost, { from, to, isCertain }) {
       parts.length > 1 || parts.some(({ name }) => mentions(name, lost.name));
     return isCertain && isSplit ? parts : [];
   }
-  if (
-    parts.length > 0 ||
-    [UNKNOWN_ARTIST, VARIOUS_ARTISTS].includes(lost.name)
-  ) {
+  if (parts.length > 0 || namesNobody(lost.name)) {
     return parts;
   }
   const left = from.filter(one => !to.includes(one));

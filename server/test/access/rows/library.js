@@ -39,6 +39,9 @@ export const rows = [
   ...oneOf('tracks', 'id'),
   ...oneOf('albums', 'albumId'),
   ...oneOf('artists', 'artistId'),
+  ...inEachFolder('GET /api/artists/:id/sound-alikes', track => ({
+    path: `/api/artists/${track.artistId}/sound-alikes`,
+  })),
   ...inEachFolder('GET /api/artwork/:id', track => ({
     path: track.artworkUrl,
   })),
