@@ -84,9 +84,8 @@ test('an artist is kept out of the wave, and let back in', async ({
   member,
 }) => {
   const { items: albums } = (await member.get('/api/albums')).body;
-  await page.goto(
-    `/albums/${albums.find(({ title }) => title === 'Arcades').id}`,
-  );
+  const arcades = albums.find(({ title }) => title === 'Arcades');
+  await page.goto(`/albums/${arcades.id}`);
   await chooseAction(page, 'Arcades', 'Start a wave from this');
   await button(page, 'How it was picked').click();
   await expect(reasons(page).first()).toContainText(
@@ -103,6 +102,21 @@ test('an artist is kept out of the wave, and let back in', async ({
     total: 26,
   });
 
+  await page.goto(`/albums/${arcades.id}`);
+  await chooseAction(page, 'Arcades', 'Start a wave from this');
+  await expect(
+    shownText(page, 'Kiln is kept out of your wave, so similar music plays'),
+  ).toBeVisible();
+  await button(page, 'Let in').click();
+  await button(page, 'How it was picked').click();
+  await expect(reasons(page).first()).toContainText(
+    'You started it from this album',
+  );
+
+  await member.post('/api/wave/keep-outs', {
+    kind: 'artist',
+    target: arcades.artistId,
+  });
   await page.goto('/settings/kept-out');
   await button(page, 'Let in: Christmas music').click();
   await expect(shownText(page, 'Plays all year')).toBeVisible();

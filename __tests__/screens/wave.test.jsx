@@ -5,6 +5,7 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
+import { PLAYLIST } from '../../dev/standIn/cannedHousehold.js';
 import {
   findButton,
   findText,
@@ -53,6 +54,42 @@ describe('the wave on a phone', () => {
 
     await act(async () => platform.network.merge({ connected: false }));
     await findText('Explanations need the server');
+  });
+
+  it('is held to a playlist and saved, then renamed, deleted and brought back', async () => {
+    const { requests } = await renderApp({ username: 'member' });
+    await press('Shape your wave: Any mood');
+    await press('Choose a playlist');
+    await userEvent.press(
+      await screen.findByRole('radio', { name: new RegExp(PLAYLIST.name) }),
+    );
+    await userEvent.press(
+      screen.getByRole('switch', { name: 'Save this wave' }),
+    );
+    await press('Save and start');
+    await findButton('Pause');
+    const { body } = requests.findLast(({ url }) => url.endsWith('/wave'));
+    expect(JSON.parse(body).rules).toEqual({
+      all: [{ inPlaylist: { id: PLAYLIST.id } }],
+    });
+
+    await press('Close');
+    await findButton('Shape your wave: Any mood');
+    fireEvent(
+      await findButton(`Play saved wave: ${PLAYLIST.name}`),
+      'longPress',
+    );
+    await findButton(`Remove filter: ${PLAYLIST.name}`);
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Sundays');
+    await press('Save');
+    await findButton('Play saved wave: Sundays');
+
+    await press('Edit a saved wave');
+    await press('Delete');
+    await findText('Deleted the wave “Sundays”');
+    expect(screen.queryByLabelText('Play saved wave: Sundays')).toBeNull();
+    await press('Undo');
+    await findButton('Play saved wave: Sundays');
   });
 
   it('is named on Home as it plays, whatever is chosen for the next', async () => {

@@ -157,15 +157,6 @@ export const SIGNED_IN_ROUTES = {
     analysed: 0,
     artworkUrls: [],
   }),
-  'GET /wave/saved': () => page([]),
-  'GET /wave/default-keep-outs': () => ({
-    items: ['spoken', 'christmas'].map(kind => ({
-      kind,
-      trackCount: 0,
-      letIn: false,
-      inSeason: false,
-    })),
-  }),
   'GET /wave/finish-rates': () => ({
     days: 30,
     wave: { finishes: 3, skips: 1 },

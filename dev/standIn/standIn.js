@@ -2,10 +2,13 @@ import { usernameKey } from '../../protocol/accounts.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 import { FAR_OFF, INVITE } from './cannedHousehold.js';
 import { PING, SIGNED_IN_ROUTES } from './cannedRoutes.js';
+import { waveChoiceRoutes } from './cannedWaveChoices.js';
 
 export const MODES = ['normal', '401', '403', 'timeout'];
 export const INVITE_CODE = INVITE.code;
 const TIMEOUT_MS = 10_000;
+// The app chooses the id of a saved wave.
+const ID = /(?<=\/saved\/).+|\d+/;
 
 const refuse = (status, code) => ({
   status,
@@ -60,6 +63,7 @@ const ROUTES = {
 /** A server of canned answers, with no database. `setMode` makes signed-in requests fail. */
 export function createStandIn(clock) {
   const events = new Map();
+  const routes = { ...ROUTES, ...waveChoiceRoutes() };
   let mode = 'normal';
 
   async function answer({ method, url, authorization, body }) {
@@ -68,8 +72,8 @@ export function createStandIn(clock) {
       return refuse(504, 'timeout');
     }
     const { pathname, searchParams } = new URL(url, 'http://stand-in');
-    const [id] = /\d+/.exec(pathname) ?? [];
-    const route = `${method} ${pathname.replace('/api', '').replace(/\d+/, ':id')}`;
+    const [id] = ID.exec(pathname) ?? [];
+    const route = `${method} ${pathname.replace('/api', '').replace(ID, ':id')}`;
     if (route in PUBLIC_ROUTES) {
       return PUBLIC_ROUTES[route](body);
     }
@@ -82,7 +86,7 @@ export function createStandIn(clock) {
       return refuse(403, 'owner_only');
     }
     return succeed(
-      ROUTES[route]?.({
+      routes[route]?.({
         id,
         token,
         body,

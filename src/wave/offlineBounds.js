@@ -1,4 +1,7 @@
+import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
+import pickBy from 'lodash/pickBy.js';
+import { CHANGE_TOPICS } from '../../protocol/changes.js';
 import {
   DEFAULT_KEEP_OUTS,
   kindsKeptOut,
@@ -8,9 +11,8 @@ import { isLimited } from '../../protocol/rules/fields.js';
 import { WITHIN_TRACKS_MAX } from '../../protocol/wave.js';
 import { downloadedFilters } from '../library/downloadedFilters.js';
 import { playingWave } from './playingWave.js';
-import { fetchLetIn, fetchWithin } from './waveApi.js';
+import { fetchLetIn, fetchWithin, topicsOfRules } from './waveApi.js';
 
-const RULE_TOPICS = ['library', 'playlists', 'likes', 'ratings', 'plays'];
 // Downloads arrive one by one, and one round of questions can cover many.
 const SETTLE_MS = 5000;
 // Days of music for each wave, in little of the device's storage.
@@ -65,50 +67,56 @@ export function createOfflineBounds({
     }
   }
 
-  async function askAboutRules() {
+  const rulesInUse = () =>
+    keyBy(
+      [
+        playingRules(player.state.get()),
+        settings.get().rules,
+        ...saved.list.get().map(wave => wave.settings.rules),
+      ].filter(rules => rules && !filters.canApply(rules)),
+      rules => JSON.stringify(rules),
+    );
+
+  /** Asks about the rules that have no answer yet, or one that a change to these `topics` outdates. */
+  async function askAboutRules(topics) {
     await downloads.ready;
-    if (!isWorthAsking()) {
-      return;
+    for (const [key, rules] of Object.entries(rulesInUse())) {
+      const isOutdated = topicsOfRules(rules).some(topic =>
+        topics.includes(topic),
+      );
+      if (isWorthAsking() && (isOutdated || !known.get().answers[key])) {
+        const { trackIds, asksFor } = await fetchWithin(api, {
+          rules,
+          trackIds: downloads.playable
+            .get()
+            .slice(0, WITHIN_TRACKS_MAX)
+            .map(({ id }) => id),
+        });
+        const inUse = rulesInUse();
+        const kept = pickBy(known.get().answers, (_, each) => each in inUse);
+        const answer = { trackIds: trackIds.slice(0, REMEMBERED_MAX), asksFor };
+        known.merge({ answers: { ...kept, [key]: answer } });
+      }
     }
-    const trackIds = downloads.playable
-      .get()
-      .slice(0, WITHIN_TRACKS_MAX)
-      .map(({ id }) => id);
-    const answers = {};
-    for (const rules of [
-      playingRules(player.state.get()),
-      settings.get().rules,
-      ...saved.list.get().map(wave => wave.settings.rules),
-    ].filter(each => each && !filters.canApply(each))) {
-      answers[JSON.stringify(rules)] ??= await fetchWithin(api, {
-        rules,
-        trackIds,
-      }).then(answer => ({
-        ...answer,
-        trackIds: answer.trackIds.slice(0, REMEMBERED_MAX),
-      }));
-    }
-    known.merge({ answers });
   }
 
   // What fails is asked again on reconnecting, when everything counts as changed.
-  const ask = () => Promise.allSettled([askWhatIsLetIn(), askAboutRules()]);
-
-  function askSoon() {
-    cancelAsking ??= platform.clock.after(SETTLE_MS, () => {
-      cancelAsking = null;
-      ask();
-    });
-  }
+  const askAboutNewRules = () => askAboutRules([]).catch(() => {});
 
   changes.on(['keepOuts'], askWhatIsLetIn);
-  changes.on(RULE_TOPICS, askAboutRules);
-  [downloads.playable, settings, saved.list].forEach(store =>
-    store.subscribe(askSoon),
-  );
+  changes.on(CHANGE_TOPICS, askAboutRules);
+  settings.subscribe(askAboutNewRules);
+  saved.list.subscribe(askAboutNewRules);
   player.state.subscribe(
-    (now, before) => playingRules(now) !== playingRules(before) && ask(),
+    (now, before) =>
+      playingRules(now) !== playingRules(before) && askAboutNewRules(),
   );
+  downloads.playable.subscribe(() => {
+    cancelAsking ??= platform.clock.after(SETTLE_MS, () => {
+      cancelAsking = null;
+      Promise.allSettled([askWhatIsLetIn(), askAboutRules(CHANGE_TOPICS)]);
+    });
+  });
   signal.addEventListener('abort', () => cancelAsking?.());
 
   /** What the device can tell by itself. Rules that it cannot apply hold nothing, so the wave never leaves them. */

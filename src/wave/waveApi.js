@@ -42,7 +42,7 @@ export const putLetIn = (api, { kind, letIn }) =>
   api.put(`/wave/default-keep-outs/${kind}`, { letIn });
 
 /** Whether rules were refused because they name a playlist that is gone. */
-export const isPlaylistGone = error => error?.code === 'not_found';
+export const isPlaylistGone = error => error?.status === 404;
 
 export const fetchWithin = (api, question) =>
   api
@@ -62,9 +62,17 @@ export const TASTE_TOPICS = [
   'keepOuts',
 ];
 
+/** What the choice of some rules depends on. A playlist that they name may be a smart one. */
+export const topicsOfRules = rules => [
+  'library',
+  ...topicsOf(rules).flatMap(topic =>
+    topic === 'playlists' ? [topic, 'smartPlaylists'] : topic,
+  ),
+];
+
 export const topicsOfWave = ({ rules }) => [
   ...TASTE_TOPICS,
-  ...(rules ? [...topicsOf(rules), 'smartPlaylists'] : []),
+  ...(rules ? topicsOfRules(rules) : []),
 ];
 
 const listeningQuery = (api, path, query) => ({

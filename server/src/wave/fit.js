@@ -6,12 +6,12 @@ const COVERS = 3;
 // Some albums have no cover.
 const ALBUMS_TRIED = 12;
 
-/** The `fitting` rows of a request, and how many are `allowed` once the wave widens. */
+/** The `fitting` rows of a request, and those `allowed` once the wave widens. */
 export function rowsThatFit(request) {
   const allowed = request.heldRows.filter(request.isAllowed);
   return {
     fitting: allowed.filter(settingsFilter(request)),
-    allowed: allowed.length,
+    allowed,
   };
 }
 
@@ -38,10 +38,14 @@ export async function describeFit({ db, recommender }, caller, settings) {
   const request = await recommender.requestFor(caller, settings);
   const { index } = request;
   const { fitting, allowed } = rowsThatFit(request);
-  const albums = await findAlbums(db, caller, fullestAlbumIds(index, fitting));
+  const albums = await findAlbums(
+    db,
+    caller,
+    fullestAlbumIds(index, fitting.length > 0 ? fitting : allowed),
+  );
   return {
     fitting: fitting.length,
-    allowed,
+    allowed: allowed.length,
     total: index.rows.length,
     analysed: index.analysedCount,
     artworks: albums.filter(album => album.artworkId).slice(0, COVERS),

@@ -75,7 +75,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
   },
   tile: {
-    minWidth: 48,
+    minWidth: '15%',
     minHeight: 62,
     paddingHorizontal: 1,
     gap: 4,
@@ -83,5 +83,10 @@ const useStyles = themedStyles(colors => ({
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.tinted },
   title: { fontSize: 14 },
-  tileTitle: { fontSize: 12, lineHeight: 16 },
+  tileTitle: {
+    minWidth: TOUCH_SIZE - 4,
+    textAlign: 'center',
+    fontSize: 12,
+    lineHeight: 16,
+  },
 }));

@@ -21,11 +21,12 @@ function subjectsOf({ track, album, artist }) {
   return artist ? [{ kind: 'artist', id: artist.id, name: artist.name }] : [];
 }
 
-/** Menu entries `{ key, icon, title, onPress }` for `{ track }`, `{ album }` or `{ artist }`. */
+/** Menu entries `{ key, icon, title, onPress }` for `{ track }`, `{ album }`, `{ artist }` or `{ playlist }`. */
 export function useWaveActions(about) {
   const { t } = useTranslation('wave');
   const { wave, sheets, session } = useListener();
   const startWave = useStartWave();
+  const startWith = useStartWaveWith();
   const online = useOnline();
   const subjects = subjectsOf(about);
   const [subject] = subjects;
@@ -55,6 +56,11 @@ export function useWaveActions(about) {
     onPress:
       subjects.length > 1 ? askWhatToKeepOut : () => wave.keepOut(subject),
   };
+  if (about.playlist) {
+    const { id, name } = about.playlist;
+    const rules = { all: [{ inPlaylist: { id } }] };
+    return [{ ...start, onPress: () => startWith({ rules, rulesName: name }) }];
+  }
   const offered = [online && start, !session.get().sharedScreen && keepOut];
   return subject ? offered.filter(Boolean) : [];
 }

@@ -108,17 +108,7 @@ function ChipsAbove({ filtering }) {
   return (
     <View style={{ paddingHorizontal: useLayout().gutter }}>
       <ChipRow
-        pinned={
-          <>
-            <Chip
-              icon={AudioWaveform}
-              title={t('wave:from.theseShort')}
-              label={t('wave:from.these')}
-              onPress={filtering.startWave}
-            />
-            <Save as={Chip} filtering={filtering} title={t('save')} />
-          </>
-        }
+        pinned={<Save as={Chip} filtering={filtering} title={t('save')} />}
       >
         <ChosenChips chips={filtering.chips} onChange={filtering.change} />
       </ChipRow>
@@ -144,6 +134,17 @@ export function FilteredTab({ list, List, sorting, trackOrder }) {
         emptyOffline: notice(CloudOff, 'noneDownloaded', 'noneHint'),
       }
     : { empty: <EmptyLibrary /> };
+  const waveOver = total =>
+    total !== 0 &&
+    !fullRail && (
+      <WrappedChips>
+        <Chip
+          icon={AudioWaveform}
+          title={t('wave:from.these')}
+          onPress={filtering.startWave}
+        />
+      </WrappedChips>
+    );
   const toolbar = fullRail
     ? {
         leading: <ChipsInLine filtering={filtering} />,
@@ -170,7 +171,7 @@ export function FilteredTab({ list, List, sorting, trackOrder }) {
           filter={filter}
           sorting={sorting}
           context={context}
-          header={isOn ? undefined : shortcutsOver}
+          header={isOn ? waveOver : shortcutsOver}
           toolbar={toolbar}
           {...whenEmpty}
         />
