@@ -4,6 +4,7 @@ import { toItems } from './playerState.js';
 import { removeItems, replaceItems, trimHistory, upcoming } from './queue.js';
 import { withoutPartialWorks } from './queuedWorks.js';
 import { retryDelayMs } from './retry.js';
+import { isOfSequel } from './sequel.js';
 
 const MIN_UPCOMING = 3;
 /** About two hours, for an engine that plays on while the app sleeps. */
@@ -38,25 +39,32 @@ export function createFeeder({
   let cancelRetry = null;
 
   function replaceable({ keepNext, keepPrefetched }) {
-    const { queue } = state.get();
+    const { queue, feed } = state.get();
     const loose = upcoming(queue)
       .slice(keepNext ? 1 : 0)
-      .filter(item => !item.pinned)
+      .filter(feed.sequel ? isOfSequel : item => !item.pinned)
       .filter(item => !(keepPrefetched && driver.hasPrefetched(item)));
     return withoutPartialWorks(loose, queue.items);
   }
 
   function addBatch(batch, dropped, keptIds = []) {
-    const { feed, context, queue } = state.get();
+    const { feed, queue } = state.get();
+    const { context } = feed?.sequel ?? state.get();
     const added = toItems(batch.tracks, context, batch.itemFields).filter(
       item => !keptIds.includes(item.track.id),
     );
     const extended = replaceItems(queue, dropped, added);
-    state.change({
-      queue: trimHistory(extended, HISTORY_KEPT),
-      feed: batch.state ? { kind: feed.kind, state: batch.state } : null,
-      context: batch.context ?? context,
-    });
+    const fed = batch.state ? { ...feed, state: batch.state } : null;
+    const named = { context: batch.context ?? context };
+    // Until a sequel begins, the queue keeps its name and all of its own tracks.
+    state.change(
+      fed?.sequel
+        ? {
+            queue: extended,
+            feed: { ...fed, sequel: { ...fed.sequel, ...named } },
+          }
+        : { queue: trimHistory(extended, HISTORY_KEPT), feed: fed, ...named },
+    );
   }
 
   /** Swaps out the `replacing` items, but for those that came up or were moved since. */

@@ -14,6 +14,10 @@ const isFromList = item => !item.pinned;
 const keyOf = item => item?.key ?? item?.track.id ?? null;
 const placeOf = item => ({ round: item?.round ?? 0, after: keyOf(item) });
 
+/** Whether shuffle has been switched, and the list has yet to follow. */
+export const awaitsNewOrder = ({ feed, shuffle }) =>
+  feed?.kind === KIND && shuffle !== (feed.state.seed !== null);
+
 /** The state that goes on behind the items that are `kept`. */
 const rewound = (state, kept) => ({
   ...state,
@@ -112,7 +116,7 @@ export function createPagedFeed({
     const nextRounds = coming.filter(item => item.round > round);
     if (now.repeat !== 'all' && nextRounds.length > 0) {
       rewind(state, nextRounds, !state.isPartial && endOf(round));
-    } else if (now.shuffle !== (state.seed !== null)) {
+    } else if (awaitsNewOrder(now)) {
       reorder(now, playing, coming);
     } else if (state.isPartial && !onlyDownloads.get()) {
       const withGaps = coming.filter(item => item.isPartial);

@@ -16,6 +16,7 @@ import { createQueueActions } from './queueActions.js';
 import { recoverFromErrors } from './recovery.js';
 import { createReplacedQueue } from './replacedQueue.js';
 import { createResumePlaces } from './resumePlaces.js';
+import { createSequel } from './sequel.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createSnapshots } from './snapshot.js';
 import { soundPathOf } from './soundPath.js';
@@ -190,6 +191,7 @@ export function createPlayer({
       signal,
     }),
     ...feeder,
+    ...createSequel({ storage, state }),
     ...snapshots,
     ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },

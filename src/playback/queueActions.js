@@ -13,6 +13,7 @@ import {
   upcoming,
   withShuffle,
 } from './queue.js';
+import { withoutSequel } from './sequel.js';
 
 const HAND_PICKED = { kind: 'queue' };
 const UNDONE_IN_QUEUE = ['added', 'playingNext', 'removed', 'cleared'].map(
@@ -127,7 +128,7 @@ export function createQueueActions({
 
     /** A feed has no end to wait for, so there additions go ahead of its tracks. */
     add(tracks, itemFields) {
-      const { queue, feed } = state.get();
+      const { queue, feed } = withoutSequel(state.get());
       const at = feed ? afterPinned(queue) : queue.items.length;
       insert(tracks, itemFields, at, 'player:added');
     },
@@ -220,9 +221,12 @@ export function createQueueActions({
     },
 
     setShuffle(isOn) {
-      const { canShuffle, feed } = state.get();
-      if (canShuffle) {
-        edit(queue => withShuffle(queue, isOn, { random, feed }));
+      const { queue, feed } = withoutSequel(state.get());
+      if (state.get().canShuffle) {
+        state.change({
+          queue: withShuffle(queue, isOn, { random, feed }),
+          feed,
+        });
       }
     },
 

@@ -1,5 +1,7 @@
-export const playingWave = ({ feed }) =>
-  feed?.kind === 'wave' ? feed.state : null;
+import { isOfSequel } from '../playback/sequel.js';
+
+export const playingWave = ({ feed, context }) =>
+  feed?.kind === 'wave' && context.kind === 'wave' ? feed.state : null;
 
 const changesPicks = ({ kind, subject, field }) =>
   kind === 'mark'
@@ -21,7 +23,8 @@ export function watchPlayingWave({
   let widenedWaveId = null;
 
   function replaceTail(options) {
-    if (playingWave(player.state.get())) {
+    const { feed, items } = player.state.get();
+    if (feed?.sequel ? items.some(isOfSequel) : feed?.kind === 'wave') {
       player.replaceFeedTail(options);
     }
   }

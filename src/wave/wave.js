@@ -3,6 +3,7 @@ import {
   WAVE_SETTING_VALUES,
 } from '../../protocol/wave.js';
 import { createStore } from '../storage/store.js';
+import { carryOnWithWave } from './carryOn.js';
 import { createKeepOuts } from './keepOuts.js';
 import { createOfflineBounds } from './offlineBounds.js';
 import { createOfflineWave } from './offlineWave.js';
@@ -83,6 +84,7 @@ export function createWave({
   const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
   player.registerFeed('wave', feed);
   watchPlayingWave({ player, outbox, fallback, keepOuts, toasts });
+  carryOnWithWave({ player });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),
   );

@@ -3,9 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isMovement } from '../../../protocol/works.js';
 import { useIsComputer } from '../../hooks/useLayout.js';
 import { useListener } from '../../hooks/useServices.js';
 import { clockTime } from '../../i18n/durations.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { ActionsButton } from '../library/SubjectRow.jsx';
@@ -20,6 +22,9 @@ import { Text } from '../ui/Text.jsx';
 
 const TONES = { past: 'tertiary', current: 'accent', upcoming: 'text' };
 const COVER_SIZE = 44;
+
+const workOf = ({ source, track }) =>
+  source === 'wave' && isMovement(track) && track.work;
 
 function PlayOverCover({ title, onPress }) {
   const styles = useStyles();
@@ -42,14 +47,20 @@ function PlayOverCover({ title, onPress }) {
   );
 }
 
-/** The item at `index` in the queue. `place` is one of TONES. */
+/**
+ * The item at `index` in the queue. `place` is one of TONES. A movement `isJoined` to the
+ * one above it, and a track `isSequel` if the wave that follows the queue has picked it.
+ */
 export const QueueRow = memo(function QueueRow({
   item,
   index,
   place,
   withLength,
+  isJoined,
+  isSequel,
 }) {
   const styles = useStyles();
+  const { t } = useTranslation('player');
   const { library, player, selection } = useListener();
   const isComputer = useIsComputer();
   const { track } = item;
@@ -97,13 +108,18 @@ export const QueueRow = memo(function QueueRow({
     <View ref={drop.ref} style={drop.isOver && styles.dropLine}>
       <Row
         title={track.title}
-        caption={track.artistName}
+        caption={joinFacts(
+          isSequel && t('context.wave'),
+          workOf(item),
+          track.artistName,
+        )}
         lines={1}
         tone={TONES[place]}
         aria-current={isCurrent}
         isTinted={isSelected}
         leading={
           <View>
+            {isJoined && <View style={styles.joint} />}
             {cover}
             {mark}
           </View>
@@ -141,6 +157,15 @@ const useStyles = themedStyles(colors => ({
   // Leaves room for the tint of a selected row.
   row: { marginRight: 10 },
   atEdge: { marginRight: -10 },
+  joint: {
+    position: 'absolute',
+    top: -15,
+    left: COVER_SIZE / 2 - 1,
+    width: 2,
+    height: 12,
+    borderRadius: 1,
+    backgroundColor: colors.border,
+  },
   past: { opacity: 0.55 },
   overCover: {
     ...centred,

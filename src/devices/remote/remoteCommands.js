@@ -5,6 +5,7 @@ import { indexOfItem } from '../../playback/queue.js';
 export const PLAIN_ACTIONS = [
   'seekBy',
   'setShuffle',
+  'setCarryOn',
   'replaceFeedTail',
   'jumpTo',
   'moveNext',

@@ -19,6 +19,7 @@ const STATE_FIELDS = [
   'shuffle',
   'canShuffle',
   'hasMore',
+  'carriesOn',
   // What a feed has served is the affair of the device that plays it.
   'feed.kind',
   'feed.state.settings',

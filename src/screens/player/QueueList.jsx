@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { splitIntoWorks } from '../../../protocol/works.js';
 import { QueueRow } from '../../components/player/QueueRow.jsx';
 import { useQueueActions } from '../../components/player/useQueueActions.js';
 import {
@@ -10,12 +11,21 @@ import {
 import { ReorderableList } from '../../components/ui/ReorderableList.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
+import { hasSequel, isOfSequel } from '../../playback/sequel.js';
 import { listOfItems } from '../../selection/picks.js';
 
 const PLACES = ['past', 'current', 'upcoming'];
 
 const keyOf = item => String(item.id);
 const titleOf = item => item.track.title;
+
+/** The movements that a wave has joined to the one before them. */
+const laterMovements = items =>
+  new Set(
+    splitIntoWorks(items)
+      .flatMap(work => work.slice(1))
+      .filter(item => item.source === 'wave' && !item.pinned),
+  );
 
 /** The queue, on its own screen or beside another. */
 export function QueueList({ isBeside }) {
@@ -25,6 +35,8 @@ export function QueueList({ isBeside }) {
   const queue = usePlayerState(state => state.queue);
   const { items, index } = queue;
   const currentId = items[index]?.id;
+  const waveFollows = usePlayerState(hasSequel);
+  const joined = useMemo(() => laterMovements(items), [items]);
   const actionsFor = useQueueActions();
   const list = useMemo(
     () => ({ kind: 'tracks', ...listOfItems(queue.items), actionsFor }),
@@ -40,10 +52,12 @@ export function QueueList({ isBeside }) {
           index={position}
           place={PLACES[Math.sign(position - index) + 1]}
           withLength={withLengths}
+          isJoined={joined.has(item)}
+          isSequel={waveFollows && isOfSequel(item)}
         />
       );
     },
-    [withLengths, list, index],
+    [withLengths, list, index, joined, waveFollows],
   );
   const canRemove = useCallback(item => item.id !== currentId, [currentId]);
   const move = useCallback(

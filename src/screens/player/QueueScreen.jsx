@@ -5,6 +5,7 @@ import {
 } from '../../components/player/TransportButtons.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { READABLE_WIDTH } from '../../theme/metrics.js';
+import { CarryOnSwitch } from './CarryOnSwitch.jsx';
 import { PlayerPage } from './PlayerPage.jsx';
 import { QueueList } from './QueueList.jsx';
 import { QueueSummary, SaveQueueButton } from './QueueSummary.jsx';
@@ -25,6 +26,7 @@ export default function QueueScreen() {
         <View style={styles.column}>
           <QueueSummary />
           <QueueList />
+          <CarryOnSwitch />
         </View>
       )}
     </PlayerPage>

@@ -12,6 +12,7 @@ import { Heading, Text } from '../../components/ui/Text.jsx';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
+import { hasSequel, isOfSequel } from '../../playback/sequel.js';
 import { GUTTER } from '../../theme/metrics.js';
 
 export function SaveQueueButton() {
@@ -55,12 +56,15 @@ export function QueueSummary({ heading, children }) {
   const { items, index } = usePlayerState(state => state.queue);
   const hasMore = usePlayerState(state => state.hasMore);
   const { kind, name } = useContextLabel();
-  const tracks = items.map(item => item.track);
+  const waveFollows = usePlayerState(hasSequel);
+  const tracks = items
+    .filter(item => !(waveFollows && isOfSequel(item)))
+    .map(item => item.track);
   const facts = joinFacts(
     kind,
     name,
     describeTracks(t, tracks),
-    hasMore && t('queue.continues'),
+    hasMore && t(waveFollows ? 'queue.thenWave' : 'queue.continues'),
   );
   return (
     <View style={styles.summary}>

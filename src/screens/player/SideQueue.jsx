@@ -5,6 +5,7 @@ import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
+import { CarryOnSwitch } from './CarryOnSwitch.jsx';
 import { QueueList } from './QueueList.jsx';
 import { QueueSummary, SaveQueueButton } from './QueueSummary.jsx';
 
@@ -29,6 +30,7 @@ export default function SideQueue() {
           <SaveQueueButton />
         </QueueSummary>
         <QueueList key={queueId} isBeside />
+        <CarryOnSwitch />
       </View>
     )
   );
