@@ -96,7 +96,9 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await closeSheet();
   await visit('/library?tab=tracks', button(page, /^A–Z/), /^A–Z/);
   await visit('/liked', button(page, 'Sort by: Recently liked'));
-  await visit('/history', button(page, 'Sort by: Recently played'));
+  await visit('/history', titled('Today'));
+  await visit('/listening?period=week', titled('When you listen'));
+  await visit('/listening/topTracks?period=all', button(page, 'Play all'));
   await visit('/search', field(page, 'Search'));
   await visit(`/albums/${track.albumId}`, button(page, 'Play album'));
   await checkSheets(

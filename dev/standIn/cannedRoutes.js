@@ -22,6 +22,7 @@ import {
   audioPath,
   coverPath,
 } from './cannedLibrary.js';
+import { cannedFigures, cannedHistory } from './cannedListening.js';
 
 const IDLE = { state: 'idle', done: 0, total: 0 };
 const LISTED_ARTISTS = ARTISTS.map(artist => ({ ...artist, artworkUrls: [] }));
@@ -192,6 +193,8 @@ export const SIGNED_IN_ROUTES = {
   }),
   'GET /marks/recent': () => ({ tracks: [], albums: [], artists: [] }),
   'GET /marks/moods': () => ({ corrections: [] }),
+  'GET /listening': cannedFigures,
+  'GET /history': cannedHistory,
   'POST /events': recordEvents,
   'GET /events': ({ events }) => page([...events.values()].reverse()),
 };

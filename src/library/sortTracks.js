@@ -11,6 +11,7 @@ const SORT_KEYS = {
   album: track => nameKey(track.albumTitle),
   year: track => mostFirst(firstYear(track)),
   added: track => newestFirst(track.addedAt),
+  time: track => newestFirst(track.playedAt),
   length: track => mostFirst(track.durationMs),
   played: (track, marks) => newestFirst(marks.lastPlayedAt.get(track)),
   plays: (track, marks) => mostFirst(marks.playCount.get(track)),

@@ -8,6 +8,7 @@ import {
   DOWNLOADED,
   HISTORY,
   LIKED,
+  LISTENING,
   MAIN_LISTS,
   PLAYLISTS,
   WAYS_IN,
@@ -42,7 +43,7 @@ const PARTY = { name: 'Party', icon: PartyPopper };
 /** The side rail has room for more than the tabs. */
 export const RAIL = {
   slim: [SEARCH, HOME, LIBRARY, DOWNLOADS, PARTY, SETTINGS],
-  top: [SEARCH, HOME, HISTORY, PARTY],
+  top: [SEARCH, HOME, LISTENING, HISTORY, PARTY],
   foot: [DOWNLOADS, SETTINGS],
 };
 

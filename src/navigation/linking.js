@@ -16,7 +16,8 @@ const needsSignIn = ({ name }) => name === 'Tabs' || name in LISTENER_SCREENS;
 const WELCOME = { name: 'Welcome' };
 
 const TAB_PATHS = {
-  Library: /^(artists|composers|folders|genres|history|labels|liked|works)/,
+  Library:
+    /^(artists|composers|folders|genres|history|labels|liked|listening|works)/,
   Settings: /^(settings|devices)/,
 };
 

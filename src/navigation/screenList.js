@@ -133,7 +133,17 @@ export const LISTENER_SCREENS = {
   },
   History: {
     path: 'history',
-    component: lazyLoad(() => import('../screens/library/HistoryScreen.jsx')),
+    component: lazyLoad(() => import('../screens/listening/HistoryScreen.jsx')),
+  },
+  Listening: {
+    path: 'listening',
+    component: lazyLoad(
+      () => import('../screens/listening/ListeningScreen.jsx'),
+    ),
+  },
+  Ranking: {
+    path: 'listening/:list',
+    component: lazyLoad(() => import('../screens/listening/RankingScreen.jsx')),
   },
   Genres: {
     path: 'genres',

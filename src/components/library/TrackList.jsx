@@ -103,6 +103,7 @@ export function TrackList({
           track={item}
           index={index}
           shownAs={shownAs?.[item.id]}
+          sort={sorting.sort}
           onAlbum={onAlbum}
           onPlay={playFrom}
         />

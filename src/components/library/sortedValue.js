@@ -10,6 +10,10 @@ const VALUES = {
   added: ({ addedAt }) => dayOf(addedAt),
   liked: ({ likedAt }) => dayOf(likedAt),
   played: ({ lastPlayedAt }) => dayOf(lastPlayedAt),
+  time: ({ playedAt, skipped }, t) =>
+    t(`library:history.${skipped ? 'skipped' : 'played'}`, {
+      time: new Date(playedAt),
+    }),
   length: ({ durationMs }) => clockTime(durationMs),
   plays: ({ playCount }, t) => t('library:count.plays', { count: playCount }),
   rating: ({ rating }, t) =>

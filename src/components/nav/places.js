@@ -1,3 +1,4 @@
+import Chart from 'lucide-react-native/icons/chart-no-axes-column';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Clock from 'lucide-react-native/icons/clock';
 import Disc from 'lucide-react-native/icons/disc-3';
@@ -24,6 +25,11 @@ export const libraryTabOf = params =>
 // A place is the screen called `name`, or a `tab` of the Library. It also stands for the `screens` that it leads to.
 export const LIKED = { name: 'Liked', icon: Heart };
 export const HISTORY = { name: 'History', icon: Clock };
+export const LISTENING = {
+  name: 'Listening',
+  icon: Chart,
+  screens: ['Ranking'],
+};
 export const RECENTLY_ADDED = { name: 'RecentlyAdded', icon: Sprout };
 export const PLAYLISTS = { name: 'Playlists', tab: 'playlists' };
 export const DOWNLOADED = {

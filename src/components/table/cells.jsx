@@ -19,6 +19,7 @@ import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { TEXT_VARIANTS } from '../../theme/typography.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
+import { sortedValue } from '../library/sortedValue.js';
 import { TimeLeft } from '../listening/TimeLeft.jsx';
 import { useMark } from '../listening/useMark.js';
 import { SelectionMark } from '../selection/SelectionMark.jsx';
@@ -187,6 +188,7 @@ const More = ({ t, track, isActive, onMenu }) => (
 export const CELLS = {
   lead: Lead,
   title: Title,
+  time: ({ t, track }) => <Figure>{sortedValue(t, track, 'time')}</Figure>,
   artist: Artist,
   album: ({ track }) => <Words>{track.albumTitle}</Words>,
   genre: ({ track }) => <Words>{track.genres.join(', ')}</Words>,

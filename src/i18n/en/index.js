@@ -8,6 +8,7 @@ export { default as filters } from './filters.json';
 export { default as imports } from './imports.json';
 export { default as info } from './info.json';
 export { default as library } from './library.json';
+export { default as listening } from './listening.json';
 export { default as members } from './members.json';
 export { default as otherApps } from './otherApps.json';
 export { default as party } from './party.json';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   HISTORY,
   LIKED,
+  LISTENING,
   RECENTLY_ADDED,
   useWaysIn,
 } from '../../components/nav/places.js';
@@ -12,7 +13,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const places = [LIKED, ...useWaysIn(), HISTORY, RECENTLY_ADDED];
+  const places = [LIKED, HISTORY, ...useWaysIn(), RECENTLY_ADDED, LISTENING];
   return (
     !useLayout().fullRail && (
       <ChipRow>

@@ -11,6 +11,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { managesAccount } from '../../account/managesAccount.js';
 import { LinkRow } from '../../components/nav/LinkRow.jsx';
+import { LISTENING } from '../../components/nav/places.js';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
@@ -18,6 +19,12 @@ import { useStore } from '../../hooks/useStore.js';
 const owners = ({ user }) => user.role === 'owner';
 
 const LINKS = [
+  {
+    group: 'listening',
+    screen: LISTENING.name,
+    icon: LISTENING.icon,
+    words: 'listening:link',
+  },
   {
     group: 'listening',
     screen: 'Sound',
