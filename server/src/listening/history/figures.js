@@ -1,60 +1,27 @@
 import keyBy from 'lodash/keyBy.js';
-import range from 'lodash/range.js';
-import sumBy from 'lodash/sumBy.js';
-import { DAY_MS, splitSpan } from '../../../../protocol/calendar.js';
 import { findAlbums } from '../../library/albumQueries.js';
 import { findArtists } from '../../library/artistQueries.js';
 import { findTracks } from '../../library/trackQueries.js';
-import { calendarIn, stepOf } from './periods.js';
-import { rankPlays } from './rankingQueries.js';
 import {
   countUndatedPlays,
   countWaveLikes,
+  countWavePicks,
   findFirstPlay,
-  sumByTime,
-  sumPlays,
-} from './timeQueries.js';
+  findHeardBefore,
+  findPlayColumns,
+  findPlayedIds,
+} from './figureQueries.js';
+import { calendarIn } from './periods.js';
+import { rankPlays } from './rankings.js';
+import { sumOverTime, sumPlays } from './timeSums.js';
+import { createTrackTables } from './trackTables.js';
 
 const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
-const sumOf = rows =>
-  Object.fromEntries(
-    ['plays', 'durationMs', 'waveFinishes', 'waveSkips'].map(name => [
-      name,
-      sumBy(rows, row => row?.[name] ?? 0),
-    ]),
-  );
-
-async function describeTime(db, caller, period) {
-  const rows = await sumByTime(db, caller, period);
-  const [byDay, byHour] = [keyBy(rows, 'day'), keyBy(rows, 'weekHour')];
-  const daysOf = ({ from, to }) =>
-    range(Date.parse(from) / DAY_MS, Date.parse(to) / DAY_MS + 1).map(
-      day => byDay[day],
-    );
-  const step = stepOf(period);
-  const steps = splitSpan(period, step).map(span => ({
-    ...span,
-    ...sumOf(daysOf(span)),
-  }));
-  return {
-    ...sumOf(steps),
-    step,
-    steps,
-    playsByHour: range(7).map(day =>
-      range(24).map(hour => byHour[24 * day + hour]?.plays ?? 0),
-    ),
-  };
-}
-
-async function describeMusic(db, caller, period, limit) {
-  const { tracks, albums, artists, newAlbums, newArtists } = await rankPlays(
-    db,
-    caller,
-    period,
-    limit,
-  );
-  async function named(subject, { top }) {
+async function describeRankings(db, caller, rankings) {
+  const { counts, topTracks, topAlbums, topArtists, newAlbums, newArtists } =
+    rankings;
+  async function named(subject, top) {
     const sums = keyBy(top, 'id');
     const items = await FINDERS[subject](
       db,
@@ -64,50 +31,66 @@ async function describeMusic(db, caller, period, limit) {
     return items.map(item => ({ [subject]: item, ...sums[item.id] }));
   }
   return {
-    counts: {
-      tracks: tracks.total,
-      albums: albums.total,
-      artists: artists.total,
-      newAlbums: newAlbums.total,
-      newArtists: newArtists.total,
-    },
-    topTracks: await named('track', tracks),
-    topAlbums: await named('album', albums),
-    topArtists: await named('artist', artists),
+    counts,
+    topTracks: await named('track', topTracks),
+    topAlbums: await named('album', topAlbums),
+    topArtists: await named('artist', topArtists),
     newAlbums: await named('album', newAlbums),
     newArtists: await named('artist', newArtists),
   };
 }
 
-/** What the caller's plays add up to. Without dates, from their first play until today. */
-export async function describeListening(
-  db,
-  caller,
-  { timeZone, limit, ...days },
-) {
+/** Without dates, a period runs from the caller's first play until today. */
+async function findPeriods(db, caller, { timeZone, from, to }) {
   const calendar = calendarIn(timeZone);
-  const asked = calendar.read(days);
+  const last = calendar.read({ from, to }).to;
   const first = await findFirstPlay(db, caller, calendar.read({}));
   const firstDay = first ? calendar.dayAt(first.at) : null;
-  const from =
-    days.from ?? (firstDay && firstDay < asked.to ? firstDay : asked.to);
-  const period = calendar.read({ from, to: asked.to });
-  const before = calendar.before(period, new Date());
-  const [time, music, waveLikes, earlier, undatedPlays] = await Promise.all([
-    describeTime(db, caller, period),
-    describeMusic(db, caller, period, limit),
-    countWaveLikes(db, caller, period),
-    before && sumPlays(db, caller, before),
-    countUndatedPlays(db, caller),
-  ]);
-  return {
-    from,
-    to: period.to,
-    firstDay,
-    ...time,
-    ...music,
-    waveLikes,
-    earlier,
-    undatedPlays,
+  const period = calendar.read({
+    from: from ?? (firstDay && firstDay < last ? firstDay : last),
+    to: last,
+  });
+  return { firstDay, period, before: calendar.before(period, new Date()) };
+}
+
+/** Returns a function that tells what the caller's plays between two dates add up to. */
+export function createFigures(db) {
+  const tracksOf = createTrackTables(db);
+  return async function describeListening(caller, { limit, ...days }) {
+    const { firstDay, period, before } = await findPeriods(db, caller, days);
+    const [
+      tracks,
+      plays,
+      earlierPlays,
+      heardBefore,
+      waveDays,
+      waveLikes,
+      undatedPlays,
+    ] = await Promise.all([
+      tracksOf(caller),
+      findPlayColumns(db, caller, period),
+      before && findPlayedIds(db, caller, before),
+      findHeardBefore(db, caller, period),
+      countWavePicks(db, caller, period),
+      countWaveLikes(db, caller, period),
+      countUndatedPlays(db, caller),
+    ]);
+    const { playsByTrack, ...sums } = sumOverTime(
+      period,
+      tracks,
+      plays,
+      waveDays,
+    );
+    const rankings = rankPlays(tracks, playsByTrack, heardBefore, limit);
+    return {
+      from: period.from,
+      to: period.to,
+      firstDay,
+      ...sums,
+      ...(await describeRankings(db, caller, rankings)),
+      earlier: before && sumPlays(tracks, earlierPlays),
+      waveLikes,
+      undatedPlays,
+    };
   };
 }

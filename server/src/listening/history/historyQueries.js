@@ -1,16 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
-import {
-  eventsWithin,
-  hourOfWeek,
-  isPlay,
-  localHour,
-} from './periodQueries.js';
+import { eventsWithin, isPlay, localHour } from './periodQueries.js';
+import { FIRST_WEEK_HOUR, WEEK_HOURS } from './periods.js';
 
 function listens(caller, period, { weekHour, hours, skips }) {
   const inHours =
     weekHour === undefined
       ? empty
-      : sql`and ${hourOfWeek(localHour(period))} between ${weekHour} and ${weekHour + hours - 1}`;
+      : sql`and (${localHour(period)} + ${FIRST_WEEK_HOUR}) % ${WEEK_HOURS} between ${weekHour} and ${weekHour + hours - 1}`;
   return sql`${eventsWithin(caller, period)} ${inHours} and (${isPlay} or ${skips} and e.kind = 'skip')`;
 }
 

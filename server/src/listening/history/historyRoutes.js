@@ -16,7 +16,7 @@ import {
   artistSchema,
   trackSchema,
 } from '../../library/librarySchemas.js';
-import { describeListening } from './figures.js';
+import { createFigures } from './figures.js';
 import { readHistory } from './history.js';
 
 const day = { type: 'string', format: 'date' };
@@ -68,6 +68,8 @@ const listenSchema = object({
 });
 
 export function registerHistoryRoutes(api, { db }) {
+  const describeListening = createFigures(db);
+
   api.get('/listening', {
     config: { access: 'ownDevice' },
     schema: {
@@ -75,7 +77,7 @@ export function registerHistoryRoutes(api, { db }) {
       querystring: object({}, periodQuery),
       response: { 200: listeningSchema },
     },
-    handler: ({ caller, query }) => describeListening(db, caller, query),
+    handler: ({ caller, query }) => describeListening(caller, query),
   });
 
   api.get('/history', {

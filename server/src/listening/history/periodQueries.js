@@ -20,6 +20,3 @@ export function localHour(period) {
   const offset = sql`(${offsets}::float8[])[width_bucket(e.at, ${starts}::timestamptz[])]`;
   return sql`floor((date_part('epoch', e.at) + ${offset}) / 3600)::integer`;
 }
-
-/** Of such an hour, from 0 for the first of a Monday. 1970 began on a Thursday. */
-export const hourOfWeek = hour => sql`(${hour} + 72) % 168`;

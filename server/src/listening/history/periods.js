@@ -10,6 +10,10 @@ import {
 import { badRequest } from '../../errors.js';
 import { clockChanges, offsetsOf, startOfDay } from './timeZones.js';
 
+export const WEEK_HOURS = 7 * 24;
+/** Hours of the week count from 0 on Monday, and 1970 began on a Thursday. */
+export const FIRST_WEEK_HOUR = 3 * 24;
+
 /** The calendar of a listener in `timeZone`. */
 export function calendarIn(timeZone) {
   const offsetAt = offsetsOf(timeZone);
