@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HISTORY } from '../../components/nav/places.js';
 import { Chip } from '../../components/ui/Chip.jsx';
 import { Page } from '../../components/ui/Page.jsx';
@@ -17,7 +17,7 @@ import { NothingPlayed } from './NothingPlayed.jsx';
 import { PeriodControls } from './PeriodControls.jsx';
 import { useFigures } from './useFigures.js';
 
-const RANKED = 5;
+const TALL_WINDOW = 1250;
 
 function Cards({ figures, period, today, onSeeAll }) {
   const ranking = list => ({ list, figures, onSeeAll: () => onSeeAll(list) });
@@ -63,7 +63,8 @@ function Footnotes({ undatedPlays: count }) {
 export default function ListeningScreen({ route, navigation }) {
   const { t } = useTranslation('listening');
   const { fullRail } = useLayout();
-  const { period, today, query } = useFigures(route.params, RANKED);
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const { period, today, query } = useFigures(route.params, isTall ? 10 : 5);
   const seeAll = list =>
     navigation.navigate('Ranking', { list, ...paramsOf(period, today) });
   const toHistory = (

@@ -5,8 +5,10 @@ import { usePageLink } from '../../components/library/libraryActions.js';
 import { SubjectRow } from '../../components/library/SubjectRow.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Text } from '../../components/ui/Text.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
+import { joinFacts } from '../../i18n/joinFacts.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { lengthName, playsName } from './words.js';
@@ -24,31 +26,49 @@ export function usePlayRanking(entries) {
     );
 }
 
-function Amount({ list, entry, leader }) {
+function Amount({ share, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const byTime = RANKED_BY_TIME.includes(list);
-  const field = byTime ? 'durationMs' : 'plays';
   return (
     <View style={styles.amount}>
       <Text variant="caption" tone="secondary">
-        {byTime
-          ? lengthName(t, entry.durationMs, 'shortLength')
-          : playsName(t, entry.plays)}
+        {children}
       </Text>
       <View style={styles.bar}>
-        <View style={[styles.share, { flex: entry[field] / leader[field] }]} />
+        <View style={[styles.share, { flex: share }]} />
       </View>
     </View>
   );
+}
+
+/** The Row props for what an entry is ranked by. A cramped phone needs the room for its name. */
+function useAmount(list, entry, leader) {
+  const { t } = useTranslation();
+  const words = {
+    plays: playsName(t, entry.plays),
+    durationMs: lengthName(t, entry.durationMs, 'shortLength'),
+  };
+  const [rankedBy, other] = RANKED_BY_TIME.includes(list)
+    ? ['durationMs', 'plays']
+    : ['plays', 'durationMs'];
+  const caption = (entry.track ?? entry.album)?.artistName ?? words[other];
+  return useLayout().cramped
+    ? { caption: joinFacts(words[rankedBy], caption) }
+    : {
+        caption,
+        trailing: (
+          <Amount share={entry[rankedBy] / leader[rankedBy]}>
+            {words[rankedBy]}
+          </Amount>
+        ),
+      };
 }
 
 /** The entry at `place` among the `entries` of one `list` of the figures. A track plays, and the others lead to their pages. */
 export function RankedRow({ list, entries, place, coverSize, ...row }) {
   const styles = useStyles();
   const { t } = useTranslation('listening');
-  const { plays, durationMs, ...subject } = entries[place];
-  const { track, album, artist } = subject;
+  const { track, album, artist } = entries[place];
+  const subject = { track, album, artist };
   const link = usePageLink(subject);
   const play = usePlayRanking(entries);
   const isCurrent = usePlayerState(
@@ -58,7 +78,6 @@ export function RankedRow({ list, entries, place, coverSize, ...row }) {
     <SubjectRow
       subject={subject}
       tone={isCurrent ? 'accent' : 'text'}
-      caption={artist ? playsName(t, plays) : (track ?? album).artistName}
       leading={
         <>
           <Text
@@ -71,9 +90,7 @@ export function RankedRow({ list, entries, place, coverSize, ...row }) {
           <Cover {...describeSubject(t, subject).cover} size={coverSize} />
         </>
       }
-      trailing={
-        <Amount list={list} entry={{ plays, durationMs }} leader={entries[0]} />
-      }
+      {...useAmount(list, entries[place], entries[0])}
       {...(track ? { onPress: () => play({ index: place }) } : link)}
       {...row}
     />

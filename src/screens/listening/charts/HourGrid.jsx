@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
 import sum from 'lodash/sum.js';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { hourName, hoursName, playsName, weekdayName } from '../words.js';
 import { ChartLabel, LABEL_HEIGHT } from './ChartLabel.jsx';
 import { ChartTargets } from './ChartTargets.jsx';
 
-const MOUSE_ROW_HEIGHT = 23;
+const MOUSE_ROW_HEIGHTS = [23, 36];
 const CELL_GAP = 3;
 
 function shade(colors, share) {
@@ -49,7 +50,9 @@ export function HourGrid({ figures }) {
   const cells = figures.playsByHour.flat();
   const most = Math.max(...cells);
   const hourWidth = width / 24;
-  const rowHeight = hasMouse ? MOUSE_ROW_HEIGHT : TOUCH_SIZE;
+  const rowHeight = hasMouse
+    ? clamp(hourWidth, ...MOUSE_ROW_HEIGHTS)
+    : TOUCH_SIZE;
   const hours = hasMouse
     ? 1
     : ([1, 2, 3, 4].find(count => count * hourWidth >= TOUCH_SIZE) ?? 6);
