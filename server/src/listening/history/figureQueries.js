@@ -12,19 +12,19 @@ export const findTrackColumns = (db, caller) =>
       ${column(sql`case when t.own_artists > 1 then t.artist_ids[2:t.own_artists] end`)} as "guestIds"
     from tracks t where ${trackIsVisible(caller)}`);
 
-const plays = (caller, period) =>
+const playEvents = (caller, period) =>
   sql`from play_events e where ${isWithin(caller, period)} and ${isPlay}`;
 
 /** The track and the local hour of each play in a period, whether or not the caller can still see it. */
 export const findPlayColumns = (db, caller, period) =>
   db.row(sql`
     select ${column(sql`e.track_id`)} as "trackIds", ${column(localHour(period))} as hours
-    ${plays(caller, period)}`);
+    ${playEvents(caller, period)}`);
 
 export const findPlayedIds = async (db, caller, period) =>
   (
     await db.row(
-      sql`select ${column(sql`e.track_id`)} as ids ${plays(caller, period)}`,
+      sql`select ${column(sql`e.track_id`)} as ids ${playEvents(caller, period)}`,
     )
   ).ids;
 
