@@ -40,7 +40,7 @@ test('a silent phone controls the kitchen, through a restart and a reload', asyn
   await Promise.all([openAlbum(kitchen, 'Trees'), openAlbum(phone, 'Stairs')]);
   await button(kitchen, 'Play album').click();
   await button(kitchen, /^Now playing/).click();
-  await button(phone, 'Now playing: Alder · Playing on Kitchen').click();
+  await button(phone, 'Now playing: Alder').click();
   await expect(shownText(phone, 'Playing on Kitchen')).toBeVisible();
   await expectSoundFrom(kitchen);
   const expectOnBoth = check => Promise.all([phone, kitchen].map(check));
@@ -104,7 +104,9 @@ test('a silent phone controls the kitchen, through a restart and a reload', asyn
   await button(phone, 'Devices').click();
   await button(phone, 'Play on Kitchen').click();
   await openAlbum(phone, 'Stairs');
-  await expect(button(phone, /Playing on Kitchen$/)).toBeVisible();
+  await expect(
+    phone.getByRole('img', { name: 'Playing on Kitchen' }),
+  ).toBeVisible();
   await button(phone, 'Play album').click();
   await expectPlaying(kitchen, 'Step 1');
   await expectSoundFrom(kitchen);

@@ -3,15 +3,16 @@ import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { DEVICE_ICONS } from '../account/deviceIcons.js';
 import { Icon } from '../ui/Icon.jsx';
-import { useRemoteDevice } from './useRemoteDevice.js';
+import { useRemoteDevice, useRemotePlace } from './useRemoteDevice.js';
 
 /** On a cover's corner: the kind of device that the music is on, unless it is this one. */
 export function DeviceBadge() {
   const styles = useStyles();
   const device = useRemoteDevice();
+  const place = useRemotePlace();
   return (
     device && (
-      <View style={styles.badge}>
+      <View accessible role="img" aria-label={place} style={styles.badge}>
         <Icon glyph={DEVICE_ICONS[device.kind]} size={13} tone="onAccent" />
       </View>
     )
@@ -21,6 +22,7 @@ export function DeviceBadge() {
 const useStyles = themedStyles(colors => ({
   badge: {
     position: 'absolute',
+    pointerEvents: 'none',
     right: -3,
     bottom: -3,
     padding: 5,

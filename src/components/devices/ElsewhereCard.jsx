@@ -1,6 +1,5 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useTranslation } from 'react-i18next';
-import { reasonToStay } from '../../devices/transfer/transfers.js';
 import { useOpenScreen } from '../../hooks/useOpenScreen.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
@@ -10,7 +9,11 @@ import { RowCard } from '../ui/Card.jsx';
 import { Row } from '../ui/Row.jsx';
 import { DeviceTrack } from './DeviceTrack.jsx';
 import { PlayHereButton } from './PlayHereButton.jsx';
-import { useRemoteDevice, useRemotePlace } from './useRemoteDevice.js';
+import {
+  useDeviceToBringFrom,
+  useRemoteDevice,
+  useRemotePlace,
+} from './useRemoteDevice.js';
 
 /** On Home: the music that is playing in another room, or will, and the party that the listener is at. */
 export function ElsewhereCard() {
@@ -21,9 +24,8 @@ export function ElsewhereCard() {
   const partyName = usePartyName();
   const device = useRemoteDevice();
   const place = useRemotePlace();
-  const track = usePlayerState(
-    state => device && !reasonToStay(state) && state.current.track,
-  );
+  const source = useDeviceToBringFrom();
+  const track = usePlayerState(state => source && state.current?.track);
   const isWaiting = usePlayerState(state => device !== null && !state.current);
   if (!party && !track && !isWaiting) {
     return null;

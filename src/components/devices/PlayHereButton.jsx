@@ -5,8 +5,8 @@ import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { Button } from '../ui/Button.jsx';
 
-/** Brings another device's music here, and has its sound fetched ahead while it shows. */
-export function PlayHereButton({ device, onMoved, ...button }) {
+/** Brings another device's music here, and has its sound fetched ahead while it shows. `isNamed` says that the device's name stands beside it. */
+export function PlayHereButton({ device, isNamed, onMoved, ...button }) {
   const { t } = useTranslation('devices');
   const { transfers } = useListener();
   const { name, address } = device;
@@ -22,7 +22,7 @@ export function PlayHereButton({ device, onMoved, ...button }) {
       compact
       kind="outlined"
       title={t('bring')}
-      label={t('bringFrom', { name })}
+      label={isNamed ? undefined : t('bringFrom', { name })}
       busy={awaited === address}
       disabled={!address}
       onPress={bring}

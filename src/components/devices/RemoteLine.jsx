@@ -1,32 +1,30 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { reasonToStay } from '../../devices/transfer/transfers.js';
-import { usePlayerState } from '../../hooks/usePlayer.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { DEVICE_ICONS } from '../account/deviceIcons.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
 import { PlayHereButton } from './PlayHereButton.jsx';
-import { useRemoteDevice, useRemotePlace } from './useRemoteDevice.js';
+import {
+  useDeviceToBringFrom,
+  useRemoteDevice,
+  useRemotePlace,
+} from './useRemoteDevice.js';
 
 /** "Playing on Kitchen", with Play here. Draws nothing while this device's own player is in charge. */
-export function RemoteLine({ style }) {
+export function RemoteLine() {
   const styles = useStyles();
-  const { t } = useTranslation('devices');
   const device = useRemoteDevice();
   const place = useRemotePlace();
-  const stays = usePlayerState(reasonToStay);
+  const source = useDeviceToBringFrom();
   return (
     device && (
-      <View style={[styles.line, stays && styles.alone, style]}>
+      <View style={[styles.line, !source && styles.alone]}>
         <Icon glyph={DEVICE_ICONS[device.kind]} size={17} tone="accent" />
         <Text variant="row" lines={1} style={styles.place}>
           {place}
         </Text>
-        {!stays && (
-          <PlayHereButton device={device} kind="link" label={t('bring')} />
-        )}
+        {source && <PlayHereButton device={device} kind="link" isNamed />}
       </View>
     )
   );
@@ -40,6 +38,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.tinted,
   },
   alone: { paddingRight: 16 },

@@ -1,4 +1,5 @@
 import { describePlace } from '../../devices/remote/describePlace.js';
+import { reasonToStay } from '../../devices/transfer/transfers.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
@@ -11,4 +12,10 @@ export function useRemotePlace() {
   const device = useRemoteDevice();
   const wantsSound = usePlayerState(state => state.wantsSound);
   return device && describePlace(device, wantsSound);
+}
+
+/** The other device that is in charge, if its music could move here. */
+export function useDeviceToBringFrom() {
+  const device = useRemoteDevice();
+  return usePlayerState(reasonToStay) ? null : device;
 }

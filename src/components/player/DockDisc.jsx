@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenScreen } from '../../hooks/useOpenScreen.js';
 import { useCurrentTrack, usePosition } from '../../hooks/usePlayer.js';
-import { joinFacts } from '../../i18n/joinFacts.js';
 import { shareOf } from '../../playback/playhead.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { DeviceBadge } from '../devices/DeviceBadge.jsx';
-import { useRemotePlace } from '../devices/useRemoteDevice.js';
 import { Cover } from '../ui/Cover.jsx';
 import { FrostedPanel } from '../ui/FrostedPanel.jsx';
 import { ProgressRing } from '../ui/Progress.jsx';
@@ -32,28 +30,29 @@ export function DockDisc() {
   const { t } = useTranslation('player');
   const open = useOpenScreen();
   const track = useCurrentTrack();
-  const place = useRemotePlace();
   if (!track) {
     return null;
   }
   return (
-    <Tappable
-      feedback="shrink"
-      label={joinFacts(t('open', { title: track.title }), place)}
-      onPress={() => open('NowPlaying')}
-      style={styles.round}
-    >
-      <FrostedPanel style={[styles.round, styles.disc]}>
-        <Cover
-          round
-          artworkUrl={track.artworkUrl}
-          name={track.albumTitle}
-          size={SIZE - 10}
-        />
-      </FrostedPanel>
-      <Ring track={track} />
+    <View>
+      <Tappable
+        feedback="shrink"
+        label={t('open', { title: track.title })}
+        onPress={() => open('NowPlaying')}
+        style={styles.round}
+      >
+        <FrostedPanel style={[styles.round, styles.disc]}>
+          <Cover
+            round
+            artworkUrl={track.artworkUrl}
+            name={track.albumTitle}
+            size={SIZE - 10}
+          />
+        </FrostedPanel>
+        <Ring track={track} />
+      </Tappable>
       <DeviceBadge />
-    </Tappable>
+    </View>
   );
 }
 

@@ -5,7 +5,11 @@ import { useOpenScreen } from '../../hooks/useOpenScreen.js';
 import { useCurrentTrack } from '../../hooks/usePlayer.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { DevicesButton } from '../devices/DevicesButton.jsx';
-import { RemoteLine } from '../devices/RemoteLine.jsx';
+import { PlayHereButton } from '../devices/PlayHereButton.jsx';
+import {
+  useDeviceToBringFrom,
+  useRemotePlace,
+} from '../devices/useRemoteDevice.js';
 import { LikeButton } from '../listening/LikeButton.jsx';
 import { OutputButton } from '../speakers/OutputButton.jsx';
 import { Cover } from '../ui/Cover.jsx';
@@ -25,47 +29,48 @@ export function PlayerBar({ hasSideQueue }) {
   const open = useOpenScreen();
   const { roomy } = useLayout();
   const track = useCurrentTrack();
+  const place = useRemotePlace();
+  const source = useDeviceToBringFrom();
   if (!track) {
     return null;
   }
   return (
     <FrostedPanel role="region" aria-label={t('player')} style={styles.bar}>
-      <View style={styles.controls}>
-        <TappableOver
-          label={t('open', { title: track.title })}
-          onPress={() => open('NowPlaying')}
-          style={[styles.track, styles.rounded]}
-        >
-          <Cover
-            artworkUrl={track.artworkUrl}
-            name={track.albumTitle}
-            size={56}
-            style={styles.rounded}
-          />
-          <View style={styles.words}>
-            <Text variant="row" lines={1}>
-              {track.title}
-            </Text>
-            <ArtistOrStatus track={track} variant="caption" />
-          </View>
-        </TappableOver>
-        <LikeButton track={track} />
-        <TransportButtons withModes={roomy} />
-        <Scrubber
-          times={roomy ? 'beside' : undefined}
-          style={styles.scrubber}
+      <TappableOver
+        label={t('open', { title: track.title })}
+        onPress={() => open('NowPlaying')}
+        style={[styles.track, styles.rounded]}
+      >
+        <Cover
+          artworkUrl={track.artworkUrl}
+          name={track.albumTitle}
+          size={56}
+          style={styles.rounded}
         />
-        <View style={styles.tools}>
-          <HowPickedButton />
-          {roomy && <LyricsButton />}
-          <QueueButton opensBeside={hasSideQueue} />
-          <OutputButton />
-          <DevicesButton />
-          {roomy && <SleepButton />}
-          {roomy ? <VolumeControl style={styles.volume} /> : <MuteButton />}
+        <View style={styles.words}>
+          <Text variant="row" lines={1}>
+            {track.title}
+          </Text>
+          <ArtistOrStatus track={track} variant="caption" />
+          {place && (
+            <Text variant="caption" tone="accent" lines={1}>
+              {place}
+            </Text>
+          )}
         </View>
+      </TappableOver>
+      <LikeButton track={track} />
+      <TransportButtons withModes={roomy} />
+      <Scrubber times={roomy ? 'beside' : undefined} style={styles.scrubber} />
+      <View style={styles.tools}>
+        <HowPickedButton />
+        {roomy && <LyricsButton />}
+        <QueueButton opensBeside={hasSideQueue} />
+        {source ? <PlayHereButton device={source} isNamed /> : <OutputButton />}
+        <DevicesButton />
+        {roomy && <SleepButton />}
+        {roomy ? <VolumeControl style={styles.volume} /> : <MuteButton />}
       </View>
-      <RemoteLine style={styles.remote} />
     </FrostedPanel>
   );
 }
@@ -74,10 +79,6 @@ const styles = StyleSheet.create({
   bar: {
     margin: BAR.inset,
     marginTop: 0,
-    overflow: 'hidden',
-  },
-  remote: { borderRadius: 0, paddingLeft: 22, paddingRight: 8 },
-  controls: {
     padding: 11,
     flexDirection: 'row',
     alignItems: 'center',

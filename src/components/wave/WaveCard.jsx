@@ -15,6 +15,7 @@ import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { BRAND, withAlpha } from '../../theme/palettes.js';
 import { playingWave } from '../../wave/playingWave.js';
 import { describeSettings } from '../../wave/waveLabels.js';
+import { useRemoteDevice } from '../devices/useRemoteDevice.js';
 import { useLibrarySummary } from '../library/useLibrary.js';
 import { useContextLabel } from '../player/useContextLabel.js';
 import { Icon } from '../ui/Icon.jsx';
@@ -46,7 +47,9 @@ export function WaveCard({ disabled = false }) {
   const chosen = describeSettings(t, settings);
   const playing = useContextLabel().name;
   const isOtherWave = sounding && playing !== chosen;
-  const restarts = sounding && !isOtherWave;
+  // Beside a device that is only followed, the button starts a second wave here.
+  const replacesIt = useRemoteDevice()?.isChosen ?? true;
+  const restarts = sounding && !isOtherWave && replacesIt;
 
   return (
     <View style={[styles.card, wide && styles.wideCard]}>

@@ -15,23 +15,9 @@ export function reasonToStay({ current, context }) {
 }
 
 /** Moves playback between this device and the listener's others, one move at a time. */
-export function createTransfers({
-  platform,
-  api,
-  messages,
-  devices,
-  player,
-  toasts,
-  signal,
-}) {
-  const send = createSender({
-    platform,
-    messages,
-    devices,
-    player,
-    toasts,
-    signal,
-  });
+export function createTransfers(services) {
+  const { platform, messages, player, toasts, signal } = services;
+  const send = createSender(services);
   const events = createEvents();
   // The address of the device that a move is waiting on.
   const awaited = createStore(null);
@@ -100,14 +86,7 @@ export function createTransfers({
     } else if (awaited.get() && transfer.id !== askedId) {
       answer(messages, transfer, 'busy');
     } else {
-      arrival = receive(transfer, {
-        platform,
-        api,
-        messages,
-        player,
-        toasts,
-        signal,
-      });
+      arrival = receive(transfer, services);
     }
   });
   messages.on('transferRequest', ({ id, from }) => {
