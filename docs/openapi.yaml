@@ -11965,7 +11965,22 @@ paths:
                         items:
                           type: string
                           pattern: ^[1-9][0-9]{0,17}$
-                        maxItems: 200
+                        maxItems: 5000
+                      waveSessionIds:
+                        type: array
+                        items:
+                          type: string
+                          maxLength: 100
+                          nullable: true
+                        maxItems: 5000
+                      loops:
+                        type: boolean
+                      normalization:
+                        type: string
+                        enum:
+                          - off
+                          - track
+                          - album
                       load:
                         type: object
                         required:
@@ -11980,6 +11995,27 @@ paths:
                             type: integer
                             minimum: 0
                             maximum: 2147483647
+                          runId:
+                            type: string
+                            maxLength: 64
+                            description: With it, the server records each finish, under the id `runId/index`
+                          listening:
+                            type: object
+                            required:
+                              - fromMs
+                              - spans
+                            properties:
+                              fromMs:
+                                type: number
+                              spans:
+                                type: array
+                                items:
+                                  type: array
+                                  items:
+                                    type: number
+                                  minItems: 2
+                                  maxItems: 2
+                            additionalProperties: false
                         additionalProperties: false
                       seek:
                         type: object
@@ -12107,6 +12143,8 @@ paths:
                             - failed
                             - null
                           nullable: true
+                        isRecorded:
+                          type: boolean
                       additionalProperties: false
                   silentMs:
                     type: integer
@@ -12134,6 +12172,64 @@ paths:
                       - idle
                       - null
                     nullable: true
+                  added:
+                    type: object
+                    required:
+                      - fromIndex
+                      - items
+                      - place
+                    properties:
+                      fromIndex:
+                        type: integer
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - index
+                            - track
+                          properties:
+                            index:
+                              type: integer
+                            track:
+                              $ref: "#/components/schemas/Track"
+                            waveSessionId:
+                              type: string
+                            round:
+                              type: integer
+                            key:
+                              type: string
+                          additionalProperties: false
+                      place:
+                        type: object
+                        required: []
+                        properties:
+                          waveId:
+                            type: string
+                            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                            nullable: true
+                          cursor:
+                            type: string
+                            pattern: ^[1-9][0-9]{0,17}$
+                            nullable: true
+                          droppedIds:
+                            type: array
+                            items:
+                              type: string
+                              pattern: ^[1-9][0-9]{0,17}$
+                            maxItems: 50
+                          round:
+                            type: integer
+                          after:
+                            type: string
+                            pattern: ^[0-9]{1,18}(#[0-9]{1,6})?$
+                            nullable: true
+                          isAtEnd:
+                            type: boolean
+                        additionalProperties: false
+                    additionalProperties: false
+                    description: What the server has taken from the feed by itself, and the feed's
+                      place behind that
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -12170,7 +12266,245 @@ paths:
                   items:
                     type: string
                     pattern: ^[1-9][0-9]{0,17}$
-                  maxItems: 200
+                  maxItems: 5000
+                waveSessionIds:
+                  type: array
+                  items:
+                    type: string
+                    maxLength: 100
+                    nullable: true
+                  maxItems: 5000
+                loops:
+                  type: boolean
+                feed:
+                  type: object
+                  required: []
+                  properties:
+                    wave:
+                      type: object
+                      required:
+                        - settings
+                      properties:
+                        settings:
+                          type: object
+                          required: []
+                          properties:
+                            mood:
+                              type: string
+                              enum:
+                                - any
+                                - calm
+                                - upbeat
+                                - melancholic
+                                - energetic
+                              default: any
+                            activity:
+                              type: string
+                              enum:
+                                - any
+                                - work
+                                - road
+                                - workout
+                                - sleep
+                                - party
+                              default: any
+                            character:
+                              type: string
+                              enum:
+                                - mixed
+                                - familiar
+                                - discover
+                                - popular-in-library
+                              default: mixed
+                            rules:
+                              type: object
+                              additionalProperties: true
+                              description: What the wave never leaves, in the shape of an .nsp file
+                              nullable: true
+                          additionalProperties: false
+                        seed:
+                          type: object
+                          required:
+                            - kind
+                          properties:
+                            kind:
+                              type: string
+                              enum:
+                                - track
+                                - album
+                                - artist
+                                - queue
+                            id:
+                              type: string
+                              pattern: ^[1-9][0-9]{0,17}$
+                            trackIds:
+                              type: array
+                              items:
+                                type: string
+                                pattern: ^[1-9][0-9]{0,17}$
+                              maxItems: 100
+                          additionalProperties: false
+                          anyOf:
+                            - properties:
+                                kind:
+                                  type: string
+                                  enum:
+                                    - track
+                                    - album
+                                    - artist
+                              required:
+                                - id
+                            - properties:
+                                kind:
+                                  type: string
+                                  enum:
+                                    - queue
+                              required:
+                                - trackIds
+                          nullable: true
+                        waveId:
+                          type: string
+                          pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                          nullable: true
+                        cursor:
+                          type: string
+                          pattern: ^[1-9][0-9]{0,17}$
+                          nullable: true
+                        droppedIds:
+                          type: array
+                          items:
+                            type: string
+                            pattern: ^[1-9][0-9]{0,17}$
+                          maxItems: 50
+                      additionalProperties: false
+                    list:
+                      type: object
+                      required:
+                        - list
+                        - seed
+                        - round
+                        - after
+                        - omitted
+                      properties:
+                        list:
+                          type: object
+                          required: []
+                          properties:
+                            rules:
+                              type: string
+                              description: JSON in the shape of an .nsp file, such as
+                                {"all":[{"is":{"genre":"Jazz"}}]}
+                            genre:
+                              type: string
+                              maxLength: 1000
+                            composer:
+                              type: string
+                              maxLength: 1000
+                            work:
+                              type: string
+                              maxLength: 1000
+                            artistId:
+                              type: string
+                              pattern: ^[1-9][0-9]{0,17}$
+                            musicFolderId:
+                              type: string
+                              pattern: ^[1-9][0-9]{0,17}$
+                            directory:
+                              type: string
+                              maxLength: 4096
+                              description: "With musicFolderId: a directory in it, such as Kiln/Arcades"
+                            deep:
+                              type: boolean
+                              description: "With musicFolderId: also the tracks in directories beneath"
+                            liked:
+                              type: boolean
+                            minRating:
+                              type: integer
+                              minimum: 20
+                              maximum: 100
+                              multipleOf: 20
+                              description: 20 for each star
+                            played:
+                              type: boolean
+                            seed:
+                              type: integer
+                              minimum: 0
+                              maximum: 2147483647
+                              default: 0
+                            sort:
+                              type: string
+                              enum:
+                                - title
+                                - artist
+                                - album
+                                - year
+                                - added
+                                - path
+                                - length
+                                - liked
+                                - rating
+                                - played
+                                - plays
+                                - shuffle
+                                - rules
+                            reverse:
+                              type: boolean
+                            playlistId:
+                              type: string
+                              pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                          additionalProperties: false
+                          description: A playlist, or a query of GET /tracks
+                        seed:
+                          type: integer
+                          minimum: 0
+                          maximum: 2147483647
+                          nullable: true
+                        round:
+                          type: integer
+                        after:
+                          type: string
+                          pattern: ^[0-9]{1,18}(#[0-9]{1,6})?$
+                          nullable: true
+                        omitted:
+                          type: array
+                          items:
+                            type: object
+                            required:
+                              - key
+                            properties:
+                              key:
+                                type: string
+                                pattern: ^[0-9]{1,18}(#[0-9]{1,6})?$
+                              round:
+                                type: integer
+                            additionalProperties: false
+                        first:
+                          type: object
+                          required:
+                            - round
+                            - after
+                          properties:
+                            round:
+                              type: integer
+                            after:
+                              type: string
+                              pattern: ^[0-9]{1,18}(#[0-9]{1,6})?$
+                              nullable: true
+                          additionalProperties: false
+                          nullable: true
+                        isAtEnd:
+                          type: boolean
+                        repeats:
+                          type: boolean
+                      additionalProperties: false
+                  additionalProperties: false
+                  maxProperties: 1
+                normalization:
+                  type: string
+                  enum:
+                    - off
+                    - track
+                    - album
                 load:
                   type: object
                   required:
@@ -12185,6 +12519,27 @@ paths:
                       type: integer
                       minimum: 0
                       maximum: 2147483647
+                    runId:
+                      type: string
+                      maxLength: 64
+                      description: With it, the server records each finish, under the id `runId/index`
+                    listening:
+                      type: object
+                      required:
+                        - fromMs
+                        - spans
+                      properties:
+                        fromMs:
+                          type: number
+                        spans:
+                          type: array
+                          items:
+                            type: array
+                            items:
+                              type: number
+                            minItems: 2
+                            maxItems: 2
+                      additionalProperties: false
                   additionalProperties: false
                 seek:
                   type: object
@@ -12299,6 +12654,8 @@ paths:
                             - failed
                             - null
                           nullable: true
+                        isRecorded:
+                          type: boolean
                       additionalProperties: false
                   silentMs:
                     type: integer
@@ -12326,6 +12683,64 @@ paths:
                       - idle
                       - null
                     nullable: true
+                  added:
+                    type: object
+                    required:
+                      - fromIndex
+                      - items
+                      - place
+                    properties:
+                      fromIndex:
+                        type: integer
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - index
+                            - track
+                          properties:
+                            index:
+                              type: integer
+                            track:
+                              $ref: "#/components/schemas/Track"
+                            waveSessionId:
+                              type: string
+                            round:
+                              type: integer
+                            key:
+                              type: string
+                          additionalProperties: false
+                      place:
+                        type: object
+                        required: []
+                        properties:
+                          waveId:
+                            type: string
+                            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+                            nullable: true
+                          cursor:
+                            type: string
+                            pattern: ^[1-9][0-9]{0,17}$
+                            nullable: true
+                          droppedIds:
+                            type: array
+                            items:
+                              type: string
+                              pattern: ^[1-9][0-9]{0,17}$
+                            maxItems: 50
+                          round:
+                            type: integer
+                          after:
+                            type: string
+                            pattern: ^[0-9]{1,18}(#[0-9]{1,6})?$
+                            nullable: true
+                          isAtEnd:
+                            type: boolean
+                        additionalProperties: false
+                    additionalProperties: false
+                    description: What the server has taken from the feed by itself, and the feed's
+                      place behind that
                 additionalProperties: false
         4XX:
           description: Default Response
@@ -12401,7 +12816,22 @@ paths:
                         items:
                           type: string
                           pattern: ^[1-9][0-9]{0,17}$
-                        maxItems: 200
+                        maxItems: 5000
+                      waveSessionIds:
+                        type: array
+                        items:
+                          type: string
+                          maxLength: 100
+                          nullable: true
+                        maxItems: 5000
+                      loops:
+                        type: boolean
+                      normalization:
+                        type: string
+                        enum:
+                          - off
+                          - track
+                          - album
                       load:
                         type: object
                         required:
@@ -12416,6 +12846,27 @@ paths:
                             type: integer
                             minimum: 0
                             maximum: 2147483647
+                          runId:
+                            type: string
+                            maxLength: 64
+                            description: With it, the server records each finish, under the id `runId/index`
+                          listening:
+                            type: object
+                            required:
+                              - fromMs
+                              - spans
+                            properties:
+                              fromMs:
+                                type: number
+                              spans:
+                                type: array
+                                items:
+                                  type: array
+                                  items:
+                                    type: number
+                                  minItems: 2
+                                  maxItems: 2
+                            additionalProperties: false
                         additionalProperties: false
                       seek:
                         type: object

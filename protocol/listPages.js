@@ -22,13 +22,13 @@ function toEntries(tracks) {
 }
 
 /** A playlist is put in order here, since its downloads know nothing of the server's entries. */
-async function readPlaylist(source, id, { seed, after, signal }) {
+async function readPlaylist(source, id, { seed, after, limit, signal }) {
   const trackIds = await source.playlistTrackIds(id, signal);
   const inOrder = toEntries(trackIds.map(trackId => ({ id: trackId })));
   const rank = ({ track, copy }) => shuffleRank(track.id, seed + copy);
   const all = seed === null ? inOrder : sortBy(inOrder, rank);
   const start = offsetAfter(all, 'key', after);
-  const wanted = all.slice(start, start + PAGE_TRACKS);
+  const wanted = all.slice(start, start + limit);
   const wantedIds = wanted.map(({ track }) => track.id);
   const tracks = keyBy(await source.lookUp(wantedIds, signal), 'id');
   return {
@@ -36,7 +36,7 @@ async function readPlaylist(source, id, { seed, after, signal }) {
       .map(({ key, track }) => ({ key, track: tracks[track.id] }))
       .filter(({ track }) => track),
     total: all.length,
-    isLast: start + PAGE_TRACKS >= all.length,
+    isLast: start + limit >= all.length,
   };
 }
 
@@ -44,15 +44,24 @@ async function readPlaylist(source, id, { seed, after, signal }) {
  * A page `{ entries, total, isLast }` of a `{ playlistId }` or of a query for tracks, shuffled
  * unless `seed` is null. It starts behind the first of the keys in `after` that the list holds.
  */
-export async function readPage(source, list, { seed, after = [], signal }) {
+export async function readPage(
+  source,
+  list,
+  { seed, after = [], limit = PAGE_TRACKS, signal },
+) {
   if (list.playlistId) {
-    return readPlaylist(source, list.playlistId, { seed, after, signal });
+    return readPlaylist(source, list.playlistId, {
+      seed,
+      after,
+      limit,
+      signal,
+    });
   }
   const query = {
     ...list,
     ...(seed !== null && { sort: 'shuffle', seed, reverse: undefined }),
     after: after.slice(0, AFTER_IDS_MAX).join() || undefined,
-    limit: PAGE_TRACKS,
+    limit,
   };
   const page = await source.page('tracks', query, signal);
   const { items, total, nextCursor } = page;

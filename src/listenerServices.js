@@ -182,6 +182,7 @@ export function createListenerServices(device, signIn) {
       signal,
     }),
     speakers: createSpeakers({
+      soundSettings,
       platform,
       api,
       storage,

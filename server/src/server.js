@@ -84,7 +84,7 @@ async function registerAreas(
     disks,
     ffmpegPath,
   });
-  const { feelsFor, recommender, recordKeepOuts } = registerWave(api, {
+  const { feelsFor, recommender, recordKeepOuts, waves } = registerWave(api, {
     db,
     bus,
     log,
@@ -116,6 +116,11 @@ async function registerAreas(
     sendCover,
     sendStream,
     prepareStream,
+    paging,
+    ruleBook,
+    viewFor,
+    waves,
+    recommender,
   });
   const subsonic = registerSubsonic(api, {
     db,

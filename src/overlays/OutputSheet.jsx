@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { VolumeControl } from '../components/player/VolumeControl.jsx';
 import { OwnOutputs } from '../components/speakers/OwnOutputs.jsx';
 import { SpeakerList } from '../components/speakers/SpeakerList.jsx';
-import { useSpeaker } from '../components/speakers/useSpeaker.js';
+import { useEffectsNote } from '../components/speakers/useEffectsNote.js';
 import { Card } from '../components/ui/Card.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Text } from '../components/ui/Text.jsx';
@@ -14,7 +14,7 @@ import { useListener } from '../hooks/useServices.js';
 export function OutputSheet() {
   const { t } = useTranslation('speakers');
   const { user } = useListener();
-  const speaker = useSpeaker();
+  const effectsNote = useEffectsNote();
   const [problem, setProblem] = useState(null);
   return (
     <>
@@ -24,11 +24,11 @@ export function OutputSheet() {
         {user.role !== 'guest' && <SpeakerList onProblem={setProblem} />}
       </View>
       <FieldNote error={problem} />
-      {speaker && (
+      {effectsNote && (
         <Card tinted style={styles.speaker}>
           <VolumeControl style={styles.volume} />
           <Text variant="caption" tone="secondary">
-            {t('noEffects', speaker)}
+            {effectsNote}
           </Text>
         </Card>
       )}

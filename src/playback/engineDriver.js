@@ -111,6 +111,7 @@ export function createEngineDriver({ soundSettings, describe }) {
     localFiles: () => loaded.origin.localFiles,
     nextPlan: () => next?.plan ?? null,
     capabilities: () => engine.capabilities(),
+    eventId: () => engine.eventId?.(),
     hasPrefetched: ({ track }) => Boolean(engine.hasPrefetched?.(track.id)),
     play: () => engine.play(),
     pause: () => engine.pause(),

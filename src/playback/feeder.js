@@ -12,10 +12,10 @@ const MIN_UPCOMING_UNATTENDED = 30;
 const HISTORY_KEPT = 100;
 
 /** Whether the queue holds less than the engine needs, by its capabilities. */
-function isShort({ items, index }, { tracksAhead, prefetchMs = 0 }) {
+function isShort({ items, index }, { playsUnattended, prefetchMs = 0 }) {
   const coming = items.slice(index + 1, index + 1 + MIN_UPCOMING_UNATTENDED);
   const needsMany =
-    tracksAhead || sumBy(coming, 'track.durationMs') < prefetchMs;
+    playsUnattended || sumBy(coming, 'track.durationMs') < prefetchMs;
   return coming.length < (needsMany ? MIN_UPCOMING_UNATTENDED : MIN_UPCOMING);
 }
 

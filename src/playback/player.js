@@ -123,9 +123,10 @@ export function createPlayer({
     preloadNext();
   }
 
-  function report({ kind, item, positionMs }) {
+  function report({ kind, item, positionMs, eventId }) {
     const { track, waveSessionId } = item;
     const place = outbox.record({
+      ...(eventId && { id: eventId }),
       kind,
       trackId: track.id,
       positionMs,

@@ -1,5 +1,4 @@
 import sumBy from 'lodash/sumBy.js';
-import times from 'lodash/times.js';
 import { indexOfItem } from './queue.js';
 import { gaplessPlan, planTransition } from './transitionPlan.js';
 
@@ -12,17 +11,6 @@ function itemsBehind(queue, next, lengthMs = LOOK_AHEAD.lengthMs) {
   const run = queue.items.slice(from, from + 1 + LOOK_AHEAD.items);
   const startMs = at => sumBy(run.slice(0, at), 'track.durationMs');
   return run.filter((item, at) => at > 0 && startMs(at) < lengthMs);
-}
-
-/** All that follows `next`, repeats included, for an engine that plays on while the app sleeps. */
-function wholeRunBehind({ queue, repeat, feed }, next, count) {
-  const from = indexOfItem(queue, next.id) + 1;
-  if (repeat === 'one') {
-    return Array(count).fill(next);
-  }
-  return repeat === 'all' && !feed
-    ? times(count, step => queue.items[(from + step) % queue.items.length])
-    : queue.items.slice(from, from + count);
 }
 
 /** Keeps the engine told what follows the loaded track, and how. Returns the function that does so. */
@@ -43,10 +31,9 @@ export function createPreloader({
     if (!item || sleep.endsWithTrack()) {
       driver.clearNext();
       driver.setLater([]);
-    } else if (engine.tracksAhead || item === current) {
-      const count = engine.tracksAhead ? engine.tracksAhead - 1 : 0;
+    } else if (engine.playsUnattended || item === current) {
       driver.setNext(item, gaplessPlan(current.track));
-      driver.setLater(wholeRunBehind(state.get(), item, count));
+      driver.setLater([]);
     } else {
       const settings = soundSettings.get();
       const plan =

@@ -30,6 +30,7 @@ export function createTransport({ state, driver, playhead, places, report }) {
     const { current: item, context } = state.get();
     const positionMs = Math.round(playhead.positionMs());
     const plan = driver.nextPlan();
+    const eventId = driver.eventId();
     const kind =
       item &&
       classifyPlay({
@@ -43,7 +44,7 @@ export function createTransport({ state, driver, playhead, places, report }) {
     places.save({ hasEnded });
     moveOn(kind);
     if (kind && item.source !== 'party' && context.kind !== 'party') {
-      report({ kind, item, positionMs });
+      report({ kind, item, positionMs, eventId });
     }
     return kind;
   }

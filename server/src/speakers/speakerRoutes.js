@@ -7,7 +7,11 @@ import {
   uuid,
 } from '../http/schemas.js';
 import { pageOf, shortListQuery } from '../http/shortList.js';
-import { commandSchema, reportSchema } from './casts/castSchemas.js';
+import {
+  commandSchema,
+  reportSchema,
+  wishSchema,
+} from './casts/castSchemas.js';
 import { listSpeakers } from './speakerQueries.js';
 
 const config = { access: 'member' };
@@ -16,7 +20,7 @@ const speakerPage = page(
   object({ id: uuid, name: string, model: string, inUse: boolean }),
 );
 // In the API, a cast's last command is its `wish`.
-const castSchema = object({ id: uuid, wish: commandSchema });
+const castSchema = object({ id: uuid, wish: wishSchema });
 const describeCast = ({ id, command }) => ({ id, wish: command });
 
 export function registerSpeakerRoutes(api, { db, casts, lookForSpeakers }) {

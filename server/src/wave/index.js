@@ -36,5 +36,6 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
       recordKeepOuts({ db, indexFor }, caller, marks),
     feelsFor,
     recommender,
+    waves: { ...waves, accepted },
   };
 }

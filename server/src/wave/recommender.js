@@ -34,6 +34,7 @@ export function createRecommender({ db, indexFor, modelFor, bounds }) {
       settings,
       popularity,
       heldRows: held.rows,
+      isWelcome,
       isAllowed: row => includes(row) && isWelcome(row),
       now: Date.now(),
       random: Math.random,

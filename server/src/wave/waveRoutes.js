@@ -2,8 +2,6 @@ import {
   DROPPED_TRACKS_MAX,
   KEEP_OUT_KINDS,
   OFFLINE_WAVE_SIZE,
-  SEED_KINDS,
-  SEED_TRACKS_MAX,
 } from '../../../protocol/wave.js';
 import {
   array,
@@ -25,6 +23,7 @@ import {
   batchFields,
   feelSchema,
   heldSettingsFields,
+  seedSchema,
   settingsFields,
 } from './waveSchemas.js';
 
@@ -32,19 +31,6 @@ const waveParams = object({ id: uuid });
 const idList = {
   type: 'string',
   pattern: `^\\d{1,18}(,\\d{1,18}){0,${DROPPED_TRACKS_MAX - 1}}$`,
-};
-const seedSchema = {
-  ...object(
-    { kind: oneOf([...SEED_KINDS, 'queue']) },
-    {
-      id: libraryId,
-      trackIds: array(libraryId, { maxItems: SEED_TRACKS_MAX }),
-    },
-  ),
-  anyOf: [
-    { properties: { kind: oneOf(SEED_KINDS) }, required: ['id'] },
-    { properties: { kind: oneOf(['queue']) }, required: ['trackIds'] },
-  ],
 };
 
 const seedKeptOut = {

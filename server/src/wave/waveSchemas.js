@@ -1,10 +1,13 @@
 import mapValues from 'lodash/mapValues.js';
 import {
   DEFAULT_WAVE_SETTINGS,
+  SEED_KINDS,
+  SEED_TRACKS_MAX,
   WAVE_SETTING_VALUES,
 } from '../../../protocol/wave.js';
 import {
   array,
+  libraryId,
   nullable,
   number,
   object,
@@ -30,6 +33,20 @@ export const rulesSchema = {
 export const heldSettingsFields = {
   ...settingsFields,
   rules: nullable(rulesSchema),
+};
+
+export const seedSchema = {
+  ...object(
+    { kind: oneOf([...SEED_KINDS, 'queue']) },
+    {
+      id: libraryId,
+      trackIds: array(libraryId, { maxItems: SEED_TRACKS_MAX }),
+    },
+  ),
+  anyOf: [
+    { properties: { kind: oneOf(SEED_KINDS) }, required: ['id'] },
+    { properties: { kind: oneOf(['queue']) }, required: ['trackIds'] },
+  ],
 };
 
 export const batchFields = {

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,31 +7,18 @@ import { scanned, writeMusic } from '../support/music.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitFor } from '../support/waitFor.js';
 import {
-  INTERFACE,
   ON_THE_NETWORK,
   OWN_ADDRESS,
   needsClosedNetwork,
 } from './closedNetwork.js';
 import { signInPhone } from './signInPhone.js';
+import { PORT, startRenderer } from './startRenderer.js';
 
-const PORT = 49494;
 const TITLES = ['Salt & <Pepper>', 'Second', 'Third', 'Fourth'];
 const CONTROL_PATHS = {
   AVTransport: 'rendertransport1',
   RenderingControl: 'rendercontrol1',
 };
-
-const startRenderer = () =>
-  spawn(
-    'gmediarender',
-    [
-      '--friendly-name=Den',
-      `--interface-name=${INTERFACE}`,
-      `--port=${PORT}`,
-      '--gstout-audiopipe=fakesink sync=true',
-    ],
-    { stdio: 'ignore' },
-  );
 
 /** Asks the renderer itself, past the server. */
 async function askRenderer(service, action, output) {

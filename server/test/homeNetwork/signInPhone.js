@@ -7,9 +7,11 @@ import { createServices } from '../../../src/services.js';
 setMaxListeners(100);
 
 /** The app's services on a fake phone that keeps real time, signed in to a real server. */
-export async function signInPhone({ url }, member) {
+export async function signInPhone({ url }, member, parts) {
   const { clock, fetch } = platformBasics;
-  const { account } = createServices(createFakePlatform({ clock, fetch }));
+  const { account } = createServices(
+    createFakePlatform({ clock, fetch, ...parts }),
+  );
   await account.restored;
   const session = (await member.get('/api/auth/session')).body;
   await account.signIn(url, () => ({ ...session, token: member.token }));

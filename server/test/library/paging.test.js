@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { SHUFFLE_SEED, shuffleRank } from '../../../protocol/shuffle.js';
-import { BROWSED_KINDS } from '../../src/library/listRoutes.js';
+import { BROWSED_KINDS } from '../../src/library/browsedKinds.js';
 import { readCursor, writeCursor } from '../../src/library/cursors.js';
 import { rescan, writeMusic } from '../support/music.js';
 import { read, startLibraryServer } from './libraryServer.js';

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
+import { createFakeSonos } from '../../../dev/fakes/fakeSonos.js';
 import { parseStrictly } from '../../../dev/fakes/serveSpeaker.js';
 import { startSecondServer } from '../devices/twoProcesses.js';
 import { createApiCaller } from '../support/apiCaller.js';
@@ -72,6 +73,22 @@ describe('casts', () => {
       (await member.post('/api/casts', { speakerId: speaker.id })).status,
       404,
     );
+  });
+
+  it('stops listing a Sonos room as soon as it has joined another', async t => {
+    const { addPlayer } = createFakeSonos();
+    const [den, hall] = ['Den', 'Hall'].map(room => addPlayer(room));
+    async function search() {
+      for (const player of [den, hall]) {
+        t.after((await addSpeaker(server, {}, player)).switchOff);
+      }
+      return (await member.get('/api/speakers')).body.items.map(
+        ({ name }) => name,
+      );
+    }
+    assert.deepEqual(await search(), ['Den', 'Hall']);
+    hall.follows = den;
+    assert.deepEqual(await search(), ['Den + Hall']);
   });
 
   it('takes no address from a client, and says when a speaker is off', async t => {
@@ -193,6 +210,18 @@ describe('casts', () => {
     assert.deepEqual(
       [await statusOf(first.url), await statusOf(second.url)],
       [404, 200],
+    );
+  });
+
+  it('can be taken up again where the answer to that was lost', async t => {
+    const path = await beginCast(member, await speakerFor(t));
+    const rejoin = async () =>
+      `/api/casts/${(await member.post(`${path}/rejoin`)).body.id}`;
+    const paths = [path, await rejoin(), await rejoin()];
+    const answers = await Promise.all(paths.map(each => member.get(each)));
+    assert.deepEqual(
+      answers.map(({ status }) => status),
+      [404, 404, 200],
     );
   });
 

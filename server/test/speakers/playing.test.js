@@ -22,7 +22,7 @@ describe('playing on a speaker', () => {
     );
     assert.equal(home.speaker.inspect().state, 'STOPPED');
     assert.equal(home.speaker.inspect().next.url, '');
-    assert.deepEqual(home.app.verdicts(), []);
+    assert.deepEqual(home.verdicts(), []);
   });
 
   it('leaves the speaker alone until Play', async t => {
@@ -56,7 +56,7 @@ describe('playing on a speaker', () => {
       home.player.next();
       await home.pass(35);
       assertBoth(home, '3 playing at 4');
-      assert.deepEqual(home.app.verdicts(), ['skip 1', 'finish 2']);
+      assert.deepEqual(home.verdicts(), ['skip 1', 'finish 2']);
     });
   }
 
@@ -73,7 +73,7 @@ describe('playing on a speaker', () => {
     const home = await simulateHome(t, { lacks: ['GetPositionInfo'] });
     await home.pass(35);
     assert.deepEqual(home.filesPlayed(), ['1.flac', '2.flac']);
-    assert.deepEqual(home.app.verdicts(), ['finish 1']);
+    assert.deepEqual(home.verdicts(), ['finish 1']);
   });
 
   it('shows the true place on a speaker that cannot seek', async t => {
@@ -127,7 +127,7 @@ describe('playing on a speaker', () => {
     await home.pass(30);
     assert.deepEqual(home.filesPlayed(), ['2.mp3']);
     assert.deepEqual(
-      [home.message(), home.app.verdicts()],
+      [home.message(), home.verdicts()],
       ['player:unplayable', []],
     );
   });
@@ -140,7 +140,7 @@ describe('playing on a speaker', () => {
     await home.pass(15);
     assert.match(home.inApp(), /^2 playing at \d$/);
     assert.deepEqual(home.filesPlayed(), ['1.flac', '2.mp3']);
-    assert.deepEqual(home.app.verdicts(), ['finish 1']);
+    assert.deepEqual(home.verdicts(), ['finish 1']);
   });
 
   it('loads a track that has stalled again, at its place', async t => {
@@ -213,7 +213,7 @@ describe('a speaker that is lost hands playback back, paused', () => {
       );
 
       home.player.play();
-      assert.deepEqual([home.app.soundingId(), home.app.verdicts()], ['1', []]);
+      assert.deepEqual([home.app.soundingId(), home.verdicts()], ['1', []]);
     });
   }
 });

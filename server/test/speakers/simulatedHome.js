@@ -1,6 +1,9 @@
+import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
 import Ajv from 'ajv';
+import range from 'lodash/range.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {
   ALBUM,
   aTrack,
@@ -17,7 +20,8 @@ import {
   leaveSpeaker,
   pollSpeaker,
 } from '../../src/speakers/casts/pollSpeaker.js';
-import { reportOf, startProgress } from '../../src/speakers/casts/progress.js';
+import { startProgress } from '../../src/speakers/casts/progress.js';
+import { reportOf } from '../../src/speakers/casts/report.js';
 import { linkIdIn } from '../../src/speakers/links/links.js';
 import { describeSpeaker } from '../../src/speakers/upnp/describeSpeaker.js';
 import { openRenderer } from '../../src/speakers/upnp/renderer.js';
@@ -25,35 +29,95 @@ import { openRenderer } from '../../src/speakers/upnp/renderer.js';
 const isCommand = new Ajv().compile(commandSchema);
 export const shortTrack = number => aTrack(number, { durationMs: 30_000 });
 
+const WAVE_ID = randomUUID();
+
+/** A wave that counts up in batches of ten. */
+function waveBatch({ cursor }) {
+  const numbers = range(Number(cursor) + 1, Number(cursor) + 11);
+  const place = { waveId: WAVE_ID, cursor: String(numbers.at(-1)) };
+  return { tracks: numbers.map(shortTrack), place };
+}
+
+function moreOfWave(state) {
+  const { tracks, place } = waveBatch(state);
+  return {
+    tracks,
+    itemFields: { waveSessionId: WAVE_ID },
+    state: { ...state, ...place },
+  };
+}
+
+export function playWave({ player }) {
+  const { tracks, itemFields, state } = moreOfWave({
+    settings: {},
+    cursor: null,
+  });
+  player.playTracks(tracks, {
+    context: { kind: 'wave' },
+    feed: { kind: 'wave', state },
+    itemFields,
+  });
+}
+
+const simulateMusic = ({ events, keptOutIds }) => ({
+  firstWanted: async entries =>
+    entries.find(({ trackId }) => !keptOutIds.includes(trackId)),
+  async more(kind, state) {
+    const { tracks, place } = waveBatch(state);
+    return {
+      entries: tracks.map(({ id }) => ({
+        trackId: id,
+        waveSessionId: WAVE_ID,
+      })),
+      place,
+    };
+  },
+  recordFinish: async event => events.push({ ...event, kind: 'finish' }),
+});
+
 /** The server's rules for one speaker, with memory in place of its database. */
-function simulateServer(clock, renderer) {
+function simulateServer({ clock, renderer, music, isHighRate }) {
   const linkIds = new Set();
   const links = {
-    async make(trackId, { hasFailed } = {}) {
-      const url = `http://server.test/speaker-links/${randomBytes(16).toString('hex')}/${trackId}.${hasFailed ? 'mp3' : 'flac'}`;
+    async make(trackId, { hasFailed, failsAtHighRates }) {
+      const flac = failsAtHighRates ? '48k.flac' : 'flac';
+      const url = `http://server.test/speaker-links/${randomBytes(16).toString('hex')}/${trackId}.${hasFailed ? 'mp3' : flac}`;
       linkIds.add(linkIdIn(url));
-      return { id: linkIdIn(url), url, track: shortTrack(trackId) };
+      return {
+        id: linkIdIn(url),
+        url,
+        track: shortTrack(trackId),
+        isHighRate: isHighRate && !failsAtHighRates,
+      };
     },
     isOwn: async id => linkIds.has(id),
   };
   let cast;
+  let isTakenUp = false;
 
-  function answer(method, path, { pauseInMs, ...command } = {}) {
+  async function answer(method, path, { pauseInMs, ...command } = {}) {
     if (path === '/casts') {
       cast = { command: NO_COMMAND, progress: startProgress(clock.now()) };
-    } else if (!path.includes(cast.id)) {
+    } else if (
+      !path.includes(cast.id) &&
+      !path.endsWith(`${cast.firstId}/rejoin`)
+    ) {
       throw new ApiError('not_found');
     }
     if (method === 'post') {
       cast.id = randomUUID();
+      cast.firstId ??= cast.id;
       return { id: cast.id, wish: cast.command };
     }
-    if (method === 'put' && isCommand({ ...command, pauseInMs })) {
+    if (method === 'put') {
+      assert.ok(isCommand({ ...command, pauseInMs }));
       Object.assign(cast, { command, pauseAt: clock.now() + pauseInMs });
     } else if (method === 'delete') {
       cast.ending = 'left';
     }
-    return structuredClone(reportOf({ ...cast, ageMs: 0 }));
+    return reportOf(structuredClone({ ...cast, ageMs: 0 }), ids =>
+      ids.map(shortTrack),
+    );
   }
 
   async function poll() {
@@ -64,15 +128,21 @@ function simulateServer(clock, renderer) {
         isPauseDue,
         renderer,
         links,
+        music,
         clock,
+        isTakenUp,
       });
+      isTakenUp = false;
     }
     if (cast?.ending && !cast.isLeft) {
       cast.isLeft = true;
       await leaveSpeaker({ ...cast, renderer });
     }
   }
-  return { answer, poll };
+  const restart = () => {
+    isTakenUp = true;
+  };
+  return { answer, poll, restart };
 }
 
 /**
@@ -81,17 +151,28 @@ function simulateServer(clock, renderer) {
  */
 export async function simulateHome(
   t,
-  { trackCount = 6, prepare, ...speakerOptions } = {},
+  { trackCount = 6, prepare, isHighRate, ...speakerOptions } = {},
 ) {
   const clock = createFakeClock();
   const speaker = createFakeSpeaker({ clock, ...speakerOptions });
   const served = await serveSpeaker(speaker);
   t.after(served.close);
-  const server = simulateServer(
+  const events = [];
+  const keptOutIds = [];
+  const server = simulateServer({
     clock,
-    openRenderer(await describeSpeaker(served)),
-  );
-  const home = { clock, speaker, switchOff: served.close, isConnected: true };
+    renderer: openRenderer(await describeSpeaker(served)),
+    music: simulateMusic({ events, keptOutIds }),
+    isHighRate,
+  });
+  const home = {
+    clock,
+    speaker,
+    keptOutIds,
+    switchOff: served.close,
+    restartServer: server.restart,
+    isConnected: true,
+  };
   let timers;
 
   function startApp(keyValue) {
@@ -100,9 +181,11 @@ export async function simulateHome(
       keyValue,
       clock: { now: clock.now, after: timers.after },
     });
+    app.player.registerFeed('wave', { more: async state => moreOfWave(state) });
+    app.outbox.record = event => events.push(event);
     const send = method => async (path, body) => {
       app.online.set(home.isConnected);
-      if (!home.isConnected) {
+      if (!home.isConnected || (home.losesCommands && method === 'put')) {
         throw new ApiError('unreachable');
       }
       return server.answer(method, path, body);
@@ -117,10 +200,10 @@ export async function simulateHome(
     });
   }
 
-  async function run(seconds, isAwake) {
-    for (let second = 0; second < seconds; second++) {
+  async function run(seconds, { isAwake, stepSeconds = 1 } = {}) {
+    for (let second = 0; second < seconds; second += stepSeconds) {
       await settle();
-      clock.advance(1000);
+      clock.advance(stepSeconds * 1000);
       await server.poll();
       timers.advance(isAwake ? 1000 : 0);
     }
@@ -129,9 +212,17 @@ export async function simulateHome(
 
   const fileOf = ({ url }) => url.split('/').at(-1);
   Object.assign(home, {
-    pass: seconds => run(seconds, true),
-    sleep: seconds => run(seconds, false),
-    killAndRestartApp: () => startApp(home.app.keyValue),
+    pass: seconds => run(seconds, { isAwake: true }),
+    sleep: run,
+    killAndRestartApp() {
+      timers.advance(0);
+      startApp(home.app.keyValue);
+    },
+    /** What the server has of finishes and skips, from itself and from the app. */
+    verdicts: () =>
+      uniqBy(events, event => event.id ?? event).map(
+        ({ kind, trackId }) => `${kind} ${trackId}`,
+      ),
     filesPlayed: () => speaker.inspect().played.map(fileOf),
     message: () => home.app.toasts.current.get()?.text,
     onSpeaker() {

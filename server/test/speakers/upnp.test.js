@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { createFakeSpeaker } from '../../../dev/fakes/fakeSpeaker.js';
 import {
   parseStrictly,
   serveDevice,
+  serveSpeaker,
   speakerDescription,
 } from '../../../dev/fakes/serveSpeaker.js';
 import { chooseFormat } from '../../src/speakers/links/formats.js';
@@ -17,6 +19,7 @@ import {
 } from '../../src/speakers/upnp/clockTime.js';
 import { describeSpeaker } from '../../src/speakers/upnp/describeSpeaker.js';
 import { describeLink } from '../../src/speakers/upnp/didl.js';
+import { openRenderer } from '../../src/speakers/upnp/renderer.js';
 
 async function deviceThat(t, answer) {
   const paths = [];
@@ -111,9 +114,42 @@ describe('meeting a device', () => {
       new URL('/av/control', device.location).href,
     );
   });
+
+  it('reads a name with a bare ampersand', async t => {
+    const device = await describedAs(
+      t,
+      speakerDescription().replace('Kitchen', 'B&O &amp; Co'),
+    );
+    assert.equal((await describeSpeaker(device)).name, 'B&O & Co');
+  });
 });
 
 describe('what a speaker is told', () => {
+  it('is a volume on its own scale', async t => {
+    const speaker = createFakeSpeaker({ volumeMax: 40 });
+    const served = await serveSpeaker(speaker);
+    t.after(served.close);
+    const renderer = openRenderer(await describeSpeaker(served));
+    assert.equal((await renderer.volume()).percent, 50);
+    await renderer.setVolume(25);
+    assert.equal(speaker.inspect().volume, 10);
+  });
+
+  it("names an MP3's profile, and the size of a file", () => {
+    const track = { id: '1', durationMs: 1, sizeBytes: 5000 };
+    const link = {
+      track,
+      url: 'link',
+      extension: 'mp3',
+      contentType: 'audio/mpeg',
+    };
+    assert.match(
+      describeLink({ ...link, format: null }),
+      /audio\/mpeg:DLNA.ORG_PN=MP3;.* size="5000"/,
+    );
+    assert.doesNotMatch(describeLink({ ...link, format: 'mp3' }), /size=/);
+  });
+
   it('keeps any tag as the text of one element', () => {
     const pieces = fc.oneof(
       fc.string({ unit: 'binary' }),

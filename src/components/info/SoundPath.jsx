@@ -22,19 +22,22 @@ const NO_OUTPUTS = createStore({ outputs: [] });
 /** Only the file is known of a track that no engine holds. `changes` are counted where the whole way is. */
 function useSteps(track) {
   const { t } = useTranslation('info');
-  const { platform, player, soundSettings } = useListener();
+  const { platform, player, server, soundSettings } = useListener();
   const { current } = useStore(player.state);
   const { outputs, chosenId } = useStore(
     platform.audioOutputs?.state ?? NO_OUTPUTS,
   );
   const speaker = useSpeaker();
-  useStore(soundSettings);
+  const { normalization } = useStore(soundSettings);
+  const { converts } = useStore(server);
 
   const file = fileStep(t, track);
   const path = player.soundPath(track);
   if (!path) {
     const isCast = speaker && current?.track.id === track.id;
-    return { steps: isCast ? [file, speakerStep(t, speaker)] : [file] };
+    const output =
+      isCast && speakerStep(t, speaker, converts ? normalization : 'off');
+    return { steps: [file, output].filter(Boolean) };
   }
   const steps = [
     file,

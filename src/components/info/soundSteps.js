@@ -76,9 +76,12 @@ export const outputStep = (t, { mixRate }, name) => ({
   aside: mixRate && t('path.mixedAt', inKilohertz(mixRate)),
 });
 
-export const speakerStep = (t, { name }) => ({
+export const speakerStep = (t, { name }, normalization) => ({
   name: 'output',
   icon: Speaker,
   value: name,
-  aside: t('path.noEffects'),
+  aside: joinFacts(
+    normalization !== 'off' && t(`path.levelled.${normalization}`),
+    t('path.noEffects'),
+  ),
 });

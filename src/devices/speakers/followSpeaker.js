@@ -1,14 +1,18 @@
+import { adoptAdditions, findMeeting } from './catchUp.js';
+
 const TICK_MS = 250;
 /** Without a report for this long, the app no longer knows where the speaker is. */
 const OUT_OF_TOUCH_MS = 3000;
 /** Music that ran out longer ago than this must not start again because a phone was unlocked. */
 const RESUMES_WITHIN_MS = 30_000;
+/** In place of a play that the server no longer keeps. */
+const LONG_OVER = { outcome: 'ended', positionMs: 0 };
 
 /**
  * Turns the server's reports into engine events. After a sleep, one report covers many tracks,
- * and the player is led through each in turn. `playback` is `{ current, next, index, wantsSound }`.
+ * and the player is led through each in turn. `playback` is the engine's own state.
  */
-export function followSpeaker({ clock, connection, playback, emit }) {
+export function followSpeaker({ clock, player, connection, playback, emit }) {
   let reportedAt = clock.now();
   let cancelTick;
   const isOutOfTouch = () => clock.now() - reportedAt > OUT_OF_TOUCH_MS;
@@ -33,15 +37,16 @@ export function followSpeaker({ clock, connection, playback, emit }) {
     });
   }
 
-  function advance({ positionMs }) {
-    const { current, next, index } = playback;
-    Object.assign(playback, { current: next, next: null, index: index + 1 });
+  function advance({ positionMs }, { index }) {
+    const { current, next, index: leavingIndex } = playback;
+    Object.assign(playback, { current: next, next: null, index, leavingIndex });
     emit('advanced', {
       fromKey: current.key,
       toKey: next.key,
       fromPositionMs: positionMs,
       kindUsed: 'gapless',
     });
+    playback.leavingIndex = null;
   }
 
   function finish({ outcome, positionMs }, goesOn) {
@@ -63,19 +68,49 @@ export function followSpeaker({ clock, connection, playback, emit }) {
   const covers = (report, commands) =>
     playback.current && report.revision >= connection.revisionOf(commands);
 
+  function skipTo({ index, item }) {
+    Object.assign(playback, { index, isRejoining: true });
+    player.forgetHeard();
+    player.jumpTo(item.id);
+  }
+
+  function show(play) {
+    showPosition(play.positionMs);
+    if (play.isRecorded) {
+      player.forgetHeard();
+    }
+  }
+
+  /** Takes the player one step nearer to the speaker, and returns whether it could. */
+  function moveOn({ plays }, play, following) {
+    if (play && following.trackId === playback.next?.trackId) {
+      advance(play, following);
+      return true;
+    }
+    const meeting = findMeeting(player, plays, playback.index);
+    if (meeting) {
+      skipTo(meeting);
+    }
+    return Boolean(meeting);
+  }
+
   function follow(report) {
-    const playAt = offset =>
-      report.plays.find(({ index }) => index === playback.index + offset);
-    const [play, following] = [playAt(0), playAt(1)];
-    if (!play || !covers(report, ['load', 'seek'])) {
+    const { plays, added } = report;
+    const play = plays.find(({ index }) => index === playback.index);
+    const following = plays.find(({ index }) => index > playback.index);
+    if (!(play ?? following) || !covers(report, ['load', 'seek'])) {
       return;
     }
-    showPosition(play.positionMs);
-    if (following && following.trackId === playback.next?.trackId) {
-      advance(play);
+    if (play) {
+      show(play);
+    }
+    if (following?.index >= added?.fromIndex) {
+      adoptAdditions(player, added, following.index);
+      follow({ ...report, added: undefined });
+    } else if (following && moveOn(report, play, following)) {
       follow(report);
     } else if (covers(report, ['sound'])) {
-      settleOn(report, play, following);
+      settleOn(report, play ?? LONG_OVER, following);
     }
   }
 

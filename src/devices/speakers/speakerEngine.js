@@ -1,59 +1,71 @@
 import isEqual from 'lodash/isEqual.js';
-import { CAST_TRACKS_MAX } from '../../../protocol/speakers.js';
+import pick from 'lodash/pick.js';
+import { castEventId } from '../../../protocol/speakers.js';
 import { createEvents } from '../../storage/events.js';
 import { openCastConnection } from './castConnection.js';
+import { describeRun, runOf } from './castQueue.js';
 import { followSpeaker } from './followSpeaker.js';
 import { createSpeakerVolume } from './speakerVolume.js';
 
 const NO_EFFECTS = { overlap: false, tempo: false, eq: false, spatial: false };
 
 /**
- * An audio engine whose sound comes from a speaker that the server drives. With `rejoins`, the
- * first `load` names what is already playing there. `onOver` is sent why the cast has ended.
+ * An audio engine whose sound comes from a speaker that the server drives. It `rejoinsAt` an index
+ * of the run that is already playing there. `onMoved` is sent each place that it follows the speaker
+ * to, and `onOver` why the cast has ended.
  */
 export function createSpeakerEngine(
-  { clock, api, sleep },
-  { cast, rejoins, onOver },
+  { platform: { clock, createId }, api, player, soundSettings },
+  { cast, rejoinsAt, onMoved, onOver },
 ) {
   const { on, emit } = createEvents();
   const playback = {
     current: null,
     next: null,
-    later: [],
-    index: cast.wish.fromIndex,
+    index: rejoinsAt ?? 0,
+    // Of the track before, while the player judges it at a join.
+    leavingIndex: null,
     wantsSound: false,
+    // The next `load` names what is already playing there.
+    isRejoining: rejoinsAt !== undefined,
   };
   const connection = openCastConnection(
-    { clock, api, sleep },
+    { clock, api, sleep: player.sleep },
     { cast, onReport, onLost: onOver },
   );
   const volume = createSpeakerVolume(connection);
-  const follower = followSpeaker({ clock, connection, playback, emit });
-  let isRejoining = rejoins;
+  const follower = followSpeaker({ clock, player, connection, playback, emit });
+  const subscriptions = [player.state, player.sleep.state, soundSettings].map(
+    store => store.subscribe(shareQueue),
+  );
 
   function onReport(report) {
+    const { index } = playback;
     volume.onReport(report);
     follower.onReport(report);
+    if (playback.index > index) {
+      onMoved({
+        run: report.run,
+        index: playback.index,
+        trackId: playback.current.trackId,
+      });
+    }
     if (report.ending) {
       onOver(report.ending);
     } else {
-      queue({});
+      shareQueue();
     }
   }
 
-  function queue(changes) {
-    const {
-      current,
-      next,
-      later,
-      index: fromIndex,
-    } = Object.assign(playback, changes);
-    const trackIds = (current && next ? [current, next, ...later] : [current])
-      .filter(Boolean)
-      .map(item => item.trackId);
-    const sent = connection.desired();
-    if (fromIndex !== sent.fromIndex || !isEqual(trackIds, sent.trackIds)) {
-      connection.change({ fromIndex, trackIds });
+  function shareQueue() {
+    const isLoaded = playback.current && player.state.get().current;
+    const wanted = {
+      ...describeRun(isLoaded ? runOf(player) : { items: [] }),
+      fromIndex: playback.index,
+      normalization: soundSettings.get().normalization,
+    };
+    if (!isEqual(wanted, pick(connection.desired(), Object.keys(wanted)))) {
+      connection.change(wanted);
     }
   }
 
@@ -71,23 +83,38 @@ export function createSpeakerEngine(
     });
   }
 
+  /** What the server needs to record finishes. A party's tracks say nothing of its host's taste. */
+  function recording() {
+    const { context, listening } = player.snapshot();
+    return context.kind !== 'party' && { runId: createId(), listening };
+  }
+
   function load(item, { positionMs = 0, play = false } = {}) {
-    if (isRejoining) {
-      isRejoining = false;
-      queue({ current: item, wantsSound: play });
+    Object.assign(playback, { current: item, next: null });
+    if (playback.isRejoining) {
+      Object.assign(playback, { isRejoining: false, wantsSound: play });
     } else {
-      command('load', { positionMs: Math.round(positionMs) });
-      queue({ current: item, next: null, index: 0 });
+      playback.index = 0;
+      command('load', {
+        positionMs: Math.round(positionMs),
+        ...(item && recording()),
+      });
       wantSound(play);
     }
+    shareQueue();
   }
 
   return {
     volume,
     load,
     stop: () => load(null),
-    setNext: next => queue({ next }),
-    setLater: later => queue({ later }),
+    setNext: next => Object.assign(playback, { next }),
+    eventId() {
+      const { runId } = connection.desired().load ?? {};
+      return runId && playback.current
+        ? castEventId(runId, playback.leavingIndex ?? playback.index)
+        : undefined;
+    },
     play: () => wantSound(true),
     pause: () => wantSound(false),
     seek: positionMs =>
@@ -102,11 +129,12 @@ export function createSpeakerEngine(
     unlock() {},
     capabilities: () => ({
       ...NO_EFFECTS,
-      tracksAhead: CAST_TRACKS_MAX - 1,
+      playsUnattended: true,
       isOutOfTouch: follower.isOutOfTouch(),
     }),
     on,
     close() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
       follower.stopTicking();
       connection.close();
     },

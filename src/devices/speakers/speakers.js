@@ -3,6 +3,15 @@ import { createStore } from '../../storage/store.js';
 import { createSpeakerEngine } from './speakerEngine.js';
 import { beginCast, leaveCast, rejoinCast } from './speakersApi.js';
 
+/** Where a restarted player's track is in the speaker's run, if it is. The app may have got to a `place` that the server never heard of. */
+function indexInRun({ id }, { load, fromIndex, trackIds }, place) {
+  const isAhead = place?.run === load?.revision && place?.index > fromIndex;
+  if (isAhead && place.trackId === id) {
+    return place.index;
+  }
+  return trackIds[0] === id ? fromIndex : undefined;
+}
+
 /** Moves the player's sound between this device and a network speaker. `current` holds that speaker, or null. */
 export function createSpeakers({
   platform,
@@ -10,6 +19,7 @@ export function createSpeakers({
   storage,
   reachability,
   player,
+  soundSettings,
   toasts,
   signal,
 }) {
@@ -24,13 +34,18 @@ export function createSpeakers({
   let unsettled = saved.get();
   let engine = null;
 
-  function attach(speaker, cast, { rejoins = false } = {}) {
+  function attach(speaker, cast, rejoinsAt) {
     engine = createSpeakerEngine(
-      { clock: platform.clock, api, sleep: player.sleep },
-      { cast, rejoins, onOver: onCastEnded },
+      { platform, api, player, soundSettings },
+      {
+        cast,
+        rejoinsAt,
+        onMoved: place => saved.merge({ place }),
+        onOver: onCastEnded,
+      },
     );
     saved.set({ id: cast.id, speaker });
-    player.switchEngine(engine, rejoins ? { play: true } : {});
+    player.switchEngine(engine, rejoinsAt === undefined ? {} : { play: true });
     current.set(speaker);
   }
 
@@ -57,12 +72,14 @@ export function createSpeakers({
     playHere({ play: false, leaves: reason !== 'takenOver' });
   }
 
-  async function rejoinOrLeave({ id, speaker, isLeft }) {
-    const cast = isLeft ? { id } : await rejoinCast(api, id);
+  async function rejoinOrLeave({ id, firstId = id, speaker, isLeft, place }) {
+    const cast = isLeft ? { id } : await rejoinCast(api, firstId);
     const { current: item, wantsSound } = player.state.get();
-    const isSameMusic = item && item.track.id === cast.wish?.trackIds[0];
-    if (isSameMusic && !wantsSound && !engine && !signal.aborted) {
-      attach(speaker, cast, { rejoins: true });
+    const index =
+      item && cast.wish ? indexInRun(item.track, cast.wish, place) : undefined;
+    if (index !== undefined && !wantsSound && !engine && !signal.aborted) {
+      attach(speaker, cast, index);
+      saved.merge({ firstId, place });
     } else {
       await leaveCast(api, cast.id);
     }

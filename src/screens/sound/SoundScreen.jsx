@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QUALITIES } from '../../../protocol/media.js';
 import { SaveDataRow } from '../../components/downloads/SaveDataRow.jsx';
 import { VolumeControl } from '../../components/player/VolumeControl.jsx';
-import { useSpeaker } from '../../components/speakers/useSpeaker.js';
+import { useEffectsNote } from '../../components/speakers/useEffectsNote.js';
 import { Card, RowGroup } from '../../components/ui/Card.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
@@ -62,13 +62,13 @@ export default function SoundScreen() {
   const settings = useStore(soundSettings);
   const { savesData } = useStore(platform.network);
   const converts = useStore(server, details => details.converts);
-  const speaker = useSpeaker();
+  const effectsNote = useEffectsNote();
   const can = player.capabilities();
   return (
     <Page narrow title={t('sound.title')}>
-      {speaker && (
+      {effectsNote && (
         <Card tinted>
-          <Text>{t('speakers:noEffects', speaker)}</Text>
+          <Text>{effectsNote}</Text>
         </Card>
       )}
       {can.overlap && <TransitionSection />}

@@ -1,12 +1,28 @@
-import { beginPlay, currentPlay, planSeek, unload } from './progress.js';
+import {
+  beginPlay,
+  currentPlay,
+  jumpTo,
+  planSeek,
+  unload,
+} from './progress.js';
+import { dropOutdatedAdditions } from './upcoming.js';
 
 export const NO_COMMAND = { revision: 0, fromIndex: 0, trackIds: [] };
 
-function beginRun(progress, { load, trackIds: [trackId] }) {
+function beginRun(
+  progress,
+  { load, trackIds: [trackId], waveSessionIds: [waveSessionId] = [] },
+) {
   unload(progress);
-  Object.assign(progress, { run: load.revision, plays: [], failedInRow: 0 });
+  Object.assign(progress, {
+    run: load.revision,
+    runId: load.runId,
+    plays: [],
+    added: null,
+    failedInRow: 0,
+  });
   if (trackId) {
-    beginPlay(progress, trackId, load.positionMs);
+    beginPlay(progress, { index: 0, trackId, waveSessionId }, load);
   }
 }
 
@@ -14,7 +30,7 @@ function seekIn(progress, { index, positionMs }) {
   const play = currentPlay(progress);
   // A phone that has just woken may mean a track that is long over.
   if (play?.index === index && !play.outcome) {
-    play.positionMs = positionMs;
+    jumpTo(play, positionMs);
     if (progress.loaded) {
       planSeek(progress, positionMs);
     }
@@ -30,12 +46,17 @@ export function applyCommand(progress, { command, isPauseDue }, now) {
   if (isNew(command.load)) {
     beginRun(progress, command);
   }
+  if (isNew(command)) {
+    dropOutdatedAdditions(progress, command);
+  }
   if (isNew(command.seek)) {
     seekIn(progress, command.seek);
   }
   if (isNew(command.sound)) {
+    // Play after a pause gives a speaker that refused everything its time again.
+    progress.refusal = progress.wantsSound ? progress.refusal : null;
     progress.wantsSound = command.sound.wanted;
-    Object.assign(progress, { usedAt: now, refusal: null });
+    progress.usedAt = now;
   }
   if (isNew(command.volume)) {
     progress.wantedVolume = command.volume;

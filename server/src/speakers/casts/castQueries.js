@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 
 const isCallers = ({ sessionId }, handle) =>
@@ -19,9 +20,10 @@ export const insertCast = (db, { speakerId, sessionId, command, progress }) =>
     await transaction.run(
       sql`update casts set ending = 'taken' where speaker_id = ${speakerId} and ending is null`,
     );
+    const id = randomUUID();
     return transaction.row(sql`
-      insert into casts (speaker_id, session_id, command, progress)
-      values (${speakerId}, ${sessionId}, ${command}, ${progress})
+      insert into casts (id, handle, speaker_id, session_id, command, progress)
+      values (${id}, ${id}, ${speakerId}, ${sessionId}, ${command}, ${progress})
       returning handle as id, command`);
   });
 
@@ -41,9 +43,11 @@ export const saveCommand = (
     update casts c set command = ${command}, pause_at = now() + ${pauseInMs}::int * interval '1 millisecond'
     where ${isCallers(caller, handle)} and (c.command -> 'revision')::int < ${command.revision}`);
 
-export const renewHandle = (db, caller, handle) =>
+/** A cast's first handle always serves here, since the answer that held a later one may have been lost. */
+export const renewHandle = (db, { sessionId }, handle) =>
   db.row(sql`
-    update casts c set handle = gen_random_uuid() where ${isCallers(caller, handle)}
+    update casts c set handle = gen_random_uuid()
+    where ${handle} in (c.id, c.handle) and c.session_id = ${sessionId}
     returning c.handle as id, c.command`);
 
 export const leaveCast = (db, caller, handle) =>

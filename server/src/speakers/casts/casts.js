@@ -1,5 +1,6 @@
 import { publish } from '../../database/bus.js';
 import { conflict, orNotFound } from '../../errors.js';
+import { findTracks } from '../../library/trackQueries.js';
 import { findSpeaker } from '../speakerQueries.js';
 import {
   findCast,
@@ -10,13 +11,16 @@ import {
 } from './castQueries.js';
 import { CAST_CHANGED } from './drivers.js';
 import { NO_COMMAND } from './applyCommand.js';
-import { reportOf, startProgress } from './progress.js';
+import { startProgress } from './progress.js';
+import { reportOf } from './report.js';
 
 const found = cast => orNotFound(cast, 'Cast');
 
 /** A cast belongs to the session that began it. To any other it does not exist. */
 export function createCasts({ db, signal }) {
   const announce = ({ speakerId }) => publish(db, CAST_CHANGED, { speakerId });
+  const reportTo = (caller, cast) =>
+    reportOf(cast, ids => findTracks(db, caller, ids));
 
   return {
     async begin({ sessionId }, speakerId) {
@@ -39,16 +43,16 @@ export function createCasts({ db, signal }) {
     },
 
     report: async (caller, id) =>
-      reportOf(found(await findCast(db, caller, id))),
+      reportTo(caller, found(await findCast(db, caller, id))),
 
     async command(caller, id, command) {
       await saveCommand(db, caller, id, command);
       const cast = found(await findCast(db, caller, id));
       await announce(cast);
-      return reportOf(cast);
+      return reportTo(caller, cast);
     },
 
-    // The id changes, or two tabs would both count each finish.
+    // The id changes, or two tabs would both give commands.
     rejoin: async (caller, id) => found(await renewHandle(db, caller, id)),
 
     leave: async (caller, id) =>

@@ -1,12 +1,13 @@
 import { SEEK_RETRY_MS } from './observePosition.js';
 import {
+  beginPlay,
   currentPlay,
   failPlay,
-  nextTrackId,
   noteLoaded,
   planSeek,
   unload,
 } from './progress.js';
+import { findNext } from './upcoming.js';
 
 /** Late, since the queue may still change and not every speaker lets a next track be withdrawn. */
 const CUE_BEFORE_END_MS = 20_000;
@@ -32,16 +33,19 @@ export async function silence({ progress, renderer, isStopped = false }) {
   Object.assign(progress, { cued: null, mustStop: false });
 }
 
-const heldLink = ({ id, track, isHighRate }) => ({
+const heldLink = ({ id, track, isHighRate, albumLevel }) => ({
   linkId: id,
   durationMs: track.durationMs,
   isHighRate,
+  albumLevel,
 });
 
-const makeLink = ({ progress, links }, { trackId, failures }) =>
+const makeLink = ({ progress, command, links }, { trackId, failures }) =>
   links.make(trackId, {
     hasFailed: failures > 0,
     failsAtHighRates: progress.failsAtHighRates,
+    normalization: command.normalization,
+    albumLevel: progress.albumLevel,
   });
 
 async function load(parts) {
@@ -96,17 +100,35 @@ async function seekIfDue({ progress: { loaded }, renderer, clock }) {
 }
 
 async function cueIfDue(parts) {
-  const { progress, command } = parts;
+  const { progress } = parts;
   const { loaded, cued } = progress;
-  const trackId = nextTrackId(progress, command);
   const leftMs = loaded.durationMs - currentPlay(progress).positionMs;
   // A speaker that does not name what it plays would go on to the next track unnoticed.
   const isDue =
     cued || (loaded.hasStarted && loaded.isNamed && leftMs < CUE_BEFORE_END_MS);
-  if (isDue && trackId !== cued?.trackId) {
-    const link = trackId ? await makeLink(parts, { trackId }) : null;
+  const next = isDue ? await findNext(parts) : undefined;
+  if (next?.trackId !== cued?.trackId) {
+    const link = next ? await makeLink(parts, next) : null;
     const isTaken = await cue(parts, link);
-    progress.cued = { trackId, ...(link && isTaken && heldLink(link)) };
+    progress.cued = { ...next, ...(link && isTaken && heldLink(link)) };
+  } else if (next) {
+    // Its number changes when a track ahead of it leaves the queue.
+    Object.assign(cued, next);
+  }
+}
+
+/** There is one chance, so that tracks added to a list that ran out hours ago do not start by themselves. */
+export async function moveOnIfDue(parts) {
+  const { progress, clock } = parts;
+  const play = currentPlay(progress);
+  if (play?.moveOnAt && play.moveOnAt <= clock.now()) {
+    const next = await findNext(parts);
+    play.moveOnAt = null;
+    if (next) {
+      beginPlay(progress, next);
+    } else {
+      progress.wantsSound = false;
+    }
   }
 }
 

@@ -5,6 +5,7 @@ import { createLinks } from '../links/links.js';
 import { holdSpeaker, releaseSpeakers } from '../speakerQueries.js';
 import { openRenderer } from '../upnp/renderer.js';
 import { findLiveCast, saveProgress } from './castQueries.js';
+import { openListenersMusic } from './listenersMusic.js';
 import { currentPlay, heldLinkIds, stateOf } from './progress.js';
 import { leaveSpeaker, pollSpeaker } from './pollSpeaker.js';
 
@@ -27,16 +28,17 @@ function waitAfter(progress) {
  * Returns the function that polls a speaker once, if it is this process's to drive.
  * That resolves with how long to wait for the next poll, or with null once nobody casts to it.
  */
-export function createDriver({
-  db,
-  log,
-  settings,
-  ffmpegPath,
-  prepareStream,
-  signal,
-  driverId,
-  ownPort,
-}) {
+export function createDriver(parts) {
+  const {
+    db,
+    log,
+    settings,
+    ffmpegPath,
+    prepareStream,
+    signal,
+    driverId,
+    ownPort,
+  } = parts;
   const converts = Boolean(ffmpegPath);
   const lastDriven = new Map();
 
@@ -58,14 +60,16 @@ export function createDriver({
       serverUrl: addressFor(abilities.serverAddress, settings, ownPort()),
       prepareStream: wanted => prepareStream(wanted, signal),
     });
-    return pollSpeaker({ ...cast, renderer, links, clock: Date });
+    const music = openListenersMusic(parts, caller);
+    return pollSpeaker({ ...cast, renderer, links, music, clock: Date });
   }
 
   async function drive(speakerId, speaker, renderer, cast) {
+    const isTakenUp = !lastDriven.has(speakerId);
     lastDriven.set(speakerId, cast);
     const caller = await findCallerBySessionId(db, cast.sessionId);
     const ending = caller
-      ? await pollFor(caller, speaker, renderer, cast)
+      ? await pollFor(caller, speaker, renderer, { ...cast, isTakenUp })
       : 'left';
     await saveProgress(db, cast, ending);
     await renewLinks(db, heldLinkIds(cast.progress));

@@ -22,6 +22,8 @@ const LAST_MOMENT_MS = 1000;
 const isNearEnd = (progress, positionMs) =>
   positionMs >= progress.loaded.durationMs - NEAR_END_MS;
 
+const wasCut = ({ cutLinkIds, loaded }) => cutLinkIds.includes(loaded.linkId);
+
 function leaveTrack(progress, now) {
   const play = currentPlay(progress);
   if (isNearEnd(progress, play.positionMs)) {
@@ -34,7 +36,7 @@ function observeOtherLink(progress, status, now) {
   const { loaded, cued } = progress;
   if (status.linkId === cued?.linkId) {
     leaveTrack(progress, now);
-    beginPlay(progress, cued.trackId);
+    beginPlay(progress, { index: currentPlay(progress).index + 1, ...cued });
     noteLoaded(progress, cued, now);
     Object.assign(progress.loaded, {
       state: 'playing',
@@ -68,6 +70,8 @@ function observeStop(progress, now) {
     if (loaded.hasStarted || sinceToldMs > OBEYS_WITHIN_MS) {
       leaveTrack(progress, now);
     }
+  } else if (wasCut(progress)) {
+    unload(progress);
   } else if (loaded.hasMoved) {
     return 'stopped';
   } else if (loaded.hasStarted || sinceToldMs > STARTS_WITHIN_MS) {
@@ -97,7 +101,7 @@ function observeStall(progress, now) {
   if (now - loaded.movedAt > STALLED_AFTER_MS) {
     // If only the clock ran to the end, nothing says that any of it sounded.
     if (loaded.reportedMs === null && play.positionMs >= loaded.durationMs) {
-      play.positionMs = 0;
+      play.positionMs = play.heardFromMs;
     }
     failPlay(progress, now);
   }
@@ -118,7 +122,7 @@ export function observe(progress, status, now) {
     return observeOtherLink(progress, status, now);
   }
   if (status.state === 'stopped') {
-    return status.hasFailed
+    return status.hasFailed && !wasCut(progress)
       ? failPlay(progress, now)
       : observeStop(progress, now);
   }

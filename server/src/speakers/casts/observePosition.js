@@ -80,4 +80,6 @@ export function observePosition(progress, positionMs, now) {
       ? reportedMs
       : clamp(play.positionMs, reportedMs, reportedMs + REPORT_LAG_MS);
   }
+  // A speaker that cannot seek plays from further back than it was told.
+  play.heardFromMs = Math.min(play.heardFromMs, play.positionMs);
 }

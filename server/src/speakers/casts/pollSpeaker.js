@@ -1,9 +1,15 @@
 import { linkIdIn } from '../links/links.js';
 import { SpeakerSilent } from '../upnp/askSpeaker.js';
 import { SpeakerRefusal } from '../upnp/soap.js';
-import { controlPlayback, controlVolume, silence } from './control.js';
+import {
+  controlPlayback,
+  controlVolume,
+  moveOnIfDue,
+  silence,
+} from './control.js';
+import { recordIfFinished } from './finishes.js';
 import { observe } from './observe.js';
-import { heldLinkIds, moveOnIfDue } from './progress.js';
+import { currentPlay, endPlay, heldLinkIds } from './progress.js';
 import { applyCommand } from './applyCommand.js';
 
 /** A speaker is given up after this many polls, and this long, without an answer. */
@@ -15,29 +21,45 @@ const IDLE_AFTER_MS = 30 * 60_000;
 const isSpeakerFault = error =>
   error instanceof SpeakerSilent || error instanceof SpeakerRefusal;
 
-async function readStatus({ progress, renderer, links, clock }) {
+async function followPlay(parts, status, now) {
+  const { progress, links, music } = parts;
+  const play = currentPlay(progress);
+  const { durationMs } = progress.loaded;
+  const linkId = status.url && linkIdIn(status.url);
+  const isOwnLink =
+    linkId &&
+    (heldLinkIds(progress).includes(linkId) || (await links.isOwn(linkId)));
+  const ending = observe(progress, { ...status, linkId, isOwnLink }, now);
+  // Nobody pressed Stop: the stream was cut because the listener has lost the track.
+  const isWithdrawn =
+    ending === 'stopped' &&
+    !(await music.firstWanted([{ trackId: play.trackId }]));
+  if (isWithdrawn) {
+    return endPlay(progress, now);
+  }
+  if (play.outcome || ending) {
+    await recordIfFinished(parts, play, durationMs);
+  }
+  return ending;
+}
+
+async function readStatus(parts) {
+  const { progress, renderer, clock } = parts;
   const status = await renderer.status();
   const now = clock.now();
-  let ending;
-  if (progress.loaded) {
-    const linkId = status.url && linkIdIn(status.url);
-    const isOwnLink =
-      linkId &&
-      (heldLinkIds(progress).includes(linkId) || (await links.isOwn(linkId)));
-    ending = observe(progress, { ...status, linkId, isOwnLink }, now);
-  }
+  const ending = progress.loaded && (await followPlay(parts, status, now));
   progress.seenAt = now;
   return ending;
 }
 
 async function observeAndControl(parts) {
-  const { progress, command, clock } = parts;
+  const { progress, clock } = parts;
   const ending = await readStatus(parts);
   if (ending) {
     return ending;
   }
   applyCommand(progress, parts, clock.now());
-  moveOnIfDue(progress, command, clock.now());
+  await moveOnIfDue(parts);
   await controlPlayback(parts);
   await controlVolume(parts);
   return clock.now() - progress.usedAt > IDLE_AFTER_MS ? 'idle' : undefined;
@@ -46,12 +68,16 @@ async function observeAndControl(parts) {
 /**
  * Reads the speaker's status, applies the listener's command, and tells the speaker what is left to do.
  * It changes `progress`, and resolves with the cast's ending if it has come to one.
+ * `isTakenUp` says that this process has not polled for the cast before.
  */
 export async function pollSpeaker(parts) {
   const { progress, clock } = parts;
   const startedAt = clock.now();
   if (startedAt - progress.seenAt > LOST_AFTER_MS) {
     return 'vanished';
+  }
+  if (parts.isTakenUp) {
+    progress.cutLinkIds = heldLinkIds(progress);
   }
   try {
     const ending = await observeAndControl(parts);

@@ -1,19 +1,30 @@
+import { hear, startListening } from '../../../../protocol/listening.js';
+
 /** A phone that is awake hears of a failure in this time, says so, and chooses what follows. */
 const WAIT_AFTER_FAILURE_MS = 3000;
 const FAILED_IN_ROW_MAX = 3;
 const TRIES_PER_TRACK = 2;
+/** A waking app shows the last few as played. It needs more where the finishes are its own to record. */
+const PLAYS_KEPT = { recorded: 30, unrecorded: 200 };
 
 /** All that the server knows of a cast. It is plain JSON, so that any process can carry on from it. */
 export const startProgress = now => ({
   // Of the last command applied, and of the load that began the run of tracks now playing.
   revision: 0,
   run: 0,
-  // `{ index, trackId, positionMs, outcome }` for each track that the app has yet to leave.
+  runId: null,
+  // `{ index, trackId, positionMs, outcome }` for the latest tracks that the app has yet to leave.
   plays: [],
+  // `{ fromIndex, entries, place }`: what the server has taken from the feed by itself.
+  added: null,
   wantsSound: false,
   // The link that the speaker holds, and the one that it is to play next.
   loaded: null,
   cued: null,
+  // Those of them whose streams a restart of the server has cut.
+  cutLinkIds: [],
+  // The loudness at which the last track's album plays.
+  albumLevel: null,
   mustStop: false,
   // It would not give up a next track, or is not taking any track (`{ since, lastAt }`).
   holdsUnwantedNext: false,
@@ -33,25 +44,49 @@ export const startProgress = now => ({
 
 export const currentPlay = ({ plays }) => plays.at(-1);
 
-export const nextTrackId = (progress, { fromIndex, trackIds }) =>
-  trackIds[currentPlay(progress).index + 1 - fromIndex];
-
 export const heldLinkIds = ({ loaded, cued }) =>
   [loaded?.linkId, cued?.linkId].filter(Boolean);
 
-export function beginPlay(progress, trackId, positionMs = 0) {
-  const index = (currentPlay(progress)?.index ?? -1) + 1;
-  progress.plays.push({
+export function beginPlay(
+  progress,
+  { index, trackId, waveSessionId },
+  { positionMs = 0, listening } = {},
+) {
+  const play = {
     index,
     trackId,
+    waveSessionId,
     positionMs,
+    listening,
+    heardFromMs: positionMs,
     outcome: null,
     failures: 0,
-  });
+  };
+  const kept = progress.runId ? PLAYS_KEPT.recorded : PLAYS_KEPT.unrecorded;
+  progress.plays = [...progress.plays, play].slice(-kept);
 }
 
+export const heardOf = ({
+  listening = startListening(),
+  heardFromMs = 0,
+  positionMs,
+}) => hear(listening, heardFromMs, positionMs);
+
+/** Moves a play to a position without counting what lies between as heard. */
+export const jumpTo = (play, positionMs) =>
+  Object.assign(play, {
+    listening: heardOf(play),
+    heardFromMs: positionMs,
+    positionMs,
+  });
+
 /** Notes that the speaker has been told to play a link. */
-export function noteLoaded(progress, { linkId, durationMs, isHighRate }, now) {
+export function noteLoaded(
+  progress,
+  { linkId, durationMs, isHighRate, albumLevel },
+  now,
+) {
+  progress.albumLevel = albumLevel;
   progress.loaded = {
     linkId,
     durationMs,
@@ -113,20 +148,6 @@ export function failPlay(progress, now, link = progress.loaded) {
   }
 }
 
-/** There is one chance, so that tracks added to a list that ran out hours ago do not start by themselves. */
-export function moveOnIfDue(progress, command, now) {
-  const play = currentPlay(progress);
-  if (play?.moveOnAt && play.moveOnAt <= now) {
-    play.moveOnAt = null;
-    const trackId = nextTrackId(progress, command);
-    if (trackId) {
-      beginPlay(progress, trackId);
-    } else {
-      progress.wantsSound = false;
-    }
-  }
-}
-
 export function stateOf({ wantsSound, loaded }) {
   if (!wantsSound) {
     return 'paused';
@@ -134,29 +155,4 @@ export function stateOf({ wantsSound, loaded }) {
   const isSounding =
     loaded?.state === 'playing' && loaded.seek?.isNear !== false;
   return isSounding ? 'playing' : 'loading';
-}
-
-/** What the app is told of a cast whose progress was saved `ageMs` ago. */
-export function reportOf({ progress, ending, ageMs }) {
-  const { revision, run, volume, seenAt, unanswered, loaded } = progress;
-  const current = currentPlay(progress);
-  const state =
-    unanswered && progress.wantsSound ? 'loading' : stateOf(progress);
-  const positionNow = ({ positionMs }) =>
-    state === 'playing' && !ending
-      ? Math.min(loaded.durationMs, positionMs + ageMs)
-      : positionMs;
-  return {
-    revision,
-    run,
-    state,
-    volume,
-    ending,
-    plays: progress.plays.map(play =>
-      play === current ? { ...play, positionMs: positionNow(play) } : play,
-    ),
-    silentMs: current?.outcome
-      ? Math.max(0, seenAt + ageMs - current.endedAt)
-      : 0,
-  };
 }

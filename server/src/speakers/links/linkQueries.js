@@ -1,5 +1,10 @@
 import sql from 'sql-template-tag';
-import { soundColumns, trackArtworkId } from '../../library/trackQueries.js';
+import {
+  joinAnalysis,
+  measuredColumns,
+  soundColumns,
+  trackArtworkId,
+} from '../../library/trackQueries.js';
 import { trackIsPlayable } from '../../library/visibilityQueries.js';
 
 // Renewed for as long as the speaker holds the track.
@@ -29,6 +34,12 @@ export const findLink = (db, id) =>
 export const findLinkedTrack = (db, caller, trackId) =>
   db.row(sql`
     select t.id, t.title, t.artist_name as "artistName", al.title as "albumTitle", ${trackArtworkId} as "artworkId",
-      ${soundColumns}
-    from tracks t join albums al on al.id = t.album_id
+      t.album_id as "albumId", ${soundColumns}, ${measuredColumns}
+    from tracks t join albums al on al.id = t.album_id ${joinAnalysis}
     where t.id = ${trackId} and ${trackIsPlayable(caller)}`);
+
+export async function findPlayableIds(db, caller, trackIds) {
+  const rows = await db.rows(sql`
+    select t.id from tracks t where t.id = any(${trackIds}::bigint[]) and ${trackIsPlayable(caller)}`);
+  return new Set(rows.map(({ id }) => id));
+}

@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import pick from 'lodash/pick.js';
+import { gainDb, withSteadyAlbumGain } from '../../../../protocol/loudness.js';
 import { conversionFor } from '../../../../protocol/media.js';
 import { hashSecret } from '../../accounts/codes.js';
 import { findCallerBySessionId } from '../../accounts/sessionQueries.js';
@@ -45,16 +47,25 @@ export function createLinks({
 }) {
   return {
     /** Null for a track that the listener cannot play. */
-    async make(trackId, { hasFailed, failsAtHighRates }) {
+    async make(
+      trackId,
+      { hasFailed, failsAtHighRates, normalization, albumLevel },
+    ) {
       const track = await findLinkedTrack(db, caller, trackId);
       if (!track) {
         return null;
       }
+      const steady = withSteadyAlbumGain(track, albumLevel);
       const chosen = chooseFormat(track, {
         mediaTypes: abilities.mediaTypes,
         lacksHighRates: abilities.lacksHighRates || failsAtHighRates,
         converts,
         hasFailed,
+        // No limiter follows, so a peak that is not known yet is taken to be at full scale.
+        gainDb: gainDb(
+          { ...steady, trackPeakDb: track.trackPeakDb ?? 0 },
+          normalization,
+        ),
       });
       const token = randomBytes(16).toString('hex');
       const id = idOfToken(token);
@@ -67,6 +78,7 @@ export function createLinks({
         id,
         track,
         ...chosen,
+        albumLevel: pick(steady, ['albumId', 'albumGain', 'isGuess']),
         // Some speakers go by the extension alone.
         url: `${folder}/track.${chosen.extension}`,
         coverUrl: track.artworkId && `${folder}/cover.jpg`,
