@@ -43,6 +43,19 @@ describe('new music', () => {
     expect(await startNewMusic(home, phone)).toEqual(['kitchen 51']);
   });
 
+  it('is never shown in part, though its tracks are known before the last press is answered', async () => {
+    const { home, phone } = await playingOn('kitchen');
+    phone.playOn('kitchen');
+    const shown = new Set();
+    phone.inCharge.state.subscribe(({ current, context }) =>
+      shown.add(`${context.kind} ${current.track.id}`),
+    );
+    phone.inCharge.playTracks(someTracks(5, 50));
+    phone.inCharge.cycleRepeat();
+    await home.pass();
+    expect([...shown]).toEqual(['queue 50']);
+  });
+
   it('starts here again once the chosen device has long been paused', async () => {
     const { home, phone } = await playingOn('phone');
     phone.playOn('kitchen');

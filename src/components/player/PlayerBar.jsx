@@ -66,7 +66,11 @@ export function PlayerBar({ hasSideQueue }) {
         <HowPickedButton />
         {roomy && <LyricsButton />}
         <QueueButton opensBeside={hasSideQueue} />
-        {source ? <PlayHereButton device={source} isNamed /> : <OutputButton />}
+        {source ? (
+          <PlayHereButton device={source} isNamed style={styles.playHere} />
+        ) : (
+          <OutputButton />
+        )}
         <DevicesButton />
         {roomy && <SleepButton />}
         {roomy ? <VolumeControl style={styles.volume} /> : <MuteButton />}
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 1 },
   scrubber: { flex: 1, marginHorizontal: 8 },
   tools: { flexDirection: 'row', alignItems: 'center' },
+  playHere: { marginHorizontal: 6 },
   volume: { width: 148 },
 });

@@ -10,7 +10,12 @@ const TRAVEL_MAX_MS = 200;
 /** The stores of another device's player, filled from its reports. */
 export function createMirror(services, link) {
   const { clock } = services.platform;
-  const queue = createRemoteQueue(services, () => state.merge(queue.fields()));
+  // The queue takes every report, and must not be shown ahead of the rest of one.
+  let isShown = false;
+  const queue = createRemoteQueue(
+    services,
+    () => isShown && state.merge(queue.fields()),
+  );
   const state = createStore(queue.fields());
   const position = createRemotePosition(clock);
   const volume = createStore(null);
@@ -43,10 +48,11 @@ export function createMirror(services, link) {
   }
 
   link.on('report', report => {
+    isShown = report.isCurrent;
     if (report.queue) {
       queue.take(report.queue);
     }
-    if (report.isCurrent) {
+    if (isShown) {
       const { positionMs, bufferedMs } = report.position;
       const { leftMs } = report.sleep ?? {};
       const travelMs = Math.min(report.roundTripMs / 2, TRAVEL_MAX_MS);

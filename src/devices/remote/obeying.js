@@ -39,36 +39,40 @@ export function obeyRemotes(services) {
     }
   }
 
-  async function carryOut({ name, value, musicId }, from) {
+  function run({ name, musicId }, value) {
     const isStale =
       QUEUE_EDITS.includes(name) && musicId !== player.state.get().musicId;
-    if (isStale || !Object.hasOwn(commands, name)) {
-      return;
+    if (isStale || !Object.hasOwn(commands, name) || signal.aborted) {
+      return undefined;
     }
+    player.noteUse();
+    return commands[name](player, value);
+  }
+
+  const fetchTracks = async value =>
+    withTracks(value, (await lookUpTracks(api, value.trackIds, signal)).tracks);
+
+  async function carryOut(command, { address }) {
+    const { id, value } = command;
+    const isNew = !recentIds.includes(id);
+    recentIds = [...recentIds.slice(-REMEMBERED_IDS), id];
     const before = toasts.current.get();
     let outcome;
     try {
-      const found =
-        value?.trackIds && (await lookUpTracks(api, value.trackIds, signal));
-      player.noteUse();
-      outcome = commands[name](
-        player,
-        found ? withTracks(value, found.tracks) : value,
-      );
+      outcome =
+        isNew &&
+        run(command, value?.trackIds ? await fetchTracks(value) : value);
     } catch (error) {
       toasts.showFailure(error);
     }
+    noteAnswered(address, id);
     // Not awaited, so that a Pause never waits for a move or for the wave.
-    Promise.resolve(outcome).then(() => passOnToast(before, from.address));
+    Promise.resolve(outcome).then(() => passOnToast(before, address));
   }
 
   messages.on('remoteCommands', ({ commands: given, from }) => {
-    for (const { id, ...command } of given) {
-      const isNew = !recentIds.includes(id);
-      recentIds = [...recentIds.slice(-REMEMBERED_IDS), id];
-      lastTurn = lastTurn
-        .then(() => isNew && !signal.aborted && carryOut(command, from))
-        .then(() => noteAnswered(from.address, id));
+    for (const command of given) {
+      lastTurn = lastTurn.then(() => carryOut(command, from));
     }
   });
 }
