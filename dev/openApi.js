@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import findKey from 'lodash/findKey.js';
 import { newSessionSchema } from '../server/src/accounts/accountSchemas.js';
-import { object, string } from '../server/src/http/schemas.js';
+import { object, string, wordingValues } from '../server/src/http/schemas.js';
 import {
   albumSchema,
   artistSchema,
@@ -19,7 +19,9 @@ const NAMED_SCHEMAS = {
   Artist: artistSchema,
   Playlist: playlistSchema,
   NewSession: newSessionSchema,
-  Refusal: object({ error: object({ code: string, message: string }) }),
+  Refusal: object({
+    error: object({ code: string, message: string }, { values: wordingValues }),
+  }),
 };
 const WHO_MAY = {
   public: { security: [] },

@@ -407,6 +407,10 @@ components:
               type: string
             message:
               type: string
+            values:
+              type: object
+              additionalProperties: true
+              description: What the sentence names, to word it in another language
           additionalProperties: false
       additionalProperties: false
 paths:
@@ -1943,12 +1947,17 @@ paths:
                         - folderId
                         - path
                         - reason
+                        - code
                       properties:
                         folderId:
                           type: string
                         path:
                           type: string
                         reason:
+                          type: string
+                        code:
+                          type: string
+                        detail:
                           type: string
                       additionalProperties: false
                   nextCursor:
@@ -2023,6 +2032,10 @@ paths:
                           type: string
                           format: date-time
                           nullable: true
+                        unavailableCode:
+                          type: string
+                        unavailableDetail:
+                          type: string
                       additionalProperties: false
                   nextCursor:
                     type: string
@@ -8072,6 +8085,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -8156,6 +8170,11 @@ paths:
                   message:
                     type: string
                     nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
+                    nullable: true
                   createdAt:
                     type: string
                     format: date-time
@@ -8222,6 +8241,7 @@ paths:
                         - notes
                         - problem
                         - message
+                        - values
                         - createdAt
                         - appliedAt
                       properties:
@@ -8306,6 +8326,11 @@ paths:
                         message:
                           type: string
                           nullable: true
+                        values:
+                          type: object
+                          additionalProperties: true
+                          description: What the sentence names, to word it in another language
+                          nullable: true
                         createdAt:
                           type: string
                           format: date-time
@@ -8362,6 +8387,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -8445,6 +8471,11 @@ paths:
                     description: Why reading, applying or undoing failed
                   message:
                     type: string
+                    nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
                     nullable: true
                   createdAt:
                     type: string
@@ -8900,6 +8931,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -8983,6 +9015,11 @@ paths:
                     description: Why reading, applying or undoing failed
                   message:
                     type: string
+                    nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
                     nullable: true
                   createdAt:
                     type: string
@@ -9034,6 +9071,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -9117,6 +9155,11 @@ paths:
                     description: Why reading, applying or undoing failed
                   message:
                     type: string
+                    nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
                     nullable: true
                   createdAt:
                     type: string
@@ -9291,6 +9334,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -9374,6 +9418,11 @@ paths:
                     description: Why reading, applying or undoing failed
                   message:
                     type: string
+                    nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
                     nullable: true
                   createdAt:
                     type: string
@@ -9571,6 +9620,7 @@ paths:
                   - notes
                   - problem
                   - message
+                  - values
                   - createdAt
                   - appliedAt
                 properties:
@@ -9654,6 +9704,11 @@ paths:
                     description: Why reading, applying or undoing failed
                   message:
                     type: string
+                    nullable: true
+                  values:
+                    type: object
+                    additionalProperties: true
+                    description: What the sentence names, to word it in another language
                     nullable: true
                   createdAt:
                     type: string

@@ -1,8 +1,13 @@
-/** A refusal that reaches the caller as `{ error: { code, message } }`. */
+/** A refusal that reaches the caller as `{ error: { code, message, values } }`. */
 export class Refusal extends Error {
   constructor(status, code, message, headers = {}) {
     super(message);
     Object.assign(this, { status, code, headers });
+  }
+
+  /** What an app needs to word it in another language. A `kind` tells apart refusals of one code. */
+  with(values) {
+    return Object.assign(this, { values });
   }
 }
 
@@ -29,11 +34,15 @@ export function orNotFound(found, what) {
 
 export const conflict = (message, code) => new Refusal(409, code, message);
 
-export const tooManyAttempts = (
-  waitSeconds,
-  advice = `Too many attempts. Try again in ${Math.ceil(waitSeconds / 60)} min`,
-) =>
-  new Refusal(429, 'too_many_attempts', advice, { 'retry-after': waitSeconds });
+export function tooManyAttempts(waitSeconds, { kind, message } = {}) {
+  const minutes = Math.ceil(waitSeconds / 60);
+  return new Refusal(
+    429,
+    'too_many_attempts',
+    message ?? `Too many attempts. Try again in ${minutes} min`,
+    { 'retry-after': waitSeconds },
+  ).with({ kind, minutes });
+}
 
 export const unavailable = (message, code = 'unavailable') =>
   new Refusal(503, code, message, { 'retry-after': 2 });

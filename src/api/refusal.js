@@ -9,11 +9,11 @@ export const OUTAGE_STATUSES = [502, 503, 504];
  * Any others come from a proxy or a login page in its place, and so are an outage.
  */
 export function readRefusal(status, text) {
-  const { code, message } = parseJson(text)?.error ?? {};
+  const { code, message, values } = parseJson(text)?.error ?? {};
   // One silent music folder leaves the rest of the server in reach.
   const isOutage =
     OUTAGE_STATUSES.includes(status) && code !== 'folder_not_answering';
   return typeof code === 'string' && !isOutage
-    ? new ApiError(code, { status, message })
+    ? new ApiError(code, { status, message, values })
     : new ApiError('unreachable', { status });
 }

@@ -25,7 +25,11 @@ export function limitGuests(api, { db }) {
     name: 'guest-allowance',
     attempts: GUEST_LIMITS.requests,
     minutes: LIFETIME_MINUTES,
-    advice: 'This guest account is used up. Sign out, and try the demo again',
+    advice: {
+      kind: 'guest',
+      message:
+        'This guest account is used up. Sign out, and try the demo again',
+    },
   });
   api.addHook('preValidation', async ({ caller, body = '' }) => {
     if (caller?.role === 'guest') {

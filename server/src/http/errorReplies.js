@@ -51,10 +51,10 @@ export function refusalFor(error, request) {
 }
 
 export function replyWithError(error, request, reply) {
-  const { status, code, message, headers } = refusalFor(error, request);
+  const { status, code, message, values, headers } = refusalFor(error, request);
   reply
     .code(status)
     .type('application/json')
     .headers({ ...headers, 'cache-control': 'no-store' })
-    .send({ error: { code, message } });
+    .send({ error: { code, message, values } });
 }

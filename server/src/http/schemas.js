@@ -6,6 +6,11 @@ export const number = { type: 'number' };
 export const boolean = { type: 'boolean' };
 export const time = { type: 'string', format: 'date-time' };
 export const nothing = { type: 'null' };
+export const wordingValues = {
+  type: 'object',
+  additionalProperties: true,
+  description: 'What the sentence names, to word it in another language',
+};
 
 /** The id of a track, album, artist, cover or folder. */
 export const libraryId = { type: 'string', pattern: '^[1-9][0-9]{0,17}$' };

@@ -8,7 +8,7 @@ const isAtWork = sql`state in ('reading', 'applying', 'undoing')`;
 // To other programs, an import that is being undone is `applying`.
 const importsOf = ({ userId }) => sql`
   select id, name, source, replace(state, 'undoing', 'applying') as state, state = 'undoing' as undoing,
-    progress, problem, message, notes, coalesce(kinds, '{}') as kinds,
+    progress, problem, message, problem_values as "values", notes, coalesce(kinds, '{}') as kinds,
     matched, unsure, missing, same_length as "sameLength",
     json_build_object('plays', plays, 'likes', likes, 'ratings', ratings, 'playlists', playlists) as totals,
     created_at as "createdAt", applied_at as "appliedAt"
@@ -29,7 +29,8 @@ export const insertImport = (db, { userId }, { name, source, most }) =>
 
 export const changeState = (db, { userId }, id, { from, to }) =>
   db.run(sql`
-    update imports set state = ${to}, progress = 0, problem = null, message = null, alive_at = now()
+    update imports set state = ${to}, progress = 0, problem = null, message = null, problem_values = null,
+      alive_at = now()
     where id = ${id} and user_id = ${userId} and state = ${from}`);
 
 // Skipping a locked row keeps a job's own last step from holding up the server.
@@ -38,9 +39,9 @@ export const noteProgress = (db, id, progress) =>
     update imports set progress = ${progress}, alive_at = now()
     where id = (select id from imports where id = ${id} and ${isAtWork} for no key update skip locked)`);
 
-const giveUpWhere = (db, condition, { code, message }) =>
+const giveUpWhere = (db, condition, { code, message, values }) =>
   db.rows(sql`
-    update imports set problem = ${code}, message = ${message}, progress = 0,
+    update imports set problem = ${code}, message = ${message}, problem_values = ${values}, progress = 0,
       state = case state when 'reading' then 'failed' when 'applying' then 'ready' else 'applied' end
     where ${isAtWork} and ${condition} returning user_id as "userId"`);
 

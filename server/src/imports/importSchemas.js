@@ -13,6 +13,7 @@ import {
   oneOf,
   string,
   time,
+  wordingValues,
 } from '../http/schemas.js';
 import { trackSchema } from '../library/librarySchemas.js';
 
@@ -42,6 +43,7 @@ export const importSchema = object({
     'Why reading, applying or undoing failed',
   ),
   message: nullable(string),
+  values: nullable(wordingValues),
   createdAt: time,
   appliedAt: nullable(time),
 });

@@ -1,17 +1,24 @@
-import { GIGABYTE } from '../../../protocol/imports.js';
+import { GIGABYTE, IMPORT_MAX } from '../../../protocol/imports.js';
 import { Refusal, badRequest } from '../errors.js';
 import { text } from './read/entry.js';
 
-// A refusal that a reader throws becomes the `problem` and `message` of its import.
+// A refusal that a reader throws becomes the `problem`, `message` and `values` of its import.
 
-export const tooLarge = message => new Refusal(413, 'too_large', message);
+export const tooLarge = (message, values) =>
+  new Refusal(413, 'too_large', message).with(values);
 
-export const tooManyBytes = (what, most) =>
-  tooLarge(`${what} is too large: the limit is ${most / GIGABYTE} GB`);
+export function tooManyBytes(what, kind) {
+  const max = IMPORT_MAX[kind] / GIGABYTE;
+  return tooLarge(`${what} is too large: the limit is ${max} GB`, {
+    kind,
+    max,
+  });
+}
 
-export const tooMany = (what, most) =>
+export const tooMany = (what, kind) =>
   tooLarge(
-    `This is too large: one import takes at most ${most.toLocaleString('en')} ${what}`,
+    `This is too large: one import takes at most ${IMPORT_MAX[kind].toLocaleString('en')} ${what}`,
+    { kind, max: IMPORT_MAX[kind] },
   );
 
 export const unknownKind = () =>
@@ -21,8 +28,13 @@ export const unknownKind = () =>
   );
 
 /** A parser's `cause` may quote bytes of the file that the database cannot store. */
-export const damaged = (name, cause) =>
-  badRequest(text(`${name} cannot be read: ${cause.slice(0, 300)}`), 'damaged');
+export function damaged(fileName, cause) {
+  const [name, detail] = [text(fileName), text(cause.slice(0, 300))];
+  return badRequest(`${name} cannot be read: ${detail}`, 'damaged').with({
+    name,
+    detail,
+  });
+}
 
 export const INTERRUPTED = {
   code: 'interrupted',

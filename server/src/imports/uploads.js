@@ -8,7 +8,7 @@ import { tooManyBytes } from './problems.js';
 
 export function checkUploadSize(bytes) {
   if (bytes > IMPORT_MAX.uploadBytes) {
-    throw tooManyBytes('This file', IMPORT_MAX.uploadBytes);
+    throw tooManyBytes('This file', 'uploadBytes');
   }
 }
 

@@ -19,7 +19,7 @@ function checkRoom({ hasTrack, own, all }) {
     throw conflict(
       `You have ${own} tracks waiting. Add more once one has played`,
       'too_many_waiting',
-    );
+    ).with({ max: own });
   }
   if (own > 0 && all >= PARTY_WAITING_MAX.party) {
     throw conflict(

@@ -44,7 +44,7 @@ async function checkAddition(tx, caller, playlistId, trackIds) {
     throw badRequest(
       `A playlist holds at most ${most} tracks`,
       'playlist_full',
-    );
+    ).with({ max: most });
   }
   return measured;
 }

@@ -64,7 +64,7 @@ const withOwnPlaylist = (db, caller, id, edit) =>
     if (playlist.ownerId !== caller.userId) {
       throw forbidden(
         'Only its owner can change a playlist. Copy it to make your own',
-      );
+      ).with({ kind: 'playlist' });
     }
     await notifyViewers(tx, caller, playlist.shared);
     return edit(tx, playlist);
@@ -89,7 +89,7 @@ export async function createPlaylist(
       throw badRequest(
         `You can have at most ${most} playlists`,
         'too_many_playlists',
-      );
+      ).with({ max: most });
     }
     const { id } = await insertPlaylist(tx, caller, fields);
     await addEntries(tx, caller, id, { trackIds });

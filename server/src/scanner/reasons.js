@@ -1,7 +1,7 @@
 import { PLAYLIST_TRACKS_MAX } from '../../../protocol/playlists.js';
 
 /** What the owner is told about a file or folder that was left out. */
-export const REASONS = {
+const SENTENCES = {
   empty: 'The file is empty',
   noAudio: 'The file is damaged, incomplete, copy-protected or not audio',
   needsFfmpeg: 'The file is damaged, or of a kind that needs ffmpeg installed',
@@ -28,16 +28,31 @@ export const REASONS = {
   cueSheetNeedsFfmpeg:
     'The cue sheet needs ffmpeg installed. Until then, its music plays as one long track',
   scanFailed: 'The scan stopped on an error. The server’s log has the details',
+  noPermission: 'Woodnote has no permission to read it',
+  notFound: 'It was not found. Is its disk connected?',
+  notAFolder: 'This is not a folder',
+  diskError: 'The disk reported an error',
 };
 
-const NO_PERMISSION = 'Woodnote has no permission to read it';
+/** A reason is kept as its code, which a detail may follow after a space. */
+export const REASONS = Object.fromEntries(
+  Object.keys(SENTENCES).map(code => [code, code]),
+);
+
 const BY_ERROR_CODE = {
-  EACCES: NO_PERMISSION,
-  EPERM: NO_PERMISSION,
+  EACCES: REASONS.noPermission,
+  EPERM: REASONS.noPermission,
   ELOOP: REASONS.loop,
-  ENOENT: 'It was not found. Is its disk connected?',
-  ENOTDIR: 'This is not a folder',
+  ENOENT: REASONS.notFound,
+  ENOTDIR: REASONS.notAFolder,
 };
 
 export const reasonForError = ({ code }) =>
-  BY_ERROR_CODE[code] ?? `The disk reported an error (${code})`;
+  BY_ERROR_CODE[code] ?? `${REASONS.diskError} ${code}`;
+
+/** The `reason` in English, and the `code` and `detail` from which an app words it. */
+export function describeReason(kept) {
+  const [code, detail] = kept.split(/ (.*)/s);
+  const reason = detail ? `${SENTENCES[code]} (${detail})` : SENTENCES[code];
+  return { reason, code, detail };
+}

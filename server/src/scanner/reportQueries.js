@@ -8,7 +8,7 @@ export const findFolderReports = db =>
       (select count(*)::integer from folder_access where folder_id = f.id) as "memberCount",
       (select count(*)::integer from tracks where spare and folder_id = f.id) as "spareCount",
       scan.unavailable_reason is not null as unavailable,
-      scan.unavailable_reason as "unavailableReason", scan.scanned_at as "scannedAt"
+      scan.unavailable_reason as "keptReason", scan.scanned_at as "scannedAt"
     from music_folders f
     left join folder_totals total on total.folder_id = f.id
     left join folder_scans scan on scan.folder_id = f.id

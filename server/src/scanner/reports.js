@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { cursorAfter } from '../http/shortList.js';
+import { describeReason } from './reasons.js';
 import {
   countProblems,
   findFolderReports,
@@ -9,10 +10,16 @@ import {
 /** The main and extra music folders, and how their last scan went. */
 export async function listFolders(db) {
   const folders = await findFolderReports(db);
-  const items = folders.map(folder => ({
-    ...folder,
-    name: path.basename(folder.path) || folder.path,
-  }));
+  const items = folders.map(({ keptReason, ...folder }) => {
+    const why = keptReason ? describeReason(keptReason) : { reason: null };
+    return {
+      ...folder,
+      name: path.basename(folder.path) || folder.path,
+      unavailableReason: why.reason,
+      unavailableCode: why.code,
+      unavailableDetail: why.detail,
+    };
+  });
   return { items, nextCursor: null, total: items.length };
 }
 
@@ -20,8 +27,9 @@ export async function listFolders(db) {
 export async function listProblems(db, { limit, cursor = 0 }) {
   const offset = Number(cursor);
   const total = await countProblems(db);
+  const problems = await findProblems(db, { offset, limit });
   return {
-    items: await findProblems(db, { offset, limit }),
+    items: problems.map(one => ({ ...one, ...describeReason(one.reason) })),
     nextCursor: cursorAfter(offset + limit, total),
     total,
   };

@@ -13,24 +13,31 @@ import { listFolders, listProblems } from './reports.js';
 
 const scanSchema = object({ state: string, done: integer, total: integer });
 
-const problemSchema = object({
-  folderId: string,
-  path: string,
-  reason: string,
-});
+const problemSchema = object(
+  {
+    folderId: string,
+    path: string,
+    reason: string,
+    code: string,
+  },
+  { detail: string },
+);
 
-const folderSchema = object({
-  id: string,
-  name: string,
-  path: string,
-  kind: oneOf(['main', 'extra']),
-  trackCount: integer,
-  spareCount: integer,
-  memberCount: integer,
-  unavailable: boolean,
-  unavailableReason: nullable(string),
-  scannedAt: nullable(time),
-});
+const folderSchema = object(
+  {
+    id: string,
+    name: string,
+    path: string,
+    kind: oneOf(['main', 'extra']),
+    trackCount: integer,
+    spareCount: integer,
+    memberCount: integer,
+    unavailable: boolean,
+    unavailableReason: nullable(string),
+    scannedAt: nullable(time),
+  },
+  { unavailableCode: string, unavailableDetail: string },
+);
 
 export function registerScanRoutes(api, { db, scanner }) {
   const config = { access: 'owner' };

@@ -157,7 +157,7 @@ it('without ffmpeg, an image plays as one track and the owner is told why', asyn
   );
   assert.equal((await media.get('a.wav', 'stream')).status, 200);
   assert.equal(
-    (await itemsOf('library/problems'))[0].reason,
+    (await itemsOf('library/problems'))[0].code,
     REASONS.cueSheetNeedsFfmpeg,
   );
 });

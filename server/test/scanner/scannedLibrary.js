@@ -83,7 +83,7 @@ export function setUpLibrary(variables) {
       Object.fromEntries(
         (await library.list('library/problems')).map(problem => [
           problem.path,
-          problem.reason,
+          problem.code,
         ]),
       ),
     playlists: () => findPlaylists(library.server.db),

@@ -92,7 +92,7 @@ describe('unreliable disks', () => {
       await library.scan();
     };
     await copyUpTo(30);
-    assert.match((await library.problems())['arriving.wav'], /damaged/);
+    assert.equal((await library.problems())['arriving.wav'], REASONS.noAudio);
     await copyUpTo(16_044);
     const partial = await library.track('arriving');
     assert.equal(partial.durationMs, 1000);

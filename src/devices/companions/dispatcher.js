@@ -1,12 +1,11 @@
+import { errorText } from '../../i18n/errorText.js';
 import { i18n } from '../../i18n/index.js';
 import { PLAYER_COMMANDS } from '../../playback/commands.js';
 import { readLink } from './links.js';
 import { createMusicStarter } from './musicStarter.js';
 
 const textOf = ({ error, text, values }) =>
-  error
-    ? i18n.t([`errors:${error.code}`, 'errors:unknown'], error.values)
-    : i18n.t(text, values);
+  error ? errorText(i18n.t, error) : i18n.t(text, values);
 
 const entryOf = (table, name) => Object.hasOwn(table, name) && table[name];
 

@@ -15,6 +15,7 @@ export { default as party } from './party.json';
 export { default as player } from './player.json';
 export { default as playlists } from './playlists.json';
 export { default as rules } from './rules.json';
+export { default as scanProblems } from './scanProblems.json';
 export { default as selection } from './selection.json';
 export { default as settings } from './settings.json';
 export { default as speakers } from './speakers.json';

@@ -13,9 +13,11 @@ function FolderRow({ folder }) {
     trackCount,
     spareCount,
     scannedAt,
-    unavailableReason: reason,
+    unavailableCode: code,
+    unavailableDetail: detail,
   } = folder;
   if (folder.unavailable) {
+    const reason = t(`scanProblems:${code}`, { detail });
     const hint =
       trackCount > 0
         ? t('server.unavailableHint')

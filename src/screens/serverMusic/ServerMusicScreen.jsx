@@ -5,6 +5,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PLAYLIST_TRACKS_MAX } from '../../../protocol/playlists.js';
 import { UnsharedFolders } from '../../components/members/UnsharedFolders.jsx';
 import { useHousehold } from '../../components/members/useHousehold.js';
 import { Notice } from '../../components/ui/Notice.jsx';
@@ -41,11 +42,14 @@ function Report({ folders }) {
       <PageList
         narrow
         data={pages.flatMap(page => page.items)}
-        renderItem={({ item: { folderId, path, reason } }) => (
+        renderItem={({ item: { folderId, path, code, detail } }) => (
           <Row
             icon={FileX}
             title={path}
-            caption={joinFacts(folderName(folderId), reason)}
+            caption={joinFacts(
+              folderName(folderId),
+              t(`scanProblems:${code}`, { detail, max: PLAYLIST_TRACKS_MAX }),
+            )}
           />
         )}
         onEndReached={() => problems.hasNextPage && problems.fetchNextPage()}

@@ -24,7 +24,7 @@ export async function* allPages(pageAt, progress) {
       return;
     }
   }
-  throw tooMany('entries of a list', IMPORT_MAX.listens);
+  throw tooMany('entries of a list', 'listens');
 }
 
 export const listOf = items => Readable.from(items).toArray();

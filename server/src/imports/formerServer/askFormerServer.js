@@ -12,8 +12,8 @@ export const loginRefused = () =>
 
 export const isLoginRefused = error => error.code === 'former_login_refused';
 
-export const serverFailed = what =>
-  failure('former_server_failed', `The other server ${what}`);
+export const serverFailed = (what, values) =>
+  failure('former_server_failed', `The other server ${what}`).with(values);
 
 export const strangeAnswer = () =>
   failure(
@@ -25,12 +25,15 @@ function refusalFor(status) {
   if (status === 401 || status === 403) {
     return loginRefused();
   }
-  return failure(
-    status < 400 ? 'former_server_redirects' : 'former_server_strange',
-    status < 400
-      ? 'The other server points to another address, which is not followed. An owner can name that address instead'
-      : `The other server answered with the error ${status}`,
-  );
+  return status < 400
+    ? failure(
+        'former_server_redirects',
+        'The other server points to another address, which is not followed. An owner can name that address instead',
+      )
+    : failure(
+        'former_server_strange',
+        `The other server answered with the error ${status}`,
+      ).with({ kind: 'status', status });
 }
 
 function explain(error) {
@@ -41,13 +44,18 @@ function explain(error) {
     return strangeAnswer();
   }
   if (error instanceof AnswerTooLong) {
-    return serverFailed(`sent an answer of over ${ANSWER_MAX_MB} MB`);
+    return serverFailed(`sent an answer of over ${ANSWER_MAX_MB} MB`, {
+      kind: 'long',
+      max: ANSWER_MAX_MB,
+    });
   }
   if (['AbortError', 'TimeoutError'].includes(error.name)) {
-    return serverFailed('took too long to answer');
+    return serverFailed('took too long to answer', { kind: 'slow' });
   }
   return /CERT|SIGNATURE/.test(error.cause?.code)
-    ? serverFailed('has a certificate that this server does not trust')
+    ? serverFailed('has a certificate that this server does not trust', {
+        kind: 'certificate',
+      })
     : failure(
         'former_server_silent',
         'Nothing answers at that address, as this server sees it',

@@ -22,7 +22,7 @@ const notAServer = () =>
   badRequest(
     'Something answers at that address, but not as a Subsonic, Jellyfin or Plex server',
     'former_server_strange',
-  );
+  ).with({ kind: 'unknown' });
 
 function mostTelling(errors) {
   const having = code => errors.find(error => error.code === code);

@@ -27,7 +27,7 @@ async function call(server, method, fields) {
   if (answer.status !== 'ok') {
     throw isAboutLogin(answer.error.code)
       ? loginRefused()
-      : serverFailed(`refused ${method}`);
+      : serverFailed(`refused ${method}`, { method });
   }
   return answer;
 }

@@ -28,7 +28,7 @@ export function createFormerUsers({ db, imports }) {
         throw conflict(
           `The data of ${user.name} has been brought in. Whoever has it must undo that first`,
           'import_applied',
-        );
+        ).with({ kind: 'person', name: user.name });
       }
       if (user.importId) {
         await imports.cancel({ userId: user.memberId }, user.importId);

@@ -24,7 +24,8 @@ async function run({ databaseUrl, ...job }) {
     return {};
   } catch (error) {
     if (error instanceof Refusal) {
-      return { problem: { code: error.code, message: error.message } };
+      const { code, message, values } = error;
+      return { problem: { code, message, values } };
     }
     const fault = error instanceof DatabaseOutage ? undefined : error.stack;
     return { problem: INTERRUPTED, fault };

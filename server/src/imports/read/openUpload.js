@@ -68,7 +68,7 @@ async function describe({ name, size, open }, { onBytes, onText }) {
 
 function checkFileCount(count) {
   if (count > IMPORT_MAX.files) {
-    throw tooMany('files', IMPORT_MAX.files);
+    throw tooMany('files', 'files');
   }
 }
 
@@ -76,7 +76,7 @@ function checkFileCount(count) {
 function checkLimits(files) {
   checkFileCount(files.length);
   if (sumBy(files, 'size') > IMPORT_MAX.unpackedBytes) {
-    throw tooManyBytes('Unpacked, this ZIP', IMPORT_MAX.unpackedBytes);
+    throw tooManyBytes('Unpacked, this ZIP', 'unpackedBytes');
   }
 }
 

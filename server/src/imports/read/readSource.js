@@ -17,7 +17,10 @@ function createRecordLimit() {
     onRecord: () => (bytesSinceRecord = 0),
     onText(bytes) {
       if ((bytesSinceRecord += bytes) > most * 1024 ** 2) {
-        throw tooLarge(`One entry in it is too large: the limit is ${most} MB`);
+        throw tooLarge(
+          `One entry in it is too large: the limit is ${most} MB`,
+          { kind: 'entry', max: most },
+        );
       }
     },
   };

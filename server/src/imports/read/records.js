@@ -35,7 +35,7 @@ export function createCollection() {
 
   function count(what, added = 1, words = what) {
     if ((counts[what] += added) > IMPORT_MAX[what]) {
-      throw tooMany(words, IMPORT_MAX[what]);
+      throw tooMany(words, what);
     }
   }
 

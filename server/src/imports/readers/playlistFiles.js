@@ -33,8 +33,10 @@ const descriptionsIn = text =>
 
 export function playlistBytes(file) {
   if (file.size > MAX_BYTES.playlist) {
+    const max = MAX_BYTES.playlist / 1024 ** 2;
     throw tooLarge(
-      `${file.name} is too large: the limit for a playlist file is ${MAX_BYTES.playlist / 1024 ** 2} MB`,
+      `${file.name} is too large: the limit for a playlist file is ${max} MB`,
+      { kind: 'playlist', name: file.name, max },
     );
   }
   return buffer(file.bytes());

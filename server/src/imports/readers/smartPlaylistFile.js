@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import { readSmartPlaylist } from '../../scanner/playlists/smartPlaylistFile.js';
+import { describeReason } from '../../scanner/reasons.js';
 import { damaged } from '../problems.js';
 import { playlistBytes } from './playlistFiles.js';
 
@@ -11,7 +12,7 @@ export const smartPlaylistFile = {
   async read({ files: [file], add }) {
     const { smart, problem } = readSmartPlaylist(await playlistBytes(file));
     if (problem) {
-      throw damaged(file.name, problem);
+      throw damaged(file.name, describeReason(problem).reason);
     }
     add({
       playlist: { ...smart, name: smart.name || posix.parse(file.name).name },

@@ -42,10 +42,10 @@ export function createLane(places) {
   function refuseWhenFull(demand) {
     for (const [field, max] of Object.entries(WAITING_MAX)) {
       if (countAlike(waiting, demand, field) >= max) {
-        throw tooManyAttempts(
-          RETRY_SECONDS,
-          'Too many conversions are waiting',
-        );
+        throw tooManyAttempts(RETRY_SECONDS, {
+          kind: 'conversions',
+          message: 'Too many conversions are waiting',
+        });
       }
     }
   }

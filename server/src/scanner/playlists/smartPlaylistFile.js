@@ -21,7 +21,7 @@ export function readSmartPlaylist(bytes) {
       : { problem: REASONS.foreignPlaylist };
   } catch (error) {
     if (error instanceof RuleError) {
-      return { problem: `${REASONS.badRules}. ${cleanText(error.message)}` };
+      return { problem: `${REASONS.badRules} ${cleanText(error.message)}` };
     }
     throw error;
   }

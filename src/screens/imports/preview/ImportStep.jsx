@@ -47,14 +47,15 @@ function Working({ icon, work, progress, onCancel }) {
   );
 }
 
-function Failure({ problem, message, onClose }) {
+function Failure({ error, onClose }) {
+  const errorText = useErrorText();
   const { t } = useTranslation('imports');
   const look =
-    problem === 'whose_is_whose'
+    error.code === 'whose_is_whose'
       ? { icon: UsersRound, title: t('whose.read') }
       : { icon: TriangleAlert, title: t('failed') };
   return (
-    <Notice role="alert" caption={message} {...look}>
+    <Notice role="alert" caption={errorText(error)} {...look}>
       <Button
         compact
         kind="quiet"
@@ -66,9 +67,8 @@ function Failure({ problem, message, onClose }) {
 }
 
 function Upload({ upload: { error, dismiss } }) {
-  const errorText = useErrorText();
   return error ? (
-    <Failure message={errorText(error)} onClose={dismiss} />
+    <Failure error={error} onClose={dismiss} />
   ) : (
     <Working icon={FileUp} work="sending" onCancel={dismiss} />
   );
@@ -94,7 +94,10 @@ function OpenImport({ found, onDone }) {
     );
   }
   return found.state === 'failed' ? (
-    <Failure problem={found.problem} message={found.message} onClose={remove} />
+    <Failure
+      error={{ code: found.problem, values: found.values }}
+      onClose={remove}
+    />
   ) : (
     <Preview
       key={found.id + found.state}

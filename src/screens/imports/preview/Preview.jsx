@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui/Text.jsx';
-import { FieldNote } from '../../../components/ui/TextField.jsx';
+import { FailureNote } from '../../../components/ui/TextField.jsx';
 import { useSize } from '../../../hooks/useSize.js';
 import { Brought, Decision } from './Decision.jsx';
 import { ItemList } from './ItemList.jsx';
@@ -45,7 +45,9 @@ export function Preview({ found, onCancel, onDone }) {
       {isReady && (
         <Kinds found={found} choices={choices} onChoices={onChoices} />
       )}
-      <FieldNote error={found.message} />
+      <FailureNote
+        error={found.problem && { code: found.problem, values: found.values }}
+      />
       {isReady && (
         <Decision found={found} choices={choices} onCancel={onCancel} />
       )}
