@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { TrackList } from '../../components/library/TrackList.jsx';
+import { FOOT_CLEARANCE } from '../../components/table/columns.js';
 import { TintedFrame } from '../../components/ui/TintedFrame.jsx';
 import { useIsComputer } from '../../hooks/useLayout.js';
 import { usePlayer } from '../../hooks/usePlayer.js';
@@ -23,12 +24,15 @@ const SIDE = { fromPageWidth: 1000, share: 0.3, min: 330, max: 560 };
 const hasGuest = track => track.artistName !== track.albumArtistName;
 
 /** Credits and more by the artist: in a column of `width` beside the tracks, or else below them. */
-const About = ({ album, width }) => (
-  <View style={[styles.about, width ? { width } : styles.below]}>
-    {hasCredits(album) && <AlbumCredits album={album} />}
-    <MoreByArtist album={album} minTileSize={width && width / 4} />
-  </View>
-);
+function About({ album, width }) {
+  const below = [styles.below, useIsComputer() && styles.belowTable];
+  return (
+    <View style={[styles.about, width ? { width } : below]}>
+      {hasCredits(album) && <AlbumCredits album={album} />}
+      <MoreByArtist album={album} minTileSize={width && width / 4} />
+    </View>
+  );
+}
 
 function Album({ album, pageWidth }) {
   const player = usePlayer();
@@ -88,4 +92,6 @@ export default function AlbumScreen({ route }) {
 const styles = StyleSheet.create({
   about: { gap: SECTION_GAP },
   below: { paddingTop: SECTION_GAP },
+  // The room that a table leaves for the selection's bar belongs at the page's foot.
+  belowTable: { marginTop: -FOOT_CLEARANCE, paddingBottom: FOOT_CLEARANCE },
 });

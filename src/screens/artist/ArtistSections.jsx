@@ -88,7 +88,7 @@ export function ArtistSections({ artist, topTracks, pageWidth }) {
         </View>
       ))}
       {alike?.length > 0 && (
-        <View style={roomFor(alike.length)}>
+        <View style={styles.ownLine}>
           <SoundAlikes artists={alike} minTileSize={tileSize} />
         </View>
       )}
@@ -98,5 +98,6 @@ export function ArtistSections({ artist, topTracks, pageWidth }) {
 
 const styles = StyleSheet.create({
   sections: { paddingTop: 14, rowGap: SECTION_GAP },
+  ownLine: { width: '100%' },
   sharingLines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 44 },
 });

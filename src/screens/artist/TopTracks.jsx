@@ -50,7 +50,7 @@ function Rows({ artist, page }) {
     [library, artist, page, list],
   );
   const playsOf = ({ playCount: count }) =>
-    count > 0 && t('count.plays', { count });
+    artist.playCount > 0 && t('count.plays', { count });
   return (
     <SelectableList value={useSelectableList(list)}>
       <View>
