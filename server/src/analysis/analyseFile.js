@@ -1,17 +1,22 @@
 import { withoutMp4Padding } from '../ffmpeg/mp4Padding.js';
 import { decode } from './decode.js';
-import { createSoundAnalyser } from './soundAnalyser.js';
+import { describeSound } from './describeSound.js';
+import { createSoundCollector } from './soundCollector.js';
 
 /** Everything that Woodnote measures of a file, or of its `options.excerpt`, from one pass of ffmpeg. */
-export async function analyseFile(ffmpegPath, file, options) {
-  const analyser = createSoundAnalyser();
+export async function analyseFile(
+  ffmpegPath,
+  file,
+  { describe = describeSound, ...options } = {},
+) {
+  const collector = createSoundCollector();
   const { lufs, peakDb, isMp4, ...decoded } = await decode(ffmpegPath, file, {
     ...options,
-    onOutput: analyser.add,
+    onOutput: collector.add,
   });
-  const { features, ...music } = analyser.finish();
+  const { features, ...music } = await describe(collector.finish());
   const skipped = Math.round(
-    (options?.excerpt?.startSecond ?? 0) * decoded.sampleRate,
+    (options.excerpt?.startSecond ?? 0) * decoded.sampleRate,
   );
   const reached = { ...decoded, frames: skipped + decoded.frames };
   return {

@@ -1,12 +1,16 @@
 export const MFCC_COUNT = 12;
 const MFCC_SPREAD_COUNT = 6;
 export const CONTRAST_BAND_COUNT = 6;
+const RANGE_COUNT = 4;
 
 /** `numbered('mfcc', 1, 3)` is mfcc1, mfcc2 and mfcc3. */
 const numbered = (name, first, count) =>
   Array.from({ length: count }, (_, index) => `${name}${first + index}`);
 
-/** What the stored vector holds, in order. docs/internals/analysis.md explains each value. */
+/**
+ * What the stored vector holds, in order. docs/internals/analysis.md explains each value.
+ * New ones go at the end, so that older vectors and stored taste maps still read.
+ */
 export const FEATURE_NAMES = [
   'tempo',
   'pulse',
@@ -25,6 +29,24 @@ export const FEATURE_NAMES = [
   ...numbered('mfcc', 1, MFCC_COUNT),
   ...numbered('mfccSpread', 1, MFCC_SPREAD_COUNT),
   ...numbered('contrast', 0, CONTRAST_BAND_COUNT),
+  'partials',
+  'partialsSpread',
+  'pitchWidth',
+  'pitchSpread',
+  'inTune',
+  'chordClarity',
+  'majorChords',
+  'chordChange',
+  'keyFocus',
+  'semitones',
+  'tritones',
+  'fifths',
+  ...['flutter', 'throb', 'swell', 'punch', 'loop'].flatMap(name =>
+    numbered(name, 0, RANGE_COUNT),
+  ),
+  'halfBeats',
+  'triplets',
+  'barPattern',
 ];
 
 const FLOAT_BYTES = Float32Array.BYTES_PER_ELEMENT;
@@ -42,13 +64,17 @@ export function encodeFeatures(features) {
   return bytes;
 }
 
-/** The `features` column as numbers, in the order of FEATURE_NAMES. Pass `into` to fill a row of a larger table. */
+/**
+ * The `features` column as numbers, in the order of FEATURE_NAMES, with NaN for those
+ * that an older analysis lacks. Pass `into` to fill a row of a larger table.
+ */
 export function decodeFeatures(
   bytes,
   into = new Float32Array(FEATURE_NAMES.length),
 ) {
-  for (let index = 0; index < FEATURE_NAMES.length; index++) {
+  const stored = bytes.length / FLOAT_BYTES;
+  for (let index = 0; index < stored; index++) {
     into[index] = bytes.readFloatLE(index * FLOAT_BYTES);
   }
-  return into;
+  return into.fill(NaN, stored);
 }

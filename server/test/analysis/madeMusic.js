@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { createChance } from '../../../dev/demoMusic/chance.js';
+import { describeSound } from '../../src/analysis/describeSound.js';
 import { SAMPLE_RATE } from '../../src/analysis/sound/signal.js';
-import { createSoundAnalyser } from '../../src/analysis/soundAnalyser.js';
+import { createSoundCollector } from '../../src/analysis/soundCollector.js';
 
 const chance = createChance('analysis');
 const turn = (hz, time) => Math.sin(2 * Math.PI * hz * time);
@@ -83,9 +84,9 @@ export const asBytes = samples =>
 
 /** Analyses sounds played one after another. */
 export function analyse(...sounds) {
-  const analyser = createSoundAnalyser();
-  sounds.map(asBytes).forEach(analyser.add);
-  return analyser.finish();
+  const collector = createSoundCollector();
+  sounds.map(asBytes).forEach(collector.add);
+  return describeSound(collector.finish());
 }
 
 export const assertNear = (actual, expected, tolerance) =>

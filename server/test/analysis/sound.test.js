@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { BLOCK_SAMPLES } from '../../src/analysis/sound/blocks.js';
 import { createExcerptKeeper } from '../../src/analysis/sound/excerpts.js';
 import { msToSamples, samplesToMs } from '../../src/analysis/sound/signal.js';
-import { createSoundAnalyser } from '../../src/analysis/soundAnalyser.js';
+import { describeSound } from '../../src/analysis/describeSound.js';
+import { createSoundCollector } from '../../src/analysis/soundCollector.js';
 import {
   ROCK_BEAT,
   analyse,
@@ -134,11 +135,11 @@ describe('streaming', () => {
     const bytes = asBytes(music);
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 20_000 }), size => {
-        const analyser = createSoundAnalyser();
+        const collector = createSoundCollector();
         for (let at = 0; at < bytes.length; at += size) {
-          analyser.add(bytes.subarray(at, at + size));
+          collector.add(bytes.subarray(at, at + size));
         }
-        assert.deepEqual(analyser.finish(), analyse(music));
+        assert.deepEqual(describeSound(collector.finish()), analyse(music));
       }),
       { seed: 6, numRuns: 10 },
     );

@@ -1,15 +1,20 @@
 import { best, mean, meanSquare, steps } from '../sound/signal.js';
-import { FRAME_MS } from './curves.js';
+import { findBarLines } from './bars.js';
 import { framesPerBeat, meanOnGrid } from './periods.js';
+import { FRAME_MS } from './spectrogram.js';
 
 /** About as long as a mix lasts. */
 export const MIX_BEATS = 16;
-const BEATS_PER_BAR = 4;
 const PHASE_STEP_FRAMES = 0.25;
 /** An edge of the sound often lies on a beat, which must not be missed by a hair. */
 const LEEWAY_FRAMES = 50 / FRAME_MS;
 /** Mean accent on the beats, in deviations. Eight beats of noise give 0 ± 0.35. */
 const MIN_STEADINESS = 0.9;
+// Music that opens on a beat mostly opens on the first of a bar, but sound at the
+// very edge of a file may have been cut from something longer.
+const OPENING_BONUS = { afterSilence: 1, atTheEdge: 0.15 };
+/** A bar that begins with the file can be measured this much before it. */
+const EARLIEST_MS = -20;
 
 // The loudest notes often fall between beats (open hi-hats, a reggae guitar),
 // but the bass drum keeps to them, and chords change on them. Below its
@@ -64,25 +69,28 @@ function isSteady(accents, barLine, period) {
 }
 
 /** The times from `fromMs` to `toMs` at which a bar starts and a steady beat follows. */
-export function findSteadyBarsMs(curves, { bpm, fromMs, toMs, soundStartMs }) {
+export function findSteadyBarsMs(
+  curves,
+  { bpm, fromMs, toMs, soundStartMs, soundAtStart },
+) {
   const frameAt = ms => (ms - curves.startMs) / FRAME_MS;
   const period = framesPerBeat(bpm);
-  const bar = BEATS_PER_BAR * period;
   const from = frameAt(fromMs) - LEEWAY_FRAMES;
   const to = frameAt(toMs) + LEEWAY_FRAMES;
   const span = to - from + MIX_BEATS * period;
 
   const phases = steps(from, from + period, PHASE_STEP_FRAMES);
   const firstBeat = bestGridStart(curves, phases, period, span);
-  const beats = steps(firstBeat, firstBeat + bar - period, period);
-  // Music that opens on a beat nearly always opens on the first of a bar.
+  const beats = steps(firstBeat, from + span, period);
   const opensOnBeat = firstBeat < frameAt(soundStartMs) + LEEWAY_FRAMES;
-  const firstBar = opensOnBeat
-    ? firstBeat
-    : bestGridStart(curves, beats, bar, span);
+  const bonus = OPENING_BONUS[soundAtStart ? 'atTheEdge' : 'afterSilence'];
+  const firstBeatBonus = opensOnBeat ? bonus : 0;
 
-  return steps(firstBar, Math.max(firstBar, to), bar)
+  return findBarLines(curves, beats, { period, firstBeatBonus })
+    .filter((barLine, bar) => bar === 0 || barLine <= to)
     .map(barLine => settle(curves.accents, barLine, period))
     .filter(barLine => isSteady(curves.accents, barLine, period))
-    .map(barLine => Math.max(0, curves.startMs + barLine * FRAME_MS));
+    .map(barLine => curves.startMs + barLine * FRAME_MS)
+    .filter(ms => ms > EARLIEST_MS)
+    .map(ms => Math.max(0, ms));
 }

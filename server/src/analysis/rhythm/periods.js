@@ -1,4 +1,5 @@
-import { FRAME_MS } from './curves.js';
+import { mean, meanSquare } from '../sound/signal.js';
+import { FRAME_MS } from './spectrogram.js';
 
 export const framesPerBeat = bpm => 60_000 / bpm / FRAME_MS;
 
@@ -22,4 +23,20 @@ export function meanOnGrid(
     sum += valueAt(curve, first + point * period);
   }
   return sum / Math.max(1, count);
+}
+
+/** The mean product of a curve with itself, a whole number of frames later. */
+export function laggedProduct(curve, lag) {
+  let sum = 0;
+  for (let frame = lag; frame < curve.length; frame++) {
+    sum += curve[frame] * curve[frame - lag];
+  }
+  return sum / Math.max(1, curve.length - lag);
+}
+
+/** How alike a curve is to itself after each of these numbers of beats, on average: from -1 to 1. */
+export function likenessAfter(curve, bpm, beatCounts) {
+  const lags = beatCounts.map(beats => Math.round(beats * framesPerBeat(bpm)));
+  const products = lags.map(lag => laggedProduct(curve, lag));
+  return mean(products) / (meanSquare(curve) + Number.EPSILON);
 }

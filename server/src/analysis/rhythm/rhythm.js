@@ -2,9 +2,13 @@ import { best, mean } from '../sound/signal.js';
 import { MIX_BEATS, findSteadyBarsMs } from './beats.js';
 import { measureCurves } from './curves.js';
 import { findTempo } from './tempo.js';
+import { measureTexture } from './texture.js';
 
 /** Below this confidence, music is in free time. */
-const MIN_PULSE = 0.1;
+const MIN_PULSE = 0.03;
+/** Below this one, its beats are too loose to lay on a grid. */
+const MIN_GRID_PULSE = 0.1;
+const NO_BEATS = { introBeatMs: null, outroBeatMs: null };
 const NEAR_END_MS = 30_000;
 
 function findEndBeats(opening, ending, bpm, edges) {
@@ -15,14 +19,14 @@ function findEndBeats(opening, ending, bpm, edges) {
   );
   const exitMs = Math.min(outroStartMs, lastMixMs);
   const introBars = findSteadyBarsMs(opening, {
+    ...edges,
     bpm,
-    soundStartMs,
     fromMs: soundStartMs,
     toMs: Math.min(soundStartMs + NEAR_END_MS, lastMixMs),
   });
   const outroBars = findSteadyBarsMs(ending, {
+    ...edges,
     bpm,
-    soundStartMs,
     fromMs: Math.max(soundStartMs, exitMs - NEAR_END_MS),
     toMs: exitMs,
   });
@@ -35,16 +39,21 @@ function findEndBeats(opening, ending, bpm, edges) {
 /** A track's tempo, and the start of a bar near each end that a mix can begin on. */
 export function measureRhythm(excerpts, edges) {
   const curves = excerpts.map(measureCurves);
-  const { bpm, confidence } = best(
-    curves.map(findTempo),
+  const { bpm, confidence, steadiest } = best(
+    curves.map(each => ({ ...findTempo(each), steadiest: each })),
     tempo => tempo.confidence,
   );
   const features = {
+    ...measureTexture(steadiest, bpm),
     tempo: bpm,
     pulse: confidence,
     attack: mean(curves.map(({ onsets }) => mean(onsets))),
   };
-  return confidence >= MIN_PULSE
-    ? { features, bpm, ...findEndBeats(curves[0], curves.at(-1), bpm, edges) }
-    : { features, bpm: null, introBeatMs: null, outroBeatMs: null };
+  return {
+    features,
+    bpm: confidence >= MIN_PULSE ? bpm : null,
+    ...(confidence >= MIN_GRID_PULSE
+      ? findEndBeats(curves[0], curves.at(-1), bpm, edges)
+      : NO_BEATS),
+  };
 }

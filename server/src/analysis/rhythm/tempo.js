@@ -1,5 +1,11 @@
 import { best, mean, meanSquare, steps } from '../sound/signal.js';
-import { framesPerBeat, meanOnGrid, valueAt } from './periods.js';
+import { inBackbeatOctave } from './backbeat.js';
+import {
+  framesPerBeat,
+  laggedProduct,
+  meanOnGrid,
+  valueAt,
+} from './periods.js';
 
 const SLOWEST_BPM = 60;
 const FASTEST_BPM = 210;
@@ -25,11 +31,7 @@ function autocorrelate(accents) {
   const power = meanSquare(accents) + FAINTEST_ACCENT ** 2;
   const likeness = new Float64Array(LONGEST_LAG + 1);
   for (let lag = 0; lag <= Math.min(LONGEST_LAG, accents.length / 2); lag++) {
-    let sum = 0;
-    for (let frame = lag; frame < accents.length; frame++) {
-      sum += accents[frame] * accents[frame - lag];
-    }
-    likeness[lag] = sum / Math.max(1, accents.length - lag) / power;
+    likeness[lag] = laggedProduct(accents, lag) / power;
   }
   return likeness;
 }
@@ -96,11 +98,14 @@ function sharpen(accents, roughBpm) {
 }
 
 /** The likeliest tempo of an excerpt, and a confidence in it from 0 to 1. */
-export function findTempo({ onsets, accents }) {
+export function findTempo({ onsets, accents, ranges }) {
   const likeness = autocorrelate(accents);
   const bpm = sharpen(accents, roughTempo(likeness, expectedTempo(onsets)));
   // The best of many tempos reaches this much in noise, and more in a short clip.
   const chance = 2.5 / Math.sqrt(accents.length);
   const confidence = repetition(likeness, bpm, WHOLE_BEATS) - chance;
-  return { bpm, confidence: Math.min(1, Math.max(0, confidence)) };
+  return {
+    bpm: inBackbeatOctave(ranges, bpm),
+    confidence: Math.min(1, Math.max(0, confidence)),
+  };
 }

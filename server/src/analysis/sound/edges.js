@@ -1,8 +1,8 @@
 import {
   decibelsToPower,
   mean,
-  meanSquare,
   msToSamples,
+  powerOf,
   samplesToMs,
   steps,
 } from './signal.js';
@@ -33,7 +33,7 @@ function powersFrom(side, samples) {
       ? samples.subarray(0, length)
       : samples.slice(-length).reverse();
   return Float64Array.from(steps(0, length - 1, STEP_SAMPLES), start =>
-    meanSquare(inwards.subarray(start, start + STEP_SAMPLES)),
+    powerOf(inwards.subarray(start, start + STEP_SAMPLES)),
   );
 }
 

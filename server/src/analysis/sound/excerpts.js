@@ -2,7 +2,6 @@ import { BLOCK_SAMPLES } from './blocks.js';
 import {
   FULL_SCALE,
   decibelsToPower,
-  meanSquare,
   msToSamples,
   samplesToMs,
 } from './signal.js';
@@ -34,8 +33,8 @@ export function createExcerptKeeper() {
     length += samples.length;
   }
 
-  function add(samples) {
-    if (meanSquare(samples) >= SILENCE) {
+  function add(samples, power) {
+    if (power >= SILENCE) {
       for (; silentBlocks > 0; silentBlocks--) {
         append(SILENT_BLOCK);
       }

@@ -1,20 +1,14 @@
 import { OUTLINE } from '../../../../protocol/analysis.js';
-import { mean, meanSquare } from './signal.js';
+import { mean } from './signal.js';
 
-/** Follows a track's level block by block, for drawing its waveform. */
-export function createOutlineMeter() {
-  const powers = [];
-
-  function finish() {
-    const blocksPerPart = powers.length / OUTLINE.parts;
-    const levels = Array.from({ length: OUTLINE.parts }, (_, part) => {
-      const from = Math.floor(part * blocksPerPart);
-      const to = Math.floor((part + 1) * blocksPerPart);
-      return Math.sqrt(mean(powers, from, Math.max(to, from + 1)));
-    });
-    const scale = OUTLINE.loudest / Math.max(...levels);
-    return Buffer.from(levels.map(level => Math.round(level * scale)));
-  }
-
-  return { add: samples => powers.push(meanSquare(samples)), finish };
+/** The levels for a track's waveform, from the power of each of its blocks. */
+export function outlineOf(powers) {
+  const blocksPerPart = powers.length / OUTLINE.parts;
+  const levels = Array.from({ length: OUTLINE.parts }, (_, part) => {
+    const from = Math.floor(part * blocksPerPart);
+    const to = Math.floor((part + 1) * blocksPerPart);
+    return Math.sqrt(mean(powers, from, Math.max(to, from + 1)));
+  });
+  const scale = OUTLINE.loudest / Math.max(...levels);
+  return Uint8Array.from(levels, level => Math.round(level * scale));
 }

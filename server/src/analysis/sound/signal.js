@@ -27,6 +27,15 @@ export function meanSquare(values) {
   return sum / Math.max(1, values.length);
 }
 
+/** The mean square of 16-bit samples. A loop that sees only one kind of array runs several times faster. */
+export function powerOf(samples) {
+  let sum = 0;
+  for (let index = 0; index < samples.length; index++) {
+    sum += Math.imul(samples[index], samples[index]);
+  }
+  return sum / Math.max(1, samples.length);
+}
+
 /** The first of the `items` with the highest `score`. */
 export function best(items, score) {
   const scores = items.map(score);

@@ -1,6 +1,7 @@
 import { CONTRAST_BAND_COUNT, MFCC_COUNT } from '../features.js';
 import { BLOCK_SAMPLES } from './blocks.js';
-import { createSpectrum, meanSquare } from './signal.js';
+import { createHarmonyMeter } from './harmony.js';
+import { createSpectrum } from './signal.js';
 import {
   centreAndWidth,
   contrasts,
@@ -9,26 +10,8 @@ import {
   mfccs,
   shapeDistance,
 } from './spectralShape.js';
+import { createTallies } from './tallies.js';
 import { createTonalityMeter } from './tonality.js';
-
-/** The weighted mean and deviation of values that are not kept. */
-function createTally() {
-  let weights = Number.MIN_VALUE;
-  let sum = 0;
-  let squares = 0;
-  return {
-    add(value, weight) {
-      weights += weight;
-      sum += weight * value;
-      squares += weight * value * value;
-    },
-    mean: () => sum / weights,
-    spread: () =>
-      Math.sqrt(Math.max(0, squares / weights - (sum / weights) ** 2)),
-  };
-}
-
-const createTallies = length => Array.from({ length }, createTally);
 
 function crossingRate(samples) {
   let crossings = 0;
@@ -42,6 +25,7 @@ function crossingRate(samples) {
 export function createTimbreMeter() {
   const spectrumOf = createSpectrum(BLOCK_SAMPLES);
   const tonality = createTonalityMeter();
+  const harmony = createHarmonyMeter();
   const [level, crossings, brightness, bandwidth, flux, noisiness] =
     createTallies(6);
   const mfcc = createTallies(MFCC_COUNT);
@@ -49,8 +33,7 @@ export function createTimbreMeter() {
   let magnitudes = new Float64Array(BLOCK_SAMPLES / 2);
   let previous = new Float64Array(BLOCK_SAMPLES / 2);
 
-  function add(samples) {
-    const blockPower = meanSquare(samples);
+  function add(samples, blockPower) {
     if (samples.length < BLOCK_SAMPLES || blockPower === 0) {
       return;
     }
@@ -65,6 +48,7 @@ export function createTimbreMeter() {
     const [centreHz, widthHz] = centreAndWidth(magnitudes);
 
     tonality.add(power);
+    harmony.add(magnitudes, weight);
     level.add(10 * Math.log10(blockPower), weight);
     crossings.add(crossingRate(samples), weight);
     brightness.add(centreHz, weight);
@@ -79,6 +63,7 @@ export function createTimbreMeter() {
 
   const finish = () => ({
     ...tonality.finish(),
+    ...harmony.finish(),
     loudnessSpread: level.spread(),
     zeroCrossings: crossings.mean(),
     brightness: brightness.mean(),

@@ -1,45 +1,22 @@
-import { best, mean, meanSquare, steps } from './signal.js';
+import { PITCH_CLASSES, bestFit, standardised } from './chroma.js';
+import { pitchOfPeak } from './partials.js';
+import { best, mean } from './signal.js';
 import { BIN_HZ } from './spectralShape.js';
 
-const LOWEST_A_HZ = 27.5;
 const LOWEST_BIN = Math.round(55 / BIN_HZ);
 const HIGHEST_BIN = Math.round(2000 / BIN_HZ);
-const PITCH_CLASSES = steps(0, 11);
 // Finer than a semitone, for recordings that are not at concert pitch.
 const OFFSETS = [-1, 0, 1];
 const SLOTS_PER_SEMITONE = OFFSETS.length;
 const SLOTS = 12 * SLOTS_PER_SEMITONE;
 
 // How well each degree of the scale suits a key (Krumhansl and Kessler, 1982).
-const MAJOR = [
+const MAJOR = standardised([
   6.35, 2.23, 3.48, 2.33, 4.38, 4.09, 2.52, 5.19, 2.39, 3.66, 2.29, 2.88,
-];
-const MINOR = [
+]);
+const MINOR = standardised([
   6.33, 2.68, 3.52, 5.38, 2.6, 3.53, 2.54, 4.75, 3.98, 2.69, 3.34, 3.17,
-];
-
-function standardised(values) {
-  const average = mean(values);
-  const centred = values.map(value => value - average);
-  const spread = Math.sqrt(meanSquare(centred)) || 1;
-  return centred.map(value => value / spread);
-}
-
-/** The correlation of `chroma` with a profile, in the key where it is highest. */
-function bestKeyFit(chroma, profile) {
-  const heard = standardised(chroma);
-  const expected = standardised(profile);
-  const fitIn = tonic =>
-    mean(expected.map((value, degree) => value * heard[(tonic + degree) % 12]));
-  return Math.max(...PITCH_CLASSES.map(fitIn));
-}
-
-/** Where a peak lies between its neighbours, by a parabola through their logarithms. */
-function peakHz(power, bin) {
-  const below = Math.log(power[bin - 1] / power[bin]);
-  const above = Math.log(power[bin + 1] / power[bin]);
-  return (bin + (below - above) / (2 * (below + above))) * BIN_HZ;
-}
+]);
 
 /** Gathers the pitches in a track's spectra, and tells major from minor. */
 export function createTonalityMeter() {
@@ -48,9 +25,7 @@ export function createTonalityMeter() {
   function add(power) {
     for (let bin = LOWEST_BIN; bin <= HIGHEST_BIN; bin++) {
       if (power[bin] > power[bin - 1] && power[bin] > power[bin + 1]) {
-        const slot = Math.round(
-          SLOTS * Math.log2(peakHz(power, bin) / LOWEST_A_HZ),
-        );
+        const slot = Math.round(SLOTS_PER_SEMITONE * pitchOfPeak(power, bin));
         slots[slot % SLOTS] += Math.sqrt(power[bin]);
       }
     }
@@ -65,8 +40,9 @@ export function createTonalityMeter() {
     const chroma = PITCH_CLASSES.map(pitch =>
       mean(OFFSETS.map(offset => slotAt(pitch, tuning + offset))),
     );
+    const heard = standardised(chroma);
     return {
-      majorness: bestKeyFit(chroma, MAJOR) - bestKeyFit(chroma, MINOR),
+      majorness: bestFit(heard, MAJOR) - bestFit(heard, MINOR),
       chromaFlatness: Math.exp(mean(chroma.map(Math.log))) / mean(chroma),
     };
   }
