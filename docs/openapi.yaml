@@ -2127,6 +2127,8 @@ paths:
                         type: integer
                       total:
                         type: integer
+                      remainingMs:
+                        type: integer
                     additionalProperties: false
                   ffmpeg:
                     type: boolean

@@ -78,7 +78,7 @@ test('the owner sees how far the scan and the analysis have come', async ({
   await expect(shownText(page, 'Scanning · 1,200 of 4,800')).toBeVisible();
   job.done = 2400;
   await expect(
-    page.getByRole('progressbar', { name: 'Listening to new music' }),
+    page.getByRole('progressbar', { name: 'Listening to your music' }),
   ).toHaveAttribute('aria-valuenow', '50');
 });
 

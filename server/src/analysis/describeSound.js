@@ -16,7 +16,7 @@ const SILENCE = {
 
 const wholeMs = ms => (ms === null ? null : Math.round(ms));
 
-/** Describes the music from what `createSoundCollector` kept of it. This is most of the work, and fit for a thread. */
+/** Describes the music from what `createSoundCollector` kept of it. */
 export function describeSound({ durationMs, excerpts, outline, timbre }) {
   if (excerpts.length === 0) {
     return { ...SILENCE, durationMs };

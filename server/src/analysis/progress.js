@@ -1,9 +1,24 @@
 import { LRUCache } from 'lru-cache';
+import sumBy from 'lodash/sumBy.js';
 import { countProgress, findFolderRevisions } from './progressQueries.js';
 
 const MAX_FOLDERS = 1000;
 /** While tracks wait, a count is kept for this many times as long as it took. */
 const REST_FACTOR = 20;
+const MIN_TRACKS_FOR_PACE = 20;
+
+/** At the pace of the last minutes. Undefined where too little was analysed in them. */
+function remainingMs(folders) {
+  const unfinished = folders.filter(({ waiting }) => waiting > 0);
+  if (sumBy(unfinished, 'recent') < MIN_TRACKS_FOR_PACE) {
+    return undefined;
+  }
+  const elapsedMs = Math.max(...unfinished.map(folder => folder.elapsedMs));
+  const pace = sumBy(unfinished, 'recentMs') / elapsedMs;
+  return pace > 0
+    ? Math.round(sumBy(unfinished, 'waitingMs') / pace)
+    : undefined;
+}
 
 /**
  * How far the analysis has come, whichever process does it. A count reads every
@@ -32,11 +47,12 @@ export function createProgress(db) {
     const visible = await Promise.all(
       folders.filter(({ id }) => folderIds.includes(id)).map(ofFolder),
     );
-    const sumOf = name => visible.reduce((sum, count) => sum + count[name], 0);
+    const sumOf = name => sumBy(visible, name);
     return {
       state: sumOf('waiting') > 0 ? 'running' : 'idle',
       done: sumOf('total') - sumOf('waiting'),
       total: sumOf('total'),
+      remainingMs: remainingMs(visible),
     };
   }
 

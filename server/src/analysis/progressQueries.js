@@ -18,9 +18,16 @@ export const findFolderRevisions = db =>
     'analysis-folders',
   );
 
+const isRecent = sql`an.analysed_at > now() - interval '5 minutes' and an.failure is null`;
+
+/** `waitingMs` and `recentMs` are lengths of music: what waits, and what was analysed in the last `elapsedMs`. */
 export const countProgress = (db, folderId) =>
   db.row(sql`
     select count(*)::integer as total, count(*) filter (where ${isWaiting})::integer as waiting,
-      1000 * date_part('epoch', min(an.retry_at) - now()) as "retryInMs"
+      1000 * date_part('epoch', min(an.retry_at) - now()) as "retryInMs",
+      sum(t.duration_ms) filter (where ${isWaiting})::float8 as "waitingMs",
+      count(*) filter (where ${isRecent})::integer as recent,
+      sum(t.duration_ms) filter (where ${isRecent})::float8 as "recentMs",
+      1000 * date_part('epoch', now() - min(an.analysed_at) filter (where ${isRecent})) as "elapsedMs"
     from tracks t ${analysisJoin}
     where t.available and t.folder_id = ${folderId}`);

@@ -257,6 +257,6 @@ export const summarySchema = object({
   revision: string,
   emptyReason: nullable(oneOf([...EMPTY_REASONS, null])),
   scan: jobSchema,
-  analysis: jobSchema,
+  analysis: object(jobSchema.properties, { remainingMs: integer }),
   ffmpeg: boolean,
 });

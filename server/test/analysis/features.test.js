@@ -25,6 +25,13 @@ test('a stored feature vector reads back in the order of its names', () => {
   );
 });
 
+test('the 38 values of release 0.1.0 keep their places, and the rest read as unknown', () => {
+  const stored = encodeFeatures(named(FEATURE_NAMES.map((_, at) => at)));
+  const read = named(decodeFeatures(stored.subarray(0, 4 * 38)));
+  assert.deepEqual([read.tempo, read.mfcc1, read.contrast5], [0, 14, 37]);
+  assert.ok(Object.values(read).slice(38).every(Number.isNaN));
+});
+
 test('a feature that is not a number is never stored', () => {
   const features = { ...named(FEATURE_NAMES.map(() => 1)), flux: NaN };
   assert.throws(() => encodeFeatures(features), /flux is NaN/);

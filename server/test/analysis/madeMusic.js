@@ -59,14 +59,24 @@ const TRIADS = [
 ];
 
 /** Repeats a bar of `[beat, sound]` hits, with a new chord on each bar if asked. */
-export function groove({ seconds, bpm, hits, withChords = false }) {
+export function groove({
+  seconds,
+  bpm,
+  hits,
+  withChords = false,
+  beatsPerBar = 4,
+}) {
   const beat = 60 / bpm;
-  const chords = withChords ? TRIADS.map(notes => chord(4 * beat, notes)) : [];
-  const bars = Array.from({ length: Math.ceil(seconds / beat / 4) }, (_, bar) =>
-    [...hits, [0, chords[bar % TRIADS.length] ?? []]].map(([at, sound]) => [
-      (4 * bar + at) * beat,
-      sound,
-    ]),
+  const chords = withChords
+    ? TRIADS.map(notes => chord(beatsPerBar * beat, notes))
+    : [];
+  const bars = Array.from(
+    { length: Math.ceil(seconds / beat / beatsPerBar) },
+    (_, bar) =>
+      [...hits, [0, chords[bar % TRIADS.length] ?? []]].map(([at, sound]) => [
+        (beatsPerBar * bar + at) * beat,
+        sound,
+      ]),
   );
   return mix(seconds, bars.flat());
 }

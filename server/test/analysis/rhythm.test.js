@@ -72,6 +72,57 @@ test('where every half beat sounds alike, chords place the beats and the bars', 
   assertOnGrid(heard.outroBeatMs, 1300, 2000);
 });
 
+test('busy cymbals do not double a slow backbeat', () => {
+  const cymbal = shaped(HAT, () => 0.6);
+  const hits = [
+    ...on([0, 2], KICK),
+    ...on(
+      [1, 3],
+      shaped(noise(0.15), time => Math.exp(-20 * time)),
+    ),
+    ...on([0.5, 1.5, 2.5, 3.5], cymbal),
+  ];
+  assertNear(analyse(groove({ seconds: 25, bpm: 68, hits })).bpm, 68, 0.1);
+});
+
+test('music cut in on the second beat is mixed from its next bar line', () => {
+  const music = groove({
+    seconds: 25,
+    bpm: 120,
+    hits: ROCK_BEAT,
+    withChords: true,
+  });
+  assertNear(analyse(music.slice(silence(0.5).length)).introBeatMs, 1500, 15);
+});
+
+test('a waltz has bars of three beats', () => {
+  const hits = [...on([0], KICK), ...on([0, 1, 2], HAT)];
+  const waltz = groove({
+    seconds: 30,
+    bpm: 120,
+    hits,
+    withChords: true,
+    beatsPerBar: 3,
+  });
+  const heard = analyse(waltz.slice(silence(0.7).length));
+  assertNear(heard.introBeatMs, 800, 15);
+  assertOnGrid(heard.outroBeatMs, 800, 1500);
+});
+
+test('loose playing has a tempo, but is not trusted for a mix', () => {
+  const note = shaped(chord(0.5, [0, 4]), time => Math.exp(-9 * time));
+  const lateMs = fc.sample(fc.noBias(fc.nat(190)), { seed: 3, numRuns: 120 });
+  const heard = analyse(
+    mix(
+      60,
+      lateMs.map((ms, beat) => [beat / 2 + ms / 1000, note]),
+    ),
+  );
+  assertNear(heard.bpm, 120, 2);
+  assert.ok(heard.bpmConfidence < 0.1);
+  assert.equal(heard.introBeatMs, null);
+});
+
 test('each end has its own grid, where a pause shifts the beat', () => {
   const heard = analyse(rock(50, 120), silence(1.17), rock(50, 120));
   assertNear(heard.bpm, 120, 0.1);

@@ -95,6 +95,18 @@ describe('features', () => {
     assert.ok(held.contrast1 > drums.contrast1);
   });
 
+  test('a clash of notes measures more dissonant than a triad, and a sour one less in tune', () => {
+    const [triad, clash, sour] = [
+      [0, 4, 7],
+      [0, 6, 13],
+      [0, 4.3, 6.6],
+    ].map(notes => analyse(chord(3, notes)).features);
+    assert.ok(clash.tritones > triad.tritones);
+    assert.ok(clash.semitones > triad.semitones);
+    assert.ok(triad.chordClarity > clash.chordClarity);
+    assert.ok(triad.inTune > 2 * sour.inTune);
+  });
+
   test('volume changes none of them', () => {
     const music = shaped(noise(8), time => 1 - ((2 * time) % 1) * 0.8);
     const loud = analyse(music).features;
@@ -129,6 +141,16 @@ describe('features', () => {
   });
 });
 
+test('the outline follows the level through the track', () => {
+  const loud = tone(10, 440);
+  const { outline } = analyse(quiet(loud), loud, silence(10), quiet(loud));
+  assert.equal(outline.length, 160);
+  [26, 255, 0, 26].forEach((level, quarter) =>
+    assertNear(outline[20 + 40 * quarter], level, 1),
+  );
+  assert.equal(analyse(silence(1)).outline, null);
+});
+
 describe('streaming', () => {
   test('the result does not depend on how the bytes arrive', () => {
     const music = shaped(tone(1.5, 330), time => time / 2);
@@ -154,7 +176,7 @@ describe('streaming', () => {
         left > 0;
         left -= BLOCK_SAMPLES
       ) {
-        keeper.add(block);
+        keeper.add(block, level ** 2);
       }
     };
     play(5, 0);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { roughLength } from '../../i18n/durations.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { ProgressBar } from '../ui/Progress.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -10,13 +11,18 @@ import {
 } from './useLibrary.js';
 
 /** How far the server's `scan` or `analysis` has come. */
-function JobProgress({ name, job: { done, total }, style }) {
+function JobProgress({ name, job: { done, total, remainingMs }, style }) {
   const { t } = useTranslation('library');
   const title = t(`jobs.${name}`);
   return (
     <View style={[styles.job, style]}>
       <Text variant="caption" tone="secondary">
-        {joinFacts(title, total > 0 && t('jobs.progress', { done, total }))}
+        {joinFacts(
+          title,
+          total > 0 && t('jobs.progress', { done, total }),
+          remainingMs > 0 &&
+            t('jobs.timeLeft', { time: roughLength(t, remainingMs) }),
+        )}
       </Text>
       <ProgressBar label={title} value={total > 0 ? done / total : 0} />
     </View>

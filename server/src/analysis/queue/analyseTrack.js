@@ -20,13 +20,17 @@ const keepRetrying = ({ lastWaitMs }) =>
     : FIRST_RETRY_MS;
 
 /** Analyses a track and saves the outcome. Resolves with the reason if it failed. */
-export async function analyseTrack({ db, ffmpegPath }, folder, track) {
+export async function analyseTrack(
+  { db, ffmpegPath, describe },
+  folder,
+  track,
+) {
   let result;
   try {
     const file = await musicFilePath(folder.path, track.path);
     // To ffmpeg, a file that it may not read is just another damaged one.
     await access(systemPath(file), constants.R_OK);
-    result = await analyseFile(ffmpegPath, file, { excerpt: track });
+    result = await analyseFile(ffmpegPath, file, { excerpt: track, describe });
   } catch (error) {
     const retryInMs = isRefusedFile(error)
       ? retryOnce(track)

@@ -1,14 +1,21 @@
+import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BUS_RECONNECTED, LIBRARY_CHANGED } from '../../database/bus.js';
 import { DatabaseOutage } from '../../database/database.js';
 import { locateFolder } from '../../library/musicFolders.js';
 import { forkChild } from '../../processes/forkChild.js';
+import { MEMORY_GB } from '../../processes/memory.js';
 import { findFolderRevisions } from '../progressQueries.js';
 import { refreshFolder } from '../resultQueries.js';
+import { shareCores } from './shareCores.js';
 
 /** For what sends no message: a retry falling due, a disk coming back, another worker's death. */
 const LOOK_AGAIN_MS = 15_000;
 const BATCH_MAIN = new URL('./batchMain.js', import.meta.url);
+const CORE_SHARES = shareCores({
+  cores: availableParallelism(),
+  memoryGb: MEMORY_GB,
+});
 
 /**
  * Works through one batch of jobs in a process of its own, so that requests never
@@ -83,9 +90,13 @@ export function startAnalysisWorker({
       }
     }
     if (folders.length > 0 && !closing.signal.aborted) {
-      await runBatchProcess(
-        { databaseUrl: settings.databaseUrl, ffmpegPath, folders },
-        { signal: closing.signal, onReport },
+      await Promise.all(
+        CORE_SHARES.map(cores =>
+          runBatchProcess(
+            { databaseUrl: settings.databaseUrl, ffmpegPath, folders, cores },
+            { signal: closing.signal, onReport },
+          ),
+        ),
       );
       progress.forget();
     }

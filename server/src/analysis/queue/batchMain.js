@@ -1,5 +1,5 @@
-import { availableParallelism } from 'node:os';
 import { Logger, runMigrations, runOnce } from 'graphile-worker';
+import { Piscina } from 'piscina';
 import { DatabaseOutage, openDatabase } from '../../database/database.js';
 import { lowerPriority } from '../../lowerPriority.js';
 import { serveParent } from '../../processes/serveParent.js';
@@ -14,8 +14,6 @@ import {
 
 /** The queue is kept short, so that music added meanwhile soon has its turn. */
 const BATCH_TRACKS = 300;
-/** Each ffmpeg has a core of its own, and this process can keep up with three. */
-const CONCURRENCY = Math.min(3, Math.ceil(availableParallelism() / 2));
 
 const logger = new Logger(() => (level, message) => {
   if (level === 'error') {
@@ -31,7 +29,27 @@ function endOnOutage(error) {
   throw error;
 }
 
-async function runBatch({ databaseUrl, ffmpegPath, folders }) {
+/** `describeSound` on other threads. It is under half of the work; ffmpeg and this thread do the rest. */
+function describeOnThreads(cores) {
+  const pool = new Piscina({
+    filename: new URL('../describeSound.js', import.meta.url).href,
+    name: 'describeSound',
+    minThreads: 0,
+    maxThreads: Math.ceil(cores / 2),
+    idleTimeout: Infinity,
+    recordTiming: false,
+  });
+  return sound =>
+    pool.run(sound, {
+      // All excerpts lie in one buffer.
+      transferList: sound.excerpts
+        .slice(0, 1)
+        .map(({ samples }) => samples.buffer),
+    });
+}
+
+async function runBatch({ databaseUrl, ffmpegPath, folders, cores }) {
+  const describe = describeOnThreads(cores);
   const db = openDatabase(databaseUrl, logger);
   const queue = { pgPool: db.pool, logger, noHandleSignals: true };
   await runMigrations(queue);
@@ -49,7 +67,11 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
       await workerLock;
       const track = await findWaitingTrack(db, folder.id, trackId);
       if (track) {
-        const failure = await analyseTrack({ db, ffmpegPath }, folder, track);
+        const failure = await analyseTrack(
+          { db, ffmpegPath, describe },
+          folder,
+          track,
+        );
         await report({
           trackId,
           problem: failure && `${track.path}: ${failure}`,
@@ -63,7 +85,8 @@ async function runBatch({ databaseUrl, ffmpegPath, folders }) {
           runJob(folder, trackId, job).catch(endOnOutage),
       ]),
     );
-    return runOnce({ ...queue, taskList, concurrency: CONCURRENCY });
+    // One more, for the track that waits for the disk or the database.
+    return runOnce({ ...queue, taskList, concurrency: cores + 1 });
   });
 }
 

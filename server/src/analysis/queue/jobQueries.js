@@ -1,12 +1,25 @@
 import sql from 'sql-template-tag';
+import { RATING_PER_STAR } from '../../../../protocol/marks.js';
 import { analysisJoin, isWaiting } from '../progressQueries.js';
 
 /** Each folder has its own kind of job, so that a worker takes only what it can read. */
 export const taskName = folderId => `analyse-folder-${folderId}`;
 
+const PLAYS_PER_LIKE = 5;
+const GOOD_RATING = 4 * RATING_PER_STAR;
+
+/** How much the household wants each track, counted in plays. */
+const favourites = sql`
+  select track_id, sum(plays) as plays from (
+    select track_id, plays from play_totals where plays > 0
+    union all select track_id, ${PLAYS_PER_LIKE} from likes where liked
+    union all select track_id, ${PLAYS_PER_LIKE} from track_ratings where rating >= ${GOOD_RATING}
+  ) marks group by track_id`;
+
 /**
- * Queues the next of a folder's waiting tracks: first one from the middle of
- * each album that has none analysed, then whole albums, newest first.
+ * Queues the next of a folder's waiting tracks: first what the household plays and likes, then one
+ * from the middle of each album that has none analysed, then whole albums, newest first.
+ * Those that an older analysis still serves come after all others, in the same order.
  */
 export const queueWaitingTracks = (db, folderId, limit) =>
   db.transaction(async tx => {
@@ -15,17 +28,21 @@ export const queueWaitingTracks = (db, folderId, limit) =>
     );
     await tx.run(sql`
       with ranked as (
-        select t.id, t.album_id, ${isWaiting} as is_waiting,
-          (count(an.features) over album > 0 or
-            row_number() over (album order by ${isWaiting} desc, t.position) <>
-              count(*) filter (where ${isWaiting}) over album / 2 + 1
-          )::integer as priority
+        select t.id, t.album_id, ${isWaiting} as is_waiting, favourite.plays,
+          case
+            when favourite.plays > 0 then 0
+            when count(an.features) over album = 0 and
+              row_number() over (album order by ${isWaiting} desc, t.position) =
+                count(*) filter (where ${isWaiting}) over album / 2 + 1 then 1
+            else 2
+          end + case when an.features is null then 0 else 3 end as priority
         from tracks t ${analysisJoin}
+        left join (${favourites}) favourite on favourite.track_id = t.id
         where t.available and t.folder_id = ${folderId}
         window album as (partition by t.album_id)),
       chosen as materialized (
         select id, priority, 'track-' || id as key from ranked
-        where is_waiting order by priority, album_id desc, id limit ${limit})
+        where is_waiting order by priority, plays desc, album_id desc, id limit ${limit})
       select graphile_worker.add_job(
         ${taskName(folderId)}, json_build_object('trackId', id::text),
         run_at => clock_timestamp(), job_key => key, priority => priority)

@@ -1,9 +1,9 @@
 import { best, meanSquare } from '../sound/signal.js';
 import { likenessAfter } from './periods.js';
 
-const BPM = { slowest: 55, usual: 120, fastest: 220 };
-// How much clearer a backbeat must be to change the octave, and more so towards an unusual tempo.
-const MARGIN = 0.15;
+const SLOWEST_BPM = 55;
+const USUAL_BPM = 120;
+/** The further from the usual tempo, the clearer a backbeat must be. */
 const COST_PER_OCTAVE_SQUARED = 0.4;
 
 /** Above zero where the bass strikes, and below it where snare and cymbals do. */
@@ -18,18 +18,16 @@ function bassAgainstTreble([bass, , middle, high]) {
   );
 }
 
-/** Bass drum and snare take turns beat by beat, which tells a tempo from its half and its double. */
-export function inBackbeatOctave(ranges, foundBpm) {
+/** Busy cymbals make a slow song seem twice as fast, but its bass drum and snare take turns by the true beat. */
+export function hasBackbeatAtHalf(ranges, bpm) {
   const turns = bassAgainstTreble(ranges);
-  const octaves = [foundBpm, foundBpm / 2, foundBpm * 2].filter(
-    bpm => bpm >= BPM.slowest && bpm <= BPM.fastest,
-  );
-  return best(
-    octaves,
-    bpm =>
-      likenessAfter(turns, bpm, [2, 4]) -
-      likenessAfter(turns, bpm, [1, 3]) -
-      COST_PER_OCTAVE_SQUARED * Math.log2(bpm / BPM.usual) ** 2 +
-      (bpm === foundBpm ? MARGIN : 0),
+  const onOddBeats = tempo => likenessAfter(turns, tempo, [1, 3]);
+  const clarity = tempo =>
+    Math.min(...[2, 4].map(beats => likenessAfter(turns, tempo, [beats]))) -
+    onOddBeats(tempo) -
+    COST_PER_OCTAVE_SQUARED * Math.log2(tempo / USUAL_BPM) ** 2;
+  const half = bpm / 2;
+  return (
+    half >= SLOWEST_BPM && onOddBeats(half) < 0 && clarity(half) > clarity(bpm)
   );
 }

@@ -1,13 +1,14 @@
-import { best, mean } from '../sound/signal.js';
+import { best, mean, meanSquare } from '../sound/signal.js';
 import { MIX_BEATS, findSteadyBarsMs } from './beats.js';
 import { measureCurves } from './curves.js';
 import { findTempo } from './tempo.js';
 import { measureTexture } from './texture.js';
 
-/** Below this confidence, music is in free time. */
-const MIN_PULSE = 0.03;
-/** Below this one, its beats are too loose to lay on a grid. */
-const MIN_GRID_PULSE = 0.1;
+// Confidence from which beats lie on a grid, and from which they still give a tempo. Below that is free time.
+const STEADY_PULSE = 0.1;
+const LOOSE_PULSE = 0.025;
+/** With fainter accents, a loose pulse is only the shimmer of held notes. */
+const CLEAR_ACCENT = 0.02;
 const NO_BEATS = { introBeatMs: null, outroBeatMs: null };
 const NEAR_END_MS = 30_000;
 
@@ -49,11 +50,15 @@ export function measureRhythm(excerpts, edges) {
     pulse: confidence,
     attack: mean(curves.map(({ onsets }) => mean(onsets))),
   };
-  return {
-    features,
-    bpm: confidence >= MIN_PULSE ? bpm : null,
-    ...(confidence >= MIN_GRID_PULSE
-      ? findEndBeats(curves[0], curves.at(-1), bpm, edges)
-      : NO_BEATS),
-  };
+  if (confidence >= STEADY_PULSE) {
+    return {
+      features,
+      bpm,
+      ...findEndBeats(curves[0], curves.at(-1), bpm, edges),
+    };
+  }
+  const isLoose =
+    confidence >= LOOSE_PULSE &&
+    meanSquare(steadiest.accents) >= CLEAR_ACCENT ** 2;
+  return { features, bpm: isLoose ? bpm : null, ...NO_BEATS };
 }

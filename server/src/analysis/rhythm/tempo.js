@@ -1,5 +1,5 @@
 import { best, mean, meanSquare, steps } from '../sound/signal.js';
-import { inBackbeatOctave } from './backbeat.js';
+import { hasBackbeatAtHalf } from './backbeat.js';
 import {
   framesPerBeat,
   laggedProduct,
@@ -105,7 +105,7 @@ export function findTempo({ onsets, accents, ranges }) {
   const chance = 2.5 / Math.sqrt(accents.length);
   const confidence = repetition(likeness, bpm, WHOLE_BEATS) - chance;
   return {
-    bpm: inBackbeatOctave(ranges, bpm),
+    bpm: hasBackbeatAtHalf(ranges, bpm) ? bpm / 2 : bpm,
     confidence: Math.min(1, Math.max(0, confidence)),
   };
 }

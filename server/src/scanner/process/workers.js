@@ -1,12 +1,12 @@
-import { availableParallelism, totalmem } from 'node:os';
+import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
+import { MEMORY_GB } from '../../processes/memory.js';
 
-const GB = 2 ** 30;
 // Each thread costs about 50 MB, and saving what they read takes a quarter of the cores.
 const THREADS = Math.min(
   Math.ceil(0.75 * availableParallelism()),
-  Math.ceil(Math.min(totalmem(), process.constrainedMemory() || Infinity) / GB),
+  Math.ceil(MEMORY_GB),
   4,
 );
 const STALL_MS = 30_000;
