@@ -1,7 +1,7 @@
 import { MIN_MIX_CONFIDENCE } from './analysis.js';
 
-const MINOR = [0, 0.5];
-const MAJOR = [0.5, 1];
+const DARK = [0, 0.5];
+const BRIGHT = [0.5, 1];
 const FAINT = [0, 0.5];
 // A slower beat is no dance beat, however steady.
 const SLOWEST_DANCE_BPM = 85;
@@ -9,15 +9,22 @@ const SLOWEST_DANCE_BPM = 85;
 /*
  * A track's feel is { intensity, cheer, pulse, bpm }, each null where unknown.
  * Intensity is its rank in the library, from 0 (gentlest) to 1. Cheer runs from
- * 0 (minor key, dark) to 1 (major key, bright), and pulse from 0 (free time) to 1.
+ * 0 (sad or fierce) to 1 (serene or happy), and pulse from 0 (free time) to 1.
  * It fits a mood by lying in any one of the mood's sets of ranges.
  */
 const MOOD_RANGES = {
   any: [{}],
-  calm: [{ intensity: [0, 0.4], cheer: MAJOR, danceBeat: FAINT }],
-  melancholic: [{ intensity: [0, 0.45], cheer: MINOR, danceBeat: FAINT }],
-  upbeat: [{ intensity: [0.45, 0.8], cheer: MAJOR }],
-  energetic: [{ intensity: [0.8, 1] }, { intensity: [0.65, 1], cheer: MINOR }],
+  calm: [{ intensity: [0, 0.45], cheer: BRIGHT, danceBeat: FAINT }],
+  melancholic: [{ intensity: [0, 0.45], cheer: DARK, danceBeat: FAINT }],
+  upbeat: [{ intensity: [0.45, 0.9], cheer: BRIGHT }],
+  energetic: [{ intensity: [0.9, 1] }, { intensity: [0.6, 1], cheer: DARK }],
+};
+// Which way each mood lies from the middle. The sizes add up to one.
+const MOOD_DIRECTIONS = {
+  calm: { intensity: -0.5, cheer: 0.5 },
+  melancholic: { intensity: -0.5, cheer: -0.5 },
+  upbeat: { intensity: 0.3, cheer: 0.7 },
+  energetic: { intensity: 0.7, cheer: -0.3 },
 };
 const ACTIVITY_RANGES = {
   any: {},
@@ -34,7 +41,7 @@ const ACTIVITY_RANGES = {
 
 // An unknown value ranks behind a near miss and ahead of a clear one.
 const UNKNOWN_GAP = 0.2;
-// A wrong key or a loose beat spoils a setting less than a wrong intensity does.
+// The wrong cheer or a loose beat spoils a setting less than a wrong intensity does.
 const SIDE_WEIGHT = 0.4;
 
 function gapTo(range, value) {
@@ -68,6 +75,16 @@ export const moodMisfit = (feel, mood) =>
     (least, ranges) => Math.min(least, misfitIn(ranges, feel)),
     Infinity,
   );
+
+/** How deep in a mood a track lies, from 0 for its opposite to 1. */
+export function moodDepth({ intensity, cheer }, mood) {
+  const direction = MOOD_DIRECTIONS[mood];
+  return (
+    0.5 +
+    direction.intensity * ((intensity ?? 0.5) - 0.5) +
+    direction.cheer * ((cheer ?? 0.5) - 0.5)
+  );
+}
 
 export const activityMisfit = (feel, activity) =>
   misfitIn(ACTIVITY_RANGES[activity], feel);

@@ -15,10 +15,15 @@ export async function inMemoryWave(
   const index = createIndex(FEATURE_NAMES);
   const artistIds = new Map(tracks.map(({ artist }, id) => [artist, id]));
   tracks.forEach(
-    ({ artist, genres = [], sound, song, durationMs = 200_000 }, id) =>
+    (
+      { artist, genres = [], moods, sound, song, spoken, durationMs = 200_000 },
+      id,
+    ) =>
       index.put({
         id,
         genres,
+        moods,
+        spoken,
         durationMs,
         song: song ?? id,
         artistId: artistIds.get(artist),

@@ -48,9 +48,9 @@ describe('the moods', () => {
       { seed: 13, numRuns: 500 },
     ));
 
-  it('count the fiercest music as energetic, even in a major key', () =>
+  it('count the fiercest music as energetic, however bright', () =>
     assert.deepEqual(
-      moodsOf({ intensity: 0.9, cheer: 0.9, pulse: 0.4, bpm: 90 }),
+      moodsOf({ intensity: 0.95, cheer: 0.9, pulse: 0.4, bpm: 90 }),
       ['energetic'],
     ));
 

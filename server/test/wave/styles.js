@@ -21,7 +21,8 @@ export const styledTracks = ({ artists = 8, tracks = 3 } = {}) =>
       sound: {
         ...sound,
         attack: sound.attack + hashToUnit(place, number) / 2,
-        [`mfcc${number + 1}`]: 10 + hashToUnit(place, -number),
+        // From the third on, these have no say in a mood.
+        [`mfcc${number + 3}`]: 10 + hashToUnit(place, -number),
       },
     })),
   );

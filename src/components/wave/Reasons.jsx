@@ -6,8 +6,8 @@ import { themedStyles } from '../../theme/theme.js';
 import { settingKey } from '../../wave/waveLabels.js';
 import { Text } from '../ui/Text.jsx';
 
-// Nearer the middle than this, the key is anyone's guess.
-const CLEAR_KEY = 0.15;
+// Nearer the middle than this, a track is neither bright nor dark.
+const CLEAR_CHEER = 0.15;
 
 function describeFeel(t, { basis, feel: { intensity, cheer, bpm } }) {
   if (basis !== 'sound') {
@@ -15,8 +15,8 @@ function describeFeel(t, { basis, feel: { intensity, cheer, bpm } }) {
   }
   return joinFacts(
     t(`wave:map.regions.${intensityBand(intensity)}`),
-    Math.abs(cheer - 0.5) > CLEAR_KEY &&
-      t(`wave:feel.${cheer > 0.5 ? 'major' : 'minor'}`),
+    Math.abs(cheer - 0.5) > CLEAR_CHEER &&
+      t(`wave:feel.${cheer > 0.5 ? 'bright' : 'dark'}`),
     bpm && t('wave:feel.bpm', { bpm: Math.round(bpm) }),
   );
 }

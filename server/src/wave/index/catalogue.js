@@ -1,4 +1,5 @@
 import { meansChristmas } from '../../../../protocol/genreMeanings.js';
+import { moodTagBits } from './feelHints.js';
 import { createGenres } from './genres.js';
 import { createTable } from './table.js';
 
@@ -27,6 +28,7 @@ export function createCatalogue(featureNames) {
     // Equal for copies of one song, as on an album and a compilation.
     song: Int32Array,
     genreList: Int32Array,
+    moodTags: Uint8Array,
     durationMs: Int32Array,
     bpm: Float32Array,
     available: Uint8Array,
@@ -65,6 +67,7 @@ export function createCatalogue(featureNames) {
       tracks.artistId[row] = track.artistId;
       tracks.song[row] = track.song;
       tracks.genreList[row] = genres.ensureList(track.genres);
+      tracks.moodTags[row] = track.moods ? moodTagBits(track.moods) : 0;
       tracks.durationMs[row] = track.durationMs;
       tracks.bpm[row] = track.bpm ?? NaN;
       tracks.available[row] = track.available;

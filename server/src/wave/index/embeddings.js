@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 import { forEachYielding } from '../forEachYielding.js';
 import { EMBEDDING, PROJECTION } from '../parameters.js';
 import { sampleOf } from '../probability.js';
@@ -6,7 +7,7 @@ import { arrayFrom } from './table.js';
 import { dot, meanOf, projectAll } from './vectors.js';
 
 const { dimensions } = PROJECTION;
-const { blend, tracksPerMean } = EMBEDDING;
+const { blend, tracksPerMean, neighbours } = EMBEDDING;
 const INT8_UNIT = 127;
 
 /** The mean features of the analysed ones among `rows`, or null. */
@@ -14,6 +15,27 @@ export function meanFeatures({ isAnalysed, featuresOf }, rows, accept) {
   const counts = row => isAnalysed(row) && (accept?.(row) ?? true);
   const sample = sampleOf(rows, tracksPerMean, counts);
   return meanOf(sample.map(row => featuresOf(row)));
+}
+
+function normalised(vector) {
+  const length = Math.sqrt(dot(vector, vector)) + 1e-3;
+  return vector.map(value => value / length);
+}
+
+function withNeighbours(row, vector, others) {
+  const cosines = others.map(other =>
+    other.row === row ? 0 : dot(vector, other.vector),
+  );
+  const least = Float64Array.from(cosines).sort().at(-neighbours.count);
+  const nearest = others.filter(
+    (_, at) => cosines[at] > 0 && cosines[at] >= least,
+  );
+  const share = neighbours.weight / neighbours.count;
+  return normalised(
+    vector.map((value, axis) =>
+      nearest.reduce((sum, other) => sum + share * other.vector[axis], value),
+    ),
+  );
 }
 
 /**
@@ -25,6 +47,13 @@ export async function embedTracks(index, artistIds, previous) {
   const length = tracks.size * dimensions;
   const packed = arrayFrom(Int8Array, length, previous?.packed);
   const features = new Float32Array(index.featureNames.length);
+  const directionOf = sound => normalised(projectAll(projection.axes, sound));
+  const others = once(() =>
+    sampleOf(index.rows, neighbours.sampled, index.isAnalysed).map(row => ({
+      row,
+      vector: directionOf(featuresOf(row)),
+    })),
+  );
 
   function embed(row, albumMean, artistMean) {
     const own = tracks.analysed[row] ? featuresOf(row, features) : albumMean;
@@ -34,10 +63,11 @@ export async function embedTracks(index, artistIds, previous) {
         blend.album * albumMean[feature] +
         blend.artist * artistMean[feature];
     }
-    const vector = projectAll(projection.axes, features);
-    const scale = INT8_UNIT / (Math.sqrt(dot(vector, vector)) + 1e-3);
+    const alone = directionOf(features);
+    const hasCompany = artists.rowsOf(tracks.artistId[row]).length > 1;
+    const vector = hasCompany ? alone : withNeighbours(row, alone, others());
     for (let axis = 0; axis < vector.length; axis++) {
-      packed[row * dimensions + axis] = Math.round(vector[axis] * scale);
+      packed[row * dimensions + axis] = Math.round(vector[axis] * INT8_UNIT);
     }
   }
 

@@ -2,15 +2,20 @@ import meanBy from 'lodash/meanBy.js';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import { ACTIVITIES, MOODS } from '../../../../protocol/wave.js';
-import { activityMisfit, moodMisfit } from '../../../../protocol/waveFit.js';
+import {
+  activityMisfit,
+  moodDepth,
+  moodMisfit,
+} from '../../../../protocol/waveFit.js';
 import { forEachYielding } from '../forEachYielding.js';
 import { FEEL } from '../parameters.js';
-import { sigmoid } from '../probability.js';
 import { meanFeatures } from './embeddings.js';
+import { feelOfGenres, feelOfMoodTags } from './feelHints.js';
 import { arrayFrom } from './table.js';
 
-/** What a track's feel rests on: nothing, its genre's name, its album's sound, or its own. */
-const BASES = [null, 'genre', 'album', 'sound'];
+/** What a track's feel rests on most: nothing, its genre's name, its album's sound, its own, or a mood tag. */
+const BASES = [null, 'genre', 'album', 'sound', 'tag'];
+const UNKNOWN = [NaN, NaN, NaN];
 
 // A bit for each mood, then for each activity.
 const FIT_TESTS = [
@@ -28,20 +33,10 @@ export async function assignFeels(index, albumIds, previous) {
   const bases = arrayFrom(Uint8Array, tracks.size, previous?.bases);
   const fitBits = arrayFrom(Uint16Array, tracks.size, previous?.fitBits);
   const scratch = new Float32Array(featureNames.length);
-  const majorness = featureNames.indexOf('majorness');
-  const pulse = featureNames.indexOf('pulse');
-
-  const fromSound = features => [
-    projection.intensityOf(features),
-    sigmoid(FEEL.cheerPerMajorness * features[majorness]),
-    features[pulse],
-  ];
-  const fromGenres = memoize(list => {
-    const names = genres.lists[list].map(code => genres.names[code]);
-    const words = names.join(' ').toLowerCase();
-    const hints = FEEL.byGenre.filter(([pattern]) => pattern.test(words));
-    return [1, 2, 3].map(column => meanBy(hints, column));
-  });
+  const fromGenres = memoize(list =>
+    feelOfGenres(genres.lists[list].map(code => genres.names[code])),
+  );
+  const fromMoodTags = memoize(feelOfMoodTags);
 
   const known = value => (Number.isNaN(value) ? null : value);
   const feelOf = row => ({
@@ -51,24 +46,41 @@ export async function assignFeels(index, albumIds, previous) {
     bpm: known(tracks.bpm[row]),
   });
 
-  function assign(row, basis, feel) {
-    values.set(feel, 3 * row);
-    bases[row] = Number.isNaN(feel[0]) ? 0 : BASES.indexOf(basis);
+  /** Draws a track's feel towards a `hint`, which alone decides what was unknown. */
+  function pull(row, hint, shares) {
+    hint.forEach((hinted, part) => {
+      const value = known(values[3 * row + part]) ?? hinted;
+      values[3 * row + part] =
+        value + shares[part] * ((known(hinted) ?? value) - value);
+    });
+  }
+
+  function assign(row, albumFeel) {
+    const heard = tracks.analysed[row]
+      ? projection.feelOfSound(index.featuresOf(row, scratch))
+      : albumFeel();
+    const byGenre = fromGenres(tracks.genreList[row]);
+    values.set(heard ?? UNKNOWN, 3 * row);
+    pull(row, byGenre, FEEL.genrePull);
+    pull(row, fromMoodTags(tracks.moodTags[row]), FEEL.moodTagPull);
+    const clues = [
+      true,
+      byGenre[0],
+      heard,
+      tracks.analysed[row],
+      tracks.moodTags[row],
+    ];
+    bases[row] = clues.findLastIndex(Boolean);
     fitBits[row] = fitBitsOf(feelOf(row));
   }
 
   await forEachYielding(albumIds, albumId => {
     const rows = albums.rowsOf(albumId);
-    const albumMean = once(() => meanFeatures(index, rows));
-    return forEachYielding(rows, row => {
-      if (tracks.analysed[row]) {
-        assign(row, 'sound', fromSound(index.featuresOf(row, scratch)));
-      } else if (albumMean()) {
-        assign(row, 'album', fromSound(albumMean()));
-      } else {
-        assign(row, 'genre', fromGenres(tracks.genreList[row]));
-      }
+    const albumFeel = once(() => {
+      const features = meanFeatures(index, rows);
+      return features && projection.feelOfSound(features);
     });
+    return forEachYielding(rows, row => assign(row, albumFeel));
   });
 
   return {
@@ -77,6 +89,7 @@ export async function assignFeels(index, albumIds, previous) {
     fitBits,
     feelOf,
     basisOf: row => BASES[bases[row]],
+    depthIn: (row, mood) => (mood === 'any' ? 0 : moodDepth(feelOf(row), mood)),
     /** A quick test of whether a track fits both the mood and the activity. */
     filter({ mood, activity }) {
       const activityBit = MOODS.length + ACTIVITIES.indexOf(activity);

@@ -34,6 +34,7 @@ export function forEachChangedPage(db, folderIds, snapshot, onRows) {
       t.album_id::integer as "albumId", t.artist_id::integer as "artistId",
       hashtext(t.artist_id || ' ' || coalesce(t.plain_sort, t.sort_title)) as song,
       case when ${isInside} then to_json(t.genres) else '[]' end as genres,
+      to_json(nullif(t.tag_moods, '{}')) as moods,
       t.spoken, t.duration_ms as "durationMs", coalesce(an.bpm, t.tag_bpm) as bpm, an.features
     from tracks t
     left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key

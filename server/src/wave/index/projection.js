@@ -1,8 +1,7 @@
-import sortedIndex from 'lodash/sortedIndex.js';
-import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import { forEachYielding } from '../forEachYielding.js';
-import { FEEL, PROJECTION } from '../parameters.js';
+import { PROJECTION } from '../parameters.js';
 import { sampleOf } from '../probability.js';
+import { fitSoundFeel } from './soundFeel.js';
 import {
   centred,
   combineAxes,
@@ -55,7 +54,6 @@ async function rotate(axes, groups, scaleOf) {
  * Whitening by the spread within artists, then PCA, keeps what parts one artist from another.
  */
 export async function fitProjection(library) {
-  const { rows, featureNames, featuresOf, isAnalysed } = library;
   const groups = sampleByArtist(library);
   const sample = groups.flat();
   if (sample.length === 0) {
@@ -71,21 +69,8 @@ export async function fitProjection(library) {
     variance => (variance + ridge) ** -0.5,
   );
   const axes = await rotate(whitened, [sample], () => 1);
-
-  const intensity = combineAxes(
-    zScores,
-    featureNames.map(name => FEEL.intensityWeights[name] ?? 0),
-  );
-  const sorted = sampleOf(rows, FEEL.percentileSample, isAnalysed)
-    .map(row => project(intensity, featuresOf(row)))
-    .sort((one, other) => one - other);
   return {
     axes: axes.slice(0, PROJECTION.dimensions),
-    /** A percentile, so that every library has a gentle and an intense end. */
-    intensityOf(features) {
-      const value = project(intensity, features);
-      const rank = sortedIndex(sorted, value) + sortedLastIndex(sorted, value);
-      return rank / 2 / sorted.length;
-    },
+    feelOfSound: fitSoundFeel(library, zScores),
   };
 }

@@ -2,6 +2,7 @@ import { ANCHORS, REFIT } from '../parameters.js';
 import { sampleOf } from '../probability.js';
 import { createCatalogue } from './catalogue.js';
 import { embedTracks } from './embeddings.js';
+import { withoutFeatureGaps } from './featureGaps.js';
 import { assignFeels } from './feels.js';
 import { assignGenres } from './genreMembership.js';
 import { fitProjection } from './projection.js';
@@ -45,10 +46,11 @@ async function derive(library, changedRows, previous = {}) {
   const changed = column => new Set(changedRows.map(row => column[row]));
   const albumIds = changed(library.tracks.albumId);
   const {
-    projection = await fitProjection(library),
+    featuresOf = withoutFeatureGaps(library),
+    projection = await fitProjection({ ...library, featuresOf }),
     anchors = chooseAnchors(library.albums),
   } = previous;
-  const fitted = { ...library, projection, anchors };
+  const fitted = { ...library, featuresOf, projection, anchors };
   const embeddings = await embedTracks(
     fitted,
     changed(library.tracks.artistId),

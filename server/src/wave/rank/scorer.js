@@ -14,15 +14,14 @@ export const isExploring = ({ character }, position) =>
 /** Gives what the mood, activity and character add to a track's score. */
 function settingsScorer(request) {
   const { index, model, settings, popularity, now } = request;
-  const { feelOf } = index.feels;
+  const { feelOf, depthIn } = index.feels;
   const fits = feelFilter(request);
   const { leaningOf } = model.ownMood(settings.mood);
   const { isInCharacter } = characterOf(request);
   const { penalty, perUnit } = SCORE.misfit;
-  const weight = SCORE.intensityWeight[settings.mood];
   return row =>
     leaningOf(row, now) +
-    (weight ? weight * ((feelOf(row).intensity ?? 0.5) - 0.5) : 0) -
+    SCORE.moodDepthWeight * depthIn(row, settings.mood) -
     (fits(row) ? 0 : penalty + perUnit * misfit(feelOf(row), settings)) +
     (popularity ? Math.log1p(popularity.finishesOf(row)) : 0) -
     (isInCharacter(row) ? 0 : SCORE.outOfCharacterPenalty);
