@@ -71,11 +71,18 @@ test('the owner sees how far the scan and the analysis have come', async ({
   const { body: summary } = await owner.get('/api/library');
   const job = { state: 'running', done: 1200, total: 4800 };
   await page.route('**/api/library', route =>
-    route.fulfill({ json: { ...summary, scan: job, analysis: job } }),
+    route.fulfill({
+      json: {
+        ...summary,
+        scan: job,
+        analysis: { ...job, remainingMs: 7_500_000 },
+      },
+    }),
   );
   await signIn(page, server, owner);
   await page.goto('/settings/music');
   await expect(shownText(page, 'Scanning · 1,200 of 4,800')).toBeVisible();
+  await expect(shownText(page, 'About 2 h 5 min left')).toBeVisible();
   job.done = 2400;
   await expect(
     page.getByRole('progressbar', { name: 'Listening to your music' }),

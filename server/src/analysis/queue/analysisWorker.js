@@ -12,6 +12,8 @@ import { shareCores } from './shareCores.js';
 /** For what sends no message: a retry falling due, a disk coming back, another worker's death. */
 const LOOK_AGAIN_MS = 15_000;
 const BATCH_MAIN = new URL('./batchMain.js', import.meta.url);
+/** Its garbage dies young, and a small nursery on each thread frees the large arrays sooner. */
+const BATCH_FLAGS = ['--max-semi-space-size=2'];
 const CORE_SHARES = shareCores({
   cores: availableParallelism(),
   memoryGb: MEMORY_GB,
@@ -23,7 +25,7 @@ const CORE_SHARES = shareCores({
  * `onReport` hears of each `trackId` that had its turn, and of any `problem`.
  */
 function runBatchProcess(request, { signal, onReport }) {
-  const child = forkChild(BATCH_MAIN, { signal });
+  const child = forkChild(BATCH_MAIN, { signal, flags: BATCH_FLAGS });
   child.on('message', onReport).once('spawn', () => child.send(request));
   return new Promise((resolve, reject) =>
     child.on('close', resolve).on('error', reject),

@@ -1,4 +1,4 @@
-import { best, meanSquare } from '../sound/signal.js';
+import { meanSquare } from '../sound/signal.js';
 import { likenessAfter } from './periods.js';
 
 const SLOWEST_BPM = 55;

@@ -1,4 +1,3 @@
-import meanBy from 'lodash/meanBy.js';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import { ACTIVITIES, MOODS } from '../../../../protocol/wave.js';

@@ -7,7 +7,6 @@ import {
   combineAxes,
   meanOf,
   principalAxes,
-  project,
   projectAll,
 } from './vectors.js';
 
