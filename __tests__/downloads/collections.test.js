@@ -1,7 +1,11 @@
 import { ALBUMS, ARTISTS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import { LIKED, WAVE } from '../../src/downloads/subjects.js';
 import { settle } from '../support/standInDevice.js';
-import { createTraveller, json, refusal, sound } from './support/traveller.js';
+import {
+  createTravellerWithSound,
+  json,
+  refusal,
+} from './support/traveller.js';
 
 const [album] = ALBUMS;
 const playlist = { id: '7' };
@@ -10,8 +14,7 @@ const DAY_MS = 96 * QUARTER_HOUR_MS;
 
 let phone;
 beforeEach(async () => {
-  phone = await createTraveller();
-  phone.answer(/\/stream/, () => sound());
+  phone = await createTravellerWithSound();
 });
 
 const setPlaylist = (trackIds, rules) =>

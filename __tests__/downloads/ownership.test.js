@@ -3,14 +3,13 @@ import { enterDemo } from '../../src/account/accountApi.js';
 import { WAVE } from '../../src/downloads/subjects.js';
 import { ownerPath } from '../../src/storage/table.js';
 import { STAND_IN_URL, settle, signIn } from '../support/standInDevice.js';
-import { createTraveller, manyTracks, sound } from './support/traveller.js';
+import { createTravellerWithSound, manyTracks } from './support/traveller.js';
 
 const [album] = ALBUMS;
 
 let phone;
 beforeEach(async () => {
-  phone = await createTraveller();
-  phone.answer(/\/stream/, () => sound());
+  phone = await createTravellerWithSound();
 });
 
 describe('whose downloads they are', () => {

@@ -1,11 +1,10 @@
 import { TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import { WAVE } from '../../src/downloads/subjects.js';
 import {
-  createTraveller,
+  createTravellerWithSound,
   manyTracks,
   refusal,
   sortedIds,
-  sound,
 } from './support/traveller.js';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
@@ -13,8 +12,7 @@ const DAY_MS = 96 * QUARTER_HOUR_MS;
 
 let phone;
 beforeEach(async () => {
-  phone = await createTraveller();
-  phone.answer(/\/stream/, () => sound());
+  phone = await createTravellerWithSound();
 });
 
 describe('the offline wave', () => {

@@ -2,17 +2,10 @@ import mapValues from 'lodash/mapValues.js';
 import reject from 'lodash/reject.js';
 import union from 'lodash/union.js';
 import { genreKey } from '../../protocol/genreKey.js';
+import { KEEP_OUT_TARGETS } from '../../protocol/keepOuts.js';
 import { RATING_PER_STAR } from '../../protocol/marks.js';
 import { createMarkField } from '../listening/markField.js';
 import { keepOutsQuery } from './waveApi.js';
-
-/** By kind, the targets that keep a track out. */
-const TARGETS_OF = {
-  track: ({ id }) => [id],
-  album: ({ albumId }) => [albumId],
-  artist: ({ artistId, credits }) => credits?.map(({ id }) => id) ?? [artistId],
-  genre: ({ genres }) => genres?.map(genreKey) ?? [],
-};
 
 /** What the listener keeps out of the wave. Each is a mark, so it holds at once, and without the server. */
 export function createKeepOuts({
@@ -28,7 +21,7 @@ export function createKeepOuts({
 }) {
   const list = keepOutsQuery(api);
   const { rating } = marks.track;
-  const kinds = mapValues(TARGETS_OF, (targetsOf, subject) => {
+  const kinds = mapValues(KEEP_OUT_TARGETS, (targetsOf, subject) => {
     const field = 'keptOut';
     const choices = tables.inMemory(
       `${subject}-keep-outs-1`,

@@ -105,3 +105,10 @@ export async function createTraveller() {
   await signIn(traveller.services);
   return traveller;
 }
+
+/** A traveller whose server has sound for any track. */
+export async function createTravellerWithSound() {
+  const traveller = await createTraveller();
+  traveller.answer(/\/stream/, () => sound());
+  return traveller;
+}

@@ -1,16 +1,7 @@
-import { genreKey } from '../../../protocol/genreKey.js';
+import { KEEP_OUT_TARGETS } from '../../../protocol/keepOuts.js';
 import { findTracks } from '../library/trackQueries.js';
 import { listKeepOuts } from './keepOuts/keepOuts.js';
 import { findTrackIdsOf } from './rank/rankQueries.js';
-
-const COVERS = {
-  track: (track, { target }) => track.id === target,
-  album: (track, { target }) => track.albumId === target,
-  artist: (track, { target }) =>
-    track.artistId === target || track.credits?.some(({ id }) => id === target),
-  genre: (track, { name }) =>
-    track.genres.map(genreKey).includes(genreKey(name)),
-};
 
 /**
  * Undefined if a wave opens with the track, album or artist that it was started from. Otherwise all
@@ -25,7 +16,8 @@ export async function whySeedIsOut(db, caller, seed, openingIds) {
     listKeepOuts(db, caller),
     findTracks(db, caller, seedIds),
   ]);
-  const covers = entry => track => COVERS[entry.kind](track, entry);
+  const covers = entry => track =>
+    KEEP_OUT_TARGETS[entry.kind](track).includes(entry.target);
   const by =
     items.find(entry => tracks.every(covers(entry))) ??
     items.find(entry => tracks.some(covers(entry)));
