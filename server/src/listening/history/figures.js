@@ -11,11 +11,13 @@ import {
   findPlayColumns,
   findPlayedIds,
 } from './figureQueries.js';
-import { calendarIn } from './periods.js';
+import { calendarIn, inParts } from './periods.js';
 import { rankPlays } from './rankings.js';
 import { sumOverTime, sumPlays } from './timeSums.js';
 import { createTrackTables } from './trackTables.js';
 
+// Reading the plays takes longest, and PostgreSQL builds a JSON array on one core.
+const READERS = 3;
 const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
 async function describeRankings(db, caller, rankings) {
@@ -68,7 +70,9 @@ export function createFigures(db) {
       undatedPlays,
     ] = await Promise.all([
       tracksOf(caller),
-      findPlayColumns(db, caller, period),
+      Promise.all(
+        inParts(period, READERS).map(part => findPlayColumns(db, caller, part)),
+      ),
       before && findPlayedIds(db, caller, before),
       findHeardBefore(db, caller, period),
       countWavePicks(db, caller, period),

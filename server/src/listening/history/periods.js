@@ -1,3 +1,5 @@
+import once from 'lodash/once.js';
+import times from 'lodash/times.js';
 import {
   DAY_LIMITS,
   addDays,
@@ -28,7 +30,9 @@ export function calendarIn(timeZone) {
       to,
       start,
       end,
-      clocks: () => clockChanges(offsetAt, start.getTime(), end.getTime()),
+      clocks: once(() =>
+        clockChanges(offsetAt, start.getTime(), end.getTime()),
+      ),
     };
   }
 
@@ -70,4 +74,16 @@ export function stepOf(period) {
     return days <= 31 ? 'day' : 'week';
   }
   return days <= 1000 ? 'month' : 'year';
+}
+
+/** A period's instants in so many equal parts. */
+export function inParts(period, count) {
+  const { start, end } = period;
+  const edge = place =>
+    new Date(start.getTime() + ((end - start) * place) / count);
+  return times(count, place => ({
+    ...period,
+    start: edge(place),
+    end: edge(place + 1),
+  }));
 }

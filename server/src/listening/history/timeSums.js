@@ -7,7 +7,7 @@ import { FIRST_WEEK_HOUR, WEEK_HOURS, stepOf } from './periods.js';
 const NO_SUMS = { plays: 0, durationMs: 0, waveFinishes: 0, waveSkips: 0 };
 
 /** A period's sums, whole and by step, its `playsByHour` of each weekday, and its `playsByTrack`. */
-export function sumOverTime(period, tracks, { trackIds, hours }, waveDays) {
+export function sumOverTime(period, tracks, playColumns, waveDays) {
   const unit = stepOf(period);
   const steps = splitSpan(period, unit).map(span => ({ ...span, ...NO_SUMS }));
   const stepOfDay = steps.flatMap(step => Array(daysIn(step)).fill(step));
@@ -17,15 +17,18 @@ export function sumOverTime(period, tracks, { trackIds, hours }, waveDays) {
   const weekHours = Array(WEEK_HOURS).fill(0);
   const playsByTrack = new Int32Array(tracks.size);
 
-  trackIds.forEach((id, place) => {
-    if (tracks.has(id)) {
-      const step = stepAt(Math.floor(hours[place] / 24));
-      step.plays++;
-      step.durationMs += tracks.durationsMs[id];
-      weekHours[(hours[place] + FIRST_WEEK_HOUR) % WEEK_HOURS]++;
-      playsByTrack[id]++;
-    }
-  });
+  function addPlay(id, hour) {
+    const step = stepAt(Math.floor(hour / 24));
+    step.plays++;
+    step.durationMs += tracks.durationsMs[id];
+    weekHours[(hour + FIRST_WEEK_HOUR) % WEEK_HOURS]++;
+    playsByTrack[id]++;
+  }
+  for (const { trackIds, hours } of playColumns) {
+    trackIds.forEach(
+      (id, place) => tracks.has(id) && addPlay(id, hours[place]),
+    );
+  }
   for (const { day, waveFinishes, waveSkips } of waveDays) {
     stepAt(day).waveFinishes += waveFinishes;
     stepAt(day).waveSkips += waveSkips;
