@@ -17,6 +17,9 @@ test('on a phone, a bar of last year leads to its plays, which play', async () =
   await findText('9 min less than the year before');
 
   await press(`January ${lastYear} · 1 minute · 1 play`);
+  await screen.findByRole('heading', {
+    name: new RegExp(`January 1, ${lastYear}`),
+  });
   await userEvent.press(await findText(/^12:00\sPM · The Salt Orchard/));
   await findButton('Now playing: Low Tide Lanterns');
   expect(requests.find(({ url }) => url.includes('/history')).url).toMatch(

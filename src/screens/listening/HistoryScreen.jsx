@@ -4,6 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { addDays } from '../../../protocol/calendar.js';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { TrackList } from '../../components/library/TrackList.jsx';
@@ -12,7 +13,7 @@ import { Chip, WrappedChips } from '../../components/ui/Chip.jsx';
 import { FailureNotice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
-import { Text } from '../../components/ui/Text.jsx';
+import { GroupHeading, Text } from '../../components/ui/Text.jsx';
 import { toggleState } from '../../components/ui/toggleState.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -42,7 +43,12 @@ function dayHeadings(t, tracks, today) {
         ? []
         : {
             position,
-            title: named[day] ?? spanName(t, { from: day, to: day }),
+            lines: 1,
+            heading: (
+              <GroupHeading lines={1} style={styles.day}>
+                {named[day] ?? spanName(t, { from: day, to: day })}
+              </GroupHeading>
+            ),
           },
     );
 }
@@ -141,3 +147,5 @@ export default function HistoryScreen({ route: { params = {} }, navigation }) {
     </PageFrame>
   );
 }
+
+const styles = StyleSheet.create({ day: { paddingTop: 13, paddingBottom: 4 } });
