@@ -2,8 +2,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppState, View } from 'react-native';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -38,7 +37,7 @@ function Shell() {
   const listener = useStore(account.listener);
   const [signedOutQueries] = useState(createQueryClient);
   return (
-    <GestureHandlerRootView style={styles.ground}>
+    <View style={styles.ground}>
       {hasWords && listener !== undefined && (
         <ErrorBoundary FallbackComponent={RenderFailure}>
           <ListenerContext value={listener}>
@@ -52,7 +51,7 @@ function Shell() {
           </ListenerContext>
         </ErrorBoundary>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

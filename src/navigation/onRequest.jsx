@@ -13,6 +13,16 @@ const SideQueue = lazyLoad(
   () => import('../screens/player/SideQueue.jsx'),
   UNSEEN,
 );
+const LazyPlayerBar = lazyLoad(
+  () => import('../components/player/PlayerBar.jsx'),
+  { ...UNSEEN, exportName: 'PlayerBar' },
+);
+
+export const PlayerBar = bar => (
+  <ErrorBoundary fallback={null} onError={useServices().toasts.showFailure}>
+    <LazyPlayerBar {...bar} />
+  </ErrorBoundary>
+);
 
 /** Shows its children while `store` holds something. If their code cannot be fetched, it says so and empties the store. */
 function WhileWanted({ store, children }) {

@@ -1,6 +1,5 @@
 import AcceptInviteScreen from '../screens/account/AcceptInviteScreen.jsx';
 import SignInScreen from '../screens/account/SignInScreen.jsx';
-import NowPlayingScreen from '../screens/player/NowPlayingScreen.jsx';
 import SearchScreen from '../screens/search/SearchScreen.jsx';
 import { lazyLoad } from '../components/ui/lazyLoad.jsx';
 
@@ -50,7 +49,7 @@ export const LISTENER_SCREENS = {
   NowPlaying: {
     path: 'now-playing',
     immersive: true,
-    component: NowPlayingScreen,
+    component: lazyLoad(() => import('../screens/player/NowPlayingScreen.jsx')),
   },
   Queue: {
     path: 'queue',

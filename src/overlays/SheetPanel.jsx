@@ -80,7 +80,7 @@ export function CentredPanel({ open, onClose, children }) {
   return (
     open && (
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <FadeIn timing={TIMING.leave} style={styles.card}>
+        <FadeIn duration={TIMING.leave.duration} style={styles.card}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.cardContent]}

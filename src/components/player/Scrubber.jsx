@@ -2,13 +2,13 @@ import identity from 'lodash/identity.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import {
   usePlayer,
   usePlayerState,
   usePosition,
 } from '../../hooks/usePlayer.js';
+import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { clockTime } from '../../i18n/durations.js';
 import { shareOf } from '../../playback/playhead.js';
 import { SEEK_STEP_MS } from '../../playback/winding.js';

@@ -1,20 +1,25 @@
-import { useEffect } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { TIMING } from '../../theme/motion.js';
+import { useEffect, useState } from 'react';
+import { Animated, Easing, Platform } from 'react-native';
+import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 
-/** Fades in while rising a little. Reanimated's `entering` can crash phones on unmount, so it is not used. */
-export function FadeIn({ timing = TIMING.arrive, style, ...rest }) {
-  const shown = useSharedValue(0);
-  const arrival = useAnimatedStyle(() => ({
-    opacity: shown.value,
-    transform: [{ translateY: 14 * (1 - shown.value) }],
-  }));
+const RISE = { inputRange: [0, 1], outputRange: [14, 0] };
+
+/** Fades in while rising a little. */
+export function FadeIn({ duration = 420, style, ...rest }) {
+  const isReduced = useReducedMotion();
+  const [shown] = useState(() => new Animated.Value(isReduced ? 1 : 0));
   useEffect(() => {
-    shown.value = withTiming(1, timing);
-  }, [shown, timing]);
-  return <Animated.View style={[style, arrival]} {...rest} />;
+    const arrival = Animated.timing(shown, {
+      toValue: 1,
+      duration,
+      easing: Easing.bezier(0.2, 0.7, 0.2, 1),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    arrival.start();
+    return arrival.stop;
+  }, [shown, duration]);
+  const transform = [{ translateY: shown.interpolate(RISE) }];
+  return (
+    <Animated.View style={[style, { opacity: shown, transform }]} {...rest} />
+  );
 }

@@ -1,13 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Platform, View } from 'react-native';
 import { useIsShown } from '../../hooks/useIsShown.js';
+import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 
@@ -15,21 +10,29 @@ import { themedStyles } from '../../theme/theme.js';
 export function Loading({ style, children }) {
   const { t } = useTranslation();
   const isShown = useIsShown();
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  const isPulsing = !useReducedMotion() && isShown;
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    if (isShown) {
-      opacity.value = withRepeat(withTiming(0.45, { duration: 800 }), -1, true);
+    const fades = [0.45, 1].map(toValue =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: 800,
+        isInteraction: false,
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    );
+    const pulse = Animated.loop(Animated.sequence(fades));
+    if (isPulsing) {
+      pulse.start();
     }
-    // Setting a plain value ends the animation.
-    return () => opacity.set(1);
-  }, [opacity, isShown]);
+    return pulse.stop;
+  }, [opacity, isPulsing]);
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[style, pulse]}
+      style={[style, { opacity }]}
     >
       {children}
     </Animated.View>

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import { fadeTo } from '../../theme/gradient.js';
 import { themedStyles } from '../../theme/theme.js';
 
@@ -7,16 +6,22 @@ const HEIGHT = 680;
 // Before a table's headings reach the top, where they need the plain background.
 const GONE_AFTER = 260;
 
-/** The `tint` at the top of a page, fading down with its children. It leaves as the page is `scrolled`, a shared value. */
+const whileLeaving = (scrolled, outputRange) =>
+  scrolled.interpolate({
+    inputRange: [0, GONE_AFTER / 2, GONE_AFTER],
+    outputRange,
+    extrapolate: 'clamp',
+  });
+
+/** The `tint` at the top of a page, fading down with its children. It leaves as the page is `scrolled`, an animated value. */
 export function PageTint({ tint, scrolled, children }) {
   const styles = useStyles();
-  const leaving = useAnimatedStyle(() => {
-    const offset = Math.min(scrolled.value, GONE_AFTER);
-    return {
-      opacity: 1 - (offset / GONE_AFTER) ** 2,
-      transform: [{ translateY: -offset }],
-    };
-  }, [scrolled]);
+  const leaving = {
+    opacity: whileLeaving(scrolled, [1, 0.75, 0]),
+    transform: [
+      { translateY: whileLeaving(scrolled, [0, -GONE_AFTER / 2, -GONE_AFTER]) },
+    ],
+  };
   return (
     <Animated.View
       aria-hidden

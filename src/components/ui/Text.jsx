@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { themedStyles } from '../../theme/theme.js';
 import { TEXT_VARIANTS, largestScaleOf } from '../../theme/typography.js';
 
@@ -13,11 +14,10 @@ export function Text({
 }) {
   const tones = useTones();
   return (
-    <NativeText
+    <PaperText
       numberOfLines={lines}
       maxFontSizeMultiplier={largestScaleOf(variant)}
       style={[
-        styles.base,
         variants[variant],
         tones[tone] ?? { color: tone },
         lines && styles.cut,
@@ -42,8 +42,5 @@ const variants = StyleSheet.create(TEXT_VARIANTS);
 const useTones = themedStyles(colors =>
   mapValues(colors, color => ({ color })),
 );
-const styles = StyleSheet.create({
-  base: { textAlign: 'left', writingDirection: 'ltr' },
-  // A long right-to-left name loses its end, not its beginning.
-  cut: { writingDirection: 'auto' },
-});
+// A long right-to-left name loses its end, not its beginning.
+const styles = StyleSheet.create({ cut: { writingDirection: 'auto' } });

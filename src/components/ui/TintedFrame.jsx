@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useCallback, useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { PageFrame } from './Page.jsx';
 import { PageTint } from './PageTint.jsx';
@@ -12,12 +11,12 @@ import { PageTint } from './PageTint.jsx';
  */
 export function TintedFrame({ tint, picture, actions, children }) {
   const { pageTint } = useServices();
-  const scrolled = useSharedValue(0);
+  const [scrolled] = useState(() => new Animated.Value(0));
   const scrolling = useMemo(
     () => ({
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) =>
-        scrolled.set(Math.max(0, nativeEvent.contentOffset.y)),
+        scrolled.setValue(Math.max(0, nativeEvent.contentOffset.y)),
     }),
     [scrolled],
   );

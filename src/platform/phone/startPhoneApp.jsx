@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import app from '../../../app.json';
 import { App } from '../../App.jsx';
 import { createCompanions } from '../../devices/companions/companions.js';
@@ -8,6 +9,11 @@ import { createServices } from '../../services.js';
 export function startPhoneApp(platform) {
   const shared = createServices(platform);
   const services = { ...shared, companions: createCompanions(shared) };
-  const Root = () => <App services={services} />;
+  // A browser's gestures need no root, and its first load does without the library.
+  const Root = () => (
+    <GestureHandlerRootView>
+      <App services={services} />
+    </GestureHandlerRootView>
+  );
   AppRegistry.registerComponent(app.name, () => Root);
 }
