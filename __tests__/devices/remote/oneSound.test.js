@@ -82,14 +82,20 @@ describe('within 10 s of a move', () => {
     expect(all.home.sounding()).toEqual(sounding);
   });
 
-  it('a target that drops off the network leaves the music to the source', async () => {
-    const { home, kitchen } = await moved();
-    kitchen.platform.network.set({ connected: false });
-    await home.pass(5000);
-    kitchen.push.disconnect();
-    await home.pass();
-    expect([home.sounding(), home.mostAtOnce]).toEqual([['phone 1'], 1]);
-  });
+  it.each([
+    ['knowingly', ({ platform }) => platform.network.set({ connected: false })],
+    ['unawares', ({ push }) => push.emit({ type: 'heartbeat' })],
+  ])(
+    'a target that drops off the network %s leaves the music to the source',
+    async (_, drop) => {
+      const { home, kitchen } = await moved();
+      drop(kitchen);
+      await home.pass(5000);
+      kitchen.push.disconnect();
+      await home.pass();
+      expect([home.sounding(), home.mostAtOnce]).toEqual([['phone 1'], 1]);
+    },
+  );
 });
 
 it('one piece of music ends up on one device at most, whatever happens', async () => {

@@ -63,7 +63,7 @@ export function PlayerBar({ hasSideQueue }) {
       <TransportButtons withModes={roomy} />
       <Scrubber times={roomy ? 'beside' : undefined} style={styles.scrubber} />
       <View style={styles.tools}>
-        <HowPickedButton />
+        {(roomy || !source) && <HowPickedButton />}
         {roomy && <LyricsButton />}
         <QueueButton opensBeside={hasSideQueue} />
         {source ? (
