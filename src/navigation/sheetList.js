@@ -65,6 +65,13 @@ const MENUS = [
   'sort',
 ];
 
+/** Beside a sidebar these are broad enough for two columns. */
+const BROAD = ['savedWave', 'waveSetup'];
+
 export default function ListedSheets() {
-  return createElement(SheetHost, { sheetList: SHEETS, menus: MENUS });
+  return createElement(SheetHost, {
+    sheetList: SHEETS,
+    menus: MENUS,
+    broad: BROAD,
+  });
 }

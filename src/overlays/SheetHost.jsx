@@ -72,7 +72,7 @@ function Panel({ isPopover, ...panel }) {
 }
 
 /** Shows the open sheet. On a computer those named in `menus` are popovers. */
-export function SheetHost({ sheetList, menus }) {
+export function SheetHost({ sheetList, menus, broad }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { sheets, tapGuard } = useServices();
@@ -98,6 +98,7 @@ export function SheetHost({ sheetList, menus }) {
         <Panel
           key={shown.key}
           isPopover={isPopover}
+          isBroad={broad.includes(shown.name)}
           open={open}
           onClose={sheets.close}
         >

@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '../components/ui/FadeIn.jsx';
 import { IconButton } from '../components/ui/IconButton.jsx';
 import { InputContext } from '../components/ui/TextField.jsx';
+import { useLayout } from '../hooks/useLayout.js';
 import { GUTTER, RADIUS } from '../theme/metrics.js';
 import { TIMING } from '../theme/motion.js';
 import { themedStyles } from '../theme/theme.js';
@@ -74,13 +75,17 @@ export function RisingPanel({ open, onClose, children }) {
 }
 
 /** A sheet on a wide screen: a card in the middle. */
-export function CentredPanel({ open, onClose, children }) {
+export function CentredPanel({ open, isBroad, onClose, children }) {
+  const { fullRail } = useLayout();
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     open && (
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <FadeIn duration={TIMING.leave.duration} style={styles.card}>
+        <FadeIn
+          duration={TIMING.leave.duration}
+          style={[styles.card, isBroad && fullRail && styles.broad]}
+        >
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.cardContent]}
@@ -128,6 +133,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  broad: { width: 860 },
   close: { position: 'absolute', top: 15, right: 14 },
   cardContent: { paddingHorizontal: 26, paddingTop: 26, paddingBottom: 26 },
 }));
