@@ -5,7 +5,7 @@ import { Chip } from '../ui/Chip.jsx';
 import { chipTitle } from './chipWords.js';
 
 /** The filters that are on. A press takes one off. */
-export function ChosenChips({ chips, onChange }) {
+export function ChosenChips({ chips, onChange, chipStyle }) {
   const { t } = useTranslation('filters');
   return chips.map(chip => (
     <Chip
@@ -16,6 +16,7 @@ export function ChosenChips({ chips, onChange }) {
       title={chipTitle(t, chip)}
       label={t('remove', { title: chipTitle(t, chip) })}
       endIcon={X}
+      style={chipStyle}
       onPress={() => onChange(toggleChip(chips, chip))}
     />
   ));

@@ -14,10 +14,19 @@ const Aside = ({ children }) =>
   );
 
 /** A small pill in a target of the full size. `lead` and `note` are quiet words on either side of its title. */
-export function Chip({ title, lead, note, icon, endIcon, chosen, ...press }) {
+export function Chip({
+  title,
+  lead,
+  note,
+  icon,
+  endIcon,
+  chosen,
+  style,
+  ...press
+}) {
   const styles = useStyles();
   return (
-    <Tappable feedback="shrink" style={styles.target} {...press}>
+    <Tappable feedback="shrink" style={[styles.target, style]} {...press}>
       {({ hovered }) => (
         <View
           style={[

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WAVE_SETTING_VALUES } from '../../../protocol/wave.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useStore } from '../../hooks/useStore.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
@@ -11,7 +12,7 @@ import { Text } from '../ui/Text.jsx';
 import { ACTIVITY_ICONS } from './waveIcons.js';
 
 /** A pill or, with an icon, a tile. Both are narrow, so that a phone holds each setting in one row. */
-function Choice({ title, icon, isChosen, onPress }) {
+function Choice({ title, icon, isChosen, onPress, style }) {
   const styles = useStyles();
   const tone = isChosen ? 'accent' : 'text';
   return (
@@ -20,7 +21,12 @@ function Choice({ title, icon, isChosen, onPress }) {
       label={title}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.pill, icon && styles.tile, isChosen && styles.chosen]}
+      style={[
+        styles.pill,
+        icon && styles.tile,
+        isChosen && styles.chosen,
+        style,
+      ]}
     >
       {icon && <Icon glyph={icon} size={19} tone={tone} />}
       <Text
@@ -39,6 +45,7 @@ export function SettingPills({ name, settings }) {
   const styles = useStyles();
   const { t } = useTranslation('wave');
   const chosen = useStore(settings)[name];
+  const wraps = useLayout().cramped && WAVE_SETTING_VALUES[name].length > 4;
   const label = t(`settings.${name}`);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -52,6 +59,7 @@ export function SettingPills({ name, settings }) {
             title={t(settingKey(name, value))}
             icon={name === 'activity' && ACTIVITY_ICONS[value]}
             isChosen={value === chosen}
+            style={wraps && styles.threeToARow}
             onPress={() => settings.merge({ [name]: value })}
           />
         ))}
@@ -66,7 +74,7 @@ const useStyles = themedStyles(colors => ({
   pill: {
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -81,6 +89,7 @@ const useStyles = themedStyles(colors => ({
     gap: 4,
     borderRadius: RADIUS.input,
   },
+  threeToARow: { minWidth: '32%' },
   chosen: { borderColor: colors.accent, backgroundColor: colors.tinted },
   title: { fontSize: 14 },
   tileTitle: {

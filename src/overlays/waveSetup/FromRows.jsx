@@ -36,7 +36,11 @@ function FromRow({ kind, isFirst, chips, onChange, onOpen }) {
         <Text variant="row">{t(`from.${kind}`)}</Text>
       </View>
       <WrappedChips style={styles.chips}>
-        <ChosenChips chips={chips} onChange={onChange} />
+        <ChosenChips
+          chipStyle={styles.chip}
+          chips={chips}
+          onChange={onChange}
+        />
       </WrappedChips>
       {onOpen && (
         <View style={[styles.name, styles.end]}>
@@ -108,6 +112,7 @@ const useStyles = themedStyles(colors => ({
     gap: 10,
     pointerEvents: 'none',
   },
+  chip: { flexShrink: 1 },
   end: { gap: 4 },
   chips: {
     flex: 1,
