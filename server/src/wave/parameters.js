@@ -40,9 +40,9 @@ export const GENRE = {
 
 export const SIMILARITY = {
   // The probability of a finish outside and inside the anchor's genre, and how sound and artist raise it.
-  outsideGenre: 0.03,
+  outsideGenre: 0.045,
   insideGenre: 0.36,
-  soundLift: 0.7,
+  soundLift: 0.45,
   artistLift: 0.9,
   // For an anchor without a genre, this cosine counts as sharing one.
   cosineAsGenre: 0.6,
@@ -130,7 +130,7 @@ export const PRIOR = {
 };
 
 export const INTENT = {
-  // The share of the posterior that returns to the prior after a finish grows through a session.
+  // The share of the posterior that returns to the prior after a finish grows until taste changes.
   resetPerFinish: 0.006,
   maxReset: 0.12,
   // What is left is enough for one finish to bring the old posterior back.
@@ -166,9 +166,9 @@ export const AFFINITY = {
   cohortDays: 200,
   // p × (1 − p), at a typical probability of a finish.
   informationPerPlay: 0.15,
-  likeBonus: { track: 0.6, album: 0.25, artist: 0.15 },
+  likeBonus: { track: 0.6, album: 0.5, artist: 0.25 },
   // For five stars. One star takes as much away.
-  ratingBonus: { track: 1, album: 0.25, artist: 0.15 },
+  ratingBonus: { track: 1, album: 0.5, artist: 0.25 },
 };
 
 // A rating leans from -1 at one star, which never plays, through 0 at three to 1 at five.
@@ -176,7 +176,7 @@ export const RATING = { neutral: 60, span: 40 };
 
 export const FONDNESS = {
   // For a like or five stars on a whole album or artist. One star takes as much away.
-  bonus: { album: 0.6, artist: 0.5 },
+  bonus: { album: 1, artist: 0.8 },
   // So many of its tracks stand for it in the prior.
   examples: 2,
 };
@@ -259,13 +259,15 @@ export const DIVERSITY = {
   backToBackPenalty: 25,
   dominantArtist: { lastTracks: 100, bonus: 20 },
   // Each finish tires its artist a little, and more in a session that has been repeating artists.
-  fatigue: { perFinish: 0.2, perRepeat: 0.08, finishes: 20 },
+  fatigue: { perFinish: 0.4, perRepeat: 0.08, finishes: 20 },
+  // For each track of its genre among the last few, past the `free` ones, for a listener who enjoys any jumble.
+  sameGenre: { tracks: 6, free: 1, penalty: 1.2 },
   // For another copy of a song, and for the song itself once the library is used up.
   sameSong: { penalty: 10, extraIfLast: 30 },
   // The first that applies counts.
   repeats: [
     { withinMs: DAY_MS / 4, penalty: 8 },
-    { withinMs: 3.75 * DAY_MS, penalty: 2 },
+    { withinMs: 3.75 * DAY_MS, penalty: 2.5 },
     { withinMs: 30 * DAY_MS, penalty: 1, onlyIfSkipped: true },
   ],
   // Skits and hour-long sets make poor radio.

@@ -40,8 +40,6 @@ export async function inMemoryWave(
 
   return {
     heard,
-    index,
-    model,
     wait(ms) {
       now += ms;
     },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import times from 'lodash/times.js';
+import { DAY_MS } from '../../src/wave/parameters.js';
 import { inMemoryWave } from './inMemoryWave.js';
 import { CLUES, countOf, distinct, styledTracks } from './styles.js';
 
@@ -165,6 +166,22 @@ describe('how a wave answers', () => {
       assert.equal(skips, 3);
     });
   }
+
+  it('learns to mix genres for someone who tires of a run of one', async () => {
+    const tracks = styledTracks({ artists: 100, tracks: 1 });
+    const wave = await inMemoryWave(tracks);
+    const stylesOf = rows => rows.map(row => tracks[row].style);
+    times(150, () => {
+      const [row] = wave.pick();
+      const run = countOf(stylesOf(wave.heard.slice(-4)), tracks[row].style);
+      wave.play(row, run < 2 ? 'finish' : 'skip');
+    });
+    wave.wait(40 * DAY_MS);
+    const served = times(3);
+    served.forEach(row => wave.play(row, 'finish'));
+    const styles = stylesOf(wave.pick(served));
+    assert.ok(countOf(styles, 'Meadow') <= 7, String(styles));
+  });
 
   it('follows a like, and turns back when it is undone', async () => {
     const tracks = styledTracks({ artists: 30, tracks: 2 });

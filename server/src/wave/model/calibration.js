@@ -15,6 +15,9 @@ export function createCalibration() {
     scale: (relevance = neutralRelevance) =>
       neutralRelevance + slope * (relevance - neutralRelevance),
 
+    /** From 0, for someone who keeps to one style at a time, towards 1. */
+    variety: () => 1 - slope,
+
     /** A skip says more from someone who rarely skips. */
     bias: () => clamp(logit(finishRate) - logit(baseFinishRate), 0, maxBias),
 

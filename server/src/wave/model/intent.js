@@ -119,6 +119,7 @@ export function createIntent(index) {
 
     /** Starts again from the prior, less whatever is like the `skipped` rows. */
     resetAwayFrom(skipped) {
+      finishes = 0;
       const away = (weight, at) =>
         weight * index.similarity.likelihoodOfSkipping(anchors[at], skipped);
       update(() =>

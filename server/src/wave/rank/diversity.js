@@ -41,6 +41,16 @@ function artistPenalties({ index, model, now }, recent) {
   return penalties;
 }
 
+/** Gives the penalty for more of a genre that has just played, as far as this listener likes variety. */
+export function genrePenalty({ index, model }, recent) {
+  const { mainGenre } = index.membership;
+  const { tracks, free, penalty } = DIVERSITY.sameGenre;
+  const codes = recent.slice(-tracks).map(row => mainGenre[row]);
+  const counts = countBy(codes.filter(Boolean));
+  const perTrack = penalty * model.calibration.variety();
+  return row => perTrack * Math.max((counts[mainGenre[row]] ?? 0) - free, 0);
+}
+
 /** Gives the penalty for playing a track straight after the `recent` rows, queued ones included. */
 export function spacingAfter(request, recent) {
   const { artistId, song } = request.index.tracks;

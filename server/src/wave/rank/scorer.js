@@ -3,13 +3,24 @@ import sum from 'lodash/sum.js';
 import { misfit } from '../../../../protocol/waveFit.js';
 import { SCORE } from '../parameters.js';
 import { drawWeighted, logit } from '../probability.js';
-import { lengthPenalty, repeatPenalty, spacingAfter } from './diversity.js';
+import {
+  genrePenalty,
+  lengthPenalty,
+  repeatPenalty,
+  spacingAfter,
+} from './diversity.js';
 import { characterOf } from './filters.js';
 import { feelFilter } from './ownFit.js';
 
 /** Whether a mixed wave keeps this position for a track that the listener has never played. */
 export const isExploring = ({ character }, position) =>
   character === 'mixed' && (position + 1) % SCORE.newTrackEvery === 0;
+
+function addScaled(sums, values, scale) {
+  for (let at = 0; at < sums.length; at++) {
+    sums[at] += scale * values[at];
+  }
+}
 
 /** Gives what the mood, activity and character add to a track's score. */
 function settingsScorer(request) {
@@ -53,9 +64,8 @@ export function createScorer(request, target, candidates) {
     const total = sum(given);
     const sums = new Float64Array(candidates.length);
     given.forEach((weight, place) => {
-      const likelihoods = weight > 0 ? likelihoodsOf(exemplars[place].row) : [];
-      for (let at = 0; at < likelihoods.length; at++) {
-        sums[at] += (weight / total) * likelihoods[at];
+      if (weight > 0) {
+        addScaled(sums, likelihoodsOf(exemplars[place].row), weight / total);
       }
     });
     return sums.map(chance =>
@@ -90,6 +100,7 @@ export function createScorer(request, target, candidates) {
     /** The `scores` for one position in the wave, and the `relevance` in each. */
     scoreAfter({ recent, queued, position }) {
       const spacingPenalty = spacingAfter(request, recent);
+      const sameGenrePenalty = genrePenalty(request, isInferred ? recent : []);
       const wantsNew = isExploring(settings, position);
       const relevance = relevanceBy(weightsAfter(queued));
       const scores = candidates.map(
@@ -99,6 +110,7 @@ export function createScorer(request, target, candidates) {
           (wantsNew && model.history.isNew(row) ? SCORE.newTrackBonus : 0) +
           SCORE.jitter * random() -
           penalties[at] -
+          sameGenrePenalty(row) -
           spacingPenalty(row),
       );
       return { scores, relevance };
