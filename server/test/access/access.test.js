@@ -42,7 +42,8 @@ describe('every route, in every role', () => {
         const answer = await person.call(method, path, body);
         answers[role] = answer.status;
         if (answer.status >= 400) {
-          assert.deepEqual(Object.keys(answer.body.error), ['code', 'message']);
+          const { values, ...error } = answer.body.error;
+          assert.deepEqual(Object.keys(error), ['code', 'message']);
         }
       }
       assert.deepEqual(answers, row.answers);
