@@ -32,6 +32,16 @@ const WHO_MAY = {
   owner: { description: 'Owners only.' },
 };
 
+function whoMay({ access, visitors } = {}) {
+  const { description = '', ...rest } = WHO_MAY[access] ?? {};
+  return visitors
+    ? {
+        ...rest,
+        description: `Also for a party's visitors. ${description}`.trim(),
+      }
+    : WHO_MAY[access];
+}
+
 function referenceTo(schema) {
   const name = findKey(NAMED_SCHEMAS, named => named === schema);
   return name && { $ref: `${name}#` };
@@ -63,7 +73,7 @@ export async function describeApi(server) {
   )) {
     const response = { ...schema.response, '4xx': NAMED_SCHEMAS.Refusal };
     const described = {
-      ...WHO_MAY[config?.access],
+      ...whoMay(config),
       ...schema,
       response,
       tags: [url.split('/')[2]],

@@ -1,6 +1,6 @@
 import { isBlank } from './blankText.js';
 
-export const ROLES = ['owner', 'member', 'guest'];
+export const ROLES = ['owner', 'member', 'guest', 'visitor'];
 export const DEVICE_KINDS = ['phone', 'tablet', 'computer', 'tv', 'watch'];
 
 export const USERNAME_MAX = 64;

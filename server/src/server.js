@@ -106,7 +106,7 @@ async function registerAreas(
     mediaKeys,
     filledPlaylist: filled,
   });
-  registerParty(api, { db, bus, settings, sockets });
+  registerParty(api, { db, bus, settings, sockets, mediaKeys, match });
   registerSpeakers(api, {
     db,
     bus,

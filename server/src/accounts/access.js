@@ -6,6 +6,8 @@ const ownerOnly = () => forbidden('Owner only', 'owner_only');
 const membersOnly = () => forbidden('Guests cannot do this', 'members_only');
 const ownDeviceOnly = () =>
   forbidden('Do this on your own phone or computer', 'own_device_only');
+const partyOnly = () =>
+  forbidden('A visitor can only take part in the party', 'party_only');
 
 /**
  * What a route may name as `config.access`, each giving the refusal for a
@@ -21,6 +23,15 @@ const LEVELS = {
   owner: ({ role }) => (role === 'owner' ? null : ownerOnly()),
 };
 
+function refusalFor(caller, { access = 'listener', visitors }) {
+  if (!caller) {
+    return signInNeeded();
+  }
+  return caller.role === 'visitor' && !visitors
+    ? partyOnly()
+    : LEVELS[access](caller);
+}
+
 function identify({ db, mediaKeys }, request, access) {
   const token = /^Bearer (\S+)$/i.exec(
     request.headers.authorization ?? '',
@@ -34,7 +45,10 @@ function identify({ db, mediaKeys }, request, access) {
   return sessionId && findCallerBySessionId(db, sessionId);
 }
 
-/** Closes every route that is not marked `access: 'public'`, and sets `request.caller`. */
+/**
+ * Closes every route that is not marked `access: 'public'`, and sets `request.caller`.
+ * To a party's visitors a route stays closed unless it is also marked `visitors: true`.
+ */
 export function guardRoutes(api, { db, mediaKeys }) {
   api.decorateRequest('caller', null);
 
@@ -48,12 +62,12 @@ export function guardRoutes(api, { db, mediaKeys }) {
   });
 
   api.addHook('onRequest', async request => {
-    const { access = 'listener' } = request.routeOptions.config;
-    if (access === 'public') {
+    const { config } = request.routeOptions;
+    if (config.access === 'public') {
       return;
     }
-    const caller = await identify({ db, mediaKeys }, request, access);
-    const refusal = caller ? LEVELS[access](caller) : signInNeeded();
+    const caller = await identify({ db, mediaKeys }, request, config.access);
+    const refusal = refusalFor(caller, config);
     if (refusal) {
       throw refusal;
     }

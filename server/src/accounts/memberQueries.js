@@ -4,10 +4,10 @@ const membersWhere = condition => sql`
   select u.id, u.username, u.role, u.created_at as "createdAt",
     array(select folder_id from folder_access where user_id = u.id order by folder_id) as "folderIds",
     (select count(*)::integer from playlists where owner_id = u.id and shared) as "sharedPlaylists"
-  from users u where u.role <> 'guest' and ${condition}
+  from users u where u.role in ('owner', 'member') and ${condition}
   order by u.created_at, u.id`;
 
-/** Owners and members, oldest first; never guests. */
+/** Owners and members, oldest first; never guests or visitors. */
 export const listMembers = db => db.rows(membersWhere(sql`true`));
 
 export const findMember = (db, id) => db.row(membersWhere(sql`u.id = ${id}`));

@@ -47,10 +47,10 @@ export const keepNewestGuests = (db, count) =>
   db.run(sql`
     delete from users where id in (select id from users where role = 'guest' order by created_at desc offset ${count})`);
 
-/** Guests whose day is over go, with all that they made; so do sessions that ran out. */
+/** Guests and visitors whose time is over go, with all that they made; so do sessions that ran out. */
 export async function deleteExpired(db) {
   await db.run(
-    sql`delete from users where role = 'guest' and expires_at < now()`,
+    sql`delete from users where role in ('guest', 'visitor') and expires_at < now()`,
   );
   await db.run(sql`delete from sessions where expires_at < now()`);
 }

@@ -23,9 +23,10 @@ export const trackIsPlayable = caller => sql`
     select from parties p join playable_party_entries e on e.party_id = p.id
     where p.host_session_id = ${caller.sessionId} and e.track_id = t.id))`;
 
-/** True for a cover `art` that the screen of the caller's party shows to the room. */
-export const coverIsAtParty = caller => sql`
-  exists (
+/** True for a cover `art` that the screen of the caller's party shows to the room, or in a folder that they may add from. */
+export const coverIsAtParty = caller => sql`(
+  art.folder_id in (select folder_id from party_folder_access where user_id = ${caller.userId})
+  or exists (
     select from party_people me
     join parties p on p.id = me.party_id
     join lateral (
@@ -35,4 +36,4 @@ export const coverIsAtParty = caller => sql`
     ) shown on true
     join tracks on tracks.id = shown.track_id
     join albums on albums.id = tracks.album_id
-    where ${isAtParty(caller)} and art.id in (tracks.artwork_id, albums.artwork_id))`;
+    where ${isAtParty(caller)} and me.admitted and art.id in (tracks.artwork_id, albums.artwork_id)))`;

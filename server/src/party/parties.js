@@ -1,23 +1,29 @@
 import { tidyCode } from '../../../protocol/accounts.js';
 import { lockUser } from '../accounts/userQueries.js';
-import { publish } from '../database/bus.js';
 import { withFreeCode } from '../devices/screenCodes.js';
 import { Refusal, conflict, forbidden } from '../errors.js';
-import { PARTY_CHANGED } from './partyUpdates.js';
+import { announceParty } from './partyUpdates.js';
 import {
   deleteParty,
   findPartyOf,
   findPartyToJoin,
+  hasEnded,
   insertParty,
   moveParty,
+  noteRemoval,
   placePerson,
   removePerson,
   touchPartyOf,
 } from './partyQueries.js';
-import { readParty, viewNameFor } from './partyView.js';
+import { readParty } from './partyView.js';
+import { notePoll } from './playbackQueries.js';
 
 export const hostOnly = () =>
   forbidden('Only the host can do this', 'host_only');
+export const partyOver = () =>
+  new Refusal(404, 'party_over', 'The party has ended');
+export const removedFromParty = () =>
+  forbidden('The host removed you from this party', 'removed_from_party');
 const stillHosting = () =>
   conflict('End the party that you are hosting first', 'still_hosting');
 
@@ -26,11 +32,32 @@ export const changeParty = (db, caller, steps) =>
   db.transaction(async tx => {
     const party = await touchPartyOf(tx, caller);
     if (!party) {
-      throw new Refusal(404, 'party_over', 'The party is over');
+      throw partyOver();
     }
     await steps(tx, party);
-    await publish(tx, PARTY_CHANGED, { partyId: party.id });
+    await announceParty(tx, party.id);
   });
+
+export const changeOwnParty = (db, caller, steps) =>
+  changeParty(db, caller, (tx, party) => {
+    if (party.hostId !== caller.userId) {
+      throw hostOnly();
+    }
+    return steps(tx, party);
+  });
+
+async function findByCode(tx, caller, code) {
+  const party = await findPartyToJoin(tx, caller, code);
+  if (!party) {
+    throw (await hasEnded(tx, code))
+      ? partyOver()
+      : new Refusal(404, 'party_code_invalid', 'No party has that code');
+  }
+  if (party.wasRemoved) {
+    throw removedFromParty();
+  }
+  return party;
+}
 
 /** Starting, joining, leaving and ending. */
 export function createParties({ db, basePath }) {
@@ -39,14 +66,20 @@ export function createParties({ db, basePath }) {
       await lockUser(tx, caller.userId);
       const { id: partyId } = await findParty(tx);
       await placePerson(tx, caller.userId, partyId);
-      await publish(tx, PARTY_CHANGED, { partyId });
+      await announceParty(tx, partyId);
     });
 
   return {
     async describe(caller) {
       const party = await findPartyOf(db, caller);
-      const views = party && (await readParty(db, party.id, basePath));
-      return views ? views[viewNameFor(caller, views)] : null;
+      if (!party) {
+        return null;
+      }
+      const isHosting = party.hostDeviceId === caller.sessionId;
+      if (isHosting && (await notePoll(db, party.id))) {
+        await announceParty(db, party.id);
+      }
+      return (await readParty(db, party.id, basePath)).viewFor(caller);
     },
 
     /** A party that the caller already hosts moves to this device, with its code and queue. */
@@ -60,14 +93,7 @@ export function createParties({ db, basePath }) {
 
     join: (caller, typedCode) =>
       enter(caller, async tx => {
-        const party = await findPartyToJoin(tx, caller, tidyCode(typedCode));
-        if (!party) {
-          throw new Refusal(
-            404,
-            'party_code_invalid',
-            'No party has that code',
-          );
-        }
+        const party = await findByCode(tx, caller, tidyCode(typedCode));
         const present = await findPartyOf(tx, caller);
         if (present?.hostId === caller.userId && present.id !== party.id) {
           throw stillHosting();
@@ -83,12 +109,19 @@ export function createParties({ db, basePath }) {
         return removePerson(tx, caller.userId);
       }),
 
-    end: caller =>
-      changeParty(db, caller, (tx, party) => {
-        if (party.hostId !== caller.userId) {
-          throw hostOnly();
+    remove: (caller, userId) =>
+      changeOwnParty(db, caller, async (tx, party) => {
+        if (userId === party.hostId) {
+          throw stillHosting();
         }
-        return deleteParty(tx, party.id);
+        if (await noteRemoval(tx, party.id, userId)) {
+          await removePerson(tx, userId);
+        }
       }),
+
+    end: caller =>
+      changeOwnParty(db, caller, (tx, party) => deleteParty(tx, party.id)),
+
+    hasEnded: typedCode => hasEnded(db, tidyCode(typedCode)),
   };
 }

@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
 import { PARTY_IDLE_HOURS } from '../../../protocol/party.js';
-import { isAtParty, trackIsPlayable } from '../library/visibilityQueries.js';
+import { isAtParty } from '../library/visibilityQueries.js';
+import { positionNow } from './playbackQueries.js';
 
 const hostColumns = sql`p.id, p.host_id as "hostId", p.host_session_id as "hostDeviceId"`;
 
+/** Also for a visitor who waits to be let in. */
 export const findPartyOf = (db, caller) =>
   db.row(
     sql`
@@ -16,16 +18,25 @@ export const findPartyOf = (db, caller) =>
 export const touchPartyOf = (tx, caller) =>
   tx.row(sql`
     update parties p set changed_at = now() from party_people me
-    where me.party_id = p.id and ${isAtParty(caller)}
+    where me.party_id = p.id and me.admitted and ${isAtParty(caller)}
     returning ${hostColumns}`);
 
 /** A guest meets nobody else, so their party is theirs alone and they can join no other. */
 export const findPartyToJoin = (db, caller, joinCode) =>
   db.row(sql`
-    select p.id from parties p join users host on host.id = p.host_id
+    select p.id,
+      exists (select from party_removals where party_id = p.id and user_id = ${caller.userId}) as "wasRemoved"
+    from parties p join users host on host.id = p.host_id
     where p.join_code = ${joinCode}
       and (host.id = ${caller.userId} or 'guest' not in (host.role, ${caller.role}))
     for key share of p`);
+
+export const hasEnded = async (db, joinCode) =>
+  Boolean(
+    await db.row(sql`
+      select 1 from ended_parties ended
+      where join_code = ${joinCode} and not exists (select from parties where join_code = ended.join_code)`),
+  );
 
 /** Undefined where the code is taken. */
 export const insertParty = (tx, { userId, sessionId }, joinCode) =>
@@ -33,9 +44,12 @@ export const insertParty = (tx, { userId, sessionId }, joinCode) =>
     insert into parties (join_code, host_id, host_session_id) values (${joinCode}, ${userId}, ${sessionId})
     on conflict (join_code) do nothing returning id`);
 
+/** The playing track waits at its place for the new device to take it up. */
 export const moveParty = (tx, { userId, sessionId }) =>
   tx.row(sql`
-    update parties set host_session_id = ${sessionId}, changed_at = now()
+    update parties p set host_session_id = ${sessionId}, changed_at = now(),
+      position_ms = ${positionNow}, reported_at = now(),
+      reported_state = case when host_session_id = ${sessionId} then reported_state else 'paused' end
     where host_id = ${userId} returning id`);
 
 export const deleteParty = (tx, partyId) =>
@@ -43,13 +57,17 @@ export const deleteParty = (tx, partyId) =>
 
 export const deleteIdleParties = db =>
   db.run(sql`
+    with forgotten as (delete from ended_parties where ended_at < now() - interval '30 days')
     delete from parties where changed_at < now() - ${PARTY_IDLE_HOURS} * interval '1 hour'`);
 
-/** Takes a person out of any other party, with the tracks of theirs that wait there. */
+/** Takes a person out of any other party, with their waiting tracks and their votes there. */
 export const placePerson = (tx, userId, partyId) =>
   tx.run(sql`
     with withdrawn as (
       delete from party_entries where user_id = ${userId} and turn is null and party_id <> ${partyId}
+    ), unvoted as (
+      delete from party_votes v using party_entries e
+      where v.user_id = ${userId} and e.id = v.entry_id and e.party_id <> ${partyId}
     )
     insert into party_people (user_id, party_id) values (${userId}, ${partyId})
     on conflict (user_id) do update set party_id = excluded.party_id`);
@@ -59,13 +77,14 @@ export const removePerson = (tx, userId) =>
     with withdrawn as (delete from party_entries where user_id = ${userId} and turn is null)
     delete from party_people where user_id = ${userId}`);
 
-/** Changes nothing for a track that the host's device cannot play. */
-export const setPlaying = (tx, caller, partyId, { trackId, entryId }) =>
+/** Keeps a person from coming back. Gives 0 for someone who is not at the party. */
+export const noteRemoval = (tx, partyId, userId) =>
   tx.run(sql`
-    update parties party set playing_track_id = t.id, playing_entry_id = (
-      select id from party_entries where id = ${entryId} and party_id = party.id and track_id = t.id)
-    from tracks t
-    where party.id = ${partyId} and t.id = ${trackId} and ${trackIsPlayable(caller)}`);
+    insert into party_removals (party_id, user_id, pass_hash)
+    select me.party_id, u.id, s.token_hash
+    from party_people me join users u on u.id = me.user_id
+    left join sessions s on s.user_id = u.id and u.role = 'visitor'
+    where me.party_id = ${partyId} and u.id = ${userId}`);
 
 export const countWaiting = (tx, partyId, { userId, trackId }) =>
   tx.row(sql`
@@ -85,6 +104,18 @@ export const findUnplayedEntry = (tx, partyId, entryId) =>
 export const setRemovedBy = (tx, entryId, userId) =>
   tx.run(
     sql`update party_entries set removed_by = ${userId} where id = ${entryId}`,
+  );
+
+/** A vote that comes after its track has left the queue changes nothing. */
+export const insertVote = (tx, partyId, { userId, entryId }) =>
+  tx.run(sql`
+    insert into party_votes (entry_id, user_id)
+    select id, ${userId} from party_entries where id = ${entryId} and party_id = ${partyId} and turn is null
+    on conflict do nothing`);
+
+export const deleteVote = (tx, { userId, entryId }) =>
+  tx.run(
+    sql`delete from party_votes where entry_id = ${entryId} and user_id = ${userId}`,
   );
 
 export const markPlayed = (tx, partyId, entryIds) =>

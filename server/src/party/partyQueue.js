@@ -1,21 +1,26 @@
-import { PARTY_WAITING_MAX } from '../../../protocol/party.js';
+import { PARTY_WAITING_MAX, waitingMaxFor } from '../../../protocol/party.js';
 import { conflict, forbidden, orNotFound } from '../errors.js';
 import { getTrack } from '../library/items.js';
-import { changeParty, hostOnly } from './parties.js';
+import { withPartyFolders } from './choiceQueries.js';
+import { changeOwnParty, changeParty, hostOnly } from './parties.js';
 import {
   countWaiting,
+  deleteVote,
   findUnplayedEntry,
   insertEntry,
+  insertVote,
   markPlayed,
-  setPlaying,
   setRemovedBy,
 } from './partyQueries.js';
+import { canSkip } from './partyView.js';
+import { setPlaying, setState } from './playbackQueries.js';
+import { findParty } from './viewQueries.js';
 
-function checkRoom({ hasTrack, own, all }) {
+function checkRoom(caller, { hasTrack, own, all }) {
   if (hasTrack) {
     throw conflict('That track is already in the queue', 'already_waiting');
   }
-  if (own >= PARTY_WAITING_MAX.person) {
+  if (own >= waitingMaxFor(caller)) {
     throw conflict(
       `You have ${own} tracks waiting. Add more once one has played`,
       'too_many_waiting',
@@ -31,9 +36,9 @@ function checkRoom({ hasTrack, own, all }) {
 
 export const addToParty = (db, caller, trackId) =>
   changeParty(db, caller, async (tx, party) => {
-    await getTrack(tx, caller, trackId);
+    await getTrack(tx, await withPartyFolders(tx, caller), trackId);
     const entry = { userId: caller.userId, trackId };
-    checkRoom(await countWaiting(tx, party.id, entry));
+    checkRoom(caller, await countWaiting(tx, party.id, entry));
     await insertEntry(tx, party.id, entry);
   });
 
@@ -60,27 +65,39 @@ export const createPartyQueue = ({ db, sockets }) => ({
   restore: (caller, entryId) =>
     changeEntry(db, caller, entryId, async (tx, party, entry) => {
       if (entry.removedBy === caller.userId) {
-        checkRoom(await countWaiting(tx, party.id, entry));
+        checkRoom(caller, await countWaiting(tx, party.id, entry));
         await setRemovedBy(tx, entryId, null);
       } else if (entry.removedBy) {
         throw forbidden('Only whoever removed a track can put it back');
       }
     }),
 
-  notePlaying: (caller, { playedEntryIds, ...playing }) =>
+  vote: (caller, entryId) =>
+    changeParty(db, caller, (tx, party) =>
+      insertVote(tx, party.id, { userId: caller.userId, entryId }),
+    ),
+
+  withdrawVote: (caller, entryId) =>
+    changeParty(db, caller, tx =>
+      deleteVote(tx, { userId: caller.userId, entryId }),
+    ),
+
+  notePlaying: (caller, { playedEntryIds = [], ...report }) =>
     changeParty(db, caller, async (tx, party) => {
       if (party.hostDeviceId !== caller.sessionId) {
         throw hostOnly();
       }
       await markPlayed(tx, party.id, playedEntryIds);
-      await setPlaying(tx, caller, party.id, playing);
+      if (!report.trackId || (await setPlaying(tx, caller, party.id, report))) {
+        await setState(tx, party.id, report);
+      }
     }),
 
   /** Names the track, so that a press that comes too late does not skip the next one. */
   skip: (caller, trackId) =>
-    changeParty(db, caller, (tx, { hostId, hostDeviceId }) => {
-      if (hostId !== caller.userId) {
-        throw hostOnly();
+    changeOwnParty(db, caller, async (tx, { id, hostId, hostDeviceId }) => {
+      if (!canSkip(await findParty(tx, id))) {
+        throw conflict('The party is not playing', 'party_not_playing');
       }
       sockets
         .deliver(

@@ -1,19 +1,24 @@
-import mapValues from 'lodash/mapValues.js';
 import { coalesce } from '../coalesce.js';
+import { publish } from '../database/bus.js';
+import { runPeriodically } from '../http/runPeriodically.js';
 import { findPartyOf } from './partyQueries.js';
-import { readParty, viewNameFor } from './partyView.js';
-import { findPeople } from './viewQueries.js';
+import { readParty } from './partyView.js';
+import { POLL_LAPSE_MS } from './playbackQueries.js';
 
-/** `{ partyId }`. A trigger sends it too. */
-export const PARTY_CHANGED = 'party-changed';
+/** `{ partyId }`. Triggers send it too. */
+const PARTY_CHANGED = 'party-changed';
+
+export const announceParty = (tx, partyId) =>
+  publish(tx, PARTY_CHANGED, { partyId });
 
 const asMessage = party => JSON.stringify({ type: 'party', party });
 const NO_PARTY = asMessage(null);
 
 /** Sends each socket its user's party, when it connects and whenever that changes. */
-export function sendPartyUpdates({ db, bus, sockets, basePath }) {
+export function sendPartyUpdates(api, { db, bus, sockets, basePath }) {
   const lastSent = new WeakMap();
   const changedIds = new Set();
+  const polledIds = new Set();
 
   function sendIfNew(connection, partyId, text) {
     if (lastSent.get(connection)?.text !== text) {
@@ -23,22 +28,19 @@ export function sendPartyUpdates({ db, bus, sockets, basePath }) {
   }
 
   async function broadcast(partyId) {
-    const [views, people] = await Promise.all([
-      readParty(db, partyId, basePath),
-      findPeople(db, partyId),
-    ]);
-    const texts = mapValues(views, asMessage);
-    const userIds = new Set(views && people.map(({ userId }) => userId));
-    const isThere = ({ userId, sharedScreen }) =>
-      userIds.has(userId) &&
-      (!sharedScreen || userId === views.forRoom.host.id);
+    const { viewFor, restsOnPoll } = await readParty(db, partyId, basePath);
     for (const connection of sockets.connections.all()) {
-      const { caller } = connection;
-      if (isThere(caller)) {
-        sendIfNew(connection, partyId, texts[viewNameFor(caller, views)]);
+      const view = viewFor(connection.caller);
+      if (view) {
+        sendIfNew(connection, partyId, asMessage(view));
       } else if (lastSent.get(connection)?.partyId === partyId) {
         sendIfNew(connection, null, NO_PARTY);
       }
+    }
+    if (restsOnPoll) {
+      polledIds.add(partyId);
+    } else {
+      polledIds.delete(partyId);
     }
   }
 
@@ -56,6 +58,10 @@ export function sendPartyUpdates({ db, bus, sockets, basePath }) {
   }
 
   bus.subscribe(PARTY_CHANGED, noteChange);
+  // Nothing announces that a host's device has stopped asking.
+  runPeriodically(api, POLL_LAPSE_MS, async () =>
+    polledIds.forEach(partyId => noteChange({ partyId })),
+  );
   sockets.onOpen(async connection => {
     const party = await findPartyOf(db, connection.caller);
     if (!lastSent.has(connection)) {

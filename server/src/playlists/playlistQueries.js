@@ -18,7 +18,7 @@ const visiblePlaylists = (
       'userId', u.id, 'role', u.role, 'folderIds', ${userFolderIds}::text[]) end as owner
   from playlists p join users u on u.id = p.owner_id
   where ${isThere} and ${condition}
-    and (p.owner_id = ${caller.userId} or (p.shared and ${caller.role !== 'guest'}))`;
+    and (p.owner_id = ${caller.userId} or (p.shared and ${!['guest', 'visitor'].includes(caller.role)}))`;
 
 /** The caller's own first, then those that others share; each lot by last change. */
 export const listPlaylists = (db, caller) =>

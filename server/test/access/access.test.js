@@ -3,7 +3,15 @@ import { after, before, describe, it } from 'node:test';
 import { createHousehold } from './household.js';
 import { ACCESS_TABLE, requestOf } from './table.js';
 
-const ROLES = ['nobody', 'guest', 'member', 'otherMember', 'tv', 'owner'];
+const ROLES = [
+  'nobody',
+  'visitor',
+  'guest',
+  'member',
+  'otherMember',
+  'tv',
+  'owner',
+];
 
 describe('every route, in every role', () => {
   let household;
@@ -15,6 +23,9 @@ describe('every route, in every role', () => {
   // A new session each time, since some routes end the caller's.
   function personIn(role) {
     const { server, owner } = household;
+    if (role === 'visitor') {
+      return household.addVisitor();
+    }
     if (role === 'tv') {
       return server.addSession(owner.user.id, { sharedScreen: true });
     }

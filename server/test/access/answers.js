@@ -1,9 +1,11 @@
 /**
  * The status that each role gets. `tv` is a shared screen signed in as the
- * owner. Spread one of these and override a role where a route differs.
+ * owner, and `visitor` is at a party that is open to the main folder.
+ * Spread one of these and override a role where a route differs.
  */
 export const forListeners = status => ({
   nobody: 401,
+  visitor: 403,
   guest: status,
   member: status,
   otherMember: status,
@@ -14,6 +16,7 @@ export const forListeners = status => ({
 export const forAnyone = status => ({
   ...forListeners(status),
   nobody: status,
+  visitor: status,
 });
 export const forMembers = status => ({ ...forListeners(status), guest: 403 });
 export const forOwnDevices = status => ({ ...forMembers(status), tv: 403 });

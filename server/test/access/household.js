@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
+import { letVisitorsIn, visit } from '../party/visiting.js';
 import { scanned, writeMusic } from '../support/music.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -44,8 +45,21 @@ export async function createHousehold() {
       ({ title }) => title === `${name} track`,
     );
 
+  let partyHost;
+  /** The only visitor at a party of someone else's, who may add from `main`. */
+  async function addVisitor() {
+    partyHost ??= await server.addUser('member');
+    await server.db.run({
+      text: "delete from attempts where key like 'visitor%'",
+    });
+    await partyHost.post('/api/party');
+    await partyHost.delete('/api/party/visitors');
+    return visit(server, await letVisitorsIn(partyHost));
+  }
+
   return {
     server,
+    addVisitor,
     guest,
     member,
     otherMember: await server.addUser('member'),

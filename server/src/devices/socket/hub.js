@@ -17,6 +17,8 @@ export function openHub(api, { db, bus, log, basePath }) {
   const connections = createConnections();
   const signInMessages = createMessageTypes();
   const messages = createMessageTypes();
+  // A party's visitors only listen.
+  const visitorMessages = createMessageTypes();
   const openSteps = [];
   const endSteps = [];
   let isStopping = false;
@@ -32,6 +34,8 @@ export function openHub(api, { db, bus, log, basePath }) {
       // Only what never changes: a role or a folder can be taken away while the socket is open.
       const { userId, sessionId, sharedScreen } = caller;
       connection.caller = { userId, sessionId, sharedScreen };
+      connection.accepted =
+        caller.role === 'visitor' ? visitorMessages : messages;
       connections.add(connection);
       connection.send({ type: 'welcome', address: connection.address });
       await Promise.all(openSteps.map(step => step(connection, replaces)));
@@ -46,10 +50,7 @@ export function openHub(api, { db, bus, log, basePath }) {
   const handlers = {
     logError,
     onMessage: (connection, data) =>
-      (connection.caller ? messages : signInMessages).dispatch(
-        connection,
-        data,
-      ),
+      (connection.accepted ?? signInMessages).dispatch(connection, data),
     onEnd(connection) {
       connections.remove(connection);
       return Promise.all(endSteps.map(step => step(connection, isStopping)));

@@ -42,4 +42,4 @@ export const deleteOldFormerUsers = db =>
 export const findListener = (db, id) =>
   db.row(sql`
     select u.id as "userId", u.username, u.role, ${userFolderIds} as "folderIds"
-    from users u where u.id = ${id} and u.role <> 'guest'`);
+    from users u where u.id = ${id} and u.role in ('owner', 'member')`);

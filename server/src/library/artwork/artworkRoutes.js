@@ -18,7 +18,7 @@ const wantedIn = ({ caller, params, query }) => ({
 
 export function registerArtworkRoutes(api, { sendCover, sendColour }) {
   api.get('/artwork/:id', {
-    config: { access: 'media' },
+    config: { access: 'media', visitors: true },
     schema: {
       summary: 'Get a cover as JPEG, at the next served size up',
       params: object({ id: libraryId }),
@@ -29,6 +29,7 @@ export function registerArtworkRoutes(api, { sendCover, sendColour }) {
   });
 
   api.get('/artwork/:id/colour', {
+    config: { visitors: true },
     schema: {
       summary: 'Get the main colour of a cover, as #rrggbb',
       params: object({ id: libraryId }),

@@ -15,6 +15,12 @@ const oneOf = (list, idField) =>
     path: `/api/${list}/${track[idField]}`,
   }));
 
+// A visitor's party is open to the main folder, as `otherMember` is.
+const alsoForVisitors = row => ({
+  ...row,
+  answers: { ...row.answers, visitor: row.answers.otherMember },
+});
+
 export const rows = [
   ...[
     'library',
@@ -44,8 +50,8 @@ export const rows = [
   })),
   ...inEachFolder('GET /api/artwork/:id', track => ({
     path: track.artworkUrl,
-  })),
+  })).map(alsoForVisitors),
   ...inEachFolder('GET /api/artwork/:id/colour', track => ({
     path: track.artworkUrl.replace('?', '/colour?'),
-  })),
+  })).map(alsoForVisitors),
 ];
