@@ -390,6 +390,7 @@ components:
                 - owner
                 - member
                 - guest
+                - visitor
           additionalProperties: false
       additionalProperties: false
     Refusal:
@@ -818,6 +819,7 @@ paths:
                           - owner
                           - member
                           - guest
+                          - visitor
                     additionalProperties: false
                 additionalProperties: false
         4XX:
@@ -4763,6 +4765,7 @@ paths:
       summary: Get a cover as JPEG, at the next served size up
       tags:
         - artwork
+      description: Also for a party's visitors.
       parameters:
         - schema:
             type: integer
@@ -4798,6 +4801,7 @@ paths:
       summary: "Get the main colour of a cover, as #rrggbb"
       tags:
         - artwork
+      description: Also for a party's visitors.
       parameters:
         - schema:
             type: string
@@ -10192,11 +10196,44 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/party/ended:
+    get:
+      summary: Say whether a code is that of a party which has ended
+      tags:
+        - party
+      parameters:
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: code
+          required: true
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - hasEnded
+                properties:
+                  hasEnded:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/party:
     get:
       summary: Get the party that you are at, if any
       tags:
         - party
+      description: Also for a party's visitors.
       responses:
         "200":
           description: Default Response
@@ -10211,19 +10248,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -10238,10 +10268,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -10250,6 +10307,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -10273,6 +10332,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -10283,10 +10343,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -10297,6 +10365,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -10320,6 +10390,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -10330,15 +10401,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -10366,19 +10480,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -10393,10 +10500,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -10405,6 +10539,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -10428,6 +10564,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -10438,10 +10575,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -10452,6 +10597,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -10475,6 +10622,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -10485,15 +10633,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -10521,19 +10712,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -10548,10 +10732,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -10560,6 +10771,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -10583,6 +10796,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -10593,10 +10807,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -10607,6 +10829,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -10630,6 +10854,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -10640,15 +10865,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -10691,19 +10959,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -10718,10 +10979,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -10730,6 +11018,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -10753,6 +11043,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -10763,10 +11054,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -10777,6 +11076,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -10800,6 +11101,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -10810,15 +11112,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -10833,7 +11178,7 @@ paths:
       summary: Leave, with your waiting tracks
       tags:
         - party
-      description: Not for shared screens.
+      description: Also for a party's visitors. Not for shared screens.
       responses:
         "200":
           description: Default Response
@@ -10848,19 +11193,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -10875,10 +11213,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -10887,6 +11252,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -10910,6 +11277,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -10920,10 +11288,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -10934,6 +11310,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -10957,6 +11335,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -10967,15 +11346,299 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/people/{id}:
+    delete:
+      summary: As the host, remove a person for the rest of the party
+      tags:
+        - party
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -10990,7 +11653,7 @@ paths:
       summary: Add a track
       tags:
         - party
-      description: Not for shared screens.
+      description: Also for a party's visitors. Not for shared screens.
       requestBody:
         required: true
         content:
@@ -11027,19 +11690,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -11054,10 +11710,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -11066,6 +11749,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -11089,6 +11774,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -11099,10 +11785,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -11113,6 +11807,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -11136,6 +11832,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -11146,15 +11843,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -11169,6 +11909,7 @@ paths:
       summary: "Remove a waiting track: your own, or as the host any"
       tags:
         - party
+      description: Also for a party's visitors.
       parameters:
         - schema:
             type: string
@@ -11190,19 +11931,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -11217,10 +11951,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -11229,6 +11990,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -11252,6 +12015,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -11262,10 +12026,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -11276,6 +12048,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -11299,6 +12073,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -11309,15 +12084,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -11332,6 +12150,7 @@ paths:
       summary: Put a track that you removed back in its place
       tags:
         - party
+      description: Also for a party's visitors.
       parameters:
         - schema:
             type: string
@@ -11353,19 +12172,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -11380,10 +12192,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -11392,6 +12231,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -11415,6 +12256,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -11425,10 +12267,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -11439,6 +12289,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -11462,6 +12314,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -11472,15 +12325,539 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/queue/{id}/vote:
+    put:
+      summary: Vote for a waiting track
+      tags:
+        - party
+      description: Also for a party's visitors. Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: Take your vote back
+      tags:
+        - party
+      description: Also for a party's visitors. Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[1-9][0-9]{0,17}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -11522,19 +12899,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -11549,10 +12919,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -11561,6 +12958,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -11584,6 +12983,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -11594,10 +12994,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -11608,6 +13016,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -11631,6 +13041,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -11641,15 +13052,58 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
@@ -11670,11 +13124,19 @@ paths:
           application/json:
             schema:
               type: object
-              required:
-                - trackId
-                - entryId
-                - playedEntryIds
+              required: []
               properties:
+                state:
+                  type: string
+                  enum:
+                    - playing
+                    - paused
+                    - otherMusic
+                  default: playing
+                positionMs:
+                  type: integer
+                  minimum: 0
+                  maximum: 604800000
                 trackId:
                   type: string
                   pattern: ^[1-9][0-9]{0,17}$
@@ -11703,19 +13165,12 @@ paths:
                     type: object
                     required:
                       - id
-                      - joinCode
                       - active
                       - host
-                      - hostDeviceId
-                      - hostDeviceName
-                      - peopleCount
-                      - playing
-                      - queue
-                      - tracks
+                      - isAdmitted
+                      - votedFor
                     properties:
                       id:
-                        type: string
-                      joinCode:
                         type: string
                       active:
                         type: boolean
@@ -11730,10 +13185,37 @@ paths:
                           username:
                             type: string
                         additionalProperties: false
-                      hostDeviceId:
-                        type: string
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
                       hostDeviceName:
                         type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
                       peopleCount:
                         type: integer
                       playing:
@@ -11742,6 +13224,8 @@ paths:
                           - id
                           - addedBy
                           - track
+                          - positionMs
+                          - levels
                         properties:
                           id:
                             type: string
@@ -11765,6 +13249,7 @@ paths:
                               - title
                               - artistName
                               - albumTitle
+                              - durationMs
                               - artworkUrl
                             properties:
                               id:
@@ -11775,10 +13260,18 @@ paths:
                                 type: string
                               albumTitle:
                                 type: string
+                              durationMs:
+                                type: integer
                               artworkUrl:
                                 type: string
                                 nullable: true
                             additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
                         additionalProperties: false
                         nullable: true
                       queue:
@@ -11789,6 +13282,8 @@ paths:
                             - id
                             - addedBy
                             - track
+                            - votes
+                            - round
                           properties:
                             id:
                               type: string
@@ -11812,6 +13307,7 @@ paths:
                                 - title
                                 - artistName
                                 - albumTitle
+                                - durationMs
                                 - artworkUrl
                               properties:
                                 id:
@@ -11822,15 +13318,981 @@ paths:
                                   type: string
                                 albumTitle:
                                   type: string
+                                durationMs:
+                                  type: integer
                                 artworkUrl:
                                   type: string
                                   nullable: true
                               additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
                           additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
                       tracks:
                         type: array
                         items:
                           $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/tracks:
+    get:
+      summary: Find tracks to add to a party or, with no words, get ideas
+      tags:
+        - party
+      description: Also for a party's visitors.
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          in: query
+          name: q
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artistName
+                        - albumTitle
+                        - durationMs
+                        - artworkUrl
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistName:
+                          type: string
+                        albumTitle:
+                          type: string
+                        durationMs:
+                          type: integer
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/visit/check:
+    post:
+      summary: Say whose party a visitors' link leads to, or why it does not
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - link
+              properties:
+                link:
+                  type: string
+                  maxLength: 1000
+                formerPass:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - hostName
+                  - joinCode
+                  - isFull
+                properties:
+                  hostName:
+                    type: string
+                  joinCode:
+                    type: string
+                  isFull:
+                    type: boolean
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/auth/visit:
+    post:
+      summary: Sign in to one party as a visitor
+      tags:
+        - auth
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - link
+                - name
+              properties:
+                link:
+                  type: string
+                  maxLength: 1000
+                name:
+                  type: string
+                  maxLength: 1000
+                formerPass:
+                  type: string
+                  maxLength: 1000
+              additionalProperties: false
+      parameters:
+        - schema:
+            type: string
+            minLength: 16
+            maxLength: 200
+          in: header
+          name: idempotency-key
+          required: false
+          description: A random value that makes the request safe to send again
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NewSession"
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/folders:
+    get:
+      summary: List the music folders that you could open to visitors
+      tags:
+        - party
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - total
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - name
+                        - trackCount
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        trackCount:
+                          type: integer
+                      additionalProperties: false
+                  nextCursor:
+                    type: string
+                    nullable: true
+                  total:
+                    type: integer
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/visitors:
+    put:
+      summary: As the host, let visitors in, or change their folders
+      tags:
+        - party
+      description: Not for guests or shared screens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - folderIds
+              properties:
+                folderIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  uniqueItems: true
+                  maxItems: 1000
+                  minItems: 1
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    delete:
+      summary: As the host, end the visitors' link and all their passes
+      tags:
+        - party
+      description: Not for guests or shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
+                    additionalProperties: false
+                    nullable: true
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/party/people/{id}/admit:
+    post:
+      summary: As the host, let a waiting visitor in
+      tags:
+        - party
+      description: Not for guests or shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - party
+                properties:
+                  party:
+                    type: object
+                    required:
+                      - id
+                      - active
+                      - host
+                      - isAdmitted
+                      - votedFor
+                    properties:
+                      id:
+                        type: string
+                      active:
+                        type: boolean
+                      host:
+                        type: object
+                        required:
+                          - id
+                          - username
+                        properties:
+                          id:
+                            type: string
+                          username:
+                            type: string
+                        additionalProperties: false
+                      isAdmitted:
+                        type: boolean
+                      votedFor:
+                        type: array
+                        items:
+                          type: string
+                      hostDeviceName:
+                        type: string
+                      hostState:
+                        type: string
+                        enum:
+                          - playing
+                          - paused
+                          - otherMusic
+                          - away
+                      people:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - username
+                            - isVisitor
+                          properties:
+                            id:
+                              type: string
+                            username:
+                              type: string
+                            isVisitor:
+                              type: boolean
+                          additionalProperties: false
+                      peopleCount:
+                        type: integer
+                      playing:
+                        type: object
+                        required:
+                          - id
+                          - addedBy
+                          - track
+                          - positionMs
+                          - levels
+                        properties:
+                          id:
+                            type: string
+                            nullable: true
+                          addedBy:
+                            type: object
+                            required:
+                              - id
+                              - username
+                            properties:
+                              id:
+                                type: string
+                              username:
+                                type: string
+                            additionalProperties: false
+                            nullable: true
+                          track:
+                            type: object
+                            required:
+                              - id
+                              - title
+                              - artistName
+                              - albumTitle
+                              - durationMs
+                              - artworkUrl
+                            properties:
+                              id:
+                                type: string
+                              title:
+                                type: string
+                              artistName:
+                                type: string
+                              albumTitle:
+                                type: string
+                              durationMs:
+                                type: integer
+                              artworkUrl:
+                                type: string
+                                nullable: true
+                            additionalProperties: false
+                          positionMs:
+                            type: integer
+                          levels:
+                            type: array
+                            items:
+                              type: integer
+                        additionalProperties: false
+                        nullable: true
+                      queue:
+                        type: array
+                        items:
+                          type: object
+                          required:
+                            - id
+                            - addedBy
+                            - track
+                            - votes
+                            - round
+                          properties:
+                            id:
+                              type: string
+                              nullable: true
+                            addedBy:
+                              type: object
+                              required:
+                                - id
+                                - username
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                              additionalProperties: false
+                              nullable: true
+                            track:
+                              type: object
+                              required:
+                                - id
+                                - title
+                                - artistName
+                                - albumTitle
+                                - durationMs
+                                - artworkUrl
+                              properties:
+                                id:
+                                  type: string
+                                title:
+                                  type: string
+                                artistName:
+                                  type: string
+                                albumTitle:
+                                  type: string
+                                durationMs:
+                                  type: integer
+                                artworkUrl:
+                                  type: string
+                                  nullable: true
+                              additionalProperties: false
+                            votes:
+                              type: integer
+                            round:
+                              type: integer
+                          additionalProperties: false
+                      joinCode:
+                        type: string
+                      hostDeviceId:
+                        type: string
+                      tracks:
+                        type: array
+                        items:
+                          $ref: "#/components/schemas/Track"
+                      canSkip:
+                        type: boolean
+                      visitors:
+                        type: object
+                        required:
+                          - link
+                          - folderIds
+                          - waiting
+                        properties:
+                          link:
+                            type: string
+                          folderIds:
+                            type: array
+                            items:
+                              type: string
+                          waiting:
+                            type: array
+                            items:
+                              type: object
+                              required:
+                                - id
+                                - username
+                                - isVisitor
+                              properties:
+                                id:
+                                  type: string
+                                username:
+                                  type: string
+                                isVisitor:
+                                  type: boolean
+                              additionalProperties: false
+                        additionalProperties: false
+                        nullable: true
                     additionalProperties: false
                     nullable: true
                 additionalProperties: false
