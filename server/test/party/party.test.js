@@ -5,7 +5,7 @@ import { startSecondServer } from '../devices/twoProcesses.js';
 import { connectAs } from '../support/testSocket.js';
 import { partyOf, startPartyServer, titlesIn } from './partyServer.js';
 
-const { server, track, startParty, add } = await startPartyServer();
+const { server, startParty, add } = await startPartyServer();
 const join = (person, code) => person.post('/api/party/join', { code });
 const errorOf = async answer => (await answer).body.error?.code;
 const play = (tv, entry) =>
