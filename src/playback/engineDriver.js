@@ -1,7 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { createEvents } from '../storage/events.js';
+import { createStore } from '../storage/store.js';
 import { preampDb } from './equalizer.js';
+import { blendOf } from './transitionPlan.js';
 import {
   gainDb,
   volumeGain,
@@ -22,6 +24,7 @@ const originOf = (item, { source: { quality, localFiles } }) => ({
  */
 export function createEngineDriver({ soundSettings, describe }) {
   const events = createEvents();
+  const blend = createStore(null);
   let engine;
   let subscriptions = [];
   let loaded = null;
@@ -32,6 +35,20 @@ export function createEngineDriver({ soundSettings, describe }) {
   let isAwake = false;
 
   const newKey = track => uniqueId(`${track.id}/`);
+
+  function showBlend() {
+    const coming =
+      next && engine.canBlend?.() !== false ? blendOf(next.plan) : null;
+    if (!isEqual(coming, blend.get())) {
+      blend.set(coming);
+    }
+  }
+  events.on('progress', showBlend);
+
+  function noteNext(preloaded) {
+    next = preloaded;
+    showBlend();
+  }
 
   function onAdvanced({ fromKey, toKey, fromPositionMs, kindUsed }) {
     if (fromKey !== loaded?.key) {
@@ -45,7 +62,7 @@ export function createEngineDriver({ soundSettings, describe }) {
     const { item, plan } = next;
     lastTrack = withSteadyAlbumGain(item.track, lastTrack);
     loaded = next;
-    next = null;
+    noteNext(null);
     events.emit('advanced', { item, plan, fromPositionMs, kindUsed });
     events.emit('loaded');
   }
@@ -77,7 +94,7 @@ export function createEngineDriver({ soundSettings, describe }) {
   /** Stops listening to what is loaded, ahead of loading something else. */
   function release() {
     loaded = null;
-    next = null;
+    noteNext(null);
   }
 
   const withNewKey = track => ({ ...describe(track), key: newKey(track) });
@@ -101,6 +118,8 @@ export function createEngineDriver({ soundSettings, describe }) {
 
   return {
     on: events.on,
+    /** A store of the blend that the engine will make into the next item. */
+    blend,
     release,
     setLater,
     stop,
@@ -149,7 +168,7 @@ export function createEngineDriver({ soundSettings, describe }) {
       lastTrack = withSteadyAlbumGain(item.track, lastTrack);
       const described = withNewKey(lastTrack);
       loaded = { key: described.key, item, origin: originOf(item, described) };
-      next = null;
+      noteNext(null);
       engine.load(described, options);
       events.emit('loaded');
     },
@@ -161,14 +180,14 @@ export function createEngineDriver({ soundSettings, describe }) {
       const key = isEqual(origin, next?.origin) ? next.key : newKey(item.track);
       const wanted = { key, item, plan, origin, gainDb: described.gainDb };
       if (!isEqual(wanted, next)) {
-        next = wanted;
+        noteNext(wanted);
         engine.setNext({ ...described, key }, plan);
       }
     },
 
     clearNext() {
       if (next) {
-        next = null;
+        noteNext(null);
         engine.setNext(null, null);
       }
     },

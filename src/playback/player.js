@@ -197,6 +197,7 @@ export function createPlayer({
     ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },
     position: playhead.position,
+    blend: driver.blend,
     replacedQueue,
     sleep,
     volume,

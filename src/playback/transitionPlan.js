@@ -158,3 +158,9 @@ export function planTransition(
 /** Where the outgoing track falls silent. */
 export const plannedEndMs = plan =>
   plan.outAtMs + plan.overlapMs * plan.outRate;
+
+/** The stretch of the outgoing track in which both sound. Null where they only join. */
+export const blendOf = plan =>
+  plan.overlapMs > 0
+    ? { kind: plan.kind, fromMs: plan.outAtMs, toMs: plannedEndMs(plan) }
+    : null;

@@ -60,6 +60,16 @@ describe('a remote', () => {
     },
   );
 
+  it('marks the blend of the device that plays, and not one of its own', async () => {
+    const { home, phone, kitchen } = await playingOn('kitchen');
+    phone.soundSettings.merge({ transition: 'crossfade', crossfadeSec: 12 });
+    await home.pass();
+    expect(phone.inCharge.blend.get()).toBeNull();
+    kitchen.soundSettings.merge({ transition: 'crossfade', crossfadeSec: 4 });
+    await home.pass();
+    expect(phone.inCharge.blend.get()).toMatchObject({ fromMs: 196_000 });
+  });
+
   it('is offered the Undo of its edit', async () => {
     const { home, phone, kitchen } = await playingOn('kitchen', 3);
     phone.inCharge.clearUpcoming();

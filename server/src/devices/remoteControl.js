@@ -55,6 +55,7 @@ export function relayRemoteControl(relay) {
       sleep: nullable(anything),
     },
     optional: {
+      blend: nullable(object({ kind: text(20), fromMs: number, toMs: number })),
       queue: atLeast({
         parts: array(queuePart, { maxItems: TRANSFER_ITEMS_MAX }),
         tracks: array(shownTrack, { maxItems: 2 }),

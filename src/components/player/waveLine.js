@@ -13,32 +13,22 @@ function characterOf(trackId) {
 }
 
 /**
- * The scrubber's line for one track: a sine that calms towards both ends, with
+ * The line of a track that is not analysed: a sine that calms towards both ends, with
  * `drift` in cycles. Places on it are shares of its length, from 0 to 1.
  */
-export function waveLine({ trackId, left, length, middle, amplitude, drift }) {
+export function waveLine({ trackId, length, middle, amplitude, drift }) {
   const character = characterOf(trackId);
 
-  function pointAt(share) {
+  function heightAt(share) {
     const swell = EDGE_SWELL + (1 - EDGE_SWELL) * 4 * share * (1 - share);
     const turns = (MIN_CYCLES + character) * share + character - drift;
-    return {
-      x: left + share * length,
-      y: middle + amplitude * swell * Math.sin(2 * Math.PI * turns),
-    };
+    return middle + amplitude * swell * Math.sin(2 * Math.PI * turns);
   }
 
-  function pathBetween(from, to) {
-    const steps = Math.max(
-      1,
-      Math.ceil(((to - from) * length) / POINT_SPACING),
-    );
-    const points = Array.from({ length: steps + 1 }, (_, step) => {
-      const { x, y } = pointAt(from + ((to - from) * step) / steps);
-      return `${x.toFixed(1)} ${y.toFixed(2)}`;
-    });
-    return `M${points.join('L')}`;
-  }
-
-  return { pointAt, pathBetween };
+  const steps = Math.max(1, Math.ceil(length / POINT_SPACING));
+  const points = Array.from({ length: steps + 1 }, (_, step) => {
+    const share = step / steps;
+    return `${(share * length).toFixed(1)} ${heightAt(share).toFixed(2)}`;
+  });
+  return { path: `M${points.join('L')}`, heightAt };
 }

@@ -18,6 +18,7 @@ export function createMirror(services, link) {
   );
   const state = createStore(queue.fields());
   const position = createRemotePosition(clock);
+  const blend = createStore(null);
   const volume = createStore(null);
   const sleep = createStore(null);
 
@@ -59,11 +60,12 @@ export function createMirror(services, link) {
       const isMoving = report.state.status === 'playing';
       showState(report.state);
       moveTo(positionMs + (isMoving ? travelMs : 0), bufferedMs);
+      blend.set(report.blend);
       volume.set(report.volume);
       sleep.set(leftMs ? { endsAt: clock.now() + leftMs } : report.sleep);
     }
   });
   link.state.subscribe(now => now === 'lost' && position.stop());
 
-  return { state, position: position.store, volume, sleep, moveTo };
+  return { state, position: position.store, blend, volume, sleep, moveTo };
 }

@@ -10,6 +10,7 @@ import { PLAIN_ACTIONS } from './remoteCommands.js';
 const STORES = [
   'state',
   'position',
+  'blend',
   'volume',
   'sleep.state',
   'replacedQueue.kept',

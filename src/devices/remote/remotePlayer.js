@@ -10,7 +10,7 @@ import { PLAIN_ACTIONS } from './remoteCommands.js';
  */
 export function createRemotePlayer(services, link) {
   const { toasts } = services;
-  const { state, position, volume, sleep, moveTo } = createMirror(
+  const { state, position, blend, volume, sleep, moveTo } = createMirror(
     services,
     link,
   );
@@ -47,6 +47,7 @@ export function createRemotePlayer(services, link) {
     ),
     state,
     position,
+    blend,
     play,
     pause,
     toggle: () => (state.get().wantsSound ? pause() : play()),

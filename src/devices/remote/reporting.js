@@ -53,6 +53,7 @@ export function reportToRemotes({ platform, messages, player, signal }) {
       answered: Object.fromEntries(remotes),
       state: pick(state, STATE_FIELDS),
       position: { ...player.position.get(), positionMs },
+      blend: player.blend.get(),
       volume: pick(player.volume.get(), 'volume', 'muted', 'isFixed'),
       sleep: describeSleep(),
       queue: isSameQueue
@@ -102,7 +103,12 @@ export function reportToRemotes({ platform, messages, player, signal }) {
   messages.on('left', ({ address }) => remotes.delete(address));
   // Remotes ask again at the new address.
   messages.on('welcome', () => remotes.clear());
-  for (const store of [player.state, player.volume, player.sleep.state]) {
+  for (const store of [
+    player.state,
+    player.blend,
+    player.volume,
+    player.sleep.state,
+  ]) {
     store.subscribe(reportSoon);
   }
   player.position.subscribe(checkPosition);

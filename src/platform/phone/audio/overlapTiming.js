@@ -16,7 +16,8 @@ const needsSecondPlayer = (os, plan) =>
   plan.overlapMs > 0 || (os === 'ios' && plan.runsOn);
 
 // The second player would open where the first says it is, and repeat or drop some music.
-const isPositionRough = play => play.hasSought && play.audio.seeksRoughly;
+export const isPositionRough = play =>
+  play.hasSought && play.audio.seeksRoughly;
 
 function startingLater(plan, outAtMs, durationMs) {
   const overlapMs = Math.min(plan.overlapMs, durationMs - outAtMs);

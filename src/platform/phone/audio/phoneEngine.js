@@ -3,6 +3,7 @@ import { createEvents } from '../../../storage/events.js';
 import { createEngineState } from './engineState.js';
 import { followInterruptions } from './interruptions.js';
 import { createLockScreen } from './lockScreen.js';
+import { isPositionRough } from './overlapTiming.js';
 import { createPlayerSync } from './playerSync.js';
 import { PREFETCH_MS } from './prefetchList.js';
 import { createPrefetcher } from './prefetcher.js';
@@ -98,6 +99,8 @@ export function createPhoneEngine(platform) {
     setVolume: output.setVolume,
     setAwake: stayAwakeInSilence(platform),
     capabilities: () => ({ ...output.capabilities(), prefetchMs: PREFETCH_MS }),
+    canBlend: () =>
+      !(engineState.current && isPositionRough(engineState.current)),
     hasPrefetched: trackId => Boolean(prefetcher.audioOf(trackId)),
     prepare: item => warm(engineState.locate(item)),
     downloadParts: (track, options) =>
