@@ -20,7 +20,7 @@ import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { firstYear, mainGenres } from '../../library/releases.js';
 import { AlbumArtists } from './AlbumArtists.jsx';
-import { FormatBadge } from './FormatBadge.jsx';
+import { FormatBadge } from '../../components/library/FormatBadge.jsx';
 
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');

@@ -10,7 +10,7 @@ import { useClose } from '../../../hooks/useGoBack.js';
 import { useOpenScreen } from '../../../hooks/useOpenScreen.js';
 import { useSize } from '../../../hooks/useSize.js';
 import { TIMING } from '../../../theme/motion.js';
-import { projectDrag } from './projectDrag.js';
+import { projectDrag } from '../../../components/player/projectDrag.js';
 
 const CLOSE_REACH = 180;
 const QUEUE_REACH = -90;

@@ -8,7 +8,7 @@ import {
 import { useLiked } from '../../../components/listening/useLiked.js';
 import { usePlayer } from '../../../hooks/usePlayer.js';
 import { TIMING } from '../../../theme/motion.js';
-import { projectDrag } from './projectDrag.js';
+import { projectDrag } from '../../../components/player/projectDrag.js';
 
 const SKIP_REACH = 90;
 const SEEK_STEP_MS = 5000;

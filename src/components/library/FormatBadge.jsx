@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeFormat } from '../../components/library/facts.js';
-import { Text } from '../../components/ui/Text.jsx';
+import { describeFormat } from './facts.js';
+import { Text } from '../ui/Text.jsx';
 import { themedStyles } from '../../theme/theme.js';
 
 export function FormatBadge({ tracks }) {
