@@ -1,6 +1,9 @@
 /** Each language has its own `name`, and `load` gives its words. */
 export const LANGUAGES = {
   en: { name: 'English', load: () => import('./en/index.js') },
+  de: { name: 'Deutsch', load: () => import('./de/index.js') },
+  es: { name: 'Español', load: () => import('./es/index.js') },
+  fr: { name: 'Français', load: () => import('./fr/index.js') },
 };
 
 export const AUTOMATIC = 'automatic';
