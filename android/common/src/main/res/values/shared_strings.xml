@@ -1,5 +1,5 @@
 <resources>
-    <string name="app_name">Woodnote</string>
+    <string name="app_name" translatable="false">Woodnote</string>
     <string name="control_like">Like</string>
     <string name="control_next">Next</string>
     <string name="control_pause">Pause</string>
