@@ -11,6 +11,7 @@ export const CHANGE_TOPICS = [
   'moods',
   'keepOuts',
   'savedWaves',
+  'recentQueues',
   'account',
   'sessions',
   'appSecrets',

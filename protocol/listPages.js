@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { AFTER_IDS_MAX } from './browsing.js';
+import { indexOfCopy } from './recentQueues.js';
 import { shuffleRank } from './shuffle.js';
 
 const PAGE_TRACKS = 100;
@@ -21,6 +22,15 @@ function toEntries(tracks) {
   });
 }
 
+/** Fills in entries that know only their tracks' ids. */
+async function withTracks(source, entries, signal) {
+  const ids = entries.map(({ track }) => track.id);
+  const tracks = keyBy(await source.lookUp(ids, signal), 'id');
+  return entries
+    .map(({ key, track }) => ({ key, track: tracks[track.id] }))
+    .filter(({ track }) => track);
+}
+
 /** A playlist is put in order here, since its downloads know nothing of the server's entries. */
 async function readPlaylist(source, id, { seed, after, limit, signal }) {
   const trackIds = await source.playlistTrackIds(id, signal);
@@ -28,13 +38,8 @@ async function readPlaylist(source, id, { seed, after, limit, signal }) {
   const rank = ({ track, copy }) => shuffleRank(track.id, seed + copy);
   const all = seed === null ? inOrder : sortBy(inOrder, rank);
   const start = offsetAfter(all, 'key', after);
-  const wanted = all.slice(start, start + limit);
-  const wantedIds = wanted.map(({ track }) => track.id);
-  const tracks = keyBy(await source.lookUp(wantedIds, signal), 'id');
   return {
-    entries: wanted
-      .map(({ key, track }) => ({ key, track: tracks[track.id] }))
-      .filter(({ track }) => track),
+    entries: await withTracks(source, all.slice(start, start + limit), signal),
     total: all.length,
     isLast: start + limit >= all.length,
   };
@@ -74,4 +79,18 @@ export function pageAround({ items, total }, { offset = 0, index }) {
   const entries = toEntries(items).slice(start, index + PAGE_TRACKS);
   const isLast = offset + start + entries.length >= total;
   return { entries, total, isLast, index: index - start };
+}
+
+/** The page of a playlist round one `{ trackId, copy }`. Its `index` is -1 where that track has left it. */
+export async function readPlaylistAround(source, id, place) {
+  const trackIds = await source.playlistTrackIds(id);
+  const items = trackIds.map(trackId => ({ id: trackId }));
+  const page = pageAround(
+    { items, total: items.length },
+    { index: indexOfCopy(trackIds, place) },
+  );
+  const entries = await withTracks(source, page.entries);
+  const wantedKey = page.entries[page.index]?.key;
+  const index = entries.findIndex(({ key }) => key === wantedKey);
+  return { ...page, entries, index };
 }

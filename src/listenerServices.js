@@ -10,6 +10,7 @@ import { createRemote } from './devices/remote/remote.js';
 import { createSpeakers } from './devices/speakers/speakers.js';
 import { createTransfers } from './devices/transfer/transfers.js';
 import { createDownloads } from './downloads/downloads.js';
+import { createRecentQueues } from './home/recentQueues.js';
 import { SAVED_CHOICES } from './imports/choices.js';
 import { dropWithdrawn } from './library/dropWithdrawn.js';
 import { createLibrary } from './library/library.js';
@@ -164,6 +165,17 @@ export function createListenerServices(device, signIn) {
       library,
       downloads,
       toasts,
+    }),
+    recentQueues: createRecentQueues({
+      platform,
+      api,
+      queryClient,
+      storage,
+      reachability,
+      library,
+      player: fedPlayer,
+      toasts,
+      signal,
     }),
     importChoices: storage.store('import-choices', SAVED_CHOICES),
     devices,

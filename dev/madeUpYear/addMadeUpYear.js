@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { findUserByName } from '../../server/src/accounts/userQueries.js';
+import { saveRecent } from '../../server/src/home/recentQueues.js';
 import { findFolderId } from '../../server/src/library/folderQueries.js';
 import { recordEvents } from '../../server/src/listening/events.js';
 import { setMarks } from '../../server/src/listening/marks.js';
 import { DEMO_PIECES } from '../demoMusic/catalogue.js';
-import { PHASES } from './habits.js';
+import { LEFT_UNFINISHED, PHASES } from './habits.js';
 import { makeUpYear } from './makeUpYear.js';
 
 async function findDemoTracks(db, folderId) {
@@ -28,6 +29,21 @@ const albumRatings = tracks =>
       value: PHASES[album].rating,
     }));
 
+const unfinishedAlbums = tracks =>
+  tracks
+    .filter(({ album, index }) => index === 1 && LEFT_UNFINISHED[album])
+    .map(({ id, album, albumId, durationMs }) => ({
+      kind: 'album',
+      id: albumId,
+      at: new Date(Date.now() - LEFT_UNFINISHED[album] * 3_600_000).toJSON(),
+      place: {
+        trackId: id,
+        copy: 0,
+        positionMs: Math.round(durationMs / 3),
+        shuffle: false,
+      },
+    }));
+
 /** Gives a test login a past with the sample music, once, when the scan under way has ended. */
 export async function addMadeUpYear({ db, scanner }, username) {
   const { id: userId } = await findUserByName(db, username);
@@ -45,5 +61,8 @@ export async function addMadeUpYear({ db, scanner }, username) {
   const caller = { userId, folderIds: [folderId] };
   const tracks = await findDemoTracks(db, folderId);
   await setMarks(db, caller, albumRatings(tracks));
+  for (const recent of unfinishedAlbums(tracks)) {
+    await saveRecent(db, caller, recent);
+  }
   await recordEvents(db, caller, makeUpYear(tracks, new Date()));
 }

@@ -44,4 +44,11 @@ export const FAVOURITES = [
   'Totality',
 ];
 
+/** Releases that were left in their second track, so many hours ago. */
+export const LEFT_UNFINISHED = {
+  'Green Hours': 3,
+  Crossings: 20,
+  'Slack Water': 50,
+};
+
 export const OFTEN_SKIPPED = ['Lemon Awning', 'Firebrick', 'Still Pool'];

@@ -2,6 +2,7 @@ import { usernameKey } from '../../protocol/accounts.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 import { FAR_OFF, INVITE } from './cannedHousehold.js';
 import { PING, SIGNED_IN_ROUTES } from './cannedRoutes.js';
+import { homeRoutes } from './cannedHome.js';
 import { waveChoiceRoutes } from './cannedWaveChoices.js';
 
 export const MODES = ['normal', '401', '403', 'timeout'];
@@ -63,7 +64,7 @@ const ROUTES = {
 /** A server of canned answers, with no database. `setMode` makes signed-in requests fail. */
 export function createStandIn(clock) {
   const events = new Map();
-  const routes = { ...ROUTES, ...waveChoiceRoutes() };
+  const routes = { ...ROUTES, ...waveChoiceRoutes(), ...homeRoutes };
   let mode = 'normal';
 
   async function answer({ method, url, authorization, body }) {

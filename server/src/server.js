@@ -11,6 +11,7 @@ import { registerDiscovery } from './discovery/index.js';
 import { findFfmpeg } from './ffmpeg/findFfmpeg.js';
 import { openMusicDisks } from './files/disks/musicDisks.js';
 import { refuseOverlap } from './files/refuseOverlap.js';
+import { registerHome } from './home/index.js';
 import { serveBuiltApp } from './http/builtApp.js';
 import { compressAnswers, createHttpServer } from './http/httpServer.js';
 import { sweepStoredAnswers } from './http/idempotency.js';
@@ -97,6 +98,7 @@ async function registerAreas(
     log,
     ruleBook,
   });
+  registerHome(api, { db, viewFor });
   await registerImports(api, { db, log, settings });
   const sockets = registerDevices(api, {
     db,

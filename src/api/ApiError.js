@@ -14,3 +14,9 @@ export function unlessGone(error) {
     throw error;
   }
 }
+
+const REFUSING_STATUSES = [400, 413, 422];
+
+/** Whether sending the same again is pointless. A Wi-Fi login page may answer with these statuses too. */
+export const isRefusal = error =>
+  REFUSING_STATUSES.includes(error.status) && !isUnreachable(error);

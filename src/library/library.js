@@ -1,5 +1,9 @@
 import { createPagedFeed } from '../playback/pagedFeed.js';
-import { pageAround, readPage } from '../../protocol/listPages.js';
+import {
+  pageAround,
+  readPage,
+  readPlaylistAround,
+} from '../../protocol/listPages.js';
 import { createMarking, markedBy } from './marking.js';
 import { artistTracksQuery, createSubjectContents } from './subjectContents.js';
 
@@ -78,6 +82,15 @@ export function createLibrary({
     return list ? playAll(list, options) : playWhole(subject, options);
   }
 
+  /** Takes up a playlist at `{ trackId, copy }`. */
+  async function resumePlaylist(playlist, place, options) {
+    const isWanted = player.expectMusic();
+    const page = await readPlaylistAround(source.get(), playlist.id, place);
+    if (isWanted()) {
+      lists.playFrom(pagedListOf({ playlist }), page, options);
+    }
+  }
+
   /** An album or an artist is marked in its own right. */
   const marking = field =>
     showingFailure(async (subject, value) => {
@@ -107,6 +120,7 @@ export function createLibrary({
     tracksOf,
     play,
     playAll,
+    resumePlaylist,
     /** Starts at once on `page.items[index]`, where `page` begins at `offset` in the list. */
     playFrom: (list, { page, context, ...place }) =>
       lists.playFrom(list, pageAround(page, place), { context }),

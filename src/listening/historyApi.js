@@ -1,4 +1,5 @@
-const timeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const timeZone = () =>
+  new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 function ownQuery(api, path, given) {
   const query = { ...given, timeZone: timeZone() };

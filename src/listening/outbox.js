@@ -1,15 +1,10 @@
-import { isUnreachable } from '../api/ApiError.js';
+import { isRefusal, isUnreachable } from '../api/ApiError.js';
 import { createEvents } from '../storage/events.js';
 import { deletions } from '../storage/table.js';
 
 const BATCH_SIZE = 200;
 const RETRY_MS = 30_000;
 const SEQUENCE_DIGITS = 15;
-const REFUSING_STATUSES = [400, 413, 422];
-
-// A Wi-Fi login page may answer with these too, but then it counts as unreachable.
-const isRefusal = error =>
-  REFUSING_STATUSES.includes(error.status) && !isUnreachable(error);
 
 /** Resolves once the server has dealt with every event. One that it refuses outright is given up. */
 async function deliver(api, events) {

@@ -16,6 +16,7 @@ import { NewInviteSheet } from '../overlays/NewInviteSheet.jsx';
 import { OutputSheet } from '../overlays/OutputSheet.jsx';
 import { PlaylistNameSheet } from '../overlays/PlaylistNameSheet.jsx';
 import { QuestionSheet } from '../overlays/QuestionSheet.jsx';
+import { RecentSheet } from '../overlays/RecentSheet.jsx';
 import { RemoveMemberSheet } from '../overlays/RemoveMemberSheet.jsx';
 import { SecretLinkSheet } from '../overlays/SecretLinkSheet.jsx';
 import { ServerAddressSheet } from '../overlays/ServerAddressSheet.jsx';
@@ -45,6 +46,7 @@ const SHEETS = {
   output: OutputSheet,
   playlistName: PlaylistNameSheet,
   question: QuestionSheet,
+  recent: RecentSheet,
   removeMember: RemoveMemberSheet,
   savedWave: SavedWaveSheet,
   secretLink: SecretLinkSheet,
@@ -62,6 +64,7 @@ const MENUS = [
   'choice',
   'columns',
   'initials',
+  'recent',
   'sort',
 ];
 

@@ -125,12 +125,12 @@ export function createPagedFeed({
   }
 
   /** A list that fits its first page needs no feed. */
-  function playFrom(list, page, { context, shuffle, seed = null }) {
+  function playFrom(list, page, { seed = null, ...options }) {
     const start = { list, seed, total: page.total, round: 0, omitted: [] };
     const { tracks, state, itemFields } = toBatch(start, page, {});
     const feed = tracks.length < page.total ? { kind: KIND, state } : null;
     const { index } = page;
-    player.playTracks(tracks, { index, context, shuffle, feed, itemFields });
+    player.playTracks(tracks, { ...options, index, feed, itemFields });
   }
 
   async function playAll(list, { context, shuffle }) {

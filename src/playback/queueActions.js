@@ -1,5 +1,6 @@
 import isMatch from 'lodash/isMatch.js';
 import takeWhile from 'lodash/takeWhile.js';
+import { resumeListening } from '../../protocol/listening.js';
 import { isEndless, REPEAT_MODES, toItems } from './playerState.js';
 import {
   afterPinned,
@@ -20,6 +21,11 @@ const UNDONE_IN_QUEUE = ['added', 'playingNext', 'removed', 'cleared'].map(
   name => `player:${name}`,
 );
 
+const placeIn = (track, positionMs) =>
+  positionMs > 0 && positionMs < track?.durationMs
+    ? { positionMs, listening: resumeListening(positionMs, track.durationMs) }
+    : {};
+
 /** What a listener can do to the queue. */
 export function createQueueActions({
   random,
@@ -34,7 +40,7 @@ export function createQueueActions({
   let requests = 0;
   const edit = change => state.change({ queue: change(state.get().queue) });
 
-  function playTracks(tracks, { index, shuffle, ...options } = {}) {
+  function playTracks(tracks, { index, shuffle, positionMs, ...options } = {}) {
     const { context = HAND_PICKED, feed = null, itemFields } = options;
     if (tracks.length === 0 || signal.aborted) {
       return;
@@ -48,8 +54,9 @@ export function createQueueActions({
     const queue = withShuffle(inOrder, isOn, { random, feed });
     const queueId = state.get().queueId + 1;
     const repeat = isEndless(context) ? 'off' : state.get().repeat;
+    const place = placeIn(tracks[index], positionMs);
     replacedQueue.replace(() =>
-      transport.open({ queue, queueId, context, feed, repeat }),
+      transport.open({ queue, queueId, context, feed, repeat }, place),
     );
   }
 

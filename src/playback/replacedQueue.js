@@ -1,11 +1,11 @@
-import { onAbort } from '../storage/events.js';
+import { createEvents, onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 import { startListening } from '../../protocol/listening.js';
 
 const KEPT_FOR_MS = 60 * 60 * 1000;
 
 /** Whether tracks that the listener added or moved are still to be heard. A party lines up its own. */
-const isHandBuilt = ({ items, index, context, repeat }) =>
+export const isHandBuilt = ({ items, index, context, repeat }) =>
   context?.kind !== 'party' &&
   items.slice(repeat === 'all' ? 0 : index).some(item => item.pinned);
 
@@ -19,12 +19,14 @@ export function createReplacedQueue({
   signal,
 }) {
   const kept = createStore(null);
+  const events = createEvents();
   let cancelForgetting;
   kept.subscribe(() => toasts.withdraw('player:replaced'));
   onAbort(signal, () => cancelForgetting?.());
 
   /** Lets `openOther` replace the queue, and keeps this one if it was built by hand. */
   function replace(openOther) {
+    events.emit('replacing');
     const play = state.get().wantsSound;
     const snapshot = isHandBuilt(state.get()) && snapshots.snapshot();
     const hasFinished = transport.leave(openOther) === 'finish';
@@ -46,5 +48,5 @@ export function createReplacedQueue({
     }
   }
 
-  return { kept, replace, restore };
+  return { kept, replace, restore, on: events.on };
 }

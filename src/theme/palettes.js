@@ -83,4 +83,15 @@ export const BRAND = {
   strand: '#f0c9a4',
   welcome: 'linear-gradient(160deg, #8f6a44, #6f4e30, #45301c)',
   wave: 'linear-gradient(160deg, #8a4f2c, #5e3420, #33211a)',
+  coverShadow: `0 4px 12px ${withAlpha('#000000', 0.35)}`,
 };
+
+/** Deep enough for cream words, in every theme. */
+export const MIX_GROUNDS = [
+  '#24466b',
+  '#4d6639',
+  '#5c3470',
+  '#94462c',
+  '#1f5c5a',
+  '#7d3350',
+];

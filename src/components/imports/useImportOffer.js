@@ -8,16 +8,16 @@ const queryKey = ['imports', 'offer'];
 
 export function useImportOffer() {
   const { api, queryClient, session, toasts } = useListener();
-  const { data } = useQuery({
+  const { data, isLoading, isFetched } = useQuery({
     queryKey,
     queryFn: () => fetchOffer(api),
     enabled: useStore(session, managesAccount),
-    meta: { changesWith: ['imports'] },
+    meta: { saved: true, changesWith: ['imports'] },
   });
   const { mutate: close } = useMutation({
     mutationFn: () => closeOffer(api),
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
     onError: toasts.showFailure,
   });
-  return { ...data, close };
+  return { ...data, isAwaited: isLoading && !isFetched, close };
 }

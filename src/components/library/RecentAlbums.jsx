@@ -8,22 +8,26 @@ import { RunningJob } from './RunningJob.jsx';
 import { useOnlyDownloads } from './useLibrary.js';
 import { useFirstPage } from './usePagedList.js';
 
-/** Home's newest albums, or else why there are none. */
-export function RecentAlbums() {
-  const { t } = useTranslation('library');
-  const navigation = useNavigation();
-  const { fullRail } = useLayout();
-  const onlyDownloads = useOnlyDownloads();
-  const recent = useFirstPage(
+export const useRecentAlbums = () =>
+  useFirstPage(
     'albums',
     { sort: 'added', limit: SHELF_ALBUMS },
     { saved: true },
   );
+
+/** Home's newest albums, or else why there are none. */
+export function RecentAlbums({ minTileSize }) {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const { fullRail } = useLayout();
+  const onlyDownloads = useOnlyDownloads();
+  const recent = useRecentAlbums();
   const shelf = page => (
     <AlbumShelf
       title={t(onlyDownloads ? 'downloadedAlbums' : 'recentAlbums')}
       albums={page?.items}
       total={page?.total}
+      minTileSize={minTileSize}
       onSeeAll={() => navigation.navigate('RecentlyAdded')}
     />
   );

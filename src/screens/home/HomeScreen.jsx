@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ElsewhereCard } from '../../components/devices/ElsewhereCard.jsx';
-import { DownloadsRow } from '../../components/downloads/DownloadsRow.jsx';
-import { ImportOffer } from '../../components/imports/ImportOffer.jsx';
-import { RecentAlbums } from '../../components/library/RecentAlbums.jsx';
 import { useLibrarySummary } from '../../components/library/useLibrary.js';
-import { PlaylistShelf } from '../../components/playlists/PlaylistShelf.jsx';
 import { Page } from '../../components/ui/Page.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
 import { SavedWaveChips } from '../../components/wave/SavedWaveChips.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
-import { useLayout } from '../../hooks/useLayout.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useLayout, usePageWidth } from '../../hooks/useLayout.js';
+import { useNow } from '../../hooks/useNow.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
+import { Shelves } from './Shelves.jsx';
+import { usePointerUse } from './useHeldStill.js';
+import { WeekLink } from './YourWeek.jsx';
 
 function partOfDay(nowMs) {
   const hour = new Date(nowMs).getHours();
@@ -22,28 +21,46 @@ function partOfDay(nowMs) {
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
 
-export default function HomeScreen() {
+function Greeting() {
   const { t } = useTranslation();
-  const { clock } = useServices().platform;
   const { wide } = useLayout();
-  const libraryIsEmpty = useLibrarySummary().data?.tracks === 0;
   return (
-    <Page tab refreshable>
-      <Heading variant={wide ? 'page' : 'headline'} style={styles.greeting}>
-        {t(`greeting.${partOfDay(clock.now())}`)}
+    <View style={styles.greeting}>
+      <Heading variant={wide ? 'page' : 'headline'} style={styles.words}>
+        {t(`greeting.${partOfDay(useNow())}`)}
       </Heading>
-      <WaveCard disabled={libraryIsEmpty} />
-      <SavedWaveChips style={styles.savedWaves} />
-      <ElsewhereCard />
-      <ImportOffer />
-      <RecentAlbums />
-      <PlaylistShelf />
-      <DownloadsRow />
-    </Page>
+      {wide && <WeekLink />}
+    </View>
+  );
+}
+
+export default function HomeScreen() {
+  const { gutter } = useLayout();
+  const [pageWidth, onLayout] = usePageWidth();
+  const [isInUse, pointerHandlers] = usePointerUse();
+  const libraryIsEmpty = useLibrarySummary().data?.tracks === 0;
+  const width = Math.max(0, pageWidth - 2 * gutter);
+  return (
+    <View style={styles.page} onLayout={onLayout} {...pointerHandlers}>
+      <Page tab refreshable>
+        <Greeting />
+        <WaveCard width={width} disabled={libraryIsEmpty} />
+        <SavedWaveChips style={styles.savedWaves} />
+        <ElsewhereCard />
+        <Shelves width={width} isInUse={isInUse} />
+      </Page>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  greeting: { marginBottom: 14 - SECTION_GAP },
+  page: { flex: 1 },
+  greeting: {
+    marginBottom: 14 - SECTION_GAP,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 16,
+  },
+  words: { flex: 1 },
   savedWaves: { marginTop: 10 - SECTION_GAP, marginBottom: -4 },
 });

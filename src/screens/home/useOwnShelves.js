@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useOnlyDownloads } from '../../components/library/useLibrary.js';
+import { usePlaylists } from '../../components/playlists/usePlaylists.js';
+import { suggestionsQuery } from '../../home/homeApi.js';
+import { withNews } from '../../home/recentQueues.js';
+import { useIsShown } from '../../hooks/useIsShown.js';
+import { useNow } from '../../hooks/useNow.js';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useListener } from '../../hooks/useServices.js';
+import { useStore } from '../../hooks/useStore.js';
+import { localDay } from '../../listening/periods.js';
+
+const NO_SUGGESTIONS = { mixes: [], forgotten: [] };
+
+/** A query about the listener, which a shared screen may not ask. It rests while Home is out of sight. */
+export function useOwnQuery(options) {
+  const { sharedScreen } = useListener().session.get();
+  const canAsk = !useOnlyDownloads() && !sharedScreen;
+  const { data, isFetched } = useQuery({
+    ...options,
+    enabled: useIsShown() && canAsk,
+  });
+  return { data, canAsk, isAwaited: canAsk && !data && !isFetched };
+}
+
+function useRecents() {
+  const { recentQueues, downloads } = useListener();
+  const { data = [], isAwaited } = useOwnQuery(recentQueues.query);
+  const unsent = useStore(recentQueues.unsent);
+  const playingId = usePlayerState(state => state.musicId);
+  const onlyDownloads = useOnlyDownloads();
+  const downloaded = useStore(downloads.playable, all => onlyDownloads && all);
+  const { data: playlists = [] } = usePlaylists();
+
+  const isOnDevice = ({ kind, id, trackId, trackIds }) =>
+    downloaded.some(track => track.id === trackId) &&
+    (kind === 'album' || trackIds || playlists.some(each => each.id === id));
+  // A queue is listed only once other music has replaced it.
+  const recents = withNews(data, unsent).filter(
+    recent => recent.id !== playingId && (!onlyDownloads || isOnDevice(recent)),
+  );
+  return { recents, isAwaited };
+}
+
+function useSuggestions() {
+  const { api, queryClient } = useListener();
+  const { data, canAsk, isAwaited } = useOwnQuery(suggestionsQuery(api));
+  const today = localDay(useNow());
+  useEffect(() => {
+    const { queryKey } = suggestionsQuery(api);
+    queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }, [api, queryClient, today]);
+  return { ...((canAsk && data) || NO_SUGGESTIONS), isAwaited };
+}
+
+/** The listener's `recents`, `mixes` and `forgotten` favourites. Offline, only what plays from the downloads. */
+export function useOwnShelves() {
+  const left = useRecents();
+  const suggested = useSuggestions();
+  return {
+    ...left,
+    ...suggested,
+    isAwaited: left.isAwaited || suggested.isAwaited,
+  };
+}
