@@ -8045,6 +8045,343 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Refusal"
+  /api/recent-queues:
+    get:
+      summary: List the albums, playlists and queues that you left unfinished
+      tags:
+        - recent-queues
+      description: Not for shared screens.
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - recents
+                properties:
+                  recents:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - id
+                        - at
+                        - name
+                        - artworkUrls
+                        - deviceName
+                        - trackId
+                        - copy
+                        - positionMs
+                        - shuffle
+                        - index
+                        - total
+                        - leftIn
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - album
+                            - playlist
+                            - queue
+                        id:
+                          type: string
+                        at:
+                          type: string
+                          format: date-time
+                        name:
+                          type: string
+                          nullable: true
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                        deviceName:
+                          type: string
+                          nullable: true
+                          description: Given if it was left on another device
+                        trackId:
+                          type: string
+                        copy:
+                          type: integer
+                        positionMs:
+                          type: integer
+                        shuffle:
+                          type: boolean
+                        index:
+                          type: integer
+                        total:
+                          type: integer
+                        leftIn:
+                          type: object
+                          required:
+                            - title
+                            - durationMs
+                          properties:
+                            title:
+                              type: string
+                            durationMs:
+                              type: integer
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+    post:
+      summary: Say where you left one. The latest `at` holds
+      tags:
+        - recent-queues
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - kind
+                - id
+                - at
+                - place
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - album
+                    - playlist
+                    - queue
+                id:
+                  type: string
+                at:
+                  type: string
+                  format: date-time
+                place:
+                  type: object
+                  required:
+                    - trackId
+                    - positionMs
+                  properties:
+                    trackId:
+                      type: string
+                      pattern: ^[1-9][0-9]{0,17}$
+                    positionMs:
+                      type: integer
+                      minimum: 0
+                      maximum: 2147483648
+                    copy:
+                      type: integer
+                      minimum: 0
+                      maximum: 20000
+                      default: 0
+                      description: How often the same track comes earlier in the list
+                    shuffle:
+                      type: boolean
+                      default: false
+                    trackIds:
+                      type: array
+                      items:
+                        type: string
+                        pattern: ^[1-9][0-9]{0,17}$
+                      maxItems: 1000
+                  additionalProperties: false
+                  description: A queue needs its `trackIds`. Null takes it off the list
+                  nullable: true
+              additionalProperties: false
+              anyOf:
+                - properties:
+                    kind:
+                      type: string
+                      enum:
+                        - album
+                    id:
+                      type: string
+                      pattern: ^[1-9][0-9]{0,17}$
+                - properties:
+                    kind:
+                      type: string
+                      enum:
+                        - playlist
+                        - queue
+                    id:
+                      type: string
+                      pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+      responses:
+        "204":
+          description: Default Response
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/recent-queues/{id}/tracks:
+    get:
+      summary: Get the tracks of a recent queue that was built by hand
+      tags:
+        - recent-queues
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - tracks
+                properties:
+                  tracks:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Track"
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/suggestions:
+    get:
+      summary: Get today's mixes and forgotten favourites
+      tags:
+        - suggestions
+      description: Not for shared screens.
+      parameters:
+        - schema:
+            type: string
+            maxLength: 64
+            default: UTC
+          in: query
+          name: timeZone
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - mixes
+                  - forgotten
+                properties:
+                  mixes:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                        - id
+                        - name
+                        - artistNames
+                        - artworkUrls
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - genre
+                            - artist
+                        id:
+                          type: string
+                          description: The genre for a wave's rules, or the artist for its seed
+                        name:
+                          type: string
+                        artistNames:
+                          type: array
+                          items:
+                            type: string
+                        artworkUrls:
+                          type: array
+                          items:
+                            type: string
+                      additionalProperties: false
+                  forgotten:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - title
+                        - artistId
+                        - artistName
+                        - year
+                        - originalYear
+                        - releaseType
+                        - edition
+                        - addedAt
+                        - artworkUrl
+                        - liked
+                        - likedAt
+                        - rating
+                      properties:
+                        id:
+                          type: string
+                        title:
+                          type: string
+                        artistId:
+                          type: string
+                        artistName:
+                          type: string
+                        year:
+                          type: integer
+                          nullable: true
+                        originalYear:
+                          type: integer
+                          nullable: true
+                        releaseType:
+                          type: string
+                          enum:
+                            - album
+                            - ep
+                            - single
+                            - live
+                            - compilation
+                            - soundtrack
+                            - remix
+                            - other
+                        edition:
+                          type: string
+                          nullable: true
+                        addedAt:
+                          type: string
+                          format: date-time
+                        artworkUrl:
+                          type: string
+                          nullable: true
+                        liked:
+                          type: boolean
+                        likedAt:
+                          type: string
+                          format: date-time
+                          nullable: true
+                        rating:
+                          type: integer
+                          description: 20 for each star. An imported one may have half stars
+                          nullable: true
+                        lastPlayedAt:
+                          type: string
+                          format: date-time
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
   /api/imports:
     post:
       summary: Upload an export or its ZIP, as application/octet-stream, to preview it

@@ -64,7 +64,7 @@ describe('mixes', () => {
     assert.deepEqual(await mixNames(user), ['Jazz', 'Folk']);
     await user.post('/api/wave/keep-outs', {
       kind: 'artist',
-      id: jazz.artistId,
+      target: jazz.artistId,
     });
     assert.deepEqual(await mixNames(user), ['Folk']);
   });
