@@ -5,6 +5,7 @@ export { default as devices } from './devices.json';
 export { default as downloads } from './downloads.json';
 export { default as errors } from './errors.json';
 export { default as filters } from './filters.json';
+export { default as home } from './home.json';
 export { default as imports } from './imports.json';
 export { default as info } from './info.json';
 export { default as library } from './library.json';
