@@ -1,6 +1,7 @@
 import Import from 'lucide-react-native/icons/import';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useServices.js';
 import { LinkRow } from '../nav/LinkRow.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { RowButton } from '../ui/Row.jsx';
@@ -10,7 +11,7 @@ import { useImportOffer } from './useImportOffer.js';
 export function ImportOffer() {
   const { t } = useTranslation('imports');
   const { isOpen, hasPreview, close } = useImportOffer();
-  if (!isOpen && !hasPreview) {
+  if (!useOnline() || !(isOpen || hasPreview)) {
     return null;
   }
   return (
