@@ -44,17 +44,49 @@ export const exportMarks = (subject, field) => (db, caller) => {
   });
 };
 
+export const exportKeepOuts = subject => (db, caller) => {
+  const { from, id, wasVisible } = SUBJECTS[subject];
+  const { words, join = empty } = IN_WORDS[subject];
+  // A genre's target is no number.
+  const target = sql`case when k.kind = ${subject} then k.target::bigint end`;
+  return pagesOf(db, {
+    select: sql`k.at, ${words}`,
+    from: sql`wave_keep_outs k join ${from} on ${id} = ${target} and ${wasVisible(caller)} ${join}`,
+    where: sql`k.user_id = ${caller.userId} and k.kept_out`,
+    keys: [sql`k.at`, sql`k.id`],
+  });
+};
+
+export const exportGenreKeepOuts = (db, caller) =>
+  pagesOf(db, {
+    select: sql`at, name as genre`,
+    from: sql`wave_keep_outs`,
+    where: sql`user_id = ${caller.userId} and kind = 'genre' and kept_out`,
+    keys: [sql`at`, sql`id`],
+  });
+
+export async function* exportLetIns(db, caller) {
+  yield db.rows(
+    sql`select kind from wave_let_ins where user_id = ${caller.userId} order by kind`,
+  );
+}
+
+/** Each track with the `moods` that the listener's last word takes it out of. */
 export const exportMoodCorrections = (db, caller) =>
   pagesOf(db, {
-    select: sql`c.at, c.mood, c.is_wrong as "isWrong", ${trackInWords}`,
-    from: sql`mood_corrections c ${ownTrack(caller, sql`c.track_id`)}`,
-    where: sql`c.user_id = ${caller.userId}`,
-    keys: [sql`c.at`, sql`c.arrival`],
+    select: sql`c.at, c.moods, ${trackInWords}`,
+    from: sql`(
+      select track_id, max(at) as at, array_agg(mood order by mood) as moods from (
+        select distinct on (track_id, mood) * from mood_corrections where user_id = ${caller.userId}
+        order by track_id, mood, at desc, arrival desc) latest
+      where is_wrong group by track_id) c ${ownTrack(caller, sql`c.track_id`)}`,
+    where: sql`true`,
+    keys: [sql`c.at`, sql`c.track_id`],
   });
 
 export const exportHistory = (db, caller) =>
   pagesOf(db, {
-    select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", e.teaches, ${trackInWords}`,
+    select: sql`e.at, e.kind, e.position_ms as "positionMs", is_play(e.kind, e.adds_play) as "isPlay", e.teaches, e.mood, ${trackInWords}`,
     from: sql`play_events e ${ownTrack(caller, sql`e.track_id`)}`,
     where: sql`e.user_id = ${caller.userId}`,
     keys: [sql`e.at`, sql`e.arrival`],
@@ -101,6 +133,7 @@ export async function* exportPlaylists(db, caller, ruleBook) {
   const playlists = await db.rows(sql`
     select id, name, comment, shared, rules from playlists where owner_id = ${caller.userId} and not deleted order by name`);
   yield playlists.map(({ id, ...playlist }) => ({
+    playlistId: id,
     ...playlist,
     tracks: playlist.rules
       ? exportChosen(db, caller, playlist.rules, ruleBook)

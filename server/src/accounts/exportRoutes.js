@@ -10,7 +10,10 @@ import {
   time,
 } from '../http/schemas.js';
 import {
+  exportGenreKeepOuts,
   exportHistory,
+  exportKeepOuts,
+  exportLetIns,
   exportMarks,
   exportMoodCorrections,
   exportPlayCounts,
@@ -46,6 +49,11 @@ const marks = (subject, field) => ({
   },
 });
 
+const keepOuts = subject => ({
+  read: exportKeepOuts(subject),
+  fields: { at: time, ...IN_WORDS[subject] },
+});
+
 // Each section is a list. All that its query selects is sent, and `fields` describes it.
 const SECTIONS = {
   likes: marks('track', 'liked'),
@@ -55,9 +63,17 @@ const SECTIONS = {
   albumRatings: marks('album', 'rating'),
   artistRatings: marks('artist', 'rating'),
   resumePlaces: marks('track', 'resumeMs'),
+  keepOuts: keepOuts('track'),
+  albumKeepOuts: keepOuts('album'),
+  artistKeepOuts: keepOuts('artist'),
+  genreKeepOuts: {
+    read: exportGenreKeepOuts,
+    fields: { at: time, genre: string },
+  },
+  letIns: { read: exportLetIns, fields: { kind: string } },
   moodCorrections: {
     read: exportMoodCorrections,
-    fields: { at: time, mood: string, isWrong: boolean, ...track },
+    fields: { at: time, moods: array(string), ...track },
   },
   savedQueue: { read: exportSavedQueue, fields: track },
   history: {
@@ -68,6 +84,7 @@ const SECTIONS = {
       positionMs: integer,
       isPlay: boolean,
       teaches: boolean,
+      mood: nullable(string),
       ...track,
     },
   },
@@ -83,6 +100,7 @@ const SECTIONS = {
   playlists: {
     read: exportPlaylists,
     fields: {
+      playlistId: string,
       name: string,
       comment: nullable(string),
       shared: boolean,
@@ -101,7 +119,7 @@ export function registerExportRoutes(api, { db, ruleBook }) {
     config: { access: 'account' },
     schema: {
       summary:
-        'Export your likes, ratings, resume places, history, playlists and saved waves',
+        'Export your likes, ratings, resume places, history, playlists and choices for the wave',
       response: {
         200: object({
           username: string,

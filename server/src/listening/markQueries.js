@@ -18,7 +18,7 @@ export const timeOfChoice = ({ claimed, stored, now }) => sql`
  * Those of `marks` whose subject the caller can see or once could, as rows `m`. One that
  * arrives after its album or artist was split, joined or renamed counts for what became of that.
  */
-function knownMarks(caller, { subject, type }, marks) {
+export function knownMarks(caller, { subject, type }, marks) {
   const { from, id, isVisible, wasVisible } = SUBJECTS[subject];
   const rows = marks.map((mark, place) => ({ ...mark, place }));
   return sql`
@@ -57,12 +57,6 @@ export function upsertMarks(db, caller, marks, now) {
 export const noteTasteMarked = (db, { userId }) =>
   db.run(
     sql`update users set ratings_revision = ratings_revision + 1 where id = ${userId}`,
-  );
-
-/** Counts 1 for a mark that is received for the first time, and 0 after that. */
-export const insertMarkId = (db, { userId }, id) =>
-  db.run(
-    sql`insert into received_marks (user_id, id) values (${userId}, ${id}) on conflict do nothing`,
   );
 
 export const forgetOldMarkIds = (db, { userId }) =>

@@ -7,7 +7,7 @@ const onePerListener = (topic, options) => ({ topic, ...options });
 const NOT_HISTORY = null;
 
 const keepOuts = kind =>
-  onePerListener('keepOuts', { idType: 'text', only: { kind } });
+  onePerListener('keepOuts', { latest: 'at', idType: 'text', only: { kind } });
 
 /**
  * Every column that names a track or an album, with how its rows are merged

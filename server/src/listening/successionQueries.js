@@ -1,16 +1,19 @@
 import sql from 'sql-template-tag';
 import { markTable } from '../library/markTableQueries.js';
 
+// Where several are joined, or the successor has a mark already, the latest choice holds.
 const followKeepOuts = (kind, described) => successions => sql`
   with copied as (
-    insert into wave_keep_outs (user_id, kind, target, name, detail)
-    select user_id, kind, to_id::text, successor.name, successor.detail
+    insert into wave_keep_outs as held (user_id, kind, target, name, detail, kept_out, at, import_id)
+    select distinct on (user_id, to_id) user_id, kind, to_id::text, successor.name, successor.detail, kept_out, at, import_id
     from wave_keep_outs join ${successions} on kind = ${kind} and target = from_id::text
     join (${described}) as successor (id, name, detail) on successor.id = to_id
-    on conflict do nothing)
+    order by user_id, to_id, at desc
+    on conflict (user_id, kind, target) do update
+    set (kept_out, at, import_id) = (excluded.kept_out, excluded.at, excluded.import_id)
+    where excluded.at > held.at)
   delete from wave_keep_outs using ${successions} where kind = ${kind} and target = from_id::text and is_gone`;
 
-// Where several are joined, or the successor has a mark already, the latest choice holds.
 const followMark = (subject, field) => successions => {
   const { table, key, column } = markTable({ subject, field });
   return sql`

@@ -166,7 +166,7 @@ describe('repeating and undoing imports', { concurrency: 2 }, () => {
       JSON.parse(
         JSON.stringify(await read(person, '/account/export')),
         (key, value) =>
-          /^(username|path|(track|album|artist)Id)$/.test(key)
+          /^(username|path|(track|album|artist|playlist)Id)$/.test(key)
             ? undefined
             : value,
       );

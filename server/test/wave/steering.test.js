@@ -75,6 +75,19 @@ describe('keeping things out', () => {
     assert.deepEqual(await titlesIn(user), ['genre', 'stays']);
   });
 
+  it('takes one that arrives while its disk is away', async () => {
+    const user = await listenerOf(server, [{}, { title: 'stays' }]);
+    const [{ id }] = user.tracks;
+    const setAvailable = available =>
+      server.db.run(
+        sql`update tracks set available = ${available} where id = ${id}`,
+      );
+    await setAvailable(false);
+    await keepOut(user, 'track', id);
+    await setAvailable(true);
+    assert.deepEqual(await titlesIn(user), ['stays']);
+  });
+
   it('says what keeps out the seed of a wave', async () => {
     const user = await listenerOf(server, [
       { artist: 'Kiln' },
@@ -134,6 +147,18 @@ describe('keeping things out', () => {
     );
     assert.equal((await send(user, ...marks)).duplicates, 2);
     assert.deepEqual(await titlesIn(user), ['genre', 'stays']);
+
+    const [entry] = (await user.get('/api/wave/keep-outs')).body.items;
+    await user.delete(`/api/wave/keep-outs/${entry.id}`);
+    await send(user, mark('artist', user.tracks[2].artistId, false, 2));
+    await send(
+      user,
+      mark('track', id, true, 3),
+      mark('genre', 'Hip-Hop', true, 3),
+      mark('artist', user.tracks[2].artistId, true, 3),
+    );
+    assert.deepEqual(await titlesIn(user), ['genre', 'stays', 'track']);
+    assert.deepEqual((await user.get('/api/wave/keep-outs')).body.items, []);
   });
 
   it('refuses what the library does not hold', async () => {

@@ -5,24 +5,7 @@ import {
   PLAYLIST_TRACKS_MAX,
   tidyPlaylistName,
 } from '../../../../protocol/playlists.js';
-import { FIELDS, conditionsIn } from '../../../../protocol/rules/fields.js';
-import { RuleError, readRules } from '../../../../protocol/rules/readRules.js';
-
-const namesById = ({ field }) =>
-  ['id', 'playlist'].includes(FIELDS[field].type);
-
-/** Null for rules that Woodnote lacks a field for, or that hold another server's ids. */
-function usableRules(given) {
-  try {
-    const rules = readRules(given);
-    return conditionsIn(rules).some(namesById) ? null : JSON.stringify(rules);
-  } catch (error) {
-    if (error instanceof RuleError) {
-      return null;
-    }
-    throw error;
-  }
-}
+import { usableRules } from './usableRules.js';
 
 function nameOfPart(given = '', index) {
   const name = isBlank(given) ? 'Playlist' : tidyPlaylistName(given);
@@ -57,7 +40,8 @@ export function playlistRows(importId, playlists, numbersOf) {
         name: nameOfPart(name, index),
         comment: playlist.comment,
         shared: playlist.shared,
-        rules,
+        rules: rules && JSON.stringify(rules),
+        former_id: playlist.formerId,
         item_numbers: part.map(String),
       }),
     );

@@ -9,6 +9,7 @@ import { readSource } from '../read/readSource.js';
 import { createItems, historyOf } from './items.js';
 import { playlistRows } from './playlistRows.js';
 import { sampleItems, saveSummary } from './previewQueries.js';
+import { checkWaveChoices } from './waveChoices.js';
 
 const ITEMS_AT_ONCE = 2000;
 const NOTES_MAX = 100;
@@ -49,7 +50,7 @@ function itemRow(importId, item) {
 /** Reads and matches a source, and stores what it would bring. Nothing of the listener's changes. */
 export async function previewImport(db, job, progress) {
   const { id, caller } = job;
-  const { source, entries, playlists, unnamed } = await readSource(
+  const { source, entries, playlists, waveChoices, unnamed } = await readSource(
     db,
     job,
     share => progress(share * PROGRESS.read),
@@ -58,7 +59,7 @@ export async function previewImport(db, job, progress) {
     // It may hold passwords or addresses, so it is gone before the preview is ready.
     await rm(job.upload.dir, { recursive: true, force: true });
   }
-  if (entries.length + playlists.length === 0) {
+  if (entries.length + playlists.length + waveChoices.length === 0) {
     throw badRequest(
       'There are no plays, likes, ratings or playlists in it',
       'nothing_found',
@@ -70,6 +71,8 @@ export async function previewImport(db, job, progress) {
   );
   const items = all();
   const { rows, notes } = playlistRows(id, playlists, numbersOf);
+  const wave = checkWaveChoices(waveChoices, playlists);
+  notes.push(...wave.notes);
   if (unnamed > 0) {
     notes.unshift({ code: 'unnamed_left_out', count: unnamed });
   }
@@ -85,7 +88,11 @@ export async function previewImport(db, job, progress) {
     }
     await insertRows(tx, 'import_playlists', rows);
     await sampleItems(tx);
-    await saveSummary(tx, id, { source, notes: notes.slice(0, NOTES_MAX) });
+    await saveSummary(tx, id, {
+      source,
+      waveChoices: wave.choices,
+      notes: notes.slice(0, NOTES_MAX),
+    });
     await finishWork(tx, job, 'ready');
   });
 }

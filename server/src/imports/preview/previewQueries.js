@@ -5,9 +5,10 @@ const tracksThatAre = verdict =>
   sql`count(*) filter (where subject = 'track' and verdict = ${verdict})`;
 
 /** Counts the verdicts, and what the items that are taken bring. */
-export const saveSummary = (tx, id, { source, notes } = {}) =>
+export const saveSummary = (tx, id, { source, notes, waveChoices } = {}) =>
   tx.run(sql`
     update imports set source = coalesce(${source}, source), notes = coalesce(${JSON.stringify(notes)}, notes),
+      wave_choices = coalesce(${JSON.stringify(waveChoices)}, wave_choices),
       (matched, unsure, missing, same_length, plays, likes, ratings) = (
         select ${tracksThatAre('matched')}, ${tracksThatAre('unsure')}, ${tracksThatAre('missing')},
           count(*) filter (where verdict = 'unsure' and same_length),

@@ -1,3 +1,6 @@
+import intersection from 'lodash/intersection.js';
+import { WAVE_MOODS } from '../../../../protocol/rules/fields.js';
+
 const TEXT_MAX_CHARS = 2000;
 const INTEGER_MAX = 2 ** 31 - 1;
 const COUNT_MAX = 1_000_000;
@@ -17,7 +20,7 @@ export const text = value =>
 const amount = (value, most) =>
   value >= 1 && value <= most ? Math.round(value) : undefined;
 
-const time = value =>
+export const time = value =>
   value >= EARLIEST_MS && value <= Date.now() + CLOCK_SLACK_MS
     ? Math.round(value)
     : undefined;
@@ -85,6 +88,12 @@ export function noteFacts(entry, record) {
     ['liked', Boolean(record.liked), record.likedAt],
     ['rating', amount(record.rating, 100), record.ratedAt],
     ['resumeMs', amount(record.resumeMs, INTEGER_MAX), record.resumedAt],
+    ['keptOut', Boolean(record.keptOut), record.keptOutAt],
+    [
+      'wrongMoods',
+      record.wrongMoods && intersection(WAVE_MOODS, record.wrongMoods),
+      record.correctedAt,
+    ],
   ];
   for (const [field, value, at] of marks) {
     if (value) {

@@ -9,10 +9,12 @@ import { Entry, keyOf, noteFacts, text } from './entry.js';
  *   { track, liked, likedAt, rating, ratedAt, resumeMs, resumedAt, playCount, skipCount, lastPlayedAt }
  *   { track, listen: { at } }                                     a play, by its start
  *   { track, listen: { at, heardMs, reachedEnd, pressedNext } }   judged once the track's length is known
- *   { track, listen: { at, kind, positionMs, teaches, addsPlay } }   one of Woodnote's own events
+ *   { track, listen: { at, kind, positionMs, teaches, addsPlay, mood } }   one of Woodnote's own events
  *   { album: { title, artist, mbid }, liked, likedAt, rating, ratedAt }
  *   { artist: { name, mbid }, liked, likedAt }
- *   { playlist: { name, comment, shared, rules, tracks: [track] } }   rules as in an .nsp file
+ *   { playlist: { playlistId, name, comment, shared, rules, tracks: [track] } }   rules as in an .nsp file
+ *   { track or album or artist, keptOut, keptOutAt }, { track, wrongMoods, correctedAt }
+ *   { waveChoice: { genre, keptOutAt } or { letIn } or { name, settings } }       the last is a saved wave
  *
  * A track is { title, artist, albumArtist, album, durationMs, path, sizeBytes, mbid }, and has an `id`
  * if it is known to be this server's.
@@ -25,6 +27,7 @@ import { Entry, keyOf, noteFacts, text } from './entry.js';
 export function createCollection() {
   const entries = new Map();
   const playlists = [];
+  const waveChoices = [];
   const counts = {
     sources: 0,
     tracks: 0,
@@ -54,9 +57,11 @@ export function createCollection() {
     return entry;
   }
 
-  function addPlaylist(source, { name, comment, shared, rules, tracks = [] }) {
+  function addPlaylist(source, playlist) {
+    const { playlistId, name, comment, shared, rules, tracks = [] } = playlist;
     count('playlistEntries', tracks.length + 1, 'playlist entries');
     playlists.push({
+      formerId: text(playlistId),
       name: text(name),
       comment: text(comment),
       shared: Boolean(shared),
@@ -83,6 +88,9 @@ export function createCollection() {
       return record => {
         if (record?.playlist) {
           addPlaylist(source, record.playlist);
+        } else if (record?.waveChoice) {
+          count('tracks');
+          waveChoices.push(record.waveChoice);
         } else if (record) {
           addHistory(source, record);
         }
@@ -98,7 +106,7 @@ export function createCollection() {
         (entry.marks ?? entry.playCount ?? entry.skipCount);
       const kept = [...entries.values()].filter(hasHistory);
       entries.clear();
-      return { entries: kept, playlists, unnamed: counts.unnamed };
+      return { entries: kept, playlists, waveChoices, unnamed: counts.unnamed };
     },
   };
 }

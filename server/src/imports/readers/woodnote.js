@@ -1,4 +1,5 @@
 import { EVENT_KINDS } from '../../../../protocol/events.js';
+import { WAVE_MOODS } from '../../../../protocol/rules/fields.js';
 import { jsonReader } from '../read/json.js';
 
 const trackOf = ({
@@ -25,14 +26,16 @@ const artistOf = row => ({ name: row.artist, mbid: row.musicBrainzId });
 
 const like = row => ({ liked: true, likedAt: Date.parse(row.at) });
 const rating = row => ({ rating: row.rating, ratedAt: Date.parse(row.at) });
+const keptOut = row => ({ keptOut: true, keptOutAt: Date.parse(row.at) });
 
 function event(row) {
-  const { kind, positionMs, teaches, isPlay } = row;
+  const { kind, positionMs, teaches, isPlay, mood } = row;
   const listen = {
     at: Date.parse(row.at),
     kind,
     positionMs,
     ...(teaches === false && { teaches }),
+    ...(WAVE_MOODS.includes(mood) && { mood }),
     ...(kind === 'finish' && isPlay === false && { addsPlay: false }),
   };
   return (
@@ -57,6 +60,19 @@ const SECTIONS = {
     playCount: row.playCount,
     skipCount: row.skipCount,
     lastPlayedAt: Date.parse(row.lastPlayedAt),
+  }),
+  keepOuts: row => ({ track: trackOf(row), ...keptOut(row) }),
+  albumKeepOuts: row => ({ album: albumOf(row), ...keptOut(row) }),
+  artistKeepOuts: row => ({ artist: artistOf(row), ...keptOut(row) }),
+  genreKeepOuts: ({ genre, at }) => ({
+    waveChoice: { genre, keptOutAt: Date.parse(at) },
+  }),
+  letIns: ({ kind }) => ({ waveChoice: { letIn: kind } }),
+  savedWaves: ({ name, settings }) => ({ waveChoice: { name, settings } }),
+  moodCorrections: row => ({
+    track: trackOf(row),
+    wrongMoods: row.moods,
+    correctedAt: Date.parse(row.at),
   }),
   history: event,
   playlists: row => ({ playlist: { ...row, tracks: row.tracks.map(trackOf) } }),

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { lockUser } from '../../accounts/userQueries.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
 import { importMarks, undoImportedMarks } from '../../listening/marks.js';
@@ -15,8 +16,20 @@ import {
   saveChoices,
   withdrawChoices,
 } from './writeQueries.js';
+import {
+  isWaveMark,
+  undoWaveChoices,
+  writeWaveChoices,
+  writeWaveMarks,
+} from './writeWaveChoices.js';
 
-const KIND_OF_MARK = { liked: 'likes', rating: 'ratings', resumeMs: 'plays' };
+const KIND_OF_MARK = {
+  liked: 'likes',
+  rating: 'ratings',
+  resumeMs: 'plays',
+  keptOut: 'likes',
+  wrongMoods: 'likes',
+};
 
 const marksOf = ({ subject, subjectId, marks }) =>
   Object.entries(marks).map(([field, { value, at }]) => ({
@@ -32,12 +45,12 @@ async function writeHistory(tx, caller, scope, progress) {
   await writeListens(tx, caller, scope, progress);
   const isChosen = ({ field }) => scope.kinds.includes(KIND_OF_MARK[field]);
   for await (const items of findMarkedItems(tx, scope)) {
-    await importMarks(
-      tx,
-      caller,
-      scope.id,
+    const [ofWave, others] = partition(
       items.flatMap(marksOf).filter(isChosen),
+      isWaveMark,
     );
+    await importMarks(tx, caller, scope.id, others);
+    await writeWaveMarks(tx, caller, scope.id, ofWave);
   }
 }
 
@@ -59,6 +72,7 @@ export function applyImport(db, job, progress) {
     if (choices.kinds.includes('playlists')) {
       await writePlaylists(tx, caller, id);
     }
+    await writeWaveChoices(tx, caller, { id, kinds: choices.kinds });
     await saveSummary(tx, id);
     await recountUndatedPlays(tx, caller, id);
   });
@@ -72,8 +86,10 @@ export function undoImport(db, job) {
     await deleteImportedEvents(tx, caller, id);
     await undoImportedMarks(tx, caller, id);
     await undoPlaylists(tx, caller, id);
+    const removed = await undoWaveChoices(tx, caller, id);
     for (const other of await findOtherApplied(tx, caller, id)) {
       await writeHistory(tx, caller, { ...other, overlapping: id });
+      await writeWaveChoices(tx, caller, other, removed);
     }
     await recountUndatedPlays(tx, caller, id);
     await deleteItems(tx, id);

@@ -36,6 +36,7 @@ export async function writeListens(tx, caller, scope, progress) {
     at: new Date(listen.at).toISOString(),
     teaches: listen.teaches ?? true,
     adds_play: listen.addsPlay ?? true,
+    mood: listen.mood,
     import_id: scope.id,
   });
 

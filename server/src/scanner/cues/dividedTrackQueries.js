@@ -37,10 +37,11 @@ export const moveKeepOutsToAlbums = tx =>
   tx.run(sql`
     with ${divided}, taken as (
       delete from wave_keep_outs using divided where kind = 'track' and target = divided.id::text
-      returning user_id, album_id)
-    insert into wave_keep_outs (user_id, kind, target, name, detail)
-    select user_id, 'album', id::text, title, artist_name from taken join albums on id = album_id
-    on conflict do nothing`);
+      returning user_id, album_id, kept_out, at, import_id)
+    insert into wave_keep_outs as held (user_id, kind, target, name, detail, at, import_id)
+    select distinct on (user_id, album_id) user_id, 'album', id::text, title, artist_name, at, import_id
+    from taken join albums on id = album_id where kept_out order by user_id, album_id, at desc
+    on conflict (user_id, kind, target) do update set kept_out = true, at = excluded.at where held.at < excluded.at`);
 
 /** A play of the whole was one of each entry. Its event stays, as what the listener did, and counts no more. */
 export const spreadPlays = tx =>

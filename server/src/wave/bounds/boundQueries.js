@@ -22,7 +22,7 @@ export async function findLetIn(db, { userId }) {
 
 export const insertLetIn = (db, { userId }, kind) =>
   db.run(
-    sql`insert into wave_let_ins (user_id, kind) values (${userId}, ${kind}) on conflict do nothing`,
+    sql`insert into wave_let_ins (user_id, kind) values (${userId}, ${kind}) on conflict (user_id, kind) do update set import_id = null`,
   );
 
 export const deleteLetIn = (db, { userId }, kind) =>

@@ -51,7 +51,7 @@ export function registerKeepOutRoutes(api, { db, indexFor }) {
       response: { 204: nothing },
     },
     async handler({ caller, params }, reply) {
-      await letBackIn(db, caller, params.id);
+      await letBackIn({ db, indexFor }, caller, params.id);
       return reply.code(204).send();
     },
   });

@@ -1,20 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import { genreKey } from '../../../../protocol/genreKey.js';
+import { lockUser } from '../../accounts/userQueries.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
-import { notFound } from '../../errors.js';
+import { orNotFound } from '../../errors.js';
 import { libraryId } from '../../http/schemas.js';
 import { findAlbums } from '../../library/albumQueries.js';
 import { findArtists } from '../../library/artistQueries.js';
 import { findTracks } from '../../library/trackQueries.js';
 import { inOrderUntil } from '../../listening/inOrderUntil.js';
-import { insertMarkId } from '../../listening/markQueries.js';
-import { genreKey } from '../../../../protocol/genreKey.js';
-import {
-  deleteKeepOut,
-  deleteKeepOutUntil,
-  findKeepOuts,
-  insertKeepOut,
-} from './keepOutQueries.js';
+import { upsertKeepOuts } from '../../listening/keepOutQueries.js';
+import { findKeepOuts } from './keepOutQueries.js';
 
+const LIBRARY_ID = new RegExp(libraryId.pattern);
 const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
 const labelOf = ({ title, name, artistName = null }) => ({
@@ -22,55 +21,61 @@ const labelOf = ({ title, name, artistName = null }) => ({
   detail: artistName,
 });
 
-async function describe({ db, indexFor }, caller, { kind, target }) {
-  if (kind === 'genre') {
-    const { genres } = await indexFor(caller);
-    const name = genres.names[genres.codeOf(genreKey(target))];
-    return name && { target: genreKey(target), name, detail: null };
-  }
-  const isId = new RegExp(libraryId.pattern).test(target);
-  const [found] = isId ? await FINDERS[kind](db, caller, [target]) : [];
-  return found && { target, ...labelOf(found) };
-}
+const targetOf = (kind, given) => (kind === 'genre' ? genreKey(given) : given);
 
-export async function keepOut(context, caller, { kind, target }) {
-  const described = await describe(context, caller, { kind, target });
-  if (!described) {
-    throw notFound(`That ${kind} was`);
+/** Marks of one subject as they are stored. A genre that has left the library can still be let back in. */
+async function storable({ indexFor }, caller, marks) {
+  if (marks[0].subject !== 'genre') {
+    return marks.filter(({ subjectId }) => LIBRARY_ID.test(subjectId));
   }
-  const { db } = context;
-  const entry = await insertKeepOut(db, caller.userId, {
-    kind,
-    ...described,
-    at: new Date(),
+  const { genres } = await indexFor(caller);
+  return marks.flatMap(mark => {
+    const subjectId = genreKey(mark.subjectId);
+    const name = genres.names[genres.codeOf(subjectId)];
+    return name || !mark.value ? { ...mark, subjectId, name: name ?? '' } : [];
   });
-  await notifyDevices(db, 'keepOuts', caller);
-  return entry;
 }
 
-/** Takes `keptOut` marks from a device's outbox, and counts those that were `known` and `accepted` (new). */
+/** Takes `keptOut` marks, and counts those that were `known` and `accepted` (new). Of two choices the later holds. */
 export async function recordKeepOuts(context, caller, marks) {
+  const now = new Date();
   const counts = { known: 0, accepted: 0 };
   // Anyone in the room can hold a TV's remote.
-  const allowed = caller.sharedScreen ? [] : inOrderUntil(new Date(), marks);
-  for (const { id, subject: kind, subjectId: target, value, at } of allowed) {
-    // What the caller can no longer see can still be let back in.
-    const described = value
-      ? await describe(context, caller, { kind, target })
-      : { target: kind === 'genre' ? genreKey(target) : target };
-    if (described) {
-      const store = value ? insertKeepOut : deleteKeepOutUntil;
-      counts.known += 1;
+  const allowed = caller.sharedScreen ? [] : inOrderUntil(now, marks);
+  for (const given of Object.values(groupBy(allowed, 'subject'))) {
+    const some = await storable(context, caller, given);
+    if (some.length > 0) {
       await context.db.transaction(async tx => {
-        if (await insertMarkId(tx, caller, id)) {
-          await store(tx, caller.userId, { kind, ...described, at });
-          await notifyDevices(tx, 'keepOuts', caller);
-          counts.accepted += 1;
-        }
+        await lockUser(tx, caller.userId);
+        const { known, accepted } = await upsertKeepOuts(tx, caller, some, now);
+        counts.known += known;
+        counts.accepted += accepted;
+        await notifyDevices(tx, 'keepOuts', caller);
       });
     }
   }
   return counts;
+}
+
+// Pulled back to the moment of storing, which no earlier choice can pass.
+const chooseNow = (context, caller, { kind, target }, value) =>
+  recordKeepOuts(context, caller, [
+    { id: randomUUID(), at: Infinity, subject: kind, subjectId: target, value },
+  ]);
+
+export async function keepOut(context, caller, { kind, target }) {
+  await chooseNow(context, caller, { kind, target }, true);
+  const entry = (await findKeepOuts(context.db, caller.userId)).find(
+    each => each.kind === kind && each.target === targetOf(kind, target),
+  );
+  return orNotFound(entry, `That ${kind} was`);
+}
+
+export async function letBackIn(context, caller, id) {
+  const entry = (await findKeepOuts(context.db, caller.userId)).find(
+    each => each.id === id,
+  );
+  await chooseNow(context, caller, orNotFound(entry, 'Entry'), false);
 }
 
 /** Each under today's name. What the caller can no longer see keeps the name that it had. */
@@ -86,11 +91,4 @@ export async function listKeepOuts(db, caller) {
     }
   }
   return { items, nextCursor: null, total: items.length };
-}
-
-export async function letBackIn(db, caller, id) {
-  if (!(await deleteKeepOut(db, caller.userId, id))) {
-    throw notFound('Entry');
-  }
-  await notifyDevices(db, 'keepOuts', caller);
 }

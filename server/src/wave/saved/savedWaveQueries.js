@@ -8,7 +8,8 @@ export const findSavedWaves = (db, { userId }) =>
 export const upsertSavedWave = (db, { userId }, { id, name, settings }) =>
   db.row(sql`
     insert into saved_waves (user_id, id, name, settings) values (${userId}, ${id}, ${name}, ${settings})
-    on conflict (user_id, id) do update set name = excluded.name, settings = excluded.settings, updated_at = now()
+    on conflict (user_id, id) do update
+    set name = excluded.name, settings = excluded.settings, updated_at = now(), import_id = null
     returning ${columns}`);
 
 export const deleteSavedWave = (db, { userId }, id) =>
