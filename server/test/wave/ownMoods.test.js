@@ -74,6 +74,40 @@ describe('"Not this mood"', () => {
 });
 
 describe('finishes and skips in a mood', () => {
+  it('let in near misses from an album that is finished in it, but no clear miss', async () => {
+    // Intensity rises with the place, and Calm ends before the 19th.
+    const ofAlbum = [0, 1, 2, 3, 4, 5, 19, 39];
+    const user = await listenerOf(
+      server,
+      times(40, place => ({
+        ...(ofAlbum.includes(place) && { artist: 'Lull' }),
+        sound: {
+          attack: 1 + place,
+          majorness: ofAlbum.includes(place) || place === 20 ? 0.2 : -0.2,
+          tempo: 70,
+        },
+      })),
+    );
+    const fitting = async () =>
+      (await user.get('/api/wave/fit?mood=calm')).body.fitting;
+    assert.equal(await fitting(), 6);
+    await send(
+      user,
+      ...times(18, at =>
+        eventOf('finish', user.tracks[at % 6], {
+          ...CALM,
+          at: minutesAgo(3000 - 100 * at),
+        }),
+      ),
+    );
+    assert.equal(await fitting(), 7);
+    await startWave(user, CALM);
+    const { details } = (
+      await user.get(`/api/tracks/${user.tracks[19].id}/pick`)
+    ).body;
+    assert.equal(details.find(({ kind }) => kind === 'fits').basis, 'listener');
+  });
+
   for (const [name, inCalm] of Object.entries({
     'a wave from the server': async user => ({
       waveSessionId: (await startWave(user, CALM)).id,
@@ -106,15 +140,19 @@ describe('finishes and skips in a mood', () => {
         sql`delete from waves where user_id = ${user.user.id}`,
       );
 
-      const newAgeIn = async settings =>
-        countOf(
-          user.stylesOf(
-            await startWave(user, { ...settings, character: 'discover' }),
-          ),
-          'New Age',
-        );
+      async function newAgeIn(settings) {
+        const styles = [];
+        while (styles.length < 60) {
+          const wave = await startWave(user, {
+            ...settings,
+            character: 'discover',
+          });
+          styles.push(...user.stylesOf(wave));
+        }
+        return countOf(styles, 'New Age');
+      }
       const counts = [await newAgeIn(CALM), await newAgeIn({})];
-      assert.ok(counts[0] >= 7 && counts[1] <= 4, String(counts));
+      assert.ok(counts[0] > 33 && counts[1] < 27, String(counts));
     });
   }
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 import { DAY_MS } from '../../src/wave/parameters.js';
 import { inMemoryWave } from './inMemoryWave.js';
@@ -61,6 +62,15 @@ describe('the order of a wave', () => {
     );
     const gaps = places.slice(1).map((place, at) => place - places[at]);
     assert.ok(distinct(gaps).length >= 3, String(places));
+  });
+
+  it('brings one new track in five, at no fixed place', async () => {
+    const wave = await inMemoryWave(times(300, artist => ({ artist })));
+    times(200, row => wave.play(row, 'like'));
+    const places = chunk(playOn(wave, 60), 5).map(run =>
+      run.findIndex(row => row >= 200),
+    );
+    assert.deepEqual(distinct(places), [1, 2, 3, 4]);
   });
 
   for (const [name, gentle] of [

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { startTestServer } from '../support/testServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, listenerOf, styledTracks } from './styles.js';
-import { idsOf, nextBatch, startWave } from './waveLibrary.js';
+import { eventOf, idsOf, nextBatch, send, startWave } from './waveLibrary.js';
 
 beforeEach(seedRandom);
 
@@ -62,6 +62,34 @@ describe('a work in a wave', () => {
     assert.equal(titlesOf(wave.tracks), 'a1a3a4-------');
     const { body } = await user.get(`/api/tracks/${first.id}/pick`);
     assert.deepEqual(body.details, [{ kind: 'work', name: 'Quartet in F' }]);
+  });
+
+  it('leaves out a movement that is "Not this mood"', async () => {
+    const user = await listenerOfWorks(recording('a'));
+    const calm = { mood: 'calm' };
+    await send(
+      user,
+      eventOf('correction', user.tracks[1], { ...calm, isWrong: true }),
+    );
+    assert.match(titlesOf((await startWave(user, calm)).tracks), /^(a1a3a4)+$/);
+  });
+
+  it('returns only after half of the other tracks', async () => {
+    const user = await listenerOfWorks([
+      ...recording('a'),
+      ...recording('b', 3),
+      ...songs(5),
+    ]);
+    let batch = await startWave(user);
+    const ids = idsOf(batch);
+    while (ids.length < 80) {
+      batch = await nextBatch(user, batch);
+      ids.push(...idsOf(batch));
+    }
+    const early = ids.filter((id, at) =>
+      ids.slice(at + 1, at + 7).includes(id),
+    );
+    assert.deepEqual(early, [], titlesOf(ids.map(id => user.byId.get(id))));
   });
 
   it('is downloaded whole for the offline wave, or not at all', async () => {

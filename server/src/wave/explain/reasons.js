@@ -1,7 +1,6 @@
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { EXPLAIN } from '../parameters.js';
-import { isExploring } from '../rank/scorer.js';
 import { holding, missedSettings, similarAmong } from './claims.js';
 
 const { minLift, maxReasons } = EXPLAIN;
@@ -47,10 +46,9 @@ const fromSettings = (request, { row }) =>
     { kind: 'fits', setting: 'activity' },
   ]);
 
-function fromTrack(request, { row, position, isRepeat }) {
+function fromTrack(request, { row, wantsNew, isRepeat }) {
   const { model, settings, now } = request;
-  const isSought =
-    settings.character === 'discover' || isExploring(settings, position);
+  const isSought = settings.character === 'discover' || wantsNew;
   const isLifted =
     settings.character === 'familiar' ||
     model.affinities.part('track', row, now) > minLift;

@@ -21,6 +21,12 @@ export function moodFilter({
   return row => (fits(row) || isAdopted(row)) && !isCorrected(row);
 }
 
+/** Passes what `isAllowed`, less the tracks that the listener has taken out of this mood. */
+export function uncorrectedFilter({ model, settings, isAllowed }) {
+  const { isCorrected } = model.ownMood(settings.mood);
+  return row => isAllowed(row) && !isCorrected(row);
+}
+
 export const activityFilter = ({ index, settings: { activity } }) =>
   index.feels.filter({ mood: 'any', activity });
 

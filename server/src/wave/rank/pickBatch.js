@@ -32,8 +32,9 @@ function* bestFirst(request, { target, candidates, count }, sequence) {
   const left = new Set(candidates);
   const fitting = new Set(candidates.filter(settingsFilter(request)));
   while (left.size > 0 && sequence.length < end) {
-    const position = sequence.length;
-    const { scores, relevance } = scorer.scoreAfter(leadUp(request, sequence));
+    const { scores, relevance, wantsNew } = scorer.scoreAfter(
+      leadUp(request, sequence),
+    );
     // What fits the settings plays out before the rest, so it has an end of its own.
     const ending = fitting.size > 0 ? fitting : left;
     const bonusOf = dominantArtistBonus(request.index, ending);
@@ -47,7 +48,7 @@ function* bestFirst(request, { target, candidates, count }, sequence) {
     left.delete(best.row);
     fitting.delete(best.row);
     const relevanceLift = relevance[best.at] - mean(relevance);
-    yield { row: best.row, position, relevanceLift, isDrift };
+    yield { row: best.row, wantsNew, relevanceLift, isDrift };
   }
 }
 

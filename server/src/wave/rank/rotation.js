@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { activityMisfit } from '../../../../protocol/waveFit.js';
 import { CANDIDATES, ROTATION } from '../parameters.js';
 import { sampleOf } from '../probability.js';
-import { activityFilter } from './ownFit.js';
+import { activityFilter, uncorrectedFilter } from './ownFit.js';
 
 /** A sleeper cannot skip, so Sleep never widens: it repeats what fits, or the nearest if nothing does. */
 function gentleFilter(request, isAllowed) {
@@ -20,10 +20,8 @@ function gentleFilter(request, isAllowed) {
 
 /** Passes the tracks that this wave may play, however far it widens. */
 export function playableFilter(request) {
-  const { model, settings, isAllowed } = request;
-  const { isCorrected } = model.ownMood(settings.mood);
-  const mayPlay = row => isAllowed(row) && !isCorrected(row);
-  return settings.activity === 'sleep'
+  const mayPlay = uncorrectedFilter(request);
+  return request.settings.activity === 'sleep'
     ? gentleFilter(request, mayPlay)
     : mayPlay;
 }

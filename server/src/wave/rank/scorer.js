@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize.js';
 import sum from 'lodash/sum.js';
 import { misfit } from '../../../../protocol/waveFit.js';
 import { SCORE } from '../parameters.js';
-import { drawWeighted, logit } from '../probability.js';
+import { drawWeighted, hashToUnit, logit } from '../probability.js';
 import {
   genrePenalty,
   lengthPenalty,
@@ -12,9 +12,18 @@ import {
 import { characterOf } from './filters.js';
 import { feelFilter } from './ownFit.js';
 
-/** Whether a mixed wave keeps this position for a track that the listener has never played. */
-export const isExploring = ({ character }, position) =>
-  character === 'mixed' && (position + 1) % SCORE.newTrackEvery === 0;
+/**
+ * Whether a mixed wave keeps this position for a track that the listener has never played. Each run of
+ * tracks has one such place. Its first track decides which, so picking the rest again does not move it.
+ */
+function isExploring({ character }, { recent, position }) {
+  const place = position % SCORE.newTrackEvery;
+  const draw = hashToUnit(recent.at(-place), position - place);
+  return (
+    character === 'mixed' &&
+    place === 1 + Math.floor(draw * (SCORE.newTrackEvery - 1))
+  );
+}
 
 function addScaled(sums, values, scale) {
   for (let at = 0; at < sums.length; at++) {
@@ -97,11 +106,11 @@ export function createScorer(request, target, candidates) {
     predict: () =>
       relevanceBy(weights).map((value, at) => value + baseScores[at]),
 
-    /** The `scores` for one position in the wave, and the `relevance` in each. */
+    /** The `scores` for one position in the wave, the `relevance` in each, and whether it `wantsNew`. */
     scoreAfter({ recent, queued, position }) {
       const spacingPenalty = spacingAfter(request, recent);
       const sameGenrePenalty = genrePenalty(request, isInferred ? recent : []);
-      const wantsNew = isExploring(settings, position);
+      const wantsNew = isExploring(settings, { recent, position });
       const relevance = relevanceBy(weightsAfter(queued));
       const scores = candidates.map(
         (row, at) =>
@@ -113,7 +122,7 @@ export function createScorer(request, target, candidates) {
           sameGenrePenalty(row) -
           spacingPenalty(row),
       );
-      return { scores, relevance };
+      return { scores, relevance, wantsNew };
     },
   };
 }

@@ -3,13 +3,16 @@ import {
   groupIntoWorks,
   movementComesAlong,
 } from '../../../../protocol/works.js';
+import { uncorrectedFilter } from '../rank/ownFit.js';
 import { findTracksOfSameWorks } from './workQueries.js';
 
 /**
  * Each of the `picks` (`{ trackId }`) with the `trackIds` that play for it: the allowed movements of its
  * work in order, or itself alone. A pick that has just come along with an earlier one is left out.
  */
-async function withMovements(db, { index, isAllowed, settings }, picks) {
+async function withMovements(db, request, picks) {
+  const { index, settings } = request;
+  const mayPlay = uncorrectedFilter(request);
   const tracks = await findTracksOfSameWorks(
     db,
     picks.map(pick => pick.trackId),
@@ -29,7 +32,7 @@ async function withMovements(db, { index, isAllowed, settings }, picks) {
     const work = workOf.get(trackId) ?? [{ track: { id: trackId } }];
     const trackIds = work
       .map(({ track }) => track.id)
-      .filter(id => isAllowed(index.rowOf(id)))
+      .filter(id => mayPlay(index.rowOf(id)))
       .filter(id => movementComesAlong(feelOf(id), feelOf(trackId), settings));
     trackIds.forEach(id => id !== trackId && cameAlong.add(id));
     return { pick, trackIds, name: work[0].track.work };
