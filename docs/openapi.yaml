@@ -976,8 +976,8 @@ paths:
                 $ref: "#/components/schemas/Refusal"
   /api/account/export:
     get:
-      summary: Export your likes, ratings, resume places, history, playlists and saved
-        waves
+      summary: Export your likes, ratings, resume places, history, playlists and
+        choices for the wave
       tags:
         - account
       description: Not for guests or shared screens.
@@ -997,6 +997,11 @@ paths:
                   - albumRatings
                   - artistRatings
                   - resumePlaces
+                  - keepOuts
+                  - albumKeepOuts
+                  - artistKeepOuts
+                  - genreKeepOuts
+                  - letIns
                   - moodCorrections
                   - savedQueue
                   - history
@@ -1221,14 +1226,12 @@ paths:
                           type: string
                           nullable: true
                       additionalProperties: false
-                  moodCorrections:
+                  keepOuts:
                     type: array
                     items:
                       type: object
                       required:
                         - at
-                        - mood
-                        - isWrong
                         - trackId
                         - title
                         - artist
@@ -1240,10 +1243,114 @@ paths:
                         at:
                           type: string
                           format: date-time
-                        mood:
+                        trackId:
                           type: string
-                        isWrong:
-                          type: boolean
+                        title:
+                          type: string
+                        artist:
+                          type: string
+                        album:
+                          type: string
+                          nullable: true
+                        path:
+                          type: string
+                        durationMs:
+                          type: integer
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  albumKeepOuts:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - albumId
+                        - album
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        albumId:
+                          type: string
+                        album:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  artistKeepOuts:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - artistId
+                        - artist
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        artistId:
+                          type: string
+                        artist:
+                          type: string
+                        musicBrainzId:
+                          type: string
+                          nullable: true
+                      additionalProperties: false
+                  genreKeepOuts:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - genre
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        genre:
+                          type: string
+                      additionalProperties: false
+                  letIns:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - kind
+                      properties:
+                        kind:
+                          type: string
+                      additionalProperties: false
+                  moodCorrections:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - at
+                        - moods
+                        - trackId
+                        - title
+                        - artist
+                        - album
+                        - path
+                        - durationMs
+                        - musicBrainzId
+                      properties:
+                        at:
+                          type: string
+                          format: date-time
+                        moods:
+                          type: array
+                          items:
+                            type: string
                         trackId:
                           type: string
                         title:
@@ -1301,6 +1408,7 @@ paths:
                         - positionMs
                         - isPlay
                         - teaches
+                        - mood
                         - trackId
                         - title
                         - artist
@@ -1320,6 +1428,9 @@ paths:
                           type: boolean
                         teaches:
                           type: boolean
+                        mood:
+                          type: string
+                          nullable: true
                         trackId:
                           type: string
                         title:
@@ -1383,12 +1494,15 @@ paths:
                     items:
                       type: object
                       required:
+                        - playlistId
                         - name
                         - comment
                         - shared
                         - rules
                         - tracks
                       properties:
+                        playlistId:
+                          type: string
                         name:
                           type: string
                         comment:
@@ -5325,6 +5439,77 @@ paths:
                           $ref: "#/components/schemas/Track"
                         score:
                           type: number
+                        feel:
+                          type: object
+                          required:
+                            - intensity
+                            - cheer
+                            - pulse
+                            - bpm
+                          properties:
+                            intensity:
+                              type: number
+                              nullable: true
+                            cheer:
+                              type: number
+                              nullable: true
+                            pulse:
+                              type: number
+                              nullable: true
+                            bpm:
+                              type: number
+                              nullable: true
+                          additionalProperties: false
+                      additionalProperties: false
+                additionalProperties: false
+        4XX:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refusal"
+  /api/wave/feels:
+    post:
+      summary: Get the feel of some tracks, to match them to a mood and an activity
+        offline
+      tags:
+        - wave
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - trackIds
+              properties:
+                trackIds:
+                  type: array
+                  items:
+                    type: string
+                    pattern: ^[1-9][0-9]{0,17}$
+                  maxItems: 2000
+              additionalProperties: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - feel
+                      properties:
+                        id:
+                          type: string
                         feel:
                           type: object
                           required:

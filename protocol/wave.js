@@ -31,3 +31,6 @@ export const DROPPED_TRACKS_MAX = 50;
 
 /** The most downloads that one request may have checked against a wave's rules. */
 export const WITHIN_TRACKS_MAX = 20_000;
+
+/** The most downloads whose feels one request may ask for. */
+export const FEELS_TRACKS_MAX = 2000;

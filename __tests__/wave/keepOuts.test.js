@@ -75,6 +75,22 @@ describe('what is kept out of a playing wave', () => {
     expect(phone.sentKinds()).toEqual(['mark']);
   });
 
+  it('is picked again once spoken word is no longer let in', async () => {
+    const phone = await playingWave();
+    const nextAfter = async letIn => {
+      phone.answer(/default-keep-outs/, () =>
+        json({ items: [{ kind: 'spoken', letIn }] }),
+      );
+      phone.platform.push.emit({ type: 'changed', topic: 'keepOuts' });
+      await phone.wait(3000);
+      return phone.queuedIds()[1];
+    };
+    expect([await nextAfter(true), await nextAfter(false)]).toEqual([
+      '101',
+      '200',
+    ]);
+  });
+
   it('follows another device, also through a restart offline', async () => {
     const phone = await playingWave();
     const announce = async (...targets) => {

@@ -63,6 +63,7 @@ describe('the offline wave', () => {
     phone.answer(/default-keep-outs/, () =>
       json({ items: [{ kind: 'spoken', letIn: true }] }),
     );
+    phone.platform.push.emit({ type: 'changed', topic: 'keepOuts' });
     await phone.leaveHome();
     expect(await phone.hears()).toHaveLength(TRACKS.length);
   });

@@ -1,6 +1,6 @@
 import { ALBUMS } from '../../dev/standIn/cannedLibrary.js';
 import { WAVE } from '../../src/downloads/subjects.js';
-import { manyTracks } from '../downloads/support/traveller.js';
+import { json, manyTracks } from '../downloads/support/traveller.js';
 import { createListener, numbers } from './support/waveListener.js';
 
 async function travelWith(tracks, { feelOf, settings } = {}) {
@@ -45,6 +45,28 @@ describe('the offline wave', () => {
     ]);
     expect(playedIds).toEqual(new Set(numbers(1000, 3)));
   });
+
+  it.each([
+    ['gentle', 0.1],
+    ['gentlest', 0.5],
+  ])(
+    'finds the %s tracks of a downloaded album for Sleep',
+    async (_, least) => {
+      const phone = await createListener();
+      const feelOf = id => ({ intensity: id < 13 ? least : 0.9 });
+      phone.answer(/wave\/feels/, () =>
+        json({ items: numbers(11, 4).map(id => ({ id, feel: feelOf(id) })) }),
+      );
+      await phone.download({ album: ALBUMS[0] });
+      phone.offerWave(manyTracks(10), ({ id }) => feelOf(id));
+      await phone.download(WAVE);
+      await phone.wait(5000);
+      await phone.setNetwork({ connected: false });
+      await phone.restart();
+      await phone.act(({ wave }) => wave.start({ activity: 'sleep' }));
+      expect(new Set(phone.queuedIds())).toEqual(new Set(numbers(11, 2)));
+    },
+  );
 
   it('plays a work whole and in order, and rests all of it after a skip', async () => {
     const phone = await travelWith(

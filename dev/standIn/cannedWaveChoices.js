@@ -26,6 +26,9 @@ export function waveChoiceRoutes() {
       trackIds: body.trackIds,
       asksFor: [],
     }),
+    'POST /wave/feels': ({ body }) => ({
+      items: body.trackIds.map(id => ({ id, feel: {} })),
+    }),
     'GET /wave/default-keep-outs': () => ({ items: defaults }),
     ...Object.fromEntries(
       defaults.map(item => [

@@ -11,18 +11,16 @@ import { isLimited } from '../../protocol/rules/fields.js';
 import { WITHIN_TRACKS_MAX } from '../../protocol/wave.js';
 import { downloadedFilters } from '../library/downloadedFilters.js';
 import { playingWave } from './playingWave.js';
-import { fetchLetIn, fetchWithin, topicsOfRules } from './waveApi.js';
+import { fetchWithin, topicsOfRules } from './waveApi.js';
+import { whenDownloadsSettle } from './whenDownloadsSettle.js';
 
-// Downloads arrive one by one, and one round of questions can cover many.
-const SETTLE_MS = 5000;
 // Days of music for each wave, in little of the device's storage.
 const REMEMBERED_MAX = 2000;
 
 const KNOWN = {
   version: 1,
-  initial: { letIn: [], answers: {} },
-  isValid: ({ letIn, answers }) =>
-    Array.isArray(letIn) &&
+  initial: { answers: {} },
+  isValid: ({ answers }) =>
     Object.values(answers).every(
       ({ trackIds, asksFor }) => trackIds && asksFor,
     ),
@@ -49,23 +47,16 @@ export function createOfflineBounds({
   player,
   settings,
   saved,
+  letIns,
   signal,
 }) {
   const known = storage.store('wave-bounds', KNOWN);
   const filters = downloadedFilters(marks);
-  let cancelAsking = null;
 
   const isWorthAsking = () =>
     !signal.aborted &&
     !downloads.fallback.get() &&
     downloads.playable.get().length > 0;
-
-  async function askWhatIsLetIn() {
-    await downloads.ready;
-    if (isWorthAsking()) {
-      known.merge({ letIn: await fetchLetIn(api) });
-    }
-  }
 
   const rulesInUse = () =>
     keyBy(
@@ -103,7 +94,6 @@ export function createOfflineBounds({
   // What fails is asked again on reconnecting, when everything counts as changed.
   const askAboutNewRules = () => askAboutRules([]).catch(() => {});
 
-  changes.on(['keepOuts'], askWhatIsLetIn);
   changes.on(CHANGE_TOPICS, askAboutRules);
   settings.subscribe(askAboutNewRules);
   saved.list.subscribe(askAboutNewRules);
@@ -111,13 +101,9 @@ export function createOfflineBounds({
     (now, before) =>
       playingRules(now) !== playingRules(before) && askAboutNewRules(),
   );
-  downloads.playable.subscribe(() => {
-    cancelAsking ??= platform.clock.after(SETTLE_MS, () => {
-      cancelAsking = null;
-      Promise.allSettled([askWhatIsLetIn(), askAboutRules(CHANGE_TOPICS)]);
-    });
-  });
-  signal.addEventListener('abort', () => cancelAsking?.());
+  whenDownloadsSettle({ platform, downloads, signal }, () =>
+    askAboutRules(CHANGE_TOPICS),
+  );
 
   /** What the device can tell by itself. Rules that it cannot apply hold nothing, so the wave never leaves them. */
   function applyHere(rules, tracks) {
@@ -146,7 +132,7 @@ export function createOfflineBounds({
       ? heldBy(rules, tracks)
       : { held: tracks, asksFor: [] };
     const keptOut = kindsKeptOut(
-      [...known.get().letIn, ...asksFor],
+      [...letIns.get(), ...asksFor],
       platform.clock.now(),
     );
     return held.filter(

@@ -4,10 +4,11 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import takeRight from 'lodash/takeRight.js';
 import { WAVE_BATCH_SIZE } from '../../protocol/wave.js';
-import { misfit } from '../../protocol/waveFit.js';
+import { activityMisfit, misfit } from '../../protocol/waveFit.js';
 import { groupIntoWorks, movementComesAlong } from '../../protocol/works.js';
 
 const NEAR_MISS = 0.15;
+const NEARLY_AS_GENTLE = 0.05;
 const ARTIST_GAP = 3;
 // A track rests until this share of the others has played. Any more would fix their order.
 const RESTING_SHARE = 0.75;
@@ -35,13 +36,21 @@ function pieceOf(movements, settings) {
   return { ...best, tracks };
 }
 
+/** What is gentle enough for Sleep, or the nearest where nothing is. */
+function gentlest(pieces) {
+  const gapOf = ({ feel }) => activityMisfit(feel, 'sleep');
+  const limit = Math.max(
+    NEAR_MISS,
+    gapOf(minBy(pieces, gapOf)) + NEARLY_AS_GENTLE,
+  );
+  return pieces.filter(piece => gapOf(piece) <= limit);
+}
+
 /** Hearing a fitting track again is better than hearing the opposite of the mood, and for a sleeper however few there are. */
 function poolFor(candidates, settings) {
   const all = groupIntoWorks(candidates).map(work => pieceOf(work, settings));
-  const isGentle = ({ feel }) =>
-    misfit(feel, { mood: 'any', activity: 'sleep' }) <= NEAR_MISS;
   const ranked = sortBy(
-    settings.activity === 'sleep' ? prefer(all, isGentle) : all,
+    settings.activity === 'sleep' ? gentlest(all) : all,
     'misfit',
   );
   const limit = Math.max(

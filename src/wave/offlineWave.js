@@ -1,9 +1,10 @@
 import without from 'lodash/without.js';
 import { WAVE_BATCH_SIZE } from '../../protocol/wave.js';
+import { misfit } from '../../protocol/waveFit.js';
 import { WAVE } from '../downloads/subjects.js';
 import { pickOffline } from './offlinePicker.js';
 
-const UNSCORED = { score: 0.3, feel: {} };
+const UNSCORED = 0.3;
 
 /** The wave without a server, drawn from what is on the device. */
 export function createOfflineWave({
@@ -13,6 +14,7 @@ export function createOfflineWave({
   player,
   keepOuts,
   withinBounds,
+  feels,
 }) {
   // The downloads in the order that they last played. A queue forgets too soon.
   const heardIds = storage.store('heard-downloads', {
@@ -31,24 +33,28 @@ export function createOfflineWave({
   });
 
   async function draw(wave, { count, recent }) {
-    await Promise.all([downloads.ready, keepOuts.loaded]);
+    await Promise.all([downloads.ready, keepOuts.loaded, feels.loaded]);
     const { settings, seed } = wave;
     const picks = downloads.collectionOf(WAVE)?.picks ?? {};
     const playable = withinBounds(settings, downloads.playable.get());
-    const allowed = playable.filter(track => !keepOuts.rulesOut(track, wave));
-    // Other downloads have no score and no feel, so they only fill a lack.
-    const picked = allowed.filter(({ id }) => id in picks);
-    const tracks = picked.length >= WAVE_BATCH_SIZE ? picked : allowed;
-    return pickOffline(
-      tracks.map(track => ({ track, ...(picks[track.id] ?? UNSCORED) })),
-      {
-        settings,
-        count,
-        recent: [...heardIds.get().map(id => ({ id })), ...recent],
-        seedTracks: recent.filter(({ id }) => seed?.trackIds?.includes(id)),
-        random: platform.random,
-      },
-    );
+    const allowed = playable
+      .filter(track => !keepOuts.rulesOut(track, wave))
+      .map(track => ({
+        track,
+        score: UNSCORED,
+        feel: feels.of(track),
+        ...picks[track.id],
+      }));
+    // Other downloads have no score, so they only fill a lack.
+    const picked = allowed.filter(({ track }) => track.id in picks);
+    const fitting = picked.filter(({ feel }) => misfit(feel, settings) === 0);
+    return pickOffline(fitting.length >= WAVE_BATCH_SIZE ? picked : allowed, {
+      settings,
+      count,
+      recent: [...heardIds.get().map(id => ({ id })), ...recent],
+      seedTracks: recent.filter(({ id }) => seed?.trackIds?.includes(id)),
+      random: platform.random,
+    });
   }
 
   return { draw };

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import { isOfSequel } from '../playback/sequel.js';
 
 export const playingWave = ({ feed, context }) =>
@@ -18,6 +19,7 @@ export function watchPlayingWave({
   outbox,
   fallback,
   keepOuts,
+  letIns,
   toasts,
 }) {
   let widenedWaveId = null;
@@ -63,6 +65,11 @@ export function watchPlayingWave({
   // once the server is back, since the next tunnel may be seconds away.
   fallback.subscribe(isActive =>
     replaceTail({ keepNext: !isActive, keepPrefetched: true }),
+  );
+  // Only the server knows whether this wave asks for a kind that is kept out again.
+  letIns.subscribe(
+    (now, before) =>
+      difference(before, now).length > 0 && replaceTail({ keepNext: false }),
   );
   keepOuts.subscribe(dropRuledOut);
   player.state.subscribe(

@@ -4,7 +4,9 @@ import {
 } from '../../protocol/wave.js';
 import { createStore } from '../storage/store.js';
 import { carryOnWithWave } from './carryOn.js';
+import { createDownloadFeels } from './downloadFeels.js';
 import { createKeepOuts } from './keepOuts.js';
+import { createLetIns } from './letIns.js';
 import { createOfflineBounds } from './offlineBounds.js';
 import { createOfflineWave } from './offlineWave.js';
 import { watchPlayingWave } from './playingWave.js';
@@ -49,6 +51,7 @@ export function createWave({
   });
   const starting = createStore(false);
   const saved = createSavedWaves({ api, queryClient, storage, toasts });
+  const letIns = createLetIns({ api, storage, changes });
   const withinBounds = createOfflineBounds({
     platform,
     api,
@@ -59,6 +62,7 @@ export function createWave({
     player,
     settings,
     saved,
+    letIns,
     signal,
   });
   const keepOuts = createKeepOuts({
@@ -79,11 +83,19 @@ export function createWave({
     player,
     keepOuts,
     withinBounds,
+    feels: createDownloadFeels({
+      platform,
+      api,
+      tables,
+      changes,
+      downloads,
+      signal,
+    }),
   });
   const { fallback } = downloads;
   const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
   player.registerFeed('wave', feed);
-  watchPlayingWave({ player, outbox, fallback, keepOuts, toasts });
+  watchPlayingWave({ player, outbox, fallback, keepOuts, letIns, toasts });
   carryOnWithWave({ player });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),

@@ -25,6 +25,9 @@ export const fetchNextBatch = (api, { waveId, cursor, droppedIds }, signal) =>
     signal,
   });
 
+export const fetchFeels = async (api, trackIds) =>
+  (await api.post('/wave/feels', { trackIds })).items;
+
 export const fetchSavedWaves = async (api, signal) =>
   (await api.get('/wave/saved', { signal })).items;
 

@@ -1,7 +1,10 @@
 import chunk from 'lodash/chunk.js';
 import sql, { empty, raw } from 'sql-template-tag';
 import { PAGE_ROWS, pagesOf } from '../database/pageQueries.js';
-import { markTable } from '../library/markTableQueries.js';
+import {
+  latestMoodCorrections,
+  markTable,
+} from '../library/markTableQueries.js';
 import { SUBJECTS } from '../library/subjectQueries.js';
 import { readableTrackPath } from '../library/trackQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
@@ -76,9 +79,7 @@ export const exportMoodCorrections = (db, caller) =>
   pagesOf(db, {
     select: sql`c.at, c.moods, ${trackInWords}`,
     from: sql`(
-      select track_id, max(at) as at, array_agg(mood order by mood) as moods from (
-        select distinct on (track_id, mood) * from mood_corrections where user_id = ${caller.userId}
-        order by track_id, mood, at desc, arrival desc) latest
+      select track_id, max(at) as at, array_agg(mood order by mood) as moods from ${latestMoodCorrections(caller.userId)}
       where is_wrong group by track_id) c ${ownTrack(caller, sql`c.track_id`)}`,
     where: sql`true`,
     keys: [sql`c.at`, sql`c.track_id`],

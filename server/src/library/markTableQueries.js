@@ -49,6 +49,11 @@ export const joinLike = joinAs(raw('lk'), 'liked');
 export const joinRating = joinAs(raw('rt'), 'rating');
 export const joinResumePlace = joinAs(raw('rp'), 'resumeMs');
 
+/** The user's last word on each track and mood, as rows `c`. */
+export const latestMoodCorrections = userId => sql`(
+  select distinct on (track_id, mood) * from mood_corrections where user_id = ${userId}
+  order by track_id, mood, at desc, arrival desc) c`;
+
 export const joinPlays = caller =>
   sql`left join play_totals pt on pt.track_id = t.id and pt.user_id = ${caller.userId}`;
 

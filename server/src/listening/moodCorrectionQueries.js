@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { latestMoodCorrections } from '../library/markTableQueries.js';
 import { trackWasVisible } from '../library/visibilityQueries.js';
 
 /** Stores corrections in the order given, and counts those that were `known` and `accepted` (new). */
@@ -16,11 +17,6 @@ export function insertMoodCorrections(db, caller, corrections) {
     )
     select (select count(*) from known)::integer as known, (select count(*) from stored)::integer as accepted`);
 }
-
-/** The user's last word on each track and mood, as rows `c`. */
-export const latestMoodCorrections = userId => sql`(
-  select distinct on (track_id, mood) * from mood_corrections where user_id = ${userId}
-  order by track_id, mood, at desc, arrival desc) c`;
 
 export const findMoodCorrections = (db, { userId }) =>
   db.rows(sql`

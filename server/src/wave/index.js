@@ -24,7 +24,7 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
       ? { ...fields, rules: await ruleBook.accept(db, caller, rules) }
       : fields;
   api.addHook('onClose', async () => close());
-  registerWaveRoutes(api, { db, waves, recommender, accepted });
+  registerWaveRoutes(api, { db, waves, recommender, indexFor, accepted });
   registerSavedWaveRoutes(api, { db, accepted });
   registerBoundRoutes(api, { bounds, accepted });
   registerKeepOutRoutes(api, { db, indexFor });

@@ -1,5 +1,6 @@
 import {
   DROPPED_TRACKS_MAX,
+  FEELS_TRACKS_MAX,
   KEEP_OUT_KINDS,
   OFFLINE_WAVE_SIZE,
 } from '../../../protocol/wave.js';
@@ -46,10 +47,13 @@ const seedKeptOut = {
     },
   ),
   description:
-    'Given if none of the seed may play: `by` which entry of the keep-outs, unless by one star',
+    'Given if none of the seed may play: `by` which entry of the keep-outs, unless by one star or by the settings',
 };
 
-export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
+export function registerWaveRoutes(
+  api,
+  { db, waves, recommender, indexFor, accepted },
+) {
   api.post('/wave', {
     schema: {
       summary: 'Start a wave, or prepare one ahead',
@@ -149,5 +153,23 @@ export function registerWaveRoutes(api, { db, waves, recommender, accepted }) {
       },
     },
     handler: ({ caller, query }) => recommender.pickOffline(caller, query.size),
+  });
+
+  api.post('/wave/feels', {
+    schema: {
+      summary:
+        'Get the feel of some tracks, to match them to a mood and an activity offline',
+      body: object({
+        trackIds: array(libraryId, { maxItems: FEELS_TRACKS_MAX }),
+      }),
+      response: {
+        200: object({ items: array(object({ id: string, feel: feelSchema })) }),
+      },
+    },
+    async handler({ caller, body }) {
+      const { rowOf, has, feels } = await indexFor(caller);
+      const ids = body.trackIds.filter(id => has(rowOf(id)));
+      return { items: ids.map(id => ({ id, feel: feels.feelOf(rowOf(id)) })) };
+    },
   });
 }

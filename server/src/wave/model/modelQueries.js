@@ -1,6 +1,8 @@
 import sql from 'sql-template-tag';
-import { markTable } from '../../library/markTableQueries.js';
-import { latestMoodCorrections } from '../../listening/moodCorrectionQueries.js';
+import {
+  latestMoodCorrections,
+  markTable,
+} from '../../library/markTableQueries.js';
 import { forEachPage } from '../cursorQueries.js';
 
 const inMs = time =>

@@ -64,6 +64,13 @@ export const rows = [
     answers: forListeners(200),
   },
   {
+    route: 'POST /api/wave/feels',
+    request: ({ tracks }) => ({
+      body: { trackIds: Object.values(tracks).map(({ id }) => id) },
+    }),
+    answers: forListeners(200),
+  },
+  {
     route: 'POST /api/wave/:id/start',
     request: onMembersWave('start'),
     answers: seenOnlyBy('member', 204),
