@@ -9,7 +9,13 @@ import {
   test,
 } from './support/playerFixtures.js';
 import { tapSound } from './support/soundTap.js';
-import { button, heading, radio, shownText } from './support/steps.js';
+import {
+  button,
+  COMPUTER,
+  heading,
+  radio,
+  shownText,
+} from './support/steps.js';
 
 test('a DJ mix into a track without a tempo is a smart transition', async ({
   page,
@@ -156,6 +162,26 @@ test('lyrics follow the position, a line seeks, and a track without any says so'
   await expect(shownText(page, 'No lyrics')).toBeVisible();
 });
 
+test('on a computer the lyrics stand beside the track, or else the queue', async ({
+  page,
+  playAlbum,
+}) => {
+  await page.setViewportSize(COMPUTER.viewport);
+  await playAlbum('Trees');
+  await button(page, 'Leaves in the rain').click();
+  await expect.poll(() => positionSec(page)).toBeGreaterThanOrEqual(100);
+  await button(page, 'Next').click();
+
+  // A queue that is being used stays, though this track has lyrics.
+  await button(page, /^Alder/).click();
+  await expectPlaying(page, 'Alder');
+  await expect(button(page, 'Queue')).toHaveAttribute('aria-pressed', 'true');
+  await expect(button(page, 'Queue')).toHaveText('Queue · 4');
+  await button(page, 'Lyrics').click();
+  await button(page, 'Next').click();
+  await expect(shownText(page, 'No lyrics')).toBeVisible();
+});
+
 test('lyrics light lines with one stamp together, and follow a rewind to before the first', async ({
   page,
   playAlbum,
@@ -193,7 +219,7 @@ test('a drag of the position belongs to the track that it began on', async ({
   await page.goto('/settings/sound');
   await radio(page, 'Crossfade').click();
   await playAlbum('Trees');
-  await slider(page, 'Position').waitFor();
+  await expect(shownText(page, 'Crossfade at 1:54')).toBeVisible();
   await button(page, 'Pause').click();
   await slider(page, 'Position').press('End');
   await dragBy(page, slider(page, 'Position'), { right: -30 }, async () => {
@@ -206,7 +232,7 @@ test('a drag of the position belongs to the track that it began on', async ({
   expect(await eventsOf(member)).toEqual([]);
 });
 
-test('on Now Playing a swipe skips, a double tap likes and a pull closes', async ({
+test('a swipe of the cover or the bead skips, a double tap likes and a pull closes', async ({
   page,
   playAlbum,
 }) => {
@@ -221,7 +247,11 @@ test('on Now Playing a swipe skips, a double tap likes and a pull closes', async
   await cover.dblclick();
   await expect(button(page, 'Like')).toHaveAttribute('aria-pressed', 'true');
   await dragBy(page, cover, { down: 300 });
-  await expect(button(page, 'Now playing: Cedar')).toBeVisible();
+  await dragBy(page, button(page, 'Now playing: Cedar'), { right: -90 });
+  await button(page, 'Pause').click();
+  await button(page, 'Now playing: Damson').click();
+  await expectPlaying(page, 'Damson');
+  await expect(button(page, 'Play')).toBeVisible();
 });
 
 test('keyboard shortcuts work after a click, can be listed, and can be turned off', async ({

@@ -107,6 +107,9 @@ test('a silent phone controls the kitchen, through a restart and a reload', asyn
   await expect(
     phone.getByRole('img', { name: 'Playing on Kitchen' }),
   ).toBeVisible();
+  await expect(phone.getByRole('region', { name: 'Player' })).toContainText(
+    'Kitchen',
+  );
   await button(phone, 'Play album').click();
   await expectPlaying(kitchen, 'Step 1');
   await expectSoundFrom(kitchen);

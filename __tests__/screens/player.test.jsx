@@ -43,6 +43,16 @@ function changeAppState(state) {
 }
 
 describe('the player, on a phone', () => {
+  it('pauses and skips from the bead', async () => {
+    const { engine } = await playOnHome();
+    await press('Pause');
+    expect(engine.inspect().state).toBe('paused');
+    speak(await findButton('Now playing: Track 1'), 'next');
+    expect(screen.getByLabelText('Player')).toHaveTextContent(
+      /Track 2The Salt Orchard/,
+    );
+  });
+
   it('skips, likes, seeks by screen reader and falls asleep', async () => {
     const { engine, pass } = await openNowPlaying();
     await press('Next');

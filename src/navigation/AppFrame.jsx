@@ -11,7 +11,6 @@ import {
 } from '../components/nav/FloatingHeader.jsx';
 import { SideRail } from '../components/nav/SideRail.jsx';
 import { TabDock } from '../components/nav/TabDock.jsx';
-import { DockDisc } from '../components/player/DockDisc.jsx';
 import { KeyboardShortcuts } from '../components/player/KeyboardShortcuts.jsx';
 import { PageTint } from '../components/ui/PageTint.jsx';
 import { useLayout } from '../hooks/useLayout.js';
@@ -101,9 +100,7 @@ export function AppFrame({ state, navigation, children }) {
           <SelectionBars screenKey={screenKey} overPlayer={bars === 'none'} />
         </View>
         {hasSideQueue && <OpenSideQueue />}
-        {hasDock && (
-          <TabDock destinations={TABS} menu={menu} leading={<DockDisc />} />
-        )}
+        {hasDock && <TabDock destinations={TABS} menu={menu} />}
       </View>
       {bars === 'wide' && <PlayerBar hasSideQueue={hasSideQueue} />}
       {listener && topName !== 'Tv' && (

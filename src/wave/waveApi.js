@@ -102,8 +102,11 @@ export const keepOutsQuery = api => listeningQuery(api, '/wave/keep-outs');
 export const finishRatesQuery = api =>
   listeningQuery(api, '/wave/finish-rates');
 
-export const pickQuery = (api, trackId, waveId) =>
-  listeningQuery(api, `/tracks/${trackId}/pick`, { waveId });
+export const pickQuery = (api, trackId, waveId) => ({
+  ...listeningQuery(api, `/tracks/${trackId}/pick`, { waveId }),
+  // Reasons from an earlier visit may no longer be true.
+  gcTime: 0,
+});
 
 export const tasteMapQuery = api => ({
   queryKey: ['library', 'taste-map'],

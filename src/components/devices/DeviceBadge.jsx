@@ -13,7 +13,7 @@ export function DeviceBadge() {
   return (
     device && (
       <View accessible role="img" aria-label={place} style={styles.badge}>
-        <Icon glyph={DEVICE_ICONS[device.kind]} size={13} tone="onAccent" />
+        <Icon glyph={DEVICE_ICONS[device.kind]} size={11} tone="onAccent" />
       </View>
     )
   );
@@ -25,7 +25,7 @@ const useStyles = themedStyles(colors => ({
     pointerEvents: 'none',
     right: -3,
     bottom: -3,
-    padding: 5,
+    padding: 3,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.background,

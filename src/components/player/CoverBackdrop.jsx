@@ -1,32 +1,38 @@
-import { Image, Platform, StyleSheet, View } from 'react-native';
-import { useArtworkUrl } from '../../hooks/useArtworkUrl.js';
-import { gradient } from '../../theme/gradient.js';
+import { Platform, StyleSheet, View } from 'react-native';
+import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useTint } from '../../hooks/useTint.js';
+import { fadeTo } from '../../theme/gradient.js';
 import { themedStyles } from '../../theme/theme.js';
 
-const PICTURE_SIZE = 64;
-// Phones blur the small picture and browsers the enlarged one. Older Androids crash above 25.
-const BLUR_RADIUS = Platform.select({ web: 70, default: 14 });
-
-/** A wash of the cover's colours behind a screen. */
+/** A cover's tint behind a screen, fading towards its foot. */
 export function CoverBackdrop({ artworkUrl }) {
   const styles = useStyles();
-  const uri = useArtworkUrl(artworkUrl, PICTURE_SIZE);
+  const tint = useTint(artworkUrl);
+  // Fetched ahead, so that one tint turns straight into the next.
+  useTint(usePlayerState(state => state.next?.track.artworkUrl));
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.ground]}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          blurRadius={BLUR_RADIUS}
-          style={[StyleSheet.absoluteFill, styles.picture]}
-        />
-      )}
-      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+    <View
+      aria-hidden
+      style={[
+        StyleSheet.absoluteFill,
+        styles.ground,
+        tint && { backgroundColor: tint },
+      ]}
+    >
+      <View style={styles.fade} />
     </View>
   );
 }
 
-const useStyles = themedStyles(({ deep, background, scrim }) => ({
-  ground: { overflow: 'hidden', backgroundColor: deep },
-  picture: { transform: [{ scale: 1.3 }] },
-  scrim: gradient(`linear-gradient(180deg, ${scrim} 45%, ${background} 92%)`),
+const useStyles = themedStyles(({ deep, background }) => ({
+  ground: {
+    backgroundColor: deep,
+    ...Platform.select({
+      web: {
+        transitionProperty: 'background-color',
+        transitionDuration: '600ms',
+      },
+    }),
+  },
+  fade: { flex: 1, ...fadeTo(background, { degrees: 165, from: 10 }) },
 }));

@@ -7,14 +7,25 @@ import { BAR, TOUCH_SIZE } from '../../theme/metrics.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Text } from '../ui/Text.jsx';
 
-/** The top of a screen that slides up: Close, a small `label` over a `title`, and one `action`. */
-export function PlayerHeader({ label, title, action }) {
+export function CloseButton({ style }) {
   const { t } = useTranslation();
   const close = useClose();
   useKeys({ Escape: close });
   return (
+    <IconButton
+      icon={ChevronDown}
+      label={t('close')}
+      onPress={close}
+      style={style}
+    />
+  );
+}
+
+/** The top of a screen that slides up: Close, a small `label` over a `title`, and one `action`. */
+export function PlayerHeader({ label, title, action }) {
+  return (
     <View style={styles.header}>
-      <IconButton icon={ChevronDown} label={t('close')} onPress={close} />
+      <CloseButton />
       <View style={styles.words}>
         <Text variant="label" tone="secondary" lines={1} style={styles.centred}>
           {label}

@@ -1,5 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RepeatOne from 'lucide-react-native/icons/repeat-1';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -13,25 +11,7 @@ import { themedStyles } from '../../theme/theme.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { toggleState } from '../ui/toggleState.js';
 import { ModeButton } from './ModeButton.jsx';
-
-export function PlayButton({ size, style }) {
-  const { t } = useTranslation('player');
-  const { toggle } = usePlayer();
-  const wantsSound = usePlayerState(state => state.wantsSound);
-  return (
-    <IconButton
-      repeats
-      solid
-      filled
-      icon={wantsSound ? Pause : Play}
-      label={t(wantsSound ? 'pause' : 'play')}
-      size={size}
-      iconSize={Math.round(size * 0.4)}
-      onPress={toggle}
-      style={style}
-    />
-  );
-}
+import { PlayButton } from './PlayButton.jsx';
 
 export function ShuffleButton() {
   const { t } = useTranslation('player');

@@ -124,12 +124,12 @@ const useStyles = themedStyles(({ accent, glow }) => ({
   layer: { position: 'absolute', overflow: 'hidden' },
   blend: {
     position: 'absolute',
-    top: 3,
-    bottom: 3,
+    top: 6,
+    bottom: 6,
     borderLeftWidth: 1.5,
     borderColor: accent,
     ...gradient(
-      `linear-gradient(90deg, ${withAlpha(glow, 0.3)}, ${withAlpha(glow, 0)})`,
+      `radial-gradient(ellipse farthest-side at 0% 50%, ${withAlpha(glow, 0.42)}, ${withAlpha(glow, 0)})`,
     ),
   },
   knob: {

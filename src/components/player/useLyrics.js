@@ -11,3 +11,7 @@ export function useLyrics(trackId) {
     select: ({ lines }) => lines,
   });
 }
+
+/** The server is asked either way: lyrics may have been added since the track was queued. */
+export const useHasLyrics = track =>
+  Boolean(useLyrics(track.id).data?.length ?? track.hasLyrics);

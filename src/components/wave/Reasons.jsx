@@ -38,15 +38,19 @@ function reasonLabels(t, reason) {
   };
 }
 
+/** The `{ title, caption }` of each reason, the weightiest first. There is always one. */
+export function wordReasons(t, details) {
+  const worded = details
+    .map(reason => reasonLabels(t, reason))
+    .filter(({ title }) => title);
+  return worded.length > 0 ? worded : [reasonLabels(t, { kind: 'unknown' })];
+}
+
 /** The weightiest reason as a headline, over the others. */
 export function Reasons({ details }) {
   const styles = useStyles();
   const { t } = useTranslation('wave');
-  const worded = details
-    .map(reason => reasonLabels(t, reason))
-    .filter(({ title }) => title);
-  const lines =
-    worded.length > 0 ? worded : [reasonLabels(t, { kind: 'unknown' })];
+  const lines = wordReasons(t, details);
   return (
     <View role="list" aria-label={t('picked.reasons')}>
       {lines.map(({ title, caption }, place) => (

@@ -7,26 +7,40 @@ import { BAR, GUTTER } from '../../theme/metrics.js';
 import { Controls } from './nowPlaying/Controls.jsx';
 import { CoverStage } from './nowPlaying/CoverStage.jsx';
 import { PullSheet } from './nowPlaying/PullSheet.jsx';
+import { Spread } from './nowPlaying/Spread.jsx';
+import { useSpread } from './nowPlaying/useSpread.js';
 import { PlayerScreenFrame } from './PlayerScreenFrame.jsx';
 
-export default function NowPlayingScreen() {
+/** The cover over the controls or, on a screen on its side, next to them. */
+function CoverAndControls({ track }) {
   const { kind, name } = useContextLabel();
   const layout = useLayout().upright ? stacked : sideBySide;
   return (
+    <PullSheet>
+      <PlayerHeader
+        label={kind}
+        title={name}
+        action={<ActionsButton subject={{ track }} />}
+      />
+      <View style={layout.body}>
+        <CoverStage track={track} style={layout.stage} />
+        <Controls track={track} style={layout.controls} />
+      </View>
+    </PullSheet>
+  );
+}
+
+export default function NowPlayingScreen() {
+  const scaled = useSpread();
+  return (
     <PlayerScreenFrame>
-      {track => (
-        <PullSheet>
-          <PlayerHeader
-            label={kind}
-            title={name}
-            action={<ActionsButton subject={{ track }} />}
-          />
-          <View style={layout.body}>
-            <CoverStage track={track} style={layout.stage} />
-            <Controls track={track} style={layout.controls} />
-          </View>
-        </PullSheet>
-      )}
+      {track =>
+        scaled ? (
+          <Spread track={track} scaled={scaled} />
+        ) : (
+          <CoverAndControls track={track} />
+        )
+      }
     </PlayerScreenFrame>
   );
 }

@@ -3,7 +3,7 @@ import { ActionsButton } from '../../components/library/SubjectRow.jsx';
 import { PlayerBar } from '../../components/player/PlayerBar.jsx';
 import { PlayerHeader } from '../../components/player/PlayerHeader.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
-import { PlayButton } from '../../components/player/TransportButtons.jsx';
+import { PlayButton } from '../../components/player/PlayButton.jsx';
 import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';

@@ -49,8 +49,8 @@ function ReplacedQueueRow() {
   );
 }
 
-/** The queue's title and facts. `children` go beside them. */
-export function QueueSummary({ heading, children }) {
+/** The queue's title and facts. `children` go beside them. Where it is `untitled`, its size stands alone in the title's place. */
+export function QueueSummary({ heading, untitled, children }) {
   const { t } = useTranslation('player');
   const { clearUpcoming } = usePlayer();
   const { items, index } = usePlayerState(state => state.queue);
@@ -60,18 +60,33 @@ export function QueueSummary({ heading, children }) {
   const tracks = items
     .filter(item => !(waveFollows && isOfSequel(item)))
     .map(item => item.track);
+  const size = describeTracks(t, tracks);
   const facts = joinFacts(
     kind,
     name,
-    describeTracks(t, tracks),
+    size,
     hasMore && t(waveFollows ? 'queue.thenWave' : 'queue.continues'),
+  );
+  const caption = (
+    <Text
+      variant="caption"
+      tone="secondary"
+      lines={2}
+      style={untitled && styles.inRow}
+    >
+      {untitled ? size : facts}
+    </Text>
   );
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
-        <Heading {...heading} style={styles.title}>
-          {t('queue.title')}
-        </Heading>
+        {untitled ? (
+          caption
+        ) : (
+          <Heading {...heading} style={styles.title}>
+            {t('queue.title')}
+          </Heading>
+        )}
         {children}
         <Button
           compact
@@ -81,9 +96,7 @@ export function QueueSummary({ heading, children }) {
           onPress={clearUpcoming}
         />
       </View>
-      <Text variant="caption" tone="secondary" lines={2}>
-        {facts}
-      </Text>
+      {!untitled && caption}
       <ReplacedQueueRow />
     </View>
   );
@@ -97,6 +110,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   title: { flexGrow: 1 },
+  inRow: { flex: 1 },
   wayBack: { marginTop: 10 },
   titleRow: {
     flexDirection: 'row',

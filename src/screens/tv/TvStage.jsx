@@ -5,17 +5,34 @@ import { StyleSheet, View } from 'react-native';
 import { useRemotePlace } from '../../components/devices/useRemoteDevice.js';
 import { ArtistOrStatus } from '../../components/player/ArtistOrStatus.jsx';
 import { Scrubber } from '../../components/player/Scrubber.jsx';
-import { PlayButton } from '../../components/player/TransportButtons.jsx';
+import { PlayButton } from '../../components/player/PlayButton.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { IconButton } from '../../components/ui/IconButton.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { usePlayer } from '../../hooks/usePlayer.js';
+import { useSize } from '../../hooks/useSize.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { FIRST_FOCUS } from './TvFrame.jsx';
 
-const COVER_SIZE = 272;
 // The page is zoomed, so the cover needs more pixels than its size says.
-const COVER_PIXELS = 2 * COVER_SIZE;
+const COVER_PIXELS = 544;
+
+/** Takes the height that the words and controls leave, which is less under a banner. */
+function StageCover({ track }) {
+  const [{ height }, onLayout] = useSize();
+  return (
+    <View onLayout={onLayout} style={styles.coverRoom}>
+      {height > 0 && (
+        <Cover
+          artworkUrl={track.artworkUrl}
+          name={track.albumTitle}
+          size={track.artworkUrl ? COVER_PIXELS : height}
+          style={[styles.cover, { width: height, height }]}
+        />
+      )}
+    </View>
+  );
+}
 
 /** The playing track, large, over its controls. `children` are further buttons. */
 export function TvStage({ track, source, withPrevious, children }) {
@@ -27,12 +44,7 @@ export function TvStage({ track, source, withPrevious, children }) {
   );
   return (
     <>
-      <Cover
-        artworkUrl={track.artworkUrl}
-        name={track.albumTitle}
-        size={track.artworkUrl ? COVER_PIXELS : COVER_SIZE}
-        style={styles.cover}
-      />
+      <StageCover track={track} />
       <Text variant="label" tone="secondary" lines={1} style={styles.source}>
         {joinFacts(source, place)}
       </Text>
@@ -54,14 +66,14 @@ export function TvStage({ track, source, withPrevious, children }) {
 }
 
 const styles = StyleSheet.create({
+  coverRoom: { flex: 1, maxHeight: 320 },
   cover: {
-    width: COVER_SIZE,
-    height: COVER_SIZE,
+    position: 'absolute',
     boxShadow: '0 16px 48px #00000066',
   },
   // Zoom throws off where a pointer lands on it.
   forKeys: { pointerEvents: 'none' },
-  source: { marginTop: 18 },
+  source: { marginTop: 14 },
   title: { fontSize: 36, lineHeight: 46 },
   artist: { fontSize: 18, lineHeight: 24, marginBottom: 4 },
   buttons: {

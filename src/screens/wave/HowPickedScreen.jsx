@@ -60,8 +60,6 @@ function Explanation({ item }) {
   const { wide, upright } = useLayout();
   const query = useQuery({
     ...pickQuery(useListener().api, item.track.id, item.waveSessionId),
-    // Reasons from an earlier visit may no longer be true.
-    gcTime: 0,
     // The map keeps its zoom while the next track's reasons load.
     placeholderData: keepPreviousData,
   });

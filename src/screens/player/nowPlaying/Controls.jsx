@@ -70,7 +70,11 @@ export function Controls({ track, style }) {
       </View>
       <RemoteLine />
       <View>
-        <Scrubber times="below" />
+        <Scrubber
+          times="below"
+          height={isTall ? 56 : undefined}
+          style={styles.scrubber}
+        />
         <TransportButtons large withModes />
       </View>
       <View style={styles.pills}>
@@ -103,8 +107,9 @@ const styles = StyleSheet.create({
   title: { textAlign: 'center' },
   centred: { alignSelf: 'center' },
   artist: { textAlign: 'center', fontSize: 16, lineHeight: 22 },
+  scrubber: { marginBottom: 5 },
   pills: {
-    marginTop: 8,
+    marginTop: 3,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

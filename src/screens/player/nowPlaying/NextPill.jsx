@@ -7,15 +7,14 @@ import { Icon } from '../../../components/ui/Icon.jsx';
 import { TappableOver } from '../../../components/ui/TappableOver.jsx';
 import { Text } from '../../../components/ui/Text.jsx';
 import { useOpenScreen } from '../../../hooks/useOpenScreen.js';
-import { usePlayerState } from '../../../hooks/usePlayer.js';
 import { BAR, RADIUS } from '../../../theme/metrics.js';
+import { useUpNext } from './useUpNext.js';
 
 /** Shows what follows, and opens the queue. */
 export function NextPill() {
   const { t } = useTranslation('player');
   const open = useOpenScreen();
-  const track = usePlayerState(state => state.next?.track);
-  const hasMore = usePlayerState(state => state.hasMore);
+  const { track, title } = useUpNext();
   return (
     <TappableOver
       label={t('queue.title')}
@@ -43,7 +42,7 @@ export function NextPill() {
           lines={1}
           style={styles.title}
         >
-          {track?.title ?? t(hasMore ? 'findingNext' : 'nothingNext')}
+          {title}
         </Text>
         <Icon glyph={ListMusic} size={20} />
       </FrostedPanel>

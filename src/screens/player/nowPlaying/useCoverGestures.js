@@ -8,9 +8,8 @@ import {
 import { useLiked } from '../../../components/listening/useLiked.js';
 import { usePlayer } from '../../../hooks/usePlayer.js';
 import { TIMING } from '../../../theme/motion.js';
-import { projectDrag } from '../../../components/player/projectDrag.js';
+import { skipOfSwipe } from '../../../components/player/projectDrag.js';
 
-const SKIP_REACH = 90;
 const SEEK_STEP_MS = 5000;
 const SEEK_EVERY_MS = 400;
 
@@ -46,12 +45,10 @@ export function useCoverGestures(track, size) {
     .onEnd(({ translationX, velocityX }, isComplete) => {
       // A track that began under the finger is not the one that was swiped away.
       const counts = isComplete && swipedId.current === track.id;
-      const reach = counts ? projectDrag(translationX, velocityX) : 0;
+      const skip = counts && skipOfSwipe(translationX, velocityX);
       offset.set(withTiming(0, TIMING.open));
-      if (reach < -SKIP_REACH) {
-        player.next();
-      } else if (reach > SKIP_REACH) {
-        player.previous();
+      if (skip) {
+        player[skip]();
       }
     });
 

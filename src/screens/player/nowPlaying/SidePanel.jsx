@@ -1,0 +1,95 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useHasLyrics } from '../../../components/player/useLyrics.js';
+import { Button } from '../../../components/ui/Button.jsx';
+import { toggleState } from '../../../components/ui/toggleState.js';
+import { usePlayerState } from '../../../hooks/usePlayer.js';
+import { upcoming } from '../../../playback/queue.js';
+import { RADIUS } from '../../../theme/metrics.js';
+import { themedStyles } from '../../../theme/theme.js';
+import { CarryOnSwitch } from '../CarryOnSwitch.jsx';
+import { QueueList } from '../QueueList.jsx';
+import { QueueSummary, SaveQueueButton } from '../QueueSummary.jsx';
+import { TrackLyrics } from '../TrackLyrics.jsx';
+
+function Queue() {
+  // A new queue opens at its playing track.
+  const queueId = usePlayerState(state => state.queueId);
+  return (
+    <>
+      <QueueSummary untitled>
+        <SaveQueueButton />
+      </QueueSummary>
+      <QueueList key={queueId} isBeside />
+      <CarryOnSwitch />
+    </>
+  );
+}
+
+/** The lyrics or the queue. Until the listener chooses one, or uses the queue, it shows lyrics whenever there are any. */
+export function SidePanel({ track, scaled, style }) {
+  const styles = useStyles();
+  const { t } = useTranslation('player');
+  const [chosen, setChosen] = useState(null);
+  const fitting = useHasLyrics(track) ? 'lyrics' : 'queue';
+  const shown = chosen ?? fitting;
+  const count = usePlayerState(state => upcoming(state.queue).length);
+  const keepQueue = () => setChosen('queue');
+
+  const choice = (name, icon, title) => (
+    <Button
+      compact
+      kind={name === shown ? 'chosen' : 'quiet'}
+      icon={icon}
+      title={title}
+      label={t(`${name}.title`)}
+      onPress={() => setChosen(name)}
+      style={styles.choice}
+      {...toggleState(name === shown)}
+    />
+  );
+  return (
+    <View style={[styles.panel, style]}>
+      <View style={styles.choices}>
+        {choice('lyrics', MicVocal, t('lyrics.title'))}
+        {choice('queue', ListMusic, t('queue.upcoming', { count }))}
+      </View>
+      {shown === 'lyrics' ? (
+        <TrackLyrics
+          key={track.id}
+          track={track}
+          scale={scaled(92, 76) / 100}
+        />
+      ) : (
+        <View onFocus={keepQueue} onTouchStart={keepQueue} style={styles.fill}>
+          <Queue />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panel: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.bar,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    // As the queue's rows, which hide what a swipe uncovers.
+    backgroundColor: colors.background,
+  },
+  choices: {
+    margin: 14,
+    marginBottom: 6,
+    padding: 2,
+    flexDirection: 'row',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+  choice: { flexGrow: 1, flexShrink: 1, borderWidth: 0 },
+  fill: { flex: 1 },
+}));
