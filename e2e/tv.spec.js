@@ -33,7 +33,10 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   const member = await server.addUser();
   const tv = await openDevice(TV);
   const sound = await tapSound(tv);
+  await tv.route('**/api/**', route => route.abort());
   await tv.goto(`${server.origin}/tv`);
+  await expect(shownText(tv, 'Server not reachable')).toBeVisible();
+  await tv.unrouteAll();
   // The QR code's link, on a phone that has yet to sign in.
   await phone.goto(`/link/${await codeOn(tv, 'TV code')}`);
   await submitLogin(phone, member.user.username);
@@ -52,6 +55,14 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await sound.expectSound();
   await pressTo(tv, 'Enter', 'Play');
   await sound.expectSilence();
+  await pressTo(tv, 'ArrowUp', 'Position');
+  await pressTo(tv, 'ArrowUp', 'Back');
+  await tv.keyboard.press('Enter');
+  await expect(button(tv, 'Start a party')).toBeVisible();
+
+  await tv.goto(server.origin);
+  await expect(button(tv, 'Start a party')).toBeVisible();
+  await expect(tv).toHaveURL(/\/tv$/);
 
   const { items } = (await member.get('/api/albums')).body;
   await phone.goto(
@@ -62,6 +73,17 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await button(phone, 'Devices').click();
   await button(phone, 'Play on TV').click();
   await expect(shownText(tv, 'Roots in the river')).toBeVisible();
+
+  await tv.setViewportSize({ width: 1280, height: 720 });
+  const titleHeight = () =>
+    heading(tv, 'Alder').evaluate(title => title.clientHeight);
+  const wholeHeight = await titleHeight();
+  await tv.context().setOffline(true);
+  await expect(shownText(tv, /^Offline/)).toBeVisible();
+  expect(await titleHeight()).toBe(wholeHeight);
+  await expect(button(tv, 'Next')).toBeInViewport({ ratio: 0.99 });
+  await tv.context().setOffline(false);
+  await expect(shownText(tv, /^Offline/)).toBeHidden();
 
   // Many remotes send no key for Back, and only step through the history.
   await tv.goBack();
@@ -91,6 +113,7 @@ test('friends fill the queue of a party, through a reload and a restart', async 
   await pressTo(tv, 'Enter', 'Pause');
   await sound.expectSound();
   await expect(shownText(tv, 'From the party wave')).toBeVisible();
+  await expect(button(tv, 'Back')).toBeVisible();
 
   const secondTab = await tv.context().newPage();
   const secondSound = await tapSound(secondTab);

@@ -14,6 +14,7 @@ const pathsOf = screens => mapValues(screens, 'path');
 const needsSignIn = ({ name }) => name === 'Tabs' || name in LISTENER_SCREENS;
 
 const WELCOME = { name: 'Welcome' };
+const TV = { name: 'Tv' };
 
 const TAB_PATHS = {
   Library:
@@ -34,13 +35,21 @@ const over = (first, state) =>
     ? state
     : { routes: [first, ...state.routes] };
 
+/** A remote steers only the TV's own screens, so there every address but a way in leads to those. */
+function onTv(state) {
+  const name = state?.routes[0].name;
+  return name === TV.name || name in AUTH_SCREENS
+    ? over(TV, state)
+    : { routes: [TV] };
+}
+
 /**
  * Keeps a browser's address and the screens in step. `onOpened` gets the screens
  * of a link, and `onSignInNeeded` those of one that needs a sign-in first.
  */
 export function createLinking(
   basePath,
-  { isSignedIn, onOpened, onSignInNeeded },
+  { isSignedIn, isTv, onOpened, onSignInNeeded },
 ) {
   return {
     prefixes: [],
@@ -56,6 +65,9 @@ export function createLinking(
     },
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
+      if (isTv()) {
+        return onTv(state);
+      }
       if (!state) {
         return undefined;
       }

@@ -57,6 +57,7 @@ export function useLinking() {
         ? undefined
         : createLinking(platform.basePath, {
             isSignedIn: account.listener.get,
+            isTv: () => account.listener.get()?.session.get().sharedScreen,
             onOpened(state) {
               waiting.set(null);
               onStateChange(state);

@@ -1,6 +1,11 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoverBackdrop } from '../../components/player/CoverBackdrop.jsx';
+import { Button } from '../../components/ui/Button.jsx';
 import { useCurrentTrack } from '../../hooks/usePlayer.js';
+import { TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 
 /** The remote starts on the last control that has this spread onto it, or onto a view around it. */
@@ -13,12 +18,29 @@ export const SAFE_AREA = {
   paddingVertical: 32,
 };
 
+/** What leads back to the TV's first screen, on every other one. */
+export const WayBack = createContext(undefined);
+
 export function TvFrame({ style, children }) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const goBack = use(WayBack);
   return (
     <View style={styles.ground}>
       <CoverBackdrop artworkUrl={useCurrentTrack()?.artworkUrl} />
-      <View style={[SAFE_AREA, styles.landscape, style]}>{children}</View>
+      <View style={[SAFE_AREA, styles.landscape, style]}>
+        {children}
+        {goBack && (
+          <Button
+            compact
+            kind="quiet"
+            icon={ArrowLeft}
+            title={t('back')}
+            onPress={goBack}
+            style={styles.back}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -43,6 +65,7 @@ const useStyles = themedStyles(colors => ({
   // An upright tablet would pull the two columns apart.
   landscape: { maxHeight: 720 },
   columns: { flexDirection: 'row', gap: 48 },
-  stage: { flex: 1, justifyContent: 'center' },
+  back: { position: 'absolute', top: 20, left: SAFE_AREA.paddingHorizontal },
+  stage: { flex: 1, paddingTop: TOUCH_SIZE, justifyContent: 'center' },
   beside: { flex: 1 },
 }));

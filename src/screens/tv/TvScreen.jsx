@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffectEvent, useLayoutEffect } from 'react';
 import { useListener, useServices } from '../../hooks/useServices.js';
+import { WayBack } from './TvFrame.jsx';
 import { TvHome } from './TvHome.jsx';
 import { TvNowPlaying } from './TvNowPlaying.jsx';
 import { TvParty } from './TvParty.jsx';
@@ -28,7 +29,7 @@ function TvLayout({ onBack, children }) {
       isTvLayout.set(false);
     };
   }, [takeRemoteControl, isTvLayout]);
-  return children;
+  return <WayBack value={onBack}>{children}</WayBack>;
 }
 
 /** Each view is a step in the browser's history, since on many TVs that is all that Back does. */

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TV_CODE_MINUTES } from '../../../protocol/devices.js';
+import { isUnreachable } from '../../api/ApiError.js';
 import { Wordmark } from '../../components/account/Wordmark.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { FrostedPanel } from '../../components/ui/FrostedPanel.jsx';
@@ -19,12 +20,14 @@ import { CodeCard } from './CodeCard.jsx';
 import { SAFE_AREA } from './TvFrame.jsx';
 
 const QR_SIZE = 132;
+const RETRY_MS = { outage: 3000, refusal: 60_000 };
 
-function Code({ onRetry }) {
+function Code() {
   const { t } = useTranslation('tv');
   const errorText = useErrorText();
   const { account, platform } = useServices();
   const [{ code, error }, setShown] = useState({});
+  const [attempt, retry] = useReducer(count => count + 1, 0);
   const name = t('deviceName');
   useEffect(() => {
     const showing = new AbortController();
@@ -37,7 +40,12 @@ function Code({ onRetry }) {
       )
       .catch(failure => signal.aborted || setShown({ error: failure }));
     return () => showing.abort();
-  }, [account, platform, name]);
+  }, [account, platform, name, attempt]);
+  // Nobody stands by a TV to try again.
+  useEffect(() => {
+    const waitMs = RETRY_MS[isUnreachable(error) ? 'outage' : 'refusal'];
+    return error && platform.clock.after(waitMs, retry);
+  }, [error, platform]);
 
   if (error) {
     return (
@@ -47,7 +55,7 @@ function Code({ onRetry }) {
           title={t('signIn.failed')}
           caption={errorText(error)}
         >
-          <Button compact title={t('common:retry')} onPress={onRetry} />
+          <Button compact title={t('common:retry')} onPress={retry} />
         </Notice>
       </FrostedPanel>
     );
@@ -70,7 +78,6 @@ function Code({ onRetry }) {
 
 export function TvSignIn() {
   const { t } = useTranslation('tv');
-  const [attempt, setAttempt] = useState(0);
   return (
     <View style={styles.screen}>
       <WaveLines style={styles.mark} />
@@ -84,7 +91,7 @@ export function TvSignIn() {
         <Text variant="row" tone={BRAND.cream} style={styles.how}>
           {t('signIn.steps')}
         </Text>
-        <Code key={attempt} onRetry={() => setAttempt(attempt + 1)} />
+        <Code />
       </View>
     </View>
   );
