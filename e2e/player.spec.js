@@ -173,7 +173,7 @@ test('on a computer the lyrics stand beside the track, or else the queue', async
   await button(page, 'Next').click();
 
   // A queue that is being used stays, though this track has lyrics.
-  await button(page, /^Alder/).click();
+  await button(page, /^Alder/).dblclick();
   await expectPlaying(page, 'Alder');
   await expect(button(page, 'Queue')).toHaveAttribute('aria-pressed', 'true');
   await expect(button(page, 'Queue')).toHaveText('Queue · 4');
