@@ -41,7 +41,9 @@ const FAULT = new Refusal(500, 'server_fault', 'The server hit a fault');
 /** What the caller is told of any error. A fault is logged. */
 export function refusalFor(error, request) {
   const refusal = toRefusal(error);
-  if (!refusal) {
+  const hasHungUp =
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
+  if (!refusal && !hasHungUp) {
     // The route's pattern, not its URL, which can hold a key or a code.
     request.log.error(
       `${request.method} ${request.routeOptions.url}: ${error.stack}`,
