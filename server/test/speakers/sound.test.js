@@ -31,21 +31,25 @@ async function measure(url) {
     { input },
   );
   const [, codec, rate] = /Audio: (\w+).*?(\d+) Hz/.exec(stderr);
+  assert.doesNotMatch(String(stderr), /24 bit/);
   const meanDb = /mean_volume: (\S+)/.exec(stderr)[1];
   return `${codec} ${rate} Hz ${Math.round(meanDb - TONE_DB)} dB`;
 }
 
 describe('the sound that a speaker fetches', needsFfmpeg, () => {
-  let musicDir, server, member, track;
+  let musicDir, server, member, tracks;
   before(async () => {
     musicDir = await mkdtemp(join(tmpdir(), 'woodnote-cast-sound-'));
     await writeMusic(musicDir, [
       { path: 'loud.wav', album: 'Loud', sampleRate: 96_000, seconds: 3, tags },
     ]);
+    spawnSync('ffmpeg', '-i loud.wav -ar 44100 lossy.mp3'.split(' '), {
+      cwd: musicDir,
+    });
     server = await startTestServer({ MUSIC_DIR: musicDir });
     await scanned(server);
     member = await server.addUser();
-    [track] = (await member.get('/api/tracks')).body.items;
+    tracks = (await member.get('/api/tracks')).body.items;
   });
   after(() => server.close().then(() => rm(musicDir, { recursive: true })));
 
@@ -70,18 +74,31 @@ describe('the sound that a speaker fetches', needsFfmpeg, () => {
       'mp3 44100 Hz -8 dB',
     ],
     [
+      'is not given a second lossy encoding, where the speaker takes FLAC',
+      taking('audio/mpeg', 'audio/flac'),
+      'track',
+      'flac 44100 Hz -8 dB',
+      'mp3',
+    ],
+    [
       'stops at 48 kHz for Sonos',
       createFakeSonos().addPlayer('Den'),
       'off',
       'flac 48000 Hz 0 dB',
     ],
   ];
-  for (const [name, device, normalization, expected] of cases) {
+  for (const [
+    name,
+    device,
+    normalization,
+    expected,
+    container = 'wav',
+  ] of cases) {
     it(name, async t => {
       const speaker = await addSpeaker(server, { name }, device);
       t.after(speaker.switchOff);
       await member.put(await beginCast(member, speaker), {
-        ...commandToPlay(track),
+        ...commandToPlay(tracks.find(each => each.container === container)),
         normalization,
       });
       const { url } = await waitFor(() => speaker.inspect().played[0]);

@@ -227,7 +227,7 @@ describe('what a speaker is told', () => {
       sent('ape', 'ape', { durationMs: 3_600_000 }),
       'mp3 as audio/mpeg',
     );
-    assert.equal(sent('ogg', 'opus'), 'mp3 as audio/mpeg');
+    assert.equal(sent('ogg', 'opus'), 'flac as audio/x-flac');
     assert.equal(sent('flac', 'flac', { mediaTypes: [] }), 'mp3 as audio/mpeg');
     assert.equal(
       sent('flac', 'flac', { hasFailed: true }),

@@ -13,6 +13,8 @@ import { endInFile } from './trackLength.js';
 
 const M4A = ['-movflags', '+faststart', '-f', 'ipod'];
 const FOR_ANY_DEVICE = [MONO_OR_STEREO, HIGH_RATES];
+// Left to itself ffmpeg writes 24, which older speakers do not play.
+const SIXTEEN_BITS = 'aformat=sample_fmts=s16';
 
 const ENCODINGS = {
   aac: kbps => ({
@@ -28,10 +30,12 @@ const ENCODINGS = {
 export function openWholeFile(converter, track, conversion, demand) {
   const { format, kbps, gainDb, lowersRate } = conversion;
   const encoding = ENCODINGS[format](kbps);
+  // Whole numbers keep 16 bits at 16, but would clip a lossy track's peaks above full scale.
+  const precision = track.lossless ? 'fixed' : 'float';
   const changes = compact([
     lowersRate && ORDINARY_RATES,
-    // In whole numbers, so that 16 bits stay 16.
-    gainDb && `volume=${gainDb}dB:precision=fixed`,
+    gainDb && `volume=${gainDb}dB:precision=${precision}`,
+    format === 'flac' && !track.lossless && SIXTEEN_BITS,
   ]);
   const recipe = compact([
     `whole${kbps ?? ''}`,

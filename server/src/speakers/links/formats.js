@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
 import round from 'lodash/round.js';
-import { isPlainFile, streamExtension } from '../../../../protocol/media.js';
+import { extensionOf, isPlainFile } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 
 /** DLNA's way to say that a stream can be sought by byte range, and held open while paused. */
@@ -30,8 +30,8 @@ const ORDINARY_RATE_MAX = 48_000;
 const AUDIBLE_DB = 0.5;
 
 /**
- * How to send a track to a speaker that takes `mediaTypes`: the file itself, else FLAC where
- * that keeps it lossless, else MP3, which all of them play. `format` is null for the file itself.
+ * How to send a track to a speaker that takes `mediaTypes`: the file itself, else FLAC, which
+ * loses nothing more, else MP3, which all of them play. `format` is null for the file itself.
  * `changes` is what a conversion is to do to the sound: `{ gainDb, lowersRate }`, either optional.
  */
 export function chooseFormat(
@@ -45,7 +45,7 @@ export function chooseFormat(
   });
 
   function inFormat(format) {
-    const extension = streamExtension(track, { format });
+    const extension = extensionOf(track, { format });
     const spellings = [
       contentTypeOf(extension),
       ...(OTHER_SPELLINGS[extension] ?? []),
@@ -69,7 +69,7 @@ export function chooseFormat(
       isEmpty(changes) &&
       !RARELY_DECODED.includes(track.codec) &&
       inFormat(null),
-    track.lossless && track.durationMs <= FLAC_MAX_MS && inFormat('flac'),
+    track.durationMs <= FLAC_MAX_MS && inFormat('flac'),
   ];
   return better.find(choice => choice.listed && !hasFailed) ?? inFormat('mp3');
 }

@@ -30,7 +30,9 @@ export const streamOf = (
   contentType,
   query: { format, purpose },
   chooseConversion(track, query) {
-    const conversion = conversionFor(track, query);
+    // On a home network size is no matter, so a lossy track too may go as FLAC.
+    const conversion =
+      format === 'flac' ? { format } : conversionFor(track, query);
     return conversion && { ...conversion, ...changes };
   },
 });
