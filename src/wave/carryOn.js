@@ -32,6 +32,11 @@ function seedOf({ items, context }) {
   };
 }
 
+export function lineUpWave(player) {
+  const state = newFeedState(DEFAULT_WAVE_SETTINGS, seedOf(player.state.get()));
+  player.setSequel({ kind: 'wave', state }, waveContext(state));
+}
+
 /** While the listener wants it, keeps a wave lined up behind any queue whose end is known. */
 export function carryOnWithWave({ player }) {
   const isWanted = now =>
@@ -46,14 +51,12 @@ export function carryOnWithWave({ player }) {
       return;
     }
     const { feed, items, hasMore } = now;
-    const seed = seedOf(now);
     // Until the wave has picked, its seed follows the queue.
     const isDue = feed?.sequel
-      ? items.every(isOwn) && !isEqual(seed, feed.state.seed)
+      ? items.every(isOwn) && !isEqual(seedOf(now), feed.state.seed)
       : !hasMore && !awaitsNewOrder(now);
     if (isDue) {
-      const state = newFeedState(DEFAULT_WAVE_SETTINGS, seed);
-      player.setSequel({ kind: 'wave', state }, waveContext(state));
+      lineUpWave(player);
     }
   }
 

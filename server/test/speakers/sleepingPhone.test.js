@@ -3,7 +3,13 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import range from 'lodash/range.js';
 import { setRepeat } from '../../../__tests__/playback/support/setRepeat.js';
-import { playWave, shortTrack, simulateHome } from './simulatedHome.js';
+import {
+  LIST_IDS,
+  playListThenWave,
+  playWave,
+  shortTrack,
+  simulateHome,
+} from './simulatedHome.js';
 
 const finishes = (...numbers) => numbers.map(number => `finish ${number}`);
 
@@ -72,6 +78,31 @@ describe('while the phone sleeps', () => {
       range(57, 97),
     );
   });
+
+  for (const naps of [[63], [55, 8]]) {
+    it(`a wave carries on from a long list, through naps of ${naps} tracks`, async t => {
+      const home = await simulateHome(t, { prepare: playListThenWave });
+      for (const trackCount of naps) {
+        await home.sleep(trackCount * 30, { stepSeconds: 10 });
+        await home.pass(2);
+      }
+      const { context, items, index } = home.player.state.get();
+      const played = home.filesPlayed().map(file => parseInt(file, 10));
+      const coming = items.slice(index + 1).map(({ track }) => track.id);
+      const order = [...played, ...coming];
+      assert.equal(
+        order.join(),
+        [...LIST_IDS, ...range(1, 200)].slice(0, order.length).join(),
+      );
+      assert.deepEqual(
+        [context.kind, home.inApp(), home.verdicts()],
+        ['wave', home.onSpeaker(), finishes(...played.slice(0, -1))],
+      );
+      for (const { source, track } of items) {
+        assert.equal(source, LIST_IDS.includes(track.id) ? 'album' : 'wave');
+      }
+    });
+  }
 
   it('a wave plays each track once, however the phone dozes, drops out and restarts', async t => {
     const happenings = {

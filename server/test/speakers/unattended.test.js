@@ -141,6 +141,42 @@ describe('with no app open', { concurrency: true }, () => {
     assert.deepEqual(await playedInAll(), idsOf([first, ...rest]));
   });
 
+  it('a wave carries on from the end of a list, if that is switched on', async t => {
+    const person = await server.addUser();
+    const jazz = (await person.get('/api/tracks?genre=Jazz')).body.items;
+    const { played, report } = await cast(
+      t,
+      person,
+      [jazz[0]],
+      listFeed({ genre: 'Jazz' }, jazz[0], { carriesOn: true }),
+    );
+    const playedIds = await played(5);
+    assert.deepEqual(playedIds.slice(0, 3), idsOf(jazz));
+    assert.equal(new Set(playedIds).size, 5);
+    const { items, place } = (await report()).added;
+    assert.ok(place.isAtEnd && place.waveId);
+    assert.equal(items.at(-1).waveSessionId, place.waveId);
+  });
+
+  it('a wave passes over what is taken out of its mood, and of no other', async t => {
+    const person = await server.addUser();
+    const { id, tracks } = (await person.post('/api/wave', {})).body;
+    const events = ['calm', 'upbeat'].map((mood, at) => ({
+      id: randomUUID(),
+      kind: 'correction',
+      trackId: tracks[at + 1].id,
+      mood,
+      isWrong: true,
+      at: new Date(),
+    }));
+    await person.post('/api/events', { events });
+    const { played } = await cast(t, person, tracks.slice(0, 3), {
+      waveSessionIds: [id, id, id],
+      feed: { wave: { settings: { mood: 'calm' }, waveId: id } },
+    });
+    assert.deepEqual(await played(2), idsOf([tracks[0], tracks[2]]));
+  });
+
   it('a smart playlist repeats', async t => {
     const person = await server.addUser();
     const { id, trackIds } = (

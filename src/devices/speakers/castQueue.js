@@ -9,11 +9,12 @@ const SERVER_FEEDS = {
   wave: state => ({
     wave: pick(state, ['settings', 'seed', 'waveId', 'cursor', 'droppedIds']),
   }),
-  paged: (state, repeat) => ({
+  paged: (state, { repeat, carriesOn }) => ({
     list: {
       ...state,
       list: omitBy(state.list, isNil),
       repeats: repeat === 'all',
+      carriesOn: carriesOn && repeat === 'off',
     },
   }),
 };
@@ -31,7 +32,7 @@ export function runOf(player) {
     : {
         items: run,
         loops,
-        feed: SERVER_FEEDS[feed?.kind]?.(feed.state, repeat),
+        feed: SERVER_FEEDS[feed?.kind]?.(feed.state, player.state.get()),
       };
 }
 

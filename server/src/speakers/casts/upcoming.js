@@ -50,7 +50,7 @@ async function topUp({ progress, command, music }) {
         ...entries.filter(entry => entry.index >= plays[0].index),
         ...batch.entries.map((entry, at) => ({ ...entry, index: index + at })),
       ],
-      place: batch.place,
+      place: { ...place, ...batch.place },
     };
   }
   return Boolean(batch);
@@ -62,6 +62,7 @@ export async function findNext(parts) {
   for (let batches = 0; ; batches++) {
     const next = await music.firstWanted(
       entriesBehind(progress, command, currentPlay(progress).index),
+      command.feed?.wave?.settings.mood,
     );
     if (next || batches === BATCHES_PER_POLL || !(await topUp(parts))) {
       return next;

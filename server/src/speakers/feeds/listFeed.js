@@ -39,7 +39,12 @@ export const listFeedSchema = object(
     ...placeFields,
     omitted: array(object({ key }, { round: integer })),
   },
-  { first: nullable(object(placeFields)), isAtEnd: boolean, repeats: boolean },
+  {
+    first: nullable(object(placeFields)),
+    isAtEnd: boolean,
+    repeats: boolean,
+    carriesOn: { ...boolean, description: 'A wave follows its end' },
+  },
 );
 
 /** Returns the function that gives a long list's next tracks, and the `place` behind them. Null at its end. */
