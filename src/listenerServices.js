@@ -200,6 +200,7 @@ export function createListenerServices(device, signIn) {
       storage,
       reachability,
       player: ownPlayer,
+      transfers,
       toasts,
       signal,
     }),

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { identifyServer } from '../../src/account/findServer.js';
 import { createPhoneOutputPicker } from '../../src/platform/phone/phoneOutputPicker.js';
@@ -38,6 +38,21 @@ describe('Server Connect', () => {
     expect(screen.getByLabelText('Server URL')).toBeOnTheScreen();
     expect(screen.queryByText(/Found nearby|Looking/)).toBeNull();
   });
+});
+
+test('on a remote, Output says where the sound is, and This device brings it here', async () => {
+  const { push } = (await renderApp({ username: 'member' })).platform;
+  const tracks = someTracks(1);
+  await act(async () => push.emitPlaying(tracks));
+  await press('Now playing: Track 1');
+  await press('Output');
+  const here = await screen.findByRole('radio', { name: 'This device' });
+  expect(here).not.toBeChecked();
+  await userEvent.press(here);
+  const request = push.sent.find(({ type }) => type === 'transferRequest');
+  expect(request).toBeDefined();
+  await act(async () => push.emitTransfer(tracks, request));
+  expect(screen.getByRole('radio', { name: 'This device' })).toBeChecked();
 });
 
 test("Output opens the system's picker, and says so if it will not open", async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useRemotePlace } from '../components/devices/useRemoteDevice.js';
 import { VolumeControl } from '../components/player/VolumeControl.jsx';
 import { OwnOutputs } from '../components/speakers/OwnOutputs.jsx';
 import { SpeakerList } from '../components/speakers/SpeakerList.jsx';
@@ -15,16 +16,17 @@ export function OutputSheet() {
   const { t } = useTranslation('speakers');
   const { user } = useListener();
   const effectsNote = useEffectsNote();
+  const place = useRemotePlace();
   const [problem, setProblem] = useState(null);
   return (
     <>
-      <SheetTitle title={t('title')} caption={t('caption')} />
+      <SheetTitle title={t('title')} caption={place ?? t('caption')} />
       <View role="radiogroup" aria-label={t('title')}>
         <OwnOutputs onProblem={setProblem} />
         {user.role !== 'guest' && <SpeakerList onProblem={setProblem} />}
       </View>
       <FieldNote error={problem} />
-      {effectsNote && (
+      {effectsNote && !place && (
         <Card tinted style={styles.speaker}>
           <VolumeControl style={styles.volume} />
           <Text variant="caption" tone="secondary">

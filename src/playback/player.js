@@ -250,6 +250,7 @@ export function createPlayer({
       driver.attach(engine);
       volume.follow(engine);
       (keepsPlaying ? play : pause)();
+      state.change({ outputName: engine.outputName ?? null });
     },
   };
   return player;

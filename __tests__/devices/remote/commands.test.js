@@ -26,6 +26,7 @@ const PRESSES = {
   sleep: player => player.sleep.start(15),
   sleepAfterTrack: player => player.sleep.startForTrack(),
   cancelSleep: player => [player.sleep.start(15), player.sleep.cancel()],
+  setCarryOn: player => [player.cycleRepeat(), player.setCarryOn(true)],
   jumpTo: player => player.jumpTo(4),
   move: player => player.move(5, 1),
   moveNext: player => player.moveNext([4, 5]),

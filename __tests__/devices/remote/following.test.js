@@ -24,6 +24,23 @@ describe('new music', () => {
     ]);
   });
 
+  it('says that the followed device plays on, and offers to pause it', async () => {
+    const { home, phone } = await playingOn('kitchen');
+    await startNewMusic(home, phone);
+    expect(phone.toast()).toBe('devices:remote.stillPlaying');
+    phone.toasts.undo();
+    await home.pass();
+    expect(home.sounding()).toEqual(['phone 51']);
+  });
+
+  it('stops saying so once that device is paused', async () => {
+    const { home, phone, kitchen } = await playingOn('kitchen');
+    await startNewMusic(home, phone);
+    kitchen.inCharge.pause();
+    await home.pass();
+    expect(phone.toast()).toBeUndefined();
+  });
+
   it('starts where the music was moved to, also after a reload', async () => {
     const { home, phone } = await playingOn('phone');
     phone.playOn('kitchen');
@@ -78,6 +95,20 @@ describe('new music', () => {
     expect(await startNewMusic(home, phone)).toEqual(['tv 51']);
   });
 });
+
+it.each([true, false])(
+  'a move takes along that a wave carries on (%s)',
+  async isOn => {
+    const { home, phone, kitchen } = await playingOn('phone');
+    phone.player.setCarryOn(isOn);
+    kitchen.player.setCarryOn(!isOn);
+    await home.pass();
+    const { feed } = phone.player.state.get();
+    phone.playOn('kitchen');
+    await home.pass();
+    expect(kitchen.player.state.get()).toMatchObject({ carriesOn: isOn, feed });
+  },
+);
 
 describe('a device stops being shown as playing', () => {
   it('at once when it closes', async () => {

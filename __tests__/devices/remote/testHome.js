@@ -2,13 +2,16 @@ import { createFakeClock } from '../../../dev/fakes/fakeClock.js';
 import { watchDevices } from '../../../src/devices/devices.js';
 import { createPlayerInCharge } from '../../../src/devices/remote/playerInCharge.js';
 import { createRemote } from '../../../src/devices/remote/remote.js';
+import { createSpeakers } from '../../../src/devices/speakers/speakers.js';
 import { createTransfers } from '../../../src/devices/transfer/transfers.js';
+import { carryOnWithWave } from '../../../src/wave/carryOn.js';
 import {
   ALBUM,
   aTrack,
   someTracks,
 } from '../../playback/support/testPlayer.js';
 import { startDevice } from '../testDevice.js';
+import { createCastApi } from './castApi.js';
 import { createSwitchboard } from './switchboard.js';
 
 const STEP_MS = 250;
@@ -23,6 +26,7 @@ export function startHome() {
   const clock = createFakeClock();
   const board = createSwitchboard();
   const opened = new Map();
+  const castApi = createCastApi();
   const hiddenIds = [];
   const lookUp = async (_, { ids }) => ({
     tracks: ids
@@ -38,6 +42,8 @@ export function startHome() {
         devices: watchDevices,
         transfers: createTransfers,
         remote: createRemote,
+        carryOn: carryOnWithWave,
+        speakers: parts => createSpeakers({ ...parts, api: castApi }),
         inCharge: parts =>
           createPlayerInCharge({ ...parts, own: parts.player }),
       },
@@ -65,7 +71,7 @@ export function startHome() {
     [...opened].flatMap(([name, { soundingId }]) =>
       soundingId() ? `${name} ${soundingId()}` : [],
     );
-  const home = { board, hiddenIds, open, sounding, mostAtOnce: 0 };
+  const home = { board, castApi, hiddenIds, open, sounding, mostAtOnce: 0 };
 
   /** Lets time pass, by default until all that is under way has arrived. */
   home.pass = async (lengthMs = 1000) => {

@@ -64,6 +64,6 @@ export function relayRemoteControl(relay) {
   });
   relay('remoteToast', {
     fields: { text: text(100), canUndo: boolean },
-    optional: { values: anything },
+    optional: { values: anything, verb: text(100) },
   });
 }

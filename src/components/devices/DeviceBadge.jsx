@@ -1,19 +1,18 @@
 import { View } from 'react-native';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
-import { DEVICE_ICONS } from '../account/deviceIcons.js';
 import { Icon } from '../ui/Icon.jsx';
-import { useRemoteDevice, useRemotePlace } from './useRemoteDevice.js';
+import { useRemoteIcon, useRemotePlace } from './useRemoteDevice.js';
 
 /** On a cover's corner: the kind of device that the music is on, unless it is this one. */
 export function DeviceBadge() {
   const styles = useStyles();
-  const device = useRemoteDevice();
+  const icon = useRemoteIcon();
   const place = useRemotePlace();
   return (
-    device && (
+    place && (
       <View accessible role="img" aria-label={place} style={styles.badge}>
-        <Icon glyph={DEVICE_ICONS[device.kind]} size={11} tone="onAccent" />
+        <Icon glyph={icon} size={11} tone="onAccent" />
       </View>
     )
   );

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
-import { DEVICE_ICONS } from '../account/deviceIcons.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
 import { PlayHereButton } from './PlayHereButton.jsx';
 import {
   useDeviceToBringFrom,
   useRemoteDevice,
+  useRemoteIcon,
   useRemotePlace,
 } from './useRemoteDevice.js';
 
@@ -16,11 +16,12 @@ export function RemoteLine() {
   const styles = useStyles();
   const device = useRemoteDevice();
   const place = useRemotePlace();
+  const icon = useRemoteIcon();
   const source = useDeviceToBringFrom();
   return (
     device && (
       <View style={[styles.line, !source && styles.alone]}>
-        <Icon glyph={DEVICE_ICONS[device.kind]} size={17} tone="accent" />
+        <Icon glyph={icon} size={17} tone="accent" />
         <Text variant="row" lines={1} style={styles.place}>
           {place}
         </Text>

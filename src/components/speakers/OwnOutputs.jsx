@@ -5,11 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { DEVICE_ICONS } from '../account/deviceIcons.js';
+import { useRemoteDevice } from '../devices/useRemoteDevice.js';
 import { RadioRow } from '../ui/RadioRow.jsx';
 import { Row } from '../ui/Row.jsx';
 import { useSpeaker } from './useSpeaker.js';
 
 const PICKER_ICONS = { airplay: Airplay, switcher: Bluetooth };
+
+/** Whether the sound `isHere`, and the way to bring it from a speaker or another device. */
+function useSoundHere() {
+  const { remote, speakers } = useListener();
+  const speaker = useSpeaker();
+  const device = useRemoteDevice();
+  function bringHere() {
+    speakers.playHere();
+    remote.playHere();
+  }
+  return { isHere: !speaker && !device, bringHere };
+}
 
 function ThisDevice(choice) {
   const { t } = useTranslation('speakers');
@@ -25,17 +38,14 @@ function ThisDevice(choice) {
 
 function BrowserOutputs({ onProblem }) {
   const { t } = useTranslation('speakers');
-  const {
-    platform: { audioOutputs },
-    speakers,
-  } = useListener();
+  const { audioOutputs } = useListener().platform;
   const { outputs, chosenId, areHidden } = useStore(audioOutputs.state);
-  const isHere = !useSpeaker();
+  const { isHere, bringHere } = useSoundHere();
 
   const choiceOf = ({ id, name }) => ({
     isChosen: isHere && id === chosenId,
     onPress() {
-      speakers.playHere();
+      bringHere();
       audioOutputs
         .choose(id)
         .catch(() => onProblem(t('browser.failed', { name })));
@@ -96,13 +106,13 @@ function SystemPicker({ onProblem }) {
 
 /** This device, and whichever of its routes the system lets an app offer. */
 export function OwnOutputs({ onProblem }) {
-  const { platform, speakers } = useListener();
-  const isHere = !useSpeaker();
+  const { platform } = useListener();
+  const { isHere, bringHere } = useSoundHere();
   return platform.audioOutputs ? (
     <BrowserOutputs onProblem={onProblem} />
   ) : (
     <>
-      <ThisDevice isChosen={isHere} onPress={() => speakers.playHere()} />
+      <ThisDevice isChosen={isHere} onPress={bringHere} />
       {platform.outputPicker && <SystemPicker onProblem={onProblem} />}
     </>
   );

@@ -1,5 +1,9 @@
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
+import { useRemoteDevice } from '../devices/useRemoteDevice.js';
 
-/** The `{ id, name }` of the speaker that the music is on, or null while it is on this device. */
-export const useSpeaker = () => useStore(useListener().speakers.current);
+/** The network speaker that this device plays on. Null if there is none, or another device's music is shown. */
+export function useSpeaker() {
+  const speaker = useStore(useListener().speakers.current);
+  return useRemoteDevice() ? null : speaker;
+}

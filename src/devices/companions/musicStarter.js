@@ -49,13 +49,14 @@ export function createMusicStarter(focus) {
     const toastBefore = toasts.current.get();
     const { queueId } = player.state.get();
     await PLAY[kind](listener, item, shuffle);
-    if (player.state.get().queueId === queueId) {
-      return toasts.current.get() !== toastBefore && toasts.current.get();
-    }
-    if (latest === null) {
+    // Music for another device shows no new queue yet, so only a toast tells of a failure.
+    const toast = toasts.current.get();
+    const hasFailed =
+      player.state.get().queueId === queueId && toast !== toastBefore;
+    if (!hasFailed && latest === null) {
       player.pause();
     }
-    return null;
+    return hasFailed ? toast : null;
   }
 
   const attempt = (listener, find) =>

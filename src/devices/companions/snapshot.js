@@ -26,7 +26,8 @@ function coverUrl({ downloads, api }, { artworkUrl }, sizePx) {
 }
 
 function describe(listener, displays) {
-  const { current, wantsSound } = listener?.player.state.get() ?? {};
+  const state = listener?.player.state.get() ?? {};
+  const { current, wantsSound } = state;
   if (!current) {
     return resting(listener ? 'idle' : 'signedOut');
   }
@@ -38,7 +39,7 @@ function describe(listener, displays) {
     state: wantsSound ? 'playing' : 'paused',
     title: truncate(track.title, { length: TEXT_MAX_CHARS }),
     caption: truncate(
-      device ? describePlace(device, wantsSound) : track.artistName,
+      device ? describePlace(device, state) : track.artistName,
       { length: TEXT_MAX_CHARS },
     ),
     liked: Boolean(listener.likes.isLiked(track)),

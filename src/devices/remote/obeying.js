@@ -30,12 +30,12 @@ export function obeyRemotes(services) {
   function passOnToast(before, to) {
     const toast = toasts.current.get();
     if (toast && toast !== before) {
-      const { text = 'devices:remote.failed', values, undo } = toast;
+      const { text = 'devices:remote.failed', values, verb, undo } = toast;
       if (undo) {
         undoable = { text, undo, queueId: player.state.get().queueId };
       }
       const canUndo = Boolean(undo);
-      messages.send({ type: 'remoteToast', to, text, values, canUndo });
+      messages.send({ type: 'remoteToast', to, text, values, verb, canUndo });
     }
   }
 

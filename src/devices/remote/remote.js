@@ -5,6 +5,7 @@ import { createFollowing } from './following.js';
 import { createLink } from './link.js';
 import { obeyRemotes } from './obeying.js';
 import { createRemotePlayer } from './remotePlayer.js';
+import { tellOfStillPlaying } from './stillPlaying.js';
 
 /** Behind a proxy that stops the socket, it never becomes known. */
 const KNOWN_WITHIN_MS = 3000;
@@ -20,6 +21,7 @@ export function createRemote(services) {
   const player = createRemotePlayer(services, link);
   const device = createStore(null);
   obeyRemotes(services);
+  tellOfStillPlaying(services, device);
   transfers.onSent(choose);
 
   function update() {

@@ -37,8 +37,13 @@ export function createRemotePlayer(services, link) {
     }
   };
 
-  link.on('toast', ({ text, values, canUndo }) =>
-    toasts.show({ text, values, undo: canUndo ? bare('undo') : undefined }),
+  link.on('toast', ({ text, values, verb, canUndo }) =>
+    toasts.show({
+      text,
+      values,
+      verb,
+      undo: canUndo ? bare('undo') : undefined,
+    }),
   );
 
   return {

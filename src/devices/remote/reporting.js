@@ -20,6 +20,7 @@ const STATE_FIELDS = [
   'canShuffle',
   'hasMore',
   'carriesOn',
+  'outputName',
   // What a feed has served is the affair of the device that plays it.
   'feed.kind',
   'feed.state.settings',

@@ -16,7 +16,7 @@ const NO_EFFECTS = { overlap: false, tempo: false, eq: false, spatial: false };
  */
 export function createSpeakerEngine(
   { platform: { clock, createId }, api, player, soundSettings },
-  { cast, rejoinsAt, onMoved, onOver },
+  { name: outputName, cast, rejoinsAt, onMoved, onOver },
 ) {
   const { on, emit } = createEvents();
   const playback = {
@@ -93,6 +93,10 @@ export function createSpeakerEngine(
     Object.assign(playback, { current: item, next: null });
     if (playback.isRejoining) {
       Object.assign(playback, { isRejoining: false, wantsSound: play });
+      // Said at once, or another device that plays this music would give way.
+      if (!connection.desired().sound?.wanted) {
+        emit('state', { key: item?.key, state: 'paused' });
+      }
     } else {
       playback.index = 0;
       command('load', {
@@ -105,6 +109,7 @@ export function createSpeakerEngine(
   }
 
   return {
+    outputName,
     volume,
     load,
     stop: () => load(null),

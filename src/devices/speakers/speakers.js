@@ -20,6 +20,7 @@ export function createSpeakers({
   reachability,
   player,
   soundSettings,
+  transfers,
   toasts,
   signal,
 }) {
@@ -33,11 +34,13 @@ export function createSpeakers({
   // A cast from before a restart, or one whose end the server has yet to hear of.
   let unsettled = saved.get();
   let engine = null;
+  let isUnused = false;
 
   function attach(speaker, cast, rejoinsAt) {
     engine = createSpeakerEngine(
       { platform, api, player, soundSettings },
       {
+        name: speaker.name,
         cast,
         rejoinsAt,
         onMoved: place => saved.merge({ place }),
@@ -45,6 +48,7 @@ export function createSpeakers({
       },
     );
     saved.set({ id: cast.id, speaker });
+    isUnused = rejoinsAt === undefined;
     player.switchEngine(engine, rejoinsAt === undefined ? {} : { play: true });
     current.set(speaker);
   }
@@ -99,6 +103,15 @@ export function createSpeakers({
     }
   }
 
+  player.state.subscribe(({ wantsSound }) => {
+    isUnused &&= !wantsSound;
+  });
+  // A speaker that was left paused must not sound in this device's place, unless it has just been chosen.
+  transfers.onMove(() => {
+    if (!isUnused && !player.state.get().wantsSound) {
+      playHere();
+    }
+  });
   reachability.online.subscribe(isOnline => isOnline && settle());
   signal.addEventListener('abort', () => engine && disconnect());
   settle();

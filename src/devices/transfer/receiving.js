@@ -50,13 +50,16 @@ export function receive(
 ) {
   const report = outcome => answer(messages, { id, from }, outcome);
   const before = player.snapshot();
-  const { wantsSound: wasPlaying, context } = player.state.get();
+  const { wantsSound: wasPlaying, context, carriesOn } = player.state.get();
 
   if (context?.kind === 'party') {
     report('hostingParty');
     return undefined;
   }
+  // First, or the wave that is lined up behind the queue would be called off.
+  player.setCarryOn(playback.carriesOn ?? carriesOn);
   if (!resumePlayback(player, playback, tracks)) {
+    player.setCarryOn(carriesOn);
     report('unplayable');
     return undefined;
   }
@@ -67,6 +70,7 @@ export function receive(
 
   function restoreQueue() {
     attempt.end();
+    player.setCarryOn(carriesOn);
     if (!player.resumeFrom(before, { play: wasPlaying })) {
       // What the sender heard is still its own to record.
       player.forgetHeard();

@@ -45,7 +45,7 @@ export function createSender({
 
   return function send({ id, device }, onPlaying) {
     const attempt = createAttempt(signal);
-    const { queueId, wantsSound: wasPlaying } = player.state.get();
+    const { queueId, carriesOn, wantsSound: wasPlaying } = player.state.get();
     const snapshot = {
       ...player.snapshot(),
       positionMs: player.exactPositionMs(),
@@ -129,7 +129,7 @@ export function createSender({
       type: 'transfer',
       id,
       to: target.address,
-      playback: packPlayback(snapshot),
+      playback: { ...packPlayback(snapshot), carriesOn },
     });
     player.pause();
     waitFor(TRANSFER_WINDOW_MS);

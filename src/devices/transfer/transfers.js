@@ -45,13 +45,16 @@ export function createTransfers(services) {
     if (reasonToStay(player.state.get())) {
       return false;
     }
-    return move(transfer.device, onMoved =>
-      send(transfer, () => {
+    return move(transfer.device, onMoved => {
+      const attempt = send(transfer, () => {
         passedOn?.moveOn();
         events.emit('sent', transfer.device);
+        // By then, music that was taken back is playing here again.
+        attempt.until(() => Promise.resolve().then(() => events.emit('move')));
         onMoved();
-      }),
-    );
+      });
+      return attempt;
+    });
   }
 
   function ask(device, onMoved) {
@@ -86,6 +89,7 @@ export function createTransfers(services) {
     } else if (awaited.get() && transfer.id !== askedId) {
       answer(messages, transfer, 'busy');
     } else {
+      events.emit('move');
       arrival = receive(transfer, services);
     }
   });
@@ -102,6 +106,8 @@ export function createTransfers(services) {
     awaited,
     /** `handler` is given each device that the music has moved to from here. */
     onSent: handler => events.on('sent', handler),
+    /** `handler` is called just before music arrives, and once music that left can no longer come back. */
+    onMove: handler => events.on('move', handler),
     ...createPrefetchHints({ platform, messages, player }),
     sendTo: async device =>
       !awaited.get() && handOver({ id: platform.createId(), device }),

@@ -206,3 +206,18 @@ test('watch and widget show and control the kitchen, even when a press launches 
   expect(sentNames()).toEqual(['pause']);
   expect(audio.inspect().state).not.toBe('playing');
 });
+
+test('Pause also silences a wave that was on its way to the kitchen', async () => {
+  const phone = await signedInPhone();
+  const { push, clock } = phone.platform;
+  const { remote, wave } = phone.listener();
+  push.emitPlaying([FIRST]);
+  await remote.playOn(remote.device.get());
+  wave.starting.subscribe(isStarting => isStarting && phone.post('pause'));
+  await phone.post('wave');
+  clock.advance(1000);
+  const names = push.sent.flatMap(({ commands = [] }) =>
+    commands.map(({ name }) => name),
+  );
+  expect(names.slice(-2)).toEqual(['playTracks', 'pause']);
+});
