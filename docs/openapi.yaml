@@ -15537,6 +15537,9 @@ paths:
                           type: boolean
                         repeats:
                           type: boolean
+                        carriesOn:
+                          type: boolean
+                          description: A wave follows its end
                       additionalProperties: false
                   additionalProperties: false
                   maxProperties: 1
