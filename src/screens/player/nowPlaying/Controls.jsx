@@ -18,6 +18,7 @@ import { TransportButtons } from '../../../components/player/TransportButtons.js
 import { VolumeControl } from '../../../components/player/VolumeControl.jsx';
 import { OutputButton } from '../../../components/speakers/OutputButton.jsx';
 import { SpeakerLine } from '../../../components/speakers/SpeakerLine.jsx';
+import { useSpeaker } from '../../../components/speakers/useSpeaker.js';
 import { Button } from '../../../components/ui/Button.jsx';
 import { Heading } from '../../../components/ui/Text.jsx';
 import { HowPickedButton } from '../../../components/wave/HowPickedButton.jsx';
@@ -55,8 +56,9 @@ export function Controls({ track, style }) {
   const { wide, cramped } = useLayout();
   const isAiry = wide && isTall;
   const isRemote = useRemoteDevice() !== null;
-  // A phone's own volume keys do not reach another device.
-  const hasVolume = isRemote || isAiry;
+  const isOnSpeaker = useSpeaker() !== null;
+  // A phone's own volume keys reach neither.
+  const hasVolume = isRemote || isOnSpeaker || isAiry;
   return (
     <View style={[isAiry ? styles.airy : styles.snug, style]}>
       <View style={styles.words}>
@@ -66,7 +68,7 @@ export function Controls({ track, style }) {
         <ArtistLink artistId={track.artistId} style={styles.centred}>
           <ArtistOrStatus track={track} style={styles.artist} />
         </ArtistLink>
-        {!isRemote && <SpeakerLine />}
+        <SpeakerLine />
       </View>
       <RemoteLine />
       <View>
