@@ -131,7 +131,7 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await friend.post('/api/party/queue', { trackId: track.id });
   await field(page, 'Party code').fill(party.joinCode);
   await button(page, 'Join').click();
-  await page.getByLabel(/^Added by/).waitFor();
+  await button(page, /^Vote for/).waitFor();
   await check('A guest at a party');
   await visit('/party/add', button(page, `${track.title} is in the queue`));
   await visit('/settings/account', titled('Account'), /^Change password/);

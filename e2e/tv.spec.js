@@ -13,7 +13,7 @@ import {
 import { TV, codeOn, pressTo, signInTv } from './support/tvSteps.js';
 
 async function addTracks(page, titles) {
-  await button(page, 'Add tracks').click();
+  await button(page, 'Add a track').click();
   await field(page, 'Search').fill('Trees');
   for (const title of titles) {
     await button(page, `Add ${title}`).click();
@@ -143,7 +143,7 @@ test('friends fill the queue of a party, through a reload and a restart', async 
   await expect(button(tv, 'Remove Elm').locator('..')).toContainText(
     friend.user.username,
   );
-  await expect(shownText(eager, 'Elm')).toBeVisible();
+  await expect(button(eager, 'Vote for Elm')).toBeVisible();
   await expect(button(eager, 'Remove Elm')).toBeHidden();
 
   await pressTo(tv, 'ArrowRight', 'Next');
@@ -152,7 +152,7 @@ test('friends fill the queue of a party, through a reload and a restart', async 
   await pressTo(tv, 'ArrowRight', 'End party');
   await pressTo(tv, 'ArrowRight', 'Remove Cedar');
   await pressTo(tv, 'Enter', 'Remove Birch');
-  await expect(shownText(late, 'Cedar')).toBeHidden();
+  await expect(button(late, 'Vote for Cedar')).toBeHidden();
 
   await tv.reload();
   await expectPlaying(tv, 'Alder');

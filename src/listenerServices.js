@@ -184,6 +184,7 @@ export function createListenerServices(device, signIn) {
     party: createParty({
       platform,
       api,
+      storage,
       session,
       messages,
       reachability,

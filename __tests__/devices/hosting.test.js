@@ -46,8 +46,12 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
     async put(path, report) {
       const { party } = await answer();
       server.reports.push(report);
-      const waits = ({ id }) => !report.playedEntryIds.includes(id);
-      server.party = { ...party, queue: party.queue.filter(waits) };
+      const waits = ({ id }) => !report.playedEntryIds?.includes(id);
+      server.party = {
+        ...party,
+        hostState: report.state,
+        queue: party.queue.filter(waits),
+      };
       return answer();
     },
   };
@@ -182,6 +186,92 @@ describe('the device that hosts a party', () => {
     tv.push.emit({ type: 'partySkip', trackId: '1' });
     tv.push.emit({ type: 'partySkip', trackId: '1' });
     expect(tv.soundingId()).toBe('2');
+  });
+
+  it('skips while it is still paused after a reload', async () => {
+    const before = await host(partyWith(1, 2));
+    before.signOut();
+    const tv = startTv(null, { keyValue: before.keyValue });
+    await tv.change(partyWith(2));
+    tv.push.emit({ type: 'partySkip', trackId: '1' });
+    await tv.pass();
+    expect(tv.server.reports.at(-1)).toMatchObject({ entryId: 'entry-2' });
+  });
+
+  it('skips to the next track once other music has been paused', async () => {
+    const tv = await host(partyWith(1, 2));
+    const playing = { ...partyWith(1).queue[0], positionMs: 0 };
+    await tv.change({ ...tv.server.party, playing });
+    tv.player.playTracks(someTracks(2, 50));
+    tv.player.pause();
+    tv.push.emit({ type: 'partySkip', trackId: '1' });
+    await tv.pass();
+    expect(tv.soundingId()).toBe('2');
+  });
+
+  it('reports a seek, a pause and other music, and nothing while it simply plays', async () => {
+    const tv = await host(partyWith(1, 2));
+    await tv.pass(60_000);
+    for (const act of [
+      () => tv.player.seek(10_000),
+      () => tv.player.pause(),
+      () => tv.player.playTracks(someTracks(2, 50)),
+    ]) {
+      act();
+      await tv.pass(5000);
+    }
+    const seconds = ({ positionMs }) =>
+      positionMs && Math.round(positionMs / 1000);
+    expect(
+      tv.server.reports.map(each => [each.state, each.trackId, seconds(each)]),
+    ).toEqual([
+      ['playing', '1', 0],
+      ['playing', '1', 10],
+      ['paused', '1', 15],
+      ['otherMusic', undefined, undefined],
+    ]);
+  });
+
+  it('corrects a server that took a lost socket for a pause', async () => {
+    const tv = await host(partyWith(1));
+    await tv.change({ ...tv.server.party, hostState: 'paused' });
+    await tv.pass(3000);
+    expect(tv.server.party.hostState).toBe('playing');
+  });
+
+  it.each([
+    ['carries on with the playing track', 90_000, ['1', '2'], 90],
+    ['does not repeat a track that was over', 200_000, ['2', '100'], 0],
+  ])('%s when the party moves to it', async (_, positionMs, ids, seconds) => {
+    const {
+      queue: [first, ...queue],
+      ...party
+    } = partyWith(1, 2);
+    const tv = await host({
+      ...party,
+      queue,
+      playing: { ...first, positionMs },
+    });
+    expect(tv.queuedIds().slice(0, 2)).toEqual(ids);
+    expect(Math.floor(tv.engine.inspect().positionMs / 1000)).toBe(seconds);
+  });
+
+  it("gives the host's own queue back, paused at its place, even after a reload", async () => {
+    const before = startTv(partyWith(1, 2));
+    before.player.playTracks(someTracks(3, 50), { index: 1 });
+    await before.pass(40_000);
+    await before.party.host();
+    await before.pass(10_000);
+    before.signOut();
+    const tv = startTv(null, { keyValue: before.keyValue });
+    await tv.change(null);
+    expect([tv.soundingId(), tv.queuedIds()]).toEqual([
+      null,
+      ['50', '51', '52'],
+    ]);
+    expect(tv.player.state.get().index).toBe(1);
+    expect(tv.player.position.get().positionMs).toBeGreaterThan(38_000);
+    expect(before.events).toEqual([]);
   });
 
   it.each([

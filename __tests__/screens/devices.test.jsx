@@ -35,23 +35,29 @@ describe('on a phone', () => {
       id: 'party',
       joinCode: 'K7M2QX',
       host: { id: 'host', username: 'kitchen' },
-      peopleCount: 2,
+      hostDeviceName: 'TV',
+      hostState: 'away',
+      people: [user],
+      peopleCount: 1,
+      votedFor: [],
       queue: [],
     };
     const answerOf = standIn.fetch;
     standIn.fetch = (url, options) =>
-      url.endsWith('/party')
-        ? Response.json({ party })
+      url.includes('/party')
+        ? Response.json({ party, hasEnded: true })
         : answerOf(url, options);
     const tell = news => act(async () => platform.push.emitParty(news));
     await tell(party);
     await press('kitchen’s party');
     await findText(/^Nothing is waiting/);
+    await findText(/TV is not connected/);
     await tell({
       ...party,
-      queue: [{ id: '1', track: aTrack(1), addedBy: user }],
+      queue: [{ id: '1', track: aTrack(1), addedBy: user, votes: 2 }],
     });
     expect(await findButton('Remove Track 1')).toBeOnTheScreen();
+    await findButton('Vote for Track 1, 2 votes');
     await tell(null);
     expect(await findButton('Join')).toBeOnTheScreen();
     expect(await findText('The party has ended')).toBeOnTheScreen();

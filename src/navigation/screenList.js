@@ -21,24 +21,33 @@ export const AUTH_SCREENS = {
   },
 };
 
-const ScannedCode = lazyLoad(
-  () => import('../screens/devices/ScannedCodeScreen.jsx'),
-);
-
 /** These stay open as someone signs in or out. */
 export const PERSISTENT_SCREENS = {
   Tv: {
     path: 'tv/:view?',
     component: lazyLoad(() => import('../screens/tv/TvScreen.jsx')),
   },
-  TvLink: { path: 'link/:code', component: ScannedCode },
-  PartyLink: { path: 'join/:code', component: ScannedCode },
+  TvLink: {
+    path: 'link/:code',
+    component: lazyLoad(
+      () => import('../screens/devices/ScannedCodeScreen.jsx'),
+    ),
+  },
+  PartyLink: {
+    path: 'join/:code',
+    component: lazyLoad(() => import('../screens/party/PartyLinkScreen.jsx')),
+  },
+  Visit: {
+    path: 'visit/:link/:view?',
+    component: lazyLoad(() => import('../screens/party/visit/VisitScreen.jsx')),
+  },
 };
 
 const albumListScreens = () =>
   import('../screens/library/albumListScreens.jsx');
 const composerScreens = () => import('../screens/library/composerScreens.jsx');
 const genreScreens = () => import('../screens/library/genreScreens.jsx');
+const partyViews = () => import('../screens/party/partyViews.jsx');
 const likedScreens = () => import('../screens/library/likedScreens.jsx');
 
 /**
@@ -88,7 +97,11 @@ export const LISTENER_SCREENS = {
   },
   PartyAdd: {
     path: 'party/add',
-    component: lazyLoad(() => import('../screens/party/PartyAddScreen.jsx')),
+    component: lazyLoad(partyViews, { exportName: 'PartyAddScreen' }),
+  },
+  PartyPeople: {
+    path: 'party/people',
+    component: lazyLoad(partyViews, { exportName: 'PartyPeopleScreen' }),
   },
   // Not lazy: what is typed before its field is there would run as shortcuts.
   Search: { path: 'search', opensAfresh: true, component: SearchScreen },

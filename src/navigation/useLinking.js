@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useListener, useServices } from '../hooks/useServices.js';
 import { createStore } from '../storage/store.js';
 import { createLinking } from './linking.js';
+import { takeScannedParty } from '../devices/party/scannedParty.js';
 import { AUTH_SCREENS } from './screenList.js';
 
 const whoIs = ({ server, user }) => ({
@@ -19,7 +20,7 @@ const withoutAuthScreens = ({ routes }) => ({
  * sign-in, and so do the screens that were open when a session ran out.
  */
 export function useLinking() {
-  const { platform, account } = useServices();
+  const { platform, account, storage } = useServices();
   const listener = useListener();
   const ref = useNavigationContainerRef();
   const lastSignedIn = useRef(null);
@@ -32,7 +33,10 @@ export function useLinking() {
       return undefined;
     }
     const { state, ...wanted } = waiting.get() ?? {};
-    if (state && isMatch(whoIs(listener), wanted)) {
+    const party = takeScannedParty({ storage, platform }, listener);
+    if (party) {
+      ref.resetRoot(party);
+    } else if (state && isMatch(whoIs(listener), wanted)) {
       ref.resetRoot(state);
     }
     waiting.set(null);
@@ -44,7 +48,7 @@ export function useLinking() {
         });
       }
     };
-  }, [listener, account, ref, waiting]);
+  }, [listener, account, ref, waiting, storage, platform]);
 
   return useMemo(() => {
     function onStateChange(state) {

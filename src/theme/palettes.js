@@ -87,7 +87,7 @@ export const BRAND = {
 };
 
 /** Deep enough for cream words, in every theme. */
-export const MIX_GROUNDS = [
+export const DEEP_GROUNDS = [
   '#24466b',
   '#4d6639',
   '#5c3470',

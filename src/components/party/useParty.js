@@ -27,11 +27,25 @@ export function usePartyName() {
     : t('hostedBy', { name: host?.username });
 }
 
-/** Returns the function that says who chose an entry. */
-export function useCredit() {
-  const { t } = useTranslation('party');
-  return ({ addedBy }) =>
-    addedBy ? t('addedBy', { name: addedBy.username }) : t('fromWave');
+/** What the party's QR code holds. */
+export function usePartyLink({ joinCode, visitors }) {
+  const { url } = useListener().server.get();
+  return visitors ? `${url}/visit/${visitors.link}` : `${url}/join/${joinCode}`;
+}
+
+/** Returns the function that says who chose an entry. A screen that is `forRoom` calls nobody "you". */
+export function useCredit({ forRoom } = {}) {
+  const { t } = useTranslation('party', { keyPrefix: 'from' });
+  const { user } = useListener();
+  return ({ id, addedBy }) => {
+    if (!addedBy) {
+      // With an id, it is from a visitor who has left.
+      return !id && t('wave');
+    }
+    return addedBy.id === user.id && !forRoom
+      ? t('you')
+      : t('person', { name: addedBy.username });
+  };
 }
 
 /** Returns the function that asks before it does `action`, which is `end` or `leave`. */

@@ -5,7 +5,7 @@ import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { Text } from './Text.jsx';
 
-const initialOf = name => [...name.trim()][0]?.toUpperCase();
+export const initialOf = name => [...name.trim()][0]?.toUpperCase();
 
 export const coverRadius = size => (size > 72 ? RADIUS.cover : RADIUS.thumb);
 

@@ -1,12 +1,16 @@
+import { startListening } from '../../../protocol/listening.js';
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
-import { upcoming } from '../../playback/queue.js';
+import { toItems } from '../../playback/playerState.js';
+import { EMPTY_QUEUE, insertItems, upcoming } from '../../playback/queue.js';
+import { openSavedQueue } from '../../playback/savedQueue.js';
 import { newFeedState } from '../../wave/waveFeed.js';
-import { reportPlaying } from './partyApi.js';
+import { createHostReports } from './hostReports.js';
+import { positionAt } from './partyPosition.js';
+import { playsParty, reachedEntryIds } from './playsParty.js';
 
 const FILLER_SETTINGS = { ...DEFAULT_WAVE_SETTINGS, activity: 'party' };
-
-export const playsParty = ({ context }, party) =>
-  context?.kind === 'party' && context.id === party?.id;
+/** A track with less than this left has been played. */
+const WORTH_RESUMING_MS = 2000;
 
 const wasAdded = ({ id }, items = []) =>
   items.some(item => item.partyEntryId && item.track.id === id);
@@ -20,50 +24,55 @@ const createFiller = waveFeed => ({
   },
 });
 
-/** The leading entries of the queue as the player's items, but for those that it has reached. */
-function itemsToLineUp({ queue, tracks }, reachedIds = []) {
-  return queue
-    .filter(({ id }) => !reachedIds.includes(id))
+const asItems = (entries, { tracks }) =>
+  entries
     .map(({ id, addedBy, track }) => ({
-      partyEntryId: id,
-      addedBy: addedBy.id,
+      ...(id && { partyEntryId: id, addedBy: addedBy?.id }),
       track: tracks.find(whole => whole.id === track.id),
     }))
     .filter(item => item.track);
+
+/** The items to open with: the track that was playing, at its place, or else the first that waits. */
+function openingOf(party, nowMs) {
+  const [playing] = asItems(party.playing ? [party.playing] : [], party);
+  const positionMs = playing && positionAt(party, nowMs);
+  return positionMs < playing?.track.durationMs - WORTH_RESUMING_MS
+    ? { items: [playing], positionMs }
+    : { items: asItems(party.queue, party).slice(0, 1), positionMs: 0 };
 }
 
-/** On the device that hosts a party: plays its queue, and tells the server how far it has got. */
+/** On the device that hosts a party: plays its queue in place of the host's own, which comes back afterwards. */
 export function createHosting({
+  platform: { clock, createId, inCharge },
+  storage,
   party: { state, call },
   session,
   messages,
   online,
   player,
+  remote,
   waveFeed,
+  toasts,
   signal,
 }) {
   const filler = createFiller(waveFeed);
-  let reportedItem = null;
-  let lastReport = Promise.resolve();
+  const ownQueue = openSavedQueue(storage.scope('before-party'), createId);
   // With nothing at all to play, the queue that the first added track is to replace.
   let idleQueueId = null;
 
   const isHost = party => party?.hostDeviceId === session.get().deviceId;
-
-  /** One that fails is made again with the next news of the party or of the server. */
-  function report(item, playedEntryIds) {
-    const playing = {
-      trackId: item.track.id,
-      entryId: item.partyEntryId ?? null,
-      playedEntryIds,
-    };
-    reportedItem = item;
-    lastReport = lastReport
-      .then(() => call(reportPlaying, playing))
-      .catch(() => {
-        reportedItem = null;
-      });
-  }
+  /** A second tab is a remote for the one that has the party's music. */
+  const isElsewhere = () =>
+    Boolean(remote.device.get()) &&
+    playsParty(remote.player.state.get(), state.get());
+  const reportChanges = createHostReports({
+    party: { state, call },
+    isHost,
+    clock,
+    online,
+    player,
+    signal,
+  });
 
   /** Someone may add a track that the wave had already chosen for later. */
   function avoidRepeats() {
@@ -75,18 +84,9 @@ export function createHosting({
     }
   }
 
-  function follow(party) {
-    const { items, index, current, wantsSound } = player.state.get();
-    const reachedIds = items
-      .slice(0, index + 1)
-      .map(item => item.partyEntryId)
-      .filter(id => party.queue.some(entry => entry.id === id));
-    player.lineUp(itemsToLineUp(party, reachedIds));
-    avoidRepeats();
-    // A second tab restores the same queue, paused and behind, and must not speak for it.
-    if (current !== reportedItem && wantsSound && online.get()) {
-      report(current, reachedIds);
-    }
+  function giveQueueBack() {
+    player.stop();
+    player.resumeFrom(ownQueue.load(), { play: false });
   }
 
   function keepInStep() {
@@ -96,9 +96,12 @@ export function createHosting({
       return;
     }
     if (isHost(party) && playsParty(playerState, party)) {
-      follow(party);
+      const reachedIds = reachedEntryIds(playerState, party);
+      const ahead = party.queue.filter(({ id }) => !reachedIds.includes(id));
+      player.lineUp(asItems(ahead, party));
+      avoidRepeats();
     } else if (playerState.context?.kind === 'party') {
-      player.stop();
+      giveQueueBack();
     } else if (
       isHost(party) &&
       playerState.queueId === idleQueueId &&
@@ -106,25 +109,57 @@ export function createHosting({
     ) {
       startMusic();
     }
+    reportChanges();
   }
 
-  async function startMusic() {
-    const { id } = state.get();
+  async function startMusic({ isSkipping } = {}) {
+    const context = { kind: 'party', id: state.get().id };
     const isWanted = player.expectMusic();
+    const opening = () =>
+      openingOf(
+        { ...state.get(), ...(isSkipping && { playing: null }) },
+        clock.now(),
+      );
     const fresh = { tracks: [], state: newFeedState(FILLER_SETTINGS) };
     const batch =
-      state.get().queue.length > 0 ? fresh : await filler.more(fresh.state);
-    if (state.get()?.id !== id || !isWanted()) {
+      opening().items.length > 0 ? fresh : await filler.more(fresh.state);
+    if (state.get()?.id !== context.id || !isHost(state.get()) || !isWanted()) {
       return;
     }
-    const [{ track, ...itemFields } = {}] = itemsToLineUp(state.get());
-    const tracks = track ? [track] : batch.tracks;
+    const { items, positionMs } = opening();
+    const tracks = items.length > 0 ? [items[0].track] : batch.tracks;
     idleQueueId = player.state.get().queueId;
-    player.playTracks(tracks, {
-      itemFields,
-      context: { kind: 'party', id },
+    if (player.state.get().context?.kind !== 'party') {
+      ownQueue.save(player.snapshot());
+    }
+    player.resumeFrom({
+      ...insertItems(EMPTY_QUEUE, 0, toItems(tracks, context, items)),
+      index: 0,
+      context,
       feed: { kind: 'party', state: batch.state },
+      repeat: 'off',
+      positionMs,
+      listening: startListening(),
     });
+  }
+
+  /** The party also counts as paused while the player holds other music in silence. */
+  function skip({ trackId }) {
+    const [party, now] = [state.get(), player.state.get()];
+    if (isElsewhere()) {
+      return;
+    }
+    if (playsParty(now, party)) {
+      if (now.current.track.id === trackId) {
+        player.next();
+      }
+    } else if (
+      party?.playing?.track.id === trackId &&
+      !now.wantsSound &&
+      inCharge.get()
+    ) {
+      startMusic({ isSkipping: true }).catch(toasts.showFailure);
+    }
   }
 
   player.registerFeed('party', filler);
@@ -132,25 +167,23 @@ export function createHosting({
   online.subscribe(keepInStep);
   player.state.subscribe((now, before) => {
     if (
-      now.current !== before.current ||
-      now.wantsSound !== before.wantsSound
+      ['current', 'wantsSound', 'status'].some(
+        name => now[name] !== before[name],
+      )
     ) {
       // Once the player has finished the move that it is in the middle of.
       Promise.resolve().then(keepInStep);
     }
   });
-  messages.on('partySkip', ({ trackId }) => {
-    const { current, wantsSound } = player.state.get();
-    const speaksForParty = wantsSound || current === reportedItem;
-    if (speaksForParty && current?.track.id === trackId) {
-      player.next();
-    }
-  });
+  messages.on('partySkip', skip);
 
   return {
     isHost,
     /** Carries on with the party's music, or starts it in place of whatever else is queued. */
     async play() {
+      if (isElsewhere()) {
+        return;
+      }
       if (playsParty(player.state.get(), state.get())) {
         player.play();
       } else if (isHost(state.get())) {

@@ -1,8 +1,7 @@
+import { PARTY_POLL_MS } from '../../../protocol/party.js';
 import { onAbort } from '../../storage/events.js';
 import { createStore } from '../../storage/store.js';
 import { fetchParty } from './partyApi.js';
-
-const POLL_MS = 3000;
 
 /**
  * The listener's party: undefined until known, and null without one. The socket keeps it
@@ -21,7 +20,7 @@ export function createPartyState({ platform, api, messages, online, signal }) {
     return ({ party }) => {
       if (own > latestUpdate && !signal.aborted) {
         latestUpdate = own;
-        state.set(party);
+        state.set(party && { ...party, heardAt: platform.clock.now() });
       }
     };
   }
@@ -40,7 +39,7 @@ export function createPartyState({ platform, api, messages, online, signal }) {
   function planPoll() {
     cancelPoll?.();
     if (state.get() && !messages.connected.get() && !signal.aborted) {
-      cancelPoll = platform.clock.after(POLL_MS, poll);
+      cancelPoll = platform.clock.after(PARTY_POLL_MS, poll);
     }
   }
 

@@ -13,7 +13,7 @@ import { useSubmit } from '../../hooks/useSubmit.js';
 import { AlreadySignedIn } from './AlreadySignedIn.jsx';
 import { useChosenServer } from './useChosenServer.js';
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, children }) {
   const { t } = useTranslation('account');
   const { account } = useServices();
   const { url, leadIn } = useChosenServer();
@@ -25,6 +25,7 @@ export default function SignInScreen({ navigation }) {
   return (
     <AuthForm leadIn={leadIn} title={t('signIn.title')}>
       <AlreadySignedIn />
+      {children}
       <UsernameField
         control={form.control}
         onSubmitEditing={() => form.setFocus('password')}

@@ -5,7 +5,7 @@ import SignInScreen from '../account/SignInScreen.jsx';
 const DESTINATIONS = { PartyLink: 'Party', TvLink: 'TvSignIn' };
 
 /** Where a TV's QR code leads. It holds on to the code while its reader signs in. */
-export default function ScannedCodeScreen({ navigation, route }) {
+export default function ScannedCodeScreen({ navigation, route, children }) {
   const listener = useListener();
   useEffect(() => {
     if (listener) {
@@ -16,5 +16,7 @@ export default function ScannedCodeScreen({ navigation, route }) {
       navigation.reset({ routes: [{ name: 'Tabs' }, destination] });
     }
   }, [listener, navigation, route]);
-  return listener ? null : <SignInScreen navigation={navigation} />;
+  return listener ? null : (
+    <SignInScreen navigation={navigation}>{children}</SignInScreen>
+  );
 }

@@ -10,7 +10,7 @@ import {
 } from '../../components/wave/useWaveActions.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { RADIUS } from '../../theme/metrics.js';
-import { BRAND, MIX_GROUNDS } from '../../theme/palettes.js';
+import { BRAND, DEEP_GROUNDS } from '../../theme/palettes.js';
 import { FONTS } from '../../theme/typography.js';
 
 // As shares of the tile, by how many covers there are. The first lies on top.
@@ -31,7 +31,7 @@ const SHORT_NAME_LETTERS = 10;
 
 function MixPicture({ mix: { name, artworkUrls }, place, size }) {
   const fontSize = size * (name.length > SHORT_NAME_LETTERS ? 0.108 : 0.145);
-  const backgroundColor = MIX_GROUNDS[place % MIX_GROUNDS.length];
+  const backgroundColor = DEEP_GROUNDS[place % DEEP_GROUNDS.length];
   const padding = size * 0.08;
   return (
     <View style={[styles.picture, { height: size, padding, backgroundColor }]}>

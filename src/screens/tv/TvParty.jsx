@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   useAskToQuit,
   useCredit,
+  usePartyLink,
   usePartyQuery,
 } from '../../components/party/useParty.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
-import { playsParty } from '../../devices/party/hosting.js';
+import { playsParty } from '../../devices/party/playsParty.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
 import { CodeCard } from './CodeCard.jsx';
@@ -17,9 +18,33 @@ import { TvColumns, TvFrame } from './TvFrame.jsx';
 import { TvPartyQueue } from './TvPartyQueue.jsx';
 import { TvStage } from './TvStage.jsx';
 
+/** The party has nothing to play, or other music has been put on. */
+function Silence({ party: { playing, queue }, children }) {
+  const { t } = useTranslation('tv');
+  const { party, toasts } = useListener();
+  const isOnHold = Boolean(playing) || queue.length > 0;
+  const words = isOnHold ? 'party.onHold' : 'party.silent';
+  return (
+    <View style={styles.silent}>
+      <Heading variant="display">{t(words)}</Heading>
+      <Text variant="row" tone="secondary">
+        {t(`${words}Hint`)}
+      </Text>
+      {isOnHold && (
+        <Button
+          compact
+          title={t('party.carryOn')}
+          onPress={() => party.play().catch(toasts.showFailure)}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
 function Stage({ party }) {
   const { t } = useTranslation('tv');
-  const credit = useCredit();
+  const credit = useCredit({ forRoom: true });
   const askToEnd = useAskToQuit('end');
   const item = usePlayerState(
     state => playsParty(state, party) && state.current,
@@ -33,15 +58,7 @@ function Stage({ party }) {
     />
   );
   if (!item) {
-    return (
-      <View style={styles.silent}>
-        <Heading variant="display">{t('party.silent')}</Heading>
-        <Text variant="row" tone="secondary">
-          {t('party.silentHint')}
-        </Text>
-        {end}
-      </View>
-    );
+    return <Silence party={party}>{end}</Silence>;
   }
   const entry = [party.playing, ...party.queue].find(
     each => each?.id === item.partyEntryId,
@@ -55,16 +72,19 @@ function Stage({ party }) {
 
 function PartyMode({ party }) {
   const { t } = useTranslation('tv');
-  const { server } = useListener();
+  const count = party.peopleCount - 1;
   return (
     <TvColumns stage={<Stage party={party} />}>
       <CodeCard
         label={t('party.join')}
         code={party.joinCode}
-        link={`${server.get().url}/join/${party.joinCode}`}
+        link={usePartyLink(party)}
         qrLabel={t('party.qr')}
         qrSize={104}
-        caption={t('party.guests', { count: party.peopleCount - 1 })}
+        caption={t('party.guests', {
+          count,
+          context: party.visitors ? 'open' : undefined,
+        })}
       />
       <TvPartyQueue entries={party.queue} />
     </TvColumns>
