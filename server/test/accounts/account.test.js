@@ -144,7 +144,7 @@ describe('an account', () => {
   it('exports its own likes, history and playlists', async () => {
     const member = await server.addUser();
     await like(member, tracks.main);
-    await member.post('/api/playlists', {
+    const playlist = await member.post('/api/playlists', {
       name: 'Twice',
       trackIds: [tracks.main.id, tracks.main.id],
     });
@@ -167,6 +167,7 @@ describe('an account', () => {
     );
     assert.deepEqual(playlists, [
       {
+        playlistId: playlist.body.id,
         name: 'Twice',
         comment: null,
         shared: false,
