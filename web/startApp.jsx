@@ -21,7 +21,7 @@ export async function startApp(platform) {
     listener => listener && setTimeout(loadForOffline, SETTLED_MS),
   );
   // Until then the page says that the app has not started.
-  await services.language.loaded;
+  await services.language.load();
   createRoot(document.getElementById('root')).render(
     <App services={services} />,
   );

@@ -6,7 +6,7 @@ import { createServices } from '../../src/services.js';
 
 async function startOn(platform) {
   const { language } = createServices(platform);
-  await language.loaded;
+  await language.load();
   return language;
 }
 const tracks = count => i18n.t('library:count.tracks', { count });

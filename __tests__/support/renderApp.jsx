@@ -29,6 +29,7 @@ export async function renderApp({ username, ...parts } = {}) {
   if (username) {
     await signIn(services, username);
   }
+  await services.language.load();
   render(<App services={services} />);
   await act(settle);
   return { ...device, services };

@@ -9,7 +9,7 @@ import { createStore } from '../storage/store.js';
 
 export const LANGUAGE_CHOICES = [AUTOMATIC, ...Object.keys(LANGUAGES)];
 
-/** The device's `choice` of language, and the `locale` whose words have been loaded. */
+/** The device's `choice` of language, and the `locale` whose words are in use once an entry point has called `load`. */
 export function createLanguage(storage, { languages, page }) {
   const choice = storage.store('language', {
     version: 1,
@@ -33,5 +33,5 @@ export function createLanguage(storage, { languages, page }) {
     }
   }
 
-  return { choice, locale, choose, loaded: choose(choice.get()) };
+  return { choice, locale, choose, load: () => choose(choice.get()) };
 }

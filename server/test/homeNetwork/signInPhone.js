@@ -1,10 +1,8 @@
 import { setMaxListeners } from 'node:events';
-import { register } from 'node:module';
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform.js';
 import { platformBasics } from '../../../src/platform/basics.js';
 import { createServices } from '../../../src/services.js';
 
-register('./importJson.js', import.meta.url);
 // Node takes the many parts that wait for one sign-in's end for a leak.
 setMaxListeners(100);
 

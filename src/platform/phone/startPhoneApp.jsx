@@ -8,6 +8,7 @@ import { createServices } from '../../services.js';
 /** The services live outside React, because music plays on after Android has destroyed the screen. */
 export function startPhoneApp(platform) {
   const shared = createServices(platform);
+  shared.language.load();
   const services = { ...shared, companions: createCompanions(shared) };
   // A browser's gestures need no root, and its first load does without the library.
   const Root = () => (

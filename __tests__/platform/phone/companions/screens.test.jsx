@@ -15,6 +15,7 @@ const findValue = text =>
   screen.findByDisplayValue(text, {}, { timeout: 60_000 });
 
 async function show(phone) {
+  await phone.services.language.load();
   render(<App services={phone.services} />);
   await act(settle);
 }
