@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import isMatch from 'lodash/isMatch.js';
 import { createThrowAwayDatabase } from '../../../dev/databases.js';
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { createApiCaller } from '../support/apiCaller.js';
@@ -50,7 +51,9 @@ describe(
     }
 
     async function assertPlaylistAndLikesPlay(kitchen) {
-      const [{ id }] = (await kitchen.get('/api/playlists')).body.items;
+      const { id } = (await kitchen.get('/api/playlists')).body.items.find(
+        ({ name }) => name === 'Both',
+      );
       const { items } = (await kitchen.get(`/api/playlists/${id}/entries`))
         .body;
       assert.deepEqual(
@@ -85,10 +88,17 @@ describe(
     });
 
     for (const version of readdirSync(VERSIONS_DIR)) {
-      it(`still opens where version ${version} made it`, async t =>
-        assertPlaylistAndLikesPlay(
-          await signInToRestored(t, `${VERSIONS_DIR}/${version}/database.dump`),
-        ));
+      it(`still opens where version ${version} made it`, async t => {
+        const sample = `${VERSIONS_DIR}/${version}`;
+        const kitchen = await signInToRestored(t, `${sample}/database.dump`);
+        await assertPlaylistAndLikesPlay(kitchen);
+        // The first version's sample has none.
+        if (existsSync(`${sample}/export.json`)) {
+          const { body } = await kitchen.get('/api/account/export');
+          const then = JSON.parse(readFileSync(`${sample}/export.json`));
+          assert.ok(isMatch(body, then), JSON.stringify(body));
+        }
+      });
     }
   },
 );
