@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Woodnote
-  version: 0.2.0-alpha
+  version: 0.2.0
 components:
   securitySchemes:
     token:

@@ -102,7 +102,7 @@ test('Server Connect tells a wrong server from an old one', async ({
     ).address,
   );
   await expect(page.getByRole('alert')).toContainText(
-    /Incompatible version.*0\.2\.0-alpha or newer/,
+    /Incompatible version.*0\.2\.0 or newer/,
   );
 });
 

@@ -1,7 +1,7 @@
 export const DEFAULT_PORT = 4440;
 
 /** The oldest server that this app can talk to. */
-export const MIN_SERVER_VERSION = '0.2.0-alpha';
+export const MIN_SERVER_VERSION = '0.2.0';
 
 export const PAGE_SIZE = { default: 100, max: 1000 };
 
