@@ -43,6 +43,10 @@ export const TEXT_VARIANTS = {
   time: { ...face('regular', 12, 16), fontVariant: ['tabular-nums'] },
 };
 
+/** About how wide a button's words are, to choose ones that fit before anything is drawn. */
+export const roughWidthOf = words =>
+  words.length * TEXT_VARIANTS.row.fontSize * 0.5;
+
 /** iOS would enlarge text up to 3.6 times, which leaves room for a few letters a line. */
 export const TEXT_SCALE_MAX = 2;
 const TITLE_SCALE_MAX = 1.4;

@@ -82,7 +82,7 @@ export function Credits({ track, onLeave }) {
 const useStyles = themedStyles(colors => ({
   credit: { flexDirection: 'row', gap: 8 },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
-  label: { width: '30%', paddingVertical: 12 },
+  label: { width: '30%', minWidth: 88, paddingVertical: 12 },
   entries: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   plain: { flex: 1, paddingVertical: 12, paddingHorizontal: 2 },
   link: {

@@ -62,5 +62,5 @@ const useStyles = themedStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  figure: { minWidth: '33%', paddingRight: 8, gap: 1 },
+  figure: { flexGrow: 1, paddingRight: 8, gap: 1 },
 }));

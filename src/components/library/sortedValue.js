@@ -15,7 +15,8 @@ const VALUES = {
       time: new Date(playedAt),
     }),
   length: ({ durationMs }) => clockTime(durationMs),
-  plays: ({ playCount }, t) => t('library:count.plays', { count: playCount }),
+  plays: ({ playCount }, t) =>
+    t('library:count.timesPlayed', { count: playCount }),
   rating: ({ rating }, t) =>
     rating && t('info:stars', { count: rating / RATING_PER_STAR }),
 };

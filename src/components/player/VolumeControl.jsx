@@ -37,7 +37,7 @@ export function VolumeControl({ style }) {
       <Slider
         label={t('volume')}
         value={percent}
-        valueText={t('percent', { percent })}
+        valueText={t('percent', { share: percent / 100 })}
         max={100}
         nudge={VOLUME_STEP * 100}
         onChange={chosen => setVolume(output, chosen / 100)}

@@ -14,7 +14,7 @@ import { DOUBLE_TAP } from '../../shell/tapGuard.js';
 import { BAR, RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { PALETTES } from '../../theme/palettes.js';
 import { ThemeContext, themedStyles, useTheme } from '../../theme/theme.js';
-import { BAR_TEXT_SCALE } from '../../theme/typography.js';
+import { BAR_TEXT_SCALE, roughWidthOf } from '../../theme/typography.js';
 import { useActions } from '../library/useActions.js';
 import { DockFade } from '../nav/TabDock.jsx';
 import { Button } from '../ui/Button.jsx';
@@ -28,7 +28,8 @@ import { Text } from '../ui/Text.jsx';
 /** The actions that have a button. The others are under More. */
 const ON_PHONE = ['playNow', 'playNext', 'addToQueue', 'addToPlaylist'];
 const ON_WIDE = [...ON_PHONE, 'remove'];
-const WORDED_FROM_WIDTH = 900;
+/** What the wide bar needs for its count, its icons and Select all. */
+const WORDLESS_WIDTH = 590;
 const PLAYER_BAR_HEIGHT = 94;
 
 function useButtons(keys) {
@@ -158,15 +159,20 @@ function useIsSettled() {
 
 function WideBar({ state, overPlayer }) {
   const styles = useStyles();
+  const { t } = useTranslation('selection');
   const [{ width }, onLayout] = useSize();
   const bottom = BAR.inset + (overPlayer ? PLAYER_BAR_HEIGHT : 0);
   const buttons = useButtons(ON_WIDE);
   const isSettled = useIsSettled();
+  const worded = buttons.filter(({ key }) => ON_PHONE.includes(key));
+  const wordsOf = [({ label }) => label, ({ key }) => t(`short.${key}`)].find(
+    each => WORDLESS_WIDTH + roughWidthOf(worded.map(each).join('')) <= width,
+  );
   const renderButton = ({ key, icon, ...press }) =>
-    width >= WORDED_FROM_WIDTH && ON_PHONE.includes(key) ? (
+    wordsOf && ON_PHONE.includes(key) ? (
       <Tappable key={key} style={styles.worded} {...press}>
         <Icon glyph={icon} size={17} />
-        <Text variant="row">{press.label}</Text>
+        <Text variant="row">{wordsOf({ key, ...press })}</Text>
       </Tappable>
     ) : (
       <IconButton key={key} icon={icon} iconSize={19} {...press} />
@@ -237,7 +243,9 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.pill,
   },
   docked: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,

@@ -45,13 +45,15 @@ export function Button({
       {icon && !busy && (
         <Icon glyph={icon} size={17} tone={tone} filled={iconFilled} />
       )}
-      <Text
-        variant={compact ? 'row' : 'button'}
-        tone={tone}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      {title ? (
+        <Text
+          variant={compact ? 'row' : 'button'}
+          tone={tone}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }

@@ -58,28 +58,22 @@ export function WrappedChips({ style, ...view }) {
   return <View style={[styles.row, styles.wrapped, style]} {...view} />;
 }
 
-/** One line of chips inside a page's gutters. On a phone it is swiped where it does not fit, and `pinned` stays at its end. */
-export function ChipRow({ pinned, children }) {
+/** One line of chips inside a page's gutters. On a phone it is swiped where it does not fit. */
+export function ChipRow({ children }) {
   const styles = useStyles();
   const { wide, gutter } = useLayout();
   return wide ? (
-    <WrappedChips>
-      {children}
-      {pinned}
-    </WrappedChips>
+    <WrappedChips>{children}</WrappedChips>
   ) : (
-    <View style={styles.row}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={[{ marginLeft: -gutter }, !pinned && { marginRight: -gutter }]}
-        contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
-      >
-        {children}
-      </ScrollView>
-      {pinned}
-    </View>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.swiped, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -107,5 +101,6 @@ const useStyles = themedStyles(colors => ({
   chosen: { borderColor: colors.accent, backgroundColor: colors.tinted },
   title: { flexShrink: 1, fontSize: 14 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  swiped: { flexGrow: 0, flexShrink: 0 },
   wrapped: { flexWrap: 'wrap' },
 }));

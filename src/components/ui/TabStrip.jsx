@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import {
   RADIUS,
   READABLE_WIDTH,
@@ -11,10 +12,13 @@ import { Tappable } from './Tappable.jsx';
 import { Text } from './Text.jsx';
 
 const NEIGHBOUR_ROOM = 90;
+const ALWAYS_IN_SIGHT = 5;
 
-/** Tabs in one pill, which scrolls sideways where they do not fit. `tabs` are `{ value, title }`. */
+/** Tabs in one pill. Five close up to fit any phone; more, or larger text, scroll sideways. `tabs` are `{ value, title }`. */
 export function TabStrip({ label, tabs, value, onChange, style }) {
   const styles = useStyles();
+  const { cramped } = useLayout();
+  const closesUp = tabs.length <= ALWAYS_IN_SIGHT;
   const scroller = useRef(null);
   // A tab widens when it is chosen, so it is laid out afresh just then.
   const reveal = ({ x }) =>
@@ -46,11 +50,17 @@ export function TabStrip({ label, tabs, value, onChange, style }) {
               }
               style={styles.tab}
             >
-              <View style={[styles.face, selected && styles.selected]}>
+              <View
+                style={[
+                  styles.face,
+                  !closesUp && styles.apart,
+                  selected && styles.selected,
+                ]}
+              >
                 <Text
                   variant="row"
                   tone={selected ? 'accent' : 'text'}
-                  style={styles.title}
+                  style={cramped ? styles.smallTitle : styles.title}
                 >
                   {tab.title}
                 </Text>
@@ -73,6 +83,7 @@ const useStyles = themedStyles(colors => ({
   tabs: { flexGrow: 1, paddingHorizontal: 1 },
   tab: {
     flexGrow: 1,
+    minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     padding: 3,
     borderRadius: RADIUS.pill,
@@ -80,11 +91,12 @@ const useStyles = themedStyles(colors => ({
   },
   face: {
     flexGrow: 1,
-    paddingHorizontal: 5,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  selected: { paddingHorizontal: 10, backgroundColor: colors.tinted },
+  apart: { paddingHorizontal: 5 },
+  selected: { paddingHorizontal: 8, backgroundColor: colors.tinted },
   title: { fontSize: 14 },
+  smallTitle: { fontSize: 12 },
 }));

@@ -25,7 +25,7 @@ import { FormatBadge } from '../../components/library/FormatBadge.jsx';
 export function AlbumHeader({ album }) {
   const { t } = useTranslation('library');
   const { library } = useListener();
-  const { wide } = useLayout();
+  const { wide, cramped } = useLayout();
   const release = describeRelease(t, album);
   const badge = <FormatBadge tracks={album.tracks} />;
   const stars = (
@@ -52,12 +52,12 @@ export function AlbumHeader({ album }) {
         <Text variant="caption" tone="secondary" style={styles.cut}>
           {joinFacts(release, describeTracks(t, album.tracks))}
         </Text>
-        {wide && badge}
+        {(wide || cramped) && badge}
       </View>
       {!wide && (
         <View style={styles.starsAndBadge}>
           {stars}
-          {badge}
+          {!cramped && badge}
         </View>
       )}
       <View style={wide && styles.controls}>

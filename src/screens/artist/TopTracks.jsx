@@ -50,7 +50,7 @@ function Rows({ artist, page }) {
     [library, artist, page, list],
   );
   const playsOf = ({ playCount: count }) =>
-    artist.playCount > 0 && t('count.plays', { count });
+    artist.playCount > 0 && t('count.timesPlayed', { count });
   return (
     <SelectableList value={useSelectableList(list)}>
       <View>

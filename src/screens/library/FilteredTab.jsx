@@ -104,12 +104,9 @@ function ChipsInLine({ filtering: { chips, isOn, change, choose, clear } }) {
 }
 
 function ChipsAbove({ filtering }) {
-  const { t } = useTranslation();
   return (
     <View style={{ paddingHorizontal: useLayout().gutter }}>
-      <ChipRow
-        pinned={<Save as={Chip} filtering={filtering} title={t('save')} />}
-      >
+      <ChipRow>
         <ChosenChips chips={filtering.chips} onChange={filtering.change} />
       </ChipRow>
     </View>
@@ -134,15 +131,17 @@ export function FilteredTab({ list, List, sorting, trackOrder }) {
         emptyOffline: notice(CloudOff, 'noneDownloaded', 'noneHint'),
       }
     : { empty: <EmptyLibrary /> };
-  const waveOver = total =>
-    total !== 0 &&
+  const usesOver = total =>
     !fullRail && (
       <WrappedChips>
-        <Chip
-          icon={AudioWaveform}
-          title={t('wave:from.these')}
-          onPress={filtering.startWave}
-        />
+        {total !== 0 && (
+          <Chip
+            icon={AudioWaveform}
+            title={t('wave:from.these')}
+            onPress={filtering.startWave}
+          />
+        )}
+        <Save as={Chip} filtering={filtering} title={t('common:save')} />
       </WrappedChips>
     );
   const toolbar = fullRail
@@ -171,7 +170,7 @@ export function FilteredTab({ list, List, sorting, trackOrder }) {
           filter={filter}
           sorting={sorting}
           context={context}
-          header={isOn ? waveOver : shortcutsOver}
+          header={isOn ? usesOver : shortcutsOver}
           toolbar={toolbar}
           {...whenEmpty}
         />

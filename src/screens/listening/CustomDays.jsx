@@ -9,9 +9,9 @@ import { formatDay } from './words.js';
 
 // Where each lies in a day's text, and how it is shown.
 const PARTS = {
-  day: { start: 8, end: 10, format: { day: 'numeric' }, grow: 3 },
-  month: { start: 5, end: 7, format: { month: 'long' }, grow: 6 },
-  year: { start: 0, end: 4, format: { year: 'numeric' }, grow: 4 },
+  day: { start: 8, end: 10, format: { day: 'numeric' } },
+  month: { start: 5, end: 7, format: { month: 'long' } },
+  year: { start: 0, end: 4, format: { year: 'numeric' } },
 };
 
 /** The 31st becomes the last day of a shorter month. */
@@ -43,7 +43,7 @@ function DayChoice({ words, day, years, onChange }) {
               title: formatDay(from, part.format),
             }))}
             onChange={text => onChange(withPart(day, part, text))}
-            style={{ flex: part.grow }}
+            style={styles.part}
           />
         ))}
       </View>
@@ -85,4 +85,5 @@ const styles = StyleSheet.create({
   },
   choice: { flexGrow: 1, flexBasis: 270, maxWidth: 380, gap: 6 },
   parts: { flexDirection: 'row', gap: 6 },
+  part: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
-import { lengthName, playsName } from './words.js';
+import { lengthName } from './words.js';
 
 const RANKED_BY_TIME = ['topArtists', 'topAlbums'];
 const CONTEXT = { kind: 'library', nameKeys: ['listening:rankings.topTracks'] };
@@ -44,7 +44,7 @@ function Amount({ share, children }) {
 function useAmount(list, entry, leader) {
   const { t } = useTranslation();
   const words = {
-    plays: playsName(t, entry.plays),
+    plays: t('library:count.timesPlayed', { count: entry.plays }),
     durationMs: lengthName(t, entry.durationMs, 'shortLength'),
   };
   const [rankedBy, other] = RANKED_BY_TIME.includes(list)

@@ -33,7 +33,7 @@ export function spanName(t, { from, to }) {
   if (format) {
     return formatDay(from, format);
   }
-  const whole = { dateStyle: 'medium' };
+  const whole = { ...STEP_FORMATS.day, ...STEP_FORMATS.year };
   const isOneYear = from.slice(0, 4) === to.slice(0, 4);
   return t('listening:range', {
     from: formatDay(from, isOneYear ? STEP_FORMATS.day : whole),

@@ -23,7 +23,7 @@ function StatusLine({ icon, title, caption, lesser, main }) {
         style={styles.words}
       />
       <View style={styles.buttons}>
-        <Button compact kind="quiet" {...lesser} />
+        <Button compact kind="quiet" style={styles.lesser} {...lesser} />
         <Button compact style={styles.main} {...main} />
       </View>
     </View>
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: 8,
   },
-  main: { flexGrow: 1, paddingHorizontal: 22 },
+  lesser: { flexGrow: 1 },
+  main: { flexGrow: 99, paddingHorizontal: 22 },
 });
