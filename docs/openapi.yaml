@@ -6808,6 +6808,12 @@ paths:
           name: skips
           required: false
         - schema:
+            type: boolean
+            default: false
+          in: query
+          name: withTotal
+          required: false
+        - schema:
             type: string
             pattern: ^-?[0-9]{1,16}_[0-9]{1,18}$
           in: query
@@ -6824,6 +6830,7 @@ paths:
                   - tracks
                   - nextCursor
                   - plays
+                  - total
                 properties:
                   tracks:
                     type: array
@@ -7037,6 +7044,9 @@ paths:
                     type: string
                     nullable: true
                   plays:
+                    type: integer
+                    nullable: true
+                  total:
                     type: integer
                     nullable: true
                 additionalProperties: false

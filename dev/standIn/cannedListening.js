@@ -53,4 +53,5 @@ export const cannedHistory = ({ query }) => ({
   ],
   nextCursor: null,
   plays: query.from ? 1 : null,
+  total: query.withTotal ? 1 : null,
 });

@@ -22,7 +22,7 @@ export function createSubjectContents({ source, toasts }) {
   /** Refuses too much, and says so when the rest takes a moment. */
   function announce({ kind, count }) {
     if (count > SELECTED_MAX[kind]) {
-      const values = { max: SELECTED_MAX[kind], context: kind };
+      const values = { max: SELECTED_MAX[kind], kind };
       throw new ApiError('too_many_selected', { values });
     }
     if (count > QUICK_UP_TO[kind]) {

@@ -26,8 +26,10 @@ import {
   localDay,
 } from '../../listening/periods.js';
 import { NothingPlayed } from './NothingPlayed.jsx';
+import { useWholeHistory } from './useWholeHistory.js';
 import { hoursName, playsName, spanName } from './words.js';
 
+const NO_PARAMS = {};
 const BY_TIME = { sort: 'time', isOwn: true };
 const CONTEXT = { kind: 'library', nameKeys: ['library:history.title'] };
 
@@ -90,14 +92,21 @@ function HistoryHeader({ navigation, facts, skips }) {
   );
 }
 
-export default function HistoryScreen({ route: { params = {} }, navigation }) {
+export default function HistoryScreen({
+  route: { params = NO_PARAMS },
+  navigation,
+}) {
   const { t } = useTranslation('listening');
   const { api, player } = useListener();
   const today = localDay(useNow());
   const [days, hours] = [daysInParams(params), hoursInParams(params)];
   const skips = params.skips === 'true';
+  const asked = useMemo(
+    () => ({ ...daysInParams(params), ...hoursInParams(params), skips }),
+    [params, skips],
+  );
   const query = useInfiniteQuery({
-    ...historyQuery(api, { ...days, ...hours, skips }),
+    ...historyQuery(api, asked),
     subscribed: useIsFocused(),
   });
   const pages = query.data?.pages;
@@ -126,6 +135,7 @@ export default function HistoryScreen({ route: { params = {} }, navigation }) {
     <PageFrame>
       <TrackList
         tracks={tracks}
+        whole={useWholeHistory(asked, pages)}
         groups={groups}
         sorting={BY_TIME}
         onPlay={play}

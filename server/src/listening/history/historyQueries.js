@@ -22,9 +22,9 @@ export function findListens(db, caller, period, { after, limit, ...filter }) {
     order by e.at desc, e.arrival desc limit ${limit}`);
 }
 
-export async function countPlays(db, caller, period, filter) {
-  const { plays } = await db.row(
-    sql`select count(*)::integer as plays ${listens(caller, period, { ...filter, skips: false })}`,
+export async function countListens(db, caller, period, filter) {
+  const { count } = await db.row(
+    sql`select count(*)::integer ${listens(caller, period, filter)}`,
   );
-  return plays;
+  return count;
 }
