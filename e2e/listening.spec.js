@@ -20,8 +20,8 @@ test('Your listening follows new plays, and keys lead from a chart to what playe
   await hear('Canopy', '2025-06-01T00:00:00Z');
   await expect(button(page, 'June 2025 · 1 minute · 1 play')).toBeVisible();
 
-  await button(page, /^Monday, 12\sAM/).focus();
-  for (const key of ['ArrowDown', 'ArrowDown', 'ArrowRight']) {
+  await button(page, /^Sunday, 12\sAM/).focus();
+  for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowRight']) {
     await page.keyboard.press(key);
   }
   await expect(
@@ -32,4 +32,25 @@ test('Your listening follows new plays, and keys lead from a chart to what playe
   await expect(page.getByRole('row', { name: /Canopy/ })).toHaveCount(0);
   await page.getByRole('gridcell', { name: /1:30\sAM/ }).dblclick();
   await expectPlaying(page, 'Samphire');
+});
+
+test('Select all in History takes the plays that are not loaded too', async ({
+  page,
+  member,
+}) => {
+  const [{ id: trackId }] = (await member.get('/api/tracks')).body.items;
+  await member.post('/api/events', {
+    events: Array.from({ length: 250 }, (_, hour) => ({
+      id: `heard-${hour}`,
+      trackId,
+      kind: hour % 5 ? 'finish' : 'skip',
+      at: new Date(Date.UTC(2025, 0, 1, hour)),
+    })),
+  });
+  await page.goto('/history?skips=true');
+  await page.getByRole('gridcell').first().waitFor();
+  await page.keyboard.press('Control+a');
+  await expect(shownText(page, '250 selected')).toBeVisible();
+  await button(page, 'Add to queue').click();
+  await expect(shownText(page, '250 tracks added to queue')).toBeVisible();
 });

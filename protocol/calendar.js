@@ -25,22 +25,27 @@ export const weekdayOf = day => new Date(day).getUTCDay() || 7;
 
 const STARTS = {
   day: (day, later) => addDays(day, later),
-  week: (day, later) => addDays(day, 1 - weekdayOf(day) + 7 * later),
+  week: (day, later, firstWeekday = 1) =>
+    addDays(day, 7 * later - ((weekdayOf(day) - firstWeekday + 7) % 7)),
   month: (day, later) =>
     dayOf(Date.UTC(day.slice(0, 4), day.slice(5, 7) - 1 + later)),
   year: (day, later) => `${Number(day.slice(0, 4)) + later}-01-01`,
 };
 
-/** The `{ from, to }` of the day, week, month or year that holds `day`, or of the one so many `later`. */
-export const spanAround = (unit, day, later = 0) => ({
-  from: STARTS[unit](day, later),
-  to: addDays(STARTS[unit](day, later + 1), -1),
+/** The `{ from, to }` of the day, week, month or year that holds `day`, or of the one so many `later`. A week starts on Monday, unless given its `firstWeekday`. */
+export const spanAround = (unit, day, later = 0, firstWeekday) => ({
+  from: STARTS[unit](day, later, firstWeekday),
+  to: addDays(STARTS[unit](day, later + 1, firstWeekday), -1),
 });
 
-/** `day`, `week`, `month` or `year`, if the span is exactly one. */
+/** The unit that lies so many `later` than the one which starts on `from`. */
+export const spanAfter = (unit, from, later) =>
+  spanAround(unit, from, later, weekdayOf(from));
+
+/** `day`, `week`, `month` or `year`, if the span is exactly one. Any seven days are a week. */
 export const unitOf = ({ from, to }) =>
   Object.keys(STARTS).find(unit => {
-    const whole = spanAround(unit, from);
+    const whole = spanAfter(unit, from, 0);
     return whole.from === from && whole.to === to;
   });
 

@@ -20,6 +20,8 @@ export const EMPTY_REASONS = ['noFolder', 'unreadable', 'notShared', 'noFiles'];
 
 export const VARIOUS_ARTISTS = 'Various Artists';
 export const UNKNOWN_ARTIST = 'Unknown Artist';
+export const UNKNOWN_ALBUM = 'Unknown Album';
+export const HIDDEN_TRACK_TITLE = 'Hidden Track';
 export const namesNobody = artistName =>
   [VARIOUS_ARTISTS, UNKNOWN_ARTIST].includes(artistName);
 

@@ -24,10 +24,24 @@
   <body>
     <noscript>Woodnote needs JavaScript to play music.</noscript>
     <div id="root">
-      <p id="not-started">
-        Woodnote has not started yet. If it never does, this browser may be too
-        old: try one from 2022 or later.
-      </p>
+      <div id="not-started">
+        <p>
+          Woodnote has not started yet. If it never does, this browser may be
+          too old: try one from 2022 or later.
+        </p>
+        <p lang="de">
+          Woodnote ist noch nicht gestartet. Bleibt es dabei, versuche es mit
+          einem Browser von 2022 oder neuer.
+        </p>
+        <p lang="fr">
+          Woodnote n’a pas encore démarré. Si rien ne change, essayez un
+          navigateur de 2022 ou plus récent.
+        </p>
+        <p lang="es">
+          Woodnote aún no se ha iniciado. Si sigue así, prueba con un navegador
+          de 2022 o posterior.
+        </p>
+      </div>
     </div>
     <script type="module" src="/main.js"></script>
   </body>

@@ -73,3 +73,10 @@ describe('finding music, on a phone', () => {
     expect(screen.queryByText('Samphire')).toBeNull();
   });
 });
+
+test('a way in with nothing behind it is left out', async () => {
+  await renderApp({ username: 'member' });
+  await press('Library');
+  await screen.findByRole('button', { name: 'Folders' });
+  expect(screen.queryByRole('button', { name: 'Composers' })).toBeNull();
+});

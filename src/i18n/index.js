@@ -1,8 +1,20 @@
 import { createInstance } from 'i18next';
 import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
+import { MADE_UP_NAMES } from './madeUpNames.js';
 
 export const i18n = createInstance();
+
+/** A made-up name in the language in use, and anything else as it is. */
+export const shownName = name =>
+  MADE_UP_NAMES.has(name)
+    ? i18n.getResource(
+        i18n.resolvedLanguage,
+        'library',
+        MADE_UP_NAMES.get(name),
+      )
+    : name;
+
 i18n.init({
   lng: 'en',
   // A test holds every language to every key, so no second one is loaded to fill gaps.
@@ -10,8 +22,8 @@ i18n.init({
   resources: {},
   defaultNS: 'common',
   initAsync: false,
-  // React never reads text as markup, so escaping would only show entities.
-  interpolation: { escapeValue: false },
+  // React never reads text as markup, so a value needs no other escaping.
+  interpolation: { escape: shownName },
 });
 
 export function addWords(language, namespaces) {

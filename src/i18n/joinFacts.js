@@ -1,3 +1,5 @@
+import { shownName } from './index.js';
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 const isolate = fact => `\u2068${fact}\u2069`;
 
@@ -6,7 +8,7 @@ const isolate = fact => `\u2068${fact}\u2069`;
  * right-to-left name the others are isolated, or it would take the 4 with it.
  */
 export function joinFacts(...given) {
-  const facts = given.filter(Boolean);
+  const facts = given.filter(Boolean).map(shownName);
   const isMixed = facts.some(fact => RIGHT_TO_LEFT.test(fact));
   return facts
     .map((fact, place) => (isMixed && place > 0 ? isolate(fact) : fact))

@@ -1,4 +1,11 @@
-import { dayOf, isDay, spanAround, unitOf } from '../../protocol/calendar.js';
+import {
+  dayOf,
+  isDay,
+  spanAfter,
+  spanAround,
+  unitOf,
+} from '../../protocol/calendar.js';
+import { firstWeekday } from '../i18n/conventions.js';
 
 const UNITS = ['week', 'month', 'year'];
 export const PERIOD_KINDS = [...UNITS, 'all', 'custom'];
@@ -8,6 +15,10 @@ export function localDay(time) {
   const date = new Date(time);
   return dayOf(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
+
+/** The week, month or year that holds `day`, by this device's calendar. */
+export const localSpan = (unit, day) =>
+  spanAround(unit, day, 0, firstWeekday());
 
 /** The `{ from, to }` in a screen's params, which anyone can type. */
 export const daysInParams = ({ from, to }) =>
@@ -41,7 +52,7 @@ export function periodInParams(params, today) {
     return { kind: period, to: today };
   }
   const kind = UNITS.includes(period) ? period : 'month';
-  return { kind, ...spanAround(kind, today) };
+  return { kind, ...localSpan(kind, today) };
 }
 
 /** A period under way is named without dates, so that an open or bookmarked page moves on with it. */
@@ -58,13 +69,13 @@ export const canStep = ({ kind }) => UNITS.includes(kind);
 
 export const stepped = ({ kind, from }, later) => ({
   kind,
-  ...spanAround(kind, from, later),
+  ...spanAfter(kind, from, later),
 });
 
 /** The period of another kind around the end of this one. A custom one starts out as the same days. */
 export function asKind(kind, period, today) {
   const to = period.to < today ? period.to : today;
   return UNITS.includes(kind)
-    ? { kind, ...spanAround(kind, to) }
+    ? { kind, ...localSpan(kind, to) }
     : { kind, from: period.from < to ? period.from : to, to };
 }

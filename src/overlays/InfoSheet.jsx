@@ -15,6 +15,7 @@ import { useLayout } from '../hooks/useLayout.js';
 import { useListener } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { clockTime } from '../i18n/durations.js';
+import { shownName } from '../i18n/index.js';
 import { joinFacts } from '../i18n/joinFacts.js';
 import { firstYear } from '../library/releases.js';
 
@@ -74,7 +75,7 @@ export function InfoSheet({ track: given, close }) {
     <>
       <SubjectTitle
         subject={{ track }}
-        caption={`${track.artistName}\n${release}`}
+        caption={`${shownName(track.artistName)}\n${release}`}
         lines={undefined}
       />
       <View style={styles.marks}>

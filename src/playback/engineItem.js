@@ -1,4 +1,5 @@
 import { gainDb } from '../../protocol/loudness.js';
+import { shownName } from '../i18n/index.js';
 import { streamingQuality } from './soundSettings.js';
 
 const LOCK_SCREEN_ARTWORK_PX = 512;
@@ -28,9 +29,9 @@ export const createTrackDescriber =
     durationMs: track.durationMs,
     gainDb: gainDb(track, soundSettings.get().normalization),
     isPeakKnown: Number.isFinite(track.trackPeakDb),
-    title: track.title,
-    artist: track.artistName,
-    album: track.albumTitle,
+    title: shownName(track.title),
+    artist: shownName(track.artistName),
+    album: shownName(track.albumTitle),
     artwork:
       downloads.covers.urlOf(track.artworkUrl, LOCK_SCREEN_ARTWORK_PX) ??
       api.artworkUrl(track.artworkUrl, LOCK_SCREEN_ARTWORK_PX),

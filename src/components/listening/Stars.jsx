@@ -19,6 +19,9 @@ const HalfStar = glyph => (
   </View>
 );
 
+export const starGlyph = (count, chosen) =>
+  count - 1 < chosen && chosen < count ? HalfStar : Star;
+
 /** Pressing the `chosen` star takes it back, which chooses 0. */
 export function StarPicker({
   label,
@@ -44,7 +47,7 @@ export function StarPicker({
           role={inMenu ? 'menuitemradio' : 'radio'}
           aria-checked={count === chosen}
           accessibilityHint={count === chosen ? t('unrate') : undefined}
-          icon={count - 1 < chosen && chosen < count ? HalfStar : Star}
+          icon={starGlyph(count, chosen)}
           size={buttonSize}
           iconSize={starSize}
           filled={count - 1 < chosen}

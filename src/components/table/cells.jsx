@@ -3,7 +3,6 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
-import Star from 'lucide-react-native/icons/star';
 import { Text, View } from 'react-native';
 import {
   isResumable,
@@ -13,6 +12,7 @@ import {
 import { useListener } from '../../hooks/useServices.js';
 import { dayOf } from '../../i18n/dayOf.js';
 import { clockTime } from '../../i18n/durations.js';
+import { shownName } from '../../i18n/index.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { firstYear } from '../../library/releases.js';
 import { RADIUS } from '../../theme/metrics.js';
@@ -20,6 +20,7 @@ import { themedStyles } from '../../theme/theme.js';
 import { TEXT_VARIANTS } from '../../theme/typography.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
 import { sortedValue } from '../library/sortedValue.js';
+import { starGlyph } from '../listening/Stars.jsx';
 import { TimeLeft } from '../listening/TimeLeft.jsx';
 import { useMark } from '../listening/useMark.js';
 import { SelectionMark } from '../selection/SelectionMark.jsx';
@@ -32,7 +33,7 @@ function Words({ look, children }) {
   const styles = useStyles();
   return (
     <Text numberOfLines={1} style={[styles.words, styles[look]]}>
-      {children}
+      {shownName(children)}
     </Text>
   );
 }
@@ -131,10 +132,10 @@ function Rating({ t, track, isActive }) {
         {range(1, STARS + 1).map(count => (
           <View key={count} onClick={rate(count)} style={styles.star}>
             <Icon
-              glyph={Star}
+              glyph={starGlyph(count, chosen)}
               size={14}
-              tone={count <= chosen ? 'accent' : 'border'}
-              filled={count <= chosen}
+              tone={count - 1 < chosen ? 'accent' : 'border'}
+              filled={count - 1 < chosen}
             />
           </View>
         ))}

@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkUrl } from '../../hooks/useArtworkUrl.js';
+import { shownName } from '../../i18n/index.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
 import { Text } from './Text.jsx';
 
-export const initialOf = name => [...name.trim()][0]?.toUpperCase();
+export const initialOf = name => [...shownName(name).trim()][0]?.toUpperCase();
 
 export const coverRadius = size => (size > 72 ? RADIUS.cover : RADIUS.thumb);
 

@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
+import { shownName } from '../../i18n/index.js';
 import { themedStyles } from '../../theme/theme.js';
 
 // react-native-web presses on Space only for buttons, though these need it as much.
@@ -48,7 +49,7 @@ export function Tappable({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={shownName(label)}
       // Phones have no aria-current, and would not say which tab or track it is.
       aria-selected={
         Platform.OS !== 'web' && rest['aria-current'] ? true : undefined

@@ -1,8 +1,17 @@
 import mapValues from 'lodash/mapValues.js';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
+import { shownName } from '../../i18n/index.js';
+import { MADE_UP_NAMES } from '../../i18n/madeUpNames.js';
 import { themedStyles } from '../../theme/theme.js';
 import { TEXT_VARIANTS, largestScaleOf } from '../../theme/typography.js';
+
+function MadeUpName({ name }) {
+  // It follows a change of language even inside a tile that has no other words.
+  useTranslation();
+  return shownName(name);
+}
 
 /** `variant` names one of TEXT_VARIANTS; `tone` names a theme colour, or is a colour. */
 export function Text({
@@ -10,6 +19,7 @@ export function Text({
   tone = 'text',
   lines,
   style,
+  children,
   ...rest
 }) {
   const tones = useTones();
@@ -24,7 +34,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {MADE_UP_NAMES.has(children) ? <MadeUpName name={children} /> : children}
+    </PaperText>
   );
 }
 

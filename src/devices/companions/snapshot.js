@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import truncate from 'lodash/truncate.js';
-import { i18n } from '../../i18n/index.js';
+import { i18n, shownName } from '../../i18n/index.js';
 import { createStore } from '../../storage/store.js';
 import { describePlace } from '../remote/describePlace.js';
 
@@ -37,9 +37,9 @@ function describe(listener, displays) {
   const heardVolume = muted ? 0 : volume;
   return {
     state: wantsSound ? 'playing' : 'paused',
-    title: truncate(track.title, { length: TEXT_MAX_CHARS }),
+    title: truncate(shownName(track.title), { length: TEXT_MAX_CHARS }),
     caption: truncate(
-      device ? describePlace(device, state) : track.artistName,
+      device ? describePlace(device, state) : shownName(track.artistName),
       { length: TEXT_MAX_CHARS },
     ),
     liked: Boolean(listener.likes.isLiked(track)),

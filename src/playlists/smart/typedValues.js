@@ -1,11 +1,19 @@
 import { readDate, readNumber } from '../../../protocol/rules/values.js';
+import { hasDecimalComma, writesDayFirst } from '../../i18n/conventions.js';
 import { clockTime } from '../../i18n/durations.js';
 
 const BYTES_IN_MB = 1e6;
 
-/** "1,000" is a thousand, and "3,5" three and a half. */
-export const typedNumber = typed =>
-  readNumber(typed.replace(/[,\s](?=\d{3}\b)/g, '').replace(',', '.'));
+/** "1,000" is a thousand, or in a language with a decimal comma "1.000" is. "3,5" and "3.5" are the same in any. */
+export function typedNumber(typed) {
+  const groupSigns = hasDecimalComma()
+    ? /[.\s](?=\d{3}\b)/g
+    : /[,'’\s](?=\d{3}\b)/g;
+  return readNumber(typed.replace(groupSigns, '').replace(',', '.'));
+}
+
+const writeNumber = value =>
+  String(value).replace('.', hasDecimalComma() ? ',' : '.');
 
 /** "4" is minutes, and so is the start of "4:30". */
 function typedSeconds(typed) {
@@ -18,7 +26,7 @@ const UNITS = {
   duration: { read: typedSeconds, write: seconds => clockTime(seconds * 1000) },
   size: {
     read: typed => readNumber(Math.round(typedNumber(typed) * BYTES_IN_MB)),
-    write: bytes => `${bytes / BYTES_IN_MB}`,
+    write: bytes => writeNumber(bytes / BYTES_IN_MB),
   },
 };
 
@@ -27,16 +35,19 @@ export const readAmount = (field, typed) =>
   (UNITS[field]?.read ?? typedNumber)(typed);
 
 export const writeAmount = (field, value) =>
-  (UNITS[field]?.write ?? String)(value);
+  (UNITS[field]?.write ?? writeNumber)(value);
 
-/** Only a date that starts with its year is beyond doubt. */
+/** A date may start with its year, or with its day where the language writes it so. */
 export const typedDate = typed =>
   readDate(
     typed
       .trim()
-      .replace(
-        /^(\d{4})[-/. ](\d\d?)[-/. ](\d\d?)$/,
-        (all, year, month, day) =>
-          `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
+      .replace(/^(\d+)[-/. ]+(\d\d?)[-/. ]+(\d+)$/, (all, first, month, last) =>
+        (writesDayFirst() && first.length <= 2
+          ? [last, month, first]
+          : [first, month, last]
+        )
+          .map(part => part.padStart(2, '0'))
+          .join('-'),
       ),
   );

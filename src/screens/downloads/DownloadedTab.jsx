@@ -71,7 +71,8 @@ export function DownloadedTab() {
                 compact
                 kind="quiet"
                 icon={Shuffle}
-                title={t('shuffle')}
+                title={t('library:shuffle')}
+                label={t('shuffle')}
                 disabled={tracks.length === 0}
                 onPress={() => play()}
               />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spanAround } from '../../../protocol/calendar.js';
 import { HISTORY, LISTENING } from '../../components/nav/places.js';
 import { RowCard } from '../../components/ui/Card.jsx';
 import { Row } from '../../components/ui/Row.jsx';
@@ -12,7 +11,7 @@ import { useListener } from '../../hooks/useServices.js';
 import { roughLength } from '../../i18n/durations.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { figuresQuery } from '../../listening/historyApi.js';
-import { localDay } from '../../listening/periods.js';
+import { localDay, localSpan } from '../../listening/periods.js';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { useOwnQuery } from './useOwnShelves.js';
 
@@ -20,7 +19,7 @@ import { useOwnQuery } from './useOwnShelves.js';
 function useWeek() {
   const { t } = useTranslation('home');
   const { api } = useListener();
-  const week = spanAround('week', localDay(useNow()));
+  const week = localSpan('week', localDay(useNow()));
   const { data, canAsk } = useOwnQuery(
     figuresQuery(api, { ...week, limit: 1 }),
   );

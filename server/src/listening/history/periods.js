@@ -6,7 +6,7 @@ import {
   dayOf,
   daysIn,
   isDay,
-  spanAround,
+  spanAfter,
   unitOf,
 } from '../../../../protocol/calendar.js';
 import { badRequest } from '../../errors.js';
@@ -58,7 +58,7 @@ export function calendarIn(timeZone) {
       if (!unit || now < period.start) {
         return null;
       }
-      const earlier = periodOf(spanAround(unit, period.from, -1));
+      const earlier = periodOf(spanAfter(unit, period.from, -1));
       const asFar = new Date(
         Math.min(earlier.end, earlier.start.getTime() + (now - period.start)),
       );

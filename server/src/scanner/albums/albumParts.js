@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import once from 'lodash/once.js';
 import {
+  UNKNOWN_ALBUM,
   UNKNOWN_ARTIST,
   VARIOUS_ARTISTS,
 } from '../../../../protocol/library.js';
@@ -14,7 +15,6 @@ import { withCopies, withoutCopies } from './formatCopies.js';
 import { albumFolderAbove, baseTitleKey } from './furtherDiscs.js';
 import { formOneRun, haveOwnSlots } from './playOrder.js';
 
-const UNKNOWN_ALBUM = 'Unknown Album';
 const PARTNER = /, | (?:[&+x]|and|with|vs\.?) /;
 
 const groups = (tracks, keyOf) => [...groupBy(tracks, keyOf).values()];

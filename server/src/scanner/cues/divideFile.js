@@ -1,3 +1,5 @@
+import { HIDDEN_TRACK_TITLE } from '../../../../protocol/library.js';
+
 // A disc's lead-in is two seconds of silence, and no track of one is shorter than four.
 const HIDDEN_TRACK_MIN_SECONDS = 4;
 // More than an encoder's padding, which is all that a split track has after the next one's start.
@@ -7,7 +9,7 @@ const HIDDEN_TRACK = {
   number: 0,
   isAudio: true,
   startSecond: 0,
-  tags: { title: 'Hidden Track' },
+  tags: { title: HIDDEN_TRACK_TITLE },
 };
 
 /** Sound ahead of a disc's first entry is a hidden track. In a later file, it is that entry's gap. */

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useIsComputer } from '../../../hooks/useLayout.js';
 import { useSize } from '../../../hooks/useSize.js';
+import { firstWeekday } from '../../../i18n/conventions.js';
 import { TOUCH_SIZE } from '../../../theme/metrics.js';
 import { withAlpha } from '../../../theme/palettes.js';
 import { useTheme } from '../../../theme/theme.js';
@@ -26,15 +27,18 @@ function shade(colors, share) {
     : withAlpha(colors.glow, 0.12 + 0.95 * share ** 0.7);
 }
 
-function targetsOf(t, { from, to, playsByHour }, hours) {
-  return chunk(playsByHour.flat(), hours).map((plays, place) => {
-    const weekHour = place * hours;
+/** The server counts hours from Monday, and the grid starts with the listener's week. */
+const weekHourAt = cell => (cell + 24 * (firstWeekday() - 1)) % (7 * 24);
+
+function targetsOf(t, { from, to }, cells, hours) {
+  return chunk(cells, hours).map((plays, place) => {
+    const weekHour = weekHourAt(place * hours);
     return {
       name: hoursName(t, { weekHour, hours }),
       value: playsName(t, sum(plays)),
       history: { from, to, weekHour, hours },
       x: (weekHour % 24) / 24,
-      y: Math.floor(weekHour / 24) / 7,
+      y: Math.floor((place * hours) / 24) / 7,
       width: hours / 24,
       height: 1 / 7,
     };
@@ -47,7 +51,9 @@ export function HourGrid({ figures }) {
   const { colors } = useTheme();
   const hasMouse = useIsComputer();
   const [{ width }, onLayout] = useSize();
-  const cells = figures.playsByHour.flat();
+  const cells = figures.playsByHour
+    .flat()
+    .map((_, cell, all) => all[weekHourAt(cell)]);
   const most = Math.max(...cells);
   const hourWidth = width / 24;
   const rowHeight = hasMouse
@@ -60,7 +66,7 @@ export function HourGrid({ figures }) {
     <View style={styles.chart}>
       {range(7).map(day => (
         <ChartLabel key={day} top={(day + 0.5) * rowHeight - LABEL_HEIGHT / 2}>
-          {weekdayName(day, 'short')}
+          {weekdayName(weekHourAt(24 * day) / 24, 'short')}
         </ChartLabel>
       ))}
       <View
@@ -98,7 +104,7 @@ export function HourGrid({ figures }) {
         ))}
         <ChartTargets
           label={t('hours.chart')}
-          targets={targetsOf(t, figures, hours)}
+          targets={targetsOf(t, figures, cells, hours)}
           columns={24 / hours}
         />
       </View>

@@ -23,7 +23,7 @@ function Group({ group, counts = {}, isRoot, onChange, form, children }) {
   const add = member => setMembers([...members, member]);
   return (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, isRoot && styles.wrapping]}>
         <Text variant="row">{t('match')}</Text>
         <Select
           pill
@@ -32,7 +32,7 @@ function Group({ group, counts = {}, isRoot, onChange, form, children }) {
           value={match}
           onChange={chosen => onChange({ ...group, match: chosen })}
         />
-        <Text variant="row" style={styles.fill}>
+        <Text variant="row" style={!isRoot && styles.fill}>
           {t('ofThese')}
         </Text>
         {children}
@@ -95,7 +95,7 @@ export function RuleCard(root) {
   return (
     <Card>
       <Group isRoot {...root}>
-        <Text variant="label" tone="secondary">
+        <Text variant="label" tone="secondary" style={useStyles().overCounts}>
           {t(`counts.${root.group.match}`)}
         </Text>
       </Group>
@@ -105,6 +105,8 @@ export function RuleCard(root) {
 
 const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  overCounts: { marginLeft: 'auto' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   end: { flexDirection: 'row' },
   fill: { flex: 1 },
