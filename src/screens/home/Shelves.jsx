@@ -50,6 +50,7 @@ function OwnShelves({ recents, mixes, forgotten, isInUse, width, tiles }) {
       <Suggestions
         mixes={useHeldStill(mixes, idOf, isInUse)}
         forgotten={useHeldStill(forgotten, idOf, isInUse)}
+        width={width}
         tiles={tiles}
       />
     </>

@@ -18,14 +18,14 @@ const SHARED_FROM_COLUMNS = 6;
 const NAMED_BY_MONTH_MS = 330 * DAY_MS;
 
 /** How two shelves divide one line's `columns`: evenly, unless one needs less. */
-function shareLine({ columns, size }, mixCount, albumCount) {
+function shareLine(width, columns, mixCount, albumCount) {
   const room = Math.max(
     Math.ceil(columns / 2),
     columns - Math.max(albumCount, NARROWEST_COLUMNS),
   );
   return {
     columns: clamp(mixCount, NARROWEST_COLUMNS, room),
-    size: Math.floor(size - (BETWEEN_SHELVES - TILE_GAP) / columns),
+    size: (width - BETWEEN_SHELVES - (columns - 2) * TILE_GAP) / columns,
   };
 }
 
@@ -43,14 +43,14 @@ function ForgottenFavourites(shelf) {
 }
 
 /** The day's mixes and forgotten favourites. On a wide page they share a line, until "See all" gives each its own. */
-export function Suggestions({ mixes, forgotten, tiles }) {
+export function Suggestions({ mixes, forgotten, width, tiles }) {
   const { t } = useTranslation('home');
   const [showsAll, setShowsAll] = useState(false);
   const shelves = [mixes, forgotten].filter(({ length }) => length > 0).length;
   const isShared =
     shelves === 2 && tiles.columns >= SHARED_FROM_COLUMNS && !showsAll;
   const fit = isShared
-    ? shareLine(tiles, mixes.length, forgotten.length)
+    ? shareLine(width, tiles.columns, mixes.length, forgotten.length)
     : { ...tiles, columns: mixes.length };
   const onSeeAll = isShared ? () => setShowsAll(true) : undefined;
   const mixesWidth = fit.columns * (fit.size + TILE_GAP) - TILE_GAP;
@@ -75,7 +75,7 @@ export function Suggestions({ mixes, forgotten, tiles }) {
           <View style={isShared && styles.rest}>
             <ForgottenFavourites
               albums={forgotten}
-              minTileSize={fit.size}
+              minTileSize={fit.size - 1}
               onSeeAll={onSeeAll}
             />
           </View>
