@@ -5232,7 +5232,7 @@ paths:
                         additionalProperties: false
                     additionalProperties: false
                     description: "Given if none of the seed may play: `by` which entry of the
-                      keep-outs, unless by one star"
+                      keep-outs, unless by one star or by the settings"
                 additionalProperties: false
         4XX:
           description: Default Response
