@@ -1,6 +1,6 @@
 import { ALBUMS } from '../../dev/standIn/cannedLibrary.js';
 import { i18n } from '../../src/i18n/index.js';
-import { manyTracks, refusal } from '../downloads/support/traveller.js';
+import { json, manyTracks, refusal } from '../downloads/support/traveller.js';
 import {
   BATCH_PATHS,
   createListener,
@@ -163,6 +163,19 @@ describe('a playing wave', () => {
       `/wave/1/next?cursor=1&dropped=${numbers(101, 9)}`,
     );
     expect(phone.queuedIds().slice(2)).toEqual(numbers(200, 10));
+  });
+
+  it('says once that it has nothing left to play', async () => {
+    const phone = await playingWave();
+    const { toasts, player } = phone.listener;
+    phone.answer(BATCH_PATHS, () =>
+      json({ tracks: [], nextCursor: '2', widened: [] }),
+    );
+    await phone.act(() => player.replaceFeedTail());
+    expect(phone.toast()).toBe('wave:nothing');
+    toasts.dismiss();
+    await phone.act(() => player.replaceFeedTail());
+    expect(phone.toast()).toBeUndefined();
   });
 
   it('says once that it has widened, when the first such track plays', async () => {

@@ -93,7 +93,14 @@ export function createWave({
     }),
   });
   const { fallback } = downloads;
-  const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
+  const feed = createWaveFeed({
+    api,
+    outbox,
+    fallback,
+    offlineWave,
+    keepOuts,
+    onEmpty: sayWhyNot,
+  });
   player.registerFeed('wave', feed);
   watchPlayingWave({ player, outbox, fallback, keepOuts, letIns, toasts });
   carryOnWithWave({ player });

@@ -208,10 +208,12 @@ describe('how a track was picked', () => {
     assert.deepEqual(await reasonsOf(unheard), ['Its reason no longer holds']);
   });
 
-  it('says that a track is back after a rest, and not that it is new', async () => {
+  it('says that a track is back after a rest only once it has had its turn', async () => {
     const user = await listenerOf(server, Array(10).fill({}));
     const wave = await startWave(user, { character: 'discover' });
     const [track] = (await nextBatch(user, wave)).tracks;
+    assert.deepEqual((await explain(user, track)).reasons, ['New to you']);
+    await send(user, eventOf('skip', track));
     assert.deepEqual((await explain(user, track)).details, [
       { kind: 'rested' },
     ]);

@@ -3,13 +3,19 @@ import sql from 'sql-template-tag';
 /**
  * The `reasons` for which the track was last picked for the user, and that wave's `settings`:
  * in the given wave if it was there, else in a wave that has played, else in a prepared one.
+ * A small wave lines up a track's return before its first turn is over, and that pick has to wait.
  */
 export const findPick = (db, userId, { trackId, waveId = null }) =>
   db.row(sql`
-    select b.reasons -> (array_position(b.track_ids, ${trackId}::bigint) - 1) as reasons, w.settings
-    from waves w join wave_batches b on b.wave_id = w.id
+    select pick.reasons, w.settings
+    from waves w join wave_batches b on b.wave_id = w.id,
+      lateral (select b.reasons -> (array_position(b.track_ids, ${trackId}::bigint) - 1) as reasons) pick
     where w.user_id = ${userId} and ${trackId}::bigint = any(b.track_ids)
-    order by w.id::text = ${waveId} desc, w.prepared, b.id desc
+    order by w.id::text = ${waveId} desc, w.prepared,
+      pick.reasons::jsonb @> '[{"kind": "rested"}]' and not exists (
+        select from play_events
+        where user_id = w.user_id and track_id = ${trackId} and kind in ('finish', 'skip') and at >= w.created_at),
+      b.id desc
     limit 1`);
 
 export async function countRecentPlays(db, userId, days) {
