@@ -8367,7 +8367,7 @@ paths:
                     positionMs:
                       type: integer
                       minimum: 0
-                      maximum: 2147483648
+                      maximum: 2147483647
                     copy:
                       type: integer
                       minimum: 0

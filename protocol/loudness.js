@@ -1,5 +1,8 @@
 export const NORMALIZATIONS = ['off', 'track', 'album'];
 
+/** The loudness that a ReplayGain of 0 dB stands for. */
+export const REPLAY_GAIN_REFERENCE_LUFS = -18;
+
 const TARGET_LUFS = -14;
 const MAX_BOOST_DB = 6;
 /** Resampling and lossy conversion find peaks a little above the highest sample. */

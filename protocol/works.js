@@ -11,7 +11,7 @@ export const isMovement = track =>
   Boolean(track.work) && (track.movementNumber > 0 || !isVersionOfSong(track));
 
 /** Whether `track` comes later in the same recording of a work as the `movements`. */
-export function continuesWork(movements, track) {
+function continuesWork(movements, track) {
   const last = movements.at(-1);
   const step = (track.movementNumber ?? NaN) - (last.movementNumber ?? NaN);
   // One album can hold two recordings.

@@ -1,7 +1,7 @@
 import { FIELDS, OPERATORS, groupOf } from './fields.js';
 import { readNumber, valueReader } from './values.js';
 
-export const RULES_MAX = { depth: 6, rules: 100, chars: 8000, sortKeys: 5 };
+const RULES_MAX = { depth: 6, rules: 100, chars: 8000, sortKeys: 5 };
 
 export const AMOUNTS_MAX = { limit: 1e9, limitPercent: 100, offset: 1e9 };
 const DATE_OPERATORS = { gt: 'after', lt: 'before' };

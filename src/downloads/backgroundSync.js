@@ -1,9 +1,9 @@
+import { DAY_MS } from '../../protocol/calendar.js';
 import { isUnreachable } from '../api/ApiError.js';
 import { onAbort } from '../storage/events.js';
 import { isDone } from './manifest.js';
 import { subjectOf } from './subjects.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // Lets the app start, and lets a tab that was in charge finish its last write.
 const SETTLE_MS = 3000;
 const SYNC_EVERY_MS = 15 * 60 * 1000;

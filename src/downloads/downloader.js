@@ -1,4 +1,5 @@
 import omit from 'lodash/omit.js';
+import { DAY_MS } from '../../protocol/calendar.js';
 import { onAbort } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
 import { createDownloadQueue } from './downloadQueue.js';
@@ -8,7 +9,7 @@ const FETCHING_AT_ONCE = 4;
 // A track that is being written frees its connection, but a slow disk must not let them pile up.
 const RUNNING_AT_ONCE = 8;
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
-const OUTDATED_RETRY_MS = 24 * 60 * 60 * 1000;
+const OUTDATED_RETRY_MS = DAY_MS;
 // On a fast link a track arrives in less, and redraws nothing on its way.
 const PROGRESS_EVERY_MS = 250;
 const REASONS = [

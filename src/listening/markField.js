@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../protocol/calendar.js';
 import { createStore } from '../storage/store.js';
 import { deletions } from '../storage/table.js';
 
 // By then no saved queue or page still holds the item as it was before the change.
-const KEEP_DELIVERED_MS = 30 * 24 * 60 * 60 * 1000;
+const KEEP_DELIVERED_MS = 30 * DAY_MS;
 const CHOSEN_ELSEWHERE = { atMs: 0, place: 0 };
 
 /**

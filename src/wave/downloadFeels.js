@@ -1,12 +1,13 @@
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
+import { DAY_MS } from '../../protocol/calendar.js';
 import { FEELS_TRACKS_MAX } from '../../protocol/wave.js';
 import { deletions } from '../storage/table.js';
 import { fetchFeels } from './waveApi.js';
 import { whenDownloadsSettle } from './whenDownloadsSettle.js';
 
 // A feel changes when its track is analysed, and slowly as the library grows.
-const FRESH_MS = 2 * 24 * 60 * 60 * 1000;
+const FRESH_MS = 2 * DAY_MS;
 
 /** The feel of every download, asked for while the server is in reach, so that moods and activities hold offline. */
 export function createDownloadFeels({

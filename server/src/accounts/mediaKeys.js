@@ -1,8 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { DAY_MS } from '../../../protocol/calendar.js';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 // The process that made a key may have a clock that is ahead of this one's.
-const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
+const CLOCK_SLACK_MS = DAY_MS;
 const SHAPE = /^([0-9a-f-]{36})\.(\d{1,6})\.[\w-]{43}$/;
 
 const weekOf = nowMs => Math.floor(nowMs / WEEK_MS);

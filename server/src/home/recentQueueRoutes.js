@@ -3,6 +3,7 @@ import {
   RECENT_KINDS,
   RECENT_QUEUE_TRACKS_MAX,
 } from '../../../protocol/recentQueues.js';
+import { INTEGER_MAX } from '../../../protocol/server.js';
 import {
   array,
   between,
@@ -26,7 +27,7 @@ import {
 
 const placeSchema = {
   ...object(
-    { trackId: libraryId, positionMs: between({ min: 0, max: 2 ** 31 }) },
+    { trackId: libraryId, positionMs: between({ min: 0, max: INTEGER_MAX }) },
     {
       copy: {
         ...between({ min: 0, max: PLAYLIST_TRACKS_MAX, default: 0 }),

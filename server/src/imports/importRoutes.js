@@ -27,7 +27,7 @@ const params = object({ id: uuid });
 const oneImport = { params, response: { 200: importSchema } };
 
 /** Adds a route whose body is a file of any type, which its handler reads from `request.raw`. */
-export const registerUploadRoute = (api, url, route) =>
+const registerUploadRoute = (api, url, route) =>
   api.register(async scope => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', async ({ headers }) =>

@@ -12,7 +12,7 @@ const TIME_SLACK_MS = 60_000;
 const SHORTEST_EDITION_SHARE = 0.75;
 
 /** What a listen counts as: a `play`, a `skip`, or one of Woodnote's other events. */
-export const countsAs = ({ kind = 'finish', addsPlay = true }) =>
+const countsAs = ({ kind = 'finish', addsPlay = true }) =>
   kind === 'finish' && addsPlay ? 'play' : kind;
 
 /** Holds a listen that says how much was heard to Woodnote's own thresholds. It may be neither finish nor skip. */

@@ -2,6 +2,7 @@ import { MORE_BY_ARTIST_MAX, namesNobody } from '../../../protocol/library.js';
 import { orNotFound } from '../errors.js';
 import {
   findAlbumDetails,
+  findAlbums,
   findAlbumsOfArtist,
   findMoreByArtist,
 } from './albumQueries.js';
@@ -14,8 +15,16 @@ import {
 import {
   findOutline,
   findTrackDetails,
+  findTracks,
   findTracksOfAlbum,
 } from './trackQueries.js';
+
+/** By subject, the query that finds its items by their ids. */
+export const FINDERS = {
+  track: findTracks,
+  album: findAlbums,
+  artist: findArtists,
+};
 
 export async function getTrack(db, caller, id) {
   return orNotFound(await findTrackDetails(db, caller, id), 'Track');

@@ -1,6 +1,7 @@
 import { OUTLINE } from '../../../protocol/analysis.js';
 import { EMPTY_REASONS, RELEASE_TYPES } from '../../../protocol/library.js';
 import { RATING_PER_STAR, STARS } from '../../../protocol/marks.js';
+import { INTEGER_MAX } from '../../../protocol/server.js';
 import {
   array,
   between,
@@ -31,7 +32,7 @@ export const markValues = {
   liked: boolean,
   rating: nullable(rating),
   resumeMs: nullable(
-    between({ min: 0, max: 2 ** 31 - 1, description: 'Where it was left' }),
+    between({ min: 0, max: INTEGER_MAX, description: 'Where it was left' }),
   ),
 };
 
@@ -41,7 +42,7 @@ export const rulesText = {
     'JSON in the shape of an .nsp file, such as {"all":[{"is":{"genre":"Jazz"}}]}',
 };
 
-export const offset = between({ min: 0, max: 2 ** 31 - 1, default: 0 });
+export const offset = between({ min: 0, max: INTEGER_MAX, default: 0 });
 
 export const directoryPath = {
   ...text(4096),

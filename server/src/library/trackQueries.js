@@ -65,7 +65,7 @@ const onAlbumColumns = sql`
   t.composers, t.movement, t.bit_rate_kbps as "bitRate", t.bit_depth as "bitDepth"`;
 
 /** What a single Track has beyond `trackColumns`. */
-export const trackDetailColumns = sql`
+const trackDetailColumns = sql`
   ${artistLinks(sql`t.artist_ids[:t.own_artists]`)} as artists, t.sort_tag as "sortName", ${readableTrackPath} as path,
   t.release_date as date, t.original_date as "originalDate", t.disc_subtitle as "discSubtitle",
   al.labels, al.catalog_numbers as "catalogNumbers", t.conductors,

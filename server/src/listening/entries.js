@@ -2,6 +2,7 @@ import Ajv from 'ajv';
 import { EVENT_KINDS } from '../../../protocol/events.js';
 import { MARKS } from '../../../protocol/marks.js';
 import { WAVE_MOODS } from '../../../protocol/rules/fields.js';
+import { INTEGER_MAX } from '../../../protocol/server.js';
 import { KEEP_OUT_KINDS, MOODS } from '../../../protocol/wave.js';
 import {
   boolean,
@@ -25,7 +26,7 @@ const eventSchema = object(
   { ...stamp, trackId: libraryId, kind: oneOf(EVENT_KINDS) },
   {
     waveSessionId: nullable(idFromDevice),
-    positionMs: nullable({ ...number, minimum: 0, maximum: 2 ** 31 - 1 }),
+    positionMs: nullable({ ...number, minimum: 0, maximum: INTEGER_MAX }),
     teaches: nullable(boolean),
     mood: oneOf(MOODS),
   },

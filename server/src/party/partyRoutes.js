@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../protocol/calendar.js';
 import { REPORTED_STATES } from '../../../protocol/party.js';
 import { typedField } from '../accounts/accountSchemas.js';
 import { createGuessLimit } from '../devices/screenCodes.js';
@@ -15,7 +16,6 @@ import {
 import { addToParty } from './partyQueue.js';
 import { partySchema } from './partySchemas.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const response = { 200: object({ party: nullable(partySchema) }) };
 const oneTrack = object({ trackId: libraryId });
 const oneEntry = object({ id: libraryId });

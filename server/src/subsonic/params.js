@@ -1,9 +1,9 @@
+import { INTEGER_MAX } from '../../../protocol/server.js';
 import { badRequest } from '../errors.js';
 import { missingParameter } from './errors.js';
 import { readId } from './ids.js';
 
 const COMMENT_MAX_CHARS = 2000;
-const POSITION_MAX_MS = 2 ** 31 - 1;
 const FLAGS = new Map([
   ['true', true],
   ['1', true],
@@ -70,7 +70,7 @@ export function commentIn(params) {
 
 export function positionIn(params, fallback) {
   const positionMs = params.count('position', fallback);
-  if (positionMs > POSITION_MAX_MS) {
+  if (positionMs > INTEGER_MAX) {
     throw badRequest('That position lies beyond the end of any track');
   }
   return positionMs;

@@ -1,6 +1,7 @@
+import { REPLAY_GAIN_REFERENCE_LUFS } from '../../../protocol/loudness.js';
+
 const TEXT_MAX_CHARS = 500;
 const HIGHEST_NUMBER = 9999;
-const REPLAY_GAIN_REFERENCE_LUFS = -18;
 const R128_REFERENCE_LUFS = -23;
 
 /** One line of composed text that PostgreSQL can store and index. */

@@ -1,7 +1,7 @@
 // Every tuning constant of the wave, but for the ranges of moods and activities, which the
 // app needs too (protocol/waveFit.js). Scores, bonuses and penalties are log-odds of a finish.
 
-export const DAY_MS = 86_400_000;
+import { DAY_MS } from '../../../protocol/calendar.js';
 
 // index/
 

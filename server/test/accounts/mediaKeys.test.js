@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { DAY_MS } from '../../../protocol/calendar.js';
 import { createMediaKeys } from '../../src/accounts/mediaKeys.js';
 import { startTestServer } from '../support/testServer.js';
 
-const DAY_MS = 86_400_000;
 const deviceId = '6f0c1f4e-7d0b-4b55-9a57-0d2f3f1b8c11';
 const keys = createMediaKeys({ derive: () => Buffer.from('ours') });
 const keyAt = nowMs => keys.addTo({ deviceId }, nowMs).mediaKey;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import sql, { raw } from 'sql-template-tag';
+import { DAY_MS } from '../../../protocol/calendar.js';
 import { FEATURE_NAMES } from '../../src/analysis/features.js';
 import { addListener, analyse } from '../wave/waveLibrary.js';
 
-const DAY_MS = 86_400_000;
 export const NAMES =
   "Jazz|Acid Jazz|Björk|ÉTÉ|Οδός|Кино|100%|a_b|back\\slash|it's|夜".split('|');
 export const daysAgo = days => new Date(Date.now() - days * DAY_MS);

@@ -14,7 +14,7 @@ const albumOf = (folder, shared, tracks) =>
     tags: { ...shared.tags, ...track.tags },
   }));
 
-export const SAMPLE_FILES = [
+const SAMPLE_FILES = [
   ...albumOf(
     'The Kilns/Arcades',
     {

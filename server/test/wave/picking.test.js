@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
-import { DAY_MS } from '../../src/wave/parameters.js';
+import { DAY_MS } from '../../../protocol/calendar.js';
 import { inMemoryWave } from './inMemoryWave.js';
 import { CLUES, countOf, distinct, styledTracks } from './styles.js';
 

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../../../protocol/calendar.js';
 import { describeCounts } from '../../components/downloads/downloadLabels.js';
 import { useAddDownload } from '../../components/downloads/useAddDownload.js';
 import { Button } from '../../components/ui/Button.jsx';
@@ -13,7 +14,6 @@ import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { RemoveButton } from './downloadRows.jsx';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const midnightBefore = timeMs => new Date(timeMs).setHours(0, 0, 0, 0);
 const calendarDaysBetween = (fromMs, toMs) =>
   Math.max(

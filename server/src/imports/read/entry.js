@@ -1,12 +1,13 @@
 import intersection from 'lodash/intersection.js';
+import { DAY_MS } from '../../../../protocol/calendar.js';
 import { WAVE_MOODS } from '../../../../protocol/rules/fields.js';
+import { INTEGER_MAX } from '../../../../protocol/server.js';
 
 const TEXT_MAX_CHARS = 2000;
-const INTEGER_MAX = 2 ** 31 - 1;
 const COUNT_MAX = 1_000_000;
 // Last.fm dates a listen of unknown time in 1970.
 const EARLIEST_MS = Date.UTC(1990, 0);
-const CLOCK_SLACK_MS = 86_400_000;
+const CLOCK_SLACK_MS = DAY_MS;
 
 export const text = value =>
   ['string', 'number'].includes(typeof value)

@@ -1,5 +1,6 @@
+import { DAY_MS } from '../../../../protocol/calendar.js';
+
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const WRITTEN =

@@ -1,4 +1,5 @@
 import sql, { join } from 'sql-template-tag';
+import { DAY_MS } from '../../../../protocol/calendar.js';
 import {
   FIELDS,
   OPPOSITES,
@@ -8,8 +9,6 @@ import {
 import { spanOf } from '../../../../protocol/rules/values.js';
 import { likeAny } from './caselessQueries.js';
 import { columnOf, moodBit } from './fieldQueries.js';
-
-const DAY_MS = 86_400_000;
 
 const listOf = wanted => [wanted].flat();
 const some = (column, test) => column.some?.(test) ?? test(column.value);

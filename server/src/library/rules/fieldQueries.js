@@ -84,7 +84,7 @@ const markedAt = (row, isSet) =>
  * Where each of protocol's FIELDS is found: its one `value`, which may be a function of the scope,
  * or `some(test)` for several. `unset` stands in for null, and `scale` turns a rule's unit into the column's.
  */
-export const COLUMNS = {
+const COLUMNS = {
   ...from([], {
     title: one(sql`t.title`, { sort: sql`t.sort_title` }),
     artist: credit(

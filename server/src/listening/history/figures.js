@@ -1,7 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
-import { findAlbums } from '../../library/albumQueries.js';
-import { findArtists } from '../../library/artistQueries.js';
-import { findTracks } from '../../library/trackQueries.js';
+import { FINDERS } from '../../library/items.js';
 import {
   countUndatedPlays,
   countWaveLikes,
@@ -18,7 +16,6 @@ import { createTrackTables } from './trackTables.js';
 
 // Reading the plays takes longest, and PostgreSQL builds a JSON array on one core.
 const READERS = 3;
-const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
 async function describeRankings(db, caller, rankings) {
   const { counts, topTracks, topAlbums, topArtists, newAlbums, newArtists } =

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../../protocol/calendar.js';
 import { searchTerms, sortKey } from '../../../../protocol/textKeys.js';
 import { withoutExtension } from '../../files/fileKinds.js';
 import { creditOf } from '../albums/credits.js';
@@ -9,7 +10,6 @@ import { nameOf } from '../storedPaths.js';
 
 // Two rips of one recording differ by their gaps and padding.
 const SAME_RECORDING_MS = 4000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const folder = track => track.folderId;
 // The demo folder's tracks and everyone else's are never taken for each other.

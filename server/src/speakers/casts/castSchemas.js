@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js';
 import { NORMALIZATIONS } from '../../../../protocol/loudness.js';
+import { INTEGER_MAX } from '../../../../protocol/server.js';
 import {
   CAST_ENDINGS,
   CAST_TRACKS_MAX,
@@ -21,7 +22,7 @@ import { trackSchema } from '../../library/librarySchemas.js';
 import { listFeedSchema, listPlaceFields } from '../feeds/listFeed.js';
 import { waveFeedSchema, wavePlaceFields } from '../feeds/waveFeed.js';
 
-const count = between({ min: 0, max: 2 ** 31 - 1 });
+const count = between({ min: 0, max: INTEGER_MAX });
 const volumeFields = { percent: between({ min: 0, max: 100 }), muted: boolean };
 const action = (fields, optional) =>
   object({ revision: count, ...fields }, optional);

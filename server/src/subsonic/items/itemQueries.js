@@ -6,6 +6,7 @@ import {
   albumJoins,
 } from '../../library/albumQueries.js';
 import { artistIsVisible, joinPortrait } from '../../library/artistQueries.js';
+import { wantedIds } from '../../library/listQueries.js';
 import {
   joinLike,
   joinPlays,
@@ -22,9 +23,6 @@ import {
 import { trackIsVisible } from '../../library/visibilityQueries.js';
 
 // Each finder gives its rows in the order of `ids`, repeats kept, without those the caller may not see.
-// Behind a subquery their number cannot sway the planner, which then plans only once.
-const wanted = ids =>
-  sql`unnest((select ${ids}::bigint[])) with ordinality as wanted (id, place)`;
 
 // As toISOString writes it. JSON.stringify takes half as long again over songs that hold a Date.
 const isoTime = time =>
@@ -51,7 +49,7 @@ export const findSongRows = (db, caller, ids) =>
   db.rows(
     sql`
       select ${songColumns}
-      from ${wanted(ids)} join tracks t on t.id = wanted.id ${trackJoins(caller)}
+      from ${wantedIds(ids)} join tracks t on t.id = wanted.id ${trackJoins(caller)}
       where ${trackIsVisible(caller)}
       order by wanted.place`,
     'subsonic-songs',
@@ -66,7 +64,7 @@ export const findAlbumRows = (db, caller, ids) =>
     sql`
       select ${albumColumns}, ${albumDetailColumns}, ${likedAt},
         al.tag_release_types as "taggedReleaseTypes", totals.*
-      from ${wanted(ids)} join albums al on al.id = wanted.id ${albumJoins(caller)}
+      from ${wantedIds(ids)} join albums al on al.id = wanted.id ${albumJoins(caller)}
       cross join lateral (
         select count(*)::integer as "trackCount", coalesce(sum(t.duration_ms), 0)::float8 as "durationMs",
           coalesce(sum(pt.plays), 0)::float8 as "playCount", max(pt.last_played_at) as "lastPlayedAt",
@@ -90,7 +88,7 @@ export const findArtistRows = (db, caller, ids) =>
         coalesce(nullif(own.count, 0), (
           select count(distinct t.album_id) from tracks t
           where ${trackCredits(sql`ar.id`)} and ${trackIsVisible(caller)}))::integer as "albumCount"
-      from ${wanted(ids)} join artists ar on ar.id = wanted.id
+      from ${wantedIds(ids)} join artists ar on ar.id = wanted.id
       ${joinLike(caller, 'artist')} ${joinRating(caller, 'artist')} ${joinPortrait(caller)}
       cross join lateral (select count(*) ${ownAlbums(caller)}) own
       where ${artistIsVisible(caller)}

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { REPLAY_GAIN_REFERENCE_LUFS } from '../../../../protocol/loudness.js';
 import { fileKbps, streamExtension } from '../../../../protocol/media.js';
 import { contentTypeOf } from '../../media/contentTypes.js';
 import { writeId } from '../ids.js';
@@ -11,10 +12,10 @@ import {
 } from './fields.js';
 import { findSongRows } from './itemQueries.js';
 
-const REPLAY_GAIN_LUFS = -18;
-
 const gainOf = lufs =>
-  lufs === null ? null : Math.round((REPLAY_GAIN_LUFS - lufs) * 100) / 100;
+  lufs === null
+    ? null
+    : Math.round((REPLAY_GAIN_REFERENCE_LUFS - lufs) * 100) / 100;
 
 const peakOf = peakDb =>
   peakDb === null ? null : Number((10 ** (peakDb / 20)).toPrecision(3));

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
+import { DAY_MS } from '../../../../protocol/calendar.js';
 import { RATING_PER_STAR } from '../../../../protocol/marks.js';
-import { DAY_MS, EXPLAIN, RATING } from '../parameters.js';
+import { EXPLAIN, RATING } from '../parameters.js';
 import { characterOf } from '../rank/filters.js';
 import { activityFilter, moodFilter } from '../rank/ownFit.js';
 

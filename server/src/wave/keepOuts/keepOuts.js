@@ -6,15 +6,12 @@ import { lockUser } from '../../accounts/userQueries.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
 import { orNotFound } from '../../errors.js';
 import { libraryId } from '../../http/schemas.js';
-import { findAlbums } from '../../library/albumQueries.js';
-import { findArtists } from '../../library/artistQueries.js';
-import { findTracks } from '../../library/trackQueries.js';
+import { FINDERS } from '../../library/items.js';
 import { inOrderUntil } from '../../listening/inOrderUntil.js';
 import { upsertKeepOuts } from '../../listening/keepOutQueries.js';
 import { findKeepOuts } from './keepOutQueries.js';
 
 const LIBRARY_ID = new RegExp(libraryId.pattern);
-const FINDERS = { track: findTracks, album: findAlbums, artist: findArtists };
 
 const labelOf = ({ title, name, artistName = null }) => ({
   name: title ?? name,

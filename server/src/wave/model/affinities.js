@@ -1,4 +1,5 @@
-import { AFFINITY, DAY_MS } from '../parameters.js';
+import { DAY_MS } from '../../../../protocol/calendar.js';
+import { AFFINITY } from '../parameters.js';
 import { sigmoid } from '../probability.js';
 import { correct, createTerms, sumOf } from './terms.js';
 

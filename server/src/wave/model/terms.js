@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
+import { DAY_MS } from '../../../../protocol/calendar.js';
 import { createTable } from '../index/table.js';
-import { AFFINITY, DAY_MS } from '../parameters.js';
+import { AFFINITY } from '../parameters.js';
 
 /** A weight for each key, such as each artist. Over `lifeDays` it decays to zero, and its variance back to the prior's. */
 function createTerm(keyOf, { variance, lifeDays }) {

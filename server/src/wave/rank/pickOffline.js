@@ -1,4 +1,5 @@
-import { DAY_MS, OFFLINE } from '../parameters.js';
+import { DAY_MS } from '../../../../protocol/calendar.js';
+import { OFFLINE } from '../parameters.js';
 import { hashToUnit, sigmoid } from '../probability.js';
 import { generateCandidates } from './candidates.js';
 import { lengthPenalty } from './diversity.js';
