@@ -13,7 +13,7 @@ const changesPicks = ({ kind, subject, field }) =>
 const isPickedByWave = ({ source, partyEntryId }) =>
   source === 'wave' || (source === 'party' && !partyEntryId);
 
-/** Keeps a playing wave's tracks up to date, and says when the wave has widened. */
+/** Keeps a playing wave's tracks up to date, and says when the wave has widened or run dry. */
 export function watchPlayingWave({
   player,
   outbox,
@@ -59,6 +59,15 @@ export function watchPlayingWave({
     }
   }
 
+  function noteRunningDry(now, before) {
+    const wave = playingWave(now);
+    if (wave?.isDry && !playingWave(before)?.isDry) {
+      toasts.show({
+        text: `wave:${wave.settings.rules ? 'from.' : ''}nothing`,
+      });
+    }
+  }
+
   // Once the server has heard of a skip, a like or a rating, it can pick better.
   outbox.onDelivered(events => events.some(changesPicks) && replaceTail());
   // Offline, only what the engine has prefetched can stay. It also stays
@@ -72,6 +81,7 @@ export function watchPlayingWave({
       difference(before, now).length > 0 && replaceTail({ keepNext: false }),
   );
   keepOuts.subscribe(dropRuledOut);
+  player.state.subscribe(noteRunningDry);
   player.state.subscribe(
     (now, before) => now.queue !== before.queue && dropRuledOut(),
   );

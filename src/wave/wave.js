@@ -93,14 +93,7 @@ export function createWave({
     }),
   });
   const { fallback } = downloads;
-  const feed = createWaveFeed({
-    api,
-    outbox,
-    fallback,
-    offlineWave,
-    keepOuts,
-    onEmpty: sayWhyNot,
-  });
+  const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
   player.registerFeed('wave', feed);
   watchPlayingWave({ player, outbox, fallback, keepOuts, letIns, toasts });
   carryOnWithWave({ player });

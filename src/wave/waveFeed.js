@@ -43,6 +43,8 @@ export function serverBatch(state, answer, queued = []) {
     ...state,
     waveId: id,
     cursor: nextCursor,
+    // The player goes on asking, since a disk or a playlist may come back.
+    isDry: tracks.length === 0,
     offline: false,
     droppedIds: [],
     widened: {
@@ -60,20 +62,14 @@ function withDropped(state, replacing) {
   return { ...state, droppedIds: droppedIds.slice(-DROPPED_TRACKS_MAX) };
 }
 
-/**
- * Supplies the player from the server, or from the downloads while it is out of reach. `onEmpty` hears when
- * the server has nothing left to play. The player goes on asking, since a disk or a playlist may come back.
- */
+/** Supplies the player from the server, or from the downloads while it is out of reach. */
 export function createWaveFeed({
   api,
   outbox,
   fallback,
   offlineWave,
   keepOuts,
-  onEmpty,
 }) {
-  let wasEmpty = false;
-
   async function askServer(state, signal) {
     // The picks should answer what the listener has just done.
     await outbox.flush();
@@ -111,11 +107,6 @@ export function createWaveFeed({
     if (!answer) {
       return drawOffline(state, { replacing, queued });
     }
-    const isEmpty = answer.tracks.length === 0;
-    if (isEmpty && !wasEmpty) {
-      onEmpty(state);
-    }
-    wasEmpty = isEmpty;
     const batch = serverBatch(state, answer, queued);
     // The server may not have heard yet what was kept out here.
     const tracks = batch.tracks.filter(
