@@ -1,13 +1,15 @@
 import { finished } from 'node:stream/promises';
+import chunk from 'lodash/chunk.js';
 import copyStreams from 'pg-copy-streams';
 import sql, { empty, raw } from 'sql-template-tag';
 
 // Rows are objects whose keys, the same in each, are column names written in our own code.
 
 const COPY_ESCAPES = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
+const ROWS_PER_WRITE = 100;
 
 const arrayLiteral = items =>
-  `{${items.map(item => `"${item.replace(/["\\]/g, '\\$&')}"`)}}`;
+  `{${items.map(item => `"${item.replace(/["\\]/g, char => `\\${char}`)}"`)}}`;
 
 function copyField(value) {
   if (typeof value === 'string') {
@@ -19,14 +21,30 @@ function copyField(value) {
   return value ?? '\\N';
 }
 
-export async function insertRows(tx, table, rows) {
-  if (rows.length > 0) {
-    const copy = tx.client.query(
-      copyStreams.from(`copy ${table} (${Object.keys(rows[0])}) from stdin`),
-    );
-    const lines = rows.map(row => Object.values(row).map(copyField).join('\t'));
-    await tx.watch(finished(copy.end(`${lines.join('\n')}\n`)));
+const copyLine = row => `${Object.values(row).map(copyField).join('\t')}\n`;
+
+/** With `rowOf`, PostgreSQL stores the first items' rows while the later ones are being made. */
+export async function insertRows(tx, table, items, rowOf = row => row) {
+  if (items.length === 0) {
+    return;
   }
+  const columns = Object.keys(rowOf(items[0]));
+  const copy = tx.client.query(
+    copyStreams.from(`copy ${table} (${columns}) from stdin`),
+  );
+  const copied = tx.watch(finished(copy));
+  try {
+    for (const some of chunk(items, ROWS_PER_WRITE)) {
+      const lines = some.map(item => copyLine(rowOf(item))).join('');
+      await Promise.race([
+        copied,
+        new Promise(sent => copy.write(lines, sent)),
+      ]);
+    }
+  } finally {
+    copy.end();
+  }
+  await copied;
 }
 
 /** Rewrites those rows, found by id, that differ. `alsoSet` sees them as `old` and `given`. */

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { tracksIn } from '../albums/albumParts.js';
 import { withSpares } from '../albums/formatCopies.js';
 import { saveArtistFolders } from '../artistFolders/saveArtistFolders.js';
@@ -60,12 +61,10 @@ async function saveTracks(tx, albums, lookups) {
   tracks.forEach(track => (track.id = track.known?.id));
   await assignIds(tx, 'tracks', tracks);
   await saveOwnCovers(tx, tracks);
-  const rows = wasKnown =>
-    entries
-      .filter(({ track }) => Boolean(track.known) === wasKnown)
-      .map(entry => trackRow(entry, lookups));
-  await updateTracks(tx, rows(true));
-  await insertRows(tx, 'tracks', rows(false));
+  const [known, added] = partition(entries, ({ track }) => track.known);
+  const rowOf = entry => trackRow(entry, lookups);
+  await updateTracks(tx, known.map(rowOf));
+  await insertRows(tx, 'tracks', added, rowOf);
 }
 
 /** Clears what the last scan left of these directories, and gives the tracks that are no more. */
