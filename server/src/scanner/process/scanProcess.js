@@ -1,17 +1,21 @@
 import { forkChild } from '../../processes/forkChild.js';
+import { FILES_AHEAD, THREADS } from './threadCounts.js';
 
 const MAIN = new URL('./main.js', import.meta.url);
 // Changes come in bursts, each of which would otherwise start a process.
 const LINGER_MS = 2500;
-// V8 compiles the tag reader anew for each thread, a third of a small scan's work, in helper
-// threads that do not give way to requests. Inlining makes that dearer and reading no faster.
-const COMPILER_FLAGS = ['--no-turbo-inlining', '--v8-pool-size=1'];
+// Node's usual four stay free for loading code, whatever hangs.
+const FILE_THREADS = FILES_AHEAD * THREADS + 4;
+// V8 compiles the tag reader anew for each thread. More inlining makes that dearer and reading no faster.
+const COMPILER_FLAGS = [
+  '--max-inlined-bytecode-size-cumulative=200',
+  `--v8-pool-size=${Math.ceil(THREADS / 2)}`,
+];
 // Left alone, V8 lets the garbage of a long scan grow to several times what is in use.
 const MEMORY_FLAGS = ['--heap-growing-percent=50'];
-// On Node 20, pg loads all of fetch only to learn where it runs, and V8 optimises
-// much code that runs too seldom to repay it. Later versions have no such budget flag.
+// On Node 20, pg loads all of fetch only to learn where it runs.
 const START_FLAGS = process.version.startsWith('v20.')
-  ? ['--no-experimental-fetch', '--interrupt-budget=1000000']
+  ? ['--no-experimental-fetch']
   : [];
 
 /**
@@ -32,6 +36,7 @@ export function createScanProcess(request) {
   function start() {
     const started = forkChild(MAIN, {
       flags: [...COMPILER_FLAGS, ...MEMORY_FLAGS, ...START_FLAGS],
+      fileThreads: FILE_THREADS,
     });
     const fail = cause =>
       child === started && answer({ failure: `Its process ended (${cause})` });

@@ -1,16 +1,12 @@
-import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
-import { MEMORY_GB } from '../../processes/memory.js';
+import { FILES_AHEAD, THREADS } from './threadCounts.js';
 
-// Each thread costs about 50 MB, and saving what they read takes a quarter of the cores.
-const THREADS = Math.min(
-  Math.ceil(0.75 * availableParallelism()),
-  Math.ceil(MEMORY_GB),
-  4,
-);
 const STALL_MS = 30_000;
 const STALLS_PER_FOLDER = 4;
+
+const sharedCounts = length =>
+  new Int32Array(new SharedArrayBuffer(4 * length));
 
 /** So much of a music folder hangs that waiting for the rest is pointless. */
 export class FolderStalled extends Error {}
@@ -29,6 +25,7 @@ export function createWorkers({ stallMs = STALL_MS } = {}) {
     // Tag reading makes only short-lived garbage, and a larger nursery is no faster.
     resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
+  const freeFetches = sharedCounts(1).fill(FILES_AHEAD * THREADS);
   const stalls = new WeakMap();
   // A queue for each task, so that reading takes turns with a long walk.
   const queues = {};
@@ -37,7 +34,7 @@ export function createWorkers({ stallMs = STALL_MS } = {}) {
     if (stalls.get(folder) >= STALLS_PER_FOLDER) {
       throw new FolderStalled();
     }
-    const pulse = new Int32Array(new SharedArrayBuffer(8));
+    const pulse = sharedCounts(2);
     const stall = new AbortController();
     let beatsSeen = 0;
     const watch = setInterval(() => {
@@ -49,7 +46,7 @@ export function createWorkers({ stallMs = STALL_MS } = {}) {
     }, stallMs);
     try {
       return await pool.run(
-        { task, items, folder, pulse },
+        { task, items, folder, pulse, freeFetches },
         { signal: stall.signal },
       );
     } catch (error) {

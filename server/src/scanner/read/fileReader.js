@@ -45,7 +45,7 @@ function readingOfFailure(error, kind) {
  * Reads a run of neighbouring files. One picture is enough for an album, so
  * once a track has given one, the tracks after it are read without theirs.
  */
-export function createFileReader() {
+export function createFileReader(readAhead) {
   let pictured = {};
 
   async function readAudio(file, { ffmpegPath, codePage }) {
@@ -79,20 +79,21 @@ export function createFileReader() {
     }),
   };
 
-  return async (
-    { path, kind, size, codePage },
-    { realRoot, ffmpegPath },
-    heartbeat,
-  ) => {
+  return async (item, { realRoot, ffmpegPath }, heartbeat) => {
+    const { path, kind, size, codePage } = item;
     const onDisk = `${realRoot}/${path}`;
     let descriptor;
     try {
-      descriptor = openSync(systemPath(onDisk), 'r');
+      const startMs = performance.now();
+      descriptor = await (readAhead?.take(item) ??
+        openSync(systemPath(onDisk), 'r'));
       const file = new BlockTokenizer(
         descriptor,
         { size, path: onDisk },
         heartbeat,
       );
+      file.bytesAt(0, 1);
+      readAhead?.noteWait(performance.now() - startMs);
       return await readers[kind](file, { ffmpegPath, codePage });
     } catch (error) {
       return readingOfFailure(error, kind);
