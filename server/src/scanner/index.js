@@ -12,6 +12,7 @@ export async function registerScanner(
     settings,
     folders,
     ffmpegPath,
+    matchesDisk: snapshot => watch.matchesDisk(snapshot),
   });
   const watch = watchMusic({
     folders,

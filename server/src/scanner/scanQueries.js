@@ -21,7 +21,8 @@ export const findScanStatus = (db, folderIds) =>
 
 export const findScanRequests = (db, folderIds) =>
   db.rows(sql`
-    select folder_id as id, requested, requested > completed as "isWanted", first_scanned_at is null as "isNew"
+    select folder_id as id, requested, completed, requested > completed as "isWanted",
+      first_scanned_at is null as "isNew", unsettled as "isUnsettled"
     from folder_scans where folder_id = any(${folderIds}::bigint[])`);
 
 export async function isAnyoneScanning(db) {
@@ -64,9 +65,13 @@ export const markSettled = (db, folderId) =>
     sql`update folder_scans set unsettled = false where folder_id = ${folderId}`,
   );
 
-export const completeScan = (db, { id, requested, unavailableReason = null }) =>
+export const completeScan = (
+  db,
+  { id, requested, unavailableReason = null, isUnchanged = false },
+) =>
   db.run(sql`
     update folder_scans set completed = greatest(completed, ${requested}), unavailable_reason = ${unavailableReason},
+      done = case when ${isUnchanged} then total else done end,
       scanned_at = case when ${unavailableReason}::text is null then now() else scanned_at end,
       first_scanned_at = coalesce(first_scanned_at, case when ${unavailableReason}::text is null then now() end)
     where folder_id = ${id}`);

@@ -14,6 +14,7 @@ import {
   requestScan,
   tidyTables,
 } from './scanQueries.js';
+import { createQuickScan } from './snapshot/quickScan.js';
 
 const LOOK_AGAIN_MS = 500;
 
@@ -21,7 +22,15 @@ const LOOK_AGAIN_MS = 500;
  * A request for a scan is a row in the database. Any server process may run
  * it, and one takes over when the process that was scanning dies.
  */
-export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
+export function createScanner({
+  settings,
+  db,
+  bus,
+  log,
+  folders,
+  ffmpegPath,
+  matchesDisk,
+}) {
   const folderIds = folders.map(({ id }) => id);
   const scanProcess = createScanProcess({
     databaseUrl: settings.databaseUrl,
@@ -31,6 +40,7 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
     ),
     ffmpegPath,
   });
+  const quickScan = createQuickScan({ db, matchesDisk });
   let working;
   let shouldLook = false;
   let closed = false;
@@ -43,7 +53,11 @@ export function createScanner({ settings, db, bus, log, folders, ffmpegPath }) {
   }
 
   async function scan(requests) {
-    const { savedCount, failure, isOutage } = await scanProcess.run();
+    if ((await quickScan.answer(requests)) || closed) {
+      return;
+    }
+    const { savedCount, snapshot, failure, isOutage } = await scanProcess.run();
+    quickScan.remember(snapshot);
     if (savedCount >= MANY_TRACKS) {
       tidyTables(db).catch(error => log.debug(error.message));
     } else if (isOutage) {

@@ -2,14 +2,33 @@ import memoize from 'lodash/memoize.js';
 import { SMALL_PROCESS_FLAGS, forkChild } from '../processes/forkChild.js';
 
 const MAIN = new URL('./watch/watchMain.js', import.meta.url);
+const STALL_MS = 30_000;
 
 /**
  * Asks for a scan soon after files change. Network disks report no changes, so it also asks
  * every `intervalMs`. Another process does the watching, since a hung share holds whatever touches it.
  */
-export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
+export function watchFolders({
+  folders,
+  dataDir,
+  intervalMs,
+  stallMs = STALL_MS,
+  log,
+  onChange,
+}) {
   const warnOnce = memoize(message => log.warn(message));
   let child;
+  let answer;
+
+  function hear({ warning, isChanged, isMatch }) {
+    if (warning) {
+      warnOnce(warning);
+    } else if (isChanged) {
+      onChange();
+    } else {
+      answer(isMatch);
+    }
+  }
 
   const startWatcher = () =>
     forkChild(MAIN, {
@@ -18,9 +37,8 @@ export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
       // Each folder uses one thread at a time.
       fileThreads: folders.length + 1,
     })
-      .on('message', ({ warning }) =>
-        warning ? warnOnce(warning) : onChange(),
-      )
+      .on('message', hear)
+      .on('exit', () => answer?.(false))
       .on('error', error =>
         warnOnce(`Cannot watch the music: ${error.message}`),
       );
@@ -28,8 +46,15 @@ export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
   function watchAll() {
     for (const { path } of folders) {
       child = child?.connected ? child : startWatcher();
-      child.send?.(path);
+      child.send?.({ root: path });
     }
+  }
+
+  function stopWatcher() {
+    child?.removeAllListeners('message').removeAllListeners('exit');
+    child?.kill('SIGKILL');
+    child = undefined;
+    answer?.(false);
   }
 
   watchAll();
@@ -41,9 +66,24 @@ export function watchFolders({ folders, dataDir, intervalMs, log, onChange }) {
     }, intervalMs);
 
   return {
+    /** Has the watcher, which is running anyway, compare a scan's snapshot with the disks. One at a time. */
+    async matchesDisk(snapshot) {
+      if (!child?.connected) {
+        return false;
+      }
+      const stall = setTimeout(() => {
+        stopWatcher();
+        watchAll();
+      }, stallMs);
+      // A watcher that cannot be sent to has ended, which is an answer too.
+      child.send({ snapshot }, () => {});
+      const isMatch = await new Promise(resolve => (answer = resolve));
+      clearTimeout(stall);
+      return isMatch;
+    },
     close() {
       clearInterval(timer);
-      child?.removeAllListeners('message').kill('SIGKILL');
+      stopWatcher();
     },
   };
 }

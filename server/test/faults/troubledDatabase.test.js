@@ -16,7 +16,7 @@ import {
   startPgBouncer,
 } from '../support/ownPostgres.js';
 import { needsProgram } from '../support/programs.js';
-import { startTestServer } from '../support/testServer.js';
+import { startTestServer, watchNothing } from '../support/testServer.js';
 import { waitFor } from '../support/waitFor.js';
 
 // Only root could mount a small disk, so PostgreSQL is told to refuse new tracks and temporary files.
@@ -48,7 +48,7 @@ describe('a database that is', needsOwnPostgres, () => {
       {
         watchMusic({ onChange }) {
           noteChange = onChange;
-          return { close() {} };
+          return watchNothing();
         },
       },
     );

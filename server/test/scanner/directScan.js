@@ -24,7 +24,7 @@ export async function openDirectScan(test, musicDir) {
     variables,
     async scan(workers, ffmpegPath = null) {
       await requestScan(db, [musicFolders[0].id]);
-      await scanLibrary({
+      return scanLibrary({
         db,
         workers,
         musicFolders,

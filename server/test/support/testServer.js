@@ -6,7 +6,7 @@ import { createTestEnvironment } from './testEnvironment.js';
 import { createTestPeople } from './testPeople.js';
 
 // A scan that starts by itself would land anywhere among a test's changes to its files.
-export const watchNothing = () => ({ close() {} });
+export const watchNothing = () => ({ matchesDisk: () => false, close() {} });
 
 /** The real server, in this process. Call `close` when done. */
 export async function startTestServer(

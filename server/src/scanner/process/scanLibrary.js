@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import {
   findDirectories,
+  hasUnfinishedDirectories,
   replaceListingProblems,
 } from '../save/directoryQueries.js';
 import {
@@ -10,6 +11,7 @@ import {
   markSettled,
   withScanLock,
 } from '../scanQueries.js';
+import { takeSnapshot } from '../snapshot/takeSnapshot.js';
 import { findChanges } from '../walk/findChanges.js';
 import { createProgress } from './progress.js';
 import { createSpool } from './spool.js';
@@ -104,7 +106,8 @@ async function settle({ connection, progress }) {
 
 /**
  * One scan of all the music folders, since a file can move from one to another.
- * Resolves with the number of audio files in the directories that it saved.
+ * Resolves with the `savedCount` of audio files in the directories that it saved,
+ * and a `snapshot` if only a change on the disks could give the next scan work.
  */
 export const scanLibrary = ({
   db,
@@ -119,7 +122,7 @@ export const scanLibrary = ({
       musicFolders.map(({ id }) => id),
     );
     if (!requests.some(({ isWanted }) => isWanted)) {
-      return 0;
+      return { savedCount: 0 };
     }
     const folders = musicFolders.map(folder => ({
       ...folder,
@@ -127,7 +130,8 @@ export const scanLibrary = ({
       ffmpegPath,
     }));
     const progress = createProgress({ db, folders, announceChange });
-    const scan = { db, connection, workers, folders, progress };
+    const snapshot = takeSnapshot();
+    const scan = { db, connection, workers, folders, progress, snapshot };
     try {
       // A scan that was cut short leaves its pages behind.
       await emptySpools(connection);
@@ -143,5 +147,10 @@ export const scanLibrary = ({
     for (const folder of folders) {
       await completeScan(connection, folder);
     }
-    return progress.savedCount();
+    const isFinal =
+      folders.every(isInReach) && !(await hasUnfinishedDirectories(connection));
+    return {
+      savedCount: progress.savedCount(),
+      snapshot: isFinal ? snapshot.finish(folders) : undefined,
+    };
   });

@@ -47,7 +47,7 @@ export function createScanProcess(request) {
   }
 
   return {
-    /** Resolves with `{ savedCount }`, or with a `failure` and whether it `isOutage` of the database. */
+    /** Resolves with `{ savedCount, snapshot }`, or with a `failure` and whether it `isOutage` of the database. */
     run: () =>
       new Promise(resolve => {
         clearTimeout(linger);

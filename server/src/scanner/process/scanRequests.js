@@ -17,8 +17,7 @@ export function createScanAnswerer(workers) {
       await notifyDevices(db, 'library', { folderId });
     };
     try {
-      const scan = { db, workers, announceChange, ...request };
-      return { savedCount: await scanLibrary(scan) };
+      return await scanLibrary({ db, workers, announceChange, ...request });
     } catch (error) {
       return {
         failure: error.stack,

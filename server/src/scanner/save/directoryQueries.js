@@ -22,6 +22,14 @@ export async function findDirectoryFiles(db, ids) {
   }));
 }
 
+/** Whether any directory is to be read again even if it does not change. */
+export async function hasUnfinishedDirectories(db) {
+  const count = await db.run(
+    sql`select from scanned_directories where signature is null limit 1`,
+  );
+  return count > 0;
+}
+
 export const clearSignatures = (db, ids) =>
   db.run(
     sql`update scanned_directories set signature = null where id = any(${ids}::bigint[])`,

@@ -21,7 +21,7 @@ async function findRoots(workers, folders) {
 const asGone = (folder, { id, path }) => ({ id, folder, path, files: [] });
 
 async function compareFolder(
-  { workers, progress, places, onChanged },
+  { workers, progress, snapshot, places, onChanged },
   folder,
   rows,
 ) {
@@ -33,6 +33,7 @@ async function compareFolder(
     workers,
     folder,
     signatures: new Map(current.map(row => [row.path, row.signature])),
+    snapshot,
     isClosed: places.closedTo(folder),
     onDirectory(directory) {
       const id = unseen.get(directory.path)?.id;

@@ -8,6 +8,7 @@ import {
 } from '../../files/fileKinds.js';
 import { systemPath } from '../../files/rawNames.js';
 import { reasonForError, REASONS } from '../reasons.js';
+import { createStamps } from '../snapshot/stamps.js';
 import { childPath, nameOf, parentOf } from '../storedPaths.js';
 import { likeliestFront, withUsualName } from './coverNames.js';
 import { couldBeTitle, possibleDiscs, splitDisc } from './discNames.js';
@@ -27,7 +28,11 @@ const TOO_LARGE = {
 const belongsToParent = (name, parent) =>
   isCoverFolder(name) || (!parent && splitDisc(name).disc);
 
-function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
+function gather(
+  { path: directoryPath, closedLinks, cutoffMs },
+  folder,
+  heartbeat,
+) {
   const found = {
     files: [],
     subdirectories: [],
@@ -37,9 +42,14 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
   };
   const stored = name => childPath(directoryPath, name);
   const onDisk = name => `${folder.realRoot}/${stored(name)}`;
-  const entriesOf = name => entriesAt(folder, stored(name));
+  const stamps = createStamps(onDisk(''), cutoffMs);
   const refuse = (name, reason) =>
     found.problems.push({ path: stored(name), reason });
+
+  function entriesOf(name) {
+    stamps.addDirectory(name);
+    return entriesAt(folder, stored(name));
+  }
 
   function refuseHuge(name, kind) {
     // A long .txt is a booklet or a ripper's log, and no problem.
@@ -50,6 +60,7 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
 
   function addFile(name, kind) {
     const stats = statSync(systemPath(onDisk(name)), { throwIfNoEntry: false });
+    stamps.add(name, stats);
     if (stats?.size > MAX_BYTES[kind]) {
       refuseHuge(name, kind);
     } else if (stats?.isFile()) {
@@ -63,6 +74,8 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
   }
 
   function addLink(name, kind) {
+    // Where it leads can change with any directory on the way.
+    stamps.giveUp();
     const { directory, isFile, exit, reason } = closedLinks?.has(stored(name))
       ? { reason: REASONS.foreignLink }
       : judgeLink(onDisk(name), folder);
@@ -118,6 +131,7 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
     try {
       step();
     } catch (error) {
+      stamps.giveUp();
       refuse(name, reasonForError(error));
     }
   }
@@ -128,7 +142,7 @@ function gather({ path: directoryPath, closedLinks }, folder, heartbeat) {
     name => !discs.includes(name),
   );
   discs.forEach(name => orRefuse(name, () => addPossibleDisc(name)));
-  return found;
+  return { ...found, stamps: stamps.result() };
 }
 
 /** The places to list next, each with what only this listing can tell it. */

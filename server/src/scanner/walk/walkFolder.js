@@ -23,6 +23,7 @@ export async function walkFolder({
   workers,
   folder,
   signatures,
+  snapshot,
   isClosed,
   onDirectory,
 }) {
@@ -36,6 +37,7 @@ export async function walkFolder({
       items: places.map(place => ({
         ...place,
         knownSignature: signatures.get(place.path),
+        cutoffMs: snapshot.cutoffMs(),
       })),
       whenStalled: stalledListing,
     });
@@ -57,6 +59,7 @@ export async function walkFolder({
     for (const [index, place] of places.entries()) {
       const listing = await withoutClosedLinks(place, listings[index]);
       const { signature, files, audioCount } = listing;
+      snapshot.add(listing);
       problems.push(...listing.problems);
       links.push(...listing.links);
       linked.push(...listing.exits);
