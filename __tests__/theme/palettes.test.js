@@ -19,7 +19,7 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_, { colors }) => {
   );
 
   it.each(['#000000', '#ffffff'])(
-    'keeps lyrics and icons clear over a cover of %s',
+    'keeps what is on a scrim clear over a picture of %s',
     cover => {
       const over = color => contrast(color, colors.scrim, cover);
       expect(over(colors.secondary)).toBeGreaterThanOrEqual(4.5);

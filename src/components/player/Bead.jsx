@@ -111,13 +111,13 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 7,
     borderRadius: RADIUS.pill,
   },
   fill: { flex: 1 },
   cover: { position: 'absolute', top: 4, left: 4 },
   // The pause is drawn smaller than its target, which leaves the title a little more room.
   words: { flex: 1, marginRight: -8, overflow: 'hidden' },
-  title: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18 },
+  title: { fontFamily: FONTS.semibold, fontSize: 13.5, lineHeight: 18 },
   caption: { fontSize: 12.5, lineHeight: 16 },
 });

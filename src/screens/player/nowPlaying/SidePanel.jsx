@@ -2,13 +2,14 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useHasLyrics } from '../../../components/player/useLyrics.js';
 import { Button } from '../../../components/ui/Button.jsx';
 import { toggleState } from '../../../components/ui/toggleState.js';
 import { usePlayerState } from '../../../hooks/usePlayer.js';
 import { upcoming } from '../../../playback/queue.js';
 import { RADIUS } from '../../../theme/metrics.js';
+import { withAlpha } from '../../../theme/palettes.js';
 import { themedStyles } from '../../../theme/theme.js';
 import { CarryOnSwitch } from '../CarryOnSwitch.jsx';
 import { QueueList } from '../QueueList.jsx';
@@ -52,17 +53,19 @@ export function SidePanel({ track, scaled, style }) {
     />
   );
   return (
-    <View style={[styles.panel, style]}>
+    <View style={[styles.panel, shown === 'queue' && styles.opaque, style]}>
       <View style={styles.choices}>
         {choice('lyrics', MicVocal, t('lyrics.title'))}
         {choice('queue', ListMusic, t('queue.upcoming', { count }))}
       </View>
       {shown === 'lyrics' ? (
-        <TrackLyrics
-          key={track.id}
-          track={track}
-          scale={scaled(92, 76) / 100}
-        />
+        <View style={[styles.fill, styles.lyrics]}>
+          <TrackLyrics
+            key={track.id}
+            track={track}
+            scale={scaled(86, 76) / 100}
+          />
+        </View>
       ) : (
         <View onFocus={keepQueue} onTouchStart={keepQueue} style={styles.fill}>
           <Queue />
@@ -78,9 +81,18 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS.bar,
     borderWidth: 1,
     borderColor: colors.hairline,
-    // As the queue's rows, which hide what a swipe uncovers.
-    backgroundColor: colors.background,
+    // Part of the way from the tint to the background, where all text can be read.
+    backgroundColor: withAlpha(colors.background, 0.4),
   },
+  // As the queue's rows, which hide what a swipe uncovers.
+  opaque: { backgroundColor: colors.background },
+  lyrics: Platform.select({
+    web: {
+      maskImage:
+        'linear-gradient(transparent, black 4%, black 88%, transparent)',
+    },
+    default: {},
+  }),
   choices: {
     margin: 14,
     marginBottom: 6,
