@@ -176,7 +176,7 @@ test('on a computer the lyrics stand beside the track, or else the queue', async
   await button(page, /^Alder/).dblclick();
   await expectPlaying(page, 'Alder');
   await expect(button(page, 'Queue')).toHaveAttribute('aria-pressed', 'true');
-  await expect(button(page, 'Queue')).toHaveText('Queue · 4');
+  await expect(button(page, 'Queue').locator('..')).toHaveText('Queue · 4');
   await button(page, 'Lyrics').click();
   await button(page, 'Next').click();
   await expect(shownText(page, 'No lyrics')).toBeVisible();

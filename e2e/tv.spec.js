@@ -44,13 +44,13 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await expect(button(phone, 'Rename TV')).toBeVisible();
 
   await expect(button(tv, 'Start wave')).toBeFocused();
-  await pressTo(tv, 'ArrowLeft', /^Shape your wave/);
+  await pressTo(tv, 'ArrowRight', /^Shape your wave/);
   await pressTo(tv, 'Enter', 'Any');
   await pressTo(tv, 'ArrowRight', 'Calm');
   await tv.keyboard.press('Enter');
   await expect(radio(tv, 'Calm')).toBeChecked();
   await pressTo(tv, 'Backspace', 'Shape your wave: Calm');
-  await pressTo(tv, 'ArrowRight', 'Start wave');
+  await pressTo(tv, 'ArrowLeft', 'Start wave');
   await pressTo(tv, 'Enter', 'Pause');
   await sound.expectSound();
   await pressTo(tv, 'Enter', 'Play');
@@ -63,6 +63,7 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await tv.goto(server.origin);
   await expect(button(tv, 'Start a party')).toBeVisible();
   await expect(tv).toHaveURL(/\/tv$/);
+  await pressTo(tv, 'ArrowDown', /^Now playing/);
 
   const { items } = (await member.get('/api/albums')).body;
   await phone.goto(

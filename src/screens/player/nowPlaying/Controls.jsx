@@ -53,7 +53,8 @@ function AlbumPill({ track, style }) {
 /** Everything on Now Playing but the header and the cover. */
 export function Controls({ track, style }) {
   const isTall = useWindowDimensions().height >= TALL_FROM;
-  const { wide, cramped } = useLayout();
+  const { wide, cramped, upright } = useLayout();
+  const titleLines = upright || wide ? 2 : 1;
   const isAiry = wide && isTall;
   const isRemote = useRemoteDevice() !== null;
   const isOnSpeaker = useSpeaker() !== null;
@@ -62,7 +63,7 @@ export function Controls({ track, style }) {
   return (
     <View style={[isAiry ? styles.airy : styles.snug, style]}>
       <View style={styles.words}>
-        <Heading variant="title" lines={2} style={styles.title}>
+        <Heading variant="title" lines={titleLines} style={styles.title}>
           {track.title}
         </Heading>
         <ArtistLink artistId={track.artistId} style={styles.centred}>

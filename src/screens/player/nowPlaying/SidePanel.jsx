@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useHasLyrics } from '../../../components/player/useLyrics.js';
-import { Button } from '../../../components/ui/Button.jsx';
+import { Icon } from '../../../components/ui/Icon.jsx';
+import { TappableOver } from '../../../components/ui/TappableOver.jsx';
+import { Text } from '../../../components/ui/Text.jsx';
 import { toggleState } from '../../../components/ui/toggleState.js';
 import { usePlayerState } from '../../../hooks/usePlayer.js';
 import { upcoming } from '../../../playback/queue.js';
-import { RADIUS } from '../../../theme/metrics.js';
+import { RADIUS, TOUCH_SIZE } from '../../../theme/metrics.js';
 import { withAlpha } from '../../../theme/palettes.js';
 import { themedStyles } from '../../../theme/theme.js';
 import { CarryOnSwitch } from '../CarryOnSwitch.jsx';
@@ -40,18 +42,23 @@ export function SidePanel({ track, scaled, style }) {
   const count = usePlayerState(state => upcoming(state.queue).length);
   const keepQueue = () => setChosen('queue');
 
-  const choice = (name, icon, title) => (
-    <Button
-      compact
-      kind={name === shown ? 'chosen' : 'quiet'}
-      icon={icon}
-      title={title}
-      label={t(`${name}.title`)}
-      onPress={() => setChosen(name)}
-      style={styles.choice}
-      {...toggleState(name === shown)}
-    />
-  );
+  function choice(name, icon, title) {
+    const isShown = name === shown;
+    const tone = isShown ? 'accent' : 'text';
+    return (
+      <TappableOver
+        label={t(`${name}.title`)}
+        onPress={() => setChosen(name)}
+        style={[styles.choice, isShown && styles.shown]}
+        {...toggleState(isShown)}
+      >
+        <Icon glyph={icon} size={17} tone={tone} />
+        <Text variant="row" tone={tone} lines={1} style={styles.words}>
+          {title}
+        </Text>
+      </TappableOver>
+    );
+  }
   return (
     <View style={[styles.panel, shown === 'queue' && styles.opaque, style]}>
       <View style={styles.choices}>
@@ -102,6 +109,18 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  choice: { flexGrow: 1, flexShrink: 1, borderWidth: 0 },
+  choice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderRadius: RADIUS.pill,
+  },
+  shown: { backgroundColor: colors.tinted },
+  words: { flexShrink: 1 },
   fill: { flex: 1 },
 }));
