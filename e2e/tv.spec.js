@@ -55,6 +55,18 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await sound.expectSound();
   await pressTo(tv, 'Enter', 'Play');
   await sound.expectSilence();
+
+  await tv.setViewportSize({ width: 1280, height: 720 });
+  const titleHeight = () =>
+    tv.getByRole('heading', { level: 1 }).evaluate(title => title.clientHeight);
+  const wholeHeight = await titleHeight();
+  await tv.context().setOffline(true);
+  await expect(shownText(tv, /^Offline/)).toBeVisible();
+  expect(await titleHeight()).toBe(wholeHeight);
+  await expect(button(tv, 'Next')).toBeInViewport({ ratio: 0.99 });
+  await tv.context().setOffline(false);
+  await expect(shownText(tv, /^Offline/)).toBeHidden();
+
   await pressTo(tv, 'ArrowUp', 'Position');
   await pressTo(tv, 'ArrowUp', 'Back');
   await tv.keyboard.press('Enter');
@@ -74,17 +86,6 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   await button(phone, 'Devices').click();
   await button(phone, 'Play on TV').click();
   await expect(shownText(tv, 'Roots in the river')).toBeVisible();
-
-  await tv.setViewportSize({ width: 1280, height: 720 });
-  const titleHeight = () =>
-    heading(tv, 'Alder').evaluate(title => title.clientHeight);
-  const wholeHeight = await titleHeight();
-  await tv.context().setOffline(true);
-  await expect(shownText(tv, /^Offline/)).toBeVisible();
-  expect(await titleHeight()).toBe(wholeHeight);
-  await expect(button(tv, 'Next')).toBeInViewport({ ratio: 0.99 });
-  await tv.context().setOffline(false);
-  await expect(shownText(tv, /^Offline/)).toBeHidden();
 
   // Many remotes send no key for Back, and only step through the history.
   await tv.goBack();
