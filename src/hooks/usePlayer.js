@@ -13,6 +13,11 @@ export const usePlayerState = select => useStore(usePlayer().state, select);
 export const useCurrentTrack = () =>
   usePlayerState(state => state.current?.track);
 
+export const useIsCurrent = track =>
+  usePlayerState(
+    state => Boolean(track) && state.current?.track.id === track.id,
+  );
+
 /** Selects from `{ positionMs, bufferedMs }`, and rests while nobody can see it. */
 export function usePosition(select) {
   const { position } = usePlayer();

@@ -1,5 +1,5 @@
 import Moon from 'lucide-react-native/icons/moon';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/ui/Button.jsx';
@@ -8,7 +8,7 @@ import { Icon } from '../components/ui/Icon.jsx';
 import { SheetTitle } from '../components/ui/SheetTitle.jsx';
 import { Slider } from '../components/ui/Slider.jsx';
 import { Text } from '../components/ui/Text.jsx';
-import { useIsShown } from '../hooks/useIsShown.js';
+import { useNow } from '../hooks/useNow.js';
 import { useListener } from '../hooks/useServices.js';
 import { useStore } from '../hooks/useStore.js';
 import { clockTime } from '../i18n/durations.js';
@@ -19,14 +19,7 @@ const MINUTE_STEP = 5;
 
 function Countdown({ endsAt }) {
   const { t } = useTranslation('player');
-  const { clock } = useListener().platform;
-  const isShown = useIsShown();
-  const [now, setNow] = useState(clock.now);
-  useEffect(
-    () => (isShown ? clock.after(1000, () => setNow(clock.now())) : undefined),
-    [clock, isShown, now],
-  );
-  return t('sleep.pausesIn', { time: clockTime(endsAt - now) });
+  return t('sleep.pausesIn', { time: clockTime(endsAt - useNow(1000)) });
 }
 
 export function SleepTimerSheet({ close }) {

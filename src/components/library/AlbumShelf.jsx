@@ -8,8 +8,7 @@ import { AlbumTile } from './AlbumTile.jsx';
 import { Shelf, SHELF_TILES, useShelfFit } from './Shelf.jsx';
 import { BlankTile } from './Tile.jsx';
 
-export const SHELF_ALBUMS = SHELF_TILES;
-const LOADING = Array.from({ length: SHELF_ALBUMS });
+const LOADING = Array.from({ length: SHELF_TILES });
 
 /** A Shelf of albums, which can be selected. Without `albums` it shows blanks. */
 export function AlbumShelf({

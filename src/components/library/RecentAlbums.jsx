@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout.js';
 import { QueryResult } from '../ui/QueryResult.jsx';
-import { AlbumShelf, SHELF_ALBUMS } from './AlbumShelf.jsx';
+import { AlbumShelf } from './AlbumShelf.jsx';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 import { RunningJob } from './RunningJob.jsx';
+import { SHELF_TILES } from './Shelf.jsx';
 import { useOnlyDownloads } from './useLibrary.js';
 import { useFirstPage } from './usePagedList.js';
 
 export const useRecentAlbums = () =>
   useFirstPage(
     'albums',
-    { sort: 'added', limit: SHELF_ALBUMS },
+    { sort: 'added', limit: SHELF_TILES },
     { saved: true },
   );
 

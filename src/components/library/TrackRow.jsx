@@ -3,9 +3,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isResumable } from '../../../protocol/marks.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useIsCurrent } from '../../hooks/usePlayer.js';
 import { clockTime } from '../../i18n/durations.js';
 import { DownloadedMark } from '../downloads/DownloadedMark.jsx';
 import { TimeLeft } from '../listening/TimeLeft.jsx';
@@ -57,9 +56,7 @@ export const TrackRow = memo(function TrackRow({
 }) {
   const { t } = useTranslation();
   const { wide } = useLayout();
-  const isCurrent = usePlayerState(
-    state => state.current?.track.id === track.id,
-  );
+  const isCurrent = useIsCurrent(track);
   const albumLook = onAlbum && {
     // Movements of one work differ only at the end of their titles.
     lines: 3,
@@ -95,11 +92,7 @@ export const TrackRow = memo(function TrackRow({
               {note}
             </Text>
           )}
-          {isResumable(track) ? (
-            <TimeLeft track={track}>{length}</TimeLeft>
-          ) : (
-            length
-          )}
+          <TimeLeft track={track}>{length}</TimeLeft>
         </>
       }
       {...albumLook}

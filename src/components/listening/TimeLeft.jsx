@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { isResumable } from '../../../protocol/marks.js';
 import { roughLength } from '../../i18n/durations.js';
 import { placeFor } from '../../playback/resumePlaces.js';
 import { Text } from '../ui/Text.jsx';
 import { useMark } from './useMark.js';
 
-/** "19 min left" for a resumable track that was left part-way, and else its children. */
-export function TimeLeft({ track, children }) {
+function ResumableTime({ track, children }) {
   const { t } = useTranslation('info');
   const placeMs = placeFor(track, useMark({ track }, 'resumeMs')[0]);
   return placeMs ? (
@@ -16,3 +16,11 @@ export function TimeLeft({ track, children }) {
     children
   );
 }
+
+/** "19 min left" for a resumable track that was left part-way, and else its children. */
+export const TimeLeft = ({ track, children }) =>
+  isResumable(track) ? (
+    <ResumableTime track={track}>{children}</ResumableTime>
+  ) : (
+    children
+  );

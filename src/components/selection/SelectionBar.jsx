@@ -1,9 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasElapsed } from '../../hooks/useHasElapsed.js';
 import { useKeys } from '../../hooks/useKeys.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -146,24 +147,14 @@ function PhoneBars({ state }) {
   );
 }
 
-/** The bar may appear over the row that was clicked, whose double click must still reach it. */
-function useIsSettled() {
-  const { clock } = useServices().platform;
-  const [isSettled, setSettled] = useState(false);
-  useEffect(
-    () => clock.after(DOUBLE_TAP.withinMs, () => setSettled(true)),
-    [clock],
-  );
-  return isSettled;
-}
-
 function WideBar({ state, overPlayer }) {
   const styles = useStyles();
   const { t } = useTranslation('selection');
   const [{ width }, onLayout] = useSize();
   const bottom = BAR.inset + (overPlayer ? PLAYER_BAR_HEIGHT : 0);
   const buttons = useButtons(ON_WIDE);
-  const isSettled = useIsSettled();
+  // The bar may appear over the row that was clicked, whose double click must still reach it.
+  const takesClicks = useHasElapsed(DOUBLE_TAP.withinMs);
   const worded = buttons.filter(({ key }) => ON_PHONE.includes(key));
   const wordsOf = [({ label }) => label, ({ key }) => t(`short.${key}`)].find(
     each => WORDLESS_WIDTH + roughWidthOf(worded.map(each).join('')) <= width,
@@ -179,7 +170,7 @@ function WideBar({ state, overPlayer }) {
     );
   return (
     <View
-      inert={!isSettled}
+      inert={!takesClicks}
       onLayout={onLayout}
       style={[styles.strip, { bottom }]}
     >

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import unionBy from 'lodash/unionBy.js';
 import Speaker from 'lucide-react-native/icons/speaker';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listSpeakers } from '../../devices/speakers/speakersApi.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
+import { useHasElapsed } from '../../hooks/useHasElapsed.js';
 import { useListener } from '../../hooks/useServices.js';
 import { RadioRow } from '../ui/RadioRow.jsx';
 import { Row } from '../ui/Row.jsx';
@@ -20,9 +20,7 @@ const GONE_CODES = ['speaker_silent', 'not_found'];
 
 function WhyNone({ data, isError }) {
   const { t } = useTranslation('speakers', { keyPrefix: 'list' });
-  const { clock } = useListener().platform;
-  const [hasSearched, setHasSearched] = useState(false);
-  useEffect(() => clock.after(SEARCH_MS, () => setHasSearched(true)), [clock]);
+  const hasSearched = useHasElapsed(SEARCH_MS);
 
   const reason =
     (isError && 'offline') ||

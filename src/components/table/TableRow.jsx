@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useIsCurrent } from '../../hooks/usePlayer.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { withAlpha } from '../../theme/palettes.js';
 import { themedStyles } from '../../theme/theme.js';
@@ -50,9 +50,7 @@ export const TableRow = memo(function TableRow({
   const { track } = cells;
   const [isHovered, setHovered] = useState(false);
   const { isSelected, dragRef, choose, openMenu } = useListRow(track, position);
-  const isCurrent = usePlayerState(
-    state => Boolean(track) && state.current?.track.id === track.id,
-  );
+  const isCurrent = useIsCurrent(track);
 
   function openMenuAtPointer(event) {
     event.preventDefault();

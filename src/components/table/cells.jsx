@@ -4,11 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
 import { Text, View } from 'react-native';
-import {
-  isResumable,
-  RATING_PER_STAR,
-  STARS,
-} from '../../../protocol/marks.js';
+import { RATING_PER_STAR, STARS } from '../../../protocol/marks.js';
 import { useListener } from '../../hooks/useServices.js';
 import { dayOf } from '../../i18n/dayOf.js';
 import { clockTime } from '../../i18n/durations.js';
@@ -166,14 +162,11 @@ function Liked({ t, track, isActive }) {
   );
 }
 
-function Length({ track }) {
-  const length = <Figure>{clockTime(track.durationMs)}</Figure>;
-  return isResumable(track) ? (
-    <TimeLeft track={track}>{length}</TimeLeft>
-  ) : (
-    length
-  );
-}
+const Length = ({ track }) => (
+  <TimeLeft track={track}>
+    <Figure>{clockTime(track.durationMs)}</Figure>
+  </TimeLeft>
+);
 
 const More = ({ t, track, isActive, onMenu }) => (
   <CellButton

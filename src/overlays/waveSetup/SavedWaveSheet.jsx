@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button.jsx';
 import { useListener } from '../../hooks/useServices.js';
 import { createStore } from '../../storage/store.js';
-import { useWaveName } from './useWaveName.jsx';
+import { useWaveName } from './useWaveName.js';
 import { WaveEditor } from './WaveEditor.jsx';
 
 /** Changes, renames or deletes a `saved` wave. */

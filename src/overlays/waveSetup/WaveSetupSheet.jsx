@@ -14,7 +14,7 @@ import { useListener, useOnline } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { settingsOfSaved } from '../../wave/savedWaves.js';
 import { describeSettings } from '../../wave/waveLabels.js';
-import { useWaveName } from './useWaveName.jsx';
+import { useWaveName } from './useWaveName.js';
 import { WaveEditor } from './WaveEditor.jsx';
 
 /** Shapes the wave of Home's button. One that is saved gets a chip of its own, and leaves that wave as it was. */

@@ -2,11 +2,9 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import { rulesOfChips } from '../../../protocol/rules/chips.js';
-import {
-  AlbumShelf,
-  SHELF_ALBUMS,
-} from '../../components/library/AlbumShelf.jsx';
+import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { RingButton } from '../../components/library/PlayButtons.jsx';
+import { SHELF_TILES } from '../../components/library/Shelf.jsx';
 import { useTrackSorting } from '../../components/library/useLibrary.js';
 import { useFirstPage } from '../../components/library/usePagedList.js';
 import { useStartWaveWith } from '../../components/wave/useWaveActions.js';
@@ -24,7 +22,7 @@ export function GenreScreen({ navigation, route }) {
   const albums = useFirstPage('albums', {
     genre,
     sort: 'added',
-    limit: SHELF_ALBUMS,
+    limit: SHELF_TILES,
   });
   return (
     <TracksPage

@@ -1,12 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AlbumShelf,
-  SHELF_ALBUMS,
-} from '../../components/library/AlbumShelf.jsx';
+import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedList } from '../../components/library/PagedList.jsx';
+import { SHELF_TILES } from '../../components/library/Shelf.jsx';
 import { sortedValue } from '../../components/library/sortedValue.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import {
@@ -42,7 +40,7 @@ function useLastLiked(kind, limit) {
 
 export function LikedScreen({ navigation }) {
   const { t } = useTranslation('library');
-  const albums = useLastLiked('albums', SHELF_ALBUMS);
+  const albums = useLastLiked('albums', SHELF_TILES);
   const artists = useLastLiked('artists', SHOWN_ARTISTS);
   const shelves = (albums || artists) && (
     <>

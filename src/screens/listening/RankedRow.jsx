@@ -6,7 +6,7 @@ import { SubjectRow } from '../../components/library/SubjectRow.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
-import { usePlayerState } from '../../hooks/usePlayer.js';
+import { useIsCurrent } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { RADIUS } from '../../theme/metrics.js';
@@ -71,9 +71,7 @@ export function RankedRow({ list, entries, place, coverSize, ...row }) {
   const subject = { track, album, artist };
   const link = usePageLink(subject);
   const play = usePlayRanking(entries);
-  const isCurrent = usePlayerState(
-    state => Boolean(track) && state.current?.track.id === track.id,
-  );
+  const isCurrent = useIsCurrent(track);
   return (
     <SubjectRow
       subject={subject}

@@ -15,12 +15,12 @@ import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { RowLink } from '../../components/ui/Row.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { Text } from '../../components/ui/Text.jsx';
+import { useCopy } from '../../components/ui/useCopy.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { AppRow } from './AppRow.jsx';
 import { SecretCard } from './SecretCard.jsx';
 import { SignInCard } from './SignInCard.jsx';
-import { useCopy } from './useCopy.js';
 
 function AppList({ apps, onAdd }) {
   const { t } = useTranslation('otherApps');
@@ -44,7 +44,7 @@ function OtherApps() {
   const { t } = useTranslation('otherApps');
   const { sheets } = useListener();
   const apps = useHousehold('apps');
-  const copyButton = useCopy();
+  const copyButton = useCopy('otherApps');
   // A secret lives only here, and so is gone once the screen is left.
   const [made, setMade] = useState([]);
   const addApp = () =>

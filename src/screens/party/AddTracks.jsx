@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
@@ -16,8 +16,9 @@ import { PageList } from '../../components/ui/PageList.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';
 import { GroupHeading } from '../../components/ui/Text.jsx';
 import { fetchChoices } from '../../devices/party/partyApi.js';
+import { useDebounced } from '../../hooks/useDebounced.js';
 import { useListener } from '../../hooks/useServices.js';
-import { SearchField, TYPING_PAUSE_MS } from '../search/SearchField.jsx';
+import { SearchField } from '../search/SearchField.jsx';
 
 function AddableTrack({ track }) {
   const { t } = useTranslation('party');
@@ -91,13 +92,8 @@ function Choices({ words }) {
 }
 
 export function AddTracks() {
-  const { clock } = useListener().platform;
   const [typed, setTyped] = useState('');
-  const [searched, setSearched] = useState('');
-  useEffect(
-    () => clock.after(TYPING_PAUSE_MS, () => setSearched(typed.trim())),
-    [clock, typed],
-  );
+  const searched = useDebounced(typed).trim();
   const words = searched.length >= SEARCH_MIN_CHARS ? searched : '';
   return (
     <PageFrame actions={<SearchField value={typed} onChange={setTyped} />}>

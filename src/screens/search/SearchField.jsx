@@ -12,8 +12,6 @@ import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles, useTheme } from '../../theme/theme.js';
 import { FONTS, TEXT_SCALE_MAX } from '../../theme/typography.js';
 
-export const TYPING_PAUSE_MS = 300;
-
 export function SearchField({ value, onChange, onSubmit }) {
   const styles = useStyles();
   const { colors } = useTheme();

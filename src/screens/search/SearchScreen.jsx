@@ -4,9 +4,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SEARCH_MIN_CHARS } from '../../../protocol/library.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
+import { TYPING_PAUSE_MS } from '../../hooks/useDebounced.js';
 import { useListener } from '../../hooks/useServices.js';
 import { RecentSearches } from './RecentSearches.jsx';
-import { SearchField, TYPING_PAUSE_MS } from './SearchField.jsx';
+import { SearchField } from './SearchField.jsx';
 import { SearchResults } from './SearchResults.jsx';
 
 const RECENT_SEARCHES_KEPT = 8;

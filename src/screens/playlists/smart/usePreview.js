@@ -1,15 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import zipObject from 'lodash/zipObject.js';
 import { topicsOf } from '../../../../protocol/rules/fields.js';
+import { useDebounced } from '../../../hooks/useDebounced.js';
 import { useListener } from '../../../hooks/useServices.js';
 import { ruleOfNode, rulesOf } from '../../../playlists/smart/draft.js';
-import { useSettled } from './useSettled.js';
 
 /** The `query` for what a draft chooses, whether that `isCurrent`, and the `counts` of its members by their keys. */
 export function usePreview(draft) {
   const { preview } = useListener().playlists.sources.server;
   const typed = JSON.stringify(rulesOf(draft));
-  const rules = useSettled(typed);
+  const rules = useDebounced(typed);
   const query = useQuery({
     queryKey: ['rule-preview', rules],
     queryFn: async ({ signal }) => ({

@@ -3,8 +3,8 @@ import difference from 'lodash/difference.js';
 import uniq from 'lodash/uniq.js';
 import { bestMatches } from '../../../../protocol/bestMatches.js';
 import { SEARCH_MIN_CHARS } from '../../../../protocol/library.js';
+import { useDebounced } from '../../../hooks/useDebounced.js';
 import { useListener } from '../../../hooks/useServices.js';
-import { useSettled } from './useSettled.js';
 
 const SHOWN = 5;
 const CHIP_KINDS = { genre: 'genre', label: 'label', codec: 'format' };
@@ -20,7 +20,7 @@ const SEARCHED = {
 export function useSuggestions({ field, names, typed }) {
   const { api } = useListener();
   const kind = CHIP_KINDS[field];
-  const q = useSettled(typed.trim());
+  const q = useDebounced(typed.trim());
   const { data: known = [] } = useQuery({
     queryKey: ['rule-names', field, kind ?? q],
     async queryFn({ signal }) {

@@ -4,9 +4,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { useListener } from '../../hooks/useServices.js';
 
-/** Gives `copyButton(what, text)`: a button's props. Only the text that is on the clipboard now shows a tick. */
-export function useCopy() {
-  const { t } = useTranslation('otherApps');
+/**
+ * Gives `copyButton(what, text)`: the props of a button, labelled `copy.WHAT` from the `namespace`.
+ * Only the text that is on the clipboard now shows a tick, and `copied.WHAT`.
+ */
+export function useCopy(namespace) {
+  const { t } = useTranslation(namespace);
   const { platform, toasts } = useListener();
   const copying = useMutation({
     mutationFn: text => platform.sharing.copy(text),
