@@ -93,11 +93,16 @@ describe('Home', () => {
   it('holds a new shelf back until the finger has left', async () => {
     const answers = {};
     const { queryClient, platform, player } = await renderHome(answers);
-    fireEvent(screen.getByText('Recent albums'), 'touchStart');
+    const touch = (event, touches) =>
+      fireEvent(screen.getByText('Recent albums'), event, {
+        nativeEvent: { touches },
+      });
+    touch('touchStart', [{}]);
     answers.suggestions = { mixes: [MIX], forgotten: [] };
     await act(() => queryClient.refetchQueries().then(settle));
     expect(screen.queryByText('Your mixes')).toBeNull();
 
+    touch('touchEnd', []);
     act(() => platform.clock.advance(2000));
     await press('Play the Folk mix');
     await findButton('Pause');

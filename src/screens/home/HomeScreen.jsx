@@ -8,9 +8,9 @@ import { SavedWaveChips } from '../../components/wave/SavedWaveChips.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
 import { useLayout, usePageWidth } from '../../hooks/useLayout.js';
 import { useNow } from '../../hooks/useNow.js';
+import { usePointerUse } from '../../hooks/usePointerUse.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
 import { Shelves } from './Shelves.jsx';
-import { usePointerUse } from './useHeldStill.js';
 import { WeekLink } from './YourWeek.jsx';
 
 function partOfDay(nowMs) {

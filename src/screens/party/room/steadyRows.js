@@ -1,8 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { useServices } from '../../../hooks/useServices.js';
-
-/** Time to aim at the next row. */
-const SETTLE_MS = 2000;
+import { useState } from 'react';
+import { usePointerUse } from '../../../hooks/usePointerUse.js';
 
 /** The `entries` in the places that are `shown`. One that has left stays as `isGone`, and new ones go last. */
 export function keepPlaces(shown, entries) {
@@ -21,37 +18,12 @@ export function keepPlaces(shown, entries) {
 
 /** Returns rows that stay where they are while a finger or a mouse is at work, and the props that notice it. */
 export function useSteadyRows(entries) {
-  const { clock } = useServices().platform;
+  const [isInUse, handlers] = usePointerUse();
   const [held, setHeld] = useState(null);
-  const isDown = useRef(false);
-  const cancelRelease = useRef(null);
-  useEffect(() => () => cancelRelease.current?.(), []);
-  if (held && held.entries !== entries) {
-    setHeld({ entries, rows: keepPlaces(held.rows, entries) });
+  if (isInUse && held?.entries !== entries) {
+    setHeld({ entries, rows: held ? keepPlaces(held.rows, entries) : entries });
+  } else if (!isInUse && held) {
+    setHeld(null);
   }
-
-  function hold(down = isDown.current) {
-    isDown.current = down;
-    setHeld(before => before ?? { entries, rows: entries });
-    cancelRelease.current?.();
-    cancelRelease.current = down
-      ? null
-      : clock.after(SETTLE_MS, () => setHeld(null));
-  }
-  const followTouch = ({ nativeEvent }) => hold(nativeEvent.touches.length > 0);
-  const followMouse = ({ nativeEvent: { pointerType, buttons } }) =>
-    pointerType === 'mouse' && hold(buttons === 1);
-
-  return [
-    held?.rows ?? entries,
-    {
-      onTouchStart: followTouch,
-      onTouchEnd: followTouch,
-      onTouchCancel: () => hold(false),
-      onPointerDown: followMouse,
-      onPointerMove: followMouse,
-      onPointerUp: followMouse,
-      onMouseLeave: () => isDown.current && hold(false),
-    },
-  ];
+  return [held?.rows ?? entries, handlers];
 }
