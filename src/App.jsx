@@ -17,8 +17,8 @@ import {
 import { useStore } from './hooks/useStore.js';
 import { i18n } from './i18n/index.js';
 import { Screens } from './navigation/Screens.jsx';
-import { TapShield } from './overlays/TapShield.jsx';
-import { ToastHost } from './overlays/ToastHost.jsx';
+import { TapShield } from './overlays/host/TapShield.jsx';
+import { ToastHost } from './overlays/host/ToastHost.jsx';
 import { themedStyles } from './theme/theme.js';
 import { Themed } from './theme/Themed.jsx';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { nextBox } from '../../../src/platform/web/nextControl.js';
+import { nextBox } from '../../../src/platform/web/keyboard/nextControl.js';
 
 const ARROWS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];
 const box = (left, top, width = 40) => ({

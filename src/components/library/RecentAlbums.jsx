@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout.js';
 import { QueryResult } from '../ui/QueryResult.jsx';
-import { AlbumShelf } from './AlbumShelf.jsx';
+import { AlbumShelf } from './tiles/AlbumShelf.jsx';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 import { RunningJob } from './RunningJob.jsx';
-import { SHELF_TILES } from './Shelf.jsx';
+import { SHELF_TILES } from './tiles/Shelf.jsx';
 import { useOnlyDownloads } from './useLibrary.js';
-import { useFirstPage } from './usePagedList.js';
+import { useFirstPage } from './paged/usePagedList.js';
 
 export const useRecentAlbums = () =>
   useFirstPage(

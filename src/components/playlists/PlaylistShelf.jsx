@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useSize } from '../../hooks/useSize.js';
-import { TILE_GAP, fitTiles } from '../library/Tile.jsx';
+import { TILE_GAP, fitTiles } from '../library/tiles/Tile.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Section } from '../ui/Section.jsx';
 import { PlaylistRow } from './PlaylistRow.jsx';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
-import { Tile } from '../library/Tile.jsx';
+import { Tile } from '../library/tiles/Tile.jsx';
 import { Tappable } from '../ui/Tappable.jsx';
 import { SelectionMark } from './SelectionMark.jsx';
 import { heldKeys, useSelectable } from './useSelectable.js';

@@ -5,7 +5,7 @@ import { useIsCurrent } from '../../hooks/usePlayer.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { withAlpha } from '../../theme/palettes.js';
 import { themedStyles } from '../../theme/theme.js';
-import { DeferredRow } from '../library/DeferredRow.jsx';
+import { DeferredRow } from '../library/paged/DeferredRow.jsx';
 import { usePrepareOnMouseDown } from '../library/usePrepareOnMouseDown.js';
 import { useListRow } from '../selection/useSelectable.js';
 import { Blank } from '../ui/Loading.jsx';

@@ -10,7 +10,7 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 24 };
 const REFRESH_CONTROL = <PullToRefresh />;
 
-// A browser orders the rows by this for the Tab key: see platform/web/rowOrder.js.
+// A browser orders the rows by this for the Tab key: see platform/web/keyboard/rowOrder.js.
 const Cell = ({ index, ...view }) => (
   <View dataSet={{ row: index }} {...view} />
 );

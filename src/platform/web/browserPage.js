@@ -1,9 +1,9 @@
 import { viewportOf } from './browserScrolling.js';
-import { keptOnReload } from './browserStorage.js';
-import { placeTabStops } from './choiceGroups.js';
+import { keptOnReload } from './storage/browserStorage.js';
+import { placeTabStops } from './keyboard/choiceGroups.js';
 import { watchMenuAnchor } from './menuAnchor.js';
-import { isShown, openSheet } from './pageLayers.js';
-import { putRowsInOrder } from './rowOrder.js';
+import { isShown, openSheet } from './keyboard/pageLayers.js';
+import { putRowsInOrder } from './keyboard/rowOrder.js';
 
 const TAB_STOP = 'input, [tabindex="0"]';
 

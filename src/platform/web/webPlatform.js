@@ -4,15 +4,15 @@ import { platformBasics } from '../basics.js';
 import { createWebEngine } from './audio/webEngine.js';
 import { describeBrowser } from './browserDevice.js';
 import { createDragging } from './browserDragging.js';
-import { createKeyboard } from './browserKeyboard.js';
+import { createKeyboard } from './keyboard/browserKeyboard.js';
 import { filePicker } from './browserFilePicker.js';
-import { createBrowserFiles } from './browserFiles.js';
+import { createBrowserFiles } from './storage/browserFiles.js';
 import { watchNetwork } from './browserNetwork.js';
 import { createBrowserOutputs } from './browserOutputs.js';
 import { createBrowserPage } from './browserPage.js';
-import { createBrowserRecords } from './browserRecords.js';
+import { createBrowserRecords } from './storage/browserRecords.js';
 import { sharing } from './browserSharing.js';
-import { keyValue, secrets } from './browserStorage.js';
+import { keyValue, secrets } from './storage/browserStorage.js';
 import { createBrowserTabs } from './browserTabs.js';
 import { watchTabInCharge } from './tabInCharge.js';
 
@@ -29,7 +29,7 @@ export function createWebPlatform() {
     keyboard: createKeyboard(),
     page: createBrowserPage(),
     dragging: createDragging(),
-    loadRemoteControl: once(() => import('./remoteControl.js')),
+    loadRemoteControl: once(() => import('./keyboard/remoteControl.js')),
     basePath,
     ownServerUrl: origin + basePath,
     demoServerUrl: origin + basePath,

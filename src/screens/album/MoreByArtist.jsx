@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
+import { AlbumShelf } from '../../components/library/tiles/AlbumShelf.jsx';
 import { describeEdition } from '../../components/library/facts.js';
 import { OWN_RELEASES } from '../../library/releases.js';
 

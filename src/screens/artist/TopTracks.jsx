@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TrackRow } from '../../components/library/TrackRow.jsx';
-import { useFirstPage } from '../../components/library/usePagedList.js';
+import { useFirstPage } from '../../components/library/paged/usePagedList.js';
 import {
   SelectableList,
   useSelectableList,

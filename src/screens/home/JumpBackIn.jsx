@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Shelf } from '../../components/library/Shelf.jsx';
-import { fitTiles, TILE_GAP } from '../../components/library/Tile.jsx';
+import { Shelf } from '../../components/library/tiles/Shelf.jsx';
+import { fitTiles, TILE_GAP } from '../../components/library/tiles/Tile.jsx';
 import { SectionAction } from '../../components/ui/Section.jsx';
 import { keyOfRecent } from '../../home/recentsIn.js';
 import { useLayout } from '../../hooks/useLayout.js';

@@ -12,7 +12,7 @@ import {
   BlankTile,
   fitTiles,
   TILE_GAP,
-} from '../../components/library/Tile.jsx';
+} from '../../components/library/tiles/Tile.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import { PlaylistShelf } from '../../components/playlists/PlaylistShelf.jsx';
 import { Blank, Loading } from '../../components/ui/Loading.jsx';

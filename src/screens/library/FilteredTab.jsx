@@ -12,7 +12,7 @@ import {
   useLibrarySource,
   useOnlyDownloads,
 } from '../../components/library/useLibrary.js';
-import { useTally } from '../../components/library/usePagedList.js';
+import { useTally } from '../../components/library/paged/usePagedList.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Chip, ChipRow, WrappedChips } from '../../components/ui/Chip.jsx';
 import { Notice } from '../../components/ui/Notice.jsx';

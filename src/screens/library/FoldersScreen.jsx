@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyList } from '../../components/library/EmptyLibrary.jsx';
-import { PagedList } from '../../components/library/PagedList.jsx';
+import { PagedList } from '../../components/library/paged/PagedList.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
 import {
   PAGE_ITEMS,
   useFirstPage,
-} from '../../components/library/usePagedList.js';
+} from '../../components/library/paged/usePagedList.js';
 import { Mosaic } from '../../components/ui/Mosaic.jsx';
 import { Page, PageFrame } from '../../components/ui/Page.jsx';
 import { QueryResult } from '../../components/ui/QueryResult.jsx';

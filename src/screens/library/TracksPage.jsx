@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
-import { PagedTracks } from '../../components/library/PagedTracks.jsx';
+import { PagedTracks } from '../../components/library/paged/PagedTracks.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
 import { orderOf } from '../../components/library/useLibrary.js';
 import { PageFrame } from '../../components/ui/Page.jsx';

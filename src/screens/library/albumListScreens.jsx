@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
-import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
+import { PagedAlbums } from '../../components/library/paged/PagedAlbums.jsx';
 import {
   useOnlyDownloads,
   useSorting,

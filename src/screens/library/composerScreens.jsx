@@ -3,14 +3,14 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
-import { PagedList } from '../../components/library/PagedList.jsx';
+import { PagedList } from '../../components/library/paged/PagedList.jsx';
 import { RingButton } from '../../components/library/PlayButtons.jsx';
 import { SubjectRow } from '../../components/library/SubjectRow.jsx';
 import {
   useSorting,
   useTrackSorting,
 } from '../../components/library/useLibrary.js';
-import { useFirstPage } from '../../components/library/usePagedList.js';
+import { useFirstPage } from '../../components/library/paged/usePagedList.js';
 import { Blank } from '../../components/ui/Loading.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ArtistTile } from '../../components/library/ArtistTile.jsx';
+import { ArtistTile } from '../../components/library/tiles/ArtistTile.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
-import { PagedAlbums } from '../../components/library/PagedAlbums.jsx';
-import { PagedTracks } from '../../components/library/PagedTracks.jsx';
-import { PagedGrid } from '../../components/library/TileGrid.jsx';
+import { PagedAlbums } from '../../components/library/paged/PagedAlbums.jsx';
+import { PagedTracks } from '../../components/library/paged/PagedTracks.jsx';
+import { PagedGrid } from '../../components/library/tiles/TileGrid.jsx';
 import {
   orderOf,
   useSorting,

@@ -1,17 +1,17 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AlbumShelf } from '../../components/library/AlbumShelf.jsx';
+import { AlbumShelf } from '../../components/library/tiles/AlbumShelf.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
-import { PagedList } from '../../components/library/PagedList.jsx';
-import { SHELF_TILES } from '../../components/library/Shelf.jsx';
+import { PagedList } from '../../components/library/paged/PagedList.jsx';
+import { SHELF_TILES } from '../../components/library/tiles/Shelf.jsx';
 import { sortedValue } from '../../components/library/sortedValue.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
 import {
   useSorting,
   useTrackSorting,
 } from '../../components/library/useLibrary.js';
-import { useFirstPage } from '../../components/library/usePagedList.js';
+import { useFirstPage } from '../../components/library/paged/usePagedList.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';

@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Tile, TILE_GAP } from '../../components/library/Tile.jsx';
+import { Tile, TILE_GAP } from '../../components/library/tiles/Tile.jsx';
 import {
   GridCell,
   LoadingTiles,
   TileGrid,
-} from '../../components/library/TileGrid.jsx';
+} from '../../components/library/tiles/TileGrid.jsx';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import {
   usePlaylistCaption,

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { CHIPS } from '../../../protocol/rules/chips.js';
 import { ChipChoices } from '../../components/filters/ChipChoices.jsx';
 import { Tool } from '../../components/library/ListToolbar.jsx';
-import { useTally } from '../../components/library/usePagedList.js';
+import { useTally } from '../../components/library/paged/usePagedList.js';
 import { WrappedChips } from '../../components/ui/Chip.jsx';
 import {
   chipKey,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AlbumTile } from '../../../components/library/AlbumTile.jsx';
-import { fitTiles, TILE_GAP } from '../../../components/library/Tile.jsx';
+import { AlbumTile } from '../../../components/library/tiles/AlbumTile.jsx';
+import { fitTiles, TILE_GAP } from '../../../components/library/tiles/Tile.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useSize } from '../../../hooks/useSize.js';
 import { joinFacts } from '../../../i18n/joinFacts.js';
