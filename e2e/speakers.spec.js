@@ -30,10 +30,11 @@ test('a speaker plays from the picker, and hands back when it is switched off', 
   await expect.poll(() => hall.inspect().state).toBe('STOPPED');
   hall.switchOff();
 
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(slider(page, 'Volume')).toHaveAttribute('aria-valuenow', '20');
   await slider(page, 'Volume').press('ArrowRight');
   await expect.poll(() => kitchen.inspect().volume).toBe(25);
-  await page.keyboard.press('Escape');
   await button(page, 'Next').click();
   await expect
     .poll(() => kitchen.inspect().track.description)

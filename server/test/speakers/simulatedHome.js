@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { setImmediate as settle } from 'node:timers/promises';
 import Ajv from 'ajv';
 import range from 'lodash/range.js';
@@ -205,6 +206,7 @@ export async function simulateHome(
       keyValue,
       clock: { now: clock.now, after: timers.after },
     });
+    setMaxListeners(100, app.signal);
     app.player.registerFeed('wave', { more: async state => moreOfWave(state) });
     app.player.registerFeed('paged', {
       more: async state => moreOfList(state),
