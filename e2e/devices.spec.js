@@ -109,7 +109,9 @@ test('the source resumes and says why, whichever way a move fails', async ({
 
   await expectFailure('Study could not play this track', {
     prepare: tab =>
-      tab.route(/\/api\/tracks\//, route => route.fulfill({ status: 404 })),
+      tab.route(/\/api\/tracks\//, route =>
+        route.fulfill({ status: 404, json: { error: { code: 'not_found' } } }),
+      ),
   });
 
   await expectFailure('Study did not answer in time', {

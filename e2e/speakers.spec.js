@@ -56,8 +56,10 @@ test('a new tab takes the speaker over without interrupting it', async ({
   await playAlbum('Trees');
   const study = await castTo(page, server, 'Study');
   const tab = await context.newPage();
-  await tab.goto(page.url());
-  await expect(shownText(page, 'Another tab now controls Study')).toBeVisible();
+  await Promise.all([
+    expect(shownText(page, 'Another tab now controls Study')).toBeVisible(),
+    tab.goto(page.url()),
+  ]);
   await expect(shownText(tab, 'On Study')).toBeVisible();
 
   await button(tab, 'Pause').click();
