@@ -5,9 +5,9 @@ import { MADE_UP_NAMES } from './madeUpNames.js';
 
 export const i18n = createInstance();
 
-/** A made-up name in the language in use, and anything else as it is. */
+/** A made-up name in the language in use, once its words are loaded, and anything else as it is. */
 export const shownName = name =>
-  MADE_UP_NAMES.has(name)
+  MADE_UP_NAMES.has(name) && i18n.resolvedLanguage
     ? i18n.getResource(
         i18n.resolvedLanguage,
         'library',
