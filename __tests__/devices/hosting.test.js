@@ -72,8 +72,8 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
     options,
   );
   function change(party) {
-    server.party = party;
-    tv.push.emitParty(party);
+    server.party = party && { hostState: server.party?.hostState, ...party };
+    tv.push.emitParty(server.party);
     return tv.pass();
   }
   return { ...tv, server, change };
@@ -232,9 +232,21 @@ describe('the device that hosts a party', () => {
     ]);
   });
 
-  it('corrects a server that took a lost socket for a pause', async () => {
+  it('says that it plays on as soon as its socket is lost', async () => {
     const tv = await host(partyWith(1));
-    await tv.change({ ...tv.server.party, hostState: 'paused' });
+    tv.server.party.hostState = 'away';
+    tv.push.disconnect();
+    await tv.pass();
+    expect(tv.server.party.hostState).toBe('playing');
+  });
+
+  it('corrects a server that believes it paused at once, and then at a calm pace', async () => {
+    const tv = await host(partyWith(1));
+    const mishear = async () => {
+      await tv.change({ ...tv.server.party, hostState: 'paused' });
+      return tv.server.party.hostState;
+    };
+    expect([await mishear(), await mishear()]).toEqual(['playing', 'paused']);
     await tv.pass(3000);
     expect(tv.server.party.hostState).toBe('playing');
   });

@@ -4,8 +4,8 @@ import { playsParty, reachedEntryIds } from './playsParty.js';
 
 /** Phones count the time themselves, and are told again when it is off by this much. */
 const DRIFT_MAX_MS = 1500;
-/** Long enough for a report that is on its way to arrive. */
-const CORRECT_AFTER_MS = 2000;
+/** A correction that does not hold is repeated no sooner than this. */
+const CORRECT_EVERY_MS = 2000;
 
 function stateOf(playerState, party) {
   if (!playerState.wantsSound || playerState.status === 'waiting') {
@@ -20,6 +20,7 @@ export function createHostReports({
   isHost,
   clock,
   online,
+  connected,
   player,
   signal,
 }) {
@@ -27,7 +28,8 @@ export function createHostReports({
   let hasSounded = false;
   let told = null;
   let lastReport = Promise.resolve();
-  let cancelCorrection = null;
+  let unanswered = 0;
+  let correctedAtMs = -Infinity;
 
   const hasDrifted = ({ positionMs, atMs }) =>
     Math.abs(
@@ -53,26 +55,23 @@ export function createHostReports({
       }),
     };
     told = now;
+    unanswered += 1;
     lastReport = lastReport
       .then(() => call(reportPlaying, report))
       .catch(() => {
         told = null;
+      })
+      .then(() => {
+        unanswered -= 1;
       });
   }
 
   /** The server takes a lost socket for a pause, and another tab may have had the last word. */
-  const isMisheard = (party = state.get()) =>
-    isHost(party) &&
+  const needsCorrecting = now =>
+    unanswered === 0 &&
     player.state.get().wantsSound &&
-    party.hostState !== told?.state;
-
-  function correct() {
-    cancelCorrection = null;
-    if (isMisheard()) {
-      told = null;
-      reportChanges();
-    }
-  }
+    state.get().hostState !== now.state &&
+    Math.abs(now.atMs - correctedAtMs) >= CORRECT_EVERY_MS;
 
   function reportChanges() {
     const [party, playerState] = [state.get(), player.state.get()];
@@ -88,8 +87,9 @@ export function createHostReports({
     };
     if (isNews(now)) {
       send(now, reachedEntryIds(playerState, party));
-    } else if (isMisheard()) {
-      cancelCorrection ??= clock.after(CORRECT_AFTER_MS, correct);
+    } else if (needsCorrecting(now)) {
+      correctedAtMs = now.atMs;
+      send(now, reachedEntryIds(playerState, party));
     }
   }
 
@@ -97,6 +97,13 @@ export function createHostReports({
   player.position.subscribe(
     () => hasSounded && told && Promise.resolve().then(reportChanges),
   );
-  onAbort(signal, () => cancelCorrection?.());
+  // Said before the new socket opens, so that phones never hear of a pause.
+  const stopWatching = connected.subscribe(isConnected => {
+    if (!isConnected && player.state.get().wantsSound) {
+      told = null;
+      reportChanges();
+    }
+  });
+  onAbort(signal, stopWatching);
   return reportChanges;
 }

@@ -70,6 +70,7 @@ export function createHosting({
     isHost,
     clock,
     online,
+    connected: messages.connected,
     player,
     signal,
   });
