@@ -12,7 +12,7 @@ import {
   moveParty,
   noteRemoval,
   placePerson,
-  removePerson,
+  takePersonOut,
   touchPartyOf,
 } from './partyQueries.js';
 import { readParty } from './partyView.js';
@@ -28,7 +28,7 @@ const stillHosting = () =>
   conflict('End the party that you are hosting first', 'still_hosting');
 
 /** Runs `steps` on the caller's party, and tells its people. */
-export const changeParty = (db, caller, steps) =>
+const withPartyOf = (db, caller, steps) =>
   db.transaction(async tx => {
     const party = await touchPartyOf(tx, caller);
     if (!party) {
@@ -36,6 +36,14 @@ export const changeParty = (db, caller, steps) =>
     }
     await steps(tx, party);
     await announceParty(tx, party.id);
+  });
+
+export const changeParty = (db, caller, steps) =>
+  withPartyOf(db, caller, (tx, party) => {
+    if (!party.admitted) {
+      throw forbidden('The host has not let you in yet');
+    }
+    return steps(tx, party);
   });
 
 export const changeOwnParty = (db, caller, steps) =>
@@ -102,21 +110,21 @@ export function createParties({ db, basePath }) {
       }),
 
     leave: caller =>
-      changeParty(db, caller, (tx, party) => {
+      withPartyOf(db, caller, (tx, party) => {
         if (party.hostId === caller.userId) {
           throw stillHosting();
         }
-        return removePerson(tx, caller.userId);
+        return takePersonOut(tx, party.id, caller.userId);
       }),
 
+    /** Also someone who has just left by themselves. */
     remove: (caller, userId) =>
       changeOwnParty(db, caller, async (tx, party) => {
         if (userId === party.hostId) {
           throw stillHosting();
         }
-        if (await noteRemoval(tx, party.id, userId)) {
-          await removePerson(tx, userId);
-        }
+        await takePersonOut(tx, party.id, userId);
+        await noteRemoval(tx, party.id, userId);
       }),
 
     end: caller =>

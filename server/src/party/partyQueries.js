@@ -5,7 +5,6 @@ import { positionNow } from './playbackQueries.js';
 
 const hostColumns = sql`p.id, p.host_id as "hostId", p.host_session_id as "hostDeviceId"`;
 
-/** Also for a visitor who waits to be let in. */
 export const findPartyOf = (db, caller) =>
   db.row(
     sql`
@@ -18,14 +17,15 @@ export const findPartyOf = (db, caller) =>
 export const touchPartyOf = (tx, caller) =>
   tx.row(sql`
     update parties p set changed_at = now() from party_people me
-    where me.party_id = p.id and me.admitted and ${isAtParty(caller)}
-    returning ${hostColumns}`);
+    where me.party_id = p.id and ${isAtParty(caller)}
+    returning ${hostColumns}, me.admitted`);
 
 /** A guest meets nobody else, so their party is theirs alone and they can join no other. */
 export const findPartyToJoin = (db, caller, joinCode) =>
   db.row(sql`
     select p.id,
-      exists (select from party_removals where party_id = p.id and user_id = ${caller.userId}) as "wasRemoved"
+      exists (select from party_departures where party_id = p.id and user_id = ${caller.userId} and was_removed)
+        as "wasRemoved"
     from parties p join users host on host.id = p.host_id
     where p.join_code = ${joinCode}
       and (host.id = ${caller.userId} or 'guest' not in (host.role, ${caller.role}))
@@ -60,31 +60,29 @@ export const deleteIdleParties = db =>
     with forgotten as (delete from ended_parties where ended_at < now() - interval '30 days')
     delete from parties where changed_at < now() - ${PARTY_IDLE_HOURS} * interval '1 hour'`);
 
-/** Takes a person out of any other party, with their waiting tracks and their votes there. */
-export const placePerson = (tx, userId, partyId) =>
-  tx.run(sql`
-    with withdrawn as (
-      delete from party_entries where user_id = ${userId} and turn is null and party_id <> ${partyId}
-    ), unvoted as (
-      delete from party_votes v using party_entries e
-      where v.user_id = ${userId} and e.id = v.entry_id and e.party_id <> ${partyId}
-    )
-    insert into party_people (user_id, party_id) values (${userId}, ${partyId})
-    on conflict (user_id) do update set party_id = excluded.party_id`);
+/** Takes a person out of any other party. */
+export async function placePerson(tx, userId, partyId) {
+  await tx.run(
+    sql`delete from party_people where user_id = ${userId} and party_id <> ${partyId}`,
+  );
+  await tx.run(sql`
+    insert into party_people (user_id, party_id) values (${userId}, ${partyId}) on conflict do nothing`);
+}
 
-export const removePerson = (tx, userId) =>
+/** Their waiting tracks and their votes go with them, and their departure is noted. */
+export const takePersonOut = (tx, partyId, userId) =>
   tx.run(sql`
-    with withdrawn as (delete from party_entries where user_id = ${userId} and turn is null)
-    delete from party_people where user_id = ${userId}`);
+    with gone as (delete from party_people where party_id = ${partyId} and user_id = ${userId} returning *)
+    insert into party_departures (party_id, user_id, pass_hash)
+    select gone.party_id, u.id, s.token_hash
+    from gone join users u on u.id = gone.user_id
+    left join sessions s on s.user_id = u.id and u.role = 'visitor'
+    on conflict do nothing`);
 
-/** Keeps a person from coming back. Gives 0 for someone who is not at the party. */
+/** Keeps someone who has departed from coming back. */
 export const noteRemoval = (tx, partyId, userId) =>
   tx.run(sql`
-    insert into party_removals (party_id, user_id, pass_hash)
-    select me.party_id, u.id, s.token_hash
-    from party_people me join users u on u.id = me.user_id
-    left join sessions s on s.user_id = u.id and u.role = 'visitor'
-    where me.party_id = ${partyId} and u.id = ${userId}`);
+    update party_departures set was_removed = true where party_id = ${partyId} and user_id = ${userId}`);
 
 export const countWaiting = (tx, partyId, { userId, trackId }) =>
   tx.row(sql`

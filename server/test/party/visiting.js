@@ -11,10 +11,11 @@ export async function letVisitorsIn(host, folderIds) {
 }
 
 /** A visitor's pass, together with an API caller. */
-export async function visit(server, link, name = 'Sam') {
+export async function visit(server, link, name = 'Sam', formerPass) {
   const { status, body } = await server.nobody.post('/api/auth/visit', {
     link,
     name,
+    formerPass,
   });
   assert.equal(status, 200, JSON.stringify(body));
   return { ...body, ...createApiCaller(server.url, body.token) };

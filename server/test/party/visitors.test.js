@@ -209,6 +209,45 @@ describe('a visitor', () => {
     });
   }
 
+  it('gains no turn by leaving and coming back', async () => {
+    const { sam, host, tv, link } = await openParty();
+    await add(host, '1');
+    const { queue } = (await add(sam, '2')).body.party;
+    await tv.put('/api/party/playing', {
+      playedEntryIds: queue.map(({ id }) => id),
+    });
+    await add(host, '3');
+    await sam.post('/api/party/leave');
+    await add(await visit(server, link, 'Sam', sam.token), '4');
+    assert.deepEqual(titlesIn(await partyOf(host)), ['3', '4']);
+    const twin = await visit(server, link, 'Twin', sam.token);
+    assert.notEqual(twin.user.id, sam.user.id);
+  });
+
+  it("leaves the others' rounds as they were", async () => {
+    const { sam, host, tv, link } = await openParty();
+    const ade = await visit(server, link, 'Ade');
+    for (const [place, person] of [host, sam, sam].entries()) {
+      const [{ id }] = (await add(person, `${place + 1}`)).body.party.queue;
+      await tv.put('/api/party/playing', { playedEntryIds: [id] });
+    }
+    const [{ id }] = (await add(host, '4')).body.party.queue;
+    await host.put(`/api/party/queue/${id}/vote`);
+    await add(ade, '5');
+    await sam.post('/api/party/leave');
+    assert.deepEqual(titlesIn(await partyOf(host)), ['4', '5']);
+  });
+
+  it('does not escape a removal by leaving first', async () => {
+    const { sam, host, link } = await openParty();
+    await sam.post('/api/party/leave');
+    await host.delete(`/api/party/people/${sam.user.id}`);
+    assert.equal(
+      await errorOf(arrive(link, { formerPass: sam.token })),
+      'removed_from_party',
+    );
+  });
+
   it("who was removed and comes back as someone new waits for the host's word", async () => {
     const { sam, host, link } = await openParty([PRIVATE]);
     const [entry] = (await add(host, 'Lent')).body.party.queue;
@@ -222,16 +261,17 @@ describe('a visitor', () => {
     );
     assert.deepEqual(await found(again, ''), []);
     assert.equal(await coverStatus(again, 'Lent'), 404);
-    assert.equal((await add(again, 'Elsewhere')).status, 404);
+    assert.equal((await add(again, 'Elsewhere')).status, 403);
     assert.equal(
       (await again.put(`/api/party/queue/${entry.id}/vote`)).status,
-      404,
+      403,
     );
 
+    await (await visit(server, link, 'Impatient')).post('/api/party/leave');
     const { visitors, peopleCount } = await partyOf(host);
     assert.deepEqual(
-      [visitors.waiting[0].username, peopleCount],
-      ['Not Sam', 1],
+      [visitors.waiting.map(({ username }) => username), peopleCount],
+      [['Not Sam'], 1],
     );
     await host.post(`/api/party/people/${again.user.id}/admit`);
     assert.equal((await add(again, 'Elsewhere')).status, 200);

@@ -25,17 +25,29 @@ export const findByLink = (tx, link, passHash) =>
   tx.row(sql`
     select p.id, p.join_code as "joinCode", (select username from users where id = p.host_id) as "hostName",
       ${link} = any(p.former_links) as "isClosed",
-      exists (select from party_removals where party_id = p.id) as "asksHost",
-      exists (select from party_removals where party_id = p.id and pass_hash = ${passHash}) as "wasRemoved"
+      exists (select from party_departures where party_id = p.id and was_removed) as "asksHost",
+      exists (select from party_departures where party_id = p.id and was_removed and pass_hash = ${passHash})
+        as "wasRemoved"
     from parties p where p.visitor_link = ${link} or ${link} = any(p.former_links)
     for no key update`);
 
-/** Its key is no username's, so the name stays free for members and other parties. */
-export const insertVisitor = (tx, partyId, { name, admitted, days }) =>
+/**
+ * Someone who left with the pass of `passHash` gets their id again, and with it the turns that they have had.
+ * The key is no username's, so the name stays free for members and other parties.
+ */
+export const insertVisitor = (
+  tx,
+  partyId,
+  { name, passHash, admitted, days },
+) =>
   tx.row(sql`
-    with created as (
-      insert into users (username, username_key, role, expires_at)
-      values (${name}, 'VISITOR ' || gen_random_uuid(), 'visitor', now() + ${days} * interval '1 day')
+    with returned as (
+      delete from party_departures where party_id = ${partyId} and pass_hash = ${passHash} and not was_removed
+      returning user_id
+    ), created as (
+      insert into users (id, username, username_key, role, expires_at)
+      values (coalesce((select user_id from returned), gen_random_uuid()), ${name},
+        'VISITOR ' || gen_random_uuid(), 'visitor', now() + ${days} * interval '1 day')
       returning id
     )
     insert into party_people (user_id, party_id, admitted) select id, ${partyId}, ${admitted} from created

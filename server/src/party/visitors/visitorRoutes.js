@@ -26,7 +26,10 @@ import {
 } from './visitors.js';
 
 const withLink = fields =>
-  object({ link: typedField, ...fields }, { formerPass: typedField });
+  object(
+    { link: typedField, ...fields },
+    { formerPass: { ...typedField, default: '' } },
+  );
 
 /** One allowance over every route that is open to visitors. */
 function limitRequests(api, db) {

@@ -25,7 +25,7 @@ const LINK_BYTES = 16;
 const PASS_DAYS = 7;
 
 /** The party of a `link` with its people, unless it has no place for the device that holds `formerPass`. */
-async function findOpenParty(tx, { link, formerPass = '' }) {
+async function findOpenParty(tx, { link, formerPass }) {
   const party = await findByLink(tx, link, hashSecret(formerPass));
   if (!party) {
     throw partyOver();
@@ -71,6 +71,7 @@ export const signInAsVisitor = (db, { name, ...fields }) =>
     checkName(name, party);
     const visitor = await insertVisitor(tx, party.id, {
       name: tidyUsername(name),
+      passHash: hashSecret(fields.formerPass),
       admitted: !party.asksHost,
       days: PASS_DAYS,
     });
