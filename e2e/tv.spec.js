@@ -90,7 +90,7 @@ test('a TV signs in by its code, and works with arrows, Enter and Back alone', a
   // Many remotes send no key for Back, and only step through the history.
   await tv.goBack();
   await expect(button(tv, 'Now playing: Alder')).toBeFocused();
-  await pressTo(tv, 'ArrowUp', /^Shape your wave/);
+  await pressTo(tv, 'ArrowUp', 'Start wave');
   await pressTo(tv, 'ArrowUp', 'Sign out');
   await pressTo(tv, 'Enter', 'Cancel');
   await pressTo(tv, 'ArrowRight', 'Sign out');
