@@ -3,6 +3,10 @@ import { fitsQuality, lossyKbps } from './media.js';
 /** The rate of the browser's mix, and of every segment that is encoded afresh. */
 export const MIX_SAMPLE_RATE = 44_100;
 export const SEGMENT_MAX_SECONDS = 20;
+/** The length of the segment that a pressed track waits for. */
+export const FIRST_SEGMENT_SECONDS = 2;
+/** A cut reaches this far past its span, which is where an encoder's padding is left. */
+export const TAIL_SECONDS = 0.2;
 
 const COPIED_FORMATS = [
   'mp3 in mp3',

@@ -27,6 +27,9 @@ export async function writeHangingFfmpeg(folder) {
   return { command, pidFile };
 }
 
+export const writeFailingFfmpeg = folder =>
+  writeCommand(folder, 'failing-ffmpeg', 'exit 1');
+
 /** The real ffmpeg, except that it cannot write a file. */
 export const writeFfmpegWithFullDisk = folder =>
   writeCommand(

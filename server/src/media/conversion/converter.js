@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '../../errors.js';
 import { cacheName, openCacheFolder } from '../../files/cacheFolder.js';
-import { COUNT_MP4_FRAMES } from './diskTasks.js';
+import { COUNT_MP4_FRAMES, CUT_DIRECTLY } from './diskTasks.js';
 import { createRunner } from './runner.js';
 import { createSharedJobs } from './sharedJobs.js';
 
@@ -93,6 +93,8 @@ export function createConverter({ disks, ffmpegPath, settings, log }) {
     run: createRunner({ disks, ffmpegPath }),
     countMp4Frames: ({ folderPath, file }, decoded) =>
       disks.run(folderPath, COUNT_MP4_FRAMES, { file, decoded }),
+    cutDirectly: ({ folderPath, file }, span) =>
+      disks.run(folderPath, CUT_DIRECTLY, { file, span }),
     bytesOf,
     openFile,
     close() {

@@ -1,5 +1,9 @@
 import { fileKbps } from '../../../../protocol/media.js';
-import { MIX_SAMPLE_RATE } from '../../../../protocol/segments.js';
+import {
+  FIRST_SEGMENT_SECONDS,
+  MIX_SAMPLE_RATE,
+  TAIL_SECONDS,
+} from '../../../../protocol/segments.js';
 import { FfmpegFailure } from '../../ffmpeg/runFfmpeg.js';
 import { seekTo } from '../../ffmpeg/trimToExcerpt.js';
 import { decodeFrames } from './decodeFrames.js';
@@ -8,7 +12,7 @@ import { readPacketList, writeAndListPackets } from './packetList.js';
 
 // A cut is `{ bytes, sampleRate, startFrame, endFrame }`: encoded audio that
 // decodes to those frames of the file, which reach past the wanted span.
-export const TAIL_SECONDS = 0.2;
+
 // A decoder needs this long to settle after starting in mid-stream. At low bit
 // rates, MP3's reservoir and HE-AAC's headers reach further back.
 const PACKET_LEAD_SECONDS = { usual: 0.4, lowBitRate: 1.2 };
@@ -41,6 +45,22 @@ function readCut({ bytes, log }, muxer, second) {
     startFrame: origin + first.start,
     endFrame: origin + last.start + length,
   };
+}
+
+/**
+ * A file's first packets, with no wait for ffmpeg to start. Null for any other span, and
+ * where they would not be what the rest of the track is sent as.
+ */
+export function cutOpening(converter, track, span, { copied, kbps }) {
+  const isSentAsItIs =
+    copied ||
+    (!kbps &&
+      !track.isJoined &&
+      track.container === 'flac' &&
+      track.sampleRate === MIX_SAMPLE_RATE);
+  return isSentAsItIs && span.toSecond <= FIRST_SEGMENT_SECONDS
+    ? converter.cutDirectly(track, span)
+    : null;
 }
 
 /** The file's own packets, so nothing is lost or added. Null where they cannot be used. */

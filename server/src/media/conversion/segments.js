@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues.js';
 import {
+  TAIL_SECONDS,
   segmentEncoding,
   segmentOfCut,
 } from '../../../../protocol/segments.js';
 import { isRefusedFile } from '../../ffmpeg/runFfmpeg.js';
-import { TAIL_SECONDS, cutEncoded, cutPackets } from './cuts.js';
+import { cutEncoded, cutOpening, cutPackets } from './cuts.js';
 import { endInFile } from './trackLength.js';
 
 // Packets stop up to one short of the tail. A cut that falls shorter has met the file's end.
@@ -31,14 +32,15 @@ async function fileEndFrame(converter, track, span, cut, demand) {
   return Math.round(seconds * cut.sampleRate);
 }
 
-async function makeSegment(converter, track, span, { copied, kbps }, demand) {
+async function makeSegment(converter, track, span, encoding, demand) {
   const endSecond = track.endSecond ?? Infinity;
   const inFile = mapValues(span, second =>
     Math.min(track.startSecond + second, endSecond),
   );
   const cut =
-    (copied && (await cutPackets(converter, track, inFile, demand))) ||
-    (await cutEncoded(converter, track, inFile, kbps, demand));
+    (await cutOpening(converter, track, inFile, encoding)) ||
+    (encoding.copied && (await cutPackets(converter, track, inFile, demand))) ||
+    (await cutEncoded(converter, track, inFile, encoding.kbps, demand));
   const fileEnd = await fileEndFrame(converter, track, inFile, cut, demand);
   const origin = Math.round(track.startSecond * cut.sampleRate);
   const end = Math.min(fileEnd, Math.round(endSecond * cut.sampleRate));

@@ -5,13 +5,14 @@ import {
   streamExtension,
 } from '../../../../../protocol/media.js';
 import {
+  FIRST_SEGMENT_SECONDS,
   readSegment,
   readSegmentHeader,
 } from '../../../../../protocol/segments.js';
 import { WHOLE_FILE_RATES, decodeSegment } from './pieces.js';
 
 // Segments start short, so that sound comes at once, and double from there.
-const SEGMENT_SECONDS = { first: 2, longest: 10 };
+const SEGMENT_SECONDS = { first: FIRST_SEGMENT_SECONDS, longest: 10 };
 // Stored downloads depend on both of these.
 const STORED_SECONDS = 20;
 const STORED_EXTENSION = 'segment';
