@@ -9,11 +9,12 @@ import { createModels } from './model/models.js';
 import { createRecommender } from './recommender.js';
 import { registerSavedWaveRoutes } from './saved/savedWaveRoutes.js';
 import { registerSoundAlikeRoutes } from './soundAlikeRoutes.js';
+import { keepWarm } from './warming.js';
 import { registerWaveRoutes } from './waveRoutes.js';
 import { createWaves } from './waves.js';
 
 export function registerWave(api, { db, bus, log, ruleBook }) {
-  const { indexFor, close } = createIndexes({ db, bus, log });
+  const indexFor = createIndexes({ db });
   const modelFor = createModels({ db });
   const bounds = createBounds({ db, ruleBook, indexFor });
   const recommender = createRecommender({ db, indexFor, modelFor, bounds });
@@ -23,7 +24,15 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
     rules
       ? { ...fields, rules: await ruleBook.accept(db, caller, rules) }
       : fields;
-  api.addHook('onClose', async () => close());
+  const stopWarming = keepWarm({
+    db,
+    bus,
+    log,
+    indexFor,
+    modelFor,
+    recommender,
+  });
+  api.addHook('onClose', async () => stopWarming());
   registerWaveRoutes(api, { db, waves, recommender, indexFor, accepted });
   registerSavedWaveRoutes(api, { db, accepted });
   registerBoundRoutes(api, { bounds, accepted });

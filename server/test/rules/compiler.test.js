@@ -28,11 +28,10 @@ const list = (route, rules, query) =>
 const idsOf = ({ items }) => items.map(item => item.id);
 
 async function plainTracks() {
-  const indexes = createIndexes(server.context);
-  const { feels, rowOf } = await indexes.indexFor({
+  const indexFor = createIndexes(server.context);
+  const { feels, rowOf } = await indexFor({
     folderIds: [listener.folderId],
   });
-  indexes.close();
   const { items } = await list('/tracks', { all: [] });
   return library.tracks.map(row => {
     const feel = feels.feelOf(rowOf(row.id));

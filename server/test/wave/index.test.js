@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { LIBRARY_CHANGED, publish } from '../../src/database/bus.js';
 import { createIndexes } from '../../src/wave/index/indexes.js';
 import { createModels } from '../../src/wave/model/models.js';
+import { keepWarm } from '../../src/wave/warming.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitFor } from '../support/waitFor.js';
 import { listenerOf, styledTracks } from './styles.js';
@@ -16,12 +17,9 @@ import {
 } from './waveLibrary.js';
 
 const server = await startTestServer();
-const { indexFor, close } = createIndexes(server.context);
+const indexFor = createIndexes(server.context);
 const modelFor = createModels(server);
-after(() => {
-  close();
-  return server.close();
-});
+after(() => server.close());
 
 async function indexedListener(tracks) {
   const user = await listenerOf(server, tracks);
@@ -31,8 +29,23 @@ async function indexedListener(tracks) {
   return { user, index, currentModel, model: await currentModel() };
 }
 
-describe('the index', () => {
-  it('takes in a scan before anyone asks', async () => {
+describe('before anyone asks', () => {
+  /** Gives the ids of those whose models are asked for from now on. */
+  function startWarming(t) {
+    const trainedIds = [];
+    t.after(
+      keepWarm({
+        ...server.context,
+        indexFor,
+        modelFor: ({ userId }) => trainedIds.push(userId),
+        recommender: { pick: async () => [] },
+      }),
+    );
+    return trainedIds;
+  }
+
+  it('the index takes in a scan', async t => {
+    startWarming(t);
     const { user, index } = await indexedListener([{}]);
     const { folderId } = user;
     const [added] = await addTracks(server.db, folderId, [{ artist: 'New' }]);
@@ -41,6 +54,17 @@ describe('the index', () => {
     assert.equal(index.rows.length, 2);
   });
 
+  it('a model is trained for a recent listener who has a history', async t => {
+    const regular = await listenerOf(server, [{}]);
+    await send(regular, eventOf('finish', regular.tracks[0]));
+    await listenerOf(server, [{}]);
+    const trainedIds = startWarming(t);
+    await waitFor(() => trainedIds.length > 0);
+    assert.equal(trainedIds[0], regular.user.id);
+  });
+});
+
+describe('the index', () => {
   it('takes in an analysis result at once, and keeps the other tracks and the taste model', async () => {
     const { user, index, model, currentModel } = await indexedListener([
       { artist: 'Unheard' },

@@ -18,7 +18,7 @@ import {
 const DAY = 24 * 60;
 
 describe('the taste model of a history longer than is replayed', () => {
-  let server, indexes, index, user, tracks;
+  let server, index, user, tracks;
   const ofArtist = name => tracks.filter(({ artist }) => artist === name);
   const rowOf = track => index.rowOf(track.id);
 
@@ -57,13 +57,10 @@ describe('the taste model of a history longer than is replayed', () => {
       user,
       eventOf('like', tracks.at(-1), { at: minutesAgo(500 * DAY) }),
     );
-    indexes = createIndexes(server.context);
-    index = await indexes.indexFor({ folderIds: [user.folderId] });
+    const indexFor = createIndexes(server.context);
+    index = await indexFor({ folderIds: [user.folderId] });
   });
-  after(() => {
-    indexes.close();
-    return server.close();
-  });
+  after(() => server.close());
 
   it('has every count, last time and like exactly', async () => {
     const { history } = await followUser()();

@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { userFolderIds } from '../../accounts/sessionQueries.js';
 import { forEachPage } from '../cursorQueries.js';
 
 // A snapshot says which transactions had ended at some moment: all below `next`, but for those `running`.
@@ -41,10 +40,3 @@ export function forEachChangedPage(db, folderIds, snapshot, onRows) {
     where ${snapshot ? sql`t.id in (${changedIds(snapshot)})` : isInside}`;
   return db.transaction(tx => forEachPage(tx, query, onRows));
 }
-
-/** Each `{ folderIds }` that a signed-in user sees, the most shared first. */
-export const findFolderSets = (db, limit) =>
-  db.rows(sql`
-    select ${userFolderIds} as "folderIds" from users u
-    where exists(select from sessions where user_id = u.id and expires_at > now())
-    group by 1 order by count(*) desc limit ${limit}`);
