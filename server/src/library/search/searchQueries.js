@@ -7,6 +7,7 @@ import { trackIsVisible } from '../visibilityQueries.js';
 
 // Bounds the work for a query that matches much of a huge library.
 const MAX_RANKED_ROWS = sql`5000`;
+const LAST_CHARACTER = '\u{10FFFF}';
 
 const allWords = sql`search_words(search_text)`;
 const nameWords = sql`search_words(split_part(search_text, given.field_break, 1))`;
@@ -15,7 +16,8 @@ const nameWords = sql`search_words(split_part(search_text, given.field_break, 1)
 const givenRow = ({ words, start, limit }) => sql`(
   select ${words.must}::tsquery as must, ${words.typed}::tsquery as typed,
     ${words.wholly}::tsquery as wholly, ${words.partly}::tsquery as partly,
-    ${start}::text as start, ${limit}::integer as most, ${FIELD_BREAK}::text as field_break
+    ${start}::text as start, ${start}::text || ${LAST_CHARACTER} as past_start,
+    ${limit}::integer as most, ${FIELD_BREAK}::text as field_break
   offset 0)`;
 
 /**
@@ -25,13 +27,12 @@ const givenRow = ({ words, start, limit }) => sql`(
 function bestIds(table, sortColumn, isVisible) {
   const rows = column =>
     sql`select id, search_text, ${raw(column)} as key from ${raw(table)} where ${isVisible}`;
-  const following = column =>
-    sql`(${rows(column)} and ${raw(column)} >= given.start order by key, id limit given.most)`;
+  const beginningSo = column =>
+    sql`(${rows(column)} and ${raw(column)} between given.start and given.past_start order by key, id limit given.most)`;
   return sql`array(
     with beginning as (
-      select id, min(key) as key from (${following(sortColumn)} union all ${following('plain_sort')}) following
-      where starts_with(key, given.start)
-        and ${allWords} @@ case when key = given.start then given.must else given.typed end
+      select id, min(key) as key from (${beginningSo(sortColumn)} union all ${beginningSo('plain_sort')}) named
+      where ${allWords} @@ case when key = given.start then given.must else given.typed end
       group by id order by key, id)
     select id from beginning
     union all
