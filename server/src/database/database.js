@@ -4,6 +4,8 @@ import { CONNECTION_TIMEOUTS } from './connectionOptions.js';
 import { watchVitalSigns } from './vitalSigns.js';
 
 const POOL_WAIT_MS = 30_000;
+// A new connection plans each statement afresh, which takes several times as long as a search.
+const CONNECTIONS_KEPT = 3;
 const WARN_EVERY_MS = 60_000;
 // SQLSTATEs for a lost connection, a deadlock, a full server and a shutdown.
 const OUTAGE_STATES = /^(08|40P01|53|57P)/;
@@ -64,6 +66,7 @@ export function openDatabase(connectionString, log) {
   const pool = new pg.Pool({
     connectionString,
     Client: PromptClient,
+    min: CONNECTIONS_KEPT,
     connectionTimeoutMillis: POOL_WAIT_MS,
     stream() {
       const socket = new Socket().once('close', () => sockets.delete(socket));
