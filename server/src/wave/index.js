@@ -29,8 +29,7 @@ export function registerWave(api, { db, bus, log, ruleBook }) {
     bus,
     log,
     indexFor,
-    modelFor,
-    recommender,
+    requestFor: recommender.requestFor,
   });
   api.addHook('onClose', async () => stopWarming());
   registerWaveRoutes(api, { db, waves, recommender, indexFor, accepted });

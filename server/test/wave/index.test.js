@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { LIBRARY_CHANGED, publish } from '../../src/database/bus.js';
+import { createBounds } from '../../src/wave/bounds/bounds.js';
 import { createIndexes } from '../../src/wave/index/indexes.js';
 import { createModels } from '../../src/wave/model/models.js';
+import { createRecommender } from '../../src/wave/recommender.js';
 import { keepWarm } from '../../src/wave/warming.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitFor } from '../support/waitFor.js';
@@ -19,6 +21,11 @@ import {
 const server = await startTestServer();
 const indexFor = createIndexes(server.context);
 const modelFor = createModels(server);
+const parts = { db: server.db, indexFor, modelFor };
+const recommender = createRecommender({
+  ...parts,
+  bounds: createBounds(parts),
+});
 after(() => server.close());
 
 async function indexedListener(tracks) {
@@ -37,8 +44,12 @@ describe('before anyone asks', () => {
       keepWarm({
         ...server.context,
         indexFor,
-        modelFor: ({ userId }) => trainedIds.push(userId),
-        recommender: { pick: async () => [] },
+        log: { debug: assert.ifError },
+        async requestFor(caller) {
+          const request = await recommender.requestFor(caller);
+          trainedIds.push(caller.userId);
+          return request;
+        },
       }),
     );
     return trainedIds;
