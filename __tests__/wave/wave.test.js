@@ -165,19 +165,6 @@ describe('a playing wave', () => {
     expect(phone.queuedIds().slice(2)).toEqual(numbers(200, 10));
   });
 
-  it('says once that it has nothing left to play', async () => {
-    const phone = await playingWave();
-    const { toasts, player } = phone.listener;
-    phone.answer(BATCH_PATHS, () =>
-      json({ tracks: [], nextCursor: '2', widened: [] }),
-    );
-    await phone.act(() => player.replaceFeedTail());
-    expect(phone.toast()).toBe('wave:nothing');
-    toasts.dismiss();
-    await phone.act(() => player.replaceFeedTail());
-    expect(phone.toast()).toBeUndefined();
-  });
-
   it('says once that it has widened, when the first such track plays', async () => {
     const phone = await createListener({ widenedFrom: 1 });
     const { toasts, wave, player } = phone.listener;
@@ -192,6 +179,83 @@ describe('a playing wave', () => {
     toasts.dismiss();
     await phone.act(player.next);
     expect(phone.toast()).toBeUndefined();
+  });
+});
+
+describe('a wave that has run dry', () => {
+  let phone, player, toasts, left;
+  const timesAsked = () => phone.timesAsked(BATCH_PATHS);
+  const reachTheEnd = () =>
+    phone.act(() => {
+      player.jumpTo(player.state.get().items.at(-1).id);
+      phone.listener.ownPlayer.passOver();
+    });
+
+  beforeEach(async () => {
+    phone = await playingWave();
+    ({ player, toasts } = phone.listener);
+    left = [];
+    phone.answer(BATCH_PATHS, () =>
+      json({ tracks: left, nextCursor: '2', widened: left.map(() => []) }),
+    );
+  });
+
+  it('says so once, promises no more and stops asking', async () => {
+    await phone.act(() => player.replaceFeedTail());
+    expect(phone.toast()).toBe('wave:nothing');
+    expect(player.state.get()).toMatchObject({
+      hasMore: false,
+      wantsSound: true,
+    });
+    toasts.dismiss();
+    await phone.act(() => player.replaceFeedTail());
+    expect(phone.toast()).toBeUndefined();
+
+    await reachTheEnd();
+    const asked = timesAsked();
+    await phone.wait(120_000);
+    expect(timesAsked()).toBe(asked);
+  });
+
+  it('pauses at its end, and asks again at each press of Play', async () => {
+    const paused = { status: 'paused', wantsSound: false, hasMore: false };
+    await reachTheEnd();
+    expect(player.state.get()).toMatchObject(paused);
+    toasts.dismiss();
+    await phone.act(() => player.play());
+    expect(phone.toast()).toBe('wave:nothing');
+    expect(player.state.get()).toMatchObject(paused);
+
+    left = manyTracks(10, 500);
+    await phone.act(() => player.play());
+    expect(phone.currentId()).toBe('500');
+    expect(player.state.get().wantsSound).toBe(true);
+  });
+
+  it('fills again when music comes back, and starts no sound', async () => {
+    await reachTheEnd();
+    left = manyTracks(10, 500);
+    await phone.act(() =>
+      phone.platform.push.emit({ type: 'changed', topic: 'library' }),
+    );
+    expect(phone.currentId()).toBe('500');
+    expect(player.state.get()).toMatchObject({
+      hasMore: true,
+      wantsSound: false,
+    });
+  });
+
+  it('lets a queue that it was to follow end as any other', async () => {
+    await phone.act(() => {
+      player.playTracks(manyTracks(2, 7));
+      player.setCarryOn(true);
+    });
+    await reachTheEnd();
+    expect(phone.currentId()).toBe('7');
+    expect(player.state.get()).toMatchObject({
+      status: 'paused',
+      hasMore: false,
+    });
   });
 });
 

@@ -22,7 +22,8 @@ function isShort({ items, index }, { playsUnattended, prefetchMs = 0 }) {
 /**
  * Keeps the queue supplied from its feed, one request at a time. A feed is
  * `{ more(state, options), takeBack?(state, items) }`, and `more` resolves with `{ tracks, state }`.
- * A null state ends it for good; one that `isAtEnd` goes on only to repeat.
+ * A null state ends it for good, one that `isAtEnd` goes on only to repeat, and one that `isDry` is
+ * asked again only for a new tail.
  */
 export function createFeeder({
   platform: { clock, random },
@@ -92,7 +93,8 @@ export function createFeeder({
       takeBatch(batch, replacing, replacement);
     }
     request = null;
-    const foundEnd = batch?.state?.isAtEnd && !feed.state.isAtEnd;
+    const foundEnd =
+      batch?.state?.isDry || (batch?.state?.isAtEnd && !feed.state.isAtEnd);
     failures = batch?.tracks.length > 0 || foundEnd ? 0 : failures + 1;
     if (failures > 0) {
       cancelRetry?.();
@@ -105,7 +107,9 @@ export function createFeeder({
     const { feed, hasMore, queue } = state.get();
     const capabilities = driver.capabilities();
     const isLow = isShort(queue, capabilities) && !cancelRetry;
-    const isDue = hasMore && (isAsked || wantedReplacement || isLow);
+    const isDue = hasMore
+      ? isAsked || wantedReplacement || isLow
+      : wantedReplacement && feed?.state.isDry;
     // A speaker that has not been heard from may be deep in the tail already.
     const isHeld = request || capabilities.isOutOfTouch;
     if (isHeld || !isDue || !feeds.has(feed?.kind) || signal.aborted) {

@@ -24,9 +24,11 @@ export const NOTHING_QUEUED = {
   wantsSound: false,
 };
 
-/** A list at its end keeps its feed, for the sake of shuffle and repeat. */
+/** A list at its end keeps its feed, for the sake of shuffle and repeat, and a dry one may fill again. */
 const hasMore = ({ feed, repeat }) =>
-  Boolean(feed) && (!feed.state.isAtEnd || repeat === 'all');
+  Boolean(feed) &&
+  !feed.state.isDry &&
+  (!feed.state.isAtEnd || repeat === 'all');
 
 /** The player's state, with the fields that follow from the queue kept in step. */
 export function createPlayerState({ canPlay, createId }) {

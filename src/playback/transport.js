@@ -5,6 +5,7 @@ import { classifyPlay } from '../../protocol/listening.js';
 import { isEndless, NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem, removeItems, restoreItems } from './queue.js';
 import { restOfWork } from './queuedWorks.js';
+import { withoutSequel } from './sequel.js';
 import { plannedEndMs } from './transitionPlan.js';
 
 /** Later in a track than this, Previous goes back to its start. */
@@ -15,6 +16,8 @@ export function createTransport({ state, driver, playhead, places, report }) {
   // How far past the queue's end the listener has gone, while the feed is on its way.
   let pendingSteps = 0;
   const isAwaitingFeed = () => pendingSteps > 0;
+  const silentStatus = () =>
+    isAwaitingFeed() && state.get().hasMore ? 'waiting' : 'paused';
   let failedItem = null;
   let skippedWork = null;
 
@@ -106,19 +109,28 @@ export function createTransport({ state, driver, playhead, places, report }) {
     driver.release();
     driver.pause();
     playhead.begin(playhead.positionMs());
-    state.change({ status: 'waiting', wantsSound: play });
+    state.change({ status: silentStatus(), wantsSound: play });
   }
 
-  /** Goes to the next item, waits for the feed to bring one, or rests at the top. */
+  const changeFeed = fields =>
+    state.change({ feed: merge({}, state.get().feed, { state: fields }) });
+
+  /** Goes to the next item, waits for the feed to bring one, or rests: a dry wave at its end, all else at the top. */
   function advance({ play = true } = {}) {
     const { next, hasMore, feed, items } = state.get();
     if (next) {
       open(at(next), { play });
     } else if (hasMore) {
       awaitFeed(play);
+    } else if (feed?.sequel) {
+      pendingSteps = 0;
+      state.change(withoutSequel(state.get()));
+      advance({ play });
     } else if (feed) {
       pendingSteps = 0;
-      state.change({ feed: merge({}, feed, { state: { isAtEnd: false } }) });
+      if (feed.state.isAtEnd) {
+        changeFeed({ isAtEnd: false });
+      }
       awaitFeed(false);
     } else {
       open(at(items[0]), { play: false });
@@ -161,7 +173,10 @@ export function createTransport({ state, driver, playhead, places, report }) {
 
   function resume() {
     if (isAwaitingFeed()) {
-      state.change({ wantsSound: true });
+      if (state.get().feed?.state.isDry) {
+        changeFeed({ isDry: false });
+      }
+      state.change({ status: 'waiting', wantsSound: true });
     } else if (driver.isLoaded()) {
       state.change({ wantsSound: true });
       driver.play();
@@ -172,8 +187,7 @@ export function createTransport({ state, driver, playhead, places, report }) {
 
   function pause() {
     if (state.get().current) {
-      const status = isAwaitingFeed() ? 'waiting' : 'paused';
-      state.change({ status, wantsSound: false });
+      state.change({ status: silentStatus(), wantsSound: false });
       driver.pause();
     }
   }

@@ -1,8 +1,11 @@
 import difference from 'lodash/difference.js';
 import { isOfSequel } from '../playback/sequel.js';
+import { TASTE_TOPICS } from './waveApi.js';
 
 export const playingWave = ({ feed, context }) =>
   feed?.kind === 'wave' && context.kind === 'wave' ? feed.state : null;
+
+const REFILLING_TOPICS = [...TASTE_TOPICS, 'playlists', 'smartPlaylists'];
 
 const changesPicks = ({ kind, subject, field }) =>
   kind === 'mark'
@@ -17,6 +20,7 @@ const isPickedByWave = ({ source, partyEntryId }) =>
 export function watchPlayingWave({
   player,
   outbox,
+  changes,
   fallback,
   keepOuts,
   letIns,
@@ -79,6 +83,10 @@ export function watchPlayingWave({
   letIns.subscribe(
     (now, before) =>
       difference(before, now).length > 0 && replaceTail({ keepNext: false }),
+  );
+  changes.on(
+    REFILLING_TOPICS,
+    () => player.state.get().feed?.state.isDry && player.replaceFeedTail(),
   );
   keepOuts.subscribe(dropRuledOut);
   player.state.subscribe(noteRunningDry);

@@ -95,7 +95,15 @@ export function createWave({
   const { fallback } = downloads;
   const feed = createWaveFeed({ api, outbox, fallback, offlineWave, keepOuts });
   player.registerFeed('wave', feed);
-  watchPlayingWave({ player, outbox, fallback, keepOuts, letIns, toasts });
+  watchPlayingWave({
+    player,
+    outbox,
+    changes,
+    fallback,
+    keepOuts,
+    letIns,
+    toasts,
+  });
   carryOnWithWave({ player });
   player.on('played', () =>
     queryClient.invalidateQueries({ queryKey: PREPARED_KEY }),

@@ -43,7 +43,6 @@ export function serverBatch(state, answer, queued = []) {
     ...state,
     waveId: id,
     cursor: nextCursor,
-    // The player goes on asking, since a disk or a playlist may come back.
     isDry: tracks.length === 0,
     offline: false,
     droppedIds: [],
@@ -95,7 +94,7 @@ export function createWaveFeed({
     return batchOf(
       tracks,
       tracks.length > 0
-        ? { ...withDropped(state, replacing), offline: true }
+        ? { ...withDropped(state, replacing), offline: true, isDry: false }
         : state,
     );
   }

@@ -20,7 +20,11 @@ const createFiller = waveFeed => ({
   async more(before, options) {
     const { tracks, state } = await waveFeed.more(before, options);
     const unheard = tracks.filter(track => !wasAdded(track, options?.queued));
-    return { tracks: unheard.length > 0 ? unheard : tracks, state };
+    return {
+      tracks: unheard.length > 0 ? unheard : tracks,
+      // A party waits on without a wave, since someone may add a track.
+      state: { ...state, isDry: false },
+    };
   },
 });
 
