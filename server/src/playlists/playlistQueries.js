@@ -34,15 +34,12 @@ export const playlistNames = caller => sql`(
 export const findPlaylist = (db, caller, id) =>
   db.row(visiblePlaylists(caller, sql`p.id = ${id}`), 'playlist');
 
-/** Also an imported one whose file the last scan missed, since it returns with that file. */
+/** Also an imported one whose file the last scan missed. That may be a move under way, until it `isGone`. */
 export const findPlaylistEvenIfAway = (db, caller, id) =>
-  db.row(
-    visiblePlaylists(
-      caller,
-      sql`p.id = ${id}`,
-      sql`(not p.deleted or p.deleted_by_scan)`,
-    ),
-  );
+  db.row(sql`
+    select visible.*, (missing_since < now() - interval '1 day') is true as "isGone"
+    from (${visiblePlaylists(caller, sql`p.id = ${id}`, sql`(not p.deleted or p.deleted_by_scan)`)}) visible
+    join playlists using (id)`);
 
 /** For the id in a rule, which can be any text. */
 export const findIncluded = (db, caller, id) =>

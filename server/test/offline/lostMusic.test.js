@@ -4,6 +4,7 @@ import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, afterEach, before, beforeEach, describe, it } from 'node:test';
+import sql from 'sql-template-tag';
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform.js';
 import { LIKED } from '../../../src/downloads/subjects.js';
 import { createServices } from '../../../src/services.js';
@@ -166,6 +167,31 @@ describe('a phone, when music leaves its listener', () => {
     assert.equal((await owner.delete(url)).status, 204);
     await phone.downloads.refresh({ playlist });
     assert.equal(stored({ playlist }), '');
+  });
+
+  it('drops an imported playlist a day after its file went, but not the tracks that went with it', async () => {
+    await writeInto(root, 'main/Stairs.m3u', 'Porch/1.wav\nAttic/1.wav\n');
+    await rescan(server);
+    const [playlist] = (await owner.get('/api/playlists')).body.items;
+    await owner.patch(`/api/playlists/${playlist.id}`, { shared: true });
+    await download({ playlist }, 'Porch Attic');
+    async function storedNextDay() {
+      await server.db.run(
+        sql`update playlists set missing_since = missing_since - interval '1 day'`,
+      );
+      await phone.downloads.refresh({ playlist });
+      return stored({ playlist });
+    }
+
+    await move('main/Stairs.m3u', 'Stairs.m3u');
+    await move('Stairs.m3u', 'main/Stairs.m3u');
+    assert.equal(await storedNextDay(), 'Porch Attic');
+    await rm(path.join(root, 'main/Stairs.m3u'));
+    await move('main/Attic', 'away');
+    assert.equal(await storedNextDay(), 'Attic');
+    await move('away', 'main/Attic');
+    assert.equal(await storedNextDay(), '');
+    assert.deepEqual(phone.downloads.collections('playlist'), []);
   });
 
   it('shows a like made elsewhere on a track that it already holds', async () => {

@@ -18,12 +18,13 @@ export const findWithdrawnRanges = (db, caller) =>
 
 /**
  * For each track that the caller could ever see: whether they still can, like it, and find it in the playlist.
- * Rules say nothing of a track whose file is away, so it counts as still in a smart one.
+ * A track whose file is away counts as still in a smart one, whose rules say nothing of it, and in
+ * one that `isGone`, which may return with it.
  */
 export const findTrackStates = (db, caller, ids, playlist = { id: null }) =>
   db.rows(sql`
     select t.id, ${trackIsVisible(caller)} as available, coalesce(lk.liked, false) as liked,
-      t.id in (select track_id from ${entriesOf(playlist)})
-        or ${Boolean(playlist.rules)} and not ${trackIsVisible(caller)} as "inPlaylist"
+      ${!playlist.isGone} and t.id in (select track_id from ${entriesOf(playlist)})
+        or ${Boolean(playlist.rules || playlist.isGone)} and not ${trackIsVisible(caller)} as "inPlaylist"
     from tracks t left join likes lk on lk.track_id = t.id and lk.user_id = ${caller.userId}
     where t.id = any(${ids}::bigint[]) and ${trackWasVisible(caller)}`);

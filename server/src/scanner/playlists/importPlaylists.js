@@ -13,6 +13,7 @@ import {
   fillPlaylist,
   findFirstOwner,
   lockImportedPlaylists,
+  noteMissingFiles,
   rememberSharing,
   setPlaylistsHidden,
   setPlaylistSource,
@@ -97,6 +98,11 @@ async function importFolder(tx, folderId, allFiles) {
     tx,
     orphans.filter(({ isTakenOver }) => !isTakenOver).map(({ id }) => id),
     true,
+  );
+  await noteMissingFiles(
+    tx,
+    folderId,
+    allFiles.map(({ path }) => path),
   );
 }
 

@@ -81,6 +81,14 @@ export const setPlaylistsHidden = (tx, ids, isHidden) =>
     update playlists set deleted = ${isHidden}, deleted_by_scan = ${isHidden}
     where id = any(${ids}::uuid[]) and deleted_by_scan <> ${isHidden}`);
 
+/** A hidden playlist is not missing while its file is among the `paths`, as when that only repeats an album. */
+export const noteMissingFiles = (tx, folderId, paths) => {
+  const isMissing = sql`(deleted_by_scan and source_path <> all(${paths}::text[]))`;
+  return tx.run(sql`
+    update playlists set missing_since = case when ${isMissing} then now() end
+    where source_folder_id = ${folderId} and ${isMissing} <> (missing_since is not null)`);
+};
+
 export const findFirstOwner = db =>
   db.row(
     sql`select id from users where role = 'owner' order by created_at limit 1`,
