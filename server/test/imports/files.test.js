@@ -7,7 +7,7 @@ import { after, describe, it } from 'node:test';
 import { IMPORT_MAX } from '../../../protocol/imports.js';
 import { read } from '../library/libraryServer.js';
 import { startTestServer } from '../support/testServer.js';
-import { bring, preview, settled, apply } from './bring.js';
+import { bring, preview, settled, apply, undo } from './bring.js';
 import {
   iTunesXml,
   jsonLines,
@@ -162,6 +162,31 @@ describe('exported files', { concurrency: 2 }, () => {
     const answer = await person.post('/api/imports?as=likes', Buffer.from(m3u));
     await apply(person, await settled(person, answer));
     assert.deepEqual(await person.each('liked'), [true, false, true]);
+  });
+
+  it('fills a playlist that has grown in place, and takes that back', async () => {
+    const person = await listenerWithMusic(server);
+    const bringSunday = (...tracks) =>
+      bring(
+        person,
+        [
+          '#EXTM3U',
+          ...tracks.map(
+            ({ artist, title }) =>
+              `#EXTINF:-1,${artist} - ${title}\n${title}.mp3`,
+          ),
+        ].join('\n'),
+        { name: 'Sunday.m3u8' },
+      );
+    const first = await bringSunday(PLUM);
+    const second = await bringSunday(FERRY, PLUM);
+    assert.deepEqual(await person.playlists(), [
+      ['Sunday', FERRY.title, PLUM.title],
+    ]);
+    await undo(person, second);
+    assert.deepEqual(await person.playlists(), [['Sunday', PLUM.title]]);
+    await undo(person, first);
+    assert.deepEqual(await person.playlists(), []);
   });
 
   it('finds by their names the tracks of an XSPF playlist that names no files', async () => {

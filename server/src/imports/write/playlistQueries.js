@@ -31,6 +31,19 @@ export const findSamePlaylist = (
         select unnest(${trackIds}::bigint[]) except select track_id from playlist_entries where playlist_id = p.id)))
     order by was_same desc nulls last limit 1`);
 
+/** A playlist as an earlier import made it, with this one's name and no track that this one lacks. */
+export const findOutgrownPlaylist = (
+  tx,
+  { userId },
+  importId,
+  { name, trackIds },
+) =>
+  tx.row(sql`
+    select p.id from playlists p join import_playlists link on link.playlist_id = p.id
+    where p.owner_id = ${userId} and p.name = ${name} and p.rules is null and not p.edited and not exists (
+      select track_id from playlist_entries where playlist_id = p.id except select unnest(${trackIds}::bigint[]))
+    group by p.id having bool_or(link.is_imported) and not bool_or(link.import_id = ${importId}) limit 1`);
+
 export const linkPlaylist = (
   tx,
   importId,
@@ -47,3 +60,20 @@ export const findPlaylistsOnlyFrom = (tx, { userId }, importId) =>
     select p.id from import_playlists own join playlists p on p.id = own.playlist_id
     where own.import_id = ${importId} and own.is_imported and p.owner_id = ${userId} and not p.edited
       and not exists (select from import_playlists where playlist_id = p.id and import_id <> ${importId})`);
+
+/** From the playlists that other imports keep. Gives those that lost any. */
+export const deleteEntriesOnlyFrom = (tx, { userId }, importId) =>
+  tx.rows(sql`
+    with unedited as (
+      select p.id from import_playlists own join playlists p on p.id = own.playlist_id
+      where own.import_id = ${importId} and own.is_imported and p.owner_id = ${userId} and not p.edited
+    ), unwanted as materialized (
+      select playlist_id, track_id from playlist_entries where playlist_id in (table unedited)
+      except
+      select other.playlist_id, i.track_id
+      from import_playlists other, unnest(item_numbers) as entry (number), import_items i
+      where other.playlist_id in (table unedited) and other.import_id <> ${importId}
+        and i.import_id = other.import_id and i.number = entry.number and i.taken
+    ), deleted as (
+      delete from playlist_entries where (playlist_id, track_id) in (table unwanted) returning playlist_id)
+    select distinct playlist_id as id from deleted`);

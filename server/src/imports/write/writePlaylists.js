@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto';
+import { addEntries } from '../../playlists/entries.js';
+import { deleteEntries } from '../../playlists/playlistQueries.js';
 import {
   changePlaylist,
   createPlaylist,
   removePlaylist,
 } from '../../playlists/playlists.js';
 import {
+  deleteEntriesOnlyFrom,
   findImportPlaylists,
+  findOutgrownPlaylist,
   findPlaylistsOnlyFrom,
   findSamePlaylist,
   linkPlaylist,
@@ -24,6 +28,22 @@ async function create(tx, caller, playlist) {
   return { playlistId: id, isImported: true };
 }
 
+/** Tells devices of new entries. They are no edit of the listener's, so an undo still takes them back. */
+const announce = (tx, caller, id) => changePlaylist(tx, caller, id, {});
+
+async function refill(tx, caller, importId, playlist) {
+  const found =
+    !playlist.rules &&
+    (await findOutgrownPlaylist(tx, caller, importId, playlist));
+  if (!found) {
+    return null;
+  }
+  await deleteEntries(tx, found.id);
+  await addEntries(tx, caller, found.id, playlist);
+  await announce(tx, caller, found.id);
+  return { playlistId: found.id, isImported: true };
+}
+
 /** Makes each playlist that the listener lacks, unless none of its tracks was found. */
 export async function writePlaylists(tx, caller, importId) {
   for (const playlist of await findImportPlaylists(tx, caller, importId)) {
@@ -33,7 +53,9 @@ export async function writePlaylists(tx, caller, importId) {
         (await findSamePlaylist(tx, caller, importId, {
           ...playlist,
           digest,
-        })) ?? (await create(tx, caller, playlist));
+        })) ??
+        (await refill(tx, caller, importId, playlist)) ??
+        (await create(tx, caller, playlist));
       await linkPlaylist(tx, importId, playlist.number, { ...link, digest });
     }
   }
@@ -42,5 +64,8 @@ export async function writePlaylists(tx, caller, importId) {
 export async function undoPlaylists(tx, caller, importId) {
   for (const { id } of await findPlaylistsOnlyFrom(tx, caller, importId)) {
     await removePlaylist(tx, caller, id);
+  }
+  for (const { id } of await deleteEntriesOnlyFrom(tx, caller, importId)) {
+    await announce(tx, caller, id);
   }
 }
