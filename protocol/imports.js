@@ -19,6 +19,7 @@ export const GIGABYTE = 1024 ** 3;
 
 export const IMPORT_MAX = {
   uploadBytes: GIGABYTE,
+  uploadMs: 60 * 60_000,
   unpackedBytes: 2 * GIGABYTE,
   files: 5000,
   /** The text of one record, such as a playlist, which a parser holds whole. */

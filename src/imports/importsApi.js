@@ -3,7 +3,6 @@ import { GIGABYTE, IMPORT_MAX } from '../../protocol/imports.js';
 import { ApiError, unlessGone } from '../api/ApiError.js';
 import { fetchAllPages } from '../api/fetchAllPages.js';
 
-const UPLOAD_DEADLINE_MS = 60 * 60_000;
 const LIST_DEADLINE_MS = 120_000;
 
 const wholeList = path => api =>
@@ -37,7 +36,7 @@ export async function uploadFiles(api, { filePicker, files, query, signal }) {
     query,
     file,
     signal,
-    deadlineMs: UPLOAD_DEADLINE_MS,
+    deadlineMs: IMPORT_MAX.uploadMs,
   });
 }
 

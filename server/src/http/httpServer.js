@@ -1,7 +1,9 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
+import { IMPORT_MAX } from '../../../protocol/imports.js';
 import { badRequest, notFound } from '../errors.js';
+import { limitArrival } from './arrival.js';
 import { replyWithError } from './errorReplies.js';
 import { TOO_DEEP, isTooDeep } from './nesting.js';
 import { waitForConnection } from './pipelining.js';
@@ -10,7 +12,6 @@ import { senderOf } from './sender.js';
 const BODY_LIMIT_BYTES = 1024 * 1024;
 // Subsonic apps put a whole queue or playlist in the URL.
 const HEADER_LIMIT_BYTES = 256 * 1024;
-const ARRIVES_WITHIN_MS = 120_000;
 const PREFLIGHT_CACHE_SECONDS = 86_400;
 const COMPRESS_FROM_BYTES = 4096;
 
@@ -48,7 +49,7 @@ export async function createHttpServer({ settings, log }) {
     trustProxy: settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     http: { maxHeaderSize: HEADER_LIMIT_BYTES },
-    requestTimeout: ARRIVES_WITHIN_MS,
+    requestTimeout: IMPORT_MAX.uploadMs,
     // A slow machine may take its time to start.
     pluginTimeout: 0,
     // A listener's open stream must not hold up a stop.
@@ -61,6 +62,7 @@ export async function createHttpServer({ settings, log }) {
       return senderOf(this);
     },
   });
+  app.addHook('onRequest', limitArrival);
   app.addHook('onRequest', waitForConnection);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import keyBy from 'lodash/keyBy.js';
 import { VERDICTS } from '../../../protocol/imports.js';
+import { allowSlowArrival } from '../http/arrival.js';
 import {
   nothing,
   object,
@@ -30,9 +31,10 @@ const oneImport = { params, response: { 200: importSchema } };
 const registerUploadRoute = (api, url, route) =>
   api.register(async scope => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', async ({ headers }) =>
-      checkUploadSize(Number(headers['content-length'])),
-    );
+    scope.addContentTypeParser('*', async request => {
+      checkUploadSize(Number(request.headers['content-length']));
+      allowSlowArrival(request);
+    });
     scope.post(url, route);
   });
 
