@@ -29,7 +29,7 @@ describe('reading ahead on a slow disk', () => {
   function afterWaits(waitsMs, items, freeFetches) {
     const whileSilent = answer => answer;
     const ahead = createReadAhead({ items, folder, freeFetches, whileSilent });
-    waitsMs.forEach(ahead.noteWait);
+    waitsMs.forEach(ms => ahead.noteWait({}, ms));
     return ahead;
   }
   const onSlowDisk = (...job) =>
@@ -51,7 +51,14 @@ describe('reading ahead on a slow disk', () => {
     const items = itemsOf(TIDES);
     const waitsMs = times(60, turn => (turn % 3 ? 50 : 0.02));
     const readAhead = afterWaits(waitsMs, items, Int32Array.of(16));
-    assert.equal(readAhead.take(items[0]), undefined);
+    assert.deepEqual(items.filter(readAhead.take), []);
+  });
+
+  it('stops once a file that it did not fetch comes quickly', () => {
+    const items = itemsOf(TIDES);
+    const readAhead = onSlowDisk(items, Int32Array.of(16));
+    readAhead.noteWait(items[0], 0.02);
+    assert.deepEqual(items.filter(readAhead.take), []);
   });
 
   it('gives the same readings and problems, however few file threads are free', async () => {
@@ -68,12 +75,13 @@ describe('reading ahead on a slow disk', () => {
 
   it('opens later files while one hangs, and counts its file thread as taken', async () => {
     execFileSync('mkfifo', [onDisk('hangs.mp3')]);
-    const items = itemsOf([{ path: 'hangs.mp3' }, TIDES[0]]);
+    const items = itemsOf([TIDES[0], { path: 'hangs.mp3' }, TIDES[1]]);
     const freeFetches = Int32Array.of(2);
     const readAhead = onSlowDisk(items, freeFetches);
-    const hung = readAhead.take(items[0]);
+    readAhead.take(items[0]);
+    const hung = readAhead.take(items[1]);
     const free = [freeFetches[0]];
-    closeSync(await readAhead.take(items[1]));
+    closeSync(await readAhead.take(items[2]));
     free.push(freeFetches[0]);
     const writer = openSync(onDisk('hangs.mp3'), constants.O_RDWR);
     [await hung, writer].forEach(descriptor => closeSync(descriptor));

@@ -93,7 +93,7 @@ export function createFileReader(readAhead) {
         heartbeat,
       );
       file.bytesAt(0, 1);
-      readAhead?.noteWait(performance.now() - startMs);
+      readAhead?.noteWait(item, performance.now() - startMs);
       return await readers[kind](file, { ffmpegPath, codePage });
     } catch (error) {
       return readingOfFailure(error, kind);

@@ -29,7 +29,7 @@ async function fetchFile(file, size) {
 }
 
 /**
- * Once a music folder has proved slow, has Node's file threads fetch the next of `items` side by side.
+ * While a music folder is slow, has Node's file threads fetch the next of `items` side by side.
  * All reading threads share the count of `freeFetches`, so that hung ones never take the last file threads.
  */
 export function createReadAhead({ items, folder, freeFetches, whileSilent }) {
@@ -51,15 +51,15 @@ export function createReadAhead({ items, folder, freeFetches, whileSilent }) {
     /** Call this for each item in turn. Gives the promise of its descriptor, if it was fetched. */
     take(item) {
       if (slowCount() >= SLOW_IN_A_ROW) {
-        const at = items.indexOf(item);
-        const coming = items.slice(at, at + FILES_AHEAD);
+        const next = items.indexOf(item) + 1;
+        const coming = items.slice(next, next + FILES_AHEAD);
         coming.filter(each => !fetches.has(each)).forEach(startFetch);
       }
       return fetches.has(item) ? whileSilent(fetches.get(item)) : undefined;
     },
-    /** How long a file took to give its first bytes. */
-    noteWait(ms) {
-      if (slowCount() < SLOW_IN_A_ROW) {
+    /** How long an item took to give its first bytes. The first is never fetched, so it tells when the disk is quick again. */
+    noteWait(item, ms) {
+      if (!fetches.has(item)) {
         slowCounts.set(realRoot, ms > SLOW_MS ? slowCount() + 1 : 0);
       }
     },
