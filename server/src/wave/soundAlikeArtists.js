@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { namesNobody } from '../../../protocol/library.js';
 import { orNotFound } from '../errors.js';
 import { findListedArtists } from '../library/artistQueries.js';
 import { sampleOf } from './probability.js';
@@ -47,5 +48,10 @@ export async function findSoundAlikeArtists({ db, indexFor }, caller, id) {
   orNotFound(trackIds[0], 'Artist');
   const index = await indexFor(caller);
   const rows = trackIds.map(index.rowOf).filter(index.has);
-  return findListedArtists(db, caller, nearestArtists(index, rows));
+  const alike = await findListedArtists(
+    db,
+    caller,
+    nearestArtists(index, rows),
+  );
+  return alike.filter(({ name }) => !namesNobody(name));
 }
