@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { UNKNOWN_ARTIST } from '../../../protocol/library.js';
 import { startTestServer } from '../support/testServer.js';
 import { CLUES, styledTracks } from './styles.js';
 import { addListener, addTracks } from './waveLibrary.js';
@@ -29,6 +30,15 @@ test('artists of the same style sound alike, within the listener’s folders', a
   const [nearest, ...others] = await soundAlikesAmong(bySound(2));
   assert.equal(nearest, 'Meadow 1');
   assert.doesNotMatch(others.join(), /Meadow/);
+});
+
+test('files that name no artist are not offered as one', async () => {
+  const tracks = bySound(3).map(track =>
+    track.artist === 'Meadow 1' ? { ...track, artist: UNKNOWN_ARTIST } : track,
+  );
+  const names = await soundAlikesAmong(tracks);
+  assert.equal(names[0], 'Meadow 2');
+  assert.doesNotMatch(names.join(), /Meadow 1|Unknown/);
 });
 
 test('nobody is said to sound alike before the music is analysed', async () => {

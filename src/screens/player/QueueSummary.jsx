@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingTop: 4,
     paddingBottom: 12,
-    gap: 2,
+    gap: 4,
   },
   title: { flexGrow: 1 },
   inRow: { flex: 1 },
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    rowGap: 6,
   },
 });

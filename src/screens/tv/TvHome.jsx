@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEmptyReason } from '../../components/library/EmptyLibrary.jsx';
+import { RingButton } from '../../components/library/PlayButtons.jsx';
 import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { usePartyQuery } from '../../components/party/useParty.js';
 import { Button } from '../../components/ui/Button.jsx';
 import { Cover } from '../../components/ui/Cover.jsx';
 import { Heading, Text } from '../../components/ui/Text.jsx';
 import { WaveCard } from '../../components/wave/WaveCard.jsx';
+import { useLanguageChoice } from '../../hooks/useLanguageChoice.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener, useServices } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
@@ -112,6 +115,12 @@ function ExitButton() {
   return <Button compact kind="quiet" {...way} />;
 }
 
+/** A TV has no Settings. */
+function LanguageButton() {
+  const { label, offerChoice } = useLanguageChoice();
+  return <RingButton icon={Languages} label={label} onPress={offerChoice} />;
+}
+
 export function TvHome() {
   const { t } = useTranslation();
   const { user, devices, session } = useListener();
@@ -130,6 +139,7 @@ export function TvHome() {
           {joinFacts(deviceName, user.username)}
         </Text>
         <ExitButton />
+        <LanguageButton />
       </View>
       <View {...FIRST_FOCUS}>
         <WaveCard disabled={libraryIsEmpty} />

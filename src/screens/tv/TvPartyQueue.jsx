@@ -78,9 +78,11 @@ const Label = ({ children }) => (
 export function TvPartyQueue({ entries }) {
   const { t } = useTranslation('party');
   const hiddenCount = entries.length - SHOWN_ENTRIES;
+  // A second label takes a row's place.
+  const rowsTaken = entries.length && entries.length + 1;
   const filler = upcoming(usePlayerState(state => state.queue))
     .filter(item => item.source === 'party' && !item.partyEntryId)
-    .slice(0, Math.max(0, ROWS_IN_VIEW - entries.length));
+    .slice(0, Math.max(0, ROWS_IN_VIEW - rowsTaken));
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}

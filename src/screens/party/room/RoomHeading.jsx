@@ -50,23 +50,26 @@ export function RoomHeading({ party: { joinCode, people }, onPeople }) {
   const name = useListener().user.username;
   return (
     <View style={styles.heading}>
-      <View style={styles.words}>
-        <Text variant="label" tone="secondary" lines={1}>
-          {joinFacts(
-            t('link.title'),
-            joinCode ? t('codeIs', { code: joinCode }) : t('youAre', { name }),
-          )}
-        </Text>
-        <NameHeading>{usePartyName()}</NameHeading>
+      <Text variant="label" tone="secondary" lines={1}>
+        {joinFacts(
+          t('link.title'),
+          joinCode ? t('codeIs', { code: joinCode }) : t('youAre', { name }),
+        )}
+      </Text>
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <NameHeading>{usePartyName()}</NameHeading>
+        </View>
+        <Faces people={people} onPress={onPeople} />
       </View>
-      <Faces people={people} onPress={onPeople} />
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  words: { flex: 1, gap: 2 },
+  heading: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1 },
   // As wide for one person as for many, so that an arrival never wraps the title and moves the rows.
   faces: {
     width: DISCS * (DISC_SIZE - OVERLAP) + OVERLAP,
