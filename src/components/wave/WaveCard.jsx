@@ -29,7 +29,8 @@ export function WaveCard({ width, disabled = false }) {
   const { picks, isLoaded, sounding } = useWavePicks(settings, { disabled });
   const chosen = describeSettings(t, settings);
   const playing = useContextLabel().name;
-  const isOtherWave = isLoaded && playing !== chosen;
+  const isOtherWave =
+    isLoaded && ![chosen, joinFacts(t('offline'), chosen)].includes(playing);
   const status = joinFacts(
     t(sounding ? 'playingNow' : 'paused'),
     isOtherWave && playing,

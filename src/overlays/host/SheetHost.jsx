@@ -75,10 +75,12 @@ function Panel({ isPopover, ...panel }) {
 export function SheetHost({ sheetList, menus, broad }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { sheets, tapGuard } = useServices();
+  const { sheets, tapGuard, isTvLayout } = useServices();
   const current = useStore(sheets.current);
   const shown = useShownSheet(current);
-  const isPopover = useIsComputer() && menus.includes(shown?.name);
+  const hasPointer = !useStore(isTvLayout);
+  const isPopover =
+    useIsComputer() && hasPointer && menus.includes(shown?.name);
   if (!shown) {
     return null;
   }

@@ -14,8 +14,16 @@ import { RADIUS } from '../../../theme/metrics.js';
 import { themedStyles } from '../../../theme/theme.js';
 import { RuleRow, TrackCount } from './RuleRow.jsx';
 
-/** A group's sentence, which ends in `children`, then its members and the buttons that add one. */
-function Group({ group, counts = {}, isRoot, onChange, form, children }) {
+/** A group's sentence, which ends in `children` and has any `action` beside it, then its members and the buttons that add one. */
+function Group({
+  group,
+  counts = {},
+  isRoot,
+  onChange,
+  form,
+  action,
+  children,
+}) {
   const styles = useStyles();
   const { t } = useTranslation('rules');
   const { match, members } = group;
@@ -23,19 +31,20 @@ function Group({ group, counts = {}, isRoot, onChange, form, children }) {
   const add = member => setMembers([...members, member]);
   return (
     <>
-      <View style={[styles.line, isRoot && styles.wrapping]}>
-        <Text variant="row">{t('match')}</Text>
-        <Select
-          pill
-          label={t('match')}
-          options={['all', 'any'].map(value => ({ value, title: t(value) }))}
-          value={match}
-          onChange={chosen => onChange({ ...group, match: chosen })}
-        />
-        <Text variant="row" style={!isRoot && styles.fill}>
-          {t('ofThese')}
-        </Text>
-        {children}
+      <View style={styles.head}>
+        <View style={styles.line}>
+          <Text variant="row">{t('match')}</Text>
+          <Select
+            pill
+            label={t('match')}
+            options={['all', 'any'].map(value => ({ value, title: t(value) }))}
+            value={match}
+            onChange={chosen => onChange({ ...group, match: chosen })}
+          />
+          <Text variant="row">{t('ofThese')}</Text>
+          {children}
+        </View>
+        {action}
       </View>
       {members.map(member => {
         const Member = member.members ? InnerGroup : RuleRow;
@@ -79,12 +88,16 @@ function InnerGroup({ node, count, onRemove, ...group }) {
   const { t } = useTranslation('rules');
   return (
     <View role="group" aria-label={t('group')} style={styles.inner}>
-      <Group group={node} {...group}>
-        <View style={styles.end}>
-          {count !== undefined && <TrackCount count={count} />}
-          <RowButton icon={X} label={t('removeGroup')} onPress={onRemove} />
-        </View>
-      </Group>
+      <Group
+        group={node}
+        {...group}
+        action={
+          <>
+            {count !== undefined && <TrackCount count={count} />}
+            <RowButton icon={X} label={t('removeGroup')} onPress={onRemove} />
+          </>
+        }
+      />
     </View>
   );
 }
@@ -104,12 +117,16 @@ export function RuleCard(root) {
 }
 
 const useStyles = themedStyles(colors => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  wrapping: { flexWrap: 'wrap' },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
   overCounts: { marginLeft: 'auto' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  end: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
   inner: {
     marginHorizontal: -8,
     padding: 8,

@@ -45,6 +45,7 @@ export function RuleRow({ node: condition, count, onChange, onRemove, form }) {
   const invalid = form.showsProblems && !ruleOfCondition(condition);
   const change = fields => onChange({ ...condition, ...fields });
 
+  const chooser = form.isRoomy ? styles.evenChooser : styles.wholeChooser;
   const choosers = (
     <>
       <Select
@@ -52,7 +53,7 @@ export function RuleRow({ node: condition, count, onChange, onRemove, form }) {
         options={fieldOptions(t, field)}
         value={field}
         onChange={chosen => onChange(newCondition(chosen, key))}
-        style={styles.chooser}
+        style={chooser}
       />
       <Select
         label={t('operator')}
@@ -65,7 +66,7 @@ export function RuleRow({ node: condition, count, onChange, onRemove, form }) {
         }))}
         value={operator}
         onChange={chosen => change({ operator: chosen })}
-        style={styles.chooser}
+        style={chooser}
       />
     </>
   );
@@ -86,7 +87,11 @@ export function RuleRow({ node: condition, count, onChange, onRemove, form }) {
   return (
     <View role="group" aria-label={t('ruleOn', { name })}>
       <View style={styles.line}>
-        {choosers}
+        {form.isRoomy ? (
+          choosers
+        ) : (
+          <View style={styles.wrapped}>{choosers}</View>
+        )}
         {form.isRoomy && value}
         <View style={styles.remove}>
           <RowButton
@@ -107,7 +112,10 @@ export function RuleRow({ node: condition, count, onChange, onRemove, form }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   beneath: { marginTop: 8, marginBottom: 6 },
-  chooser: { flex: 1 },
+  evenChooser: { flex: 1 },
+  // Long words take a line of their own rather than be cut.
+  wholeChooser: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  wrapped: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   value: {
     flex: 1.9,
     minWidth: 200,
