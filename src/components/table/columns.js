@@ -9,7 +9,7 @@ export const FOOT_CLEARANCE = 128;
 const COLUMNS = [
   { name: 'lead', width: 40, sorts: ['own'] },
   { name: 'title', width: 170, grow: 3, sorts: ['title'] },
-  { name: 'time', width: 130, sorts: ['time'] },
+  { name: 'time', width: 146, sorts: ['time'] },
   { name: 'artist', width: 130, grow: 1, sorts: ['trackArtist', 'artist'] },
   { name: 'album', width: 130, grow: 1, sorts: ['album'] },
   { name: 'genre', width: 110, grow: 0.5, sorts: [] },
