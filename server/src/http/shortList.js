@@ -19,3 +19,6 @@ export function pageOf(items, { limit, cursor = 0 }) {
     total: items.length,
   };
 }
+
+/** A list that is never cut into pages. */
+export const singlePage = items => pageOf(items, { limit: items.length });

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { cursorAfter } from '../http/shortList.js';
+import { cursorAfter, singlePage } from '../http/shortList.js';
 import { describeReason } from './reasons.js';
 import {
   countProblems,
@@ -20,7 +20,7 @@ export async function listFolders(db) {
       unavailableDetail: why.detail,
     };
   });
-  return { items, nextCursor: null, total: items.length };
+  return singlePage(items);
 }
 
 // Paged by count, since a path can be longer than a cursor may be.

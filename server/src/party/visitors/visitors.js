@@ -8,6 +8,7 @@ import {
 import { hashSecret } from '../../accounts/codes.js';
 import { openSession } from '../../accounts/sessions.js';
 import { Refusal, badRequest, conflict } from '../../errors.js';
+import { singlePage } from '../../http/shortList.js';
 import { changeOwnParty, partyOver, removedFromParty } from '../parties.js';
 import { announceParty } from '../partyUpdates.js';
 import { findPeople } from '../viewQueries.js';
@@ -84,7 +85,7 @@ export async function listOwnFolders(db, caller) {
     ...folder,
     name: path.basename(folder.path),
   }));
-  return { items, nextCursor: null, total: items.length };
+  return singlePage(items);
 }
 
 export const letVisitorsIn = (db, caller, folderIds) =>

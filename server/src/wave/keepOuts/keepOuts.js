@@ -6,6 +6,7 @@ import { lockUser } from '../../accounts/userQueries.js';
 import { notifyDevices } from '../../database/notifyDevices.js';
 import { orNotFound } from '../../errors.js';
 import { libraryId } from '../../http/schemas.js';
+import { singlePage } from '../../http/shortList.js';
 import { FINDERS } from '../../library/items.js';
 import { inOrderUntil } from '../../listening/inOrderUntil.js';
 import { upsertKeepOuts } from '../../listening/keepOutQueries.js';
@@ -87,5 +88,5 @@ export async function listKeepOuts(db, caller) {
       Object.assign(byTarget[found.id], labelOf(found));
     }
   }
-  return { items, nextCursor: null, total: items.length };
+  return singlePage(items);
 }
