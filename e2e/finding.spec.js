@@ -1,5 +1,4 @@
-import { writeMusic } from '../server/test/support/music.js';
-import { test as base, expect } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { expectPlaying, expectTitles, item } from './support/librarySteps.js';
 import {
   button,
@@ -26,18 +25,10 @@ const TRACKS = [
   tags: { TPUB, ...(COMPOSER && { COMPOSER, WORK: 'Quartet in D' }) },
 }));
 
-const test = base.extend({
-  async listener({ page, startServer }, use, testInfo) {
-    const MUSIC_DIR = testInfo.outputPath('music');
-    await writeMusic(MUSIC_DIR, TRACKS);
-    const server = await startServer({ MUSIC_DIR });
-    await server.scanned();
-    const member = await server.addUser();
-    await signIn(page, server, member);
-    await use(member);
-  },
+test.beforeEach(async ({ page, serveMusic }) => {
+  const server = await serveMusic(TRACKS);
+  await signIn(page, server, await server.addUser());
 });
-test.beforeEach(({ listener }) => listener);
 
 const checkbox = (page, name) =>
   page.getByRole('checkbox', { name, exact: true });

@@ -1,4 +1,3 @@
-import { writeMusic } from '../server/test/support/music.js';
 import { expect, test as base } from './support/fixtures.js';
 import {
   chooseTileAction,
@@ -20,11 +19,8 @@ const TRACKS = LETTERS.flatMap(letter =>
 
 const test = base.extend({
   /** `page` signed in as the `member` of a `server` that has TRACKS. */
-  async longLibrary({ page, startServer }, use, testInfo) {
-    const MUSIC_DIR = testInfo.outputPath('music');
-    await writeMusic(MUSIC_DIR, TRACKS);
-    const server = await startServer({ MUSIC_DIR });
-    await server.scanned();
+  async longLibrary({ page, serveMusic }, use) {
+    const server = await serveMusic(TRACKS);
     const member = await server.addUser();
     await signIn(page, server, member);
     await use({ server, member });

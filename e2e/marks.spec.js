@@ -1,4 +1,3 @@
-import { writeMusic } from '../server/test/support/music.js';
 import { expect, test } from './support/fixtures.js';
 import { expectPlaying, item } from './support/librarySteps.js';
 import {
@@ -50,21 +49,17 @@ test('stars and hearts given offline reach another open device', async ({
 
 test('an audiobook goes on where another device left it, and Info shows its way', async ({
   page,
-  startServer,
+  serveMusic,
   openDevice,
-}, testInfo) => {
-  const MUSIC_DIR = testInfo.outputPath('music');
-  await writeMusic(MUSIC_DIR, [
-    {
-      path: 'Ferry/1.wav',
-      title: 'Low Water',
-      album: 'Ferry',
-      genre: 'Hörbuch',
-      seconds: 1000,
-    },
-  ]);
-  const server = await startServer({ MUSIC_DIR, ANALYSIS: 'off' });
-  await server.scanned();
+}) => {
+  const chapter = {
+    path: 'Ferry/1.wav',
+    title: 'Low Water',
+    album: 'Ferry',
+    genre: 'Hörbuch',
+    seconds: 1000,
+  };
+  const server = await serveMusic([chapter], { ANALYSIS: 'off' });
   const owner = await server.addUser('owner');
   const laptop = await openDevice();
   for (const device of [page, laptop]) {

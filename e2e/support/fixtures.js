@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { DEMO_MUSIC_DIR } from '../../dev/demoMusic/composeDemoMusic.js';
 import { SAMPLE_MUSIC_DIR } from '../../dev/sampleMusic.js';
+import { writeMusic } from '../../server/test/support/music.js';
 import { hostServer } from './hostedServer.js';
 import { signIn } from './steps.js';
 
@@ -34,6 +35,17 @@ export const test = base.extend({
       return started.at(-1);
     });
     await Promise.all(started.map(server => server.close()));
+  },
+
+  /** `serveMusic(tracks, variables)`: such a server, once it has scanned these tracks. */
+  async serveMusic({ startServer }, use, testInfo) {
+    await use(async (tracks, variables) => {
+      const MUSIC_DIR = testInfo.outputPath('music');
+      await writeMusic(MUSIC_DIR, tracks);
+      const server = await startServer({ MUSIC_DIR, ...variables });
+      await server.scanned();
+      return server;
+    });
   },
 
   /** Fails the test on an uncaught error, or on a request to anything but a chosen server. */

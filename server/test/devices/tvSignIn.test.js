@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { createApiCaller } from '../support/apiCaller.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
+
+const server = await startSharedServer();
 
 describe('signing a TV in by its code', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
-
   const showCode = async () =>
     (await server.nobody.post('/api/auth/tv', { name: 'Living room' })).body;
   const collect = async secret =>

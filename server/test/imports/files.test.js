@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { after, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { IMPORT_MAX } from '../../../protocol/imports.js';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { bring, preview, settled, apply, undo } from './bring.js';
 import {
   iTunesXml,
@@ -25,8 +25,7 @@ import {
   march,
 } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 const isStored = async id =>
   (await readdir(`${server.variables.DATA_DIR}/imports`)).includes(id);

@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { it } from 'node:test';
 import { jellyfinStandIn } from '../../../dev/formerServers/jellyfin.js';
 import { plexStandIn } from '../../../dev/formerServers/plex.js';
 import { serveFormerServer } from '../../../dev/formerServers/serveFormerServer.js';
 import { subsonicStandIn } from '../../../dev/formerServers/subsonic.js';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { apply, settled } from './bring.js';
 import { MUSIC, PLAYLISTS, allThatIsStored, household } from './household.js';
 import { FERRY, listenerWithMusic } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 const owner = await server.addUser('owner');
 const [{ password, token }] = household.people;
 const byPassword = { username: ' Admin', password };

@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import omit from 'lodash/omit.js';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { whenBlocked } from '../support/whenBlocked.js';
 import { apply, preview } from './bring.js';
 import { iTunesXml } from './exports.js';
 import { FERRY, listenerWithMusic } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 describe('an import whose work is cut off', () => {
   it('leaves nothing, and can be applied again', async () => {

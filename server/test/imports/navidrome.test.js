@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { it } from 'node:test';
 import { navidromeFiles } from '../../../dev/formerServers/navidromeDatabase.js';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { apply, preview, settled } from './bring.js';
 import { zipOf } from './exports.js';
 import { MUSIC, PLAYLISTS, allThatIsStored, household } from './household.js';
 import { FERRY, listenerWithMusic } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 const owner = await server.addUser('owner');
 const files = await navidromeFiles(household);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from '../wave/seedRandom.js';
 import { countOf, listenerOf } from '../wave/styles.js';
 import { eventOf, idsOf, send, startWave } from '../wave/waveLibrary.js';
@@ -16,8 +16,7 @@ import {
   march,
 } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 const rate = (person, { id }, rating) =>
   person.put(`/api/tracks/${id}/rating`, { rating });

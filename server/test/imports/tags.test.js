@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, it } from 'node:test';
+import { it } from 'node:test';
 import sql from 'sql-template-tag';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { apply, settled } from './bring.js';
 import { listenerWithMusic } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 it("gives the tags of a listener's own tracks to whoever claims them", async () => {
   const person = await listenerWithMusic(server);

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { WALKED_FROM_TRACKS } from '../../src/library/shuffleQueries.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { addListener, addTracks } from '../wave/waveLibrary.js';
 import { read } from './libraryServer.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 test('a shuffle keeps its order as the library grows large, and meets each of its tracks once', async () => {
   const [member, stranger] = [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
-import { startTestServer } from '../support/testServer.js';
+import { describe, it } from 'node:test';
+import { startSharedServer } from '../support/sharedServer.js';
 import { addListenerWith, MARCH, noon } from './listeningCases.js';
 
 const playsIn = ({ steps }) => steps.map(({ plays }) => plays);
@@ -9,8 +9,7 @@ const hoursIn = ({ playsByHour }) =>
     hours.flatMap((plays, hour) => (plays ? [[day, hour, plays]] : [])),
   );
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 describe('the days and hours of a listener', () => {
   // Each has a play just before its days, and one just after. `hours` are [weekday from Monday, hour, plays].

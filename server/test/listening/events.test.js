@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { EVENT_BATCH_MAX } from '../../../protocol/events.js';
 import { findTracks } from '../../src/library/trackQueries.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import {
   addListener,
   addTracks,
@@ -19,22 +19,20 @@ const counts = (accepted, duplicates, rejected) => ({
   rejected,
 });
 
+const server = await startSharedServer();
+
 describe('play events', () => {
-  let server, user, track, other;
+  let user, track, other;
 
   async function isLiked() {
     const caller = { userId: user.user.id, folderIds: [user.folderId] };
     return (await findTracks(server.db, caller, [track.id]))[0].liked;
   }
 
-  before(async () => {
-    server = await startTestServer();
-  });
   beforeEach(async () => {
     user = await addListener(server);
     [track, other] = await addTracks(server.db, user.folderId, [{}, {}]);
   });
-  after(() => server.close());
 
   it('counts an event once: resent, twice in a batch, or racing', async () => {
     const event = eventOf('finish', track);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { recordEvents } from '../../src/listening/events.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { eventOf, send } from '../wave/waveLibrary.js';
 import { addListenerWith, MARCH, noon } from './listeningCases.js';
 
@@ -12,8 +12,7 @@ const ranked = entries =>
     plays,
   ]);
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 describe('what a listener played', () => {
   const LIBRARY = [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import fc from 'fast-check';
 import maxBy from 'lodash/maxBy.js';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../src/listening/marks.js';
 import { mergeHistory } from '../../src/listening/mergeQueries.js';
 import { handOnMarks } from '../../src/listening/successionQueries.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import {
   addListener,
   addTracks,
@@ -30,21 +30,19 @@ const mark = (subject, subjectId, field, value, at = minutesAgo(0)) => ({
   at,
 });
 
+const server = await startSharedServer();
+
 describe('the listener’s own marks', () => {
-  let server, user, caller, one, two, three;
+  let user, caller, one, two, three;
   const get = async path => (await user.get(`/api/${path}`)).body;
   const idsIn = async path => (await get(path)).items.map(({ id }) => id);
   const rate = (path, rating) => user.put(`/api/${path}/rating`, { rating });
 
-  before(async () => {
-    server = await startTestServer();
-  });
   beforeEach(async () => {
     user = await addListener(server);
     caller = { userId: user.user.id, folderIds: [user.folderId] };
     [one, two, three] = await addTracks(server.db, user.folderId, [{}, {}, {}]);
   });
-  after(() => server.close());
 
   it('rates tracks and albums in whole stars, and sorts and filters by that', async () => {
     for (const [list, idField] of [

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import {
   mergeHistory,
   unmergeHistory,
 } from '../../src/listening/mergeQueries.js';
 import { REFERENCES } from '../../src/listening/references.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import {
   addListener,
   addTracks,
@@ -15,13 +15,9 @@ import {
   send,
 } from '../wave/waveLibrary.js';
 
-describe("merging two tracks' history", () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
+const server = await startSharedServer();
 
+describe("merging two tracks' history", () => {
   /** Columns that refer to tracks or albums, by a foreign key or only by their name, and are not in REFERENCES. */
   async function unknownReferences(kind) {
     const columns = await server.db.rows(sql`

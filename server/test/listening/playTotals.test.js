@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
@@ -12,7 +12,7 @@ import { mergeHistory } from '../../src/listening/mergeQueries.js';
 import { createLog } from '../../src/startup/log.js';
 import { run } from '../hosting/usedHousehold.js';
 import { needsProgram } from '../support/programs.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import {
   addListener,
   addTracks,
@@ -21,13 +21,9 @@ import {
   send,
 } from '../wave/waveLibrary.js';
 
-describe('the totals of each user and track', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
+const server = await startSharedServer();
 
+describe('the totals of each user and track', () => {
   it('counts a play once, and keeps the latest time when an older play comes late', async () => {
     const user = await addListener(server);
     const [track] = await addTracks(server.db, user.folderId, [{}]);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { CHIPS, rulesOfChips } from '../../../protocol/rules/chips.js';
 import {
@@ -10,12 +10,11 @@ import {
 import { moodMisfit } from '../../../protocol/waveFit.js';
 import { createIndexes } from '../../src/wave/index/indexes.js';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { fits, plainTrack } from './plainFilter.js';
 import { NAMES, addRandomLibrary, daysAgo } from './randomLibrary.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 const library = await addRandomLibrary(server);
 const { listener } = library;
 

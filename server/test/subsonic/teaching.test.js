@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
-import { startTestServer } from '../support/testServer.js';
+import { beforeEach, describe, it } from 'node:test';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from '../wave/seedRandom.js';
 import { startWave } from '../wave/waveLibrary.js';
 import { connectApp } from './connectApp.js';
@@ -24,12 +24,9 @@ const eventsOf = async user =>
     trackId,
   ]);
 
+const server = await startSharedServer();
+
 describe('listening in another app', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
   beforeEach(seedRandom);
 
   it('counts a scrobble at once, and the finish inferred from it adds no play', async () => {
