@@ -1,4 +1,5 @@
 import { DEVICE_NAME_MAX, tidyUsername } from './accounts.js';
+import { nameProblem } from './nameProblem.js';
 
 /** A transfer's target has this long to make sound, and must stay online for as long. */
 export const TRANSFER_WINDOW_MS = 10_000;
@@ -31,11 +32,5 @@ export const TV_CODE_MINUTES = 10;
 
 export const tidyDeviceName = tidyUsername;
 
-/** The error code for a name that a device cannot have, or undefined. */
-export function deviceNameProblem(typed) {
-  const length = [...tidyDeviceName(typed)].length;
-  if (length === 0) {
-    return 'name_missing';
-  }
-  return length > DEVICE_NAME_MAX ? 'name_too_long' : undefined;
-}
+export const deviceNameProblem = typed =>
+  nameProblem(tidyDeviceName(typed), DEVICE_NAME_MAX);

@@ -1,4 +1,4 @@
-import { isBlank } from './blankText.js';
+import { nameProblem } from './nameProblem.js';
 
 export const PLAYLIST_NAME_MAX = 100;
 export const PLAYLIST_TRACKS_MAX = 20_000;
@@ -11,11 +11,5 @@ export const tidyPlaylistName = typed =>
     .replace(/[\r\n\t]+/g, ' ')
     .trim();
 
-/** The error code for a name that a playlist cannot have, or undefined. */
-export function playlistNameProblem(typed) {
-  if (isBlank(typed)) {
-    return 'name_missing';
-  }
-  const { length } = [...tidyPlaylistName(typed)];
-  return length > PLAYLIST_NAME_MAX ? 'name_too_long' : undefined;
-}
+export const playlistNameProblem = typed =>
+  nameProblem(tidyPlaylistName(typed), PLAYLIST_NAME_MAX);

@@ -140,6 +140,7 @@ describe('the list of online devices', () => {
     assert.equal((await rename('🎵'.repeat(60))).status, 204);
     for (const [name, code] of [
       [' ', 'name_missing'],
+      ['\u3164', 'name_missing'],
       ['x'.repeat(61), 'name_too_long'],
       ['a\0', 'bad_request'],
     ]) {
