@@ -1,9 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
+import { joinAnalysis } from '../library/trackQueries.js';
 import { ANALYSIS_VERSION } from './analysisVersion.js';
-
-/** Joins to each track `t` the analysis `an` of the sound that it has now. */
-export const analysisJoin = sql`
-  left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
 
 export const isWaiting = sql`
   coalesce(an.retry_at <= now(), an.version < ${raw(String(ANALYSIS_VERSION))}, true)`;
@@ -29,5 +26,5 @@ export const countProgress = (db, folderId) =>
       count(*) filter (where ${isRecent})::integer as recent,
       sum(t.duration_ms) filter (where ${isRecent})::float8 as "recentMs",
       1000 * date_part('epoch', now() - min(an.analysed_at) filter (where ${isRecent})) as "elapsedMs"
-    from tracks t ${analysisJoin}
+    from tracks t ${joinAnalysis}
     where t.available and t.folder_id = ${folderId}`);

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
+import { joinAnalysis } from '../library/trackQueries.js';
 import { ANALYSIS_VERSION } from './analysisVersion.js';
 import { encodeFeatures } from './features.js';
-import { analysisJoin } from './progressQueries.js';
 
 /** A tag further than this from half or double the measured tempo is about something else. */
 const OCTAVE_TOLERANCE = 0.08;
@@ -25,7 +25,7 @@ async function derive(tx, scope) {
         sum(t.duration_ms * 10 ^ (${trackLufs} / 10)) / sum(t.duration_ms) filter (where ${trackLufs} is not null)
       ))::real as lufs,
         case when count(an.track_peak_db) >= count(an.track_lufs) then max(an.track_peak_db) end as peak_db
-      from tracks t ${analysisJoin}
+      from tracks t ${joinAnalysis}
       where ${scope} and t.available and t.duration_ms > 0
       group by t.album_id having count(an.track_id) = count(*))
     update track_analysis an set album_lufs = album.lufs, album_peak_db = album.peak_db

@@ -74,6 +74,7 @@ const trackDetailColumns = sql`
   ${onAlbumColumns}, t.tag_moods as moods, t.comment,
   t.recording_mbid as "musicBrainzId", t.channels`;
 
+/** Joins to each track `t` the analysis `an` of the sound that it has now. */
 export const joinAnalysis = sql`left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key`;
 
 export const trackJoins = caller => sql`

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { SUBJECTS } from '../library/subjectQueries.js';
-import { knownMarks, timeOfChoice } from './markQueries.js';
+import { knownMarks, receiveMarks, timeOfChoice } from './markQueries.js';
 
 const LABELS = {
   track: sql`t.title as name, t.artist_name as detail`,
@@ -23,16 +23,13 @@ function knownKeepOuts(caller, marks) {
     from (${knownMarks(caller, { subject, type: 'boolean' }, marks)}) m join ${from} on ${id} = m."subjectId"`;
 }
 
-/** Stores `keptOut` marks of one subject, oldest first, and counts those that were `known` and `accepted` (new). */
+/** Stores and counts `keptOut` marks of one subject, oldest first. */
 export function upsertKeepOuts(db, caller, marks, now) {
   const [{ subject }] = marks;
   const at = timeOfChoice({ claimed: sql`m.at`, stored: sql`old.at`, now });
-  return db.row(sql`
-    with known as (${knownKeepOuts(caller, marks)}
-    ), received as (
-      insert into received_marks (user_id, id) select ${caller.userId}, id from known
-      on conflict do nothing returning id
-    ), stored as (
+  return receiveMarks(db, caller, {
+    known: knownKeepOuts(caller, marks),
+    store: sql`
       insert into wave_keep_outs as held (user_id, kind, target, name, detail, kept_out, at)
       select distinct on (m.target) ${caller.userId}::uuid, ${subject}, m.target, m.name, m.detail, m.value, ${at}
       from known m join received using (id)
@@ -40,9 +37,8 @@ export function upsertKeepOuts(db, caller, marks, now) {
       order by m.target, m.place desc
       on conflict (user_id, kind, target) do update
       set (name, kept_out, at, import_id) = (excluded.name, excluded.kept_out, excluded.at, null)
-      where excluded.at >= held.at or held.import_id is not null
-    )
-    select (select count(distinct place) from known)::integer as known, (select count(*) from received)::integer as accepted`);
+      where excluded.at >= held.at or held.import_id is not null`,
+  });
 }
 
 /** Adds keep-outs of one subject where the listener has made no choice. */

@@ -31,26 +31,35 @@ export function knownMarks(caller, { subject, type }, marks) {
     select m.* from m join ${from} on ${id} = m."subjectId" and ${wasVisible(caller)}`;
 }
 
-/** Stores marks of one subject and field, oldest first, and counts those that were `known` and `accepted` (new). */
+/**
+ * Runs `store` on the `known` marks, of which those that come for the first time are `received`.
+ * Counts both, as `known` and `accepted`.
+ */
+export const receiveMarks = (db, caller, { known, store }) =>
+  db.row(sql`
+    with known as (${known}
+    ), received as (
+      insert into received_marks (user_id, id) select ${caller.userId}, id from known
+      on conflict do nothing returning id
+    ), stored as (${store})
+    select (select count(distinct place) from known)::integer as known, (select count(*) from received)::integer as accepted`);
+
+/** Stores and counts marks of one subject and field, oldest first. */
 export function upsertMarks(db, caller, marks, now) {
   const mark = markTable(marks[0]);
   const { table, key, column } = mark;
   const at = timeOfChoice({ claimed: sql`m.at`, stored: sql`old.at`, now });
-  return db.row(sql`
-    with known as (${knownMarks(caller, mark, marks)}
-    ), received as (
-      insert into received_marks (user_id, id) select ${caller.userId}, id from known
-      on conflict do nothing returning id
-    ), stored as (
+  return receiveMarks(db, caller, {
+    known: knownMarks(caller, mark, marks),
+    store: sql`
       insert into ${table} as held (user_id, ${key}, ${column}, at)
       select distinct on (m."subjectId") ${caller.userId}::uuid, m."subjectId", m.value, ${at}
       from known m join received using (id)
       left join ${table} old on old.user_id = ${caller.userId} and old.${key} = m."subjectId"
       order by m."subjectId", m.place desc
       on conflict (user_id, ${key}) do update set ${column} = excluded.${column}, at = excluded.at, import_id = null
-      where excluded.at >= held.at or held.import_id is not null
-    )
-    select (select count(distinct place) from known)::integer as known, (select count(*) from received)::integer as accepted`);
+      where excluded.at >= held.at or held.import_id is not null`,
+  });
 }
 
 /** Makes the wave read this listener's marks again, in every server process. */

@@ -1,6 +1,5 @@
 import sql from 'sql-template-tag';
-import { analysisJoin } from '../analysis/progressQueries.js';
-import { soundColumns } from '../library/trackQueries.js';
+import { joinAnalysis, soundColumns } from '../library/trackQueries.js';
 import { trackIsPlayable } from '../library/visibilityQueries.js';
 
 // Where the two lengths disagree, some frames could not be read, and the count is short.
@@ -15,7 +14,7 @@ export const findTrackFile = (db, caller, trackId) =>
         coalesce(t.start_second, 0) as "startSecond", t.end_second as "endSecond",
         coalesce(t.file_size_bytes, t.size_bytes)::float8 as "scannedSize", t.modified_ms::float8 as "modifiedMs",
         t.bit_rate_kbps as "bitRate", ${analysedSeconds} as "analysedSeconds"
-      from tracks t join music_folders f on f.id = t.folder_id ${analysisJoin}
+      from tracks t join music_folders f on f.id = t.folder_id ${joinAnalysis}
       where t.id = ${trackId} and ${trackIsPlayable(caller)}`,
     'track-file',
   );

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { wantedIds } from '../library/listQueries.js';
 import { trackIsVisible } from '../library/visibilityQueries.js';
 import { shownTrack, shownTrackJoins } from './viewQueries.js';
 
@@ -37,7 +38,7 @@ export async function findIdeas(db, caller, limit) {
 export async function findShownTracks(db, ids) {
   const rows = await db.rows(sql`
     select ${shownTrack} as track
-    from unnest(${ids}::bigint[]) with ordinality as wanted (id, place)
+    from ${wantedIds(ids)}
     join tracks t on t.id = wanted.id ${shownTrackJoins} order by place`);
   return rows.map(({ track }) => track);
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { RATING_PER_STAR } from '../../../../protocol/marks.js';
-import { analysisJoin, isWaiting } from '../progressQueries.js';
+import { joinAnalysis } from '../../library/trackQueries.js';
+import { isWaiting } from '../progressQueries.js';
 
 /** Each folder has its own kind of job, so that a worker takes only what it can read. */
 export const taskName = folderId => `analyse-folder-${folderId}`;
@@ -36,7 +37,7 @@ export const queueWaitingTracks = (db, folderId, limit) =>
                 count(*) filter (where ${isWaiting}) over album / 2 + 1 then 1
             else 2
           end + case when an.features is null then 0 else 3 end as priority
-        from tracks t ${analysisJoin}
+        from tracks t ${joinAnalysis}
         left join (${favourites}) favourite on favourite.track_id = t.id
         where t.available and t.folder_id = ${folderId}
         window album as (partition by t.album_id)),
@@ -70,5 +71,5 @@ export const findWaitingTrack = (db, folderId, trackId) =>
     select t.id, t.path, t.audio_key as "audioKey", t.duration_ms as "durationMs",
       t.start_second as "startSecond", t.end_second as "endSecond",
       1000 * date_part('epoch', an.retry_at - an.analysed_at) as "lastWaitMs"
-    from tracks t ${analysisJoin}
+    from tracks t ${joinAnalysis}
     where t.id = ${trackId} and t.folder_id = ${folderId} and t.available and ${isWaiting}`);

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { joinAnalysis } from '../../library/trackQueries.js';
 import { forEachPage } from '../cursorQueries.js';
 
 // A snapshot says which transactions had ended at some moment: all below `next`, but for those `running`.
@@ -36,7 +37,7 @@ export function forEachChangedPage(db, folderIds, snapshot, onRows) {
       to_json(nullif(t.tag_moods, '{}')) as moods,
       t.spoken, t.duration_ms as "durationMs", coalesce(an.bpm, t.tag_bpm) as bpm, an.features
     from tracks t
-    left join track_analysis an on an.track_id = t.id and an.audio_key = t.audio_key
+    ${joinAnalysis}
     where ${snapshot ? sql`t.id in (${changedIds(snapshot)})` : isInside}`;
   return db.transaction(tx => forEachPage(tx, query, onRows));
 }
