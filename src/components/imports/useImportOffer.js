@@ -1,5 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { managesAccount } from '../../account/managesAccount.js';
+import { useServerChange } from '../../hooks/useServerChange.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { closeOffer, fetchOffer } from '../../imports/offerApi.js';
@@ -7,16 +8,14 @@ import { closeOffer, fetchOffer } from '../../imports/offerApi.js';
 const queryKey = ['imports', 'offer'];
 
 export function useImportOffer() {
-  const { api, queryClient, session, toasts } = useListener();
+  const { api, session, toasts } = useListener();
   const { data, isLoading, isFetched } = useQuery({
     queryKey,
     queryFn: () => fetchOffer(api),
     enabled: useStore(session, managesAccount),
     meta: { saved: true, changesWith: ['imports'] },
   });
-  const { mutate: close } = useMutation({
-    mutationFn: () => closeOffer(api),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+  const { mutate: close } = useServerChange(queryKey, closeOffer, {
     onError: toasts.showFailure,
   });
   return { ...data, isAwaited: isLoading && !isFetched, close };

@@ -99,13 +99,14 @@ export const PageRow = memo(function PageRow({
 });
 
 /** As high as a SubjectRow at any text size, so that a list keeps its place when rows arrive. */
-export function BlankRow() {
+export function BlankRow(row) {
   return (
     <Row
       aria-hidden
       title={<Blank width={170} height={11} />}
       caption={<Blank width={110} height={9} />}
       leading={<Blank width={COVER_SIZE} height={COVER_SIZE} />}
+      {...row}
     />
   );
 }

@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   fetchAppSecrets,
   fetchInvites,
   fetchMembers,
   fetchSignedInDevices,
 } from '../../account/householdApi.js';
+import { useServerChange } from '../../hooks/useServerChange.js';
 import { useListener } from '../../hooks/useServices.js';
 import { fetchFolders } from '../../library/libraryApi.js';
 
@@ -30,14 +31,5 @@ export function useHousehold(name) {
 }
 
 /** A mutation through `request(api, variables)`, which stays pending until the lists show it. */
-export function useHouseholdChange(request, options) {
-  const { api, queryClient } = useListener();
-  return useMutation({
-    async mutationFn(variables) {
-      const answer = await request(api, variables);
-      await queryClient.invalidateQueries({ queryKey: ['household'] });
-      return answer;
-    },
-    ...options,
-  });
-}
+export const useHouseholdChange = (request, options) =>
+  useServerChange(['household'], request, options);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import { useMemo } from 'react';
@@ -11,7 +10,7 @@ import { ArtistTile } from '../../components/library/tiles/ArtistTile.jsx';
 import { describeEdition } from '../../components/library/facts.js';
 import { Shelf, useShelfFit } from '../../components/library/tiles/Shelf.jsx';
 import { TILE_GAP } from '../../components/library/tiles/Tile.jsx';
-import { useLibrarySource } from '../../components/library/useLibrary.js';
+import { useLibraryQuery } from '../../components/library/useLibrary.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { shelfOf, SHELVES } from '../../library/releases.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
@@ -22,10 +21,9 @@ const TILE = { shareOfPage: 0.105, min: 136, max: 220 };
 const TILES_WANTED = 4;
 
 function useSoundAlikes({ id, name }) {
-  const source = useLibrarySource();
-  return useQuery({
-    queryKey: ['library', source.name, 'sound-alikes', id],
-    queryFn: ({ signal }) => source.soundAlikes(id, signal),
+  return useLibraryQuery({
+    key: ['sound-alikes', id],
+    ask: (source, signal) => source.soundAlikes(id, signal),
     enabled: !namesNobody(name),
     meta: { changesWith: ['library'] },
   }).data;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTrackSorting } from '../../components/library/useLibrary.js';
+import { useTrackSorting } from '../../components/library/useSorting.js';
 import { playContext } from '../../library/library.js';
 import { GoneNotice, ItemPage } from '../library/ItemPage.jsx';
 import { TracksPage } from '../library/TracksPage.jsx';

@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useServerChange } from '../../hooks/useServerChange.js';
 import { useListener } from '../../hooks/useServices.js';
 import {
   countTaggedTracks,
@@ -39,14 +40,8 @@ export function useImports(name) {
 }
 
 /** A mutation through `request(api, variables)`, which stays pending until the screen shows it. */
-export function useImportChange(request, options) {
-  const { api, queryClient } = useListener();
-  return useMutation({
-    mutationFn: variables => request(api, variables),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['imports'] }),
-    ...options,
-  });
-}
+export const useImportChange = (request, options) =>
+  useServerChange(['imports'], request, options);
 
 /** The same for a lone button, whose failure has no place but a toast. */
 export const useImportAction = request =>

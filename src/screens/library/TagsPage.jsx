@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/library/tiles/Tile.jsx';
 import { PagedGrid } from '../../components/library/tiles/TileGrid.jsx';
-import { useSorting } from '../../components/library/useLibrary.js';
+import { useSorting } from '../../components/library/useSorting.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { useLink } from '../../hooks/useLink.js';
 import { SectionPage } from './SectionPage.jsx';

@@ -4,7 +4,7 @@ import { DownloadButton } from '../../components/downloads/DownloadButton.jsx';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedTracks } from '../../components/library/paged/PagedTracks.jsx';
 import { PlayButtons } from '../../components/library/PlayButtons.jsx';
-import { orderOf } from '../../components/library/useLibrary.js';
+import { orderOf } from '../../components/library/useSorting.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { useListener } from '../../hooks/useServices.js';

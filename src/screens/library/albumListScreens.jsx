@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { EmptyLibrary } from '../../components/library/EmptyLibrary.jsx';
 import { PagedAlbums } from '../../components/library/paged/PagedAlbums.jsx';
-import {
-  useOnlyDownloads,
-  useSorting,
-} from '../../components/library/useLibrary.js';
+import { useOnlyDownloads } from '../../components/library/useLibrary.js';
+import { useSorting } from '../../components/library/useSorting.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { filterOfShelf } from '../../library/releases.js';
 import { GoneNotice, ItemPage } from './ItemPage.jsx';

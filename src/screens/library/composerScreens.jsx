@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { DetailHeader } from '../../components/library/DetailHeader.jsx';
 import { PagedList } from '../../components/library/paged/PagedList.jsx';
 import { RingButton } from '../../components/library/PlayButtons.jsx';
-import { SubjectRow } from '../../components/library/SubjectRow.jsx';
+import { BlankRow, SubjectRow } from '../../components/library/SubjectRow.jsx';
+import { useFirstPage } from '../../components/library/paged/usePagedList.js';
 import {
   useSorting,
   useTrackSorting,
-} from '../../components/library/useLibrary.js';
-import { useFirstPage } from '../../components/library/paged/usePagedList.js';
-import { Blank } from '../../components/ui/Loading.jsx';
+} from '../../components/library/useSorting.js';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Row } from '../../components/ui/Row.jsx';
 import { Section } from '../../components/ui/Section.jsx';
@@ -25,13 +24,7 @@ import { TracksPage } from './TracksPage.jsx';
 
 const SHOWN_WORKS = 8;
 const SHOWN_RECORDINGS = 100;
-const BLANK_WORK = (
-  <Row
-    aria-hidden
-    title={<Blank width={170} height={11} />}
-    caption={<Blank width={110} height={9} />}
-  />
-);
+const BLANK_WORK = <BlankRow leading={null} />;
 
 export const ComposersScreen = () => (
   <TagsPage kind="composers" icon={Feather} />

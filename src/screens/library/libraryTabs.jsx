@@ -8,7 +8,7 @@ import {
   orderOf,
   useSorting,
   useTrackSorting,
-} from '../../components/library/useLibrary.js';
+} from '../../components/library/useSorting.js';
 import { FilteredTab } from './FilteredTab.jsx';
 import { SectionHead } from './LibraryHead.jsx';
 import { shortcutsOver } from './Shortcuts.jsx';

@@ -7,11 +7,11 @@ import { PagedList } from '../../components/library/paged/PagedList.jsx';
 import { SHELF_TILES } from '../../components/library/tiles/Shelf.jsx';
 import { sortedValue } from '../../components/library/sortedValue.js';
 import { PageRow } from '../../components/library/SubjectRow.jsx';
+import { useFirstPage } from '../../components/library/paged/usePagedList.js';
 import {
   useSorting,
   useTrackSorting,
-} from '../../components/library/useLibrary.js';
-import { useFirstPage } from '../../components/library/paged/usePagedList.js';
+} from '../../components/library/useSorting.js';
 import { Notice } from '../../components/ui/Notice.jsx';
 import { PageFrame } from '../../components/ui/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';

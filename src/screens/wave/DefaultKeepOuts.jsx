@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import BookHeadphones from 'lucide-react-native/icons/book-headphones';
 import TreePine from 'lucide-react-native/icons/tree-pine';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/ui/Card.jsx';
 import { Row, RowLink } from '../../components/ui/Row.jsx';
+import { useServerChange } from '../../hooks/useServerChange.js';
 import { useListener } from '../../hooks/useServices.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { defaultKeepOutsQuery, putLetIn } from '../../wave/waveApi.js';
@@ -13,15 +13,11 @@ const ICONS = { spoken: BookHeadphones, christmas: TreePine };
 function KindRow({ kind, trackCount, letIn, inSeason }) {
   const { t } = useTranslation('wave');
   const { api, toasts } = useListener();
-  const queryClient = useQueryClient();
-  const change = useMutation({
-    mutationFn: () => putLetIn(api, { kind, letIn: !letIn }),
-    onSuccess: () =>
-      queryClient.invalidateQueries({
-        queryKey: defaultKeepOutsQuery(api).queryKey,
-      }),
-    onError: toasts.showFailure,
-  });
+  const change = useServerChange(
+    defaultKeepOutsQuery(api).queryKey,
+    () => putLetIn(api, { kind, letIn: !letIn }),
+    { onError: toasts.showFailure },
+  );
   const name = t(`keptOut.${kind}.title`);
   const verb = letIn ? 'keepOut' : 'letIn';
   const state = letIn ? 'letIn' : inSeason ? 'inSeason' : 'out';

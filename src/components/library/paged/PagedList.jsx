@@ -9,10 +9,11 @@ import {
 import { QueryResult } from '../../ui/QueryResult.jsx';
 import { EmptyList } from '../EmptyLibrary.jsx';
 import { ListToolbar } from '../ListToolbar.jsx';
+import { orderOf } from '../useSorting.js';
 import { PagedRows } from './PagedRows.jsx';
 import { ScrollControls } from './ScrollControls.jsx';
 import { useKeepPlace } from './useKeepPlace.js';
-import { orderOf, useLibrarySource, useOnlyDownloads } from '../useLibrary.js';
+import { useLibrarySource, useOnlyDownloads } from '../useLibrary.js';
 import { usePagedList } from './usePagedList.js';
 import { useScrollPosition } from './useScrollPosition.js';
 
