@@ -6,7 +6,7 @@ import { deletions } from '../storage/table.js';
 import { lacksSpace } from './downloader.js';
 import { nullIfGone } from './downloadsApi.js';
 import { GUEST_DOWNLOADS_MAX } from './downloadSettings.js';
-import { findHeirs, findKeptIds, withKeptIds } from './keptTracks.js';
+import { findKeptIds, findSuccessors, withKeptIds } from './keptTracks.js';
 import { isDone, wholeIdsOf } from './manifest.js';
 import { WAVE, identify } from './subjects.js';
 
@@ -238,7 +238,7 @@ export function createCollectionActions({
         entries,
         fetchStates,
       });
-      const heirs = await findHeirs(before, unlistedIds, {
+      const successors = await findSuccessors(before, unlistedIds, {
         fetchers,
         fetchSuccessors,
       });
@@ -246,17 +246,17 @@ export function createCollectionActions({
         return;
       }
       const { leftOutIds } = collections.get(key);
-      for (const heir of heirs) {
-        const own = collections.get(heir.identity.key)?.leftOutIds;
-        save(heir.identity, heir.contents, union(own, leftOutIds));
+      for (const successor of successors) {
+        const own = collections.get(successor.identity.key)?.leftOutIds;
+        save(successor.identity, successor.contents, union(own, leftOutIds));
       }
       const keptIds = difference(
         unlistedIds,
-        heirs.flatMap(heir => heir.takenIds),
+        successors.flatMap(successor => successor.takenIds),
       );
       if (contents || keptIds.length > 0) {
         save(identity, { tracks: [], ...contents, keptIds }, leftOutIds);
-      } else if (kind === 'playlist' || heirs.length > 0) {
+      } else if (kind === 'playlist' || successors.length > 0) {
         await remove(subject);
       }
     },

@@ -35,7 +35,7 @@ export async function findKeptIds(
 }
 
 /** The artists who took over some of a downloaded artist's tracks, when a scan split or renamed that one. */
-export async function findHeirs(
+export async function findSuccessors(
   { kind, id },
   unlistedIds,
   { fetchers, fetchSuccessors },
@@ -43,7 +43,7 @@ export async function findHeirs(
   if (kind !== 'artist' || unlistedIds.length === 0) {
     return [];
   }
-  const heirs = await Promise.all(
+  const successors = await Promise.all(
     (await fetchSuccessors(id)).map(async artist => {
       const contents = await fetchers.artist(artist.id);
       const takenIds = intersection(
@@ -53,7 +53,7 @@ export async function findHeirs(
       return { identity: identify({ artist }), contents, takenIds };
     }),
   );
-  return heirs.filter(({ takenIds }) => takenIds.length > 0);
+  return successors.filter(({ takenIds }) => takenIds.length > 0);
 }
 
 /** `trackIds`, with each of `keptIds` at the place that it had in `oldIds`. */

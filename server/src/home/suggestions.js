@@ -8,7 +8,7 @@ import { meansChristmas } from '../../../protocol/genreMeanings.js';
 import { namesNobody } from '../../../protocol/library.js';
 import { findAlbums } from '../library/albumQueries.js';
 import { findArtists } from '../library/artistQueries.js';
-import { createFacts } from '../library/facts.js';
+import { createFactCache } from '../library/factCache.js';
 import { findTotals } from '../library/totalsQueries.js';
 import { calendarIn } from '../listening/history/periods.js';
 import { findKeepOuts } from '../wave/keepOuts/keepOutQueries.js';
@@ -66,7 +66,7 @@ async function describeMixes(db, caller, mixes) {
  * date and from what was played before it, so they stay the same all day, on any device and process.
  */
 export function createSuggestions(db) {
-  const { remember } = createFacts();
+  const { remember } = createFactCache();
 
   async function choose(caller, { day, start, since, keepOuts }) {
     const [played, forgotten] = await Promise.all([

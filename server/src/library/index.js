@@ -4,7 +4,7 @@ import { registerChipRoutes } from './chips/chipRoutes.js';
 import { createChips } from './chips/chips.js';
 import { createDirectories } from './directories/directories.js';
 import { registerDirectoryRoutes } from './directories/directoryRoutes.js';
-import { createMemories } from './facts.js';
+import { createLibraryCaches } from './factCache.js';
 import { registerItemRoutes } from './itemRoutes.js';
 import { registerListRoutes } from './listRoutes.js';
 import { createPaging } from './paging.js';
@@ -27,9 +27,9 @@ export function registerLibrary(
     ruleBook,
   },
 ) {
-  const memoryFor = createMemories();
-  const paging = createPaging({ db, ruleBook, memoryFor });
-  const chips = createChips({ db, ruleBook, memoryFor });
+  const cacheFor = createLibraryCaches();
+  const paging = createPaging({ db, ruleBook, cacheFor });
+  const chips = createChips({ db, ruleBook, cacheFor });
   const vocabularies = createVocabularies({ db, log, scanStatus });
   const { match, search } = createSearch({ db, vocabularies, playlistNames });
   const { sendCover, sendColour, close } = createCovers({

@@ -27,13 +27,13 @@ const KINDS = {
 };
 
 /** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
-export function createPaging({ db, ruleBook, memoryFor }) {
+export function createPaging({ db, ruleBook, cacheFor }) {
   /** Rules that set the order or a limit are worked out whole. Others become the list's conditions. */
   async function prepare(caller, { rules = { all: [] }, sort }, totals) {
     if (sort !== 'rules' && !isLimited(rules)) {
       return { scope: await ruleBook.scopeOf(db, caller, rules), rules };
     }
-    const remember = memoryFor(totals, { personal: true });
+    const remember = cacheFor(totals, { personal: true });
     const chosenIds = await remember(rules, () =>
       ruleBook.select(db, caller, rules),
     );
@@ -49,7 +49,7 @@ export function createPaging({ db, ruleBook, memoryFor }) {
       reversed: choice.reverse,
     });
     const list = narrowedTo();
-    const remember = memoryFor(totals, list);
+    const remember = cacheFor(totals, list);
     return { list, name, totals, remember, narrowedTo };
   }
 
@@ -110,7 +110,7 @@ export function createPaging({ db, ruleBook, memoryFor }) {
     /** Only the ids of a page, for a `list` that need not be of one of those kinds. */
     async idsAt(caller, list, { offset, limit }) {
       const totals = await findTotals(db, caller);
-      const remember = memoryFor(totals, list);
+      const remember = cacheFor(totals, list);
       const name = JSON.stringify(list);
       const start = await startAt({ list, name, remember }, offset);
       const places = await findPlaces(db, list, { ...start, limit });

@@ -1,7 +1,7 @@
 /** A track has any number of such rows, told apart by `key`, and all of them move. */
 const everyRow = (topic, key) => ({ topic, key });
 
-/** A listener has one such row. Of two, the one with the greater `latest` holds, or else the heir's. */
+/** A listener has one such row. Of two, the one with the greater `latest` holds, or else the successor's. */
 const onePerListener = (topic, options) => ({ topic, ...options });
 
 const NOT_HISTORY = null;

@@ -49,13 +49,13 @@ describe("merging two tracks' history", () => {
   it('moves plays, playlist entries and keep-outs, and lets the later like hold', async () => {
     const user = await addListener(server);
     const tracks = await addTracks(server.db, user.folderId, [{}, {}, {}, {}]);
-    const [likedLately, heir, likedLongAgo, otherHeir] = tracks;
+    const [likedLately, successor, likedLongAgo, otherSuccessor] = tracks;
     await send(
       user,
       eventOf('finish', likedLately),
       eventOf('like', likedLately, { at: minutesAgo(1) }),
-      eventOf('unlike', heir, { at: minutesAgo(2) }),
-      eventOf('unlike', otherHeir, { at: minutesAgo(3) }),
+      eventOf('unlike', successor, { at: minutesAgo(2) }),
+      eventOf('unlike', otherSuccessor, { at: minutesAgo(3) }),
       eventOf('like', likedLongAgo, { at: minutesAgo(4) }),
     );
     await user.post('/api/playlists', {
@@ -69,14 +69,14 @@ describe("merging two tracks' history", () => {
 
     await server.db.transaction(tx =>
       mergeHistory(tx, 'track', [
-        { fromId: likedLately.id, toId: heir.id },
-        { fromId: likedLongAgo.id, toId: otherHeir.id },
+        { fromId: likedLately.id, toId: successor.id },
+        { fromId: likedLongAgo.id, toId: otherSuccessor.id },
       ]),
     );
 
     const read = async (path, field) =>
       (await user.get(`/api/${path}`)).body.items.map(item => item[field]);
-    const [one, other] = [heir.id, otherHeir.id];
+    const [one, other] = [successor.id, otherSuccessor.id];
     assert.deepEqual(await read('events', 'trackId'), [
       one,
       one,
@@ -96,26 +96,29 @@ describe("merging two tracks' history", () => {
 
   async function mergeTwoLiked() {
     const user = await addListener(server);
-    const [lost, heir] = await addTracks(server.db, user.folderId, [{}, {}]);
+    const [lost, successor] = await addTracks(server.db, user.folderId, [
+      {},
+      {},
+    ]);
     const at = minutesAgo(9);
     await send(
       user,
-      ...[lost, heir].map(each => eventOf('like', each, { at })),
+      ...[lost, successor].map(each => eventOf('like', each, { at })),
     );
     await user.post('/api/wave/keep-outs', { kind: 'track', target: lost.id });
     await mergeHistory(server.db, 'track', [
-      { fromId: lost.id, toId: heir.id },
+      { fromId: lost.id, toId: successor.id },
     ]);
     const merges = await server.db.rows(
       sql`select id from merges where from_id = ${lost.id}`,
     );
-    return { user, heir, merges };
+    return { user, successor, merges };
   }
 
   it('brings back no like or keep-out that was taken back while it was merged', async () => {
-    const { user, heir, merges } = await mergeTwoLiked();
+    const { user, successor, merges } = await mergeTwoLiked();
     const list = async path => (await user.get(`/api/${path}`)).body.items;
-    await send(user, eventOf('unlike', heir));
+    await send(user, eventOf('unlike', successor));
     const [keepOut] = await list('wave/keep-outs');
     await user.delete(`/api/wave/keep-outs/${keepOut.id}`);
     await unmergeHistory(server.db, 'track', merges);

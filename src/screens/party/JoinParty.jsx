@@ -25,7 +25,7 @@ export function JoinParty({ code }) {
     <>
       {hasEnded && (
         <Card tinted role="status">
-          <Text variant="block">{t('door.party_over.title')}</Text>
+          <Text variant="block">{t('joining.party_over.title')}</Text>
         </Card>
       )}
       <Text tone="secondary">{t('join.steps')}</Text>

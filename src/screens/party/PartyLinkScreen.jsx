@@ -5,7 +5,7 @@ import { useListener, useServices } from '../../hooks/useServices.js';
 import { rememberScannedParty } from '../../devices/party/scannedParty.js';
 import ScannedCodeScreen from '../devices/ScannedCodeScreen.jsx';
 import { useHasEnded } from './useHasEnded.js';
-import { CheckingDoor, ClosedDoor } from './visit/Door.jsx';
+import { CheckingParty, CannotJoin } from './visit/JoinPage.jsx';
 
 function SignedOut(screen) {
   const { t } = useTranslation('party');
@@ -21,7 +21,7 @@ function SignedOut(screen) {
   }, [mayBeOn, services, code]);
 
   if (!mayBeOn) {
-    return hasEnded ? <ClosedDoor reason="party_over" /> : <CheckingDoor />;
+    return hasEnded ? <CannotJoin reason="party_over" /> : <CheckingParty />;
   }
   return (
     <ScannedCodeScreen {...screen}>

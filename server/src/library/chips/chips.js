@@ -36,7 +36,7 @@ const inOfferOrder = (kind, chips) =>
     ? orderBy(chips, 'value', 'desc')
     : orderBy(chips, ['count', 'value'], ['desc']);
 
-export function createChips({ db, ruleBook, memoryFor }) {
+export function createChips({ db, ruleBook, cacheFor }) {
   /** The chips that can narrow a list under `rules`, kind by kind, each with how many it leaves. */
   async function chipsOf(
     list,
@@ -51,7 +51,7 @@ export function createChips({ db, ruleBook, memoryFor }) {
     }
     const count = (some, lifetime) =>
       some.length > 0
-        ? memoryFor(totals, lifetime)([list, some, rules], () =>
+        ? cacheFor(totals, lifetime)([list, some, rules], () =>
             countChips(db, list, some, rules, scope),
           )
         : [];
@@ -66,7 +66,7 @@ export function createChips({ db, ruleBook, memoryFor }) {
   }
 
   async function namedIn(caller, query) {
-    const remember = memoryFor(await findTotals(db, caller));
+    const remember = cacheFor(await findTotals(db, caller));
     const byName = await remember('chip names', async () => {
       const kinds = Object.keys(CHIPS.tracks).filter(kind => !PERSONAL[kind]);
       return chipsByName([

@@ -1,6 +1,6 @@
 import countBy from 'lodash/countBy.js';
 import find from 'lodash/find.js';
-import { createFacts } from '../facts.js';
+import { createFactCache } from '../factCache.js';
 import { findTotals } from '../totalsQueries.js';
 import {
   findContents,
@@ -11,7 +11,7 @@ import {
 /** The library as it lies on disk. It is worked out from the tracks' paths, so no request touches a disk. */
 export function createDirectories({ db }) {
   // Their own, since one large directory would push out what is known of the other lists.
-  const facts = createFacts();
+  const facts = createFactCache();
 
   async function contentsOf(caller, { musicFolderId, path }) {
     const { revision } = await findTotals(db, caller);

@@ -41,13 +41,13 @@ function RemoveButton({ person }) {
   return <RowButton icon={X} label={t('label', { name })} onPress={ask} />;
 }
 
-function AtTheDoor({ people }) {
+function WaitingToJoin({ people }) {
   const { t } = useTranslation('party', { keyPrefix: 'people' });
   const { party, toasts } = useListener();
   const admit = person =>
     party.call(admitPerson, person).catch(toasts.showFailure);
   return (
-    <RowGroup label={t('atTheDoor')}>
+    <RowGroup label={t('waitingToJoin')}>
       {people.map(person => (
         <PersonRow
           key={person.id}
@@ -89,7 +89,7 @@ function Everyone({ party }) {
     <>
       {isInCharge && <VisitorSettings party={party} />}
       {isInCharge && visitors?.waiting.length > 0 && (
-        <AtTheDoor people={visitors.waiting} />
+        <WaitingToJoin people={visitors.waiting} />
       )}
       <RowGroup label={t('peopleCount', { count: people.length })}>
         {people.map(person => (

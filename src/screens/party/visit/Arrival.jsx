@@ -15,14 +15,19 @@ import { useRule } from '../../../hooks/useRule.js';
 import { useListener } from '../../../hooks/useServices.js';
 import { useSubmit } from '../../../hooks/useSubmit.js';
 import { useChosenServer } from '../../account/useChosenServer.js';
-import { CheckingDoor, ClosedDoor, Door, FINAL_REASONS } from './Door.jsx';
+import {
+  CheckingParty,
+  CannotJoin,
+  JoinPage,
+  FINAL_REASONS,
+} from './JoinPage.jsx';
 
 const CHECK_EVERY_MS = 5000;
 
 const isFinal = error => FINAL_REASONS.includes(error?.code);
 
 function NameForm({ visiting, link, joinCode, onRefused }) {
-  const { t } = useTranslation('party', { keyPrefix: 'door' });
+  const { t } = useTranslation('party', { keyPrefix: 'joining' });
   const navigation = useNavigation();
   const form = useForm({ defaultValues: { name: visiting.lastName() } });
   const { submit, busy } = useSubmit(
@@ -92,21 +97,21 @@ export function Arrival({ visiting, link }) {
   const isLedOn = useMembersWay(data?.joinCode);
 
   if (isFinal(error)) {
-    return <ClosedDoor reason={error.code} />;
+    return <CannotJoin reason={error.code} />;
   }
   if (!data || isLedOn) {
-    return error ? <ClosedDoor reason="away" /> : <CheckingDoor />;
+    return error ? <CannotJoin reason="away" /> : <CheckingParty />;
   }
   return data.isFull ? (
-    <ClosedDoor hostName={data.hostName} reason="full" />
+    <CannotJoin hostName={data.hostName} reason="full" />
   ) : (
-    <Door hostName={data.hostName}>
+    <JoinPage hostName={data.hostName}>
       <NameForm
         visiting={visiting}
         link={link}
         joinCode={data.joinCode}
         onRefused={refetch}
       />
-    </Door>
+    </JoinPage>
   );
 }

@@ -16,7 +16,7 @@ import { AddTracks } from '../AddTracks.jsx';
 import { PartyPeople } from '../people/PartyPeople.jsx';
 import { PartyRoom, ROOM_WIDTH } from '../room/PartyRoom.jsx';
 import { Arrival } from './Arrival.jsx';
-import { CheckingDoor, ClosedDoor } from './Door.jsx';
+import { CheckingParty, CannotJoin } from './JoinPage.jsx';
 
 const VIEWS = new Map([
   ['add', AddTracks],
@@ -33,10 +33,10 @@ function Inside({ Shown, open }) {
   const { data: party, isError } = usePartyQuery();
   const tint = useTint(party?.playing?.track.artworkUrl);
   if (!party) {
-    return isError ? <ClosedDoor reason="away" /> : <CheckingDoor />;
+    return isError ? <CannotJoin reason="away" /> : <CheckingParty />;
   }
   if (!party.isAdmitted) {
-    return <ClosedDoor hostName={party.host.username} reason="waiting" />;
+    return <CannotJoin hostName={party.host.username} reason="waiting" />;
   }
   return Shown ? (
     <View style={styles.column}>

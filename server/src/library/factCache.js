@@ -4,7 +4,7 @@ const REMEMBERED_FACTS = 200;
 const REMEMBERED_ROWS = 30_000;
 
 /** Remembers what was worked out about a library. Its revision belongs among the `about`. */
-export function createFacts() {
+export function createFactCache() {
   const facts = new LRUCache({
     max: REMEMBERED_FACTS,
     maxSize: REMEMBERED_ROWS,
@@ -19,13 +19,13 @@ export function createFacts() {
 }
 
 /**
- * `memoryFor(totals, { personal })` gives a `remember` that adds the library's revision. Likes and
+ * `cacheFor(totals, { personal })` gives a `remember` that adds the library's revision. Likes and
  * plays change a personal fact too, so that lasts only for the totals' moment.
  */
-export function createMemories() {
-  const lasting = createFacts();
-  const passing = createFacts();
-  return function memoryFor({ revision, moment }, { personal } = {}) {
+export function createLibraryCaches() {
+  const lasting = createFactCache();
+  const passing = createFactCache();
+  return function cacheFor({ revision, moment }, { personal } = {}) {
     return (about, find) =>
       personal
         ? passing.remember([revision, moment, about], find)

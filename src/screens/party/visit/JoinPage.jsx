@@ -19,7 +19,7 @@ export const FINAL_REASONS = [
 ];
 
 /** The page of someone who is outside a party. Its children go on a card. */
-export function Door({ hostName, children }) {
+export function JoinPage({ hostName, children }) {
   const { t } = useTranslation('party');
   const header = (
     <View style={styles.header}>
@@ -34,19 +34,19 @@ export function Door({ hostName, children }) {
   return <AuthLayout header={header}>{children}</AuthLayout>;
 }
 
-export const CheckingDoor = () => (
-  <Door>
+export const CheckingParty = () => (
+  <JoinPage>
     <CheckingLink />
-  </Door>
+  </JoinPage>
 );
 
 /** Says why there is no way in. Unless the `reason` is final, the page goes on by itself. */
-export function ClosedDoor({ hostName, reason }) {
-  const { t } = useTranslation('party', { keyPrefix: 'door' });
+export function CannotJoin({ hostName, reason }) {
+  const { t } = useTranslation('party', { keyPrefix: 'joining' });
   const navigation = useNavigation();
   const hasSignIn = useStore(useServices().account.listener, Boolean);
   return (
-    <Door hostName={hostName}>
+    <JoinPage hostName={hostName}>
       <View role="status" style={styles.reason}>
         <View style={styles.words}>
           <Heading level={2} variant="section">
@@ -65,7 +65,7 @@ export function ClosedDoor({ hostName, reason }) {
           onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
         />
       )}
-    </Door>
+    </JoinPage>
   );
 }
 
