@@ -102,11 +102,14 @@ describe('listening in another app', () => {
         await report(app, track, 'stopped', 140_000, { ignoreScrobble: true });
       }
 
-      const waves = await Promise.all([1, 2, 3, 4].map(() => startWave(user)));
+      const waves = [];
+      while (waves.length < 20) {
+        waves.push(await startWave(user));
+      }
       const unwanted = waves
         .flatMap(wave => wave.tracks)
         .filter(({ id }) => styles[skipped].some(track => track.id === id));
-      assert.ok(unwanted.length <= 8, `${unwanted.length} of 40`);
+      assert.ok(unwanted.length <= 40, `${unwanted.length} of 200`);
     });
   }
 });
