@@ -19,7 +19,7 @@ import { registerImports } from './imports/index.js';
 import { addArtworkUrls } from './library/artwork/artworkUrls.js';
 import { registerLibrary } from './library/index.js';
 import { openMusicFolders } from './library/musicFolders.js';
-import { createRuleBook } from './library/rules/ruleBook.js';
+import { createRuleResolver } from './library/rules/ruleResolver.js';
 import { registerListening } from './listening/index.js';
 import { registerMedia } from './media/index.js';
 import { registerParty } from './party/index.js';
@@ -41,14 +41,14 @@ async function registerAreas(
   { settings, log, db, bus, disks, folders, ffmpegPath, serverKey, watchMusic },
 ) {
   const mediaKeys = createMediaKeys(serverKey);
-  const ruleBook = createRuleBook({
+  const ruleResolver = createRuleResolver({
     findIncluded,
     // The wave, which comes later, knows each track's mood.
     feelsFor: caller => feelsFor(caller),
   });
   guardRoutes(api, { db, mediaKeys });
   await registerStatusRoutes(api, { db, settings, ffmpegPath });
-  registerAccounts(api, { db, settings, mediaKeys, ruleBook });
+  registerAccounts(api, { db, settings, mediaKeys, ruleResolver });
   const { scanner } = await registerScanner(api, {
     db,
     bus,
@@ -75,7 +75,7 @@ async function registerAreas(
     scanStatus: scanner.status,
     analysisStatus: analysis.status,
     playlistNames,
-    ruleBook,
+    ruleResolver,
   });
   const { sendStream, prepareStream } = registerMedia(api, {
     db,
@@ -89,14 +89,14 @@ async function registerAreas(
     db,
     bus,
     log,
-    ruleBook,
+    ruleResolver,
   });
   registerListening(api, { db, recordKeepOuts });
   const { filled, viewFor } = registerPlaylists(api, {
     db,
     bus,
     log,
-    ruleBook,
+    ruleResolver,
   });
   registerHome(api, { db, viewFor });
   await registerImports(api, { db, log, settings });
@@ -119,7 +119,7 @@ async function registerAreas(
     sendStream,
     prepareStream,
     paging,
-    ruleBook,
+    ruleResolver,
     viewFor,
     waves,
     recommender,

@@ -6,7 +6,7 @@ import {
   RECENT_QUEUE_TRACKS_MAX,
 } from '../../protocol/recentQueues.js';
 import { isHandBuilt } from '../playback/replacedQueue.js';
-import { withoutSequel } from '../playback/sequel.js';
+import { withoutLinedUpWave } from '../playback/linedUpWave.js';
 
 export const keyOfRecent = ({ kind, id }) => `${kind} ${id}`;
 
@@ -63,7 +63,7 @@ export function recentsIn(state, positionMs) {
     return [];
   }
   const { id: trackId, title, durationMs } = current.track;
-  const own = withoutSequel(state);
+  const own = withoutLinedUpWave(state);
   return [listIn(own, state), handBuiltIn(own, state)]
     .filter(Boolean)
     .map(({ kind, id, name, items, place, isWhole, goesOn }) => ({

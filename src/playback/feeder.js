@@ -4,7 +4,7 @@ import { toItems } from './playerState.js';
 import { removeItems, replaceItems, trimHistory, upcoming } from './queue.js';
 import { withoutPartialWorks } from './queuedWorks.js';
 import { retryDelayMs } from './retry.js';
-import { isOfSequel } from './sequel.js';
+import { isWavePick } from './linedUpWave.js';
 
 const MIN_UPCOMING = 3;
 /** About two hours, for an engine that plays on while the app sleeps. */
@@ -43,26 +43,26 @@ export function createFeeder({
     const { queue, feed } = state.get();
     const loose = upcoming(queue)
       .slice(keepNext ? 1 : 0)
-      .filter(feed.sequel ? isOfSequel : item => !item.pinned)
+      .filter(feed.linedUp ? isWavePick : item => !item.pinned)
       .filter(item => !(keepPrefetched && driver.hasPrefetched(item)));
     return withoutPartialWorks(loose, queue.items);
   }
 
   function addBatch(batch, dropped, keptIds = []) {
     const { feed, queue } = state.get();
-    const { context } = feed?.sequel ?? state.get();
+    const { context } = feed?.linedUp ?? state.get();
     const added = toItems(batch.tracks, context, batch.itemFields).filter(
       item => !keptIds.includes(item.track.id),
     );
     const extended = replaceItems(queue, dropped, added);
     const fed = batch.state ? { ...feed, state: batch.state } : null;
     const named = { context: batch.context ?? context };
-    // Until a sequel begins, the queue keeps its name and all of its own tracks.
+    // Until a lined-up wave begins, the queue keeps its name and all of its own tracks.
     state.change(
-      fed?.sequel
+      fed?.linedUp
         ? {
             queue: extended,
-            feed: { ...fed, sequel: { ...fed.sequel, ...named } },
+            feed: { ...fed, linedUp: { ...fed.linedUp, ...named } },
           }
         : { queue: trimHistory(extended, HISTORY_KEPT), feed: fed, ...named },
     );

@@ -16,7 +16,7 @@ import { createQueueActions } from './queueActions.js';
 import { recoverFromErrors } from './recovery.js';
 import { createReplacedQueue } from './replacedQueue.js';
 import { createResumePlaces } from './resumePlaces.js';
-import { createSequel } from './sequel.js';
+import { createLinedUpWave } from './linedUpWave.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createSnapshots } from './snapshot.js';
 import { soundPathOf } from './soundPath.js';
@@ -192,7 +192,7 @@ export function createPlayer({
       signal,
     }),
     ...feeder,
-    ...createSequel({ storage, state }),
+    ...createLinedUpWave({ storage, state }),
     ...snapshots,
     ...transport.controls,
     state: { get: state.get, subscribe: state.subscribe },

@@ -14,7 +14,7 @@ import {
   upcoming,
   withShuffle,
 } from './queue.js';
-import { withoutSequel } from './sequel.js';
+import { withoutLinedUpWave } from './linedUpWave.js';
 
 const HAND_PICKED = { kind: 'queue' };
 const UNDONE_IN_QUEUE = ['added', 'playingNext', 'removed', 'cleared'].map(
@@ -135,7 +135,7 @@ export function createQueueActions({
 
     /** A feed has no end to wait for, so there additions go ahead of its tracks. */
     add(tracks, itemFields) {
-      const { queue, feed } = withoutSequel(state.get());
+      const { queue, feed } = withoutLinedUpWave(state.get());
       const at = feed ? afterPinned(queue) : queue.items.length;
       insert(tracks, itemFields, at, 'player:added');
     },
@@ -228,7 +228,7 @@ export function createQueueActions({
     },
 
     setShuffle(isOn) {
-      const { queue, feed } = withoutSequel(state.get());
+      const { queue, feed } = withoutLinedUpWave(state.get());
       if (state.get().canShuffle) {
         state.change({
           queue: withShuffle(queue, isOn, { random, feed }),

@@ -5,7 +5,7 @@ import { classifyPlay } from '../../protocol/listening.js';
 import { isEndless, NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem, removeItems, restoreItems } from './queue.js';
 import { restOfWork } from './queuedWorks.js';
-import { withoutSequel } from './sequel.js';
+import { withoutLinedUpWave } from './linedUpWave.js';
 import { plannedEndMs } from './transitionPlan.js';
 
 /** Later in a track than this, Previous goes back to its start. */
@@ -122,9 +122,9 @@ export function createTransport({ state, driver, playhead, places, report }) {
       open(at(next), { play });
     } else if (hasMore) {
       awaitFeed(play);
-    } else if (feed?.sequel) {
+    } else if (feed?.linedUp) {
       pendingSteps = 0;
-      state.change(withoutSequel(state.get()));
+      state.change(withoutLinedUpWave(state.get()));
       advance({ play });
     } else if (feed) {
       pendingSteps = 0;

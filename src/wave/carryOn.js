@@ -3,11 +3,11 @@ import isEqual from 'lodash/isEqual.js';
 import { DEFAULT_WAVE_SETTINGS, SEED_TRACKS_MAX } from '../../protocol/wave.js';
 import { awaitsNewOrder } from '../playback/pagedFeed.js';
 import { isEndless } from '../playback/playerState.js';
-import { isOfSequel } from '../playback/sequel.js';
+import { isWavePick } from '../playback/linedUpWave.js';
 import { newFeedState } from './waveFeed.js';
 import { waveContext } from './waveLabels.js';
 
-const isOwn = item => !isOfSequel(item);
+const isOwn = item => !isWavePick(item);
 
 /** What keeps a wave from carrying on after this queue, if anything does. */
 export function carryOnObstacle({ repeat, items }, sleepTimer) {
@@ -34,7 +34,7 @@ function seedOf({ items, context }) {
 
 export function lineUpWave(player) {
   const state = newFeedState(DEFAULT_WAVE_SETTINGS, seedOf(player.state.get()));
-  player.setSequel({ kind: 'wave', state }, waveContext(state));
+  player.setLinedUpWave({ kind: 'wave', state }, waveContext(state));
 }
 
 /** While the listener wants it, keeps a wave lined up behind any queue whose end is known. */
@@ -52,7 +52,7 @@ export function carryOnWithWave({ player }) {
     }
     const { feed, items, hasMore } = now;
     // Until the wave has picked, its seed follows the queue.
-    const isDue = feed?.sequel
+    const isDue = feed?.linedUp
       ? items.every(isOwn) && !isEqual(seedOf(now), feed.state.seed)
       : !hasMore && !awaitsNewOrder(now);
     if (isDue) {
@@ -65,8 +65,8 @@ export function carryOnWithWave({ player }) {
     if (isWanted(now)) {
       // The queue's own feed reacts to the change first.
       Promise.resolve().then(lineUp);
-    } else if (now.feed?.sequel) {
-      player.dropSequel();
+    } else if (now.feed?.linedUp) {
+      player.dropLinedUpWave();
     }
   }
   player.state.subscribe(reconsider);

@@ -1,5 +1,5 @@
 import difference from 'lodash/difference.js';
-import { isOfSequel } from '../playback/sequel.js';
+import { isWavePick } from '../playback/linedUpWave.js';
 import { TASTE_TOPICS } from './waveApi.js';
 
 export const playingWave = ({ feed, context }) =>
@@ -30,7 +30,7 @@ export function watchPlayingWave({
 
   function replaceTail(options) {
     const { feed, items } = player.state.get();
-    if (feed?.sequel ? items.some(isOfSequel) : feed?.kind === 'wave') {
+    if (feed?.linedUp ? items.some(isWavePick) : feed?.kind === 'wave') {
       player.replaceFeedTail(options);
     }
   }

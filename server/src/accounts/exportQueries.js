@@ -119,9 +119,9 @@ const exportEntries = (db, caller, playlistId) =>
     keys: [sql`e.position`, sql`e.id`],
   });
 
-async function* exportChosen(db, caller, rules, ruleBook) {
+async function* exportChosen(db, caller, rules, ruleResolver) {
   for (const ids of chunk(
-    await ruleBook.select(db, caller, rules),
+    await ruleResolver.select(db, caller, rules),
     PAGE_ROWS,
   )) {
     yield db.rows(sql`
@@ -130,14 +130,14 @@ async function* exportChosen(db, caller, rules, ruleBook) {
   }
 }
 
-export async function* exportPlaylists(db, caller, ruleBook) {
+export async function* exportPlaylists(db, caller, ruleResolver) {
   const playlists = await db.rows(sql`
     select id, name, comment, shared, rules from playlists where owner_id = ${caller.userId} and not deleted order by name`);
   yield playlists.map(({ id, ...playlist }) => ({
     playlistId: id,
     ...playlist,
     tracks: playlist.rules
-      ? exportChosen(db, caller, playlist.rules, ruleBook)
+      ? exportChosen(db, caller, playlist.rules, ruleResolver)
       : exportEntries(db, caller, id),
   }));
 }

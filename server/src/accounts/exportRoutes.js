@@ -114,7 +114,7 @@ const SECTIONS = {
   },
 };
 
-export function registerExportRoutes(api, { db, ruleBook }) {
+export function registerExportRoutes(api, { db, ruleResolver }) {
   api.get('/account/export', {
     config: { access: 'account' },
     schema: {
@@ -131,7 +131,7 @@ export function registerExportRoutes(api, { db, ruleBook }) {
       reply.type('application/json; charset=utf-8').send(
         jsonStream({
           username: caller.username,
-          ...mapValues(SECTIONS, ({ read }) => read(db, caller, ruleBook)),
+          ...mapValues(SECTIONS, ({ read }) => read(db, caller, ruleResolver)),
         }),
       ),
   });

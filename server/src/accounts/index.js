@@ -9,11 +9,14 @@ import { deleteExpired } from './userQueries.js';
 
 const SWEEP_EVERY_MS = 10 * 60 * 1000;
 
-export function registerAccounts(api, { db, settings, mediaKeys, ruleBook }) {
+export function registerAccounts(
+  api,
+  { db, settings, mediaKeys, ruleResolver },
+) {
   limitGuests(api, { db });
   registerSignInRoutes(api, { db, settings, mediaKeys });
   registerAccountRoutes(api, { db });
-  registerExportRoutes(api, { db, ruleBook });
+  registerExportRoutes(api, { db, ruleResolver });
   registerInviteRoutes(api, { db });
   registerMemberRoutes(api, { db });
 

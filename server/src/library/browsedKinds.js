@@ -105,8 +105,13 @@ export const BROWSED_KINDS = [
 ];
 
 /** A query for a list as `paging` takes it, with its rules checked and its sort chosen. */
-export async function readChoice({ db, ruleBook }, sorts, { caller, query }) {
-  const rules = query.rules && (await ruleBook.accept(db, caller, query.rules));
+export async function readChoice(
+  { db, ruleResolver },
+  sorts,
+  { caller, query },
+) {
+  const rules =
+    query.rules && (await ruleResolver.accept(db, caller, query.rules));
   const isOrdered = rules?.sort && sorts.includes('rules');
   return {
     sort: isOrdered ? 'rules' : sorts[0],

@@ -24,12 +24,12 @@ export function registerLibrary(
     scanStatus,
     analysisStatus,
     playlistNames,
-    ruleBook,
+    ruleResolver,
   },
 ) {
   const cacheFor = createLibraryCaches();
-  const paging = createPaging({ db, ruleBook, cacheFor });
-  const chips = createChips({ db, ruleBook, cacheFor });
+  const paging = createPaging({ db, ruleResolver, cacheFor });
+  const chips = createChips({ db, ruleResolver, cacheFor });
   const vocabularies = createVocabularies({ db, log, scanStatus });
   const { match, search } = createSearch({ db, vocabularies, playlistNames });
   const { sendCover, sendColour, close } = createCovers({
@@ -46,8 +46,8 @@ export function registerLibrary(
     analysisStatus,
     vocabularies,
   });
-  registerListRoutes(api, { db, ruleBook, paging });
-  registerChipRoutes(api, { db, ruleBook, chips });
+  registerListRoutes(api, { db, ruleResolver, paging });
+  registerChipRoutes(api, { db, ruleResolver, chips });
   registerDirectoryRoutes(api, { directories: createDirectories({ db }) });
   registerItemRoutes(api, { db, log, disks, ffmpegPath });
   registerSearchRoutes(api, { search });

@@ -3,12 +3,13 @@ import { boolean, object, oneOf, page, pageQuery } from '../http/schemas.js';
 import { indexSchema, offset } from './librarySchemas.js';
 import { BROWSED_KINDS, readChoice } from './browsedKinds.js';
 
-export function registerListRoutes(api, { db, ruleBook, paging }) {
+export function registerListRoutes(api, { db, ruleResolver, paging }) {
   for (const { name, schema, sorts, ...more } of BROWSED_KINDS) {
     const options = { ...more.options, reverse: boolean };
     const fields = { ...pageQuery, ...options, ...more.pageOptions, offset };
 
-    const choiceOf = request => readChoice({ db, ruleBook }, sorts, request);
+    const choiceOf = request =>
+      readChoice({ db, ruleResolver }, sorts, request);
 
     api.get(`/${name}`, {
       schema: {

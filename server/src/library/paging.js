@@ -27,15 +27,15 @@ const KINDS = {
 };
 
 /** Pages through a list of one of those kinds, as cheaply at its end as at its start. */
-export function createPaging({ db, ruleBook, cacheFor }) {
+export function createPaging({ db, ruleResolver, cacheFor }) {
   /** Rules that set the order or a limit are worked out whole. Others become the list's conditions. */
   async function prepare(caller, { rules = { all: [] }, sort }, totals) {
     if (sort !== 'rules' && !isLimited(rules)) {
-      return { scope: await ruleBook.scopeOf(db, caller, rules), rules };
+      return { scope: await ruleResolver.scopeOf(db, caller, rules), rules };
     }
     const remember = cacheFor(totals, { personal: true });
     const chosenIds = await remember(rules, () =>
-      ruleBook.select(db, caller, rules),
+      ruleResolver.select(db, caller, rules),
     );
     return { scope: { caller, chosenIds } };
   }

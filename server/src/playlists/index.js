@@ -4,11 +4,11 @@ import { registerPlaylistRoutes } from './playlistRoutes.js';
 import { createPlaylistViews } from './playlistViews.js';
 import { registerPreviewRoutes } from './previewRoutes.js';
 
-export function registerPlaylists(api, { db, bus, log, ruleBook }) {
-  const { filled, viewFor } = createPlaylistViews({ db, ruleBook });
-  registerPlaylistRoutes(api, { db, ruleBook, filled, viewFor });
+export function registerPlaylists(api, { db, bus, log, ruleResolver }) {
+  const { filled, viewFor } = createPlaylistViews({ db, ruleResolver });
+  registerPlaylistRoutes(api, { db, ruleResolver, filled, viewFor });
   registerEntryRoutes(api, { db, filled, viewFor });
-  registerPreviewRoutes(api, { db, ruleBook });
+  registerPreviewRoutes(api, { db, ruleResolver });
   api.addHook('onClose', followMarks({ db, bus, log }));
   return { filled, viewFor };
 }

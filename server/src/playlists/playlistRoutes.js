@@ -40,11 +40,15 @@ const detail = {
   trackIds: { ...boolean, description: 'False leaves the track ids out' },
 };
 
-export function registerPlaylistRoutes(api, { db, ruleBook, filled, viewFor }) {
+export function registerPlaylistRoutes(
+  api,
+  { db, ruleResolver, filled, viewFor },
+) {
   const fieldsOf = async (tx, { caller, params, body }) => ({
     ...body,
     rules:
-      body.rules && (await ruleBook.accept(tx, caller, body.rules, params.id)),
+      body.rules &&
+      (await ruleResolver.accept(tx, caller, body.rules, params.id)),
   });
   const describing = find => async request =>
     (await viewFor(request.caller)).describe(

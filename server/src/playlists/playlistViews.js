@@ -11,7 +11,7 @@ const roughBytes = ({ trackIds = [] }) => 600 + trackIds.length * 32;
  * What a playlist holds for one caller. Working that out reads every entry, so it is
  * remembered under the revisions of the playlist and of the caller's library.
  */
-export function createPlaylistViews({ db, ruleBook }) {
+export function createPlaylistViews({ db, ruleResolver }) {
   const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: roughBytes,
@@ -31,7 +31,7 @@ export function createPlaylistViews({ db, ruleBook }) {
       return playlist;
     }
     async function choose() {
-      const trackIds = await ruleBook.select(db, owner, rules);
+      const trackIds = await ruleResolver.select(db, owner, rules);
       return { trackIds, digest: hash('sha1', trackIds.join()) };
     }
     const library = await findTotals(db, owner);

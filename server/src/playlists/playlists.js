@@ -76,7 +76,7 @@ const withOwnEntries = (db, caller, id, edit) =>
     return edit(tx);
   });
 
-/** Any `rules`, here and in `changePlaylist`, must come from the rule book's `accept`. */
+/** Any `rules`, here and in `changePlaylist`, must come from the rule resolver's `accept`. */
 export async function createPlaylist(
   db,
   caller,

@@ -8,7 +8,7 @@ import { findArtworks, listEntries, measureEntries } from './entryQueries.js';
 
 const FIRST_TRACKS = { offset: 0, limit: 50 };
 
-export function registerPreviewRoutes(api, { db, ruleBook }) {
+export function registerPreviewRoutes(api, { db, ruleResolver }) {
   api.get('/playlists/preview', {
     schema: {
       summary: 'See what a smart playlist with these rules would hold',
@@ -30,8 +30,8 @@ export function registerPreviewRoutes(api, { db, ruleBook }) {
       },
     },
     async handler({ caller, query }) {
-      const rules = await ruleBook.accept(db, caller, query.rules);
-      const scope = await ruleBook.scopeOf(db, caller, rules);
+      const rules = await ruleResolver.accept(db, caller, query.rules);
+      const scope = await ruleResolver.scopeOf(db, caller, rules);
       const [chosenIds, runningCounts] = await Promise.all([
         selectTrackIds(db, rules, scope),
         findRunningCounts(db, rules, scope),

@@ -13,16 +13,16 @@ import { keepWarm } from './warming.js';
 import { registerWaveRoutes } from './waveRoutes.js';
 import { createWaves } from './waves.js';
 
-export function registerWave(api, { db, bus, log, ruleBook }) {
+export function registerWave(api, { db, bus, log, ruleResolver }) {
   const indexFor = createIndexes({ db });
   const modelFor = createModels({ db });
-  const bounds = createBounds({ db, ruleBook, indexFor });
+  const bounds = createBounds({ db, ruleResolver, indexFor });
   const recommender = createRecommender({ db, indexFor, modelFor, bounds });
   const waves = createWaves({ db, recommender });
   /** The fields of a request, with any `rules` among them checked. */
   const accepted = async (caller, { rules, ...fields }) =>
     rules
-      ? { ...fields, rules: await ruleBook.accept(db, caller, rules) }
+      ? { ...fields, rules: await ruleResolver.accept(db, caller, rules) }
       : fields;
   const stopWarming = keepWarm({
     db,

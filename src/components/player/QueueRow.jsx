@@ -49,7 +49,7 @@ function PlayOverCover({ title, onPress }) {
 
 /**
  * The item at `index` in the queue. `place` is one of TONES. A movement `isJoined` to the
- * one above it, and a track `isSequel` if the wave that follows the queue has picked it.
+ * one above it, and a track `isLinedUp` if the wave that follows the queue has picked it.
  */
 export const QueueRow = memo(function QueueRow({
   item,
@@ -57,7 +57,7 @@ export const QueueRow = memo(function QueueRow({
   place,
   withLength,
   isJoined,
-  isSequel,
+  isLinedUp,
 }) {
   const styles = useStyles();
   const { t } = useTranslation('player');
@@ -109,7 +109,7 @@ export const QueueRow = memo(function QueueRow({
       <Row
         title={track.title}
         caption={joinFacts(
-          isSequel && t('context.wave'),
+          isLinedUp && t('context.wave'),
           workOf(item),
           track.artistName,
         )}

@@ -25,7 +25,7 @@ export function adoptAdditions(player, { items, place }, index) {
   const wanted = items.filter(item => item.index >= index);
   const [picked, listed] = partition(wanted, 'waveSessionId');
   if (listed.length > 0) {
-    player.dropSequel();
+    player.dropLinedUpWave();
   }
   const { queue, feed } = player.state.get();
   const dropped = upcoming(queue).filter(item => !item.pinned);

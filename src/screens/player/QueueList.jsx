@@ -11,7 +11,7 @@ import {
 import { ReorderableList } from '../../components/ui/ReorderableList.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
-import { hasSequel, isOfSequel } from '../../playback/sequel.js';
+import { hasLinedUpWave, isWavePick } from '../../playback/linedUpWave.js';
 import { listOfItems } from '../../selection/picks.js';
 
 const PLACES = ['past', 'current', 'upcoming'];
@@ -35,7 +35,7 @@ export function QueueList({ isBeside }) {
   const queue = usePlayerState(state => state.queue);
   const { items, index } = queue;
   const currentId = items[index]?.id;
-  const waveFollows = usePlayerState(hasSequel);
+  const waveFollows = usePlayerState(hasLinedUpWave);
   const joined = useMemo(() => laterMovements(items), [items]);
   const actionsFor = useQueueActions();
   const list = useMemo(
@@ -53,7 +53,7 @@ export function QueueList({ isBeside }) {
           place={PLACES[Math.sign(position - index) + 1]}
           withLength={withLengths}
           isJoined={joined.has(item)}
-          isSequel={waveFollows && isOfSequel(item)}
+          isLinedUp={waveFollows && isWavePick(item)}
         />
       );
     },

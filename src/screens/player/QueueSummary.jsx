@@ -12,7 +12,7 @@ import { Heading, Text } from '../../components/ui/Text.jsx';
 import { usePlayer, usePlayerState } from '../../hooks/usePlayer.js';
 import { useStore } from '../../hooks/useStore.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
-import { hasSequel, isOfSequel } from '../../playback/sequel.js';
+import { hasLinedUpWave, isWavePick } from '../../playback/linedUpWave.js';
 import { GUTTER } from '../../theme/metrics.js';
 
 export function SaveQueueButton() {
@@ -56,9 +56,9 @@ export function QueueSummary({ heading, untitled, children }) {
   const { items, index } = usePlayerState(state => state.queue);
   const hasMore = usePlayerState(state => state.hasMore);
   const { kind, name } = useContextLabel();
-  const waveFollows = usePlayerState(hasSequel);
+  const waveFollows = usePlayerState(hasLinedUpWave);
   const tracks = items
-    .filter(item => !(waveFollows && isOfSequel(item)))
+    .filter(item => !(waveFollows && isWavePick(item)))
     .map(item => item.track);
   const size = describeTracks(t, tracks);
   const facts = joinFacts(

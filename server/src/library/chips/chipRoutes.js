@@ -8,7 +8,7 @@ const chip = {
   value: { description: 'A name, a number or true, as the kind has it' },
 };
 
-export function registerChipRoutes(api, { db, ruleBook, chips }) {
+export function registerChipRoutes(api, { db, ruleResolver, chips }) {
   for (const list of Object.keys(CHIPS)) {
     const kinds = Object.keys(CHIPS[list]);
     api.get(`/${list}/chips`, {
@@ -24,7 +24,7 @@ export function registerChipRoutes(api, { db, ruleBook, chips }) {
       },
       handler: async ({ caller, query: { rules, kind, except } }) => ({
         chips: await chips.count(list, caller, {
-          rules: rules && (await ruleBook.accept(db, caller, rules)),
+          rules: rules && (await ruleResolver.accept(db, caller, rules)),
           kinds: kind ? [kind] : kinds.filter(each => each !== except),
         }),
       }),

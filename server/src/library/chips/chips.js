@@ -36,7 +36,7 @@ const inOfferOrder = (kind, chips) =>
     ? orderBy(chips, 'value', 'desc')
     : orderBy(chips, ['count', 'value'], ['desc']);
 
-export function createChips({ db, ruleBook, cacheFor }) {
+export function createChips({ db, ruleResolver, cacheFor }) {
   /** The chips that can narrow a list under `rules`, kind by kind, each with how many it leaves. */
   async function chipsOf(
     list,
@@ -45,9 +45,9 @@ export function createChips({ db, ruleBook, cacheFor }) {
   ) {
     const [personal, tagged] = partition(kinds, kind => kind in PERSONAL);
     const totals = await findTotals(db, caller);
-    const scope = await ruleBook.scopeOf(db, caller, rules);
+    const scope = await ruleResolver.scopeOf(db, caller, rules);
     if (kinds.includes('mood')) {
-      scope.feels ??= await ruleBook.feelsFor(caller);
+      scope.feels ??= await ruleResolver.feelsFor(caller);
     }
     const count = (some, lifetime) =>
       some.length > 0

@@ -48,14 +48,14 @@ export const listFeedSchema = object(
 );
 
 /** Returns the function that gives a long list's next tracks, and the `place` behind them. Null at its end. */
-export function createListFeed({ db, paging, ruleBook, viewFor }, caller) {
+export function createListFeed({ db, paging, ruleResolver, viewFor }, caller) {
   const source = {
     async page(kind, wanted) {
       const query = omitBy({ ...wanted, offset: 0 }, value => value === '');
       return paging.page(
         kind,
         caller,
-        await readChoice({ db, ruleBook }, sorts, { caller, query }),
+        await readChoice({ db, ruleResolver }, sorts, { caller, query }),
       );
     },
     async playlistTrackIds(id) {

@@ -8,8 +8,8 @@ import { deleteLetIn, findLetIn, insertLetIn } from './boundQueries.js';
 import { createHeldRows } from './heldRows.js';
 
 /** What a wave never leaves: the tracks that its rules choose, less the kinds that stay out by default. */
-export function createBounds({ db, ruleBook, indexFor }) {
-  const heldBy = createHeldRows({ db, ruleBook });
+export function createBounds({ db, ruleResolver, indexFor }) {
+  const heldBy = createHeldRows({ db, ruleResolver });
 
   async function of(caller, index, { rules, seedIds = [] }) {
     const [held, letIn] = await Promise.all([

@@ -10,7 +10,7 @@ const CACHE_BYTES = 16 * 1024 * 1024;
  * Gives `heldBy(caller, index, rules)`: the `rows` that rules choose, and whether it `has` one.
  * A wave asks at every batch, so the choice is remembered until it can have changed.
  */
-export function createHeldRows({ db, ruleBook }) {
+export function createHeldRows({ db, ruleResolver }) {
   const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: (ids, key) => ids.byteLength + 2 * key.length,
@@ -18,8 +18,8 @@ export function createHeldRows({ db, ruleBook }) {
 
   const select = async (caller, rules) =>
     isLimited(rules)
-      ? ruleBook.select(db, caller, rules)
-      : findIdsWithin(db, rules, await ruleBook.scopeOf(db, caller, rules));
+      ? ruleResolver.select(db, caller, rules)
+      : findIdsWithin(db, rules, await ruleResolver.scopeOf(db, caller, rules));
 
   async function idsOf(caller, rules) {
     const library = await findTotals(db, caller);

@@ -21,7 +21,7 @@ function readGiven(given) {
  * Looks up what rules name beyond a track's own row. `findIncluded(db, caller, id)` gives a playlist
  * that the caller can see, with the `rules` and the `owner` of a smart one.
  */
-export function createRuleBook({ feelsFor, findIncluded }) {
+export function createRuleResolver({ feelsFor, findIncluded }) {
   /** `met` holds each smart playlist's tracks, so that one is worked out once however often it is included. */
   async function contentsOf(db, caller, id, met) {
     const playlist = await findIncluded(db, caller, id);
