@@ -1,4 +1,4 @@
-import { gaplessPlan } from '../src/playback/transitionPlan.js';
+import { gaplessPlan } from '../src/playback/sound/transitionPlan.js';
 import {
   bends,
   decibels,

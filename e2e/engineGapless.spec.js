@@ -4,7 +4,7 @@ import {
   lagAt,
   worstError,
 } from '../server/test/media/testSignals.js';
-import { gaplessPlan } from '../src/playback/transitionPlan.js';
+import { gaplessPlan } from '../src/playback/sound/transitionPlan.js';
 import { between, decibels, toneIn } from './support/audio/measures.js';
 import { expect, test } from './support/audio/studioFixtures.js';
 import {

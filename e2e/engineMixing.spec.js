@@ -1,4 +1,4 @@
-import { planTransition } from '../src/playback/transitionPlan.js';
+import { planTransition } from '../src/playback/sound/transitionPlan.js';
 import {
   attackMs,
   bends,

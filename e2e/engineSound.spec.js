@@ -2,8 +2,8 @@ import {
   EQ_BANDS_HZ,
   EQ_PRESETS,
   preampDb,
-} from '../src/playback/equalizer.js';
-import { planTransition } from '../src/playback/transitionPlan.js';
+} from '../src/playback/sound/equalizer.js';
+import { planTransition } from '../src/playback/sound/transitionPlan.js';
 import {
   between,
   decibels,

@@ -1,6 +1,6 @@
 import { createAccount } from './account/account.js';
 import { createListenerServices } from './listenerServices.js';
-import { createSoundSettings } from './playback/soundSettings.js';
+import { createSoundSettings } from './playback/sound/soundSettings.js';
 import { createSelection } from './selection/selection.js';
 import { createAppearance } from './shell/appearance.js';
 import { createLanguage } from './shell/language.js';

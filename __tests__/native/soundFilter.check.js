@@ -9,7 +9,7 @@ import {
   EQ_PRESETS,
   EQ_Q,
   eqResponseDb,
-} from '../../src/playback/equalizer.js';
+} from '../../src/playback/sound/equalizer.js';
 
 const MIXER = 'ios/Woodnote/Mixer';
 const FRAMES = 44_100;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { TRANSITIONS } from '../../src/playback/transitionPlan.js';
+import { TRANSITIONS } from '../../src/playback/sound/transitionPlan.js';
 import { ALBUM, aTrack, startPlayer } from './support/testPlayer.js';
 
 const TRACK_IDS = 6;

@@ -2,13 +2,13 @@ import {
   EQ_PRESETS,
   preampDb,
   presetOf,
-} from '../../src/playback/equalizer.js';
+} from '../../src/playback/sound/equalizer.js';
 import { gainDb } from '../../protocol/loudness.js';
 import {
   chooseEqPreset,
   eqPresetsOf,
   setEqualizer,
-} from '../../src/playback/soundSettings.js';
+} from '../../src/playback/sound/soundSettings.js';
 import { ALBUM, aTrack, playAlbum, startPlayer } from './support/testPlayer.js';
 
 test.each([

@@ -4,8 +4,8 @@ import {
 } from '../../src/components/info/soundSteps.js';
 import { i18n } from '../../src/i18n/index.js';
 import { downloadParts } from '../../src/platform/phone/audio/streams.js';
-import { EQ_PRESETS } from '../../src/playback/equalizer.js';
-import { soundPathOf } from '../../src/playback/soundPath.js';
+import { EQ_PRESETS } from '../../src/playback/sound/equalizer.js';
+import { soundPathOf } from '../../src/playback/sound/soundPath.js';
 
 const t = i18n.getFixedT('en', 'info');
 const file = (codec, container, kbps, sampleRate, channels = 2) => ({

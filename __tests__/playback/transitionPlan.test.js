@@ -3,7 +3,7 @@ import {
   plannedEndMs,
   planTransition,
   TRANSITIONS,
-} from '../../src/playback/transitionPlan.js';
+} from '../../src/playback/sound/transitionPlan.js';
 import { aTrack } from './support/testPlayer.js';
 
 const ABLE = { overlap: true, tempo: true };

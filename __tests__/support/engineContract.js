@@ -1,5 +1,5 @@
-import { EQ_PRESETS } from '../../src/playback/equalizer.js';
-import { planTransition } from '../../src/playback/transitionPlan.js';
+import { EQ_PRESETS } from '../../src/playback/sound/equalizer.js';
+import { planTransition } from '../../src/playback/sound/transitionPlan.js';
 
 /** How long each track of a rig must last. */
 export const TRACK_MS = 20_000;

@@ -5,7 +5,7 @@ import {
   copyAt,
   RECENT_QUEUE_TRACKS_MAX,
 } from '../../protocol/recentQueues.js';
-import { isHandBuilt } from '../playback/replacedQueue.js';
+import { isHandBuilt } from '../playback/saving/replacedQueue.js';
 import { withoutLinedUpWave } from '../playback/linedUpWave.js';
 
 export const keyOfRecent = ({ kind, id }) => `${kind} ${id}`;

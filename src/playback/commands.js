@@ -1,4 +1,4 @@
-import { setVolume, VOLUME_STEP } from './soundSettings.js';
+import { setVolume, VOLUME_STEP } from './sound/soundSettings.js';
 import { SEEK_STEP_MS } from './winding.js';
 
 const stepVolume = (volume, direction) =>

@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { createEvents } from '../storage/events.js';
 import { createStore } from '../storage/store.js';
-import { preampDb } from './equalizer.js';
-import { blendOf } from './transitionPlan.js';
+import { preampDb } from './sound/equalizer.js';
+import { blendOf } from './sound/transitionPlan.js';
 import {
   gainDb,
   volumeGain,

@@ -1,6 +1,6 @@
 import { gainDb } from '../../protocol/loudness.js';
 import { shownName } from '../i18n/index.js';
-import { streamingQuality } from './soundSettings.js';
+import { streamingQuality } from './sound/soundSettings.js';
 
 const LOCK_SCREEN_ARTWORK_PX = 512;
 

@@ -1,5 +1,5 @@
 import { startListening } from '../../protocol/listening.js';
-import { gaplessPlan, plannedEndMs } from './transitionPlan.js';
+import { gaplessPlan, plannedEndMs } from './sound/transitionPlan.js';
 
 // The engine also pauses and resumes by itself: for a call, or unplugged headphones.
 const WANTS_SOUND = { playing: true, paused: false, blocked: false };

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 import { indexOfItem } from './queue.js';
-import { gaplessPlan, planTransition } from './transitionPlan.js';
+import { gaplessPlan, planTransition } from './sound/transitionPlan.js';
 
 /** Enough for an engine to fetch ahead of a few minutes without a network. */
 const LOOK_AHEAD = { lengthMs: 180_000, items: 20 };

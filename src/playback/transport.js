@@ -6,7 +6,7 @@ import { isEndless, NOTHING_QUEUED } from './playerState.js';
 import { indexOfItem, removeItems, restoreItems } from './queue.js';
 import { restOfWork } from './queuedWorks.js';
 import { withoutLinedUpWave } from './linedUpWave.js';
-import { plannedEndMs } from './transitionPlan.js';
+import { plannedEndMs } from './sound/transitionPlan.js';
 
 /** Later in a track than this, Previous goes back to its start. */
 const RESTART_AFTER_MS = 3000;

@@ -5,7 +5,7 @@ import { createFakeMixer } from '../../../dev/fakes/phone/fakeMixer.js';
 import { createFakeTrackPlayer } from '../../../dev/fakes/phone/fakeTrackPlayer.js';
 import { apiUrl } from '../../../src/api/client.js';
 import { createPhoneEngine } from '../../../src/platform/phone/audio/phoneEngine.js';
-import { planTransition } from '../../../src/playback/transitionPlan.js';
+import { planTransition } from '../../../src/playback/sound/transitionPlan.js';
 
 export const isIos = Platform.OS === 'ios';
 export const DURATION_MS = 40_000;

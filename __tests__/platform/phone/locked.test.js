@@ -1,5 +1,5 @@
 import range from 'lodash/range.js';
-import { EQ_PRESETS } from '../../../src/playback/equalizer.js';
+import { EQ_PRESETS } from '../../../src/playback/sound/equalizer.js';
 import { isIos } from './fakePhone.js';
 import { createLockedPhone } from './lockedPhone.js';
 

@@ -1,4 +1,4 @@
-import { EQ_PRESETS } from '../../../src/playback/equalizer.js';
+import { EQ_PRESETS } from '../../../src/playback/sound/equalizer.js';
 import { createFakePhone, isIos, item } from './fakePhone.js';
 
 const FLAT = { gainDb: 0, eqDb: EQ_PRESETS.flat, preampDb: 0, spatial: false };

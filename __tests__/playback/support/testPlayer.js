@@ -3,7 +3,7 @@ import { createFakePlatform } from '../../../dev/fakes/fakePlatform.js';
 import { createFallback } from '../../../src/downloads/fallback.js';
 import { createMarks } from '../../../src/listening/marks.js';
 import { createPlayer } from '../../../src/playback/player.js';
-import { createSoundSettings } from '../../../src/playback/soundSettings.js';
+import { createSoundSettings } from '../../../src/playback/sound/soundSettings.js';
 import { createToasts } from '../../../src/shell/toasts.js';
 import { openSavedData } from '../../../src/storage/savedData.js';
 import { createStore } from '../../../src/storage/store.js';

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { EQ_BANDS_HZ } from '../../../src/playback/equalizer.js';
+import { EQ_BANDS_HZ } from '../../../src/playback/sound/equalizer.js';
 import {
   SAMPLE_RATE,
   encode,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlayer } from '../../hooks/usePlayer.js';
 import { useStore } from '../../hooks/useStore.js';
-import { setVolume, VOLUME_STEP } from '../../playback/soundSettings.js';
+import { setVolume, VOLUME_STEP } from '../../playback/sound/soundSettings.js';
 import { Slider } from '../ui/Slider.jsx';
 import { toggleState } from '../ui/toggleState.js';
 import { ModeButton } from './ModeButton.jsx';

@@ -2,7 +2,7 @@ import { startListening } from '../../../protocol/listening.js';
 import { DEFAULT_WAVE_SETTINGS } from '../../../protocol/wave.js';
 import { toItems } from '../../playback/playerState.js';
 import { EMPTY_QUEUE, insertItems, upcoming } from '../../playback/queue.js';
-import { openSavedQueue } from '../../playback/savedQueue.js';
+import { openSavedQueue } from '../../playback/saving/savedQueue.js';
 import { newFeedState } from '../../wave/waveFeed.js';
 import { createHostReports } from './hostReports.js';
 import { positionAt } from './partyPosition.js';

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick.js';
-import { itemsWorthSaving } from '../../playback/savedQueue.js';
+import { itemsWorthSaving } from '../../playback/saving/savedQueue.js';
 import { onAbort } from '../../storage/events.js';
 import { packItem } from '../transfer/packPlayback.js';
 import { paced } from './paced.js';

@@ -1,4 +1,4 @@
-import { itemsWorthSaving } from '../../playback/savedQueue.js';
+import { itemsWorthSaving } from '../../playback/saving/savedQueue.js';
 
 export const packItem = ({ track, ...item }) => ({
   ...item,

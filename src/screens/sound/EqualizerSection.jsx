@@ -12,12 +12,12 @@ import {
   EQ_BANDS_HZ,
   EQ_LIMIT_DB,
   preampDb,
-} from '../../playback/equalizer.js';
+} from '../../playback/sound/equalizer.js';
 import {
   chooseEqPreset,
   eqPresetsOf,
   setEqualizer,
-} from '../../playback/soundSettings.js';
+} from '../../playback/sound/soundSettings.js';
 import { BAR_TEXT_SCALE } from '../../theme/typography.js';
 import { BandStepper } from './BandStepper.jsx';
 

@@ -15,7 +15,7 @@ import { NORMALIZATIONS } from '../../../protocol/loudness.js';
 import {
   meteredQualities,
   streamingQuality,
-} from '../../playback/soundSettings.js';
+} from '../../playback/sound/soundSettings.js';
 import { EqualizerSection } from './EqualizerSection.jsx';
 import { TransitionSection } from './TransitionSection.jsx';
 

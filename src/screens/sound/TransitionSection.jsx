@@ -9,7 +9,7 @@ import { useStore } from '../../hooks/useStore.js';
 import {
   MAX_CROSSFADE_SEC,
   TRANSITIONS,
-} from '../../playback/transitionPlan.js';
+} from '../../playback/sound/transitionPlan.js';
 import { TransitionSketch } from './TransitionSketch.jsx';
 
 export function TransitionSection() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Polygon, Polyline } from 'react-native-svg';
 import { useSize } from '../../hooks/useSize.js';
-import { MAX_CROSSFADE_SEC } from '../../playback/transitionPlan.js';
+import { MAX_CROSSFADE_SEC } from '../../playback/sound/transitionPlan.js';
 import { useTheme } from '../../theme/theme.js';
 
 const HEIGHT = 48;

@@ -2,7 +2,7 @@ import {
   EQ_BANDS_HZ,
   EQ_Q,
   eqResponseDb,
-} from '../../../playback/equalizer.js';
+} from '../../../playback/sound/equalizer.js';
 
 const STEPS_PER_OCTAVE = 3;
 const HIGHEST_EDGE_HZ = 20_000;

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { EQ_PRESETS } from '../../../playback/equalizer.js';
+import { EQ_PRESETS } from '../../../playback/sound/equalizer.js';
 import { allowedGainDb, nativeSound } from './nativeSound.js';
 
 const RAMP_STEP_MS = 50;

@@ -1,4 +1,4 @@
-import { EQ_PRESETS } from '../../../../playback/equalizer.js';
+import { EQ_PRESETS } from '../../../../playback/sound/equalizer.js';
 import { createEvents } from '../../../../storage/events.js';
 import { FRAMES_PER_SECOND } from '../units.js';
 import { createMixer } from './mixer.js';

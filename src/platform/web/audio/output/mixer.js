@@ -1,4 +1,4 @@
-import { EQ_BANDS_HZ, EQ_Q } from '../../../../playback/equalizer.js';
+import { EQ_BANDS_HZ, EQ_Q } from '../../../../playback/sound/equalizer.js';
 import { dbToGain } from '../units.js';
 import { createAudioClock } from './audioClock.js';
 import { glide } from './glide.js';

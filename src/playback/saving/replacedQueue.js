@@ -1,6 +1,6 @@
-import { createEvents, onAbort } from '../storage/events.js';
-import { createStore } from '../storage/store.js';
-import { startListening } from '../../protocol/listening.js';
+import { createEvents, onAbort } from '../../storage/events.js';
+import { createStore } from '../../storage/store.js';
+import { startListening } from '../../../protocol/listening.js';
 
 const KEPT_FOR_MS = 60 * 60 * 1000;
 

@@ -1,5 +1,5 @@
-import { createStore } from '../storage/store.js';
-import { createSwitchingStore } from '../storage/switchingStore.js';
+import { createStore } from '../../storage/store.js';
+import { createSwitchingStore } from '../../storage/switchingStore.js';
 
 /**
  * The `{ volume, muted }` that the controls show and change: this device's, or that of an

@@ -1,4 +1,4 @@
-import { MIN_MIX_CONFIDENCE } from '../../protocol/analysis.js';
+import { MIN_MIX_CONFIDENCE } from '../../../protocol/analysis.js';
 
 export const TRANSITIONS = ['gapless', 'crossfade', 'smart', 'djmix'];
 export const MAX_CROSSFADE_SEC = 12;

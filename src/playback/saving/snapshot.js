@@ -1,4 +1,4 @@
-import { REPEAT_MODES } from './playerState.js';
+import { REPEAT_MODES } from '../playerState.js';
 
 const isItem = item =>
   Number.isInteger(item?.id) &&

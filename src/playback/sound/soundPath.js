@@ -3,8 +3,11 @@ import {
   conversionFor,
   keepsEverySample,
   LOSSLESS_RATE_MAX,
-} from '../../protocol/media.js';
-import { MIX_SAMPLE_RATE, segmentEncoding } from '../../protocol/segments.js';
+} from '../../../protocol/media.js';
+import {
+  MIX_SAMPLE_RATE,
+  segmentEncoding,
+} from '../../../protocol/segments.js';
 import { EQ_PRESETS, preampDb } from './equalizer.js';
 
 /** How a download was asked for. One from before the server could convert is the file itself. */

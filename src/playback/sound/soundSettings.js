@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp.js';
 import isEqual from 'lodash/isEqual.js';
-import { QUALITIES } from '../../protocol/media.js';
+import { QUALITIES } from '../../../protocol/media.js';
 import { EQ_BANDS_HZ, EQ_LIMIT_DB, EQ_PRESETS, presetOf } from './equalizer.js';
-import { NORMALIZATIONS } from '../../protocol/loudness.js';
+import { NORMALIZATIONS } from '../../../protocol/loudness.js';
 import { MAX_CROSSFADE_SEC, TRANSITIONS } from './transitionPlan.js';
 
 const DEFAULTS = {
