@@ -8,17 +8,18 @@ export const convert = ({ ffmpegPath, ...options }, signal) =>
 export const countMp4Frames = ({ file, decoded }) =>
   withoutMp4Padding(file, decoded);
 
-// Mediabunny takes 20 MB, so it is loaded only in the folder's process.
-export const cutDirectly = async input =>
-  (await import('./directCut.js')).cutFile(input);
-
 export const CONVERT = diskTask(import.meta.url, convert, {
   waits: 'forWaking',
   errorTypes: [FfmpegFailure],
 });
-export const CUT_DIRECTLY = diskTask(import.meta.url, cutDirectly, {
-  waits: 'forWaking',
-});
+// Named and not imported, since Mediabunny would add 20 MB to the server's own process.
+export const CUT_DIRECTLY = diskTask(
+  new URL('./directCut.js', import.meta.url).href,
+  { name: 'cutFile' },
+  {
+    waits: 'forWaking',
+  },
+);
 export const COUNT_MP4_FRAMES = diskTask(import.meta.url, countMp4Frames, {
   waits: 'forWaking',
 });
