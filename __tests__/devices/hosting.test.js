@@ -66,7 +66,13 @@ function startTv(first, { waveTracks = someTracks(5, 100), ...options } = {}) {
           fallback,
           keepOuts: { rulesOut: () => false },
         }),
-      remote: () => ({ device: createStore(null), whenKnown: async () => {} }),
+      remote: () => ({
+        device: createStore(null),
+        player: {
+          state: createStore({ context: { kind: 'party', id: 'party' } }),
+        },
+        whenKnown: async () => {},
+      }),
       party: createParty,
     },
     options,
@@ -266,6 +272,17 @@ describe('the device that hosts a party', () => {
     });
     expect(tv.queuedIds().slice(0, 2)).toEqual(ids);
     expect(Math.floor(tv.engine.inspect().positionMs / 1000)).toBe(seconds);
+  });
+
+  it.each([
+    ['takes over from a device that still plays the party', false, '1'],
+    ['stays silent beside a tab that plays the party', true, null],
+  ])('%s', async (_, isTab, soundingId) => {
+    const tv = startTv(partyWith(1));
+    tv.remote.device.set({ isTab });
+    await tv.party.host();
+    await tv.pass();
+    expect(tv.soundingId()).toBe(soundingId);
   });
 
   it("gives the host's own queue back, paused at its place, even after a reload", async () => {

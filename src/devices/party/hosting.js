@@ -65,9 +65,9 @@ export function createHosting({
   let idleQueueId = null;
 
   const isHost = party => party?.hostDeviceId === session.get().deviceId;
-  /** A second tab is a remote for the one that has the party's music. */
-  const isElsewhere = () =>
-    Boolean(remote.device.get()) &&
+  /** Another device that has the party's music is about to stop, since the party has moved here. */
+  const isInOtherTab = () =>
+    remote.device.get()?.isTab &&
     playsParty(remote.player.state.get(), state.get());
   const reportChanges = createHostReports({
     party: { state, call },
@@ -151,7 +151,7 @@ export function createHosting({
   /** The party also counts as paused while the player holds other music in silence. */
   function skip({ trackId }) {
     const [party, now] = [state.get(), player.state.get()];
-    if (isElsewhere()) {
+    if (isInOtherTab()) {
       return;
     }
     if (playsParty(now, party)) {
@@ -186,7 +186,7 @@ export function createHosting({
     isHost,
     /** Carries on with the party's music, or starts it in place of whatever else is queued. */
     async play() {
-      if (isElsewhere()) {
+      if (isInOtherTab()) {
         return;
       }
       if (playsParty(player.state.get(), state.get())) {
