@@ -7,7 +7,11 @@ import {
   joinRating,
   joinResumePlace,
 } from './markTableQueries.js';
-import { trackIsPlayable, trackIsVisible } from './visibilityQueries.js';
+import {
+  trackIsPlayable,
+  trackIsShown,
+  trackIsVisible,
+} from './visibilityQueries.js';
 
 export const trackCredits = artistId =>
   sql`t.artist_ids @> array[${artistId}::bigint]`;
@@ -119,7 +123,7 @@ export const findTracksOfAlbum = (db, caller, albumId) =>
 export const findOutline = (db, caller, id) =>
   db.row(sql`
     select an.outline from tracks t ${joinAnalysis}
-    where t.id = ${id} and ${trackIsVisible(caller)}`);
+    where t.id = ${id} and ${trackIsShown(caller)}`);
 
 export const findLyricsSources = (db, caller, id) =>
   db.row(sql`

@@ -23,17 +23,24 @@ export const trackIsPlayable = caller => sql`
     select from parties p join playable_party_entries e on e.party_id = p.id
     where p.host_session_id = ${caller.sessionId} and e.track_id = t.id))`;
 
-/** True for a cover `art` that the screen of the caller's party shows to the room, or in a folder that they may add from. */
+/** The ids of the tracks that the screen of the caller's party shows to the room. */
+const idsShownAtParty = caller => sql`
+  select shown.track_id from party_people me
+  join parties p on p.id = me.party_id
+  join lateral (
+    select track_id from playable_party_entries where party_id = p.id
+    union all
+    select p.playing_track_id
+  ) shown on true
+  where ${isAtParty(caller)} and me.admitted`;
+
+/** True for a track `t` that the caller can see, in their library or on their party's screen. */
+export const trackIsShown = caller =>
+  sql`(${trackIsVisible(caller)} or t.id in (${idsShownAtParty(caller)}))`;
+
+/** True for a cover `art` on the screen of the caller's party, or in a folder that they may add from. */
 export const coverIsAtParty = caller => sql`(
   art.folder_id in (select folder_id from party_folder_access where user_id = ${caller.userId})
   or exists (
-    select from party_people me
-    join parties p on p.id = me.party_id
-    join lateral (
-      select track_id from playable_party_entries where party_id = p.id
-      union all
-      select p.playing_track_id
-    ) shown on true
-    join tracks on tracks.id = shown.track_id
-    join albums on albums.id = tracks.album_id
-    where ${isAtParty(caller)} and me.admitted and art.id in (tracks.artwork_id, albums.artwork_id)))`;
+    select from tracks join albums on albums.id = tracks.album_id
+    where tracks.id = any(array(${idsShownAtParty(caller)})) and art.id in (tracks.artwork_id, albums.artwork_id)))`;

@@ -5,7 +5,7 @@ import { addSpeaker, castTrack } from '../support/testSpeaker.js';
 import { partyOf, startPartyServer } from './partyServer.js';
 
 const { server, collector, track, startParty, add } = await startPartyServer();
-const ALL = ['sound', 'lyrics', 'cover'];
+const ALL = ['sound', 'lyrics', 'cover', 'waveform'];
 
 /** Which parts of a track a device is given. */
 async function reach(device, title) {
@@ -15,6 +15,7 @@ async function reach(device, title) {
     sound: await server.nobody.get(`/api/tracks/${id}/stream?${key}`),
     lyrics: await device.get(`/api/tracks/${id}/lyrics`),
     cover: await server.nobody.get(`${artworkUrl}&${key}`),
+    waveform: await device.get(`/api/tracks/${id}/outline`),
     details: await device.get(`/api/tracks/${id}`),
     album: await device.get(`/api/albums/${albumId}`),
   };
@@ -54,7 +55,7 @@ describe("a track from a participant's private folder", () => {
   it('shows the others at the party only what is on the screen', async () => {
     const { host, friend } = await lendTrack();
     for (const device of [host, friend]) {
-      assert.deepEqual(await reach(device, 'Lent'), ['cover']);
+      assert.deepEqual(await reach(device, 'Lent'), ['cover', 'waveform']);
       assert.deepEqual((await partyOf(device)).tracks, []);
     }
     assert.deepEqual(await reach((await startParty()).tv, 'Lent'), []);
