@@ -72,7 +72,11 @@ function Stage({ party }) {
 
 function PartyMode({ party }) {
   const { t } = useTranslation('tv');
-  const count = party.peopleCount - 1;
+  const isDemo = useListener().user.role === 'guest';
+  const joined = t('party.joined', {
+    count: party.peopleCount - 1,
+    context: party.visitors ? 'open' : undefined,
+  });
   return (
     <TvColumns stage={<Stage party={party} />}>
       <CodeCard
@@ -81,10 +85,7 @@ function PartyMode({ party }) {
         link={usePartyLink(party)}
         qrLabel={t('party.qr')}
         qrSize={104}
-        caption={t('party.guests', {
-          count,
-          context: party.visitors ? 'open' : undefined,
-        })}
+        caption={isDemo ? t('party.demo') : joined}
       />
       <TvPartyQueue entries={party.queue} />
     </TvColumns>
