@@ -13987,6 +13987,7 @@ paths:
                 formerPass:
                   type: string
                   maxLength: 1000
+                  default: ""
               additionalProperties: false
       security: []
       responses:
@@ -14038,6 +14039,7 @@ paths:
                 formerPass:
                   type: string
                   maxLength: 1000
+                  default: ""
               additionalProperties: false
       parameters:
         - schema:
