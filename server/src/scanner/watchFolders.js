@@ -2,6 +2,12 @@ import memoize from 'lodash/memoize.js';
 import { SMALL_PROCESS_FLAGS, forkChild } from '../processes/forkChild.js';
 
 const MAIN = new URL('./watch/watchMain.js', import.meta.url);
+const FLAGS = [
+  ...SMALL_PROCESS_FLAGS,
+  '--single-threaded',
+  '--optimize-for-size',
+  '--expose-gc',
+];
 const STALL_MS = 30_000;
 
 /**
@@ -33,7 +39,7 @@ export function watchFolders({
   const startWatcher = () =>
     forkChild(MAIN, {
       args: [dataDir],
-      flags: SMALL_PROCESS_FLAGS,
+      flags: FLAGS,
       // Each folder uses one thread at a time.
       fileThreads: folders.length + 1,
     })

@@ -2,9 +2,10 @@ import { deflateRawSync } from 'node:zlib';
 
 // Two changes within one step of a file system's clock, which is a second at most, leave the same time.
 const CLOCK_STEP_MS = 1100;
-const NAMES_PER_PAGE = 1000;
+// Few enough that what a comparison unpacks dies young, and the watcher stays small.
+const NAMES_PER_PAGE = 250;
 
-/** Gathers the `stamps` of a scan's listings, at about ten bytes a file. One listing without any leaves no snapshot. */
+/** Gathers the `stamps` of a scan's listings, at about 15 bytes a file. One listing without any leaves no snapshot. */
 export function takeSnapshot() {
   let cutoffMs = Date.now() - CLOCK_STEP_MS;
   const pages = [];

@@ -17,6 +17,12 @@ const watchOf = memoize(root =>
 
 const watchAll = coalesce(root => watchOf(root).watchAll());
 
+async function compare(snapshot) {
+  await tell({ isMatch: matchesDisk(snapshot) });
+  // An idle process would keep the buffers of many comparisons.
+  setImmediate(() => globalThis.gc());
+}
+
 const { tell } = serveParent(({ root, snapshot }) =>
-  snapshot ? tell({ isMatch: matchesDisk(snapshot) }) : watchAll(root),
+  snapshot ? compare(snapshot) : watchAll(root),
 );
