@@ -11,7 +11,7 @@ import {
   insertVote,
   markPlayed,
   setRemovedBy,
-} from './partyQueries.js';
+} from './queueQueries.js';
 import { canSkip } from './partyView.js';
 import { setPlaying, setState } from './playbackQueries.js';
 import { findParty } from './viewQueries.js';
