@@ -4,13 +4,18 @@ import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { Tappable } from './Tappable.jsx';
 import { Heading, Text } from './Text.jsx';
 
+/** A thumb's room around words that end a heading's line. It leaves the line as it is. */
+export const HeadingAction = press => (
+  <Tappable style={styles.action} {...press} />
+);
+
 /** A few words at the end of a Section's heading. */
 export const SectionAction = ({ title, ...press }) => (
-  <Tappable style={styles.action} {...press}>
+  <HeadingAction {...press}>
     <Text variant="label" tone="accent">
       {title}
     </Text>
-  </Tappable>
+  </HeadingAction>
 );
 
 /** A `title`, with any `count` of more than one, over its children. */

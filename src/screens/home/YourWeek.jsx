@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { HISTORY, LISTENING } from '../../components/nav/places.js';
 import { RowCard } from '../../components/ui/Card.jsx';
 import { Row } from '../../components/ui/Row.jsx';
-import { Tappable } from '../../components/ui/Tappable.jsx';
+import { HeadingAction } from '../../components/ui/Section.jsx';
 import { Text } from '../../components/ui/Text.jsx';
 import { useLink } from '../../hooks/useLink.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -12,7 +11,6 @@ import { roughLength } from '../../i18n/durations.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { figuresQuery } from '../../listening/historyApi.js';
 import { localDay, localSpan } from '../../listening/periods.js';
-import { RADIUS, TOUCH_SIZE } from '../../theme/metrics.js';
 import { useOwnQuery } from './useOwnShelves.js';
 
 /** Whether the listener `hasPlayed` anything, and any `summary` of this week. */
@@ -43,9 +41,9 @@ export function WeekLink() {
   const { link, hasPlayed, summary } = useWeek();
   return (
     hasPlayed && (
-      <Tappable style={styles.link} {...link}>
+      <HeadingAction {...link}>
         <Text tone="secondary">{summary ?? t('places.Listening')}</Text>
-      </Tappable>
+      </HeadingAction>
     )
   );
 }
@@ -75,14 +73,3 @@ export function ListeningRows() {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    minHeight: TOUCH_SIZE,
-    marginVertical: -8,
-    marginRight: -12,
-    paddingHorizontal: 12,
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-});

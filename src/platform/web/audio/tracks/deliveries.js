@@ -159,7 +159,7 @@ function wholeFile({ localFiles }, { fetchAudio, files }) {
   };
 }
 
-export const comesInSegments = ({ localFiles, serverConverts }) =>
+const comesInSegments = ({ localFiles, serverConverts }) =>
   localFiles ? localFiles[0].endsWith(STORED_EXTENSION) : serverConverts;
 
 /** False for what only an audio element can play. */
