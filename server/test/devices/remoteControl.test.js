@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, describe, it } from 'node:test';
-import { startTestServer } from '../support/testServer.js';
+import { describe, it } from 'node:test';
+import { startSharedServer } from '../support/sharedServer.js';
 import { twoDevices } from './twoDevices.js';
 import { startSecondServer } from './twoProcesses.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 const WATCH = { type: 'remoteWatch', isWatching: true };
 const COMMANDS = {

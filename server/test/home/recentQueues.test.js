@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { RECENTS_SHOWN } from '../../../protocol/recentQueues.js';
 import { addListenerWith } from '../listening/listeningCases.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { minutesAgo } from '../wave/waveLibrary.js';
-
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
 
 const ALBUM = ['One', 'Two', 'Three'].map(title => ({
   title,
@@ -42,6 +36,8 @@ async function addListener() {
     queue: { kind: 'queue', id: randomUUID() },
   };
 }
+
+const server = await startSharedServer();
 
 describe('recent queues', () => {
   it('keep the latest place, in whatever order the news comes', async () => {

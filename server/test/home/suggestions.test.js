@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { inOrderOfDay } from '../../src/home/dailyChoice.js';
 import { addListenerWith } from '../listening/listeningCases.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { eventOf, minutesAgo, send, startWave } from '../wave/waveLibrary.js';
-
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
 
 // Where it is about noon, so that no test meets midnight.
 const hoursWest = new Date().getUTCHours() - 12;
@@ -24,6 +18,8 @@ const mixNames = async user =>
   (await suggested(user)).mixes.map(({ name }) => name);
 const forgottenTitles = async user =>
   (await suggested(user)).forgotten.map(({ title }) => title).sort();
+
+const server = await startSharedServer();
 
 describe('mixes', () => {
   const LIBRARY = [

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, it } from 'node:test';
+import { it } from 'node:test';
 import { read } from '../library/libraryServer.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { eventOf, minutesAgo, send, startWave } from '../wave/waveLibrary.js';
 import { bring, undo } from './bring.js';
 import { ABSENT, CAFE, FERRY, PLUM, listenerWithMusic } from './listener.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 const MUSIC = [FERRY, CAFE, { ...PLUM, genres: ['Hip-Hop'] }, ABSENT];
 const save = (person, name, settings, id = randomUUID()) =>

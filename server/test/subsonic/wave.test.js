@@ -1,19 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import intersection from 'lodash/intersection.js';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from '../wave/seedRandom.js';
 import { addListener, addTracks, startWave } from '../wave/waveLibrary.js';
 import { connectApp } from './connectApp.js';
 import { addTwoStyles, songIdsOf } from './twoStyles.js';
 
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
 beforeEach(seedRandom);
 
 const listed = async app => (await app.call('getPlaylists')).playlists.playlist;
@@ -21,6 +16,8 @@ const opened = async (app, id = 'wv-any') =>
   (await app.call('getPlaylist', { id })).playlist;
 const shareOf = (genre, songs) =>
   songs.filter(song => song.genre === genre).length / songs.length;
+
+const server = await startSharedServer();
 
 describe("the wave's playlists", () => {
   it('are My Wave and the moods, which nobody can edit', async () => {

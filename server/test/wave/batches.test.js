@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import {
   addListener,
@@ -15,19 +15,14 @@ import {
 
 beforeEach(seedRandom);
 
-describe('wave batches', () => {
-  let server;
+const server = await startSharedServer();
 
+describe('wave batches', () => {
   async function listenerWith(trackCount) {
     const user = await addListener(server);
     await addTracks(server.db, user.folderId, Array(trackCount).fill({}));
     return user;
   }
-
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
 
   it('gives no track twice before the library is used up, and never ends', async () => {
     const user = await listenerWith(25);

@@ -1,20 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
 import { isInSeason } from '../../../protocol/defaultKeepOuts.js';
 import { meansChristmas } from '../../../protocol/genreMeanings.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { distinct, listenerOf } from './styles.js';
 import { eventOf, idsOf, nextBatch, send, startWave } from './waveLibrary.js';
 
 beforeEach(seedRandom);
-
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
 
 const idsIn = tracks => distinct(tracks.map(({ id }) => id));
 const playlistOf = async (user, tracks) => ({
@@ -27,6 +21,8 @@ const playlistOf = async (user, tracks) => ({
     ).body.id,
   },
 });
+
+const server = await startSharedServer();
 
 describe('a wave held to rules', () => {
   it('never leaves them, as it widens or when they are used up', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
-import { startTestServer } from '../support/testServer.js';
+import { beforeEach, describe, it } from 'node:test';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { distinct, listenerOf } from './styles.js';
 import {
@@ -53,13 +53,9 @@ function recount(user, events, track) {
   };
 }
 
-describe('how a track was picked', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
+const server = await startSharedServer();
 
+describe('how a track was picked', () => {
   it('quotes only counts that the events bear out', async () => {
     const user = await listenerOf(server);
     const [meadow, ember, parade, neon] = [

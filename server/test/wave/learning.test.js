@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import meanBy from 'lodash/meanBy.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { listenerOf } from './styles.js';
 import {
@@ -17,13 +17,9 @@ beforeEach(seedRandom);
 const plays = (kind, tracks, fields) =>
   tracks.map(track => eventOf(kind, track, fields));
 
-describe('what the wave learns', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
+const server = await startSharedServer();
 
+describe('what the wave learns', () => {
   it('keeps a lasting taste for each user separately', async () => {
     const user = await listenerOf(server);
     const housemate = await server.addUser('member', {

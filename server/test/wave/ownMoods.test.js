@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import times from 'lodash/times.js';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, listenerOf } from './styles.js';
 import {
@@ -14,8 +14,7 @@ import {
   startWave,
 } from './waveLibrary.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 beforeEach(seedRandom);
 
 const CALM = { mood: 'calm' };

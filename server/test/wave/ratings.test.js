@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, listenerOf } from './styles.js';
 import { idsOf, scoresOf, startWave } from './waveLibrary.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 beforeEach(seedRandom);
 
 const rate = (user, { id }, rating) =>

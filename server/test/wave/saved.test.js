@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { SAVED_WAVES_MAX } from '../../../protocol/savedWaves.js';
-import { startTestServer } from '../support/testServer.js';
-
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
+import { startSharedServer } from '../support/sharedServer.js';
 
 const save = (user, name, { id = randomUUID(), settings = {} } = {}) =>
   user.put(`/api/wave/saved/${id}`, { name, settings });
 const namesOf = async user =>
   (await user.get('/api/wave/saved')).body.items.map(({ name }) => name);
+
+const server = await startSharedServer();
 
 describe('saved waves', () => {
   it('are made, renamed and deleted once, however often that is sent', async () => {

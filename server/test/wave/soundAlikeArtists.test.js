@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { UNKNOWN_ARTIST } from '../../../protocol/library.js';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { CLUES, styledTracks } from './styles.js';
 import { addListener, addTracks } from './waveLibrary.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const server = await startSharedServer();
 
 /** Who sounds like the first track's artist, for a new listener who has only these tracks. */
 async function soundAlikesAmong(tracks) {

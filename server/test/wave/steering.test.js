@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, distinct, listenerOf, styledTracks } from './styles.js';
 import {
@@ -16,11 +16,7 @@ import {
 
 beforeEach(seedRandom);
 
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
+const server = await startSharedServer();
 
 describe('a wave from a seed', () => {
   for (const [kind, field] of Object.entries({

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { STYLES, distinct, listenerOf, styledTracks } from './styles.js';
 import { addTracks } from './waveLibrary.js';
 
@@ -10,13 +10,9 @@ const distance = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
 const regionsAt = (map, dot) =>
   map.regions.filter(region => distance(dot, region) < region.radius + 1e-4);
 
-describe('the taste map', () => {
-  let server;
-  before(async () => {
-    server = await startTestServer();
-  });
-  after(() => server.close());
+const server = await startSharedServer();
 
+describe('the taste map', () => {
   it("puts each of one's own tracks in the region of its genre, analysed or not", async () => {
     await listenerOf(server, [{ genres: ['Someone else’s'] }]);
     const tracks = styledTracks().map((track, place) =>

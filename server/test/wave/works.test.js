@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { startTestServer } from '../support/testServer.js';
+import { startSharedServer } from '../support/sharedServer.js';
 import { seedRandom } from './seedRandom.js';
 import { countOf, listenerOf, styledTracks } from './styles.js';
 import { eventOf, idsOf, nextBatch, send, startWave } from './waveLibrary.js';
 
 beforeEach(seedRandom);
-
-let server;
-before(async () => {
-  server = await startTestServer();
-});
-after(() => server.close());
 
 const recording = (letter, count = 4, fields = {}) =>
   Array.from({ length: count }, (_, at) => ({
@@ -33,6 +27,8 @@ async function listenerOfWorks(given) {
 }
 
 const titlesOf = tracks => tracks.map(track => track.title).join('');
+
+const server = await startSharedServer();
 
 describe('a work in a wave', () => {
   it('plays whole and in order, one recording at a time', async () => {
