@@ -7,8 +7,10 @@ import {
   unavailable,
 } from '../errors.js';
 
-// SQLSTATEs for text that PostgreSQL cannot hold, such as a zero byte.
-const UNSTORABLE_TEXT = ['22021', '22P05'];
+// PostgreSQL holds no zero byte, and its JSON no half of a surrogate pair.
+const isUnstorableText = ({ code, routine }) =>
+  ['22021', '22P05'].includes(code) ||
+  (code === '22P02' && routine.startsWith('json'));
 const FOREIGN_KEY_VIOLATION = '23503';
 
 function toRefusal(error) {
@@ -21,8 +23,8 @@ function toRefusal(error) {
   if (error.validationContext === 'params') {
     return notFound();
   }
-  if (UNSTORABLE_TEXT.includes(error.code)) {
-    return badRequest('Text may not contain a zero byte');
+  if (isUnstorableText(error)) {
+    return badRequest('Text may not contain a zero byte or half a character');
   }
   if (error.code === FOREIGN_KEY_VIOLATION) {
     return conflict(
