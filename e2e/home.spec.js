@@ -1,4 +1,7 @@
+import { openFaultyLink } from './support/faultyLink.js';
 import { expect, test } from './support/fixtures.js';
+import { item } from './support/librarySteps.js';
+import { slider } from './support/playerFixtures.js';
 import { button, COMPUTER, signIn } from './support/steps.js';
 
 test('an album that is left on one device is taken up from Home on another', async ({
@@ -23,4 +26,22 @@ test('an album that is left on one device is taken up from Home on another', asy
   await card('Resume').click();
   await expect(card('Pause')).toBeVisible();
   await expect(button(computer, 'Pause')).toBeVisible();
+});
+
+test('the wave starts while the covers are still being drawn', async ({
+  server,
+  openDevice,
+}) => {
+  const link = await openFaultyLink(server);
+  link.hangsOn = /artwork.*size=/;
+  const computer = await openDevice(COMPUTER);
+  await signIn(computer, link, await server.addUser());
+  await expect(item(computer, 'Arcades')).toBeVisible();
+
+  await button(computer, 'Start wave').click();
+  await expect(slider(computer, 'Position')).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  );
+  link.close();
 });

@@ -51,6 +51,7 @@ export function createFakePlatform({
     push: createFakePushChannel(),
     discovery: createFakeDiscovery(),
     filePicker: null,
+    pictureQueue: null,
     outputPicker: null,
     audioOutputs: null,
     audio: createFakeEngine({ clock }),

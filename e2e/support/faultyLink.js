@@ -39,17 +39,21 @@ function sendFirstBytes(count, answer, response) {
 }
 
 /**
- * A link to `server` that can fail. While `isHanging`, nothing under /api is answered. Each download
- * takes the next of `faults`, which is `cut` or `silent`, and meets it after `bytesBeforeFault`.
- * A browser drops the unread bytes of a failed connection, so cuts need `timeCutsBy(page)`.
+ * A link to `server` that can fail. While `isHanging`, nothing under /api is answered, and never an
+ * address that matches `hangsOn`. Each download takes the next of `faults`, which is `cut` or
+ * `silent`, and meets it after `bytesBeforeFault`. A browser drops the unread bytes of a failed
+ * connection, so cuts need `timeCutsBy(page)`.
  */
 export async function openFaultyLink(server, { bytesBeforeFault } = {}) {
-  const link = { isHanging: false, faults: [], downloads: [] };
+  const link = { isHanging: false, hangsOn: null, faults: [], downloads: [] };
   const toCut = [];
 
   function forward(request, response) {
     const { url, method, headers } = request;
-    if (link.isHanging && url.startsWith('/api/')) {
+    if (
+      (link.isHanging && url.startsWith('/api/')) ||
+      link.hangsOn?.test(url)
+    ) {
       return;
     }
     const onward = http.request(server.url + url, { method, headers });

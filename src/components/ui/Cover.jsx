@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useArtworkUrl } from '../../hooks/useArtworkUrl.js';
 import { shownName } from '../../i18n/index.js';
 import { RADIUS } from '../../theme/metrics.js';
 import { themedStyles } from '../../theme/theme.js';
+import { Picture } from './Picture.jsx';
 import { Text } from './Text.jsx';
 
 export const initialOf = name => [...shownName(name).trim()][0]?.toUpperCase();
@@ -28,7 +29,7 @@ export function Cover({ artworkUrl, name = '', size, round, style }) {
       style={[styles.frame, !hasPicture && styles.edged, shape, style]}
     >
       {hasPicture ? (
-        <Picture uri={uri} onFailure={setFailedUri} />
+        <Picture artworkUrl={artworkUrl} uri={uri} onFailure={setFailedUri} />
       ) : (
         <Text
           variant="row"
@@ -42,15 +43,6 @@ export function Cover({ artworkUrl, name = '', size, round, style }) {
     </View>
   );
 }
-
-// react-native-web loads the picture again whenever its onError changes.
-const Picture = memo(({ uri, onFailure }) => (
-  <Image
-    source={{ uri }}
-    onError={() => onFailure(uri)}
-    style={StyleSheet.absoluteFill}
-  />
-));
 
 const useStyles = themedStyles((colors, { dark }) => ({
   frame: {

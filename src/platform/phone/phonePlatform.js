@@ -46,6 +46,7 @@ export function createPhonePlatform(libraries) {
       fileSystem,
     ),
     filePicker: null,
+    pictureQueue: null,
     discovery: createPhoneDiscovery(libraries.Zeroconf, libraries.appState),
     outputPicker: createPhoneOutputPicker(libraries),
     audioOutputs: null,

@@ -10,6 +10,7 @@ import { createBrowserFiles } from './storage/browserFiles.js';
 import { watchNetwork } from './browserNetwork.js';
 import { createBrowserOutputs } from './browserOutputs.js';
 import { createBrowserPage } from './browserPage.js';
+import { createPictureQueue } from './browserPictureQueue.js';
 import { createBrowserRecords } from './storage/browserRecords.js';
 import { sharing } from './browserSharing.js';
 import { keyValue, secrets } from './storage/browserStorage.js';
@@ -38,6 +39,7 @@ export function createWebPlatform() {
     files,
     sharing,
     filePicker,
+    pictureQueue: createPictureQueue(),
     discovery: null,
     outputPicker: null,
     audioOutputs,

@@ -1,7 +1,8 @@
 import times from 'lodash/times.js';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cover } from '../../components/ui/Cover.jsx';
+import { Picture } from '../../components/ui/Picture.jsx';
 import { useArtworkUrl } from '../../hooks/useArtworkUrl.js';
 import { fadeTo } from '../../theme/gradient.js';
 import { useTheme } from '../../theme/theme.js';
@@ -10,7 +11,11 @@ const WALL = { rows: 3, columns: 4 };
 
 function Photo({ artworkUrl, width }) {
   const uri = useArtworkUrl(artworkUrl, width);
-  return uri && <Image source={{ uri }} style={styles.photo} />;
+  return (
+    <View style={styles.photo}>
+      {uri && <Picture artworkUrl={artworkUrl} uri={uri} />}
+    </View>
+  );
 }
 
 function CoverWall({ artworkUrls, width }) {
