@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { DAY_MS } from '../protocol/calendar.js';
 import { expect, test } from './support/fixtures.js';
 import { item, menuItem, row } from './support/librarySteps.js';
 import { COMPUTER, button, field, heading, signIn } from './support/steps.js';
@@ -20,6 +21,20 @@ async function findFaults() {
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Gives Home a mix, and an album to jump back into. */
+async function fillHome(listener, { id: trackId, albumId }) {
+  const at = new Date(Date.now() - 2 * DAY_MS);
+  await listener.post('/api/events', {
+    events: [...'abcde'].map(id => ({ id, kind: 'finish', trackId, at })),
+  });
+  await listener.post('/api/recent-queues', {
+    kind: 'album',
+    id: albumId,
+    at,
+    place: { trackId, positionMs: 5000 },
+  });
 }
 
 test('axe finds nothing serious on any screen, or on the sheets that it opens', async ({
@@ -85,11 +100,12 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
       at: new Date(),
     })),
   });
+  await fillHome(owner, track);
   const friend = await server.addUser();
   await signIn(page, server, owner);
   await button(page, 'Start wave').click();
   await button(page, 'Pause').click();
-  await visit('/', titled('Recent albums'), /Any mood/, 'Your devices');
+  await visit('/', titled('Your mixes'), /Any mood/, 'Your devices');
   await visit('/library', item(page, 'Arcades'), /^Sort by/, 'Add filter');
   await item(page, 'Arcades').click({ button: 'right' });
   await checkSheet('Arcades');
@@ -158,6 +174,12 @@ test('axe finds nothing serious on any screen, or on the sheets that it opens', 
   await row(page, track.title).click();
   await button(page, 'Clear selection').hover();
   await check('A selection beside the queue');
+  await visit('/', titled('Jump back in'));
+  await visit('/now-playing', button(page, 'Info'));
+  await button(page, 'Lyrics').click();
+  await check('Lyrics beside Now Playing');
+  await button(page, 'Queue').click();
+  await check('The queue beside Now Playing');
   await visit('/settings', titled('Settings'), /^Change the address/);
   await visit('/tv', button(page, 'Start a party'));
   await button(page, 'Start a party').click();

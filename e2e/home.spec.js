@@ -45,3 +45,14 @@ test('the wave starts while the covers are still being drawn', async ({
   );
   link.close();
 });
+
+test('on a phone on its side, the wave’s button is clear of the dock', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await signIn(page, server, await server.addUser());
+  const start = await button(page, 'Start wave').boundingBox();
+  const dock = await page.getByRole('navigation').boundingBox();
+  expect(start.y + start.height).toBeLessThan(dock.y);
+});

@@ -22,15 +22,17 @@ function start(parts) {
     lookUp: async ids => ids.map(id => aTrack(Number(id))),
   });
   const library = createLibrary({ ...rig, source });
+  const queryClient = createQueryClient();
   const recentQueues = createRecentQueues({
     ...rig,
     library,
-    queryClient: createQueryClient(),
+    queryClient,
     api: { post: async (path, news) => sent.push(news) },
   });
   return {
     ...rig,
     sent,
+    queryClient,
     recentQueues,
     onServer: () => withNews([], sent),
     playAlbum: index =>
@@ -59,6 +61,17 @@ describe('jumping back in', () => {
     await rig.pass(105_000);
     expect(rig.verdicts()).toEqual(['finish 2']);
     expect(rig.onServer()).toMatchObject([{ trackId: '3' }]);
+  });
+
+  it('outdates the place that it took up, though its clock is behind', async () => {
+    const rig = start();
+    const at = new Date(rig.clock.now() + 600_000).toJSON();
+    const left = { ...ALBUM, at, trackId: '1', copy: 0, positionMs: 5000 };
+    rig.queryClient.setQueryData(rig.recentQueues.query.queryKey, [left]);
+    await rig.recentQueues.resume(left);
+    rig.player.next();
+    await rig.pass(10_000);
+    expect(withNews([left], rig.sent)).toMatchObject([{ trackId: '2' }]);
   });
 
   it('lets go of an album that is heard out', async () => {

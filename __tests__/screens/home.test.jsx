@@ -7,6 +7,7 @@ import {
 import { ALBUMS, TRACKS } from '../../dev/standIn/cannedLibrary.js';
 import { createStandIn } from '../../dev/standIn/standIn.js';
 import { createFakeClock } from '../../dev/fakes/fakeClock.js';
+import { OTHER_DEVICE } from '../../dev/fakes/fakePushChannel.js';
 import {
   findButton,
   findText,
@@ -54,6 +55,11 @@ async function renderHome(answers = {}) {
   return { ...services.account.listener.get(), platform };
 }
 
+const touch = (event, touches) =>
+  fireEvent(screen.getByText('Recent albums'), event, {
+    nativeEvent: { touches },
+  });
+
 describe('Home', () => {
   it('shows what the wave will play, and pauses it', async () => {
     const { wave, player } = await renderHome();
@@ -90,13 +96,40 @@ describe('Home', () => {
     ).toBeNull();
   });
 
+  it('resumes an album where it rests on another device, and leaves its queue as it is', async () => {
+    const { platform } = await renderHome({
+      'recent-queues': {
+        recents: [{ ...RECENT, deviceName: OTHER_DEVICE.name }],
+      },
+    });
+    act(() =>
+      platform.push.emitPlaying([track], {
+        status: 'paused',
+        wantsSound: false,
+        context: { kind: 'album', id: album.id },
+      }),
+    );
+    await press(new RegExp(`^Resume ${album.title}`));
+    await act(settle);
+    expect(platform.push.sent.at(-1)).toMatchObject({
+      commands: [{ name: 'play' }],
+    });
+  });
+
+  it('holds back the card of music elsewhere until the finger has left', async () => {
+    const { platform } = await renderHome();
+    touch('touchStart', [{}]);
+    await act(async () => platform.push.emitPlaying([track]));
+    expect(screen.queryByText('Play here')).toBeNull();
+
+    touch('touchEnd', []);
+    act(() => platform.clock.advance(2000));
+    expect(screen.getByText('Play here')).toBeOnTheScreen();
+  });
+
   it('holds a new shelf back until the finger has left', async () => {
     const answers = {};
     const { queryClient, platform, player } = await renderHome(answers);
-    const touch = (event, touches) =>
-      fireEvent(screen.getByText('Recent albums'), event, {
-        nativeEvent: { touches },
-      });
     touch('touchStart', [{}]);
     answers.suggestions = { mixes: [MIX], forgotten: [] };
     await act(() => queryClient.refetchQueries().then(settle));

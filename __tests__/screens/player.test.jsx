@@ -5,8 +5,10 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { AppState, NativeModules } from 'react-native';
-import { ALBUM, someTracks } from '../playback/support/testPlayer.js';
+import { AppState, Image, NativeModules } from 'react-native';
+import { Bead } from '../../src/components/player/Bead.jsx';
+import { CoverStage } from '../../src/screens/player/nowPlaying/CoverStage.jsx';
+import { ALBUM, aTrack, someTracks } from '../playback/support/testPlayer.js';
 import {
   findButton,
   findText,
@@ -14,12 +16,12 @@ import {
   renderApp,
 } from '../support/renderApp.jsx';
 
-async function playOnHome() {
+async function playOnHome(tracks = someTracks(3)) {
   const { platform, services, standIn } = await renderApp({
     username: 'member',
   });
   const { player, server, soundSettings } = services.account.listener.get();
-  await act(async () => player.playTracks(someTracks(3), { context: ALBUM }));
+  await act(async () => player.playTracks(tracks, { context: ALBUM }));
   const pass = lengthMs => act(async () => platform.clock.advance(lengthMs));
   return { engine: platform.audio, pass, server, soundSettings, standIn };
 }
@@ -51,6 +53,33 @@ describe('the player, on a phone', () => {
     expect(screen.getByLabelText('Player')).toHaveTextContent(
       /Track 2The Salt Orchard/,
     );
+  });
+
+  it('names the speaker that another device plays on', async () => {
+    const { platform } = await renderApp({ username: 'member' });
+    await act(async () =>
+      platform.push.emitPlaying(someTracks(2), { outputName: 'Hall' }),
+    );
+    expect(screen.getByLabelText('Player')).toHaveTextContent(/Track 1Hall/);
+  });
+
+  it('shows the small cover until the large one comes, and if it never does', async () => {
+    await playOnHome([aTrack(1, { artworkUrl: '/api/artwork/99?v=1' })]);
+    const picturesIn = part =>
+      screen.UNSAFE_getByType(part).findAllByType(Image);
+    const sizesShown = () =>
+      picturesIn(CoverStage).map(
+        ({ props }) => props.source.uri.match(/size=(\d+)/)[1],
+      );
+    picturesIn(Bead)[0].props.onLoad();
+    await press('Now playing: Track 1');
+    await findButton('Next');
+    fireEvent(screen.UNSAFE_getByType(CoverStage).children[0], 'layout', {
+      nativeEvent: { layout: { width: 340, height: 340 } },
+    });
+    expect(sizesShown()).toEqual(['128', '1024']);
+    act(() => picturesIn(CoverStage)[1].props.onError());
+    expect(sizesShown()).toContain('128');
   });
 
   it('skips, likes, seeks by screen reader and falls asleep', async () => {

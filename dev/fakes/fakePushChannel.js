@@ -69,7 +69,7 @@ export function createFakePushChannel() {
         },
       }),
     /** Another device plays `tracks`, and tells this one as it would tell a remote. */
-    emitPlaying(tracks) {
+    emitPlaying(tracks, state) {
       const playing = { ...tracks[0], isPlaying: true };
       emit({
         type: 'devices',
@@ -86,6 +86,7 @@ export function createFakePushChannel() {
           wantsSound: true,
           context: { kind: 'queue' },
           repeat: 'off',
+          ...state,
         },
         position: { positionMs: 0, bufferedMs: 0 },
         volume: { volume: 1, muted: false },

@@ -1,3 +1,4 @@
+import find from 'lodash/find.js';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import { indexOfCopy, RECENTS_SHOWN } from '../../protocol/recentQueues.js';
@@ -47,12 +48,14 @@ export function createRecentQueues({
   });
   let lastAtMs = 0;
 
-  function report({ kind, id, at, place = null, shown }) {
+  function report({ kind, id, place = null, shown }) {
+    const replaced = find(queryClient.getQueryData(queryKey), { kind, id });
     // Later than what it replaces, whatever this device's clock says.
-    lastAtMs = Math.max(clock.now(), lastAtMs + 1, Date.parse(at) || 0);
+    const afterMs = Math.max(lastAtMs, Date.parse(replaced?.at) || 0);
+    lastAtMs = Math.max(clock.now(), afterMs + 1);
     unsent.add({ kind, id, at: new Date(lastAtMs).toJSON(), place, shown });
   }
-  const remove = ({ kind, id, at }) => report({ kind, id, at });
+  const remove = ({ kind, id }) => report({ kind, id });
   followPlayer({ player, keep: report, drop: remove });
 
   async function tracksOf({ kind, id, trackIds }) {

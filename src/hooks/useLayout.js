@@ -15,6 +15,8 @@ export function useLayout() {
   const wide = width >= BREAKPOINTS.wide && height >= BREAKPOINTS.wideMinHeight;
   return {
     cramped: width < BREAKPOINTS.ordinary,
+    // A phone on its side.
+    low: height < BREAKPOINTS.wideMinHeight && width > height,
     upright: height > width,
     wide,
     fullRail: wide && width >= BREAKPOINTS.fullRail,

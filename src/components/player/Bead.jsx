@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useOpenScreen } from '../../hooks/useOpenScreen.js';
-import { usePlayer, usePosition } from '../../hooks/usePlayer.js';
+import {
+  usePlayer,
+  usePlayerState,
+  usePosition,
+} from '../../hooks/usePlayer.js';
 import { shareOf } from '../../playback/playhead.js';
 import { BAR, RADIUS } from '../../theme/metrics.js';
 import { BAR_TEXT_SCALE, FONTS } from '../../theme/typography.js';
@@ -34,7 +38,8 @@ function Ring({ track }) {
 /** The title, over the artist or else the device or speaker that the music is on. */
 function Words({ track }) {
   const [device, speaker] = [useRemoteDevice(), useSpeaker()];
-  const place = (device ?? speaker)?.name;
+  const outputName = usePlayerState(state => state.outputName);
+  const place = device ? (outputName ?? device.name) : speaker?.name;
   const caption = { ...ONE_LINE, variant: 'caption', style: styles.caption };
   return (
     <>

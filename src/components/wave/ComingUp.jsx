@@ -35,18 +35,20 @@ function Label() {
 function Pick({ track, size, label, onPress }) {
   const Frame = onPress ? Tappable : View;
   return (
-    <Frame
-      {...(onPress && { feedback: 'shrink', label, onPress })}
-      style={[styles.pick, { width: size }]}
-    >
-      <CoverOf track={track} size={size} style={styles.overWords} />
+    <View style={{ width: size }}>
+      <Frame
+        {...(onPress && { feedback: 'shrink', label, onPress })}
+        style={styles.pick}
+      >
+        <CoverOf track={track} size={size} />
+      </Frame>
       <Text variant="row" tone={BRAND.cream} lines={1} style={styles.title}>
         {track.title}
       </Text>
       <Text variant="caption" tone={BRAND.strand} lines={1}>
         {track.artistName}
       </Text>
-    </Frame>
+    </View>
   );
 }
 
@@ -112,8 +114,11 @@ const styles = StyleSheet.create({
   cover: { borderWidth: 0, boxShadow: BRAND.coverShadow },
   row: { flexDirection: 'row', gap: ROW.gap },
   later: { justifyContent: 'space-between' },
-  pick: { borderRadius: RADIUS.cover, outlineColor: BRAND.cream },
-  overWords: { marginBottom: 8 },
+  pick: {
+    marginBottom: 8,
+    borderRadius: RADIUS.cover,
+    outlineColor: BRAND.cream,
+  },
   title: { fontSize: 14, lineHeight: 18 },
   fan: { gap: 9 },
   stack: { justifyContent: 'center' },

@@ -22,9 +22,11 @@ const FAN = { shareOfCard: 0.38, widthMax: 140 };
 export function WaveCard({ width, disabled = false }) {
   const { t } = useTranslation('wave');
   const { wave } = useListener();
-  const { wide, cramped } = useLayout();
+  const { wide, cramped, low } = useLayout();
   const phoneTitle = cramped ? 'headline' : 'page';
   const hasRow = wide && width >= ROW.fromCardWidth;
+  const hasFan = low ? width >= ROW.fromCardWidth : width > 0 && !hasRow;
+  const turned = low ? inOneLine : {};
   const settings = useStore(wave.settings);
   const { picks, isLoaded, sounding } = useWavePicks(settings, { disabled });
   const chosen = describeSettings(t, settings);
@@ -37,10 +39,10 @@ export function WaveCard({ width, disabled = false }) {
   );
 
   return (
-    <View style={[styles.card, wide && styles.wideCard]}>
-      <WaveLines style={styles.lines} />
-      <View style={styles.own}>
-        <View style={styles.head}>
+    <View style={[styles.card, wide && styles.wideCard, turned.card]}>
+      <WaveLines style={[styles.lines, turned.lines]} />
+      <View style={[styles.own, turned.own]}>
+        <View style={[styles.head, turned.head]}>
           <View style={styles.words}>
             <Text variant="label" tone={BRAND.cream} lines={2}>
               {isLoaded ? status : t('fromLibrary')}
@@ -53,20 +55,22 @@ export function WaveCard({ width, disabled = false }) {
               {t('title')}
             </Heading>
           </View>
-          {width > 0 && !hasRow && (
+          {hasFan && (
             <ComingFan
               picks={picks.slice(isLoaded ? 1 : 0)}
               width={Math.min(width * FAN.shareOfCard, FAN.widthMax)}
             />
           )}
         </View>
-        <WaveControls
-          chosen={chosen}
-          isLoaded={isLoaded}
-          isOtherWave={isOtherWave}
-          sounding={sounding}
-          disabled={disabled}
-        />
+        <View style={turned.controls}>
+          <WaveControls
+            chosen={chosen}
+            isLoaded={isLoaded}
+            isOtherWave={isOtherWave}
+            sounding={sounding}
+            disabled={disabled}
+          />
+        </View>
       </View>
       {hasRow && (
         <ComingRow
@@ -94,4 +98,13 @@ const styles = StyleSheet.create({
   own: { flex: 1, gap: 16, justifyContent: 'space-between' },
   head: { flexDirection: 'row', gap: 8 },
   words: { flex: 1 },
+});
+
+/** What differs on a phone on its side, where the button would lie under the dock. */
+const inOneLine = StyleSheet.create({
+  card: { minHeight: 116 },
+  lines: { top: '66%', bottom: '4%' },
+  own: { flexDirection: 'row' },
+  head: { flex: 1 },
+  controls: { width: 260, justifyContent: 'center' },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ElsewhereCard } from '../../components/devices/ElsewhereCard.jsx';
 import { useLibrarySummary } from '../../components/library/useLibrary.js';
 import { Page } from '../../components/ui/Page.jsx';
 import { Heading } from '../../components/ui/Text.jsx';
@@ -9,7 +8,9 @@ import { WaveCard } from '../../components/wave/WaveCard.jsx';
 import { useLayout, usePageWidth } from '../../hooks/useLayout.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePointerUse } from '../../hooks/usePointerUse.js';
+import { useSize } from '../../hooks/useSize.js';
 import { SECTION_GAP } from '../../theme/metrics.js';
+import { ElsewhereCard } from './ElsewhereCard.jsx';
 import { Shelves } from './Shelves.jsx';
 import { WeekLink } from './YourWeek.jsx';
 
@@ -34,6 +35,19 @@ function Greeting() {
   );
 }
 
+/** While its room `isKept`, a section that leaves it does not pull up those below. */
+function KeptRoom({ isKept, children }) {
+  const [{ height }, onLayout] = useSize();
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.sections, isKept && { minHeight: height }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 export default function HomeScreen() {
   const { gutter } = useLayout();
   const [pageWidth, onLayout] = usePageWidth();
@@ -44,9 +58,11 @@ export default function HomeScreen() {
     <View style={styles.page} onLayout={onLayout} {...pointerHandlers}>
       <Page tab refreshable>
         <Greeting />
-        <WaveCard width={width} disabled={libraryIsEmpty} />
-        <SavedWaveChips style={styles.savedWaves} />
-        <ElsewhereCard />
+        <KeptRoom isKept={isInUse}>
+          <WaveCard width={width} disabled={libraryIsEmpty} />
+          <SavedWaveChips style={styles.savedWaves} />
+          <ElsewhereCard isInUse={isInUse} />
+        </KeptRoom>
         <Shelves width={width} isInUse={isInUse} />
       </Page>
     </View>
@@ -55,6 +71,7 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  sections: { gap: SECTION_GAP },
   greeting: {
     marginBottom: 14 - SECTION_GAP,
     flexDirection: 'row',

@@ -73,22 +73,25 @@ export function MixTile({ mix, place, size }) {
       ? startWith({ rules: { all: [{ is: { genre: id } }] }, name })
       : startFrom({ kind, id, name });
   return (
-    <Tappable
-      feedback="shrink"
-      label={t('mixes.play', { name: mix.name })}
-      onPress={start}
-      style={[styles.tile, { width: size }]}
-    >
-      <MixPicture mix={mix} place={place} size={size} />
+    <View style={[styles.tile, { width: size }]}>
+      <Tappable
+        feedback="shrink"
+        label={t('mixes.play', { name: mix.name })}
+        onPress={start}
+        style={styles.button}
+      >
+        <MixPicture mix={mix} place={place} size={size} />
+      </Tappable>
       <Text variant="caption" tone="secondary" lines={2}>
         {isGenre ? joinFacts(...artistNames) : t('mixes.aroundArtist')}
       </Text>
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 9, borderRadius: RADIUS.cover },
+  tile: { gap: 9 },
+  button: { borderRadius: RADIUS.cover },
   picture: { overflow: 'hidden', borderRadius: RADIUS.cover },
   name: { fontFamily: FONTS.serif },
   lines: { position: 'absolute', top: '45%', bottom: '15%', left: 0, right: 0 },

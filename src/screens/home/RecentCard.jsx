@@ -2,6 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daysIn } from '../../../protocol/calendar.js';
+import { useRemoteDevice } from '../../components/devices/useRemoteDevice.js';
 import { Icon } from '../../components/ui/Icon.jsx';
 import { Mosaic } from '../../components/ui/Mosaic.jsx';
 import { ProgressBar } from '../../components/ui/Progress.jsx';
@@ -53,10 +54,13 @@ export function RecentCard({ recent, width }) {
     ({ context }) => context?.kind === kind && context.id === id,
   );
   const isPlaying = usePlayerState(state => isLoaded && state.wantsSound);
-  // What rests in this player may have been played further on another device.
-  const restsHere = usePlayerState(
+  // What rests in the player may have been played further on another device.
+  const wasLeftThere = useRemoteDevice()?.name === recent.deviceName;
+  const isResting = usePlayerState(
     ({ current }) =>
-      isLoaded && !recent.deviceName && current?.track.id === recent.trackId,
+      isLoaded &&
+      (!recent.deviceName || wasLeftThere) &&
+      current?.track.id === recent.trackId,
   );
   const name = recent.name ?? nameOfQueue(t, recent.at, nowMs);
   const place = describePlace(t, recent);
@@ -66,7 +70,7 @@ export function RecentCard({ recent, width }) {
       feedback="shrink"
       label={t(isPlaying ? 'recents.pause' : 'recents.resume', { name, place })}
       onPress={() =>
-        isPlaying || restsHere ? player.toggle() : recentQueues.resume(recent)
+        isPlaying || isResting ? player.toggle() : recentQueues.resume(recent)
       }
       onLongPress={() => sheets.open('recent', { recent, name })}
       style={[styles.card, isPlaying && styles.playing, { width }]}

@@ -19,7 +19,7 @@ import { Blank, Loading } from '../../components/ui/Loading.jsx';
 import { keyOfRecent } from '../../home/recentsIn.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { JumpBackIn } from './JumpBackIn.jsx';
-import { Suggestions } from './Suggestions.jsx';
+import { keyOfMix, Suggestions } from './Suggestions.jsx';
 import { useHeldStill } from './useHeldStill.js';
 import { useOwnShelves } from './useOwnShelves.js';
 import { ListeningRows } from './YourWeek.jsx';
@@ -48,7 +48,7 @@ function OwnShelves({ recents, mixes, forgotten, isInUse, width, tiles }) {
         width={width}
       />
       <Suggestions
-        mixes={useHeldStill(mixes, idOf, isInUse)}
+        mixes={useHeldStill(mixes, keyOfMix, isInUse)}
         forgotten={useHeldStill(forgotten, idOf, isInUse)}
         width={width}
         tiles={tiles}

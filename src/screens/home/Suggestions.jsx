@@ -17,6 +17,9 @@ const SHARED_FROM_COLUMNS = 6;
 // Any longer, and a month's name could mean either of two.
 const NAMED_BY_MONTH_MS = 330 * DAY_MS;
 
+// A genre may be named by a number, as an artist's id is.
+export const keyOfMix = ({ kind, id }) => `${kind} ${id}`;
+
 /** How two shelves divide one line's `columns`: evenly, unless one needs less. */
 function shareLine(width, columns, mixCount, albumCount) {
   const room = Math.max(
@@ -66,7 +69,12 @@ export function Suggestions({ mixes, forgotten, width, tiles }) {
               onSeeAll={onSeeAll}
             >
               {mixes.slice(0, fit.columns).map((mix, place) => (
-                <MixTile key={mix.id} mix={mix} place={place} size={fit.size} />
+                <MixTile
+                  key={keyOfMix(mix)}
+                  mix={mix}
+                  place={place}
+                  size={fit.size}
+                />
               ))}
             </Shelf>
           </View>

@@ -11,7 +11,7 @@ import { roughLength } from '../../i18n/durations.js';
 import { joinFacts } from '../../i18n/joinFacts.js';
 import { figuresQuery } from '../../listening/historyApi.js';
 import { localDay, localSpan } from '../../listening/periods.js';
-import { useOwnQuery } from './useOwnShelves.js';
+import { useOwnQuery } from './useOwnQuery.js';
 
 /** Whether the listener `hasPlayed` anything, and any `summary` of this week. */
 function useWeek() {

@@ -1,28 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useOnlyDownloads } from '../../components/library/useLibrary.js';
 import { usePlaylists } from '../../components/playlists/usePlaylists.js';
 import { suggestionsQuery } from '../../home/homeApi.js';
 import { withNews } from '../../home/recentQueues.js';
-import { useIsShown } from '../../hooks/useIsShown.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePlayerState } from '../../hooks/usePlayer.js';
 import { useListener } from '../../hooks/useServices.js';
 import { useStore } from '../../hooks/useStore.js';
 import { localDay } from '../../listening/periods.js';
+import { useOwnQuery } from './useOwnQuery.js';
 
 const NO_SUGGESTIONS = { mixes: [], forgotten: [] };
-
-/** A query about the listener, which a shared screen may not ask. It rests while Home is out of sight. */
-export function useOwnQuery(options) {
-  const { sharedScreen } = useListener().session.get();
-  const canAsk = !useOnlyDownloads() && !sharedScreen;
-  const { data, isFetched } = useQuery({
-    ...options,
-    enabled: useIsShown() && canAsk,
-  });
-  return { data, canAsk, isAwaited: canAsk && !data && !isFetched };
-}
 
 function useRecents() {
   const { recentQueues, downloads } = useListener();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar, Disc } from '../../../components/party/Avatar.jsx';
 import { usePartyName } from '../../../components/party/useParty.js';
 import { NameHeading } from '../../../components/ui/NameHeading.jsx';
-import { Tappable } from '../../../components/ui/Tappable.jsx';
+import { TappableOver } from '../../../components/ui/TappableOver.jsx';
 import { Text } from '../../../components/ui/Text.jsx';
 import { useListener } from '../../../hooks/useServices.js';
 import { joinFacts } from '../../../i18n/joinFacts.js';
@@ -21,8 +21,7 @@ function Faces({ people, onPress }) {
   const shown = people.slice(0, people.length > DISCS ? DISCS - 1 : DISCS);
   const count = people.length - shown.length;
   return (
-    <Tappable
-      feedback="shrink"
+    <TappableOver
       label={t('peopleCount', { count: people.length })}
       onPress={onPress}
       style={styles.faces}
@@ -40,7 +39,7 @@ function Faces({ people, onPress }) {
           {t('morePeople', { count })}
         </Disc>
       )}
-    </Tappable>
+    </TappableOver>
   );
 }
 

@@ -1,11 +1,11 @@
 import Speaker from 'lucide-react-native/icons/speaker';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DEVICE_ICONS } from '../../../components/account/deviceIcons.js';
 import { PlayHereButton } from '../../../components/devices/PlayHereButton.jsx';
 import {
   useDeviceToBringFrom,
   useRemoteDevice,
+  useRemoteIcon,
   useRemotePlace,
 } from '../../../components/devices/useRemoteDevice.js';
 import { ActionsButton } from '../../../components/library/SubjectRow.jsx';
@@ -23,13 +23,14 @@ function PlacePill({ style }) {
   const { sheets } = useServices();
   const device = useRemoteDevice();
   const place = useRemotePlace();
+  const remoteIcon = useRemoteIcon();
   const speaker = useSpeaker();
   return (
     (device ?? speaker) && (
       <Button
         compact
         kind="chosen"
-        icon={device ? DEVICE_ICONS[device.kind] : Speaker}
+        icon={device ? remoteIcon : Speaker}
         title={place ?? t('playingOn', speaker)}
         onPress={() => sheets.open(device ? 'devices' : 'output')}
         style={style}
