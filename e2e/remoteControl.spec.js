@@ -148,7 +148,7 @@ test('a move leaves one device sounding, through a restart and a reload', async 
   }
 
   await moveToKitchen();
-  // The sheet closes by itself only if the restart is quicker than the move's window.
+  // After a long outage the phone stops waiting for word, and leaves the sheet open.
   await phone.keyboard.press('Escape');
   await server.stop();
   losesAnswers = false;
