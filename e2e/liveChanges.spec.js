@@ -54,7 +54,8 @@ test('a withdrawn folder leaves the queue and the downloads, and a new role show
   const owner = await server.addUser('owner');
   const change = fields =>
     owner.patch(`/api/members/${member.user.id}`, fields);
-  const [{ id }] = (await member.get('/api/albums?sort=added')).body.items;
+  const { items } = (await member.get('/api/albums')).body;
+  const { id } = items.find(({ title }) => title === 'Slack Water');
   const { body: album } = await member.get(`/api/albums/${id}`);
   await downloadAlbum(page, album.title);
   await button(page, 'Play album').click();
