@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { MIN_SERVER_VERSION } from '../../protocol/server.js';
 import { WAVE_BATCH_SIZE } from '../../protocol/wave.js';
 import { listOf } from '../../src/library/downloadedLists.js';
@@ -174,8 +175,20 @@ export const SIGNED_IN_ROUTES = {
   'GET /speakers': () => ({ ...page([]), searches: false }),
   'GET /party': () => ({ party: null }),
   'GET /party/ended': () => ({ hasEnded: false }),
-  'GET /party/tracks': () => ({ tracks: TRACKS }),
-  'GET /party/folders': () => page([FOLDER]),
+  'GET /party/tracks': () => ({
+    tracks: TRACKS.map(track =>
+      pick(track, [
+        'id',
+        'title',
+        'artistName',
+        'albumTitle',
+        'durationMs',
+        'artworkUrl',
+      ]),
+    ),
+  }),
+  'GET /party/folders': () =>
+    page([pick(FOLDER, ['id', 'name', 'trackCount'])]),
   'GET /playlists': () => page([PLAYLIST]),
   'GET /playlists/:id': ({ id }) => byId([PLAYLIST], id),
   'GET /playlists/:id/entries': () => page(ENTRIES),
