@@ -39,6 +39,7 @@ export async function inMemoryWave(
   let draws = 0;
 
   return {
+    index,
     heard,
     wait(ms) {
       now += ms;
