@@ -101,12 +101,19 @@ test('a drag of the position belongs to the track that it began on', async ({
   expect(await eventsOf(member)).toEqual([]);
 });
 
+/** It is drawn once its room is measured, after the next track's small one. */
+async function largeCover(page) {
+  const covers = shownText(page, /^T$/);
+  await expect(covers).toHaveCount(2);
+  return covers.first();
+}
+
 test('a swipe of the cover or the bead skips, a double tap likes and a pull closes', async ({
   page,
   playAlbum,
 }) => {
   await playAlbum('Trees');
-  const cover = shownText(page, /^T$/).first();
+  const cover = await largeCover(page);
   await dragBy(page, cover, { right: -150 });
   await expectPlaying(page, 'Birch');
   await dragBy(page, cover, { right: -150 }, async () => {
@@ -159,13 +166,14 @@ test('the next cover glides in, unless motion is to be reduced', async ({
   const placesOfCover = async reducedMotion => {
     await page.emulateMedia({ reducedMotion });
     await playAlbum('Trees');
+    const cover = await largeCover(page);
     await button(page, 'Next').hover();
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
     await button(page, 'Next').dispatchEvent('click');
     const places = new Set();
     for (let look = 0; look < 3; look += 1) {
       await page.clock.runFor(50);
-      places.add((await shownText(page, /^T$/).first().boundingBox()).x);
+      places.add((await cover.boundingBox()).x);
     }
     await page.clock.resume();
     return places.size;
